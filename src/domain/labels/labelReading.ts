@@ -1,0 +1,45 @@
+import type { FodmapGroup } from '../fodmapGroups';
+
+export const MAX_LABEL_LENGTH = 3000;
+
+/** Why a find is not certain. */
+export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
+
+/** A trigger food found on a label, whoever reads it. */
+export interface FoundFood {
+  foodId: string;
+  /** The ingredient as printed, lower-cased. */
+  token: string;
+  groups: readonly FodmapGroup[];
+  /** In hundredths, so that scores are sums of whole numbers. */
+  weight: number;
+  /** Potent foods count in small amounts too. */
+  potent: boolean;
+  doubt: Doubt | null;
+  /** Place among the main ingredients, from 1. A sub-ingredient has the place of its heading. */
+  position: number;
+  /** Whether it stands in the sub-list of the ingredient at that place. */
+  inSubList: boolean;
+  /** The percentage printed with it. */
+  percentage: number | null;
+}
+
+/** A stretch of `LabelReading.text` to mark. Marks are in order and never overlap. */
+export interface LabelMark {
+  kind: 'trigger' | 'guess' | 'unknown' | 'leftOut';
+  start: number;
+  end: number;
+}
+
+/** All that a label says, before any tolerance is applied. */
+export interface LabelReading {
+  /** The text that was read: at most `MAX_LABEL_LENGTH` characters. */
+  text: string;
+  wasCut: boolean;
+  /** False when the text holds no ingredient list that can be judged. */
+  parsable: boolean;
+  foods: readonly FoundFood[];
+  unmatchedTokens: readonly string[];
+  confidence: number;
+  marks: readonly LabelMark[];
+}
