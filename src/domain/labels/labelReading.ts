@@ -2,6 +2,9 @@ import type { FodmapGroup } from '../fodmapGroups';
 
 export const MAX_LABEL_LENGTH = 3000;
 
+/** A reading with a lower confidence is uncertain. */
+export const CONFIDENT_FROM = 0.6;
+
 /** Why a find is not certain. */
 export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
 
