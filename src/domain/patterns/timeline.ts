@@ -1,0 +1,39 @@
+import { type DiaryEntry, type MealEntry, type Moment, symptomTotal } from '../diary/entries';
+import { forEachInSlices, type Sliced } from './slices';
+
+export const HOUR = 3_600_000;
+
+/** A symptom total or a stress level, at its moment. */
+export interface Rating extends Moment {
+  value: number;
+}
+
+/** The entries that patterns rest on, each kind oldest first. */
+export interface Timeline {
+  meals: MealEntry[];
+  symptoms: Rating[];
+  stress: Rating[];
+}
+
+// Ties are broken, so that no result depends on the order in which the entries arrive.
+const byTimeAndValue = (a: Rating, b: Rating): number => a.at - b.at || a.value - b.value;
+const byTimeAndId = (a: MealEntry, b: MealEntry): number => a.at - b.at || (a.id < b.id ? -1 : 1);
+
+export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
+  const meals: MealEntry[] = [];
+  const symptoms: Rating[] = [];
+  const stress: Rating[] = [];
+  yield* forEachInSlices(entries, (entry) => {
+    const { at, utcOffsetMinutes } = entry;
+    if (entry.type === 'meal') meals.push(entry);
+    if (entry.type === 'stress') stress.push({ at, utcOffsetMinutes, value: entry.stressLevel });
+    const total = entry.type === 'symptom' ? symptomTotal(entry) : null;
+    if (total !== null) symptoms.push({ at, utcOffsetMinutes, value: total });
+  });
+  meals.sort(byTimeAndId);
+  yield;
+  symptoms.sort(byTimeAndValue);
+  yield;
+  stress.sort(byTimeAndValue);
+  return { meals, symptoms, stress };
+}
