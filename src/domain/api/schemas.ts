@@ -25,7 +25,7 @@ export const entitlementSchema = z.strictObject({
   premium: z.boolean(),
   /** Milliseconds since the epoch. Null when no trial was started, or once it gave way to a purchase. */
   trialEndsAt: z.int().nonnegative().nullable(),
-  source: z.string().min(1).max(40),
+  source: z.string().regex(/^[\w-]{1,40}$/),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

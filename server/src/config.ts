@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+import { REQUEST_TIMEOUT_MS } from '../../src/domain/api/schemas';
+
+const LOOPBACK = '127.0.0.1';
+const DEFAULT_PORT = 8787;
+/** Leaves the refusal time to reach an app that is still waiting. */
+const MODEL_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1500;
+
+export interface ModelConfig {
+  url: string;
+  name: string;
+  apiKey?: string;
+  timeoutMs: number;
+}
+
+export interface Config {
+  /** Believes the entitlement that the app reports, and lets any loopback origin in. */
+  development: boolean;
+  host: string;
+  port: number;
+  database: { url: string } | { file: string };
+  allowedOrigins: readonly string[];
+  trustedProxies: number;
+  registrationsPerDay: number;
+  model: ModelConfig | null;
+}
+
+const httpUrl = z.url({ protocol: /^https?$/ });
+const count = z.coerce.number().int().nonnegative();
+
+const environmentSchema = z.object({
+  HOST: z.string().default(LOOPBACK),
+  PORT: count.max(65_535).default(DEFAULT_PORT),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// address' }).optional(),
+  DATABASE_FILE: z.string().default(join(__dirname, '../data/server.sqlite')),
+  ALLOWED_ORIGINS: z
+    .string()
+    .transform((list) => list.split(',').map((origin) => origin.trim()))
+    .pipe(z.array(httpUrl.transform((origin) => new URL(origin).origin)))
+    .default([]),
+  TRUSTED_PROXIES: count.optional(),
+  REGISTRATIONS_PER_DAY: count.positive().optional(),
+  MODEL_URL: httpUrl.transform((url) => url.replace(/\/+$/, '')).optional(),
+  MODEL_NAME: z.string().default('default'),
+  MODEL_API_KEY: z.string().optional(),
+});
+
+export function readConfig(environment: Record<string, string | undefined>, development: boolean): Config {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = environmentSchema.safeParse(given);
+  if (!parsed.success) throw new Error(`The settings are not valid:\n${z.prettifyError(parsed.error)}`);
+  const settings = parsed.data;
+  // A server that believes the app must never be reachable from another machine.
+  const host = development ? LOOPBACK : settings.HOST;
+  return {
+    development,
+    host,
+    port: development ? DEFAULT_PORT : settings.PORT,
+    database: settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: settings.DATABASE_FILE },
+    allowedOrigins: settings.ALLOWED_ORIGINS,
+    // On loopback, a phone can only arrive through a proxy on this machine.
+    trustedProxies: settings.TRUSTED_PROXIES ?? (host === LOOPBACK ? 1 : 0),
+    registrationsPerDay: settings.REGISTRATIONS_PER_DAY ?? (development ? 1000 : 5),
+    model: settings.MODEL_URL
+      ? {
+          url: settings.MODEL_URL,
+          name: settings.MODEL_NAME,
+          apiKey: settings.MODEL_API_KEY,
+          timeoutMs: MODEL_TIMEOUT_MS,
+        }
+      : null,
+  };
+}

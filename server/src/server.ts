@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { serve } from '@hono/node-server';
+import type { Config } from './config';
+import { openDatabase, removeExpiredRows } from './db/openDatabase';
+import type { Database } from './db/tables';
+import { describeError } from './describeError';
+import { createApp } from './http/app';
+import type { Services } from './services';
+import { HOUR } from './time';
+
+export interface RunningServer {
+  url: string;
+  db: Database;
+  /** Resolves when the requests under way are answered and the database is closed. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(
+  config: Config,
+  { now = Date.now, log = console.log }: Partial<Pick<Services, 'now' | 'log'>> = {},
+): Promise<RunningServer> {
+  const db = await openDatabase(config.database);
+  const sweep = (): Promise<void> => removeExpiredRows(db, now()).catch((error) => log(describeError(error)));
+  await sweep();
+
+  const { fetch } = createApp({ config, db, now, log });
+  const http = serve({ fetch, hostname: config.host, port: config.port });
+  await once(http, 'listening').catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
+  const sweeper = setInterval(sweep, HOUR);
+  const { address, family, port } = http.address() as AddressInfo;
+
+  return {
+    url: `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`,
+    db,
+    async stop(): Promise<void> {
+      clearInterval(sweeper);
+      await new Promise((resolve) => http.close(resolve));
+      await db.destroy();
+    },
+  };
+}
