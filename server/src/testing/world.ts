@@ -38,7 +38,7 @@ export class World {
   /** Runs the production command as a process of its own, on the real clock, and gives its address. */
   async spawn(): Promise<string> {
     const child = spawn(process.execPath, nodeArguments('main.ts'), {
-      env: this.environment,
+      env: { ...this.environment, NODE_ENV: 'production' },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const exit = once(child, 'exit');
@@ -50,7 +50,7 @@ export class World {
   }
 
   grant(...words: string[]): SpawnSyncReturns<string> {
-    const options = { env: this.environment, encoding: 'utf8' } as const;
+    const options = { env: { ...this.environment, NODE_ENV: 'production' }, encoding: 'utf8' } as const;
     return spawnSync(process.execPath, [...nodeArguments('grant.ts'), ...words], options);
   }
 
