@@ -1,0 +1,30 @@
+import { inTransaction, type Database } from './database';
+import { migrate } from './migrations/migrate';
+import { openDatabase } from './openDatabase';
+
+let opened: Database | undefined;
+let ready: Database | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+async function connect(): Promise<Database> {
+  opened ??= await openDatabase();
+  // Deleted health data is overwritten, not just unlinked.
+  await opened.execAsync('PRAGMA secure_delete = ON');
+  await migrate(opened);
+  return opened;
+}
+
+/**
+ * Runs a job alone on the connection, so that it never sees half of a write. A job must not call `read` or
+ * `write` itself: it would wait for its own turn to end. A failed opening is tried again by the next job.
+ */
+export function read<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
+  const result = queue.then(async () => job((ready ??= await connect())));
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+/** Runs a job as one transaction: all of it is stored, or none. */
+export function write<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
+  return read((db) => inTransaction(db, job));
+}

@@ -1,0 +1,51 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite that the app uses, and that the tests provide on better-sqlite3. */
+export interface Database {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, params: SqlValue[]): Promise<Row | null>;
+}
+
+export const DATABASE_NAME = 'fodmap-food-diary.db';
+
+/** A reason for not opening that the user can act on. */
+export class DatabaseRefusal extends Error {
+  constructor(readonly reason: 'openElsewhere' | 'newerVersion') {
+    super(reason);
+  }
+}
+
+export async function inTransaction<Result>(
+  db: Database,
+  job: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await job(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and the first error is the one that tells why.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * Writes any number of rows in one statement, replacing those with the same key. A row's fields are named
+ * as the columns are; lists and objects are stored as JSON, and a missing field as NULL.
+ */
+export async function upsertRows(
+  db: Database,
+  table: string,
+  columns: readonly string[],
+  rows: readonly object[],
+): Promise<void> {
+  const names = columns.map((column) => `"${column}"`).join(', ');
+  const values = columns.map((column) => `value ->> '${column}'`).join(', ');
+  await db.runAsync(`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`, [
+    JSON.stringify(rows),
+  ]);
+}

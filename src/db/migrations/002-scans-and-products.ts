@@ -1,0 +1,25 @@
+export const scansAndProducts = `
+  CREATE TABLE scans (
+    id TEXT PRIMARY KEY,
+    createdAt INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    status TEXT NOT NULL,
+    barcode TEXT,
+    productName TEXT,
+    ingredientsText TEXT NOT NULL,
+    textWasCut INTEGER NOT NULL,
+    aiResult TEXT,
+    searchText TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX scansByTime ON scans (createdAt);
+  CREATE INDEX scansByBarcode ON scans (barcode);
+
+  CREATE TABLE taughtProducts (
+    barcode TEXT PRIMARY KEY,
+    productName TEXT,
+    ingredientsText TEXT NOT NULL,
+    textWasCut INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    confirmedAt INTEGER NOT NULL
+  ) STRICT;
+`;

@@ -1,0 +1,18 @@
+import { DATABASE_NAME, DatabaseRefusal } from './database';
+
+/** Long enough for the page before a reload to let go. */
+const LOCK_WAIT_MS = 1500;
+
+let holdsLock = false;
+
+/** One tab at a time can open the file. Asking first names the cause, and leaves a retry possible. */
+export async function prepareStorage(): Promise<void> {
+  if (holdsLock) return;
+  await new Promise<void>((resolve, reject) => {
+    const holdUntilClosed = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request(DATABASE_NAME, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdUntilClosed)
+      .catch(() => reject(new DatabaseRefusal('openElsewhere')));
+  });
+  holdsLock = true;
+}

@@ -1,0 +1,20 @@
+import type { TaughtProduct } from '../domain/scans/scan';
+import { upsertRows, type Database } from './database';
+
+const COLUMNS = ['barcode', 'productName', 'ingredientsText', 'textWasCut', 'source', 'confirmedAt'];
+
+type TaughtProductRow = Omit<TaughtProduct, 'textWasCut'> & { textWasCut: number };
+
+function toTaughtProduct(row: TaughtProductRow): TaughtProduct {
+  return { ...row, textWasCut: row.textWasCut === 1 };
+}
+
+export async function selectAllTaughtProducts(db: Database): Promise<TaughtProduct[]> {
+  return (await db.getAllAsync<TaughtProductRow>('SELECT * FROM taughtProducts ORDER BY barcode', [])).map(
+    toTaughtProduct,
+  );
+}
+
+export function upsertTaughtProducts(db: Database, products: readonly TaughtProduct[]): Promise<void> {
+  return upsertRows(db, 'taughtProducts', COLUMNS, products);
+}

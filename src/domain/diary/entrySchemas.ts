@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { FODMAP_GROUPS } from '../fodmapGroups';
+import { instantSchema } from '../instant';
+import { MAX_ENTRY_TEXT_LENGTH, PORTIONS, type DiaryEntry } from './entries';
+
+const level = z.int().min(0).max(10);
+const groups = z.array(z.enum(FODMAP_GROUPS)).readonly();
+
+const entryBase = z.object({
+  id: z.string().min(1),
+  at: instantSchema,
+  utcOffsetMinutes: z.int().min(-1440).max(1440),
+  text: z.string().max(MAX_ENTRY_TEXT_LENGTH),
+});
+
+/** What the user said a dish holds, offered again when that name is typed. */
+export const dishSchema = z.object({
+  mealName: z.string().min(1),
+  groups: groups.nullable(),
+  doubtfulGroups: groups,
+  foodIds: z.array(z.string()).readonly(),
+});
+
+export type Dish = z.infer<typeof dishSchema>;
+
+export const diaryEntrySchema = z.discriminatedUnion('type', [
+  entryBase.extend({
+    type: z.literal('meal'),
+    ...dishSchema.shape,
+    portion: z.enum(PORTIONS),
+    scanId: z.string().nullable(),
+  }),
+  entryBase.extend({
+    type: z.literal('symptom'),
+    bloating: level.nullable(),
+    pain: level.nullable(),
+    gas: level.nullable(),
+    urgency: level.nullable(),
+    stoolForm: z.int().min(1).max(7).nullable(),
+  }),
+  entryBase.extend({ type: z.literal('stress'), stressLevel: level }),
+  entryBase.extend({ type: z.literal('note') }),
+]) satisfies z.ZodType<DiaryEntry>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { aiResultSchema } from '../api/schemas';
+import { MAX_LABEL_LENGTH } from '../labels/labelReading';
+import { instantSchema } from '../instant';
+
+export const MAX_PRODUCT_NAME_LENGTH = 200;
+
+/** A barcode padded to 14 digits, so that every spelling of one product agrees. */
+const barcodeKeySchema = z.string().regex(/^\d{14}$/);
+
+const ingredientListSchema = z.object({
+  productName: z.string().nullable(),
+  ingredientsText: z.string().max(MAX_LABEL_LENGTH),
+  textWasCut: z.boolean(),
+});
+
+/** Holds no score or verdict: those follow from the text and today's tolerances, so they are never stale. */
+export const scanSchema = ingredientListSchema.extend({
+  id: z.string().min(1),
+  createdAt: instantSchema,
+  source: z.enum(['barcode', 'ocr', 'manual']),
+  status: z.enum(['ready', 'pending', 'notFound']),
+  barcode: barcodeKeySchema.nullable(),
+  aiResult: aiResultSchema.nullable(),
+});
+
+export type Scan = z.infer<typeof scanSchema>;
+
+/** The list that the user entered for a barcode. It outlives the scans of that product. */
+export const taughtProductSchema = ingredientListSchema.extend({
+  barcode: barcodeKeySchema,
+  source: z.enum(['ocr', 'manual']),
+  confirmedAt: instantSchema,
+});
+
+export type TaughtProduct = z.infer<typeof taughtProductSchema>;

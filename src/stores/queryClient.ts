@@ -1,0 +1,19 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/**
+ * Most queries read the phone's own database: they work offline, gain nothing from a retry, and stay fresh
+ * until a write says otherwise. Backend calls set their own policy.
+ */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** The first part of a query's key names what it reads, so that a write can refresh all its readers. */
+export type StoredKind = 'scans' | 'diary';
+
+export function refresh(kind: StoredKind): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [kind] });
+}

@@ -1,0 +1,68 @@
+import type { Backup } from '../domain/backup/backupFile';
+import type { MealEntry, NoteEntry, StressEntry, SymptomEntry } from '../domain/diary/entries';
+import type { Scan } from '../domain/scans/scan';
+
+let count = 0;
+const nextId = () => `id-${String((count += 1)).padStart(8, '0')}`;
+const entryBase = () => ({ id: nextId(), at: Date.now(), utcOffsetMinutes: 60, text: '' });
+
+export const aScan = (fields: Partial<Scan> = {}): Scan => ({
+  id: nextId(),
+  createdAt: Date.now(),
+  source: 'manual',
+  status: 'ready',
+  barcode: null,
+  productName: null,
+  ingredientsText: 'rice, salt',
+  textWasCut: false,
+  aiResult: null,
+  ...fields,
+});
+
+export const aMeal = (fields: Partial<MealEntry> = {}): MealEntry => ({
+  ...entryBase(),
+  type: 'meal',
+  mealName: 'Lunch',
+  portion: 'normal',
+  scanId: null,
+  groups: null,
+  doubtfulGroups: [],
+  foodIds: [],
+  ...fields,
+});
+
+export const aSymptom = (fields: Partial<SymptomEntry> = {}): SymptomEntry => ({
+  ...entryBase(),
+  type: 'symptom',
+  bloating: 0,
+  pain: 0,
+  gas: 0,
+  urgency: 0,
+  stoolForm: null,
+  ...fields,
+});
+
+export const aStress = (fields: Partial<StressEntry> = {}): StressEntry => ({
+  ...entryBase(),
+  type: 'stress',
+  stressLevel: 5,
+  ...fields,
+});
+
+export const aNote = (fields: Partial<NoteEntry> = {}): NoteEntry => ({
+  ...entryBase(),
+  type: 'note',
+  text: 'A note',
+  ...fields,
+});
+
+export const aBackup = (fields: Partial<Backup> = {}): Backup => ({
+  exportedAt: Date.now(),
+  language: null,
+  tolerances: [],
+  scans: [],
+  taughtProducts: [],
+  entries: [],
+  dishes: [],
+  ...fields,
+});
