@@ -1,0 +1,38 @@
+import { test as base, expect } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+export { expect };
+
+/** The backend address in the build for tests. Calls to it fail unless a test reroutes them to a server of its own. */
+export const BUILT_IN_BACKEND = 'http://127.0.0.1:8787';
+
+/** Serves the build for tests, and fails any test in which the app throws or asks another host for anything. */
+export const test = base.extend<object, { appUrl: string }>({
+  appUrl: [
+    async ({}, use) => {
+      const server = createServer(sirv('dist/web-tests', { etag: true })).listen(0, '127.0.0.1');
+      await once(server, 'listening');
+      await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ appUrl }, use) => use(appUrl),
+  context: async ({ context, appUrl }, use) => {
+    const faults: string[] = [];
+    context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
+    await context.route(
+      (url) => url.origin !== appUrl,
+      (route) => {
+        const url = route.request().url();
+        if (!url.startsWith(BUILT_IN_BACKEND)) faults.push(`Request to another host: ${url}`);
+        return route.abort();
+      },
+    );
+    await use(context);
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,26 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'nativewind',
+];
+
+/** Every component test runs twice: as on iOS and as on Android. */
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setupNative.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  })),
+};

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('wasm');
+
+// The address is compiled in, and Metro would otherwise reuse code compiled with another one.
+config.cacheVersion = `backend:${process.env.EXPO_PUBLIC_BACKEND_URL ?? ''}`;
+
+// A module runs when it is first used, so screens that are not open cost nothing at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Action } from '../hooks/useGuardedAction';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface ChipProps {
+  label: string;
+  onPress: Action;
+  icon?: IconName;
+  /** Makes it a checkbox, or with `role` one of a radio group. */
+  checked?: boolean;
+  role?: 'radio';
+}
+
+/** A small pill to tap. Its touch target is taller than the pill, so rows of chips need no vertical gap. */
+export function Chip({ label, onPress, icon, checked, role }: ChipProps): ReactElement {
+  const tone = checked ? 'onAction' : 'ink';
+  const mark = checked ? 'check' : icon;
+  return (
+    <Tappable
+      role={role ?? (checked === undefined ? 'button' : 'checkbox')}
+      aria-checked={checked}
+      label={label}
+      onPress={onPress}
+      className="max-w-full justify-center py-1"
+    >
+      <View
+        className={`flex-row items-center justify-center gap-1 rounded-full px-3.5 py-2 ${checked ? 'bg-ink' : 'bg-selected'}`}
+      >
+        {mark && <Icon name={mark} size={16} tone={tone} />}
+        <AppText variant="strong" tone={tone} className="shrink">
+          {label}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}

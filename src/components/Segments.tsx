@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface SegmentsProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+export function Segments<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-card bg-field">
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            className="shrink grow p-1"
+          >
+            <View
+              className={`grow justify-center rounded-card px-2 py-1 ${checked ? 'bg-ink' : 'bg-transparent'}`}
+            >
+              <AppText variant="strong" tone={checked ? 'onAction' : 'muted'} className="text-center">
+                {option.label}
+              </AppText>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

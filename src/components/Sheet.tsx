@@ -1,0 +1,103 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackKey } from '../hooks/useBackKey';
+import { useOverlays } from '../stores/overlays';
+import { colors, MAX_CONTENT_WIDTH, MOTION_MS, radii } from '../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const SURFACE = {
+  backgroundColor: colors.card,
+  borderTopLeftRadius: radii.card,
+  borderTopRightRadius: radii.card,
+};
+
+// The library's own parts carry English labels and slider roles. The close button does their job.
+const Surface = ({ style }: { style?: BottomSheetBackdropProps['style'] }): ReactElement => (
+  <View style={[style, SURFACE]} />
+);
+
+const Handle = (): ReactElement => (
+  <View className="items-center pt-2">
+    <View className="h-1 w-9 rounded-full bg-outline" />
+  </View>
+);
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+    accessibilityHint={null}
+  />
+);
+
+const countSheets = (change: number): void =>
+  useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
+
+/** Open for as long as it is rendered. It holds choices only: typing belongs on a screen, above the keyboard. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  useBackKey(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current?.present();
+    countSheets(1);
+    return () => countSheets(-1);
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onClose}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={insets.top + 24}
+      animationConfigs={{ duration: MOTION_MS }}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      backgroundComponent={Surface}
+      handleComponent={Handle}
+      backdropComponent={Backdrop}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-5"
+          style={{ paddingBottom: insets.bottom + 20 }}
+        >
+          <View className="-mb-2 flex-row items-center">
+            <AppText role="heading" variant="title" className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} className="-mr-3" />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { dismissMessage, useOverlays } from '../stores/overlays';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
+const READING_MS_PER_CHARACTER = 70;
+/** Clears the tab bar, and a screen's main button. */
+const LIFT = 84;
+
+/** Shows the message that `showMessage` set. */
+export function Snackbar(): ReactElement {
+  const message = useOverlays((state) => state.message);
+  const insets = useSafeAreaInsets();
+  const action = message?.action;
+
+  useAnnouncement(message?.text);
+  useEffect(() => {
+    if (!message) return;
+    const shortest = message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
+    const timer = setTimeout(
+      dismissMessage,
+      Math.max(shortest, message.text.length * READING_MS_PER_CHARACTER),
+    );
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-4"
+      style={{ bottom: insets.bottom + LIFT }}
+    >
+      {message && (
+        <View
+          pointerEvents={action ? 'auto' : 'none'}
+          className="w-full max-w-md flex-row items-center rounded-entry border border-outline/40 bg-selected"
+        >
+          <AppText className="flex-1 px-4 py-3.5">{message.text}</AppText>
+          {action && (
+            <Button
+              variant="plain"
+              label={action.label}
+              className="max-w-[50%]"
+              onPress={() => {
+                dismissMessage();
+                return action.run();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

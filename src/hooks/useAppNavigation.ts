@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+type Routes = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
+
+export type AppNavigation = NativeStackNavigationProp<Routes>;
+
+/** Typed for the root stack. From a tab, only `navigate` is there. */
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

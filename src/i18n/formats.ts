@@ -1,0 +1,34 @@
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import type { Language } from '../domain/language';
+
+export interface Formats {
+  language: Language;
+  /** "6 Jan 2027", or by a date-fns pattern. */
+  date: (date: Date | number, pattern?: string) => string;
+  /** "18:30" */
+  time: (date: Date | number) => string;
+  /** With a decimal comma in Dutch. Without `digits`, as many as the number has. */
+  number: (value: number, digits?: number) => string;
+  /** "onion, garlic and leek" */
+  list: (items: readonly string[]) => string;
+}
+
+function createFormats(language: Language, locale: Locale, decimalMark: string, and: string): Formats {
+  return {
+    language,
+    date: (date, pattern = 'd MMM yyyy') => format(date, pattern, { locale }),
+    time: (date) => format(date, 'HH:mm'),
+    number: (value, digits) =>
+      (digits === undefined ? String(value) : value.toFixed(digits)).replace('.', decimalMark),
+    list: (items) =>
+      items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} ${and} ${items.at(-1)}`,
+  };
+}
+
+export const FORMATS: Record<Language, Formats> = {
+  en: createFormats('en', enGB, '.', 'and'),
+  nl: createFormats('nl', nl, ',', 'en'),
+};

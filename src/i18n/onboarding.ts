@@ -1,0 +1,44 @@
+import { defineStrings } from './defineStrings';
+
+export const onboarding = defineStrings({
+  en: {
+    step: 'Step {{step}} of {{steps}}',
+    next: 'Next',
+    restore: 'Restore from a file',
+    verdict: {
+      title: 'A verdict that fits you',
+      body: 'Scan a product in the shop, and see which FODMAPs it may hold and how they count for your own tolerances.',
+    },
+    teach: {
+      title: 'Photograph each label once',
+      body: 'The app looks nothing up online. Photograph an ingredient list once, and from then on that barcode answers at once, even without signal. Your own cupboard is a good place to start.',
+    },
+    diary: {
+      title: 'See what may be linked',
+      body: 'Log what you eat and how your belly feels, and take a summary to your dietitian. Your diary stays on this phone.',
+    },
+    disclaimer: { title: 'Before you start', accept: 'I understand' },
+    skip: 'Skip for now',
+    finish: 'Start scanning',
+  },
+  nl: {
+    step: 'Stap {{step}} van {{steps}}',
+    next: 'Volgende',
+    restore: 'Terugzetten uit een bestand',
+    verdict: {
+      title: 'Een oordeel dat bij jou past',
+      body: "Scan een product in de winkel en zie welke FODMAP's erin kunnen zitten en hoe zwaar die tellen bij jouw toleranties.",
+    },
+    teach: {
+      title: 'Fotografeer elk etiket één keer',
+      body: 'De app zoekt niets op internet op. Fotografeer de ingrediëntenlijst één keer, en daarna geeft die streepjescode meteen antwoord, ook zonder bereik. Je eigen voorraadkast is een goed begin.',
+    },
+    diary: {
+      title: 'Ontdek mogelijke verbanden',
+      body: 'Noteer wat je eet en hoe je buik voelt, en neem een overzicht mee naar je diëtist. Je dagboek blijft op deze telefoon.',
+    },
+    disclaimer: { title: 'Voordat je begint', accept: 'Ik begrijp het' },
+    skip: 'Nu overslaan',
+    finish: 'Begin met scannen',
+  },
+});

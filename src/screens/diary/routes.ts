@@ -1,0 +1,3 @@
+import { EntryScreen } from './EntryScreen';
+
+export const diaryRoutes = { Entry: EntryScreen };

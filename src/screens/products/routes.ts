@@ -1,0 +1,3 @@
+import { ScanHistoryScreen } from './ScanHistoryScreen';
+
+export const productRoutes = { ScanHistory: ScanHistoryScreen };

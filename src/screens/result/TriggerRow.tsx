@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Tag } from '../../components/Tag';
+import { Tappable } from '../../components/Tappable';
+import type { FodmapGroup } from '../../domain/fodmapGroups';
+import { foodById } from '../../domain/lexicon/foods';
+import type { TriggerMatch } from '../../domain/scoring/assessment';
+import { useFormats } from '../../i18n/useFormats';
+import { useTolerances } from '../../stores/tolerances';
+
+interface TriggerRowProps {
+  match: TriggerMatch;
+  onAdjust: (group: FodmapGroup) => void;
+}
+
+export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { language, number, list } = useFormats();
+  const level = useTolerances((state) => state.levels[match.group]);
+  const [open, setOpen] = useState(false);
+  const { token, group, groups, position, inSubList, percentage, doubt } = match;
+  const food = foodById(match.foodId);
+
+  const name = doubt === 'guessedSpelling' && food ? `${token} → ${food.name[language]}` : token;
+  const groupName = t(`common.groups.${group}`);
+  const tolerance = t(`tolerances.levels.${level}`);
+  const contribution = number(match.contribution, 2);
+  const place = t(`result.place.${inSubList ? 'within' : position === 1 ? 'first' : 'later'}`, { position });
+  const facts = [
+    doubt !== 'beforeHeading' && place,
+    percentage !== null && `${number(percentage)}%`,
+    doubt && t(`result.doubts.${doubt}`),
+  ].filter(Boolean);
+
+  return (
+    <View>
+      <Tappable
+        label={[name, groupName, tolerance, ...facts, t('result.contribution', { contribution })].join(', ')}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className="flex-row items-center gap-2 py-3 pl-5 pr-3"
+      >
+        <View className="flex-1 gap-1">
+          <AppText variant="strong">{name}</AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Tag label={groupName} />
+            <AppText variant="caption" tone="muted">
+              {tolerance}
+            </AppText>
+          </View>
+          <AppText variant="caption" tone="hint">
+            {facts.join(' · ')}
+          </AppText>
+        </View>
+        <AppText variant="strong" tabular>
+          +{contribution}
+        </AppText>
+        <Icon name={open ? 'expand-less' : 'expand-more'} />
+      </Tappable>
+      {open && (
+        <View className="items-start gap-2 px-5 pb-4">
+          <AppText>{food?.reason[language]}</AppText>
+          {groups.length > 1 && (
+            <AppText tone="muted">
+              {t('result.alsoHolds', {
+                groups: list(groups.map((each) => t(`common.groupsInSentence.${each}`))),
+              })}
+            </AppText>
+          )}
+          <Button
+            variant="tonal"
+            icon="tune"
+            label={t('result.adjustGroup', { group: t(`common.groupsInSentence.${group}`) })}
+            onPress={() => onAdjust(group)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { VerdictBadge } from '../../components/VerdictBadge';
+import { foodById } from '../../domain/lexicon/foods';
+import { verdictDriverOf } from '../../domain/scans/verdictDriver';
+import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormats } from '../../i18n/useFormats';
+import { useTolerances } from '../../stores/tolerances';
+import { ScoreScale } from './ScoreScale';
+import { useNameList } from './useNameList';
+
+export function VerdictCard({ assessment }: { assessment: Assessment }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormats();
+  const nameList = useNameList();
+  const levels = useTolerances((state) => state.levels);
+  const { verdict, uncertain, score, matches } = assessment;
+  useAnnouncement(t(`common.verdicts.${verdict}`));
+
+  const foodsOf = (named: readonly TriggerMatch[]): string =>
+    nameList(named.map((match) => foodById(match.foodId)?.name[language] ?? match.token));
+  const driver = verdictDriverOf(assessment, levels);
+  const groups = nameList(driver.matches.map((match) => t(`common.groupsInSentence.${match.group}`)));
+  const potent = verdict === 'suitable' ? matches.filter((match) => match.potent) : [];
+
+  return (
+    <Card testID="verdict" aria-live="polite">
+      <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
+      <AppText variant="lead">
+        {t(`result.drivers.${driver.kind}`, { foods: foodsOf(driver.matches), groups })}
+      </AppText>
+      {potent.length > 0 && <AppText tone="muted">{t('result.potent', { foods: foodsOf(potent) })}</AppText>}
+      {verdict !== 'unknown' && <ScoreScale score={score} verdict={verdict} />}
+    </Card>
+  );
+}

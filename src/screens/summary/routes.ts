@@ -1,0 +1,3 @@
+import { SummaryScreen } from './SummaryScreen';
+
+export const summaryRoutes = { Summary: SummaryScreen };

@@ -1,0 +1,5 @@
+export interface PickedFile {
+  /** In bytes. */
+  size: number;
+  text(): Promise<string>;
+}

@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { deleteEverything, replaceUserData, type UserData } from '../db/allData';
+import { read, write } from '../db/connection';
+import { upsertSettings } from '../db/settings';
+import type { Language } from '../domain/language';
+import type { AppNavigation } from '../hooks/useAppNavigation';
+import { navigationRef } from '../navigation/AppNavigation';
+import { useOverlays } from '../stores/overlays';
+import { queryClient } from '../stores/queryClient';
+import { aBackup } from './builders';
+
+// Queries would otherwise leave a timer running after the last test.
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+/** Makes every write fail, as on a full disk, or work again. */
+export const setDiskFull = (full: boolean) => read((db) => db.execAsync(`PRAGMA query_only = ${full}`));
+
+/** Starts the app on what the database holds now, as after a restart. */
+export async function launchApp() {
+  queryClient.clear();
+  useOverlays.setState(useOverlays.getInitialState());
+  render(<App />);
+  await screen.findAllByRole('button');
+}
+
+interface Start {
+  data?: Partial<UserData>;
+  language?: Language;
+  onboarded?: boolean;
+}
+
+/** Starts the whole app on real SQLite that holds only `data`. */
+export async function renderApp({ data, language, onboarded = true }: Start = {}) {
+  await setDiskFull(false);
+  await write(async (db) => {
+    await deleteEverything(db);
+    await replaceUserData(db, aBackup(data));
+    await upsertSettings(db, {
+      language: language ?? null,
+      ...(onboarded && { onboardedAt: 1, disclaimerAcceptedAt: 1 }),
+    });
+  });
+  await launchApp();
+}
+
+export const tap = async (name: string | RegExp, role = 'button') => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+};
+
+/** Goes straight to a screen, for a test that is not about getting there. */
+export const openScreen = ((...args: Parameters<typeof navigationRef.navigate>) =>
+  act(() => navigationRef.navigate(...args))) as AppNavigation['navigate'];
