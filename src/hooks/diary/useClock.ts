@@ -1,0 +1,28 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { momentOf } from '../../domain/diary/days';
+import type { Moment } from '../../domain/diary/entries';
+
+const MINUTE = 60_000;
+
+export const momentNow = (): Moment => momentOf(new Date());
+
+// No event tells of a new time zone, and timers stand still in the background: so look each minute, and on return.
+function watchClock(onChange: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    onChange();
+    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+  };
+  tick();
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/** A number that follows from the present time. The component renders again only when that number changes. */
+export function useClock(reading: (now: Moment) => number): number {
+  return useSyncExternalStore(watchClock, () => reading(momentNow()));
+}
