@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readLabel } from '../labels/readLabel';
+import { assess } from '../scoring/assess';
+import { levelsOf, type ToleranceLevels } from '../scoring/tolerances';
+import { verdictDriverOf } from './verdictDriver';
+
+function driver(text: string, chosen: Partial<ToleranceLevels> = {}) {
+  const levels = { ...levelsOf([]), ...chosen };
+  const { kind, matches } = verdictDriverOf(assess(readLabel(text), levels), levels);
+  return [kind, ...matches.map((match) => match.foodId).sort()];
+}
+
+test('names the one food that reaches the verdict by itself', () => {
+  assert.deepEqual(driver('milk, onion, salt'), ['oneFood', 'onion']);
+});
+
+test('names the foods that reach it only together', () => {
+  assert.deepEqual(driver('milk, honey', { lactose: 'limited', fructose: 'unknown' }), [
+    'addsUp',
+    'honey',
+    'milk',
+  ]);
+});
+
+test('says so when tolerated foods add up', () => {
+  assert.deepEqual(driver('onion, garlic', { fructans: 'tolerates' }), [
+    'toleratedAddsUp',
+    'garlic',
+    'onion',
+  ]);
+});
+
+test('tolerated foods are not blamed when another food is enough', () => {
+  assert.deepEqual(driver('milk, honey, onion', { lactose: 'tolerates', fructose: 'tolerates' }), [
+    'oneFood',
+    'onion',
+  ]);
+});
+
+test('a green result names what was found, and claims nothing of unknown words', () => {
+  assert.deepEqual(driver('rice, onion', { fructans: 'tolerates' }), ['light', 'onion']);
+  assert.deepEqual(driver('rice, salt'), ['noTriggers']);
+  assert.deepEqual(driver('rice, salt, water, blorf'), ['noTriggersRecognised']);
+  assert.deepEqual(driver('blorf, zindle'), ['noList']);
+});

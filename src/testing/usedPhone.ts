@@ -1,0 +1,71 @@
+import type { Backup } from '../domain/backup/backupFile';
+import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from './builders';
+
+const HOUR = 3_600_000;
+const AWKWARD_TEXT = `Crème "brûlée", 100% <b>bold</b>'); DROP TABLE entries; -- \\ \n 🧅 _%`;
+const MEALS = [
+  { mealName: 'Onion soup', groups: ['fructans'], foodIds: ['onion'] },
+  { mealName: 'Rice with carrot', groups: [] },
+  { mealName: 'Lunch at work' },
+  { mealName: 'Yoghurt with honey', groups: ['fructose', 'lactose'], foodIds: ['yoghurt', 'honey'] },
+  { mealName: 'Porridge', groups: ['GOS'], doubtfulGroups: ['GOS'] },
+] as const;
+const LISTS = [
+  'wheat flour, water, yeast, salt',
+  'tomaat 80%, ui, knoflook, zout',
+  'milk, sugar, blorf',
+  AWKWARD_TEXT,
+];
+
+/** Everything a user can store, eight entries a day up to `now`, in the order of an export. */
+export function aUsedPhone({
+  entries,
+  scans,
+  now = Date.now(),
+}: {
+  entries: number;
+  scans: number;
+  now?: number;
+}): Backup {
+  const entryAt = (index: number) => {
+    const moment = { at: now - (entries - index) * 3 * HOUR };
+    if (index % 8 === 6) return aStress({ ...moment, stressLevel: index % 11 });
+    if (index % 8 === 7) return aNote({ ...moment, text: AWKWARD_TEXT });
+    if (index % 2 === 0) return aMeal({ ...moment, ...MEALS[((index * index) % 7) % MEALS.length] });
+    return aSymptom({ ...moment, bloating: index % 7, pain: index % 3, stoolForm: index % 5 || null });
+  };
+  const aiResult = {
+    createdAt: now,
+    verdict: 'caution' as const,
+    summary: AWKWARD_TEXT,
+    perIngredient: [{ token: 'ui', note: 'A note' }],
+  };
+
+  return aBackup({
+    exportedAt: now,
+    tolerances: [
+      { group: 'fructans', level: 'limited', updatedAt: now - HOUR },
+      { group: 'lactose', level: 'avoid', updatedAt: now },
+    ],
+    scans: Array.from({ length: scans }, (_, index) =>
+      aScan({
+        createdAt: now - (scans - index) * HOUR,
+        productName: index % 5 ? `Product ${index}` : null,
+        ingredientsText: LISTS[index % LISTS.length],
+        aiResult: index % 50 ? null : aiResult,
+      }),
+    ),
+    taughtProducts: [
+      {
+        barcode: '09521234567899',
+        productName: '007',
+        ingredientsText: AWKWARD_TEXT,
+        textWasCut: true,
+        source: 'ocr',
+        confirmedAt: now,
+      },
+    ],
+    entries: Array.from({ length: entries }, (_, index) => entryAt(index)),
+    dishes: [{ mealName: 'Curry', groups: ['fructans'], doubtfulGroups: [], foodIds: ['garlic'] }],
+  });
+}
