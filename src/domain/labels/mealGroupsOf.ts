@@ -10,7 +10,7 @@ export interface MealReading {
   foodIds: string[];
 }
 
-type MealFood = Pick<FoundFood, 'foodId' | 'groups' | 'doubt'>;
+export type MealFood = Pick<FoundFood, 'foodId' | 'groups' | 'doubt'>;
 
 /** `isExplained` says that a meal without trigger foods is known to hold none. */
 export function mealReadingOf(foods: readonly MealFood[], isExplained: boolean): MealReading {

@@ -1,52 +1,54 @@
-import { FOOD_ENTRIES } from '../lexicon/foods';
-import { foldText } from '../text/foldText';
+import { TRACE_WEIGHT } from '../lexicon/foods';
+import { countOnce } from './countOnce';
+import { coverageOf } from './coverage';
 import { cutLabel } from './cutLabel';
-import type { FoundFood, LabelMark, LabelReading } from './labelReading';
+import { findFoods, type Mention } from './findFoods';
+import { groupIngredients } from './ingredients';
+import type { FoundFood, LabelReading } from './labelReading';
+import { markLabel } from './markLabel';
+import { printedToken } from './printedToken';
+import { recogniseWords } from './recogniseWords';
+import { scanPieces } from './scanPieces';
+import { leaveOutOtherSections } from './sections';
+import { leaveOutStatements } from './statements';
 
-const PLAIN =
-  'water sugar suiker salt zout rice rijst oil olie sunflower zonnebloemolie potato potatoes aardappel carrot wortel tomato tomaat flour powder yeast gist corn mais egg ei chicken kip cheese kaas and en with met'.split(
-    ' ',
-  );
-
-export function readLabel(fullText: string, wasCut: boolean = false): LabelReading {
-  const cut = cutLabel(fullText);
-  const foods: FoundFood[] = [];
-  const unmatchedTokens: string[] = [];
-  const marks: LabelMark[] = [];
-  const seen = new Set<string>();
-  for (const { 0: printed, index: start } of cut.text.matchAll(/\p{L}[^,;()[\]]*/gu)) {
-    const token = printed.trim().toLowerCase();
-    if (seen.has(token)) continue;
-    seen.add(token);
-    const words: string[] = foldText(token).match(/[a-z]\w*/g) ?? [];
-    const food = FOOD_ENTRIES.find(({ names }) =>
-      `${names.en}, ${names.nl}`.split(', ').some((name) => words.includes(name)),
-    );
-    if (!food && words.every((word) => PLAIN.includes(word))) continue;
-    marks.push({ kind: food ? 'trigger' : 'unknown', start, end: start + printed.trimEnd().length });
-    if (!food) unmatchedTokens.push(token);
-    else
-      foods.push({
-        foodId: food.id,
-        token,
-        groups: food.groups,
-        weight: food.weight,
-        potent: food.class === 'potent',
-        doubt: food.class === 'doubtful' ? 'doubtfulFood' : null,
-        position: seen.size,
-        inSubList: false,
-        percentage: null,
-      });
-  }
-  const confidence = seen.size === 0 ? 0 : 1 - unmatchedTokens.length / seen.size;
-  const parsable = foods.length > 0 || confidence >= 0.5;
+function foundFood(text: string, { food, ingredient, words, doubt }: Mention): FoundFood {
   return {
-    text: cut.text,
-    wasCut: wasCut || cut.wasCut,
+    foodId: food.id,
+    token: printedToken(text, words),
+    groups: food.groups,
+    weight: food.weight,
+    potent: food.class === 'potent',
+    doubt,
+    position: ingredient.position,
+    inSubList: ingredient.parent !== null,
+    percentage: ingredient.percentage,
+  };
+}
+
+/** Reads an ingredient list. `wasCut` says that a stored text was cut short earlier. */
+export function readLabel(fullText: string, wasCut: boolean = false): LabelReading {
+  const { text, wasCut: isCutNow } = cutLabel(fullText);
+  const pieces = recogniseWords(scanPieces(text));
+  leaveOutStatements(pieces);
+  leaveOutOtherSections(pieces);
+
+  const ingredients = groupIngredients(pieces);
+  const mentions = findFoods(ingredients);
+  const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
+  const { confidence, unmatchedTokens, unexplained, isMostlyKnown } = coverageOf(text, list, mentions);
+
+  // A mere trace, such as "aroma" in a list that is otherwise not understood, must not earn it a green.
+  const counted = countOnce(mentions);
+  const parsable = isMostlyKnown || counted.some(({ food }) => food.weight > TRACE_WEIGHT);
+  const marked = parsable ? [...mentions.filter(({ name }) => name.zone === 'list'), ...counted] : [];
+  return {
+    text,
+    wasCut: wasCut || isCutNow,
     parsable,
-    foods,
+    foods: parsable ? counted.map((mention) => foundFood(text, mention)) : [],
     unmatchedTokens,
     confidence,
-    marks,
+    marks: markLabel(pieces, marked, unexplained),
   };
 }

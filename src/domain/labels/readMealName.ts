@@ -1,7 +1,76 @@
-import { mealReadingOf, type MealReading } from './mealGroupsOf';
-import { readLabel } from './readLabel';
+import { foodById } from '../lexicon/foods';
+import { isNoun } from '../lexicon/terms';
+import { isSaidToBe } from './clearedWords';
+import { cutLabel } from './cutLabel';
+import { findFoods } from './findFoods';
+import { groupIngredients, type Ingredient } from './ingredients';
+import type { Doubt } from './labelReading';
+import { mealReadingOf, type MealFood, type MealReading } from './mealGroupsOf';
+import { isUnknown, type Piece } from './piece';
+import { recogniseWords } from './recogniseWords';
+import { scanPieces } from './scanPieces';
+import { leaveOutStatements } from './statements';
 
+/** What takes the place of a drink's milk: "cappuccino met havermelk", "soy latte". */
+const MILK_SUBSTITUTE =
+  /^(?:oat|haver|soy|soja|almond|amandel|coconut|kokos|rice|rijst)a?(?:milk|melk|drink)$/;
+const PLANT_MILKS = ['oat', 'haver', 'soy', 'soya', 'soja'];
+
+function mealFood(foodId: string, doubt: Doubt | null): MealFood[] {
+  const food = foodById(foodId);
+  return food
+    ? [{ foodId, groups: food.groups, doubt: food.class === 'doubtful' ? 'doubtfulFood' : doubt }]
+    : [];
+}
+
+/** The foods of each dish's usual recipe, less those that the name rules out. */
+function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[]): MealFood[] {
+  const ruledOut = new Set<string | undefined>();
+  for (const { zone, term } of pieces) {
+    const key = term?.key ?? '';
+    if (zone === 'statement') ruledOut.add(term?.food?.id);
+    else if (MILK_SUBSTITUTE.test(key) || PLANT_MILKS.includes(key)) ruledOut.add('milk');
+  }
+  const isLactoseFree = pieces.some(({ term }) => term?.id === 'lactose-free');
+
+  return ingredients.flatMap((ingredient) =>
+    ingredient.words.flatMap(({ term, isGuess }, at) => {
+      if (!term?.dish) return [];
+      const isGlutenFree = isSaidToBe('gluten-free', ingredient, at);
+      return [
+        ...term.dish.holds.flatMap((id) => mealFood(id, isGuess ? 'guessedSpelling' : null)),
+        ...term.dish.mayHold.flatMap((id) => mealFood(id, 'doubtfulFood')),
+      ].filter(
+        ({ foodId, groups }) =>
+          !ruledOut.has(foodId) &&
+          !(isGlutenFree && (foodId === 'wheat' || foodId === 'rye')) &&
+          !(isLactoseFree && groups.includes('lactose')),
+      );
+    }),
+  );
+}
+
+/** Whether every word is known as spelled, one names a food, and none leaves the recipe open. */
+function isExplained(words: readonly Piece[]): boolean {
+  const isOpen = (word: Piece): boolean =>
+    isUnknown(word) || word.isGuess || word.term?.role === 'vague' || word.term?.role === 'cue';
+  return words.some(({ term }) => isNoun(term) && term?.role !== 'form') && !words.some(isOpen);
+}
+
+/** The groups that a typed meal name shows, through the matcher that reads labels. */
 export function readMealName(name: string): MealReading {
-  const { foods, confidence } = readLabel(name.replace(/\s+/g, ','));
-  return mealReadingOf(foods, confidence === 1);
+  const pieces = recogniseWords(scanPieces(cutLabel(name).text));
+  // Of a label's statements a meal has only "without": "lekker uiensoep" is no serving advice.
+  const words = pieces.filter(({ term }) => term?.role !== 'cue' || term.id === 'without');
+  leaveOutStatements(words);
+  const ingredients = groupIngredients(words);
+  const named = findFoods(ingredients).map(({ food, doubt }) => ({
+    foodId: food.id,
+    groups: food.groups,
+    doubt,
+  }));
+  return mealReadingOf(
+    [...named, ...dishFoods(words, ingredients)],
+    isExplained(ingredients.flatMap((ingredient) => ingredient.words)),
+  );
 }

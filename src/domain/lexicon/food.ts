@@ -1,5 +1,6 @@
 import type { FodmapGroup } from '../fodmapGroups';
 import type { Language } from '../language';
+import type { SourceKey } from './sources';
 
 /** Potent foods count in small amounts, amount foods as a main ingredient; doubtful ones depend on form or portion. */
 export type FoodClass = 'potent' | 'amount' | 'doubtful';
@@ -15,7 +16,7 @@ export interface FoodEntry {
   /** Comma-separated names. The first is the one shown. */
   names: Record<Language, string>;
   reason: Record<Language, string>;
-  source: string;
+  source: SourceKey;
 }
 
 export interface Food extends FoodEntry {

@@ -1,164 +1,33 @@
 import type { Food, FoodEntry } from './food';
-
-export const FOOD_ENTRIES: readonly FoodEntry[] = [
-  {
-    id: 'onion',
-    groups: ['fructans'],
-    class: 'potent',
-    weight: 100,
-    names: { en: 'onion, onions', nl: 'ui, uien, uienpoeder, uiensoep' },
-    reason: { en: 'Holds fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'garlic',
-    groups: ['fructans'],
-    class: 'potent',
-    weight: 100,
-    names: { en: 'garlic', nl: 'knoflook, knoflookpoeder' },
-    reason: { en: 'Holds fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'inulin',
-    groups: ['fructans'],
-    class: 'potent',
-    weight: 100,
-    names: { en: 'inulin, chicory', nl: 'inuline, cichoreivezel' },
-    reason: { en: 'Holds fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'wheat',
-    groups: ['fructans'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'wheat, bread, pasta, spaghetti', nl: 'tarwe, tarwebloem, brood, boterham' },
-    reason: { en: 'Holds fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'milk',
-    groups: ['lactose'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'milk, cappuccino', nl: 'melk, melkpoeder' },
-    reason: { en: 'Holds lactose.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'yoghurt',
-    groups: ['lactose'],
-    class: 'amount',
-    weight: 50,
-    names: { en: 'yoghurt, yogurt', nl: 'yoghurt' },
-    reason: { en: 'Holds lactose.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'cream',
-    groups: ['lactose'],
-    class: 'doubtful',
-    weight: 30,
-    names: { en: 'cream', nl: 'room, slagroom' },
-    reason: { en: 'Holds lactose.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'apple',
-    groups: ['fructose', 'sorbitol'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'apple, apples', nl: 'appel, appels, appelsap' },
-    reason: { en: 'Holds fructose and sorbitol.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'pear',
-    groups: ['fructose', 'sorbitol'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'pear', nl: 'peer' },
-    reason: { en: 'Holds fructose and sorbitol.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'honey',
-    groups: ['fructose'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'honey', nl: 'honing' },
-    reason: { en: 'Holds fructose.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'beans',
-    groups: ['GOS', 'fructans'],
-    class: 'amount',
-    weight: 70,
-    names: { en: 'beans', nl: 'bonen' },
-    reason: { en: 'Holds GOS and fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'chickpea',
-    groups: ['GOS'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'chickpeas, hummus', nl: 'kikkererwten' },
-    reason: { en: 'Holds GOS.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'lentil',
-    groups: ['GOS'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'lentils', nl: 'linzen' },
-    reason: { en: 'Holds GOS.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'mushroom',
-    groups: ['mannitol'],
-    class: 'amount',
-    weight: 60,
-    names: { en: 'mushrooms, mushroom', nl: 'champignons' },
-    reason: { en: 'Holds mannitol.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'cauliflower',
-    groups: ['mannitol'],
-    class: 'amount',
-    weight: 50,
-    names: { en: 'cauliflower', nl: 'bloemkool' },
-    reason: { en: 'Holds mannitol.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'sorbitol',
-    groups: ['sorbitol'],
-    class: 'potent',
-    weight: 90,
-    names: { en: 'sorbitol, e420', nl: 'sorbitol' },
-    reason: { en: 'Holds sorbitol.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-  {
-    id: 'spices',
-    groups: ['fructans'],
-    class: 'doubtful',
-    weight: 5,
-    names: { en: 'spices', nl: 'specerijen, kruiden' },
-    reason: { en: 'Holds fructans.', nl: 'Bevat FODMAP’s.' },
-    source: 'MON21',
-  },
-];
+import { DAIRY } from './triggers/dairy';
+import { FRUIT } from './triggers/fruit';
+import { GRAINS } from './triggers/grains';
+import { PULSES_AND_NUTS } from './triggers/pulsesAndNuts';
+import { SEASONINGS } from './triggers/seasonings';
+import { SWEETENERS_AND_FIBRES } from './triggers/sweetenersAndFibres';
+import { VEGETABLES } from './triggers/vegetables';
 
 const firstName = (names: string): string => names.split(',', 1)[0] ?? names;
 
-export function foodById(id: string): Food | undefined {
-  const entry = FOOD_ENTRIES.find((food) => food.id === id);
-  return entry && { ...entry, name: { en: firstName(entry.names.en), nl: firstName(entry.names.nl) } };
+function withName(entry: FoodEntry): Food {
+  return { ...entry, name: { en: firstName(entry.names.en), nl: firstName(entry.names.nl) } };
 }
+
+export const FOODS: readonly Food[] = [
+  ...VEGETABLES,
+  ...GRAINS,
+  ...PULSES_AND_NUTS,
+  ...DAIRY,
+  ...FRUIT,
+  ...SWEETENERS_AND_FIBRES,
+  ...SEASONINGS,
+].map(withName);
+
+const FOODS_BY_ID = new Map(FOODS.map((food) => [food.id, food]));
+
+export function foodById(id: string): Food | undefined {
+  return FOODS_BY_ID.get(id);
+}
+
+/** A food of this weight or less is a trace or a mere possibility. */
+export const TRACE_WEIGHT = 10;

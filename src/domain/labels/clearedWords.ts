@@ -1,0 +1,147 @@
+import { CHEESE_MAKING, CLEARINGS, SHARED_ENDINGS, SPLIT_BY_LACTASE, YIELDS_TO } from '../lexicon/relations';
+import { isNoun, type Term } from '../lexicon/terms';
+import type { Ingredient } from './ingredients';
+import type { Piece } from './piece';
+
+/** How far a word's meaning reaches in a run of words that lost its commas. */
+const REACH = 4;
+
+const idOf = (word: Piece | undefined): string => word?.term?.id ?? '';
+const isLink = (word: Piece | undefined): boolean => idOf(word) === 'from' || idOf(word) === 'contains';
+const isForm = ({ term }: Piece): boolean => term?.role === 'form' || term?.id === 'flour';
+const isSkipped = ({ term }: Piece): boolean => term?.role === 'descriptor' || term?.role === 'glue';
+
+/** The nearest word in a direction that is more than a description. */
+function neighbour(words: readonly Piece[], at: number, step: 1 | -1): Piece | undefined {
+  for (let next = at + step; Math.abs(next - at) <= REACH; next += step) {
+    const word = words[next];
+    if (!word || word.term?.role !== 'descriptor') return word;
+  }
+  return undefined;
+}
+
+/** The word that says what the words before `end` are: "cheese" in "grated cheese powder". */
+function headOf(words: readonly Piece[], end: number = words.length): Term | null {
+  for (let at = end - 1; at >= Math.max(0, end - REACH); at--) {
+    const word = words[at] as Piece;
+    if (!isSkipped(word) && !isLink(word) && word.term?.role !== 'form') return word.term;
+  }
+  return null;
+}
+
+/** The ending that an ingredient shares with those after it: "zetmeel" in "tarwe-, mais- en rijstzetmeel". */
+function sharedEnding(ingredient: Ingredient): Piece | undefined {
+  let last: Ingredient | null = ingredient;
+  for (let count = 0; last?.tie && count < REACH; count++) last = last.next;
+  if (last === ingredient) return undefined;
+  const ending = last?.words.find((word, at) => at > 0 && (CLEARINGS[idOf(word)]?.inName || isForm(word)));
+  return ingredient.tie === 'hyphen' || SHARED_ENDINGS.includes(idOf(ending)) ? ending : undefined;
+}
+
+/** "wheat starch", "sojaolie". An English plural is a food of its own that lost its comma: "almonds oil". */
+function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean {
+  const { text } = ingredient.words[at] as Piece;
+  if (term.language === 'en' && text.endsWith('s')) return false;
+  const next = ingredient.words[at + 1] ?? sharedEnding(ingredient);
+  return CLEARINGS[idOf(next)]?.inName?.includes(term.id) ?? false;
+}
+
+function clearsNote(head: Term | null, term: Term, isBare: boolean): boolean {
+  if (!head) return false;
+  const { inNote, inRecipe } = CLEARINGS[head.id] ?? {};
+  if (inRecipe?.includes(term.id)) return true;
+  return isBare && ((head.role === 'food' && head.id === term.id) || (inNote?.includes(term.id) ?? false));
+}
+
+/** "dextrose (wheat)", "boter van melk", "soy sauce (soybeans, wheat)". */
+function isSourceInNote({ words, parent }: Ingredient, at: number, term: Term): boolean {
+  const isBare = !words.slice(at, at + 2).some(isForm);
+  const before = neighbour(words, at, -1);
+  if (before && isLink(before)) {
+    const link = words.lastIndexOf(before, at);
+    if (clearsNote(headOf(words, link), term, isBare)) return true;
+  }
+  if (!parent || at > REACH) return false;
+  const head = headOf(parent.words);
+  if (clearsNote(head, term, isBare)) return true;
+  // "soy sauce (wheat (wheat flour, iron))"
+  return head?.food === term.food && !!parent.parent && clearsNote(headOf(parent.parent.words), term, false);
+}
+
+/** "rice flour", "meel van rijst", "noodles (rice, water)", "gluten-free bread". */
+function yieldsToSource(ingredient: Ingredient, at: number, term: Term): boolean {
+  const sources = YIELDS_TO[term.id];
+  if (!sources) return false;
+  const { words, children } = ingredient;
+  const after = neighbour(words, at, 1);
+  const firstChild = children.find((child) => child.words.some((word) => isNoun(word.term)));
+  const named = [
+    neighbour(words, at, -1),
+    isLink(after) ? neighbour(words, words.indexOf(after as Piece, at), 1) : undefined,
+    !after || isForm(after) ? firstChild?.words.find((word) => isNoun(word.term)) : undefined,
+  ];
+  return named.some((word) => sources.includes(idOf(word))) || followsYielded(ingredient, at);
+}
+
+/** "rice flour noodles", "maïsgriesmeel". */
+function followsYielded(ingredient: Ingredient, at: number): boolean {
+  const [source, form] = [ingredient.words[at - 2], ingredient.words[at - 1]];
+  return !!form && isForm(form) && (YIELDS_TO.bakery?.includes(idOf(source)) ?? false);
+}
+
+/** Whether "lactose-free" or "gluten-free" is said of the word, before it, after it or in brackets. */
+export function isSaidToBe(claim: string, { words, children }: Ingredient, at: number): boolean {
+  for (let before = at - 1; before >= Math.max(0, at - REACH); before--) {
+    const word = words[before] as Piece;
+    if (idOf(word) === claim) return true;
+    if (word.term?.food?.id === words[at]?.term?.food?.id || word.term?.food?.groups[0] === 'lactose') break;
+  }
+  if (idOf(words[at + 1]) === claim && at + 2 === words.length) return true;
+  return children.some((child) => child.words.length === 1 && idOf(child.words[0]) === claim);
+}
+
+const namesAny = ({ words }: Ingredient, id: string): boolean => words.some((word) => idOf(word) === id);
+
+/** The lactose foods of one list that its rennet or lactase leaves low. */
+function curedInList(list: readonly Ingredient[]): Piece[] {
+  const wordsOf = (some: readonly Ingredient[], ids: readonly string[]): Piece[] =>
+    some.flatMap(({ words }) => words.filter((word) => ids.includes(idOf(word))));
+  const names = (ingredient: Ingredient, id: string): boolean =>
+    namesAny(ingredient, id) || ingredient.children.some((child) => namesAny(child, id));
+
+  if (list.some((ingredient) => names(ingredient, 'lactase'))) return wordsOf(list, SPLIT_BY_LACTASE);
+  const end = list.findIndex(({ words }) =>
+    words.some(
+      (word) => isNoun(word.term) && word.term?.role !== 'form' && !CHEESE_MAKING.includes(idOf(word)),
+    ),
+  );
+  const cheese = end < 0 ? list : list.slice(0, end);
+  const has = (id: string): boolean => cheese.some((ingredient) => names(ingredient, id));
+  const isSalted = cheese.some(({ words }) => words.some((word) => word.term?.key.endsWith('salt')));
+  return has('rennet') || (has('enzyme') && isSalted) ? wordsOf(cheese, ['milk']) : [];
+}
+
+/** The trigger words that their neighbours show to be no trigger here. */
+export function clearedWords(ingredients: readonly Ingredient[]): Set<Piece> {
+  const cleared = new Set<Piece>();
+  const listsWithMilk = new Set<readonly Ingredient[]>();
+  for (const ingredient of ingredients) {
+    ingredient.words.forEach((word, at) => {
+      const { term } = word;
+      if (!term?.food) return;
+      const hasLactose = term.food.groups[0] === 'lactose';
+      if (hasLactose) listsWithMilk.add(ingredient.siblings);
+      if (
+        isSourceInName(ingredient, at, term) ||
+        isSourceInNote(ingredient, at, term) ||
+        yieldsToSource(ingredient, at, term) ||
+        (hasLactose && isSaidToBe('lactose-free', ingredient, at)) ||
+        (term.role === 'generic' && isSaidToBe('gluten-free', ingredient, at))
+      ) {
+        cleared.add(word);
+      }
+    });
+  }
+  for (const list of listsWithMilk) for (const word of curedInList(list)) cleared.add(word);
+  return cleared;
+}

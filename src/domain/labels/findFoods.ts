@@ -1,0 +1,86 @@
+import type { Food } from '../lexicon/food';
+import { CLEARINGS, SAVOURY, SWEET } from '../lexicon/relations';
+import { clearedWords } from './clearedWords';
+import type { Ingredient } from './ingredients';
+import type { Doubt } from './labelReading';
+import { isUnknown, type Piece } from './piece';
+
+/** One mention of a trigger food. */
+export interface Mention {
+  food: Food;
+  ingredient: Ingredient;
+  /** The word that names the food. */
+  name: Piece;
+  /** The name with the words that describe it. */
+  words: readonly Piece[];
+  doubt: Doubt | null;
+}
+
+/** Up to this many words with one food among them read as one name: "organic chicken stock". */
+const MAX_NAME_WORDS = 5;
+
+/** Plainly savoury: meat, fish, cheese, potato, tomato or a savoury seasoning comes before any sugar or sweetener. */
+function isSavoury(ingredients: readonly Ingredient[]): boolean {
+  for (const { words, zone } of ingredients) {
+    if (zone !== 'list') continue;
+    for (let at = 0; at < words.length; at++) {
+      const id = words[at]?.term?.id ?? '';
+      const nextId = words[at + 1]?.term?.id ?? '';
+      if (SWEET.includes(id)) return false;
+      // Potato starch and fish oil say nothing about the taste.
+      if (SAVOURY.includes(id) && (nextId === 'flavouring' || !CLEARINGS[nextId]?.inName)) return true;
+    }
+  }
+  return false;
+}
+
+function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {
+  if (isGuess || term?.language === 'foreign' || zone === 'foreignSection') return 'guessedSpelling';
+  if (zone === 'title') return 'beforeHeading';
+  return food.class === 'doubtful' ? 'doubtfulFood' : null;
+}
+
+/** The stretch around a name that belongs to it, so that a lost comma still gives each food its own token. */
+function wordsAround(
+  words: readonly Piece[],
+  at: number,
+  from: number,
+  cleared: Set<Piece>,
+): [number, number] {
+  const { term, start: nameStart } = words[at] as Piece;
+  let [start, end] = [at, at + 1];
+  const isSameWord = (word: Piece): boolean => word.start === nameStart && !word.term?.food;
+  const leads = (word: Piece): boolean => isSameWord(word) || word.term?.role === 'descriptor';
+  const trails = (word: Piece): boolean =>
+    isSameWord(word) ||
+    word.term?.role === 'form' ||
+    word.term?.food === term?.food ||
+    (word.term?.role === 'generic' && cleared.has(word));
+  while (start > from && leads(words[start - 1] as Piece)) start--;
+  while (end < words.length && trails(words[end] as Piece)) end++;
+  return [start, end];
+}
+
+/** Every trigger food that the ingredients name and nothing clears. */
+export function findFoods(ingredients: readonly Ingredient[]): Mention[] {
+  const cleared = clearedWords(ingredients);
+  const countsFlavouring = isSavoury(ingredients);
+  const mentions: Mention[] = [];
+
+  for (const ingredient of ingredients) {
+    const { words } = ingredient;
+    const firstMention = mentions.length;
+    let taken = 0;
+    for (let at = 0; at < words.length; at++) {
+      const name = words[at] as Piece;
+      const food = name.term?.food;
+      if (!food || cleared.has(name) || (food.id === 'flavouring' && !countsFlavouring)) continue;
+      const [start, end] = wordsAround(words, at, taken, cleared);
+      mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
+      at = (taken = end) - 1;
+    }
+    const only = mentions.length === firstMention + 1 ? mentions[firstMention] : undefined;
+    if (only && words.length <= MAX_NAME_WORDS && !words.some(isUnknown)) only.words = words;
+  }
+  return mentions;
+}

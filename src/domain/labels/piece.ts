@@ -1,0 +1,53 @@
+import type { Term } from '../lexicon/terms';
+
+export type PieceType =
+  | 'word'
+  | 'number'
+  | 'percentage'
+  /** A comma, semicolon, slash, bullet or the like. */
+  | 'comma'
+  /** A line break in a text without commas. */
+  | 'lineBreak'
+  /** A dash with space around it. */
+  | 'dash'
+  /** A hyphen that touches a word. */
+  | 'hyphen'
+  /** The hyphen of a shared ending: "tarwe- en maiszetmeel". */
+  | 'openHyphen'
+  | 'colon'
+  /** "2% or less of", which opens the small ingredients. */
+  | 'minorList'
+  | 'stop'
+  | 'open'
+  | 'close';
+
+/** The part of a label that a piece belongs to. Only the list counts towards the confidence. */
+export type Zone = 'list' | 'statement' | 'title' | 'otherSection' | 'foreignSection';
+
+/** A word or sign of a label. The parts of a compound word share its `start` and `end`. */
+export interface Piece {
+  type: PieceType;
+  /** Without case, accents or allergen marks. */
+  text: string;
+  start: number;
+  end: number;
+  /** Null for a sign or an unknown word. */
+  term: Term | null;
+  isGuess: boolean;
+  zone: Zone;
+}
+
+export function createPiece(
+  type: PieceType,
+  text: string,
+  start: number,
+  end: number,
+  term: Term | null = null,
+  isGuess: boolean = false,
+): Piece {
+  return { type, text, start, end, term, isGuess, zone: 'list' };
+}
+
+/** Whether it is a word that explains nothing: not in the lexicon, or foreign. */
+export const isUnknown = ({ type, term }: Piece): boolean =>
+  type === 'word' && (term === null || term.role === 'other');

@@ -1,0 +1,111 @@
+import { distance } from 'fastest-levenshtein';
+import { findTerm, termIndex, type Term } from '../lexicon/terms';
+
+/** Under this length only look-alike characters are repaired: silk is not milk. */
+export const MIN_REPAIR_LENGTH = 5;
+const TWO_SLIPS_FROM = 10;
+
+/** What text recognition prints, and what stood there. */
+const LOOK_ALIKE_LETTERS = [
+  ['l', 'i'],
+  ['i', 'l'],
+  ['rn', 'm'],
+  ['m', 'rn'],
+  ['vv', 'w'],
+  ['ii', 'u'],
+] as const;
+const LOOK_ALIKE_SIGNS: Readonly<Record<string, string>> = {
+  0: 'o',
+  3: 'e',
+  4: 'a',
+  5: 's',
+  8: 'b',
+  9: 'g',
+  '@': 'a',
+  $: 's',
+};
+
+/** The word with its digits and signs read as letters: one spelling, or two where a stroke can be l or i. */
+export function withLettersForSigns(word: string): string[] {
+  const lettered = word.replace(/[034589@$]/g, (sign) => LOOK_ALIKE_SIGNS[sign] ?? sign);
+  return /[1!|]/.test(lettered) ? ['l', 'i'].map((letter) => lettered.replace(/[1!|]/g, letter)) : [lettered];
+}
+
+function lookAlikeSpellings(word: string): string[] {
+  const spellings: string[] = [];
+  for (const [printed, meant] of LOOK_ALIKE_LETTERS) {
+    for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
+      spellings.push(word.slice(0, at) + meant + word.slice(at + printed.length));
+    }
+  }
+  return spellings;
+}
+
+// One slip leaves the start or the end of a word whole, so only terms that share one are compared.
+const edgeLength = (length: number): number => Math.min(4, Math.floor((length - 1) / 2));
+const startOf = (word: string, length: number): string => word.slice(0, edgeLength(length)) + length;
+const endOf = (word: string, length: number): string => length + word.slice(-edgeLength(length));
+
+let termsByEdge: Map<string, Term[]> | undefined;
+
+function indexEdges(): Map<string, Term[]> {
+  const index = new Map<string, Term[]>();
+  const add = (edge: string, term: Term): void => {
+    const terms = index.get(edge);
+    if (terms) terms.push(term);
+    else index.set(edge, [term]);
+  };
+  for (const term of termIndex().values()) {
+    const { key, role, language } = term;
+    if (key.length < MIN_REPAIR_LENGTH || role === 'other') continue;
+    if (language === 'foreign' && role !== 'heading' && role !== 'cue') continue;
+    add(startOf(key, key.length), term);
+    add(endOf(key, key.length), term);
+  }
+  return index;
+}
+
+/** Two neighbouring letters swapped are one slip. */
+function slipsBetween(word: string, key: string): number {
+  const slips = distance(word, key);
+  if (slips !== 2 || word.length !== key.length) return slips;
+  let at = 0;
+  while (word[at] === key[at]) at++;
+  return word[at] === key[at + 1] && word[at + 1] === key[at] && word.endsWith(key.slice(at + 2)) ? 1 : 2;
+}
+
+function nearestTerms(word: string): Term[] {
+  const index = (termsByEdge ??= indexEdges());
+  const allowed = word.length >= TWO_SLIPS_FROM ? 2 : 1;
+  let nearest: Term[] = [];
+  let fewest = allowed;
+  const compare = (term: Term): void => {
+    const slips = slipsBetween(word, term.key);
+    if (slips < fewest) [nearest, fewest] = [[], slips];
+    if (slips === fewest) nearest.push(term);
+  };
+  for (let length = word.length - allowed; length <= word.length + allowed; length++) {
+    index.get(startOf(word, length))?.forEach(compare);
+    index.get(endOf(word, length))?.forEach(compare);
+  }
+  return nearest;
+}
+
+/** The one reading that the terms agree on. Which of several plain words it was makes no difference. */
+function agreedTerm(terms: readonly Term[]): Term | undefined {
+  const [first] = terms;
+  return terms.every((term) => term.food === first?.food) ? first : undefined;
+}
+
+/** The term that a word gives with one look-alike character put right. */
+export function repairLookAlike(word: string): Term | undefined {
+  const terms = lookAlikeSpellings(word).map(findTerm);
+  return agreedTerm(terms.filter((term): term is Term => term !== undefined && term.language !== 'foreign'));
+}
+
+/** The term that a word is one slip away from, or two in a long word. */
+export function repairSlip(word: string): Term | undefined {
+  const nearest = nearestTerms(word);
+  const isPlural = nearest.length === 0 && word.length > MIN_REPAIR_LENGTH && word.endsWith('s');
+  return agreedTerm(isPlural ? nearestTerms(word.slice(0, -1)) : nearest);
+}

@@ -1,0 +1,87 @@
+import { foldText } from '../text/foldText';
+import { createPiece, type Piece, type PieceType } from './piece';
+
+/** Stands in for allergen marks, accents and invisible characters, which are no part of a word. */
+const SKIP = '_';
+const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
+const AMOUNT = '\\d{1,4}(?:[.,]\\d{1,3})?';
+const PERCENT = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
+
+const PATTERNS: readonly (readonly [PieceType | 'eNumber' | 'and' | 'skip', string])[] = [
+  ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})`],
+  ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?\\d[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
+  ['minorList', `(?:less\\s+than|minder\\s+dan)\\s*${PERCENT}|${PERCENT}\\s*or\\s+less`],
+  // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
+  [
+    'word',
+    `(?:[01358|](?=[a-z]{2}))?[${LETTER}](?:[${LETTER}_]|[\\d!|@$']{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
+  ],
+  ['percentage', PERCENT],
+  ['number', '\\d+(?:[.,]\\d+)?'],
+  ['comma', '[,;/\\\\|•+=]'],
+  ['open', '[([{]'],
+  ['close', '[)\\]}]'],
+  ['stop', '[.!?]'],
+  ['colon', ':'],
+  ['and', '&(?:amp;)?'],
+  ['openHyphen', '-(?=\\s*[,/&]|\\s+(?:en|of|and|or)\\b)'],
+  ['dash', '-'],
+  ['lineBreak', '[\\n\\r\\t]'],
+];
+const PIECE = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
+
+function foldCharacter(character: string): string {
+  if (/[\p{M}\p{Cf}]/u.test(character)) return SKIP;
+  if (/[‐-―−]/.test(character)) return '-';
+  if (/[‘’´ʼ]/.test(character)) return "'";
+  if (/[·‣∙▪■●◦、]/.test(character)) return '•';
+  if (/[\u0085\u2028\u2029]/.test(character)) return '\n';
+  if (/[¹²³ªº™]/.test(character)) return ' ';
+  const folded = foldText(character) || ' ';
+  return folded.length === 1 ? folded : character;
+}
+
+/** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
+function foldInPlace(text: string): string {
+  const folded = new Map<string, string>();
+  return text
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g, (character) => {
+      if (!folded.has(character))
+        folded.set(character, foldCharacter(character).padEnd(character.length, SKIP));
+      return folded.get(character) ?? character;
+    })
+    .toLowerCase();
+}
+
+const cleanWord = (word: string): string =>
+  /[^a-z]/.test(word) ? foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss') : word;
+
+/** Cuts a text into words and signs. */
+export function scanPieces(text: string): Piece[] {
+  const folded = foldInPlace(text);
+  const wrapsLines = /\D,|,\D/.test(folded);
+  const pieces: Piece[] = [];
+
+  PIECE.lastIndex = 0;
+  for (let match = PIECE.exec(folded); match; match = PIECE.exec(folded)) {
+    let group = 1;
+    while (match[group] === undefined) group++;
+    const type = PATTERNS[group - 1]?.[0] ?? 'skip';
+    const [printed, start, end] = [match[0], match.index, PIECE.lastIndex];
+
+    if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
+    else if (type === 'and') pieces.push(createPiece('word', 'and', start, end));
+    else if (type === 'eNumber') {
+      const digits = /\d[\do]+/.exec(printed)?.[0].replace(/o/g, '0');
+      pieces.push(createPiece('word', `e${digits}`, start, end));
+    } else if (type === 'dash') {
+      const touchesWord = /[a-z\d_]/.test(folded.charAt(start - 1));
+      pieces.push(createPiece(touchesWord ? 'hyphen' : 'dash', printed, start, end));
+    } else if (type === 'lineBreak') {
+      const previous = pieces[pieces.length - 1]?.type;
+      const continues = previous === 'hyphen' || previous === 'lineBreak' || previous === 'colon';
+      if (!wrapsLines && !continues) pieces.push(createPiece(type, printed, start, end));
+    } else if (type !== 'skip') pieces.push(createPiece(type, printed, start, end));
+  }
+  return pieces;
+}

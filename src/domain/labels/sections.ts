@@ -1,0 +1,94 @@
+import type { Language } from '../language';
+import { isNoun } from '../lexicon/terms';
+import type { Piece } from './piece';
+
+type SectionLanguage = Language | 'foreign';
+
+/** A sentence, or the stretch from one heading to the next. */
+interface Segment {
+  pieces: Piece[];
+  language: SectionLanguage | null;
+  /** Its words outside statements. */
+  size: number;
+}
+
+/** One word of another language, such as a product name, does not make a section. */
+const MIN_VOTES = 2;
+/** A Dutch or English section much shorter than a foreign one is a fragment, and cannot stand for the pack. */
+const MIN_SHARE_OF_FOREIGN = 1 / 3;
+
+function languageOf(pieces: readonly Piece[]): SectionLanguage | null {
+  const votes = { nl: 0, en: 0, foreign: 0, shared: 0 };
+  let lastStart = -1;
+  for (const { term, isGuess, start } of pieces) {
+    const isHeading = term?.role === 'heading';
+    if (term && (isHeading || !isGuess) && start !== lastStart)
+      votes[term.language] += isHeading ? MIN_VOTES : 1;
+    lastStart = start;
+  }
+  const own = votes.nl >= votes.en ? 'nl' : 'en';
+  const language = votes.foreign > votes[own] ? 'foreign' : own;
+  return votes[language] >= MIN_VOTES ? language : null;
+}
+
+function segmentsOf(pieces: readonly Piece[]): Segment[] {
+  const segments: Segment[] = [];
+  let segment: Segment | undefined;
+  for (const piece of pieces) {
+    if (!segment || piece.term?.role === 'heading') {
+      segments.push((segment = { pieces: [], language: null, size: 0 }));
+    }
+    segment.pieces.push(piece);
+    if (piece.type === 'word' && piece.zone === 'list') segment.size++;
+    if (piece.type === 'stop') segment = undefined;
+  }
+  let language: SectionLanguage | null = null;
+  for (const each of segments) {
+    const isNewList = each.pieces[0]?.term?.role === 'heading';
+    each.language = language = languageOf(each.pieces) ?? (isNewList ? null : language);
+  }
+  return segments;
+}
+
+/** Keeps the fuller of the Dutch and English sections as the list. A text with neither is read whole. */
+function chooseLanguage(pieces: readonly Piece[]): void {
+  const segments = segmentsOf(pieces);
+  const size = { nl: 0, en: 0, foreign: 0 };
+  for (const segment of segments) {
+    if (segment.language === 'foreign') size.foreign = Math.max(size.foreign, segment.size);
+    else if (segment.language) size[segment.language] += segment.size;
+  }
+  const chosen = size.nl >= size.en ? 'nl' : 'en';
+  if (size[chosen] === 0 || size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return;
+
+  for (const segment of segments) {
+    if (segment.language === null || segment.language === chosen) continue;
+    const zone = segment.language === 'foreign' ? 'foreignSection' : 'otherSection';
+    for (const piece of segment.pieces) if (piece.zone === 'list') piece.zone = zone;
+  }
+}
+
+/** The word "ingredients" that opens the list, not one in a footnote or inside brackets. */
+function headingIndex(pieces: readonly Piece[]): number {
+  let lastIngredient = pieces.length - 1;
+  const isIngredient = (piece?: Piece): boolean => piece?.zone === 'list' && isNoun(piece.term);
+  while (lastIngredient >= 0 && !isIngredient(pieces[lastIngredient])) lastIngredient--;
+
+  let depth = 0;
+  return pieces.findIndex(({ type, term, zone }, at) => {
+    if (type === 'open') depth++;
+    else if (type === 'close' || type === 'stop') depth = type === 'stop' ? 0 : Math.max(0, depth - 1);
+    if (term?.role !== 'heading' || zone !== 'list' || depth > 0 || at > lastIngredient) return false;
+    const before = pieces[at - 1];
+    const isInPhrase = before?.type === 'comma' || ['descriptor', 'glue'].includes(before?.term?.role ?? '');
+    return pieces[at + 1]?.type === 'colon' || !isInPhrase;
+  });
+}
+
+/** Moves other languages, and what stands before the heading, out of the list. */
+export function leaveOutOtherSections(pieces: readonly Piece[]): void {
+  chooseLanguage(pieces);
+  for (const piece of pieces.slice(0, Math.max(0, headingIndex(pieces)))) {
+    if (piece.zone === 'list') piece.zone = 'title';
+  }
+}

@@ -1,0 +1,187 @@
+import { FRUIT } from './triggers/fruit';
+
+// How neighbouring words change each other. Every id is that of a food or a word list.
+
+/** The sources that a food's making leaves without their FODMAPs. Onion and garlic are never among them. */
+export interface Clearing {
+  /** Cleared when they stand right before it: wheat starch, tarwezetmeel. */
+  inName?: readonly string[];
+  /** Cleared when named bare after it: dextrose (wheat), boter van melk. */
+  inNote?: readonly string[];
+  /** Cleared in any form in its sub-list: soy sauce (soybeans, wheat flour). */
+  inRecipe?: readonly string[];
+}
+
+const CEREALS = ['wheat', 'rye', 'barley', 'spelt', 'kamut', 'oats'];
+const MALTS = ['malted-barley', 'malt-extract'];
+const SOY = ['soy', 'soybean'];
+const PULSES = ['pea', 'split-pea', 'beans', 'chickpea', 'lentil', 'lupin'];
+const NUTS = ['almond', 'hazelnut', 'cashew', 'pistachio', 'coconut'];
+const FRUITS = FRUIT.map((food) => food.id);
+
+/** What the law makes a label name in brackets, however little of it is left. */
+const ALLERGEN_SOURCES = [...CEREALS, ...SOY, 'milk', 'celery', 'celery-seasoning', 'lupin'];
+const TASTES = [
+  ...FRUITS,
+  ...NUTS,
+  ...MALTS,
+  'honey',
+  'milk',
+  'cream',
+  'yoghurt',
+  'milk-chocolate',
+  'mushroom',
+];
+
+const madeFrom = (...sources: string[]): Clearing => ({ inName: sources, inNote: sources });
+const ADDITIVE: Clearing = { inNote: ALLERGEN_SOURCES };
+const MILK_PRODUCT: Clearing = { inNote: ['milk'] };
+const SET_MILK: Clearing = { inName: ['milk'], inRecipe: ['milk'] };
+const FLAVOUR: Clearing = { inName: TASTES, inNote: [...ALLERGEN_SOURCES, ...TASTES] };
+
+export const CLEARINGS: Readonly<Record<string, Clearing>> = {
+  starch: madeFrom(...CEREALS, ...PULSES, 'sweet-potato'),
+  glucose: madeFrom('wheat', 'barley'),
+  'glucose-fructose-syrup': madeFrom('wheat'),
+  'fructose-syrup': madeFrom('wheat'),
+  gluten: madeFrom(...CEREALS),
+  protein: madeFrom(...CEREALS),
+  fibre: madeFrom('wheat', 'oats', 'pea', 'soy'),
+  oil: madeFrom(...SOY, ...NUTS, 'wheat', 'avocado', 'apricot', 'grape', 'spices'),
+  lecithin: madeFrom(...SOY),
+  pectin: madeFrom('apple'),
+  vinegar: { inName: [...CEREALS, ...MALTS, ...FRUITS], inRecipe: [...CEREALS, ...MALTS, 'apple', 'grape'] },
+  spirit: { inNote: [...CEREALS, ...MALTS] },
+  sugar: { inName: ['beetroot'], inNote: ['beetroot', 'wheat'] },
+  'soy-sauce': { inRecipe: [...SOY, 'wheat', 'flour', 'hydrolysed-soy'] },
+  tofu: { inName: ['soy'], inRecipe: SOY },
+  butter: { inRecipe: ['milk', 'cream'] },
+  cheese: SET_MILK,
+  casein: madeFrom('milk', 'milk-protein'),
+  culture: { inName: ['milk', 'yoghurt'], inNote: ALLERGEN_SOURCES },
+  colour: { inNote: [...ALLERGEN_SOURCES, 'amaranth'] },
+  flavouring: FLAVOUR,
+  flavoured: { inName: TASTES },
+  additive: ADDITIVE,
+  function: ADDITIVE,
+  sweetener: ADDITIVE,
+  enzyme: ADDITIVE,
+  rennet: ADDITIVE,
+  yeast: ADDITIVE,
+  'yeast-extract': ADDITIVE,
+  spices: { inNote: ['celery', 'celery-seasoning'] },
+
+  // These foods are counted themselves, so their source would be the same food a second time.
+  yoghurt: SET_MILK,
+  buttermilk: SET_MILK,
+  quark: SET_MILK,
+  'fresh-cheese': SET_MILK,
+  cream: { inName: ['milk'], inNote: ['milk'] },
+  'condensed-milk': { inRecipe: ['milk'] },
+  'milk-powder': MILK_PRODUCT,
+  'milk-protein': MILK_PRODUCT,
+  whey: MILK_PRODUCT,
+  'whey-protein': MILK_PRODUCT,
+  lactose: MILK_PRODUCT,
+  'galacto-oligosaccharides': MILK_PRODUCT,
+  lactitol: MILK_PRODUCT,
+  'look-alike': MILK_PRODUCT,
+  soybean: { inNote: ['soy'] },
+  soy: { inNote: ['soybean'] },
+  'hydrolysed-soy': { inNote: SOY },
+  sourdough: madeFrom('wheat', 'spelt'),
+  'malted-barley': { inNote: ['barley'] },
+  'malt-extract': { inNote: ['barley', 'malted-barley'] },
+  spelt: { inNote: ['wheat'] },
+  kamut: { inNote: ['wheat'] },
+  inulin: { inName: ['agave'], inNote: ['agave'] },
+  oligofructose: { inNote: ['inulin'] },
+};
+
+const STAPLES = ['starchy', ...CEREALS.filter((id) => id !== 'oats'), 'sourdough', 'amaranth'];
+const MILLED = [...STAPLES, ...PULSES, ...SOY, ...NUTS, ...MALTS, 'oats', 'potato', 'sweet-potato', 'seed'];
+
+/** A word that is no trigger of its own once one of these sources is named with it: rice flour, citrus fibre. */
+export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
+  flour: [...MILLED, 'carob', 'banana', 'spice'],
+  pasta: [...MILLED, 'cocoa', 'spice', 'spices', 'garlic', 'date', 'fig'],
+  bakery: STAPLES,
+  fibre: [
+    ...MILLED,
+    ...FRUITS,
+    'fruity',
+    'vegetable',
+    'cocoa',
+    'additive',
+    'look-alike',
+    'inulin',
+    'oligofructose',
+  ],
+  flavouring: [...TASTES, 'fruity', 'cocoa', 'spice', 'butter'],
+};
+
+/** English leaves these shared endings without a hyphen: soybean and palm oil. */
+export const SHARED_ENDINGS: readonly string[] = ['oil', 'starch', 'lecithin'];
+
+/** What stands beside the milk in a list for ripened cheese. */
+export const CHEESE_MAKING: readonly string[] = [
+  'milk',
+  'cream',
+  'cheese',
+  'water',
+  'culture',
+  'rennet',
+  'enzyme',
+  'additive',
+  'function',
+  'colour',
+];
+
+/** Added lactase splits the lactose of these. */
+export const SPLIT_BY_LACTASE: readonly string[] = ['milk', 'cream', 'yoghurt', 'buttermilk', 'quark'];
+
+/** A list that names one of these before any sugar or sweetener is plainly savoury. */
+export const SAVOURY: readonly string[] = [
+  'savoury',
+  'potato',
+  'cheese',
+  'onion',
+  'garlic',
+  'shallot',
+  'leek',
+  'spring-onion',
+  'mushroom',
+  'celery',
+  'celery-seasoning',
+  'stock',
+  'dried-vegetables',
+  'tomato-paste',
+  'yeast-extract',
+  'soy-sauce',
+  'tofu',
+];
+
+export const SWEET: readonly string[] = [
+  'sugar',
+  'sweetener',
+  'honey',
+  'agave',
+  'fructose',
+  'fructose-syrup',
+  'glucose-fructose-syrup',
+  'sorbitol',
+  'maltitol',
+  'isomalt',
+  'xylitol',
+];
+
+/** Foods that allergen statements name. */
+export const ALLERGEN_FOODS: readonly string[] = [...ALLERGEN_SOURCES, ...NUTS, 'lactose', 'milk-protein'];
+
+/** The other words of allergen statements that name an ingredient. */
+export const ALLERGEN_WORDS = `gluten, nut, peanut, groundnut, walnut, pecan, macadamia, brazil nut, pine nut, egg,
+  fish, shellfish, crustacean, mollusc, mollusk, shrimp, prawn, crab, mustard, sesame, seed, sulphite, sulfite,
+  sulphur, sulfur, dioxide, cereal, grain, protein, product, derivative, shell, piece, noot, noten, schaalvruchten,
+  pinda, aardnoot, aardnoten, arachide, walnoot, walnoten, pecannoten, paranoten, ei, eieren, vis, schaaldieren,
+  weekdieren, schelpdieren, mosterd, sesam, zaad, zaden, sulfiet, zwavel, graan, granen, eiwit, producten,
+  bestanddelen`;

@@ -1,0 +1,124 @@
+import { LANGUAGES, type Language } from '../language';
+import { foldText } from '../text/foldText';
+import type { Dish } from './dish';
+import { BREAD_AND_SWEETS } from './dishes/breadAndSweets';
+import { SAVOURY_DISHES } from './dishes/savouryDishes';
+import type { Food } from './food';
+import { foodById, FOODS } from './foods';
+import type { Role } from './wordList';
+import { ADDITIVES } from './words/additives';
+import { CONNECTIVES } from './words/connectives';
+import { DESCRIPTIONS } from './words/descriptions';
+import { FOREIGN_FOOD_NAMES, FOREIGN_WORDS } from './words/foreignWords';
+import { GENERIC_WORDS } from './words/genericWords';
+import { LOOK_ALIKES } from './words/lookAlikes';
+import { OTHER_WORDS } from './words/otherWords';
+import { PLAIN_FOODS } from './words/plainFoods';
+import { STATEMENT_CUES } from './words/statementCues';
+
+export type TermLanguage = Language | 'foreign' | 'shared';
+
+export interface Meaning {
+  /** The id of the food or word list. */
+  id: string;
+  role: Role;
+  food: Food | null;
+  dish: Dish | null;
+}
+
+/** One name of the lexicon. */
+export interface Term extends Meaning {
+  /** The name without case, accents, spaces or hyphens, so that "melk poeder" is "melkpoeder". */
+  key: string;
+  language: TermLanguage;
+}
+
+export function keysOf(names: string): string[] {
+  return foldText(names)
+    .replace(/ß/g, 'ss')
+    .replace(/[^a-z0-9,\u00e0-\u024f]+/g, '')
+    .split(',');
+}
+
+/** Calls `visit` for every list of names in the lexicon, trigger foods first. */
+export function visitNames(visit: (meaning: Meaning, names: string, language: TermLanguage) => void): void {
+  const visitBoth = (meaning: Meaning, names: Record<Language, string>): void =>
+    LANGUAGES.forEach((language) => visit(meaning, names[language], language));
+
+  for (const food of FOODS) {
+    const meaning: Meaning = { id: food.id, role: 'food', food, dish: null };
+    visitBoth(meaning, food.names);
+    const foreignNames = FOREIGN_FOOD_NAMES[food.id];
+    if (foreignNames) visit(meaning, foreignNames, 'foreign');
+  }
+  for (const { id, role, names } of [
+    ...GENERIC_WORDS,
+    ...LOOK_ALIKES,
+    ...PLAIN_FOODS,
+    ...ADDITIVES,
+    ...DESCRIPTIONS,
+    ...CONNECTIVES,
+    ...STATEMENT_CUES,
+    ...OTHER_WORDS,
+  ]) {
+    visitBoth({ id, role, food: role === 'generic' ? (foodById('wheat') ?? null) : null, dish: null }, names);
+  }
+  for (const dish of [...BREAD_AND_SWEETS, ...SAVOURY_DISHES]) {
+    visitBoth({ id: 'dish', role: 'dish', food: null, dish }, dish.names);
+  }
+  for (const { id, role, names } of FOREIGN_WORDS)
+    visit({ id, role, food: null, dish: null }, names, 'foreign');
+}
+
+let index: Map<string, Term> | undefined;
+
+/** Every name by its key. Built on first use, so that it costs nothing at start-up. */
+export function termIndex(): ReadonlyMap<string, Term> {
+  if (index) return index;
+  const terms = new Map<string, Term>();
+  visitNames(({ id, role, food, dish }, names, language) => {
+    for (const key of keysOf(names)) {
+      const known = terms.get(key);
+      if (!known) terms.set(key, { id, role, food, dish, key, language });
+      else if (known.language !== language) known.language = 'shared';
+    }
+  });
+  return (index = terms);
+}
+
+const NOUN_ROLES: ReadonlySet<Role> = new Set(['food', 'generic', 'plain', 'form', 'vague', 'dish']);
+
+export const isNoun = (term: Term | null | undefined): boolean => !!term && NOUN_ROLES.has(term.role);
+
+/** Plurals, Dutch diminutives and inflections by their last letter, each with what it stands in for. */
+const ENDINGS: Readonly<Record<string, readonly (readonly [ending: string, stem: string])[]>> = {
+  s: [
+    ['s', ''],
+    ['es', ''],
+    ['ies', 'y'],
+    ['jes', ''],
+    ['tjes', ''],
+  ],
+  n: [['en', '']],
+  e: [
+    ['je', ''],
+    ['tje', ''],
+    ['e', ''],
+  ],
+};
+
+/** The term for a key, or for its stem. */
+export function findTerm(key: string): Term | undefined {
+  const terms = termIndex();
+  const exact = terms.get(key);
+  if (exact || key.length < 4) return exact;
+  const endings = ENDINGS[key.charAt(key.length - 1)];
+  if (!endings) return undefined;
+  for (const [ending, stem] of endings) {
+    if (!key.endsWith(ending) || key.length - ending.length < 3) continue;
+    const term = terms.get(key.slice(0, -ending.length) + stem);
+    if (!term || (ending === 'en' && term.language === 'en')) continue;
+    if (ending === 'e' ? term.role === 'descriptor' : isNoun(term) || term.role === 'other') return term;
+  }
+  return undefined;
+}

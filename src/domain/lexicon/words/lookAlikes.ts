@@ -1,0 +1,182 @@
+import type { WordList } from '../wordList';
+
+/**
+ * Foods whose name holds a trigger's, and foods that their making leaves low.
+ * `relations.ts` says what each clears.
+ */
+export const LOOK_ALIKES: readonly WordList[] = [
+  {
+    id: 'look-alike',
+    role: 'plain',
+    names: {
+      en: `acerola cherry, apple wood, apricot kernel, barley grass, bean sprout, beet red, beetroot red,
+        blackcurrant, buckwheat groats, cacao bean, celeriac, celery root, celery seed, cherry pepper,
+        cherry wood, cocoa bean, coconut aminos, coconut blossom, coconut nectar, coconut palm sugar,
+        coconut sugar, coffee bean, cream of tartar, custard apple, fine bean, french bean, garlic chives,
+        garlic infused oil, garlic infused olive oil, garlic oil, grape seed, grape skin, green bean,
+        hemp milk, honeybush, honeycomb, honeydew, honeysuckle, isomaltulose, jelly bean, leek leaves,
+        mangosteen, milk thistle, mung bean sprout, onion oil, onion seed, oyster mushroom, pineapple,
+        plant milk, pomegranate, prickly pear, redcurrant, rice drink, rice milk, runner bean, spearmint,
+        spring onion greens, spring onion tops, string bean, sugar beet, tonka bean, vanilla bean,
+        water chestnut, wheatgrass, whey isolate, whey protein isolate`,
+      nl: `abrikozenpit, abrikozenpitten, acerolakers, appelbes, appelbessen, appelsien, bietenrood,
+        bonenkruid, boontjes, cacaobonen, cacaoboon, druivenpit, druivenpitten, druivenschil, gerstegras,
+        goudsbloem, granaatappel, groene bonen, haricots verts, hibiscusbloem, honingbos, honingmeloen,
+        isomaltulose, jasmijnbloem, knoflookolie, knolselder, knolselderij, koekkruiden, koffiebonen,
+        koffieboon, kokosbloesem, kokosbloesemsuiker, kokossuiker, korenbloem, kruidnagel, lavendelbloem,
+        lindebloem, mariadistel, oesterzwam, oesterzwammen, passiebloem, plantaardige melk, preiblad,
+        prinsessenbonen, rijstdrink, rijstmelk, selderijzaad, selderzaad, sinaasappel, snijbiet, snijbonen,
+        snijboon, speculaaskruiden, sperziebonen, sperzieboon, sterrenkers, suikerbiet, tarwegras, tonkaboon,
+        tuinkers, uienolie, uiolie, vanillebonen, vanilleboon, vlas, vlierbloesem, waterkers,
+        wei-eiwitisolaat, wijnsteen, zonnebloem`,
+    },
+  },
+  {
+    id: 'starch',
+    role: 'plain',
+    names: { en: 'cornstarch, dextrin, maltodextrin, starch', nl: 'dextrine, maltodextrine, zetmeel' },
+  },
+  {
+    id: 'glucose',
+    role: 'plain',
+    names: {
+      en: 'dextrose, glucose, glucose syrup, grape sugar, wheat syrup',
+      nl: 'dextrose, druivensuiker, glucose, glucosesiroop, glucosestroop, tarwesiroop, tarwestroop',
+    },
+  },
+  {
+    id: 'gluten',
+    role: 'plain',
+    names: { en: 'gluten, seitan', nl: 'gluten, seitan' },
+  },
+  {
+    id: 'protein',
+    role: 'plain',
+    names: { en: 'hydrolysate, peptide, protein', nl: 'eiwit, eiwitten, hydrolysaat, proteïne' },
+  },
+  {
+    id: 'oil',
+    role: 'plain',
+    names: {
+      en: 'fat, oil, olein, shortening, stearin',
+      nl: 'olie, oliën, vet, vetstof, vetstoffen, vetten',
+    },
+  },
+  {
+    id: 'lecithin',
+    role: 'plain',
+    names: { en: 'lecithin', nl: 'lecithine' },
+  },
+  {
+    id: 'vinegar',
+    role: 'plain',
+    names: { en: 'balsamic, cider vinegar, vinegar', nl: 'azijn, balsamico, ciderazijn, natuurazijn' },
+  },
+  {
+    id: 'spirit',
+    role: 'plain',
+    names: {
+      en: `alcohol, brandy, calvados, cognac, ethanol, gin, kirsch, liqueur, rum, spirit, vodka, whiskey,
+        whisky`,
+      nl: 'alcohol, brandewijn, cognac, ethanol, jenever, likeur, rum, whisky, wodka',
+    },
+  },
+  {
+    id: 'pectin',
+    role: 'plain',
+    names: { en: 'pectin', nl: 'pectine' },
+  },
+  {
+    id: 'butter',
+    role: 'plain',
+    names: {
+      en: 'butter, butterfat, butteroil, ghee, milkfat, sweet cream butter',
+      nl: 'boter, boterconcentraat, boterolie, botervet, ghee, melkvet, roomboter',
+    },
+  },
+  {
+    id: 'cheese',
+    role: 'plain',
+    names: {
+      en: `asiago, brie, camembert, cheddar, cheese, cheshire, colby, comté, cotija, edam, emmental,
+        emmenthal, feta, fontina, gloucester, gorgonzola, gouda, grana, gruyère, halloumi, havarti, jack,
+        leicester, manchego, monterey jack, mozzarella, muenster, padano, parmesan, parmigiano, pecorino,
+        provolone, reggiano, romano, roquefort, stilton, wensleydale`,
+      nl: `brie, camembert, cheddar, edammer, emmental, emmentaler, feta, gorgonzola, goudse, grana,
+        gruyère, kaas, kazen, maasdammer, mozzarella, padano, parmezaan, parmezaanse, parmigiano, pecorino,
+        reggiano`,
+    },
+  },
+  {
+    id: 'casein',
+    role: 'plain',
+    names: {
+      en: 'casein, caseinate, lactoferrin, milk calcium, milk minerals',
+      nl: 'caseïnaat, caseïnaten, caseïne, melkmineralen, melkzouten',
+    },
+  },
+  {
+    id: 'culture',
+    role: 'plain',
+    names: {
+      en: `acidophilus, aspergillus, bacillus, bacteria, bifidobacterium, bifidus, bulgaricus, candidum,
+        casei, coagulans, culture, ferment, koji, lactic acid bacteria, lactis, lactobacillus, lactococcus,
+        mold, mould, paracasei, penicillium, probiotic, rhamnosus, roqueforti, starter, streptococcus,
+        thermophilus`,
+      nl: `acidophilus, bacteriën, bifidobacterium, bifidus, bulgaricus, casei, culturen, cultuur,
+        ferment, fermenten, lactis, lactobacillus, melkzuurbacteriën, melkzuurfermenten, penicillium,
+        schimmel, startcultuur, starter, streptococcus, thermophilus, zuursel`,
+    },
+  },
+  {
+    id: 'rennet',
+    role: 'plain',
+    names: {
+      en: 'cheese culture, chymosin, coagulant, rennet',
+      nl: 'coagulant, kaasstremsel, leb, stremsel',
+    },
+  },
+  {
+    id: 'enzyme',
+    role: 'plain',
+    names: {
+      en: `amylase, bromelain, cellulase, enzyme, invertase, lipase, lysozyme, papain, protease, xylanase`,
+      nl: 'amylase, enzym, enzymen, invertase, lysozym',
+    },
+  },
+  {
+    id: 'lactase',
+    role: 'plain',
+    names: { en: 'lactase', nl: 'lactase' },
+  },
+  {
+    id: 'soy-sauce',
+    role: 'plain',
+    names: { en: 'miso, shoyu, soy sauce, soya sauce, tamari', nl: 'ketjap, miso, shoyu, sojasaus, tamari' },
+  },
+  {
+    id: 'tofu',
+    role: 'plain',
+    names: { en: 'bean curd, tempeh, tofu', nl: 'tahoe, tempé, tempeh, tofu' },
+  },
+  {
+    id: 'yeast',
+    role: 'plain',
+    names: { en: 'torula, yeast', nl: 'bakkersgist, gist' },
+  },
+  {
+    id: 'yeast-extract',
+    role: 'plain',
+    names: { en: 'yeast extract', nl: 'gistextract' },
+  },
+  {
+    id: 'sugar',
+    role: 'plain',
+    names: {
+      en: `cane juice, caster, corn syrup, demerara, fondant, golden syrup, maltose, maple, muscovado,
+        rice syrup, saccharose, sucrose, sugar, trehalose, turbinado`,
+      nl: `ahorn, basterdsuiker, esdoorn, fondant, invertsuiker, kandij, maïsstroop, maltose, rijststroop,
+        saccharose, sacharose, sucrose, suiker`,
+    },
+  },
+];
