@@ -1,6 +1,6 @@
 import type { Scan } from '../domain/scans/scan';
-import { foldText } from '../domain/text/foldText';
-import { upsertRows, type Database } from './database';
+import { searchTextOf } from '../domain/scans/search';
+import { upsertRows, type Database, type SqlValue } from './database';
 
 const COLUMNS = [
   'id',
@@ -21,19 +21,52 @@ function toScan(row: ScanRow): Scan {
   return { ...row, textWasCut: row.textWasCut === 1, aiResult: JSON.parse(row.aiResult ?? 'null') };
 }
 
-export async function selectScan(db: Database, id: string): Promise<Scan | null> {
-  const row = await db.getFirstAsync<ScanRow>(`${SELECT} WHERE id = ?`, [id]);
-  return row && toScan(row);
+async function selectScans(db: Database, clauses: string, params: SqlValue[] = []): Promise<Scan[]> {
+  return (await db.getAllAsync<ScanRow>(`${SELECT} ${clauses}`, params)).map(toScan);
 }
 
-export async function selectAllScans(db: Database): Promise<Scan[]> {
-  return (await db.getAllAsync<ScanRow>(`${SELECT} ORDER BY createdAt, id`, [])).map(toScan);
+export async function selectScan(db: Database, id: string): Promise<Scan | null> {
+  const [scan] = await selectScans(db, 'WHERE id = ?', [id]);
+  return scan ?? null;
+}
+
+export function selectAllScans(db: Database): Promise<Scan[]> {
+  return selectScans(db, 'ORDER BY createdAt, id');
+}
+
+export function selectScansOfBarcode(db: Database, barcode: string): Promise<Scan[]> {
+  return selectScans(db, 'WHERE barcode = ?', [barcode]);
+}
+
+/** The scan of this barcode that still has no list. Reading the code again reuses it. */
+export async function selectOpenScan(db: Database, barcode: string): Promise<Scan | null> {
+  const [scan] = await selectScans(db, "WHERE barcode = ? AND status != 'ready' LIMIT 1", [barcode]);
+  return scan ?? null;
+}
+
+export function selectPendingScans(db: Database): Promise<Scan[]> {
+  return selectScans(db, "WHERE status = 'pending' ORDER BY createdAt");
+}
+
+export type HistoryCursor = Pick<Scan, 'createdAt' | 'id'>;
+
+/** Newest first, from just after the cursor. `instr` has no wildcards, so `%` and `_` are text. */
+export function selectHistoryPage(
+  db: Database,
+  { terms, after, size }: { terms: readonly string[]; after: HistoryCursor | null; size: number },
+): Promise<Scan[]> {
+  const conditions = [after ? '(createdAt, id) < (?, ?)' : '1', ...terms.map(() => 'instr(searchText, ?)')];
+  return selectScans(db, `WHERE ${conditions.join(' AND ')} ORDER BY createdAt DESC, id DESC LIMIT ?`, [
+    ...(after ? [after.createdAt, after.id] : []),
+    ...terms,
+    size,
+  ]);
 }
 
 export function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
   const rows = scans.map((scan) => ({
     ...scan,
-    searchText: foldText([scan.productName, scan.barcode, scan.ingredientsText].join(' ')),
+    searchText: searchTextOf(scan),
   }));
   return upsertRows(db, 'scans', [...COLUMNS, 'searchText'], rows);
 }

@@ -18,3 +18,14 @@ export async function selectAllTaughtProducts(db: Database): Promise<TaughtProdu
 export function upsertTaughtProducts(db: Database, products: readonly TaughtProduct[]): Promise<void> {
   return upsertRows(db, 'taughtProducts', COLUMNS, products);
 }
+
+export async function selectTaughtProduct(db: Database, barcode: string): Promise<TaughtProduct | null> {
+  const row = await db.getFirstAsync<TaughtProductRow>('SELECT * FROM taughtProducts WHERE barcode = ?', [
+    barcode,
+  ]);
+  return row && toTaughtProduct(row);
+}
+
+export async function deleteTaughtProduct(db: Database, barcode: string): Promise<void> {
+  await db.runAsync('DELETE FROM taughtProducts WHERE barcode = ?', [barcode]);
+}

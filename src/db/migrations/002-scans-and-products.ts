@@ -11,7 +11,8 @@ export const scansAndProducts = `
     aiResult TEXT,
     searchText TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX scansByTime ON scans (createdAt);
+  CREATE INDEX scansByTime ON scans (createdAt, id);
+  CREATE INDEX pendingScans ON scans (createdAt) WHERE status = 'pending';
   CREATE INDEX scansByBarcode ON scans (barcode);
 
   CREATE TABLE taughtProducts (

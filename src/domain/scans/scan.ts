@@ -18,6 +18,7 @@ const ingredientListSchema = z.object({
 export const scanSchema = ingredientListSchema.extend({
   id: z.string().min(1),
   createdAt: instantSchema,
+  /** Where its list came from: `barcode` is the lookup. A taught list keeps the way it was entered. */
   source: z.enum(['barcode', 'ocr', 'manual']),
   status: z.enum(['ready', 'pending', 'notFound']),
   barcode: barcodeKeySchema.nullable(),

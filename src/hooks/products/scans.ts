@@ -1,21 +1,22 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { read, write } from '../../db/connection';
-import { deleteScan, selectScan, upsertScans } from '../../db/scans';
+import { deleteScan, selectOpenScan, selectScan, upsertScans } from '../../db/scans';
+import { selectTaughtProduct } from '../../db/taughtProducts';
+import type { AiResult } from '../../domain/api/schemas';
 import { cutLabel } from '../../domain/labels/cutLabel';
 import type { Scan } from '../../domain/scans/scan';
+import { hasSameList, openScan, withList } from '../../domain/scans/scanLists';
+import { productTaughtBy, scansFollowing } from '../../domain/scans/teaching';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showMessage } from '../../stores/overlays';
 import { refresh } from '../../stores/queryClient';
+import { scanKey, showWritten, type Written } from './scanCache';
+import { storeTaughtProduct } from './taughtProducts';
 
 /** Null once the scan is deleted. */
 export function useScan(id: string): UseQueryResult<Scan | null> {
-  return useQuery({ queryKey: ['scans', id], queryFn: () => read((db) => selectScan(db, id)) });
-}
-
-async function saveScan(scan: Scan): Promise<void> {
-  await write((db) => upsertScans(db, [scan]));
-  await refresh('scans');
+  return useQuery({ queryKey: scanKey(id), queryFn: () => read((db) => selectScan(db, id)) });
 }
 
 export interface EnteredList {
@@ -28,7 +29,7 @@ export interface EnteredList {
   scan?: Scan;
 }
 
-/** Stores a list that the user photographed or typed, and gives the id of its scan. */
+/** Stores a list that the user photographed or typed, teaches it to the scan's barcode, and gives the scan's id. */
 export async function saveEnteredList({
   text,
   wasCut,
@@ -36,28 +37,76 @@ export async function saveEnteredList({
   source,
   scan,
 }: EnteredList): Promise<string> {
+  const now = Date.now();
+  const edited = scan ?? openScan(newId(), now, null);
   const cut = cutLabel(text);
-  const saved: Scan = {
-    id: newId(),
-    createdAt: Date.now(),
-    barcode: null,
-    ...scan,
-    source,
-    status: 'ready',
-    productName: productName.trim() || null,
-    ingredientsText: cut.text,
-    textWasCut: wasCut || cut.wasCut,
-    aiResult: scan?.ingredientsText === cut.text ? scan.aiResult : null,
-  };
-  await saveScan(saved);
-  return saved.id;
+
+  const written = await write(async (db): Promise<Written> => {
+    // A lookup or an AI analysis may have finished while the user was typing.
+    const before = (await selectScan(db, edited.id)) ?? edited;
+    const saved = withList(before, {
+      productName: productName.trim() || (edited.productName === null ? before.productName : null),
+      ingredientsText: cut.text,
+      textWasCut: wasCut || cut.wasCut,
+      source,
+    });
+    if (before.status === 'ready' && hasSameList(before, saved)) {
+      await upsertScans(db, [before]);
+      return { scans: [before] };
+    }
+
+    await upsertScans(db, [saved]);
+    const { barcode } = saved;
+    if (barcode === null) return { scans: [saved] };
+    const known = before.status === 'ready' ? await selectTaughtProduct(db, barcode) : null;
+    const taught = productTaughtBy({ ...saved, barcode }, known, now);
+    return { scans: [saved, ...(await storeTaughtProduct(db, taught, before))], taught };
+  });
+
+  showWritten(written);
+  const others = written.scans.length - 1;
+  if (others > 0)
+    showMessage({
+      text: i18n.t(others === 1 ? 'products.otherScanUpdated' : 'products.otherScansUpdated', { others }),
+    });
+  return edited.id;
 }
 
+/** Stores the result only if the scan still exists with the text that was analysed, and says whether it did. */
+export async function saveAiResult(
+  scanId: string,
+  ingredientsText: string,
+  aiResult: AiResult,
+): Promise<boolean> {
+  const scans = await write(async (db) => {
+    const scan = await selectScan(db, scanId);
+    const changed = scan?.ingredientsText === ingredientsText ? [{ ...scan, aiResult }] : [];
+    await upsertScans(db, changed);
+    return changed;
+  });
+  showWritten({ scans });
+  return scans.length > 0;
+}
+
+/** Its barcode may have been read or taught since the scan was deleted. */
+async function restoreScan(scan: Scan): Promise<void> {
+  const scans = await write(async (db) => {
+    const { barcode } = scan;
+    if (barcode && scan.status !== 'ready' && (await selectOpenScan(db, barcode))) return [];
+    const taught = barcode && (await selectTaughtProduct(db, barcode));
+    const restored = [(taught && scansFollowing(taught, [scan])[0]) || scan];
+    await upsertScans(db, restored);
+    return restored;
+  });
+  showWritten({ scans });
+}
+
+/** Forgets nothing that the scan taught. */
 export async function removeScan(scan: Scan): Promise<void> {
   await write((db) => deleteScan(db, scan.id));
   showMessage({
     text: i18n.t('result.deleted'),
-    action: { label: i18n.t('common.undo'), run: () => saveScan(scan) },
+    action: { label: i18n.t('common.undo'), run: () => restoreScan(scan) },
   });
   void refresh('scans');
 }
