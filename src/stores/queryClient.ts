@@ -14,6 +14,8 @@ export const queryClient = new QueryClient({
 /** The first part of a query's key names what it reads, so that a write can refresh all its readers. */
 export type StoredKind = 'scans' | 'diary';
 
-export function refresh(kind: StoredKind): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [kind] });
+export async function refresh(kind: StoredKind): Promise<void> {
+  // Invalidating alone lets a first read that began before the write finish, and count as fresh.
+  await queryClient.cancelQueries({ queryKey: [kind], predicate: (query) => query.state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey: [kind] });
 }
