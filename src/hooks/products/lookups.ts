@@ -4,11 +4,13 @@ import { selectOpenScan, upsertScans } from '../../db/scans';
 import type { LookupAnswer } from '../../domain/scans/productLookup';
 import type { Scan } from '../../domain/scans/scan';
 import { withAnswer } from '../../domain/scans/scanLists';
+import { i18n } from '../../i18n/i18n';
 import { askLookup } from '../../services/products/askLookup';
+import { showMessage } from '../../stores/overlays';
 import { queryClient } from '../../stores/queryClient';
 import { showWritten } from './scanCache';
 
-const lookupKey = (barcode: string): string[] => ['lookup', barcode];
+const lookupKey = (barcode: string | null): unknown[] => ['lookup', barcode];
 
 /** Joins the lookup of this barcode that is under way, if any. No answer is kept. */
 export function lookUp(barcode: string): Promise<LookupAnswer> {
@@ -17,7 +19,7 @@ export function lookUp(barcode: string): Promise<LookupAnswer> {
     .catch(() => 'unreachable');
 }
 
-export function useIsLookingUp(barcode: string): boolean {
+export function useIsLookingUp(barcode: string | null): boolean {
   return useIsFetching({ queryKey: lookupKey(barcode) }) > 0;
 }
 
@@ -37,4 +39,10 @@ export async function settlePending(barcode: string, lookup = lookUp(barcode)): 
   });
   if (settled) showWritten({ scans: [settled] });
   return settled;
+}
+
+export async function lookUpAgain(barcode: string): Promise<void> {
+  const lookup = lookUp(barcode);
+  await settlePending(barcode, lookup);
+  if ((await lookup) === 'unreachable') showMessage({ text: i18n.t('products.needed.stillNoAnswer') });
 }

@@ -11,10 +11,10 @@ import { showMessage } from '../../stores/overlays';
 import { showWritten, taughtKey } from './scanCache';
 
 /** Null when the user has entered no list for this barcode. */
-export function useTaughtProduct(barcode: string): UseQueryResult<TaughtProduct | null> {
+export function useTaughtProduct(barcode: string | null): UseQueryResult<TaughtProduct | null> {
   return useQuery({
     queryKey: taughtKey(barcode),
-    queryFn: () => read((db) => selectTaughtProduct(db, barcode)),
+    queryFn: () => (barcode === null ? null : read((db) => selectTaughtProduct(db, barcode))),
   });
 }
 

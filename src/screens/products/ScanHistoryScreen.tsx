@@ -1,6 +1,109 @@
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import type { Scan } from '../../domain/scans/scan';
+import { MAX_SEARCH_LENGTH } from '../../domain/scans/search';
+import { useToday } from '../../hooks/diary/useToday';
+import { useHistory } from '../../hooks/products/history';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { HistoryRow } from './HistoryRow';
+
+/** Lets the last row scroll clear of the undo message. */
+const LIST_END = { paddingBottom: 148 };
+/** Otherwise a new or restored first row is put just above the top, out of sight. */
+const NO_ANCHORING = { disabled: true };
 
 export function ScanHistoryScreen(): ReactElement {
-  return <Screen title="ScanHistoryScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const list = useRef<FlashListRef<Scan>>(null);
+  const [search, setSearch] = useState('');
+  const [deleting, setDeleting] = useState(false);
+  const history = useHistory(search);
+  const hasNoScans = search === '' && history.data?.length === 0 && !history.isPlaceholderData;
+
+  const searchFor = (typed: string): void => {
+    setSearch(typed);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  if (hasNoScans) {
+    return (
+      <Screen title={t('products.history.title')}>
+        <EmptyState icon="history" title={t('products.history.empty')} text={t('products.history.emptyText')}>
+          <Button
+            label={t('products.history.scan')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const toggle = (
+    <Button
+      variant="plain"
+      label={t(deleting ? 'common.done' : 'products.history.edit')}
+      onPress={() => setDeleting(!deleting)}
+    />
+  );
+
+  return (
+    <Screen title={t('products.history.title')} actions={toggle} scroll={false}>
+      <View>
+        <TextField
+          hideLabel
+          label={t('products.history.search')}
+          placeholder={t('products.history.searchShort')}
+          value={search}
+          onChangeText={searchFor}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          className={search === '' ? 'pr-4' : 'pr-12'}
+        />
+        {search !== '' && (
+          <IconButton
+            icon="close"
+            label={t('products.history.clearSearch')}
+            onPress={() => searchFor('')}
+            className="absolute inset-y-0 right-0"
+          />
+        )}
+      </View>
+      <Loaded query={history}>
+        {(scans) => (
+          <FlashList
+            ref={list}
+            data={scans}
+            keyExtractor={(scan) => scan.id}
+            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
+            onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={2}
+            ListEmptyComponent={
+              <View role="status">
+                <EmptyState
+                  icon="search-off"
+                  title={t('products.history.noMatch')}
+                  text={t('products.history.noMatchText')}
+                />
+              </View>
+            }
+            maintainVisibleContentPosition={NO_ANCHORING}
+            contentContainerStyle={LIST_END}
+            keyboardShouldPersistTaps="handled"
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,42 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { read } from '../../db/connection';
+import { selectHistoryPage, type HistoryCursor } from '../../db/scans';
+import type { Scan } from '../../domain/scans/scan';
+import { searchTermsOf } from '../../domain/scans/search';
+import { queryClient } from '../../stores/queryClient';
+import { removeScan } from './scans';
+
+const PAGE_SIZE = 40;
+const HISTORY_KEY = ['scans', 'history'];
+
+const flatten = ({ pages }: InfiniteData<Scan[]>): Scan[] => pages.flat();
+
+/** The scans that match the search, newest first, a page at a time. */
+export function useHistory(search: string): UseInfiniteQueryResult<Scan[]> {
+  const terms = searchTermsOf(search);
+  return useInfiniteQuery({
+    queryKey: [...HISTORY_KEY, terms],
+    queryFn: ({ pageParam }) =>
+      read((db) => selectHistoryPage(db, { terms, after: pageParam, size: PAGE_SIZE })),
+    initialPageParam: null as HistoryCursor | null,
+    getNextPageParam: (page): HistoryCursor | undefined => page[PAGE_SIZE - 1],
+    select: flatten,
+    placeholderData: keepPreviousData,
+    // A kept page would show old lists for a moment when History opens again.
+    gcTime: 0,
+  });
+}
+
+/** Takes the row away at once, so that it doesn't spring back while the list is read again. */
+export async function removeFromHistory(scan: Scan): Promise<void> {
+  await removeScan(scan);
+  queryClient.setQueriesData<InfiniteData<Scan[]>>(
+    { queryKey: HISTORY_KEY },
+    (data) => data && { ...data, pages: data.pages.map((page) => page.filter(({ id }) => id !== scan.id)) },
+  );
+}
