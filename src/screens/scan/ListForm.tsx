@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { printedDigits } from '../../domain/barcodes/barcode';
+import { MAX_LABEL_LENGTH } from '../../domain/labels/labelReading';
+import { MAX_PRODUCT_NAME_LENGTH, type Scan } from '../../domain/scans/scan';
+import { useListDraft } from '../../hooks/scan/useListDraft';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
+import { useFormats } from '../../i18n/useFormats';
+
+export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: string }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useAppNavigation();
+  const draft = useListDraft(scan, recognised);
+  const allowLeaving = useUnsavedGuard(draft.isUnsaved);
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const isEmpty = draft.text.trim() === '';
+  const limit = formats.number(MAX_LABEL_LENGTH);
+  const cutNotice = draft.wasCut ? t('scan.editor.cut', { limit }) : undefined;
+  useAnnouncement(cutNotice);
+
+  const saveAndShow = async (): Promise<void> => {
+    const scanId = await draft.save();
+    allowLeaving();
+    if (scan) navigation.popTo('ScanResult', { scanId });
+    else navigation.replace('ScanResult', { scanId });
+  };
+
+  const analyse = (): unknown => (isEmpty ? setTriedEmpty(true) : saveAndShow());
+
+  return (
+    <Screen
+      title={t('scan.editor.title')}
+      footer={<Button label={t('scan.editor.analyse')} onPress={analyse} />}
+    >
+      {recognised !== undefined && <AppText tone="muted">{t('scan.editor.compare')}</AppText>}
+      {cutNotice ? <Notice icon="content-cut" text={cutNotice} /> : null}
+      <TextField
+        label={t('scan.editor.text')}
+        placeholder={t('scan.editor.placeholder')}
+        hint={t('scan.editor.counter', { used: formats.number(draft.text.length), limit })}
+        error={triedEmpty && isEmpty ? t('scan.editor.empty') : undefined}
+        value={draft.text}
+        onChangeText={draft.setText}
+        multiline
+        autoFocus={isEmpty}
+        autoCapitalize="none"
+        autoCorrect={false}
+        className="h-52"
+      />
+      <TextField
+        label={t('scan.editor.name')}
+        value={draft.productName}
+        onChangeText={draft.setProductName}
+        maxLength={MAX_PRODUCT_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      {scan?.barcode ? (
+        <Notice
+          icon="bookmark-border"
+          text={t('scan.editor.barcode', { digits: printedDigits(scan.barcode) })}
+        />
+      ) : null}
+    </Screen>
+  );
+}
