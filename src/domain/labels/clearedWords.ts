@@ -75,18 +75,15 @@ function yieldsToSource(ingredient: Ingredient, at: number, term: Term): boolean
   const { words, children } = ingredient;
   const after = neighbour(words, at, 1);
   const firstChild = children.find((child) => child.words.some((word) => isNoun(word.term)));
+  const before = neighbour(words, at, -1);
   const named = [
-    neighbour(words, at, -1),
+    before,
+    // "sesamzaadpasta", "rice flour noodles"
+    before === words[at - 1] && before && isForm(before) ? words[at - 2] : undefined,
     isLink(after) ? neighbour(words, words.indexOf(after as Piece, at), 1) : undefined,
     !after || isForm(after) ? firstChild?.words.find((word) => isNoun(word.term)) : undefined,
   ];
-  return named.some((word) => sources.includes(idOf(word))) || followsYielded(ingredient, at);
-}
-
-/** "rice flour noodles", "maïsgriesmeel". */
-function followsYielded(ingredient: Ingredient, at: number): boolean {
-  const [source, form] = [ingredient.words[at - 2], ingredient.words[at - 1]];
-  return !!form && isForm(form) && (YIELDS_TO.bakery?.includes(idOf(source)) ?? false);
+  return named.some((word) => sources.includes(idOf(word)));
 }
 
 /** Whether "lactose-free" or "gluten-free" is said of the word, before it, after it or in brackets. */
@@ -94,7 +91,7 @@ export function isSaidToBe(claim: string, { words, children }: Ingredient, at: n
   for (let before = at - 1; before >= Math.max(0, at - REACH); before--) {
     const word = words[before] as Piece;
     if (idOf(word) === claim) return true;
-    if (word.term?.food?.id === words[at]?.term?.food?.id || word.term?.food?.groups[0] === 'lactose') break;
+    if (idOf(word) === 'wheat' || word.term?.food?.groups[0] === 'lactose') break;
   }
   if (idOf(words[at + 1]) === claim && at + 2 === words.length) return true;
   return children.some((child) => child.words.length === 1 && idOf(child.words[0]) === claim);

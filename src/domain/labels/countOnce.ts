@@ -41,9 +41,13 @@ function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
 
 /** Outside the list, a section in another language only adds what is too weighty to lose. */
 function isWorthKeeping({ food, name }: Mention): boolean {
-  if (name.zone === 'title' || food.class === 'potent') return true;
-  if (name.isGuess || name.term?.language === 'foreign') return false;
-  return name.zone === 'otherSection' ? food.weight > TRACE_WEIGHT : food.class === 'amount';
+  if (food.class === 'potent') return true;
+  if (name.term?.language === 'foreign') return false;
+  if (name.zone === 'title') return true;
+  if (name.isGuess) return false;
+  return name.zone === 'otherSection'
+    ? food.weight > TRACE_WEIGHT
+    : food.class === 'amount' && name.term?.id !== 'pasta';
 }
 
 /** The mentions that are scored, in the label's order: no token twice, and no heading beside its own sub-list. */

@@ -31,7 +31,7 @@ export function readLabel(fullText: string, wasCut: boolean = false): LabelReadi
   const { text, wasCut: isCutNow } = cutLabel(fullText);
   const pieces = recogniseWords(scanPieces(text));
   leaveOutStatements(pieces);
-  leaveOutOtherSections(pieces);
+  const { isForeign } = leaveOutOtherSections(pieces);
 
   const ingredients = groupIngredients(pieces);
   const mentions = findFoods(ingredients);
@@ -40,7 +40,7 @@ export function readLabel(fullText: string, wasCut: boolean = false): LabelReadi
 
   // A mere trace, such as "aroma" in a list that is otherwise not understood, must not earn it a green.
   const counted = countOnce(mentions);
-  const parsable = isMostlyKnown || counted.some(({ food }) => food.weight > TRACE_WEIGHT);
+  const parsable = (isMostlyKnown && !isForeign) || counted.some(({ food }) => food.weight > TRACE_WEIGHT);
   const marked = parsable ? [...mentions.filter(({ name }) => name.zone === 'list'), ...counted] : [];
   return {
     text,

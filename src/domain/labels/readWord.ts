@@ -1,5 +1,11 @@
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
-import { MIN_REPAIR_LENGTH, repairLookAlike, repairSlip, withLettersForSigns } from './repairSpelling';
+import {
+  MIN_REPAIR_LENGTH,
+  repairLookAlike,
+  repairSlip,
+  repairTwoSlips,
+  withLettersForSigns,
+} from './repairSpelling';
 import { splitCompound, type WordPart } from './splitCompound';
 
 export interface WordReading {
@@ -12,6 +18,9 @@ const MIN_COMPOUND_LENGTH = 5;
 const MAX_REPAIR_LENGTH = 40;
 /** Trigger names under five letters that no unrelated word holds. */
 const TELLING_SHORT_NAMES = ['melk', 'milk', 'uien', 'whey', 'soja', 'prei'];
+
+/** "parelui", but not a word that was cut short, such as "bosfrui". */
+const KIND_OF_ONION = /^[a-z]{3,}[^cqrsz]ui$/;
 
 const whole = (text: string, term: Term | undefined): WordPart[] | undefined => term && [{ text, term }];
 const isExplained = (parts: readonly WordPart[]): boolean => parts.every((part) => part.term !== null);
@@ -38,7 +47,9 @@ function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | 
   const lengthOf = (some: readonly WordPart[]): number =>
     some.reduce((sum, part) => sum + part.text.length, 0);
   const repairRest = (rest: string): WordPart[] | undefined =>
-    rest.length < 4 ? undefined : whole(rest, repairLookAlike(rest) ?? repairSlip(rest));
+    rest.length < 4
+      ? undefined
+      : whole(rest, repairLookAlike(rest) ?? repairSlip(rest) ?? repairTwoSlips(rest));
   const isFirm = (part: WordPart | undefined): boolean => (part?.term?.key.length ?? 0) >= 4;
 
   let headCount = 0;
@@ -65,7 +76,7 @@ function triggerParts(word: string, parts: readonly WordPart[]): WordPart[] | un
     term?.role === 'food' &&
     (term.key.length >= MIN_REPAIR_LENGTH ||
       TELLING_SHORT_NAMES.includes(term.key) ||
-      text.startsWith('uien'));
+      (text === 'ui' && KIND_OF_ONION.test(word)));
   if (!parts.some(isTelling)) return undefined;
   return parts.map((part) => (part.term?.food && !isTelling(part) ? { text: word, term: null } : part));
 }
@@ -74,7 +85,12 @@ function guessParts(word: string, parts: readonly WordPart[]): WordPart[] | unde
   if (word.length > MAX_REPAIR_LENGTH) return triggerParts(word, parts);
   const lookAlike = whole(word, repairLookAlike(word));
   if (lookAlike || word.length < MIN_REPAIR_LENGTH) return lookAlike;
-  return whole(word, repairSlip(word)) ?? repairCompound(word, parts) ?? triggerParts(word, parts);
+  return (
+    whole(word, repairSlip(word)) ??
+    repairCompound(word, parts) ??
+    whole(word, repairTwoSlips(word)) ??
+    triggerParts(word, parts)
+  );
 }
 
 function readLetters(word: string): WordReading | undefined {

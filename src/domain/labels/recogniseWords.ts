@@ -8,6 +8,9 @@ const MAX_PHRASE_LENGTH = 28;
 const MIN_PHRASE_LENGTH = 4;
 /** What a bare number can follow when it stands for an E-number. */
 const NUMBERED_KINDS = ['function', 'sweetener', 'colour', 'additive'];
+const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
+
+const isSmallWord = (piece?: Piece): boolean => findTerm(piece?.text ?? '')?.role === 'glue';
 
 /** The longest name that starts at a piece and spans several words, with the index of its last one. */
 function longestPhrase(pieces: readonly Piece[], from: number): [Term, number] | undefined {
@@ -20,7 +23,7 @@ function longestPhrase(pieces: readonly Piece[], from: number): [Term, number] |
     key += piece.text;
     if (key.length > MAX_PHRASE_LENGTH) break;
     const term = key.length >= MIN_PHRASE_LENGTH ? findTerm(key) : undefined;
-    if (term) found = [term, at];
+    if (term && !(term.food && isSmallWord(pieces[from]) && isSmallWord(piece))) found = [term, at];
   }
   return found;
 }
@@ -46,33 +49,42 @@ function joinPhrases(pieces: readonly Piece[]): Piece[] {
   return joined;
 }
 
+function isAsSpelled(word: string): boolean {
+  const term = findTerm(word);
+  if (term) return term.role !== 'glue' && term.role !== 'other';
+  return knownParts(word) !== undefined;
+}
+
+/** What stood where a word seems broken: nothing for a hyphen, and an l for the stroke in "gar/ic". */
+function missingLetters(before: Piece, gap: Piece, after: Piece): string | undefined {
+  if (gap.type === 'dash' || gap.type === 'hyphen') return '';
+  const isInsideWord = before.end === gap.start && gap.end === after.start;
+  return isInsideWord && (gap.text === '/' || gap.text === '\\') ? 'l' : undefined;
+}
+
 /** "knof - look" is one word, as one half means nothing and the whole does. "garlic - oil" is two. */
+function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefined {
+  if (before?.type !== 'word' || !gap || after?.type !== 'word') return undefined;
+  const missing = missingLetters(before, gap, after);
+  if (missing === undefined) return undefined;
+  const text = before.text + missing + after.text;
+  if (text.length > MAX_PHRASE_LENGTH || (isAsSpelled(before.text) && isAsSpelled(after.text)))
+    return undefined;
+  return knownParts(text) && createPiece('word', text, before.start, after.end, null, missing !== '');
+}
+
 function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const [before, after] = [joined[joined.length - 1], pieces[at + 1]];
-    const isBreak = piece.type === 'dash' || piece.type === 'hyphen';
-    if (isBreak && before?.type === 'word' && after?.type === 'word') {
-      const text = before.text + after.text;
-      if (text.length <= 2 * MAX_PHRASE_LENGTH && !(isAsSpelled(before.text) && isAsSpelled(after.text))) {
-        if (knownParts(text)) {
-          joined[joined.length - 1] = createPiece('word', text, before.start, after.end);
-          at++;
-          continue;
-        }
-      }
-    }
-    joined.push(piece);
+    const mended =
+      piece.type === 'word' ? undefined : mendedWord(joined[joined.length - 1], piece, pieces[at + 1]);
+    if (mended) {
+      joined[joined.length - 1] = mended;
+      at++;
+    } else joined.push(piece);
   }
   return joined;
-}
-
-function isAsSpelled(word: string): boolean {
-  const term = findTerm(word);
-  if (term) return term.role !== 'glue' && term.role !== 'other';
-  const { parts, isGuess } = readWord(word);
-  return !isGuess && parts[0]?.term !== null;
 }
 
 /** Turns the numbers of "humectant (420)" and "sweeteners (965, 967)" into E-numbers. */
@@ -93,6 +105,16 @@ function nameBareNumbers(pieces: readonly Piece[]): void {
   });
 }
 
+/** "Look for the logo" names no Flemish garlic. */
+function dropEnglishHomonyms(pieces: readonly Piece[]): void {
+  const isEnglishSmallWord = (piece?: Piece): boolean =>
+    piece?.term?.role === 'glue' && piece.term.language === 'en';
+  pieces.forEach((piece, at) => {
+    if (!ENGLISH_HOMONYMS.includes(piece.text)) return;
+    if (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) piece.term = null;
+  });
+}
+
 /** Gives each word its term: whole names and phrases first, then compounds and repaired slips. */
 export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   const pieces: Piece[] = [];
@@ -102,7 +124,8 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
       pieces.push(piece);
       continue;
     }
-    const { parts, isGuess } = readWord(piece.text);
+    const reading = readWord(piece.text);
+    const [parts, isGuess] = [reading.parts, reading.isGuess || piece.isGuess];
     hasNewWords ||= isGuess || parts.length > 1;
     for (const { text, term } of parts) {
       pieces.push(
@@ -113,5 +136,6 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   // Parts and repairs can complete a phrase: "zoete aardappel|puree", "coconut rnilk".
   const words = (hasNewWords ? joinPhrases(pieces) : pieces).filter((piece) => piece.type !== 'hyphen');
   nameBareNumbers(words);
+  dropEnglishHomonyms(words);
   return words;
 }

@@ -74,9 +74,8 @@ function slipsBetween(word: string, key: string): number {
   return word[at] === key[at + 1] && word[at + 1] === key[at] && word.endsWith(key.slice(at + 2)) ? 1 : 2;
 }
 
-function nearestTerms(word: string): Term[] {
+function nearestTerms(word: string, allowed: number): Term[] {
   const index = (termsByEdge ??= indexEdges());
-  const allowed = word.length >= TWO_SLIPS_FROM ? 2 : 1;
   let nearest: Term[] = [];
   let fewest = allowed;
   const compare = (term: Term): void => {
@@ -103,9 +102,14 @@ export function repairLookAlike(word: string): Term | undefined {
   return agreedTerm(terms.filter((term): term is Term => term !== undefined && term.language !== 'foreign'));
 }
 
-/** The term that a word is one slip away from, or two in a long word. */
+/** The term that a word, or its singular, is one slip away from. */
 export function repairSlip(word: string): Term | undefined {
-  const nearest = nearestTerms(word);
+  const nearest = nearestTerms(word, 1);
   const isPlural = nearest.length === 0 && word.length > MIN_REPAIR_LENGTH && word.endsWith('s');
-  return agreedTerm(isPlural ? nearestTerms(word.slice(0, -1)) : nearest);
+  return agreedTerm(isPlural ? nearestTerms(word.replace(/ies$/, 'ys').slice(0, -1), 1) : nearest);
+}
+
+/** The term that a long word is two slips away from. */
+export function repairTwoSlips(word: string): Term | undefined {
+  return word.length < TWO_SLIPS_FROM ? undefined : agreedTerm(nearestTerms(word, 2));
 }

@@ -9,7 +9,7 @@ const PERCENT = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
 
 const PATTERNS: readonly (readonly [PieceType | 'eNumber' | 'and' | 'skip', string])[] = [
   ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})`],
-  ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?\\d[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
+  ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?(?:\\d|l ?(?=\\d))[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
   ['minorList', `(?:less\\s+than|minder\\s+dan)\\s*${PERCENT}|${PERCENT}\\s*or\\s+less`],
   // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
   [
@@ -21,7 +21,8 @@ const PATTERNS: readonly (readonly [PieceType | 'eNumber' | 'and' | 'skip', stri
   ['comma', '[,;/\\\\|•+=]'],
   ['open', '[([{]'],
   ['close', '[)\\]}]'],
-  ['stop', '[.!?]'],
+  // Text recognition prints the flag before a language as @.
+  ['stop', '[.!?@]'],
   ['colon', ':'],
   ['and', '&(?:amp;)?'],
   ['openHyphen', '-(?=\\s*[,/&]|\\s+(?:en|of|and|or)\\b)'],
@@ -72,7 +73,7 @@ export function scanPieces(text: string): Piece[] {
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
     else if (type === 'and') pieces.push(createPiece('word', 'and', start, end));
     else if (type === 'eNumber') {
-      const digits = /\d[\do]+/.exec(printed)?.[0].replace(/o/g, '0');
+      const digits = /\d[\do]+/.exec(printed.replace(/l ?/, '1'))?.[0].replace(/o/g, '0');
       pieces.push(createPiece('word', `e${digits}`, start, end));
     } else if (type === 'dash') {
       const touchesWord = /[a-z\d_]/.test(folded.charAt(start - 1));

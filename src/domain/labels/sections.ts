@@ -31,11 +31,32 @@ function languageOf(pieces: readonly Piece[]): SectionLanguage | null {
   return votes[language] >= MIN_VOTES ? language : null;
 }
 
+const LANGUAGE_CODES = new Set([
+  'nl',
+  'be',
+  'en',
+  'gb',
+  'uk',
+  'fr',
+  'de',
+  'es',
+  'it',
+  'pt',
+  'pl',
+  'se',
+  'dk',
+]);
+
+/** "FR:", "(NL)" */
+const isLanguageCode = ({ text }: Piece, next?: Piece): boolean =>
+  LANGUAGE_CODES.has(text) && (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash');
+
 function segmentsOf(pieces: readonly Piece[]): Segment[] {
   const segments: Segment[] = [];
   let segment: Segment | undefined;
-  for (const piece of pieces) {
-    if (!segment || piece.term?.role === 'heading') {
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
+    if (!segment || piece.term?.role === 'heading' || isLanguageCode(piece, pieces[at + 1])) {
       segments.push((segment = { pieces: [], language: null, size: 0 }));
     }
     segment.pieces.push(piece);
@@ -50,8 +71,8 @@ function segmentsOf(pieces: readonly Piece[]): Segment[] {
   return segments;
 }
 
-/** Keeps the fuller of the Dutch and English sections as the list. A text with neither is read whole. */
-function chooseLanguage(pieces: readonly Piece[]): void {
+/** Keeps the fuller of the Dutch and English sections as the list. False if a foreign text has none. */
+function chooseLanguage(pieces: readonly Piece[]): boolean {
   const segments = segmentsOf(pieces);
   const size = { nl: 0, en: 0, foreign: 0 };
   for (const segment of segments) {
@@ -59,13 +80,14 @@ function chooseLanguage(pieces: readonly Piece[]): void {
     else if (segment.language) size[segment.language] += segment.size;
   }
   const chosen = size.nl >= size.en ? 'nl' : 'en';
-  if (size[chosen] === 0 || size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return;
+  if (size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return false;
 
   for (const segment of segments) {
     if (segment.language === null || segment.language === chosen) continue;
     const zone = segment.language === 'foreign' ? 'foreignSection' : 'otherSection';
     for (const piece of segment.pieces) if (piece.zone === 'list') piece.zone = zone;
   }
+  return true;
 }
 
 /** The word "ingredients" that opens the list, not one in a footnote or inside brackets. */
@@ -85,10 +107,11 @@ function headingIndex(pieces: readonly Piece[]): number {
   });
 }
 
-/** Moves other languages, and what stands before the heading, out of the list. */
-export function leaveOutOtherSections(pieces: readonly Piece[]): void {
-  chooseLanguage(pieces);
+/** Moves other languages, and what stands before the heading, out of the list. A foreign text stays whole. */
+export function leaveOutOtherSections(pieces: readonly Piece[]): { isForeign: boolean } {
+  const isForeign = !chooseLanguage(pieces);
   for (const piece of pieces.slice(0, Math.max(0, headingIndex(pieces)))) {
     if (piece.zone === 'list') piece.zone = 'title';
   }
+  return { isForeign };
 }

@@ -15,12 +15,14 @@ interface Sentence {
 
 /** Trigger names that storage advice uses in another sense. */
 const EVERYDAY_NAMES = ['date', 'room', 'stock', 'fond'];
+/** Triggers that a nutrition table lists. */
+const TABLE_ROWS = ['lactose', 'polyols', 'fructose'];
 const STAPLES = ['sugar', 'water', 'oil', 'starch', 'additive', 'function', 'flavouring', 'flour'];
 
 let allergenKeys: Set<string> | undefined;
 
-function isOtherThanAllergen({ term }: Piece): boolean {
-  if (!term || !isNoun(term)) return false;
+function isOtherThanAllergen({ term, isGuess }: Piece): boolean {
+  if (!term || !isNoun(term) || (isGuess && !term.food)) return false;
   allergenKeys ??= new Set(keysOf(ALLERGEN_WORDS));
   return !ALLERGEN_FOODS.includes(term.id) && !allergenKeys.has(term.key);
 }
@@ -51,7 +53,9 @@ function tracesLength(sentence: Sentence): number {
   const { pieces, standsAlone } = sentence;
   if (pieces.some((piece) => piece.type === 'minorList')) return 0;
   const other = pieces.findIndex(isOtherThanAllergen);
-  if (other < 0 || namesOnlyTriggers(sentence)) return pieces.length;
+  if (other < 0) return pieces.length;
+  // "May contain traces of garlic", but not the garlic of "may contain nuts, garlic".
+  if (other < firstBreak(pieces) && namesOnlyTriggers(sentence)) return firstBreak(pieces);
   const length = ingredientStart(pieces, other);
   return standsAlone ? length : Math.min(length, firstBreak(pieces));
 }
@@ -93,7 +97,7 @@ function noticeLength({ pieces, standsAlone }: Sentence): number {
       term.food.weight > TRACE_WEIGHT &&
       (!isGuess || term.food.class === 'potent') &&
       !EVERYDAY_NAMES.includes(text) &&
-      !pieces.slice(at + 1, at + 3).some((next) => next.type === 'number' && !next.term),
+      !(TABLE_ROWS.includes(term.id) && pieces.slice(at + 1, at + 3).some((next) => next.type === 'number')),
   );
   const length = trigger < 0 ? pieces.length : ingredientStart(pieces, trigger);
   return standsAlone ? length : Math.min(length, firstBreak(pieces));
@@ -107,6 +111,9 @@ const LENGTH_OF: Readonly<Record<string, (sentence: Sentence) => number>> = {
   notice: noticeLength,
 };
 
+/** A line that ends in one of these is not the last of its sentence. */
+const SENTENCE_GOES_ON = ['cue', 'and'];
+
 function sentenceEnd(pieces: readonly Piece[], from: number): number {
   const isTable = pieces[from]?.term?.id === 'notice';
   let depth = 0;
@@ -114,6 +121,8 @@ function sentenceEnd(pieces: readonly Piece[], from: number): number {
     const { type, term } = pieces[at] as Piece;
     if (type === 'open') depth++;
     if (type === 'stop' || (type === 'close' && --depth < 0)) return at;
+    if (type === 'lineBreak' && !isTable && !SENTENCE_GOES_ON.includes(pieces[at - 1]?.term?.role ?? ''))
+      return at;
     if (term?.role === 'cue' || (term?.role === 'heading' && pieces[at + 1]?.type === 'colon')) return at;
     // The heading of a further list: "Sauce: water, garlic".
     if (!isTable && pieces[at + 1]?.type === 'colon' && isOtherThanAllergen(pieces[at] as Piece)) return at;
@@ -134,7 +143,10 @@ function sentenceStart(pieces: readonly Piece[], cue: number): number | undefine
 
 /** In "aroma (bevat melk)" and "sauce contains: milk" the cue opens a note on the food before it. */
 function opensNote(pieces: readonly Piece[], at: number, isInBrackets: boolean): boolean {
-  return pieces[at]?.term?.id === 'contains' && (isInBrackets || isNoun(pieces[at - 1]?.term));
+  return (
+    pieces[at]?.term?.id === 'contains' &&
+    (isInBrackets || (isNoun(pieces[at - 1]?.term) && pieces[at - 1]?.term?.role !== 'form'))
+  );
 }
 
 /** "Onion and garlic free", "uivrij": the food before it, or all foods of a sentence that it ends. */
@@ -154,6 +166,7 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
     for (const piece of pieces.slice(from, to)) piece.zone = 'statement';
   };
   let isInBrackets = false;
+  let standsAlone = false;
   for (let at = 0; at < pieces.length; at++) {
     const { type, term } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
@@ -161,7 +174,9 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
     if (term?.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
 
     const start = sentenceStart(pieces, at);
-    const sentence = { pieces: pieces.slice(at, sentenceEnd(pieces, at)), standsAlone: start !== undefined };
+    // A second cue of one statement stands where the first stood.
+    if (start === undefined || pieces[start - 1]?.zone !== 'statement') standsAlone = start !== undefined;
+    const sentence = { pieces: pieces.slice(at, sentenceEnd(pieces, at)), standsAlone };
     const length = LENGTH_OF[term.id]?.(sentence) ?? 0;
     if (length > 0) leaveOut(start ?? at, at + length);
   }

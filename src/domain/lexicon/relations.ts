@@ -106,6 +106,7 @@ export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
   flour: [...MILLED, 'carob', 'banana', 'spice'],
   pasta: [...MILLED, 'cocoa', 'spice', 'spices', 'garlic', 'date', 'fig'],
   bakery: STAPLES,
+  beans: ['cocoa', 'soybean'],
   fibre: [
     ...MILLED,
     ...FRUITS,
@@ -117,7 +118,7 @@ export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
     'inulin',
     'oligofructose',
   ],
-  flavouring: [...TASTES, 'fruity', 'cocoa', 'spice', 'butter'],
+  flavouring: [...TASTES, 'fruity', 'cocoa', 'spice', 'butter', 'onion', 'garlic'],
 };
 
 /** English leaves these shared endings without a hyphen: soybean and palm oil. */

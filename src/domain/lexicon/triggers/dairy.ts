@@ -68,7 +68,8 @@ export const DAIRY: readonly FoodEntry[] = [
     class: 'amount',
     weight: 70,
     names: {
-      en: `condensed milk, evaporated milk, condensed skimmed milk, condensed skim milk, dulce de leche`,
+      en: `condensed milk, evaporated milk, condensed skimmed milk, condensed skim milk,
+        condensed whole milk, condensed nonfat milk, dulce de leche`,
       nl: 'gecondenseerde melk, koffiemelk, gecondenseerde magere melk, gecondenseerde volle melk',
     },
     reason: {

@@ -8,8 +8,8 @@ export const GRAINS: readonly FoodEntry[] = [
     class: 'amount',
     weight: 60,
     names: {
-      en: `wheat, wholewheat, durum, durum wheat, semolina, couscous, bulgur, bulghur, bulgar, farina,
-        freekeh, farro, emmer, einkorn, triticale, wheat germ, wheat malt, graham, atta, maida`,
+      en: `wheat, wholewheat, durum, durum wheat, semolina, couscous, bulgur, bulghur, bulgar, freekeh,
+        farro, emmer, einkorn, triticale, wheat germ, wheat malt, graham, atta, maida`,
       nl: `tarwe, durum, durumtarwe, couscous, bulgur, tarwekiem, tarwemout, tarwegries, tarwegriesmeel,
         patentbloem, eenkoorn`,
     },

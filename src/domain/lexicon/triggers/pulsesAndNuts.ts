@@ -139,7 +139,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     groups: ['GOS'],
     class: 'doubtful',
     weight: 30,
-    names: { en: 'pea protein', nl: 'erwteneiwit, erwteiwit, erwtenproteïne' },
+    names: { en: 'pea protein', nl: 'erwteneiwit, erwteiwit, erwtenproteïne, erwtproteïne' },
     reason: {
       en: 'How much GOS is left differs from product to product.',
       nl: 'Hoeveel GOS er overblijft, verschilt per product.',

@@ -75,7 +75,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
     weight: 10,
     names: {
       en: `celery seasoning, celery salt, celery powder, celery extract, celery leaf, celery leaves,
-        celery juice powder`,
+        celery juice`,
       nl: 'selderij, selder, selderie, bladselderij',
     },
     reason: {

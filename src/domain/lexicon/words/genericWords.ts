@@ -11,8 +11,9 @@ export const GENERIC_WORDS: readonly WordList[] = [
     id: 'pasta',
     role: 'generic',
     names: {
-      en: `farfalle, fettuccine, fusilli, linguine, macaroni, noodle, orzo, pasta, penne, rigatoni,
-        spaghetti, tagliatelle, udon, vermicelli`,
+      en: `bucatini, cavatappi, farfalle, fettuccine, fettuccini, fusilli, linguine, macaroni, noodle,
+        orecchiette, orzo, pappardelle, pasta, penne, rigatoni, rotini, spaghetti, tagliatelle, udon,
+        vermicelli`,
       nl: `deegwaren, farfalle, fusilli, linguine, macaroni, mie, noedel, noedels, orzo, pasta, penne,
         spaghetti, tagliatelle, vermicelli`,
     },
