@@ -16,8 +16,8 @@ interface ChoiceRowProps {
   detail?: string;
   checked: boolean;
   onPress: Action;
-  /** Shown beside the title; `spokenExtra` says the same to a screen reader. */
-  aside?: ReactNode;
+  /** Shown under the detail; `spokenExtra` says the same to a screen reader. */
+  extra?: ReactNode;
   spokenExtra?: string;
 }
 
@@ -27,7 +27,7 @@ export function ChoiceRow({
   detail,
   checked,
   onPress,
-  aside,
+  extra,
   spokenExtra,
 }: ChoiceRowProps): ReactElement {
   return (
@@ -36,17 +36,13 @@ export function ChoiceRow({
       aria-checked={checked}
       label={[title, detail, spokenExtra].filter(Boolean).join(', ')}
       onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-entry px-4 py-3 ${checked ? 'bg-selected' : 'bg-field'}`}
+      className={`flex-row items-center gap-3 rounded-entry px-4 py-2.5 ${checked ? 'bg-selected' : 'bg-field'}`}
     >
       <Icon name={MARKS[role][checked ? 1 : 0]} tone={checked ? 'action' : 'muted'} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-          <AppText variant="strong" className="shrink">
-            {title}
-          </AppText>
-          {aside}
-        </View>
+        <AppText variant="strong">{title}</AppText>
         {detail ? <AppText tone="muted">{detail}</AppText> : null}
+        {extra ? <View className="pt-0.5">{extra}</View> : null}
       </View>
     </Tappable>
   );

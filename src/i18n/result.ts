@@ -9,7 +9,7 @@ export const result = defineStrings({
       noTriggers: 'No FODMAP triggers were found on this list.',
       noTriggersRecognised: 'No FODMAP triggers were found among the ingredients that the app knows.',
       light: 'What was found counts lightly for your tolerances: {{foods}}.',
-      oneFood: 'Mainly because of {{foods}} ({{groups}}).',
+      byThemselves: 'Mainly because of {{foods}} ({{groups}}).',
       addsUp: 'Mainly because {{foods}} add up.',
       toleratedAddsUp: 'You tolerate {{foods}} one by one, but here they add up.',
     },
@@ -27,6 +27,12 @@ export const result = defineStrings({
       doubtfulFood: 'For {{tokens}}, it depends on the kind or the amount.',
     },
     triggers: 'Possible triggers',
+    yourLevel: {
+      tolerates: 'You tolerate this',
+      limited: 'You tolerate a little',
+      avoid: 'You avoid this',
+      unknown: 'Tolerance not set',
+    },
     place: {
       first: 'First ingredient',
       later: 'Ingredient {{position}}',
@@ -56,7 +62,7 @@ export const result = defineStrings({
       noTriggers: 'Op deze lijst zijn geen FODMAP-triggers gevonden.',
       noTriggersRecognised: 'Bij de ingrediënten die de app kent, zijn geen FODMAP-triggers gevonden.',
       light: 'Wat er is gevonden, telt bij jouw toleranties licht mee: {{foods}}.',
-      oneFood: 'Vooral door {{foods}} ({{groups}}).',
+      byThemselves: 'Vooral door {{foods}} ({{groups}}).',
       addsUp: 'Vooral door de optelsom van {{foods}}.',
       toleratedAddsUp: 'Los van elkaar verdraag je {{foods}}, maar hier tellen ze op.',
     },
@@ -74,6 +80,12 @@ export const result = defineStrings({
       doubtfulFood: 'Bij {{tokens}} hangt het af van de soort of de hoeveelheid.',
     },
     triggers: 'Mogelijke triggers',
+    yourLevel: {
+      tolerates: 'Je verdraagt dit',
+      limited: 'Je verdraagt een beetje',
+      avoid: 'Je vermijdt dit',
+      unknown: 'Tolerantie niet ingesteld',
+    },
     place: {
       first: 'Eerste ingrediënt',
       later: 'Ingrediënt {{position}}',

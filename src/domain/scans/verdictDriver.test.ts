@@ -11,8 +11,9 @@ function driver(text: string, chosen: Partial<ToleranceLevels> = {}) {
   return [kind, ...matches.map((match) => match.foodId).sort()];
 }
 
-test('names the one food that reaches the verdict by itself', () => {
-  assert.deepEqual(driver('milk, onion, salt'), ['oneFood', 'onion']);
+test('names each food that reaches the verdict by itself', () => {
+  assert.deepEqual(driver('milk, onion, garlic'), ['byThemselves', 'garlic', 'onion']);
+  assert.deepEqual(driver('milk, onion, salt'), ['byThemselves', 'onion']);
 });
 
 test('names the foods that reach it only together', () => {
@@ -33,7 +34,7 @@ test('says so when tolerated foods add up', () => {
 
 test('tolerated foods are not blamed when another food is enough', () => {
   assert.deepEqual(driver('milk, honey, onion', { lactose: 'tolerates', fructose: 'tolerates' }), [
-    'oneFood',
+    'byThemselves',
     'onion',
   ]);
 });

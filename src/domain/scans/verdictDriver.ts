@@ -3,7 +3,14 @@ import type { ToleranceLevels } from '../scoring/tolerances';
 
 /** The one thing to say about a verdict, and the matches to name in saying it. */
 export interface VerdictDriver {
-  kind: 'noList' | 'noTriggers' | 'noTriggersRecognised' | 'light' | 'oneFood' | 'addsUp' | 'toleratedAddsUp';
+  kind:
+    | 'noList'
+    | 'noTriggers'
+    | 'noTriggersRecognised'
+    | 'light'
+    | 'byThemselves'
+    | 'addsUp'
+    | 'toleratedAddsUp';
   matches: readonly TriggerMatch[];
 }
 
@@ -28,12 +35,15 @@ export function verdictDriverOf(
   if (verdict === 'suitable') return { kind: 'light', matches };
 
   const threshold = verdict === 'caution' ? CAUTION_FROM : UNSUITABLE_FROM;
+  const reachingAlone = matches.filter((match) => fewestReaching([match], threshold));
+  if (reachingAlone.length > 0) return { kind: 'byThemselves', matches: reachingAlone };
+
   const isTolerated = (match: TriggerMatch): boolean => levels[match.group] === 'tolerates';
   const enough = fewestReaching(
     matches.filter((match) => !isTolerated(match)),
     threshold,
   );
-  if (enough) return { kind: enough.length === 1 ? 'oneFood' : 'addsUp', matches: enough };
+  if (enough) return { kind: 'addsUp', matches: enough };
 
   const tolerated = matches.filter(isTolerated);
   return tolerated.length > 1 ? { kind: 'toleratedAddsUp', matches: tolerated } : { kind: 'addsUp', matches };

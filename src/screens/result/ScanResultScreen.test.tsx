@@ -45,7 +45,7 @@ test('a trigger shows its group, tolerance, place and contribution, and a tap gi
   await openResult({ ingredientsText: 'rice, onion 0.5%' }, [
     { group: 'fructans', level: 'limited', updatedAt: 1 },
   ]);
-  await tap(/^onion, Fructans, A little is fine, Ingredient 2, 0\.5%, adds 0\.\d\d to the score$/);
+  await tap(/^onion, Fructans, You tolerate a little, Ingredient 2, 0\.5%, adds 0\.\d\d to the score$/);
   await tap('Adjust fructans');
   expect(screen.getByText(/^Onion, garlic, leek, wheat/)).toBeTruthy();
 });

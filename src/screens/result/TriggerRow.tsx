@@ -27,7 +27,7 @@ export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
 
   const name = doubt === 'guessedSpelling' && food ? `${token} → ${food.name[language]}` : token;
   const groupName = t(`common.groups.${group}`);
-  const tolerance = t(`tolerances.levels.${level}`);
+  const tolerance = t(`result.yourLevel.${level}`);
   const contribution = number(match.contribution, 2);
   const place = t(`result.place.${inSubList ? 'within' : position === 1 ? 'first' : 'later'}`, { position });
   const facts = [

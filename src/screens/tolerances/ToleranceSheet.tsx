@@ -69,7 +69,7 @@ export function ToleranceSheet({
               }
               checked={levels[group] === level}
               onPress={() => choose(group, level)}
-              aside={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
+              extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
             />
           );
         })}

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import { button, openTab, startApp, verdictBadge } from './support/app';
+import { field, typeIngredients } from './support/scanning';
+import { expect, test } from './support/test';
+
+const level = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
+
+async function analyseMilkAvoidingLactose(page: Page) {
+  await startApp(page);
+  await openTab(page, 'Profile');
+  await button(page, /^Your tolerances/).click();
+  await button(page, /^Lactose/).click();
+  await level(page, 'I avoid it').click();
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Scan');
+  await typeIngredients(page, 'milk, sugar', { name: 'Sweet milk' });
+}
+
+test('acceptance 2: with lactose avoided, "milk, sugar" gives caution or higher, with milk under lactose', async ({
+  page,
+}) => {
+  await analyseMilkAvoidingLactose(page);
+  await expect(verdictBadge(page)).toHaveAccessibleName(/^(Try with caution|Probably not suitable)$/);
+  await expect(button(page, /^milk, Lactose, You avoid this, First ingredient/)).toBeVisible();
+});
+
+test('acceptance 3: changing lactose to tolerates on that result updates the verdict without a rescan', async ({
+  page,
+}) => {
+  await analyseMilkAvoidingLactose(page);
+  await button(page, 'Adjust tolerance').click();
+  await level(page, 'I tolerate it').click();
+  await expect(page.getByTestId('verdict')).toContainText('Suitable');
+  await button(page, 'Done').click();
+  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable');
+
+  await page.reload();
+  await button(page, 'Scan history').click();
+  await expect(button(page, /^Sweet milk.*Suitable/)).toHaveCount(1);
+});
+
+test('editing the text scores the same scan again', async ({ page }) => {
+  await startApp(page);
+  await typeIngredients(page, 'rice, salt');
+  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable');
+  await button(page, 'Edit text').click();
+  await field(page, 'Ingredients').fill('rice, salt, <b>garlic</b>');
+  await button(page, 'Analyse').click();
+  await expect(verdictBadge(page)).toHaveAccessibleName(/^Probably not suitable/);
+  await expect(page.getByText('rice, salt, <b>garlic</b>')).toBeVisible();
+});
+
+test('an uncertain green has its banner above an outlined badge', async ({ page }) => {
+  await startApp(page);
+  await typeIngredients(page, 'potatoes, sunflower oil, spices');
+  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable, uncertain');
+  await expect(verdictBadge(page)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  const banner = await page.getByText('This result is uncertain').boundingBox();
+  expect(banner!.y).toBeLessThan((await verdictBadge(page).boundingBox())!.y);
+});
+
+test('a sheet closes by Escape and by a tap beside it, and opens again', async ({ page }) => {
+  await startApp(page);
+  await typeIngredients(page, 'milk');
+  for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(195, 20)]) {
+    await button(page, 'Adjust tolerance').click();
+    await button(page, 'Done').hover();
+    await close();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+});
