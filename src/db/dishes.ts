@@ -19,6 +19,17 @@ export async function selectAllDishes(db: Database): Promise<Dish[]> {
   return (await db.getAllAsync<DishRow>('SELECT * FROM dishes ORDER BY mealKey', [])).map(toDish);
 }
 
+const AMONG_NAMES = 'WHERE mealKey IN (SELECT value FROM json_each(?))';
+const keysOf = (names: readonly string[]): string[] => [JSON.stringify(names.map(foldText))];
+
+export async function selectDishesNamed(db: Database, names: readonly string[]): Promise<Dish[]> {
+  return (await db.getAllAsync<DishRow>(`SELECT * FROM dishes ${AMONG_NAMES}`, keysOf(names))).map(toDish);
+}
+
+export async function deleteDishesNamed(db: Database, names: readonly string[]): Promise<void> {
+  await db.runAsync(`DELETE FROM dishes ${AMONG_NAMES}`, keysOf(names));
+}
+
 export function upsertDishes(db: Database, dishes: readonly Dish[]): Promise<void> {
   const rows = dishes.map((dish) => ({ ...dish, mealKey: foldText(dish.mealName) }));
   return upsertRows(db, 'dishes', [...COLUMNS, 'mealKey'], rows);

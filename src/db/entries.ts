@@ -1,5 +1,5 @@
 import { dayOf, type Day } from '../domain/diary/days';
-import type { DiaryEntry } from '../domain/diary/entries';
+import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
 import { foldText } from '../domain/text/foldText';
 import { upsertRows, type Database, type SqlValue } from './database';
 
@@ -38,6 +38,34 @@ export function selectAllEntries(db: Database): Promise<DiaryEntry[]> {
   return selectEntries(db, 'ORDER BY day, at, id', []);
 }
 
+const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
+
+export function selectEntriesById(db: Database, ids: readonly string[]): Promise<DiaryEntry[]> {
+  return selectEntries(db, AMONG_IDS, [JSON.stringify(ids)]);
+}
+
+/** Newest first. */
+export function selectLatestMeals(db: Database, count: number): Promise<MealEntry[]> {
+  const clauses = "WHERE type = 'meal' ORDER BY day DESC, at DESC LIMIT ?";
+  return selectEntries(db, clauses, [count]) as Promise<MealEntry[]>;
+}
+
+// A match at the start of the name comes first, then one at the start of a word, then one inside a compound.
+const NAMES_HOLDING = `
+  JOIN (
+    SELECT rowid AS latest, max(at) AS latestAt,
+      (instr(mealKey, typed) = 1) + (instr(' ' || mealKey, ' ' || typed) > 0) AS fit
+    FROM entries, (SELECT ? AS typed)
+    WHERE mealKey IS NOT NULL AND instr(mealKey, typed) > 0
+    GROUP BY mealKey ORDER BY fit DESC, latestAt DESC LIMIT ?
+  ) ON entries.rowid = latest
+  ORDER BY fit DESC, latestAt DESC`;
+
+/** The latest meal of each name that holds the text, best fit first. */
+export function selectMealsNamedLike(db: Database, text: string, count: number): Promise<MealEntry[]> {
+  return selectEntries(db, NAMES_HOLDING, [foldText(text), count]) as Promise<MealEntry[]>;
+}
+
 /** Null for an empty diary. */
 export function selectDiarySpan(db: Database): Promise<{ first: Day; last: Day } | null> {
   return db.getFirstAsync(
@@ -53,4 +81,8 @@ export function upsertEntries(db: Database, entries: readonly DiaryEntry[]): Pro
     mealKey: entry.type === 'meal' ? foldText(entry.mealName) : null,
   }));
   return upsertRows(db, 'entries', ALL_COLUMNS, rows);
+}
+
+export async function deleteEntries(db: Database, ids: readonly string[]): Promise<void> {
+  await db.runAsync(`DELETE FROM entries ${AMONG_IDS}`, [JSON.stringify(ids)]);
 }

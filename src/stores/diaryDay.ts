@@ -1,9 +1,23 @@
 import { create } from 'zustand';
 import { dayOf, momentOf, type Day } from '../domain/diary/days';
 
-/** The day that the Diary shows. Null is today, whichever day that becomes. */
-export const useDiaryDay = create<{ pinnedDay: Day | null }>(() => ({ pinnedDay: null }));
+interface DiaryDayState {
+  /** Null is today, whichever day that becomes. */
+  pinnedDay: Day | null;
+  /** The entry that the timeline should scroll to once it is there. */
+  soughtEntryId: string | null;
+}
 
-export function showDiaryDay(day: Day): void {
-  useDiaryDay.setState({ pinnedDay: day === dayOf(momentOf(new Date())) ? null : day });
+/** What the Diary shows. */
+export const useDiaryDay = create<DiaryDayState>(() => ({ pinnedDay: null, soughtEntryId: null }));
+
+export function showDiaryDay(day: Day, entryId: string | null = null): void {
+  useDiaryDay.setState({
+    pinnedDay: day === dayOf(momentOf(new Date())) ? null : day,
+    soughtEntryId: entryId,
+  });
+}
+
+export function showToday(): void {
+  useDiaryDay.setState(useDiaryDay.getInitialState());
 }

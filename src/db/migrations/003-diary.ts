@@ -22,6 +22,7 @@ export const diary = `
     stressLevel INTEGER
   ) STRICT;
   CREATE INDEX entriesByDay ON entries (day, at);
+  CREATE INDEX mealsByName ON entries (mealKey, at) WHERE mealKey IS NOT NULL;
 
   CREATE TABLE dishes (
     mealKey TEXT PRIMARY KEY,

@@ -1,7 +1,7 @@
 import type { Moment } from './entries';
 
-const MINUTE = 60_000;
-const DAY = 86_400_000;
+export const MINUTE = 60_000;
+export const DAY = 86_400_000;
 
 /** A calendar day, counted from 1970-01-01, so that stepping and ranges are plain arithmetic. */
 export type Day = number;
@@ -25,4 +25,42 @@ export function momentOf(date: Date): Moment {
 /** A local date that shows the given day and minute, for formatting and pickers. */
 export function dateOfDay(day: Day, minute: number = 12 * 60): Date {
   return new Date(1970, 0, 1 + day, 0, minute);
+}
+
+/** The Monday on or before the day. */
+export function weekStartOf(day: Day): Day {
+  return day - ((((day + 3) % 7) + 7) % 7);
+}
+
+/** Whether the moment was logged on the clock that this device shows for that instant. */
+export function isOnDeviceClock({ at, utcOffsetMinutes }: Moment): boolean {
+  return momentOf(new Date(at)).utcOffsetMinutes === utcOffsetMinutes;
+}
+
+/**
+ * Another day and minute on the moment's own clock. On the device's clock that includes its summer time; of
+ * any other clock only the offset is known.
+ */
+export function movedTo(moment: Moment, day: Day, minute: number = minuteOfDay(moment)): Moment {
+  const { at, utcOffsetMinutes } = moment;
+  if (day === dayOf(moment) && minute === minuteOfDay(moment)) return { at, utcOffsetMinutes };
+  if (isOnDeviceClock(moment)) return momentOf(dateOfDay(day, minute));
+  return { at: day * DAY + (minute - utcOffsetMinutes) * MINUTE, utcOffsetMinutes };
+}
+
+/** When something that is added to `day` happened: now, or on an earlier day at `minute`. */
+export function momentToAddOn(day: Day, now: Moment, minute?: number): Moment {
+  return day < dayOf(now) ? movedTo(now, day, minute) : now;
+}
+
+/** "07:30". Not through a date, which would skip the hour that the device's clock skips in spring. */
+export function clockText(minute: number): string {
+  return [Math.floor(minute / 60), minute % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** "UTC+9", "UTC−3:30" */
+export function offsetText({ utcOffsetMinutes }: Moment): string {
+  if (utcOffsetMinutes === 0) return 'UTC';
+  const size = clockText(Math.abs(utcOffsetMinutes)).replace(/^0|:00$/g, '');
+  return `UTC${utcOffsetMinutes > 0 ? '+' : '−'}${size}`;
 }

@@ -3,11 +3,15 @@ import type { FodmapGroup } from '../fodmapGroups';
 export const ENTRY_TYPES = ['meal', 'symptom', 'stress', 'note'] as const;
 export const PORTIONS = ['small', 'normal', 'large'] as const;
 export const SYMPTOMS = ['bloating', 'pain', 'gas', 'urgency'] as const;
+/** The Bristol scale, from hard to watery. */
+export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
+export const MAX_LEVEL = 10;
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
 
 export type EntryType = (typeof ENTRY_TYPES)[number];
 export type Portion = (typeof PORTIONS)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
+export type StoolForm = (typeof STOOL_FORMS)[number];
 
 /** An instant with the clock it was logged on, so that travel moves it to no other day or hour. */
 export interface Moment {
@@ -55,6 +59,13 @@ export interface NoteEntry extends EntryBase {
 }
 
 export type DiaryEntry = MealEntry | SymptomEntry | StressEntry | NoteEntry;
+
+export const NO_SYMPTOMS = { bloating: 0, pain: 0, gas: 0, urgency: 0 } as const;
+export const UNRATED = { bloating: null, pain: null, gas: null, urgency: null } as const;
+
+export function feelingFine(id: string, moment: Moment): SymptomEntry {
+  return { id, ...moment, type: 'symptom', ...NO_SYMPTOMS, stoolForm: null, text: '' };
+}
 
 /** From 0 to 40, or null when no symptom was rated. */
 export function symptomTotal({

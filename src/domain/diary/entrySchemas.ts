@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { instantSchema } from '../instant';
-import { MAX_ENTRY_TEXT_LENGTH, PORTIONS, type DiaryEntry } from './entries';
+import { MAX_ENTRY_TEXT_LENGTH, MAX_LEVEL, PORTIONS, type DiaryEntry } from './entries';
 
-const level = z.int().min(0).max(10);
+export const levelSchema = z.int().min(0).max(MAX_LEVEL);
+export const stoolFormSchema = z.int().min(1).max(7);
 const groups = z.array(z.enum(FODMAP_GROUPS)).readonly();
 
 const entryBase = z.object({
@@ -32,12 +33,12 @@ export const diaryEntrySchema = z.discriminatedUnion('type', [
   }),
   entryBase.extend({
     type: z.literal('symptom'),
-    bloating: level.nullable(),
-    pain: level.nullable(),
-    gas: level.nullable(),
-    urgency: level.nullable(),
-    stoolForm: z.int().min(1).max(7).nullable(),
+    bloating: levelSchema.nullable(),
+    pain: levelSchema.nullable(),
+    gas: levelSchema.nullable(),
+    urgency: levelSchema.nullable(),
+    stoolForm: stoolFormSchema.nullable(),
   }),
-  entryBase.extend({ type: z.literal('stress'), stressLevel: level }),
+  entryBase.extend({ type: z.literal('stress'), stressLevel: levelSchema }),
   entryBase.extend({ type: z.literal('note') }),
 ]) satisfies z.ZodType<DiaryEntry>;

@@ -1,9 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { momentOf } from '../../domain/diary/days';
+import { MINUTE, momentOf } from '../../domain/diary/days';
 import type { Moment } from '../../domain/diary/entries';
-
-const MINUTE = 60_000;
 
 export const momentNow = (): Moment => momentOf(new Date());
 

@@ -1,5 +1,130 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { Sheet } from '../../components/Sheet';
+import { Tappable, type TappableProps } from '../../components/Tappable';
+import { clockText, dateOfDay, minuteOfDay, momentToAddOn } from '../../domain/diary/days';
+import { ENTRY_TYPES, type EntryType, type MealEntry, type Moment } from '../../domain/diary/entries';
+import { logFeelingFine, repeatMeal } from '../../hooks/diary/changeDiary';
+import { useUsualMeals } from '../../hooks/diary/earlierMeals';
+import { momentNow, useClock } from '../../hooks/diary/useClock';
+import { useToday } from '../../hooks/diary/useToday';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormats } from '../../i18n/useFormats';
+import { useDiaryDay } from '../../stores/diaryDay';
+import { dismissMessage } from '../../stores/overlays';
+import type { ColorName } from '../../theme/tokens';
+import { FieldLabel } from './controls/FieldLabel';
+import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
 
-export function AddSheet(_: { onDiaryTab: boolean; onClose: () => void }): ReactElement | null {
-  return null;
+interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {
+  icon: IconName;
+  tone: ColorName;
+  title: string;
+  aside: string;
+}
+
+/** Logs at once, with no form. */
+function QuickRow({ icon, tone, title, aside, ...control }: QuickRowProps): ReactElement {
+  return (
+    <Tappable className="flex-row items-center gap-3 px-4 py-2" {...control}>
+      <Icon name={icon} tone={tone} />
+      <AppText variant="strong" numberOfLines={2} className="flex-1">
+        {title}
+      </AppText>
+      {aside ? (
+        <AppText variant="caption" tone="muted" tabular>
+          {aside}
+        </AppText>
+      ) : null}
+      <Icon name="add" />
+    </Tappable>
+  );
+}
+
+/** What the central "+" opens. It adds to the day that the Diary shows, and from any other tab to today. */
+export function AddSheet({
+  onDiaryTab,
+  onClose,
+}: {
+  onDiaryTab: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const minute = useClock(minuteOfDay);
+  const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
+  const isEarlier = day < today;
+  const meals = useUsualMeals(minute);
+
+  // The snackbar would lie over the sheet's buttons.
+  useEffect(dismissMessage, []);
+
+  const momentAt = (earlierMinute?: number): Moment => momentToAddOn(day, momentNow(), earlierMinute);
+
+  const openForm = (type: EntryType): void => {
+    onClose();
+    navigation.navigate('Entry', { type, moment: momentAt() });
+  };
+
+  const mealRow = (meal: MealEntry): ReactElement => {
+    const words = { name: meal.mealName, time: clockText(minuteOfDay(meal)) };
+    const portion = meal.portion === 'normal' ? '' : t(`diary.portions.${meal.portion}`);
+    return (
+      <QuickRow
+        key={meal.id}
+        icon="history"
+        tone="muted"
+        title={meal.mealName}
+        aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
+        label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
+        onPress={() => repeatMeal(meal, momentAt(minuteOfDay(meal))).then(onClose)}
+      />
+    );
+  };
+
+  const title = isEarlier
+    ? t('diary.add.toDay', { date: formats.date(dateOfDay(day), 'EEEE d MMMM') })
+    : t('common.tabs.add');
+
+  // Rows that log at once stay away from the bottom, where the second half of a double tap on "+" lands.
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {meals.length > 0 && (
+        <View className="gap-1.5">
+          <FieldLabel text={t('diary.add.again')} />
+          <View className="rounded-entry bg-field py-1">{meals.map(mealRow)}</View>
+        </View>
+      )}
+      <View className="rounded-entry bg-field py-1">
+        <QuickRow
+          icon={FINE_ICON}
+          tone="symptom"
+          title={t('diary.row.fine')}
+          aside={isEarlier ? clockText(minute) : ''}
+          label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
+          onPress={() => logFeelingFine(momentAt()).then(onClose)}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {ENTRY_TYPES.map((type) => (
+          <Tappable
+            key={type}
+            label={t(`diary.types.${type}`)}
+            onPress={() => openForm(type)}
+            className="grow basis-14 items-center gap-1.5 rounded-entry bg-selected py-4"
+          >
+            <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`diary.types.${type}`)}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
+    </Sheet>
+  );
 }

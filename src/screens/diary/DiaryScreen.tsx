@@ -1,6 +1,52 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { weekStartOf } from '../../domain/diary/days';
+import { useToday } from '../../hooks/diary/useToday';
+import { useLastDay, useWeek } from '../../hooks/diary/useWeek';
+import { showDiaryDay, showToday, useDiaryDay } from '../../stores/diaryDay';
+import { ClockPicker } from './controls/ClockPicker';
+import { DayStepper } from './timeline/DayStepper';
+import { Timeline } from './timeline/Timeline';
+import { WeekDays } from './timeline/WeekDays';
 
 export function DiaryScreen(): ReactElement {
-  return <Screen title="DiaryScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const today = useToday();
+  const lastDay = useLastDay(today);
+  const day = useDiaryDay((state) => state.pinnedDay) ?? today;
+  const week = useWeek(day);
+
+  // A new day opens on today, so that breakfast doesn't land on the day that was left open.
+  useEffect(() => showToday, [today]);
+
+  const actions = (
+    <>
+      {day !== today && <Button variant="plain" label={t('diary.days.today')} onPress={showToday} />}
+      <ClockPicker
+        mode="day"
+        label={t('diary.days.choose')}
+        value={day}
+        lastDay={lastDay}
+        onChange={(chosen) => showDiaryDay(Math.min(chosen, lastDay))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('common.tabs.Diary')} actions={actions} scroll={false}>
+      <View className="-mx-3 -mt-2">
+        <DayStepper day={day} lastDay={lastDay} />
+        <WeekDays day={day} today={today} lastDay={lastDay} week={week.data} />
+      </View>
+      <Loaded query={week}>
+        {(days) => (
+          <Timeline day={day} isToday={day === today} entries={days[day - weekStartOf(day)] ?? []} />
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,10 +1,27 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import type { EntryType } from '../../domain/diary/entries';
+import { useOpeningDraft, type EntryRequest } from '../../hooks/diary/useOpeningDraft';
+import { dismissMessage } from '../../stores/overlays';
+import { EntryEditor } from './form/EntryEditor';
 
-export function EntryScreen(
-  _: StaticScreenProps<{ type?: EntryType; scanId?: string; entryId?: string }>,
-): ReactElement {
-  return <Screen title="EntryScreen">{null}</Screen>;
+export function EntryScreen({ route: { params } }: StaticScreenProps<EntryRequest>): ReactElement {
+  const { t } = useTranslation();
+  const opening = useOpeningDraft(params);
+
+  // An undo that is still on offer could change the entry under the form.
+  useEffect(dismissMessage, []);
+
+  if (opening.data)
+    return <EntryEditor key={opening.dataUpdatedAt} opening={opening.data} entryId={params.entryId} />;
+  return (
+    <Screen title={t('common.tabs.Diary')}>
+      <Loaded query={opening}>
+        {() => <EmptyState icon="delete-outline" title={t('diary.form.gone')} />}
+      </Loaded>
+    </Screen>
+  );
 }

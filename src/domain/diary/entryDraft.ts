@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { MAX_PRODUCT_NAME_LENGTH } from '../scans/scan';
+import {
+  ENTRY_TYPES,
+  MAX_ENTRY_TEXT_LENGTH,
+  symptomTotal,
+  UNRATED,
+  type DiaryEntry,
+  type EntryType,
+  type Moment,
+} from './entries';
+import { levelSchema, stoolFormSchema, type Dish } from './entrySchemas';
+import { contentsOf } from './mealContents';
+import {
+  BLANK_MEAL,
+  draftOfMeal,
+  isBlank,
+  mealFieldsOf,
+  teachesDish,
+  tidyName,
+  type MealDraft,
+} from './mealDraft';
+
+/** A product's name must fit. */
+export const MAX_MEAL_NAME_LENGTH = MAX_PRODUCT_NAME_LENGTH;
+const MIDDLE_LEVEL = 5;
+
+/** The message of each refusal: a key that the screen translates. */
+export type DraftProblem =
+  'future' | 'nameMissing' | 'nameTooLong' | 'nothingRated' | 'textMissing' | 'textTooLong';
+
+const rating = levelSchema.nullable();
+
+/** Holds the fields of every type, so that switching type loses nothing. */
+const draftFields = z.object({
+  type: z.enum(ENTRY_TYPES),
+  moment: z.object({ at: z.number(), utcOffsetMinutes: z.number() }),
+  meals: z.array(z.custom<MealDraft>()).min(1),
+  ratings: z.object({ bloating: rating, pain: rating, gas: rating, urgency: rating }),
+  stoolForm: stoolFormSchema.nullable(),
+  stressLevel: levelSchema,
+  text: z.string(),
+});
+
+export type EntryDraft = z.infer<typeof draftFields>;
+
+/** The form's rules. A stored entry's time, `storedAt`, passes even when the phone's clock was put back since. */
+export function entryDraftSchema(now: () => number, storedAt?: number): typeof draftFields {
+  return draftFields.superRefine(({ type, moment, meals, ratings, stoolForm, text }, context) => {
+    const refuse = (message: DraftProblem, ...path: (string | number)[]): void =>
+      context.addIssue({ code: 'custom', message, path });
+    const written = text.trim();
+
+    if (moment.at > now() && moment.at !== storedAt) refuse('future', 'moment');
+    if (written.length > MAX_ENTRY_TEXT_LENGTH) refuse('textTooLong', 'text');
+    if (type === 'note' && !written) refuse('textMissing', 'text');
+    if (type === 'symptom' && symptomTotal(ratings) === null && stoolForm === null && !written) {
+      refuse('nothingRated', 'ratings');
+    }
+    if (type !== 'meal') return;
+    meals.forEach((meal, index) => {
+      const name = tidyName(meal.mealName);
+      if (name.length > MAX_MEAL_NAME_LENGTH) refuse('nameTooLong', 'meals', index);
+      if (!name && (!isBlank(meal) || meals.every(isBlank))) refuse('nameMissing', 'meals', index);
+    });
+  });
+}
+
+export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLANK_MEAL): EntryDraft {
+  return {
+    type,
+    moment,
+    meals: [meal],
+    ratings: UNRATED,
+    stoolForm: null,
+    stressLevel: MIDDLE_LEVEL,
+    text: '',
+  };
+}
+
+export function draftOfEntry(entry: DiaryEntry): EntryDraft {
+  const { type, at, utcOffsetMinutes, text } = entry;
+  const draft = { ...newDraft(type, { at, utcOffsetMinutes }), text };
+  if (entry.type === 'meal') return { ...draft, meals: [draftOfMeal(entry)] };
+  if (entry.type === 'stress') return { ...draft, stressLevel: entry.stressLevel };
+  if (entry.type === 'note') return draft;
+  const { bloating, pain, gas, urgency, stoolForm } = entry;
+  return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
+}
+
+const mealsToSave = ({ type, meals }: EntryDraft): MealDraft[] =>
+  type === 'meal' ? meals.filter((meal) => !isBlank(meal)) : [];
+
+/**
+ * One entry, or one for each food. Entries at the same instant are listed by id, so the first food gets the
+ * first of `ids`, which needs as many as the draft has meals.
+ */
+export function entriesOfDraft(
+  draft: EntryDraft,
+  ids: readonly string[],
+  dishes: readonly Dish[],
+): DiaryEntry[] {
+  const { type, moment, ratings, stoolForm, stressLevel } = draft;
+  const base = { id: ids[0]!, ...moment, text: draft.text.trim() };
+  if (type === 'symptom') return [{ ...base, type, ...ratings, stoolForm }];
+  if (type === 'stress') return [{ ...base, type, stressLevel }];
+  if (type === 'note') return [{ ...base, type }];
+  return mealsToSave(draft).map((meal, index) => ({
+    ...base,
+    ...mealFieldsOf(meal, dishes),
+    type,
+    id: ids[index]!,
+    text: index === 0 ? base.text : '',
+  }));
+}
+
+/** The dishes whose chips the user corrected, to be offered that way from now on. */
+export function dishesTaughtBy(draft: EntryDraft, dishes: readonly Dish[]): Dish[] {
+  return mealsToSave(draft)
+    .filter(teachesDish)
+    .map((meal) => mealFieldsOf(meal, dishes))
+    .map((fields) => ({ mealName: fields.mealName, ...contentsOf(fields) }));
+}

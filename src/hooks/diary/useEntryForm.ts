@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  get,
+  useForm,
+  useWatch,
+  type FieldError,
+  type FieldPath,
+  type FieldPathValue,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_ENTRY_TEXT_LENGTH } from '../../domain/diary/entries';
+import {
+  entryDraftSchema,
+  MAX_MEAL_NAME_LENGTH,
+  type DraftProblem,
+  type EntryDraft,
+} from '../../domain/diary/entryDraft';
+import { useAppNavigation } from '../useAppNavigation';
+import { useUnsavedGuard } from '../useUnsavedGuard';
+import { removeEntry, saveDraft } from './changeDiary';
+
+/** Nothing is missing until the user tries to save. Other problems show at once. */
+const ONLY_ON_SAVE: readonly DraftProblem[] = ['nameMissing', 'nothingRated', 'textMissing'];
+
+export interface EntryForm {
+  draft: EntryDraft;
+  set: <Field extends keyof EntryDraft>(field: Field, value: FieldPathValue<EntryDraft, Field>) => void;
+  /** What is wrong with a field, in the user's language. */
+  problemAt: (path: FieldPath<EntryDraft>) => string | undefined;
+  /** Whether a save was tried that the problems still stand in the way of. */
+  refused: boolean;
+  save: () => Promise<void>;
+  remove: (() => Promise<void>) | null;
+}
+
+export function useEntryForm(opening: EntryDraft, entryId: string | undefined): EntryForm {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { control, formState, handleSubmit, setValue, trigger } = useForm<EntryDraft>({
+    defaultValues: opening,
+    resolver: zodResolver(entryDraftSchema(Date.now, entryId ? opening.moment.at : undefined)),
+  });
+  const { errors, isSubmitted } = formState;
+  const draft = useWatch({ control }) as EntryDraft;
+  const allowLeaving = useUnsavedGuard(
+    JSON.stringify({ ...draft, type: opening.type }) !== JSON.stringify(opening),
+  );
+
+  const backToDiary = (): void => {
+    allowLeaving();
+    navigation.popTo('Tabs', { screen: 'Diary' });
+  };
+
+  return {
+    draft,
+    set: (field, value) => {
+      setValue(field, value);
+      // Every field, since one can settle another's problem: a stool form makes ratings optional.
+      void trigger();
+    },
+    problemAt: (path) => {
+      const error = get(errors, path) as FieldError | undefined;
+      const problem = error?.message as DraftProblem | undefined;
+      if (!problem || (!isSubmitted && ONLY_ON_SAVE.includes(problem))) return undefined;
+      return t(`diary.problems.${problem}`, {
+        limit: path === 'text' ? MAX_ENTRY_TEXT_LENGTH : MAX_MEAL_NAME_LENGTH,
+      });
+    },
+    refused: isSubmitted && Object.keys(errors).length > 0,
+    save: handleSubmit(async (valid) => {
+      await saveDraft(valid, entryId);
+      backToDiary();
+    }),
+    remove: entryId ? () => removeEntry(entryId).then(backToDiary) : null,
+  };
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+
+export function FieldLabel({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="label" tone="muted">
+      {text}
+    </AppText>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { Segments } from '../../../components/Segments';
+import { TextField } from '../../../components/TextField';
+import { ENTRY_TYPES, MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary/entries';
+import type { EntryDraft } from '../../../domain/diary/entryDraft';
+import { useEntryForm } from '../../../hooks/diary/useEntryForm';
+import { LevelSlider } from '../controls/LevelSlider';
+import { MealList } from './MealList';
+import { MomentFields } from './MomentFields';
+import { SymptomFields } from './SymptomFields';
+
+interface EntryEditorProps {
+  opening: EntryDraft;
+  /** The entry that is being edited. Its type is then fixed. */
+  entryId: string | undefined;
+}
+
+export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useEntryForm(opening, entryId);
+  const { draft, set, problemAt, refused, save, remove } = form;
+  const { type } = draft;
+
+  // The field with the problem may have scrolled out of view.
+  const footer = (
+    <>
+      {refused && (
+        <AppText variant="caption" tone="muted" className="text-center">
+          {t('diary.form.refused')}
+        </AppText>
+      )}
+      <Button label={t('common.save')} onPress={save} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={entryId ? t(`diary.form.edit.${type}`) : t('diary.form.add')}
+      actions={remove && <IconButton icon="delete-outline" label={t('common.delete')} onPress={remove} />}
+      footer={footer}
+    >
+      {!entryId && (
+        <Segments
+          label={t('diary.form.type')}
+          options={ENTRY_TYPES.map((value) => ({ value, label: t(`diary.types.${value}`) }))}
+          value={type}
+          onChange={(chosen) => set('type', chosen)}
+        />
+      )}
+      <MomentFields
+        moment={draft.moment}
+        opening={opening.moment}
+        problem={problemAt('moment')}
+        onChange={(moment) => set('moment', moment)}
+      />
+      {type === 'meal' && <MealList form={form} />}
+      {type === 'symptom' && <SymptomFields form={form} />}
+      {type === 'stress' && (
+        <Card>
+          <LevelSlider
+            label={t('diary.stress.level')}
+            tone="stress"
+            value={draft.stressLevel}
+            onChange={(level) => set('stressLevel', level)}
+          />
+          <AppText variant="caption" tone="hint" className="-mt-3">
+            {t('diary.stress.scale')}
+          </AppText>
+        </Card>
+      )}
+      <TextField
+        multiline
+        label={t(type === 'note' ? 'diary.form.note' : 'diary.form.optionalNote')}
+        autoFocus={type === 'note' && !entryId}
+        value={draft.text}
+        onChangeText={(text) => set('text', text)}
+        error={problemAt('text')}
+        hint={t('diary.form.counter', { used: draft.text.length, limit: MAX_ENTRY_TEXT_LENGTH })}
+        className={type === 'note' ? 'h-44' : 'h-24'}
+      />
+    </Screen>
+  );
+}

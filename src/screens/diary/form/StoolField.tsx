@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { Sheet } from '../../../components/Sheet';
+import { STOOL_FORMS, type StoolForm } from '../../../domain/diary/entries';
+import { FieldButton } from '../controls/FieldButton';
+import { FieldLabel } from '../controls/FieldLabel';
+
+interface StoolFieldProps {
+  value: number | null;
+  onChange: (value: number | null) => void;
+}
+
+export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  const label = t('diary.symptom.stool');
+
+  const choose = (form: StoolForm | null): void => {
+    setChoosing(false);
+    onChange(form);
+  };
+
+  return (
+    <View className="gap-1.5">
+      <FieldLabel text={label} />
+      <FieldButton
+        label={label}
+        icon="expand-more"
+        text={value === null ? t('diary.symptom.chooseStool') : t(`diary.stoolForms.${value as StoolForm}`)}
+        isPlaceholder={value === null}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet title={label} onClose={() => setChoosing(false)}>
+          <View role="radiogroup" aria-label={label} className="gap-1.5">
+            {STOOL_FORMS.map((form) => {
+              const number = t('diary.symptom.stoolType', { number: form });
+              return (
+                <ChoiceRow
+                  key={form}
+                  title={t(`diary.stoolForms.${form}`)}
+                  aside={
+                    <AppText variant="caption" tone="muted" tabular>
+                      {number}
+                    </AppText>
+                  }
+                  spokenExtra={number}
+                  checked={value === form}
+                  onPress={() => choose(form)}
+                />
+              );
+            })}
+            <ChoiceRow
+              title={t('diary.symptom.noStool')}
+              checked={value === null}
+              onPress={() => choose(null)}
+            />
+          </View>
+        </Sheet>
+      )}
+    </View>
+  );
+}

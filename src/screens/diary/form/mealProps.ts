@@ -1,0 +1,6 @@
+import type { MealDraft } from '../../../domain/diary/mealDraft';
+
+export interface MealProps {
+  meal: MealDraft;
+  onChange: (meal: MealDraft) => void;
+}

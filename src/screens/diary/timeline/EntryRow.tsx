@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconDisc } from '../../../components/IconDisc';
+import { SwipeRow } from '../../../components/SwipeRow';
+import { Tag } from '../../../components/Tag';
+import { clockText, isOnDeviceClock, minuteOfDay, offsetText } from '../../../domain/diary/days';
+import type { DiaryEntry } from '../../../domain/diary/entries';
+import { removeEntry } from '../../../hooks/diary/changeDiary';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { ENTRY_LOOKS } from '../entryLooks';
+import { describeEntry } from './describeEntry';
+
+export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { icon, title, details, tags, figure } = describeEntry(t, entry);
+  const { tone } = ENTRY_LOOKS[entry.type];
+  const time = clockText(minuteOfDay(entry));
+  const offset = isOnDeviceClock(entry) ? null : offsetText(entry);
+  const spoken = [
+    time,
+    offset,
+    title,
+    figure && t('diary.row.outOf', figure),
+    ...details,
+    ...tags,
+    entry.text,
+  ];
+
+  return (
+    <SwipeRow
+      label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
+      onDelete={() => removeEntry(entry.id)}
+    >
+      <View className="self-start">
+        <IconDisc name={icon} tone={tone} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="title">{title}</AppText>
+        {details.map((detail, index) => (
+          <AppText key={index} tone="muted">
+            {detail}
+          </AppText>
+        ))}
+        {tags.length > 0 && (
+          <View className="flex-row flex-wrap gap-1 pt-1">
+            {tags.map((tag, index) => (
+              <Tag key={index} label={tag} />
+            ))}
+          </View>
+        )}
+        {entry.text ? (
+          <AppText tone="muted" numberOfLines={3}>
+            {entry.text}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="min-h-10 items-end justify-center self-start">
+        <AppText tone="muted" tabular>
+          {time}
+        </AppText>
+        {offset ? (
+          <AppText variant="caption" tone="hint">
+            {offset}
+          </AppText>
+        ) : null}
+        {figure && (
+          <AppText variant="strong" tone={tone} tabular>
+            {`${figure.value}/${figure.most}`}
+          </AppText>
+        )}
+      </View>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { clockText, minuteOfDay } from '../../../domain/diary/days';
+import type { FollowUpTime } from '../../../domain/diary/followUp';
+import { logFeelingFine } from '../../../hooks/diary/changeDiary';
+import { useFollowUp } from '../../../hooks/diary/useFollowUp';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormats } from '../../../i18n/useFormats';
+
+/** Asks how it went after last night's meal, while no symptom entry has followed it. */
+export function FollowUpCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useAppNavigation();
+  const followUp = useFollowUp();
+  const [picked, setPicked] = useState<FollowUpTime['name'] | null>(null);
+  if (!followUp) return null;
+
+  const { meals, times, dismiss } = followUp;
+  // The question is about the night, so "now" is the default only when nothing earlier is on offer.
+  const chosen =
+    times.find(({ name }) => name === picked) ??
+    times.filter(({ name }) => name !== 'now').at(-1) ??
+    times[0]!;
+
+  return (
+    <View className="mb-2 gap-1 rounded-entry border border-outline/40 p-4 pt-3">
+      <View className="flex-row items-start">
+        <View className="flex-1 gap-0.5 pt-1">
+          <AppText variant="strong">{t('diary.followUp.title')}</AppText>
+          <AppText tone="muted">
+            {t('diary.followUp.meal', {
+              names: formats.list(meals.map(({ mealName }) => mealName)),
+              time: clockText(minuteOfDay(meals[0]!)),
+            })}
+          </AppText>
+        </View>
+        <IconButton
+          icon="close"
+          label={t('diary.followUp.dismiss')}
+          onPress={dismiss}
+          className="-mr-3 -mt-2"
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('diary.followUp.when')} className="flex-row flex-wrap gap-x-2">
+        {times.map(({ name, moment }) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`diary.followUp.times.${name}`, { time: clockText(minuteOfDay(moment)) })}
+            checked={name === chosen.name}
+            onPress={() => setPicked(name)}
+          />
+        ))}
+      </View>
+      <View className="flex-row gap-2 pt-1">
+        <Button
+          variant="tonal"
+          label={t('diary.followUp.fine')}
+          onPress={() => logFeelingFine(chosen.moment)}
+          className="shrink grow"
+        />
+        <Button
+          variant="tonal"
+          label={t('diary.followUp.symptoms')}
+          onPress={() => navigation.navigate('Entry', { type: 'symptom', moment: chosen.moment })}
+          className="shrink grow"
+        />
+      </View>
+    </View>
+  );
+}

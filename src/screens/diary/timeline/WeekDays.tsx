@@ -1,0 +1,104 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Tappable } from '../../../components/Tappable';
+import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
+import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
+import type { Week } from '../../../hooks/diary/useWeek';
+import { useFormats } from '../../../i18n/useFormats';
+import { showDiaryDay } from '../../../stores/diaryDay';
+import { colors } from '../../../theme/tokens';
+import { ENTRY_LOOKS } from '../entryLooks';
+
+/** Seven days share the width, also where that leaves each a little under a full target. */
+const SHARED_WIDTH = { flex: 1, minWidth: 0 };
+const MOST_TEXT_SCALE = 1.3;
+
+interface WeekDayProps {
+  day: Day;
+  entries: readonly DiaryEntry[] | undefined;
+  isShown: boolean;
+  isToday: boolean;
+  isAhead: boolean;
+}
+
+const WeekDay = memo(function WeekDay({
+  day,
+  entries = [],
+  isShown,
+  isToday,
+  isAhead,
+}: WeekDayProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const date = dateOfDay(day);
+  const sentence = (['withoutEntries', 'withEntry'] as const)[entries.length] ?? 'withEntries';
+
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isShown}
+      label={t(`diary.days.${sentence}`, {
+        date: formats.date(date, 'EEEE d MMMM'),
+        entries: entries.length,
+      })}
+      disabled={isAhead}
+      onPress={() => showDiaryDay(day)}
+      style={SHARED_WIDTH}
+      className="items-center gap-1 pt-1"
+    >
+      <AppText variant="label" tone={isToday ? 'action' : 'hint'} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        {formats.date(date, 'EEEEEE')}
+      </AppText>
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full border ${isShown ? 'bg-ink' : 'bg-transparent'} ${isToday ? 'border-ink' : 'border-transparent'}`}
+      >
+        <AppText
+          variant="strong"
+          tone={isShown ? 'onAction' : 'ink'}
+          tabular
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        >
+          {date.getDate()}
+        </AppText>
+      </View>
+      <View className="h-1.5 flex-row gap-0.5">
+        {ENTRY_TYPES.filter((type) => entries.some((entry) => entry.type === type)).map((type) => (
+          <View
+            key={type}
+            className="h-1.5 w-1.5 rounded-full"
+            style={{ backgroundColor: colors[ENTRY_LOOKS[type].tone] }}
+          />
+        ))}
+      </View>
+    </Tappable>
+  );
+});
+
+interface WeekDaysProps {
+  day: Day;
+  today: Day;
+  lastDay: Day;
+  week: Week | undefined;
+}
+
+/** Monday to Sunday, with a dot under a day for each type of entry that it holds. */
+export function WeekDays({ day, today, lastDay, week }: WeekDaysProps): ReactElement {
+  const { t } = useTranslation();
+  const days = Array.from({ length: 7 }, (_, index) => weekStartOf(day) + index);
+  return (
+    <View role="radiogroup" aria-label={t('diary.days.week')} className="flex-row">
+      {days.map((each, index) => (
+        <WeekDay
+          key={index}
+          day={each}
+          entries={week?.[index]}
+          isShown={each === day}
+          isToday={each === today}
+          isAhead={each > lastDay}
+        />
+      ))}
+    </View>
+  );
+}
