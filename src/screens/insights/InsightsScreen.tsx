@@ -1,6 +1,30 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Disclaimer } from '../../components/Disclaimer';
+import { Loaded } from '../../components/Loaded';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { useInsights } from '../../hooks/insights/useInsights';
+import { InsightsBody } from './InsightsBody';
+import { SummaryLink } from './SummaryLink';
 
 export function InsightsScreen(): ReactElement {
-  return <Screen title="InsightsScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useInsights('own');
+
+  return (
+    <Screen title={t('common.tabs.Insights')}>
+      <Loaded query={query}>
+        {(insights) => (
+          <>
+            <InsightsBody {...insights} source="own" />
+            <RowGroup>
+              <SummaryLink />
+            </RowGroup>
+            <Disclaimer />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,25 @@
+import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
+
+export const PATTERN_TIERS = ['standsOut', 'couldBeChance', 'noLink'] as const;
+
+/** How much weight a pattern is given. */
+export type PatternTier = (typeof PATTERN_TIERS)[number];
+
+type Judged = Pick<Pattern, 'standsOut' | 'possibleLink'>;
+
+export function tierOf({ standsOut, possibleLink }: Judged): PatternTier {
+  if (standsOut) return 'standsOut';
+  return possibleLink ? 'couldBeChance' : 'noLink';
+}
+
+/** A tier's patterns, groups before dishes: there are only six, and a long list of dishes must not bury them. */
+export function patternsInTier(patterns: readonly Pattern[], tier: PatternTier): Pattern[] {
+  const inTier = patterns.filter((pattern) => tierOf(pattern) === tier);
+  return [...inTier.filter(({ kind }) => kind === 'group'), ...inTier.filter(({ kind }) => kind === 'meal')];
+}
+
+/** To one decimal, but never rounded up to the threshold that it did not reach. */
+export function roundedLift(lift: number): number {
+  const tenths = Math.round(lift * 10);
+  return (lift < POSSIBLE_LINK_LIFT ? Math.min(tenths, POSSIBLE_LINK_LIFT * 10 - 1) : tenths) / 10;
+}

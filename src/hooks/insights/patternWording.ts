@@ -1,0 +1,65 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { foodsBehind } from '../../domain/insights/patternFoods';
+import { roundedLift, tierOf } from '../../domain/insights/patternTiers';
+import type { Pattern, PatternSubject } from '../../domain/patterns/findings';
+import type { Formats } from '../../i18n/formats';
+import { useFormats } from '../../i18n/useFormats';
+
+const MOST_NAMED = 3;
+
+/** How a pattern is put into words, on Insights and in the summary alike. */
+export interface PatternWording {
+  name: (subject: PatternSubject) => string;
+  lift: (lift: number) => string;
+  /** "Stands out", "Could be chance" or "No link seen so far". */
+  judgement: (pattern: Pattern) => string;
+  sentence: (pattern: Pattern) => string;
+  /** The most eaten foods behind it; empty when none is known. */
+  foods: (pattern: Pattern) => string;
+  /** Null when the diary can tell it from every other pattern. */
+  inseparable: (pattern: Pattern) => string | null;
+}
+
+export function patternWording(t: TFunction, { language, number, list }: Formats): PatternWording {
+  const nameInSentence = ({ kind, key }: PatternSubject): string =>
+    kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${key}”`;
+
+  return {
+    name: ({ kind, key }) => (kind === 'group' ? t(`common.groups.${key}`) : key),
+    lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
+    judgement: (pattern) => t(`insights.tiers.${tierOf(pattern)}`),
+    sentence: (pattern) => {
+      if (pattern.standsOut) {
+        return pattern.kind === 'group'
+          ? t('insights.pattern.groupStandsOut', { name: nameInSentence(pattern) })
+          : t('insights.pattern.dishStandsOut');
+      }
+      const after = number(pattern.meanAfter, 1);
+      const other = pattern.evidence.otherMeals.meanAfter;
+      return other === null
+        ? t('insights.pattern.inEveryMeal', { after })
+        : t('insights.pattern.compared', { after, other: number(other, 1) });
+    },
+    foods: (pattern) =>
+      list(
+        foodsBehind(pattern)
+          .slice(0, MOST_NAMED)
+          .map(({ food }) => food.name[language]),
+      ),
+    inseparable: ({ inseparableFrom }) => {
+      if (inseparableFrom.length === 0) return null;
+      const names = inseparableFrom.map(nameInSentence);
+      const rest = names.length > MOST_NAMED + 1 ? names.splice(MOST_NAMED) : [];
+      if (rest.length > 0) names.push(t('insights.pattern.andMore', { count: rest.length }));
+      return t('insights.pattern.inseparable', { others: list(names) });
+    },
+  };
+}
+
+export function usePatternWording(): PatternWording {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return useMemo(() => patternWording(t, formats), [t, formats]);
+}

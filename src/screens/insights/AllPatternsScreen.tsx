@@ -1,0 +1,57 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { PATTERN_TIERS, patternsInTier, type PatternTier } from '../../domain/insights/patternTiers';
+import type { Pattern } from '../../domain/patterns/findings';
+import { useInsights, type DiarySource } from '../../hooks/insights/useInsights';
+import { ExampleNotice } from './ExampleNotice';
+import { PatternRow } from './PatternRow';
+
+function underHeadings(patterns: readonly Pattern[]): (PatternTier | Pattern)[] {
+  return PATTERN_TIERS.flatMap((tier) => {
+    const inTier = patternsInTier(patterns, tier);
+    return inTier.length > 0 ? [tier, ...inTier] : [];
+  });
+}
+
+export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySource }>): ReactElement {
+  const { t } = useTranslation();
+  const { source } = route.params;
+  const query = useInsights(source);
+  const patterns = query.data?.findings.patterns;
+  const items = useMemo(() => underHeadings(patterns ?? []), [patterns]);
+
+  return (
+    <Screen title={t('insights.all.title')} scroll={false}>
+      <Loaded query={query}>
+        {() => (
+          <FlashList
+            data={items}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.key)}
+            getItemType={(item) => typeof item}
+            ListHeaderComponent={source === 'example' ? ExampleNotice : null}
+            renderItem={({ item }) => (
+              <View className="pb-2">
+                {typeof item === 'string' ? (
+                  <Section title={t(`insights.tiers.${item}`)}>
+                    <AppText tone="muted">{t(`insights.tierNotes.${item}`)}</AppText>
+                  </Section>
+                ) : (
+                  <View className="rounded-entry bg-card">
+                    <PatternRow pattern={item} source={source} />
+                  </View>
+                )}
+              </View>
+            )}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import type { DiaryFindings } from '../../domain/patterns/findings';
+import { useFormats } from '../../i18n/useFormats';
+import { Fact } from './Fact';
+
+/** How much the diary can tell, and what would make it tell more. */
+export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElement {
+  const { t } = useTranslation();
+  const { list } = useFormats();
+  const { mealCounts, seldomEatenGroups, tooFewGoodMoments, patterns } = findings;
+  const { total, followedUp, unknownGroups } = mealCounts;
+
+  return (
+    <Section title={t('insights.basis.title')}>
+      <RowGroup>
+        <Fact
+          icon="restaurant"
+          title={t('insights.basis.followUps', { followedUp, total })}
+          text={t('insights.basis.followUpsText')}
+        />
+        {/* When nothing stands out, Insights opens with this. */}
+        {tooFewGoodMoments && patterns.some(({ standsOut }) => standsOut) && (
+          <Fact
+            icon="sentiment-satisfied"
+            title={t('insights.basis.fewGoodMoments')}
+            text={t('insights.nothing.fewGoodMoments.text')}
+          />
+        )}
+        {unknownGroups > 0 && (
+          <Fact
+            icon="help-outline"
+            title={t('insights.basis.unknownGroups', { unknown: unknownGroups, total })}
+            text={t('insights.basis.unknownGroupsText')}
+          />
+        )}
+        {seldomEatenGroups.length > 0 && (
+          <Fact
+            icon="hourglass-empty"
+            title={t('insights.basis.seldom')}
+            text={t('insights.basis.seldomText', {
+              groups: list(seldomEatenGroups.map((group) => t(`common.groupsInSentence.${group}`))),
+            })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

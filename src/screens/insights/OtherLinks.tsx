@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { patternsInTier } from '../../domain/insights/patternTiers';
+import type { DiaryFindings } from '../../domain/patterns/findings';
+import { usePatternWording } from '../../hooks/insights/patternWording';
+import type { DiarySource } from '../../hooks/insights/useInsights';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { PatternRow } from './PatternRow';
+
+/** Most dishes pass the lift's threshold, and a page full of them would read as a list of foods to fear. */
+const MOST_DISHES = 3;
+
+export function OtherLinks({ findings, source }: { findings: DiaryFindings; source: DiarySource }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const wording = usePatternWording();
+  const { patterns, allMealsLift } = findings;
+  const links = patternsInTier(patterns, 'couldBeChance');
+  const shown = links.slice(0, links.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
+  const follows = patterns.some(({ standsOut }) => standsOut);
+
+  return (
+    <>
+      {shown.length > 0 && (
+        <Section title={t(follows ? 'insights.otherLinks' : 'insights.onlyLinks')}>
+          <AppText tone="muted">{t('insights.tierNotes.couldBeChance')}</AppText>
+          <RowGroup>
+            {shown.map((pattern) => (
+              <PatternRow key={pattern.kind + pattern.key} pattern={pattern} source={source} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {allMealsLift !== null && (follows || shown.length > 0) && (
+        <AppText variant="caption" tone="hint">
+          {t('insights.liftNote', { lift: wording.lift(allMealsLift) })}
+        </AppText>
+      )}
+      <Button
+        variant="tonal"
+        label={t('insights.all.open', { total: patterns.length })}
+        onPress={() => navigate('AllPatterns', { source })}
+      />
+    </>
+  );
+}

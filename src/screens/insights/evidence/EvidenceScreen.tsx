@@ -1,0 +1,58 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import type { PatternSubject } from '../../../domain/patterns/findings';
+import { usePatternWording } from '../../../hooks/insights/patternWording';
+import { useInsights, type DiarySource } from '../../../hooks/insights/useInsights';
+import { ExampleNotice } from '../ExampleNotice';
+import { Comparison } from './Comparison';
+import { FollowedMealRow } from './FollowedMealRow';
+import { FoodsBehind } from './FoodsBehind';
+import { Judgement } from './Judgement';
+import { NextStep } from './NextStep';
+
+type EvidenceScreenProps = StaticScreenProps<{ source: DiarySource; subject: PatternSubject }>;
+
+export function EvidenceScreen({ route }: EvidenceScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { source, subject } = route.params;
+  const wording = usePatternWording();
+  const query = useInsights(source);
+
+  return (
+    <Screen title={wording.name(subject)} scroll={false}>
+      <Loaded query={query}>
+        {({ findings }) => {
+          const pattern = findings.patterns.find(({ kind, key }) => kind === subject.kind && key === subject.key);
+          if (!pattern) return <EmptyState icon="insights" title={t('insights.evidence.gone')} />;
+          return (
+            <FlashList
+              data={pattern.evidence.meals}
+              keyExtractor={({ meal }) => meal.id}
+              renderItem={({ item }) => <FollowedMealRow followed={item} source={source} />}
+              ListHeaderComponent={
+                <View className="gap-3 pb-2">
+                  {source === 'example' && <ExampleNotice />}
+                  <Judgement pattern={pattern} />
+                  <Comparison pattern={pattern} allMealsLift={findings.allMealsLift} />
+                  <FoodsBehind pattern={pattern} />
+                  {pattern.standsOut && source === 'own' && <NextStep subject={subject} />}
+                  <Section title={t('insights.evidence.meals')}>
+                    <AppText tone="muted">{t('insights.evidence.mealsNote')}</AppText>
+                  </Section>
+                </View>
+              }
+            />
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
+}

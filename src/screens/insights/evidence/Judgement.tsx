@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Tag } from '../../../components/Tag';
+import { tierOf } from '../../../domain/insights/patternTiers';
+import type { Pattern } from '../../../domain/patterns/findings';
+import { usePatternWording } from '../../../hooks/insights/patternWording';
+
+export function Judgement({ pattern }: { pattern: Pattern }): ReactElement {
+  const { t } = useTranslation();
+  const wording = usePatternWording();
+  const inseparable = wording.inseparable(pattern);
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText role="heading" aria-level={2} variant="headline" className="shrink">
+          {wording.judgement(pattern)}
+        </AppText>
+        {pattern.possibleLink && <Tag label={t('insights.possibleLink')} />}
+      </View>
+      <View className="gap-1">
+        <AppText>{wording.sentence(pattern)}</AppText>
+        <AppText tone="muted">{t(`insights.evidence.judgement.${tierOf(pattern)}`)}</AppText>
+      </View>
+      {inseparable && <Notice icon="link" text={inseparable} />}
+    </Card>
+  );
+}
