@@ -73,7 +73,8 @@ export const insights = defineStrings({
       empty: { symptoms: 'No symptoms rated on these days.', stress: 'No stress logged on these days.' },
       spoken:
         '{{measure}}, daily average from 0 to {{top}}. Logged on {{logged}} of {{days}} days, {{mean}} on average. Highest on {{day}}: {{highest}}.',
-      explanation: 'The symptom score adds up bloating, pain, gas and urgency. A gap is a day without an entry.',
+      explanation:
+        'The symptom score adds up bloating, pain, gas and urgency. A gap is a day without an entry.',
       showFigures: 'Show as a list',
       hideFigures: 'Hide the list',
       day: 'Day',
@@ -100,7 +101,8 @@ export const insights = defineStrings({
       theseMeals: 'After these meals ({{total}})',
       otherMeals: 'After other meals ({{total}})',
       baseline: 'Your average moment',
-      comparisonNote: 'The highest symptom score 2 to 24 hours after a meal, on average. The scale is 0 to 40.',
+      comparisonNote:
+        'The highest symptom score 2 to 24 hours after a meal, on average. The scale is 0 to 40.',
       sharedHours:
         'Meals on the same day share those hours, so the first two bars can be close. What stands out is also judged by timing and portion.',
       liftText: 'The first bar divided by the last. For all your meals together it is {{lift}}.',
@@ -177,7 +179,8 @@ export const insights = defineStrings({
       compared: 'Klachtenscore {{after}} erna, en {{other}} na andere maaltijden.',
       inEveryMeal: 'Klachtenscore {{after}} erna, zonder andere maaltijden om mee te vergelijken.',
       mostlyFrom: 'In je dagboek vooral uit {{foods}}.',
-      inseparable: 'Bijna altijd samen gegeten met {{others}}, dus het dagboek kan ze niet uit elkaar houden.',
+      inseparable:
+        'Bijna altijd samen gegeten met {{others}}, dus het dagboek kan ze niet uit elkaar houden.',
       andMore: 'nog {{count}} andere',
     },
     liftNote:
@@ -196,7 +199,7 @@ export const insights = defineStrings({
       spoken:
         '{{measure}}, daggemiddelde van 0 tot {{top}}. Genoteerd op {{logged}} van de {{days}} dagen, gemiddeld {{mean}}. Het hoogst op {{day}}: {{highest}}.',
       explanation:
-        'De klachtenscore telt opgeblazen gevoel, pijn, winderigheid en aandrang op. Een gat is een dag zonder score.',
+        'De klachtenscore telt opgeblazen gevoel, buikpijn, winderigheid en aandrang op. Een gat is een dag zonder score.',
       showFigures: 'Toon als lijst',
       hideFigures: 'Verberg de lijst',
       day: 'Dag',

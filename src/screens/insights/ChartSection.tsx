@@ -17,14 +17,20 @@ export function ChartSection({ days }: { days: readonly DailyMean[] }): ReactEle
   const [length, setLength] = useState<number>(CHART_LENGTHS[0]);
   const [listed, setListed] = useState(false);
   const drawnLength = useDeferredValue(length);
-  const chart = useMemo(() => wordChart(days.slice(-drawnLength), t, formats), [days, drawnLength, t, formats]);
+  const chart = useMemo(
+    () => wordChart(days.slice(-drawnLength), t, formats),
+    [days, drawnLength, t, formats],
+  );
 
   return (
     <Section title={t('insights.chart.title')}>
       <Card>
         <Segments
           label={t('insights.chart.period')}
-          options={CHART_LENGTHS.map((count) => ({ value: count, label: t('insights.chart.days', { count }) }))}
+          options={CHART_LENGTHS.map((count) => ({
+            value: count,
+            label: t('insights.chart.days', { count }),
+          }))}
           value={length}
           onChange={setLength}
         />

@@ -78,7 +78,10 @@ export const DailyChart = memo(function DailyChart({ chart }: { chart: WordedCha
   const lastDrawn = chart.panels.filter(({ overview }) => overview).at(-1);
 
   return (
-    <View className="gap-3" onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}>
+    <View
+      className="gap-3"
+      onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
+    >
       {chart.panels.map((panel) => (
         <View key={panel.measure} className="gap-1">
           <View className="flex-row flex-wrap items-baseline gap-x-2">

@@ -14,7 +14,13 @@ import { PatternRow } from './PatternRow';
 const MOST_SHOWN = 8;
 
 /** The answer that Insights opens with: what stands out, or why nothing does. */
-export function LeadFindings({ findings, source }: { findings: DiaryFindings; source: DiarySource }): ReactElement {
+export function LeadFindings({
+  findings,
+  source,
+}: {
+  findings: DiaryFindings;
+  source: DiarySource;
+}): ReactElement {
   const { t } = useTranslation();
   const standingOut = patternsInTier(findings.patterns, 'standsOut');
   const stress = findings.stressGoesWithSymptoms && (

@@ -18,7 +18,10 @@ export function NeedMoreData({ loggedDays }: { loggedDays: number }): ReactEleme
       </AppText>
       <View aria-hidden className="flex-row gap-1">
         {Array.from({ length: MIN_LOGGED_DAYS }, (_, day) => (
-          <View key={day} className={`h-2 flex-1 rounded-full ${day < loggedDays ? 'bg-ink' : 'bg-selected'}`} />
+          <View
+            key={day}
+            className={`h-2 flex-1 rounded-full ${day < loggedDays ? 'bg-ink' : 'bg-selected'}`}
+          />
         ))}
       </View>
       <View className="gap-0.5">
@@ -27,7 +30,11 @@ export function NeedMoreData({ loggedDays }: { loggedDays: number }): ReactEleme
         </AppText>
         <AppText tone="muted">{t('insights.needMore.text')}</AppText>
       </View>
-      <Button variant="tonal" label={t('insights.example.open')} onPress={() => navigate('ExampleInsights')} />
+      <Button
+        variant="tonal"
+        label={t('insights.example.open')}
+        onPress={() => navigate('ExampleInsights')}
+      />
     </Card>
   );
 }

@@ -14,7 +14,13 @@ import { PatternRow } from './PatternRow';
 /** Most dishes pass the lift's threshold, and a page full of them would read as a list of foods to fear. */
 const MOST_DISHES = 3;
 
-export function OtherLinks({ findings, source }: { findings: DiaryFindings; source: DiarySource }): ReactElement {
+export function OtherLinks({
+  findings,
+  source,
+}: {
+  findings: DiaryFindings;
+  source: DiarySource;
+}): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const wording = usePatternWording();

@@ -1,6 +1,48 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { rangeEnding } from '../../domain/summary/dayRange';
+import { useToday } from '../../hooks/diary/useToday';
+import { useSummary } from '../../hooks/summary/useSummary';
+import { RangeChoice } from './RangeChoice';
+import { SummaryPreview } from './SummaryPreview';
+
+const FIRST_LENGTH = 14;
 
 export function SummaryScreen(): ReactElement {
-  return <Screen title="SummaryScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const today = useToday();
+  const [range, setRange] = useState(() => rangeEnding(today, FIRST_LENGTH));
+  const [withNotes, setWithNotes] = useState(true);
+  const { query, share } = useSummary(range, withNotes);
+
+  return (
+    <Screen
+      title={t('profile.summary')}
+      footer={
+        <Button icon="ios-share" label={t('summary.share')} disabled={!share} onPress={() => share?.()} />
+      }
+    >
+      <RangeChoice range={range} onChange={setRange} />
+      <ChoiceRow
+        role="checkbox"
+        title={t('summary.includeNotes')}
+        checked={withNotes}
+        onPress={() => setWithNotes(!withNotes)}
+      />
+      <Loaded query={query}>
+        {(summary) =>
+          summary ? (
+            <SummaryPreview summary={summary} />
+          ) : (
+            <EmptyState icon="event-note" title={t('summary.empty.title')} text={t('summary.empty.text')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -33,19 +33,33 @@ function Bar({ label, score, marked }: { label: string; score: number; marked?: 
   );
 }
 
-export function Comparison({ pattern, allMealsLift }: { pattern: Pattern; allMealsLift: number | null }): ReactElement {
+export function Comparison({
+  pattern,
+  allMealsLift,
+}: {
+  pattern: Pattern;
+  allMealsLift: number | null;
+}): ReactElement {
   const { t } = useTranslation();
   const wording = usePatternWording();
   const { otherMeals, usualDelayHours } = pattern.evidence;
-  const looksSlight = otherMeals.meanAfter !== null && pattern.meanAfter < otherMeals.meanAfter * POSSIBLE_LINK_LIFT;
+  const looksSlight =
+    otherMeals.meanAfter !== null && pattern.meanAfter < otherMeals.meanAfter * POSSIBLE_LINK_LIFT;
 
   return (
     <Section title={t('insights.evidence.comparison')}>
       <RowGroup>
         <View className="gap-3 p-5">
-          <Bar marked label={t('insights.evidence.theseMeals', { total: pattern.exposures })} score={pattern.meanAfter} />
+          <Bar
+            marked
+            label={t('insights.evidence.theseMeals', { total: pattern.exposures })}
+            score={pattern.meanAfter}
+          />
           {otherMeals.meanAfter !== null && (
-            <Bar label={t('insights.evidence.otherMeals', { total: otherMeals.count })} score={otherMeals.meanAfter} />
+            <Bar
+              label={t('insights.evidence.otherMeals', { total: otherMeals.count })}
+              score={otherMeals.meanAfter}
+            />
           )}
           <Bar label={t('insights.evidence.baseline')} score={pattern.baseline} />
           <AppText variant="caption" tone="hint">

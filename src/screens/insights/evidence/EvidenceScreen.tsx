@@ -30,7 +30,9 @@ export function EvidenceScreen({ route }: EvidenceScreenProps): ReactElement {
     <Screen title={wording.name(subject)} scroll={false}>
       <Loaded query={query}>
         {({ findings }) => {
-          const pattern = findings.patterns.find(({ kind, key }) => kind === subject.kind && key === subject.key);
+          const pattern = findings.patterns.find(
+            ({ kind, key }) => kind === subject.kind && key === subject.key,
+          );
           if (!pattern) return <EmptyState icon="insights" title={t('insights.evidence.gone')} />;
           return (
             <FlashList

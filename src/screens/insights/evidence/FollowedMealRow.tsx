@@ -14,7 +14,13 @@ import { showDiaryDay } from '../../../stores/diaryDay';
 const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 
 /** Leads to its day in the diary, unless it is only an example. */
-export function FollowedMealRow({ followed, source }: { followed: MealOutcome; source: DiarySource }): ReactElement {
+export function FollowedMealRow({
+  followed,
+  source,
+}: {
+  followed: MealOutcome;
+  source: DiarySource;
+}): ReactElement {
   const { t } = useTranslation();
   const { date } = useFormats();
   const navigation = useAppNavigation();

@@ -34,7 +34,13 @@ export function FoodsBehind({ pattern }: { pattern: Pattern }): ReactElement | n
             </AppText>
           </View>
         ))}
-        {isGroup && foods.length === 0 && <AppText>{t('insights.evidence.everydayFoods', { foods: t(`tolerances.foods.${pattern.key}`).toLowerCase() })}</AppText>}
+        {isGroup && foods.length === 0 && (
+          <AppText>
+            {t('insights.evidence.everydayFoods', {
+              foods: t(`tolerances.foods.${pattern.key}`).toLowerCase(),
+            })}
+          </AppText>
+        )}
         {isGroup && dishes.length > 0 && (
           <AppText tone="muted" numberOfLines={4}>
             {t('insights.evidence.groupDishes', { dishes: list(dishes) })}

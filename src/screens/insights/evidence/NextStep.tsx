@@ -18,7 +18,9 @@ export function NextStep({ subject }: { subject: PatternSubject }): ReactElement
 
   return (
     <Section title={t('insights.evidence.next')}>
-      <AppText tone="muted">{t(group ? 'insights.evidence.nextGroup' : 'insights.evidence.nextDish')}</AppText>
+      <AppText tone="muted">
+        {t(group ? 'insights.evidence.nextGroup' : 'insights.evidence.nextDish')}
+      </AppText>
       <RowGroup>
         {group && (
           <ListRow

@@ -1,0 +1,78 @@
+import { dailyMeans, type DailyMean } from '../diary/dailyMeans';
+import { dayOf, type Day } from '../diary/days';
+import { SYMPTOMS, type DiaryEntry, type Symptom } from '../diary/entries';
+import { patternsInTier } from '../insights/patternTiers';
+import { findPatternsInSlices } from '../patterns/findPatterns';
+import type { DiaryFindings, MealOutcome, Pattern } from '../patterns/findings';
+import { mealOutcomes } from '../patterns/mealOutcomes';
+import type { Sliced } from '../patterns/slices';
+import type { DayRange } from './dayRange';
+
+/** As many as fit on the first page. */
+const MOST_PATTERNS = 6;
+const MOST_MEALS = 5;
+
+export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
+
+/** What the diary shows over a range of days. Nothing outside the range counts. */
+export interface Summary {
+  range: DayRange;
+  /** Every day of the range, with its entries oldest first. */
+  diary: { day: Day; entries: DiaryEntry[] }[];
+  daysWithEntries: number;
+  dailyMeans: DailyMean[];
+  /** Entries in which symptoms were rated. */
+  ratings: number;
+  /** From 0 to 10; null when the symptom was never rated. */
+  symptomMeans: Record<Symptom, number | null>;
+  stoolForms: { form: (typeof STOOL_FORMS)[number]; count: number }[];
+  findings: DiaryFindings;
+  /** What stands out, then the other possible links. */
+  topPatterns: Pattern[];
+  /** By the symptom total that followed; among equals the newest first. */
+  highestMeals: MealOutcome[];
+  /** Entries of any type that hold text, oldest first. */
+  notes: DiaryEntry[];
+}
+
+export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): Sliced<Summary> {
+  const entries = allEntries
+    .filter((entry) => dayOf(entry) >= range.first && dayOf(entry) <= range.last)
+    .sort((a, b) => a.at - b.at);
+  const means = dailyMeans(entries, range.first, range.last);
+  const diary = means.map(({ day }) => ({ day, entries: [] as DiaryEntry[] }));
+  for (const entry of entries) diary[dayOf(entry) - range.first]?.entries.push(entry);
+  yield;
+
+  const findings = yield* findPatternsInSlices(entries);
+  const symptomEntries = entries.filter((entry) => entry.type === 'symptom');
+  const symptomMean = (symptom: Symptom): number | null => {
+    const levels = symptomEntries.flatMap((entry) => entry[symptom] ?? []);
+    return levels.length > 0 ? levels.reduce((sum, level) => sum + level, 0) / levels.length : null;
+  };
+
+  return {
+    range,
+    diary,
+    daysWithEntries: diary.filter((day) => day.entries.length > 0).length,
+    dailyMeans: means,
+    ratings: symptomEntries.filter((entry) => SYMPTOMS.some((symptom) => entry[symptom] !== null)).length,
+    symptomMeans: Object.fromEntries(
+      SYMPTOMS.map((symptom) => [symptom, symptomMean(symptom)]),
+    ) as Summary['symptomMeans'],
+    stoolForms: STOOL_FORMS.map((form) => ({
+      form,
+      count: symptomEntries.filter(({ stoolForm }) => stoolForm === form).length,
+    })),
+    findings,
+    topPatterns: [
+      ...patternsInTier(findings.patterns, 'standsOut'),
+      ...patternsInTier(findings.patterns, 'couldBeChance'),
+    ].slice(0, MOST_PATTERNS),
+    highestMeals: mealOutcomes(entries)
+      .filter(({ outcome }) => outcome > 0)
+      .sort((a, b) => b.outcome - a.outcome || b.meal.at - a.meal.at)
+      .slice(0, MOST_MEALS),
+    notes: entries.filter(({ text }) => text.trim() !== ''),
+  };
+}

@@ -1,0 +1,62 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
+import { DailyChart } from '../insights/DailyChart';
+import { PreviewTable } from './PreviewTable';
+
+const TABLES = ['patterns', 'tolerances', 'symptoms', 'stoolForms', 'highestMeals'] as const;
+const NOTES_AT_A_TIME = 15;
+
+function Notes({ notes }: { notes: Table }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(NOTES_AT_A_TIME);
+  const left = notes.rows.length - shown;
+  return (
+    <>
+      <PreviewTable {...notes} rows={notes.rows.slice(0, shown)} />
+      {left > 0 && (
+        <Button
+          variant="tonal"
+          label={t('summary.moreNotes', { left })}
+          onPress={() => setShown(shown + NOTES_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}
+
+export const SummaryPreview = memo(function SummaryPreview({
+  summary,
+}: {
+  summary: WordedSummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Section title={t('summary.preview')}>
+        <Card>
+          <AppText variant="strong">{summary.period}</AppText>
+          <AppText>{summary.inShort.join(' ')}</AppText>
+          <AppText tone="muted">{summary.logged}</AppText>
+        </Card>
+      </Section>
+      <Card>
+        <DailyChart chart={summary.chart} />
+      </Card>
+      {TABLES.map((name) => (
+        <PreviewTable key={name} {...summary[name]} />
+      ))}
+      {summary.notes && <Notes notes={summary.notes} />}
+      <AppText tone="muted">{t('summary.endsWithDiary')}</AppText>
+      {[summary.method, summary.disclaimer].map((text) => (
+        <AppText key={text} variant="caption" tone="hint">
+          {text}
+        </AppText>
+      ))}
+    </>
+  );
+});
