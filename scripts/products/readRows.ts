@@ -9,7 +9,7 @@ const COLUMN_NAMES = {
   text: ['ingredients', 'ingredientstext', 'ingredienten', 'text', 'tekst'],
   language: ['language', 'lang', 'taal'],
 };
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_ROWS_ABOVE_HEADER = 20;
 
 export type Fields = Record<keyof typeof COLUMN_NAMES, string>;
@@ -68,7 +68,7 @@ function csvRows(text: string): Row[] {
       return [
         {
           place,
-          fault: `it has more cells than the header. Put text that holds "${delimiter.trim()}" in quotes`,
+          fault: `it has more cells than the header. Put text that holds "${delimiter}" in quotes, with no space before them`,
         },
       ];
     return [{ place, fields: fieldsOf(cells) }];

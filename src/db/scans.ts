@@ -63,6 +63,13 @@ export function selectHistoryPage(
   ]);
 }
 
+/** Brings what a search reads into SQLite's cache, whose default of 2 MB is too small for years of scans. */
+export async function warmUpSearch(db: Database): Promise<void> {
+  await db.execAsync(
+    `PRAGMA cache_size = -16000; SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''`,
+  );
+}
+
 export function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
   const rows = scans.map((scan) => ({
     ...scan,

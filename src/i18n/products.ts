@@ -45,8 +45,8 @@ export const products = defineStrings({
     origin: {
       sample: 'A made-up sample product',
       lookup: "From the app's product list, scanned on {{date}}",
-      ocr: 'From your photo, last checked on {{date}}',
-      manual: 'Entered by you, last checked on {{date}}',
+      ocr: 'From your photo, checked {{date}}',
+      manual: 'Entered by you, checked {{date}}',
       notRemembered: 'Your list, no longer remembered for this barcode',
       remembered:
         'Your list is remembered on this phone, and works offline too. A correction also goes to your earlier scans of this product.',
@@ -94,7 +94,7 @@ export const products = defineStrings({
       yesterday: 'Yesterday, {{time}}',
       pending: 'Lookup pending',
       notFound: 'Ingredient list needed',
-      uncertain: 'uncertain',
+      uncertain: 'Uncertain',
     },
   },
   nl: {
@@ -126,7 +126,7 @@ export const products = defineStrings({
         title: 'Een eigen code van de winkel',
         text: 'De winkel heeft deze code zelf geprint, vaak met een gewicht of prijs erin. Hij kan dus per verpakking verschillen. Voeg de ingrediëntenlijst toe voor een uitslag.',
       },
-      photograph: 'Fotografeer de ingrediëntenlijst',
+      photograph: 'Fotografeer de lijst',
       type: 'Typ de lijst',
       lookUpAgain: 'Opnieuw opzoeken',
       stillNoAnswer: 'Nog geen antwoord. De scan blijft bewaard.',
@@ -141,8 +141,8 @@ export const products = defineStrings({
     origin: {
       sample: 'Een verzonnen voorbeeldproduct',
       lookup: 'Uit de productlijst van de app, gescand op {{date}}',
-      ocr: 'Van je foto, laatst gecontroleerd op {{date}}',
-      manual: 'Door jou ingevoerd, laatst gecontroleerd op {{date}}',
+      ocr: 'Van je foto, nagekeken {{date}}',
+      manual: 'Door jou ingevoerd, nagekeken {{date}}',
       notRemembered: 'Jouw lijst, niet meer onthouden voor deze streepjescode',
       remembered:
         'Je lijst is op deze telefoon bewaard en werkt ook offline. Een verbetering geldt ook voor je eerdere scans van dit product.',
@@ -190,7 +190,7 @@ export const products = defineStrings({
       yesterday: 'Gisteren, {{time}}',
       pending: 'Wacht op opzoeken',
       notFound: 'Ingrediëntenlijst nodig',
-      uncertain: 'onzeker',
+      uncertain: 'Onzeker',
     },
   },
 });

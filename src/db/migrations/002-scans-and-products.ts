@@ -11,7 +11,8 @@ export const scansAndProducts = `
     aiResult TEXT,
     searchText TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX scansByTime ON scans (createdAt, id);
+  -- Holds the search text too, so that a search reads only the rows it finds.
+  CREATE INDEX scansByTime ON scans (createdAt, id, searchText);
   CREATE INDEX pendingScans ON scans (createdAt) WHERE status = 'pending';
   CREATE INDEX scansByBarcode ON scans (barcode);
 

@@ -4,11 +4,13 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { read } from '../../db/connection';
-import { selectHistoryPage, type HistoryCursor } from '../../db/scans';
+import { selectHistoryPage, warmUpSearch, type HistoryCursor } from '../../db/scans';
 import type { Scan } from '../../domain/scans/scan';
 import { searchTermsOf } from '../../domain/scans/search';
 import { queryClient } from '../../stores/queryClient';
+import { useGuardedAction } from '../useGuardedAction';
 import { removeScan } from './scans';
 
 const PAGE_SIZE = 40;
@@ -19,7 +21,7 @@ const flatten = ({ pages }: InfiniteData<Scan[]>): Scan[] => pages.flat();
 /** The scans that match the search, newest first, a page at a time. */
 export function useHistory(search: string): UseInfiniteQueryResult<Scan[]> {
   const terms = searchTermsOf(search);
-  return useInfiniteQuery({
+  const history = useInfiniteQuery({
     queryKey: [...HISTORY_KEY, terms],
     queryFn: ({ pageParam }) =>
       read((db) => selectHistoryPage(db, { terms, after: pageParam, size: PAGE_SIZE })),
@@ -30,6 +32,13 @@ export function useHistory(search: string): UseInfiniteQueryResult<Scan[]> {
     // A kept page would show old lists for a moment when History opens again.
     gcTime: 0,
   });
+
+  // After the first page, and while the user is still reaching for the search box.
+  const isShown = history.data !== undefined;
+  useEffect(() => {
+    if (isShown) read(warmUpSearch).catch(() => undefined);
+  }, [isShown]);
+  return history;
 }
 
 /** Takes the row away at once, so that it doesn't spring back while the list is read again. */
@@ -39,4 +48,14 @@ export async function removeFromHistory(scan: Scan): Promise<void> {
     { queryKey: HISTORY_KEY },
     (data) => data && { ...data, pages: data.pages.map((page) => page.filter(({ id }) => id !== scan.id)) },
   );
+}
+
+/** One guard for all rows: the second half of a double tap lands on the row that moved up. */
+export function useDeleteOnce(): (scan: Scan) => void {
+  const chosen = useRef<Scan>(null);
+  const { run } = useGuardedAction(() => chosen.current && removeFromHistory(chosen.current));
+  return (scan) => {
+    chosen.current = scan;
+    run();
+  };
 }

@@ -29,12 +29,16 @@ function useWhen(createdAt: number, today: Day): string {
 interface HistoryRowProps {
   scan: Scan;
   today: Day;
-  /** Shows a delete button, for who can't swipe. */
-  deleting: boolean;
+  /** Adds a delete button, for anyone who can't swipe. */
+  onDeletePress?: (scan: Scan) => void;
 }
 
 /** Scores its own scan, so only the rows in view are scored, and never with yesterday's tolerances. */
-export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRow({
+  scan,
+  today,
+  onDeletePress,
+}: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { verdict, uncertain } = useAssessment(scan).assessment;
@@ -62,7 +66,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: Hi
             <AppText variant="strong" numberOfLines={2}>
               {title}
             </AppText>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               {status === 'ready' ? (
                 <VerdictBadge verdict={verdict} uncertain={uncertain} />
               ) : (
@@ -73,23 +77,18 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: Hi
                   </AppText>
                 </View>
               )}
-              {doubt && (
-                <AppText variant="caption" tone="muted">
-                  {doubt}
-                </AppText>
-              )}
-              <AppText variant="caption" tone="hint" tabular className="grow text-right">
-                {when}
+              <AppText variant="caption" tone="hint" tabular>
+                {doubt ? `${doubt} · ${when}` : when}
               </AppText>
             </View>
           </View>
         </SwipeRow>
       </View>
-      {deleting && (
+      {onDeletePress && (
         <IconButton
           icon="delete-outline"
           label={t('products.history.delete', { name: title })}
-          onPress={() => removeFromHistory(scan)}
+          onPress={() => onDeletePress(scan)}
           className="bg-field"
         />
       )}

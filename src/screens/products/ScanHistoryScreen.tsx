@@ -11,7 +11,7 @@ import { TextField } from '../../components/TextField';
 import type { Scan } from '../../domain/scans/scan';
 import { MAX_SEARCH_LENGTH } from '../../domain/scans/search';
 import { useToday } from '../../hooks/diary/useToday';
-import { useHistory } from '../../hooks/products/history';
+import { useDeleteOnce, useHistory } from '../../hooks/products/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { HistoryRow } from './HistoryRow';
 
@@ -27,6 +27,7 @@ export function ScanHistoryScreen(): ReactElement {
   const list = useRef<FlashListRef<Scan>>(null);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
+  const deleteOnce = useDeleteOnce();
   const history = useHistory(search);
   const hasNoScans = search === '' && history.data?.length === 0 && !history.isPlaceholderData;
 
@@ -84,9 +85,12 @@ export function ScanHistoryScreen(): ReactElement {
         {(scans) => (
           <FlashList
             ref={list}
+            testID="history"
             data={scans}
             keyExtractor={(scan) => scan.id}
-            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
+            renderItem={({ item }) => (
+              <HistoryRow scan={item} today={today} onDeletePress={deleting ? deleteOnce : undefined} />
+            )}
             onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
             onEndReachedThreshold={2}
             ListEmptyComponent={
