@@ -1,1 +1,6 @@
-export function useEntitlementAtLaunch(): void {}
+import { useEffect } from 'react';
+import { checkEntitlement } from '../../stores/entitlement';
+
+export function useEntitlementAtLaunch(): void {
+  useEffect(() => void checkEntitlement(), []);
+}

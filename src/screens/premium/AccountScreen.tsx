@@ -1,6 +1,68 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldError } from '../../components/FieldError';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { BACKEND_URL } from '../../config/backend';
+import { signOut, useAccount } from '../../hooks/premium/account';
+import { deleteServerAccount } from '../../hooks/premium/accountRemoval';
+import { askToConfirm, showMessage } from '../../stores/overlays';
+import { SignInForm } from './SignInForm';
+
+function SignedIn({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const [unreachable, setUnreachable] = useState(false);
+
+  const deleteAccount = async (): Promise<void> => {
+    const confirmed = await askToConfirm({
+      title: t('premium.account.deleteTitle'),
+      body: t('premium.account.deleteBody'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!confirmed) return;
+    const outcome = await deleteServerAccount();
+    setUnreachable(outcome === 'unreachable');
+    if (outcome === 'deleted') showMessage({ text: t('premium.account.deleted') });
+    if (outcome === 'signInNeeded') showMessage({ text: t('premium.account.notDeleted') });
+  };
+
+  return (
+    <>
+      <Notice icon="person-outline" title={t('premium.account.signedIn')} text={email} />
+      <AppText tone="muted">{t('premium.account.intro')}</AppText>
+      <Button variant="tonal" label={t('premium.account.signOut')} onPress={signOut} />
+      <Button variant="plain" label={t('premium.account.delete')} onPress={deleteAccount} />
+      {unreachable && <FieldError message={t('premium.failures.unreachable')} />}
+    </>
+  );
+}
 
 export function AccountScreen(): ReactElement {
-  return <Screen title="AccountScreen">{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useAccount();
+  if (BACKEND_URL && query.isSuccess && !query.data?.signedIn) {
+    return <SignInForm expiredEmail={query.data?.email} />;
+  }
+
+  return (
+    <Screen title={t('premium.account.title')}>
+      <Loaded query={query}>
+        {(account) =>
+          account?.signedIn ? (
+            <SignedIn email={account.email} />
+          ) : (
+            <EmptyState
+              icon="cloud-off"
+              title={t('premium.account.unavailable')}
+              text={t('premium.failures.notConfigured')}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,6 +1,37 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/FieldError';
 import type { Scan } from '../../domain/scans/scan';
+import { useAccount } from '../../hooks/premium/account';
+import { useAiAnalysis } from '../../hooks/premium/useAiAnalysis';
+import { useEntitlement } from '../../stores/entitlement';
+import { AiAdvice } from './AiAdvice';
+import { useFailureText } from './useFailureText';
 
-export function AiAnalysisPanel(_: { scan: Scan }): ReactElement | null {
-  return null;
+export function AiAnalysisPanel({ scan }: { scan: Scan }): ReactElement {
+  const { t } = useTranslation();
+  const failureText = useFailureText();
+  const premium = useEntitlement((state) => state.entitlement?.premium);
+  const signedIn = useAccount().data?.signedIn;
+  const { result, failure, analyse } = useAiAnalysis(scan);
+  if (result) return <AiAdvice scan={scan} result={result} />;
+
+  const signInAgain = failure === 'signInNeeded';
+  return (
+    <Card>
+      <AppText tone="muted">{t(premium ? 'premium.ai.offer' : 'premium.ai.offerWithPremium')}</AppText>
+      {failure && !(signInAgain && signedIn) && (
+        <FieldError message={t('premium.ai.unavailable', { reason: failureText(failure) })} />
+      )}
+      <Button
+        variant="tonal"
+        icon="manage-search"
+        label={t(signInAgain && !signedIn ? 'premium.account.login' : 'premium.ai.title')}
+        onPress={analyse}
+      />
+    </Card>
+  );
 }

@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Entitlement } from '../../domain/api/schemas';
+import { billing } from '../../services/billing/billing';
+import type { Offer } from '../../services/billing/billingService';
+import { adoptEntitlement, checkEntitlement, useEntitlement } from '../../stores/entitlement';
+import { useAppNavigation } from '../useAppNavigation';
+
+export type { Offer };
+
+/** Checked whenever the screen comes into view, since a trial can end while the app stays open. */
+export function useCurrentEntitlement(): Entitlement | null {
+  useFocusEffect(useCallback(() => void checkEntitlement(), []));
+  return useEntitlement((state) => state.entitlement);
+}
+
+/** Call it first in a gated action. It gives the entitlement, or opens the paywall and gives null. */
+export function usePremiumGate(): () => Promise<Entitlement | null> {
+  const { navigate } = useAppNavigation();
+  return async () => {
+    const entitlement = await checkEntitlement();
+    if (entitlement.premium) return entitlement;
+    navigate('Paywall');
+    return null;
+  };
+}
+
+export function useOffer(): UseQueryResult<Offer> {
+  const { language } = useTranslation().i18n;
+  return useQuery({ queryKey: ['offer', language], queryFn: () => billing.getOffer(), gcTime: 0 });
+}
+
+/** Null when the store refused, or couldn't be reached. */
+export function obtainPremium(how: 'purchase' | 'restore'): Promise<Entitlement | null> {
+  return billing[how]().then(adoptEntitlement, () => null);
+}
