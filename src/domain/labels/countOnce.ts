@@ -42,9 +42,9 @@ function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
 /** Outside the list, a section in another language only adds what is too weighty to lose. */
 function isWorthKeeping({ food, name }: Mention): boolean {
   if (food.class === 'potent') return true;
-  if (name.term?.language === 'foreign') return false;
+  if (name.isGuess || name.term?.language === 'foreign') return false;
   if (name.zone === 'title') return true;
-  if (name.isGuess) return false;
+
   return name.zone === 'otherSection'
     ? food.weight > TRACE_WEIGHT
     : food.class === 'amount' && name.term?.id !== 'pasta';

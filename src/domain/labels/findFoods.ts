@@ -48,7 +48,8 @@ function wordsAround(
   cleared: Set<Piece>,
 ): [number, number] {
   const { term, start: nameStart } = words[at] as Piece;
-  let [start, end] = [at, at + 1];
+  let start = at;
+  let end = at + 1;
   const isSameWord = (word: Piece): boolean => word.start === nameStart && !word.term?.food;
   const leads = (word: Piece): boolean => isSameWord(word) || word.term?.role === 'descriptor';
   const trails = (word: Piece): boolean =>

@@ -95,9 +95,10 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     }
 
     if (current && piece.type === 'openHyphen') current.tie = 'hyphen';
-    else if (current && role === 'and') current.tie = 'and';
+    else if (current && (piece.text === 'and' || piece.text === 'or')) current.tie = 'and';
     current = null;
-    if (piece.type === 'open' && paired.has(piece)) headings.push(headsNext ?? last);
+    if (piece.type === 'open' && paired.has(piece))
+      headings.push(headsNext ?? last ?? headings[headings.length - 1] ?? null);
     else if (piece.type === 'close' && paired.has(piece)) {
       last = headings.pop() ?? null;
       headsNext = null;

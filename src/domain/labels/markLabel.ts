@@ -5,7 +5,7 @@ import type { Piece } from './piece';
 type MarkKind = LabelMark['kind'];
 
 /** The parts of a compound word share one mark: the last of these that any of them has. */
-const PRECEDENCE: readonly MarkKind[] = ['leftOut', 'unknown', 'trigger', 'guess'];
+const PRECEDENCE: readonly (MarkKind | undefined)[] = [undefined, 'leftOut', 'unknown', 'trigger', 'guess'];
 
 /** The stretches of a label to highlight. */
 export function markLabel(
@@ -26,23 +26,18 @@ export function markLabel(
 
   const marks: LabelMark[] = [];
   let previous: MarkKind | undefined;
-  for (const piece of pieces) {
-    const kind = kindOf(piece);
-    const last = marks[marks.length - 1];
-    if (last && piece.start < last.end) {
-      if (kind && last.start >= piece.start && PRECEDENCE.indexOf(kind) > PRECEDENCE.indexOf(last.kind)) {
-        last.kind = kind;
-      } else if (kind && kind !== last.kind && last.kind === 'leftOut') {
-        last.end = piece.start;
-        marks.push({ kind, start: piece.start, end: piece.end });
-      }
-      const open = marks[marks.length - 1] as LabelMark;
-      open.end = Math.max(open.end, piece.end);
-      previous = open.kind;
-      continue;
+  for (let at = 0; at < pieces.length;) {
+    const { start } = pieces[at] as Piece;
+    let end = start + 1;
+    let rank = 0;
+    for (let part = pieces[at]; part && part.start < end; part = pieces[++at]) {
+      end = Math.max(end, part.end);
+      rank = Math.max(rank, PRECEDENCE.indexOf(kindOf(part)));
     }
-    if (kind && last && kind === previous) last.end = piece.end;
-    else if (kind) marks.push({ kind, start: piece.start, end: piece.end });
+    const kind = PRECEDENCE[rank];
+    const last = marks[marks.length - 1];
+    if (kind && last && kind === previous) last.end = end;
+    else if (kind) marks.push({ kind, start, end });
     previous = kind;
   }
   return marks;

@@ -50,12 +50,18 @@ function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[])
   );
 }
 
-/** Whether every word is known as spelled, one names a food, and none leaves the recipe open. */
-function isExplained(words: readonly Piece[]): boolean {
-  const isOpen = (word: Piece): boolean =>
-    isUnknown(word) || word.isGuess || word.term?.role === 'vague' || word.term?.role === 'cue';
-  return words.some(({ term }) => isNoun(term) && term?.role !== 'form') && !words.some(isOpen);
+/** Typed alone, chocolate may be the milk kind. */
+const OPEN_NAMES = ['chocolate', 'chocolade', 'chocola', 'choco'];
+
+function leavesRecipeOpen(word: Piece): boolean {
+  const { term } = word;
+  if (!term || isUnknown(word) || word.isGuess) return true;
+  return term.role === 'vague' || term.id === 'dressed' || OPEN_NAMES.includes(term.key);
 }
+
+/** Whether the words name a food and are all plain: "rijst met wortel", but not "soep" or "gevulde paprika". */
+const isExplained = (words: readonly Piece[]): boolean =>
+  words.some(({ term }) => isNoun(term) && term?.role !== 'form') && !words.some(leavesRecipeOpen);
 
 /** The groups that a typed meal name shows, through the matcher that reads labels. */
 export function readMealName(name: string): MealReading {

@@ -19,15 +19,18 @@ const MAX_REPAIR_LENGTH = 40;
 /** Trigger names under five letters that no unrelated word holds. */
 const TELLING_SHORT_NAMES = ['melk', 'milk', 'uien', 'whey', 'soja', 'prei'];
 
-/** "parelui", but not a word that was cut short, such as "bosfrui". */
+/** "tropeaui", but not a word that was cut short, such as "bosfrui". */
 const KIND_OF_ONION = /^[a-z]{3,}[^cqrsz]ui$/;
 
+/** Shorter words have no room for a firm part beside a repaired one, or for a longer name beside an unknown one. */
+const MIN_REPAIRED_COMPOUND_LENGTH = 7;
+const SHORT_WORD_WITH_TRIGGER = new RegExp(`${TELLING_SHORT_NAMES.join('|')}|ui$`);
+
 const whole = (text: string, term: Term | undefined): WordPart[] | undefined => term && [{ text, term }];
-const isExplained = (parts: readonly WordPart[]): boolean => parts.every((part) => part.term !== null);
 
 /** Every E-number is known; those of polyols are names of trigger foods. */
 function eNumberTerm(word: string): Term | undefined {
-  if (!/^e(?:[1-9]\d\d|1[0-5]\d\d)$/.test(word)) return undefined;
+  if (word.length > 5 || !/^e(?:[1-9]\d\d|1[0-5]\d\d)$/.test(word)) return undefined;
   const id = word.length === 4 && word < 'e200' ? 'colour' : 'additive';
   return (
     termIndex().get(word) ?? { id, role: 'plain', food: null, dish: null, key: word, language: 'shared' }
@@ -38,36 +41,38 @@ function eNumberTerm(word: string): Term | undefined {
 export function knownParts(word: string): WordPart[] | undefined {
   const term = findTerm(word) ?? eNumberTerm(word);
   if (term || word.length < MIN_COMPOUND_LENGTH) return whole(word, term);
-  const parts = splitCompound(word);
-  return isExplained(parts) ? parts : undefined;
+  const parts = splitCompound(word, false);
+  return parts.length > 0 ? parts : undefined;
 }
 
-/** Repairs what follows the first parts of a compound, or what precedes its last ones. */
-function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | undefined {
-  const lengthOf = (some: readonly WordPart[]): number =>
-    some.reduce((sum, part) => sum + part.text.length, 0);
-  const repairRest = (rest: string): WordPart[] | undefined =>
-    rest.length < 4
-      ? undefined
-      : whole(rest, repairLookAlike(rest) ?? repairSlip(rest) ?? repairTwoSlips(rest));
-  const isFirm = (part: WordPart | undefined): boolean => (part?.term?.key.length ?? 0) >= 4;
+const isFirm = (part: WordPart | undefined): boolean => (part?.term?.key.length ?? 0) >= 4;
+const lengthOf = (parts: readonly WordPart[]): number =>
+  parts.reduce((sum, part) => sum + part.text.length, 0);
 
+function repairBetween(
+  word: string,
+  head: readonly WordPart[],
+  tail: readonly WordPart[],
+): WordPart[] | undefined {
+  const text = word.slice(lengthOf(head), word.length - lengthOf(tail));
+  if (text.length < 4 || text === word) return undefined;
+  const term =
+    (text.length < MIN_REPAIR_LENGTH ? repairLookAlike(text) : undefined) ??
+    repairSlip(text) ??
+    repairTwoSlips(text);
+  return term && [...head, { text, term }, ...tail];
+}
+
+/** Repairs what follows the first parts of a compound, what precedes its last ones, or what lies between. */
+function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | undefined {
   let headCount = 0;
   while (isFirm(parts[headCount])) headCount++;
   let tailFrom = parts.length;
   while (isFirm(parts[tailFrom - 1])) tailFrom--;
-  const [head, tail] = [parts.slice(0, headCount), parts.slice(tailFrom)];
-
-  for (const [before, after] of [
-    [head, []],
-    [[], tail],
-    [head, tail],
-  ] as const) {
-    if (before.length + after.length === 0) continue;
-    const repaired = repairRest(word.slice(lengthOf(before), word.length - lengthOf(after)));
-    if (repaired) return [...before, ...repaired, ...after];
-  }
-  return undefined;
+  if (headCount === 0 && tailFrom === parts.length) return undefined;
+  const head = parts.slice(0, headCount);
+  const tail = parts.slice(tailFrom);
+  return repairBetween(word, head, []) ?? repairBetween(word, [], tail) ?? repairBetween(word, head, tail);
 }
 
 /** An unknown compound still shows the triggers in it, where their names are long enough to mean them. */
@@ -78,50 +83,46 @@ function triggerParts(word: string, parts: readonly WordPart[]): WordPart[] | un
       TELLING_SHORT_NAMES.includes(term.key) ||
       (text === 'ui' && KIND_OF_ONION.test(word)));
   if (!parts.some(isTelling)) return undefined;
-  return parts.map((part) => (part.term?.food && !isTelling(part) ? { text: word, term: null } : part));
-}
-
-function guessParts(word: string, parts: readonly WordPart[]): WordPart[] | undefined {
-  if (word.length > MAX_REPAIR_LENGTH) return triggerParts(word, parts);
-  const lookAlike = whole(word, repairLookAlike(word));
-  if (lookAlike || word.length < MIN_REPAIR_LENGTH) return lookAlike;
-  return (
-    whole(word, repairSlip(word)) ??
-    repairCompound(word, parts) ??
-    whole(word, repairTwoSlips(word)) ??
-    triggerParts(word, parts)
+  return parts.map((part) =>
+    part.term?.role === 'cue' || (part.term?.food && !isTelling(part)) ? { ...part, term: null } : part,
   );
 }
 
-function readLetters(word: string): WordReading | undefined {
-  const term = findTerm(word);
-  if (term) return { parts: [{ text: word, term }], isGuess: false };
-  const parts = word.length < MIN_COMPOUND_LENGTH ? [{ text: word, term: null }] : splitCompound(word);
-  if (isExplained(parts)) return { parts, isGuess: false };
-  const guess = guessParts(word, parts);
-  return guess && { parts: guess, isGuess: true };
+function guessParts(word: string): WordPart[] | undefined {
+  if (word.length > MAX_REPAIR_LENGTH) return triggerParts(word, splitCompound(word, true));
+  const lookAlike = whole(word, repairLookAlike(word));
+  if (lookAlike || word.length < MIN_REPAIR_LENGTH) return lookAlike;
+  const slip = whole(word, repairSlip(word));
+  if (slip || (word.length < MIN_REPAIRED_COMPOUND_LENGTH && !SHORT_WORD_WITH_TRIGGER.test(word)))
+    return slip;
+  const parts = splitCompound(word, true);
+  return repairCompound(word, parts) ?? whole(word, repairTwoSlips(word)) ?? triggerParts(word, parts);
 }
 
-function readWithSigns(word: string): WordReading | undefined {
+function readUncached(word: string): WordReading | null {
+  const hasSigns = /[\d!|@$]/.test(word);
   // A digit at either end is an amount or a footnote, if the rest is a word.
-  const exact = knownParts(word.replace(/^[\d|]|\d$/g, '')) ?? whole(word, eNumberTerm(word));
+  const exact = hasSigns ? (whole(word, eNumberTerm(word)) ?? withoutOuterDigits(word)) : knownParts(word);
   if (exact) return { parts: exact, isGuess: false };
-  const spellings = withLettersForSigns(word);
-  const parts = spellings.map(knownParts).find(Boolean) ?? readLetters(spellings[0] ?? word)?.parts;
-  return parts && { parts, isGuess: true };
+  const spellings = hasSigns ? withLettersForSigns(word) : [];
+  const guess = spellings.map(knownParts).find(Boolean) ?? guessParts(spellings[0] ?? word);
+  return guess ? { parts: guess, isGuess: true } : null;
+}
+
+function withoutOuterDigits(word: string): WordPart[] | undefined {
+  const letters = word.replace(/^[\d|]|\d$/g, '');
+  return letters === word ? undefined : knownParts(letters);
 }
 
 const CACHE_SIZE = 5000;
-const cache = new Map<string, WordReading>();
+const cache = new Map<string, WordReading | null>();
 
-/** Reads a word that is no name by itself: as a compound, as a slip, or else as unknown. */
-export function readWord(word: string): WordReading {
+/** Reads a word that is no name by itself, as a compound or a slip. Null if it stays unknown. */
+export function readWord(word: string): WordReading | null {
   let reading = cache.get(word);
-  if (!reading) {
-    reading = /[\d!|@$]/.test(word) ? readWithSigns(word) : readLetters(word);
-    reading ??= { parts: [{ text: word, term: null }], isGuess: false };
+  if (reading === undefined) {
     if (cache.size >= CACHE_SIZE) cache.clear();
-    cache.set(word, reading);
+    cache.set(word, (reading = readUncached(word)));
   }
   return reading;
 }

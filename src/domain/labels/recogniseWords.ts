@@ -1,11 +1,9 @@
-import { findTerm, type Term } from '../lexicon/terms';
+import { findTerm, longestNameLike, NAME_START_LENGTH, type Term } from '../lexicon/terms';
 import { createPiece, type Piece } from './piece';
 import { knownParts, readWord } from './readWord';
 
-const MAX_PHRASE_WORDS = 6;
-const MAX_PHRASE_LENGTH = 28;
-/** Shorter names put together from fragments are chance. */
-const MIN_PHRASE_LENGTH = 4;
+const MAX_PLURAL_LENGTH = 2;
+const MAX_BROKEN_WORD_LENGTH = 30;
 /** What a bare number can follow when it stands for an E-number. */
 const NUMBERED_KINDS = ['function', 'sweetener', 'colour', 'additive'];
 const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
@@ -13,17 +11,21 @@ const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
 const isSmallWord = (piece?: Piece): boolean => findTerm(piece?.text ?? '')?.role === 'glue';
 
 /** The longest name that starts at a piece and spans several words, with the index of its last one. */
-function longestPhrase(pieces: readonly Piece[], from: number): [Term, number] | undefined {
-  let found: [Term, number] | undefined;
+function longestPhrase(pieces: readonly Piece[], from: number): { term: Term; last: number } | undefined {
+  let found: { term: Term; last: number } | undefined;
   let key = pieces[from]?.text ?? '';
-  for (let at = from + 1, words = 1; words < MAX_PHRASE_WORDS; at++, words++) {
+  let limit = key.length < NAME_START_LENGTH ? undefined : longestNameLike(key);
+  for (let at = from + 1; key.length < (limit ?? Infinity); at++) {
     const isHyphenated = pieces[at]?.type === 'hyphen';
     const piece = pieces[isHyphenated ? ++at : at];
-    if (piece?.type !== 'word' || (piece.text === 'en' && !isHyphenated && words === 1)) break;
+    // "ui en" is not "uien".
+    if (piece?.type !== 'word' || (piece.text === 'en' && at === from + 1)) break;
     key += piece.text;
-    if (key.length > MAX_PHRASE_LENGTH) break;
-    const term = key.length >= MIN_PHRASE_LENGTH ? findTerm(key) : undefined;
-    if (term && !(term.food && isSmallWord(pieces[from]) && isSmallWord(piece))) found = [term, at];
+    // Shorter names put together from fragments are chance.
+    if (key.length < NAME_START_LENGTH) continue;
+    limit ??= longestNameLike(key);
+    const term = key.length > limit + MAX_PLURAL_LENGTH ? undefined : findTerm(key);
+    if (term && !(term.food && isSmallWord(pieces[from]) && isSmallWord(piece))) found = { term, last: at };
   }
   return found;
 }
@@ -33,18 +35,17 @@ function joinPhrases(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const phrase = piece.type === 'word' && pieces[at + 1] ? longestPhrase(pieces, at) : undefined;
+    const phrase = piece.type === 'word' ? longestPhrase(pieces, at) : undefined;
     if (!phrase) {
-      if (piece.type === 'word') piece.term ??= findTerm(piece.text) ?? null;
       joined.push(piece);
       continue;
     }
-    const words = pieces.slice(at, phrase[1] + 1).filter((word) => word.type === 'word');
+    const words = pieces.slice(at, phrase.last + 1).filter((word) => word.type === 'word');
     const text = words.map((word) => word.text).join('');
     const end = words[words.length - 1]?.end ?? piece.end;
     const isGuess = words.some((word) => word.isGuess);
-    joined.push(createPiece('word', text, piece.start, end, phrase[0], isGuess));
-    at = phrase[1];
+    joined.push(createPiece('word', text, piece.start, end, phrase.term, isGuess));
+    at = phrase.last;
   }
   return joined;
 }
@@ -68,9 +69,9 @@ function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefin
   const missing = missingLetters(before, gap, after);
   if (missing === undefined) return undefined;
   const text = before.text + missing + after.text;
-  if (text.length > MAX_PHRASE_LENGTH || (isAsSpelled(before.text) && isAsSpelled(after.text)))
-    return undefined;
-  return knownParts(text) && createPiece('word', text, before.start, after.end, null, missing !== '');
+  if (text.length > MAX_BROKEN_WORD_LENGTH || !knownParts(text)) return undefined;
+  if (isAsSpelled(before.text) && isAsSpelled(after.text)) return undefined;
+  return createPiece('word', text, before.start, after.end, null, missing !== '');
 }
 
 function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
@@ -120,14 +121,19 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   const pieces: Piece[] = [];
   let hasNewWords = false;
   for (const piece of joinPhrases(joinBrokenWords(scanned))) {
+    if (piece.type === 'word') piece.term ??= findTerm(piece.text) ?? null;
     if (piece.type !== 'word' || piece.term) {
       pieces.push(piece);
       continue;
     }
     const reading = readWord(piece.text);
-    const [parts, isGuess] = [reading.parts, reading.isGuess || piece.isGuess];
-    hasNewWords ||= isGuess || parts.length > 1;
-    for (const { text, term } of parts) {
+    if (!reading) {
+      pieces.push(piece);
+      continue;
+    }
+    const isGuess = reading.isGuess || piece.isGuess;
+    hasNewWords = true;
+    for (const { text, term } of reading.parts) {
       pieces.push(
         createPiece('word', isGuess && term ? term.key : text, piece.start, piece.end, term, isGuess),
       );

@@ -6,14 +6,9 @@ export const MIN_REPAIR_LENGTH = 5;
 const TWO_SLIPS_FROM = 10;
 
 /** What text recognition prints, and what stood there. */
-const LOOK_ALIKE_LETTERS = [
-  ['l', 'i'],
-  ['i', 'l'],
-  ['rn', 'm'],
-  ['m', 'rn'],
-  ['vv', 'w'],
-  ['ii', 'u'],
-] as const;
+const LOOK_ALIKE_LETTERS = Object.entries({ l: 'i', i: 'l', rn: 'm', m: 'rn', vv: 'w', ii: 'u' }).map(
+  ([printed, meant]) => ({ printed, meant }),
+);
 const LOOK_ALIKE_SIGNS: Readonly<Record<string, string>> = {
   0: 'o',
   3: 'e',
@@ -31,18 +26,8 @@ export function withLettersForSigns(word: string): string[] {
   return /[1!|]/.test(lettered) ? ['l', 'i'].map((letter) => lettered.replace(/[1!|]/g, letter)) : [lettered];
 }
 
-function lookAlikeSpellings(word: string): string[] {
-  const spellings: string[] = [];
-  for (const [printed, meant] of LOOK_ALIKE_LETTERS) {
-    for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
-      spellings.push(word.slice(0, at) + meant + word.slice(at + printed.length));
-    }
-  }
-  return spellings;
-}
-
 // One slip leaves the start or the end of a word whole, so only terms that share one are compared.
-const edgeLength = (length: number): number => Math.min(4, Math.floor((length - 1) / 2));
+const edgeLength = (length: number): number => (length > 8 ? 4 : (length - 1) >> 1);
 const startOf = (word: string, length: number): string => word.slice(0, edgeLength(length)) + length;
 const endOf = (word: string, length: number): string => length + word.slice(-edgeLength(length));
 
@@ -65,51 +50,61 @@ function indexEdges(): Map<string, Term[]> {
   return index;
 }
 
-/** Two neighbouring letters swapped are one slip. */
-function slipsBetween(word: string, key: string): number {
-  const slips = distance(word, key);
-  if (slips !== 2 || word.length !== key.length) return slips;
+/** One letter wrong, missing, extra, or swapped with its neighbour. Far cheaper than a full edit distance. */
+function isOneSlipApart(word: string, key: string): boolean {
   let at = 0;
-  while (word[at] === key[at]) at++;
-  return word[at] === key[at + 1] && word[at + 1] === key[at] && word.endsWith(key.slice(at + 2)) ? 1 : 2;
+  while (at < word.length && word[at] === key[at]) at++;
+  if (word.length !== key.length) return word.endsWith(key.slice(word.length > key.length ? at : at + 1));
+  const isSwap = word[at] === key[at + 1] && word[at + 1] === key[at];
+  return word.endsWith(key.slice(at + (isSwap ? 2 : 1)));
 }
 
-function nearestTerms(word: string, allowed: number): Term[] {
+const isTwoSlipsApart = (word: string, key: string): boolean => distance(word, key) <= 2;
+
+function termsWithin(word: string, slips: 1 | 2): Term[] {
   const index = (termsByEdge ??= indexEdges());
-  let nearest: Term[] = [];
-  let fewest = allowed;
+  const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
+  const near: Term[] = [];
   const compare = (term: Term): void => {
-    const slips = slipsBetween(word, term.key);
-    if (slips < fewest) [nearest, fewest] = [[], slips];
-    if (slips === fewest) nearest.push(term);
+    if (isNear(word, term.key)) near.push(term);
   };
-  for (let length = word.length - allowed; length <= word.length + allowed; length++) {
+  for (
+    let length = Math.max(MIN_REPAIR_LENGTH, word.length - slips);
+    length <= word.length + slips;
+    length++
+  ) {
     index.get(startOf(word, length))?.forEach(compare);
     index.get(endOf(word, length))?.forEach(compare);
   }
-  return nearest;
+  return near;
 }
 
 /** The one reading that the terms agree on. Which of several plain words it was makes no difference. */
 function agreedTerm(terms: readonly Term[]): Term | undefined {
-  const [first] = terms;
+  const first = terms[0];
   return terms.every((term) => term.food === first?.food) ? first : undefined;
 }
 
 /** The term that a word gives with one look-alike character put right. */
 export function repairLookAlike(word: string): Term | undefined {
-  const terms = lookAlikeSpellings(word).map(findTerm);
-  return agreedTerm(terms.filter((term): term is Term => term !== undefined && term.language !== 'foreign'));
+  const terms: Term[] = [];
+  for (const { printed, meant } of LOOK_ALIKE_LETTERS) {
+    for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
+      const term = findTerm(word.slice(0, at) + meant + word.slice(at + printed.length));
+      if (term && term.language !== 'foreign') terms.push(term);
+    }
+  }
+  return agreedTerm(terms);
 }
 
 /** The term that a word, or its singular, is one slip away from. */
 export function repairSlip(word: string): Term | undefined {
-  const nearest = nearestTerms(word, 1);
+  const nearest = termsWithin(word, 1);
   const isPlural = nearest.length === 0 && word.length > MIN_REPAIR_LENGTH && word.endsWith('s');
-  return agreedTerm(isPlural ? nearestTerms(word.replace(/ies$/, 'ys').slice(0, -1), 1) : nearest);
+  return agreedTerm(isPlural ? termsWithin(word.replace(/ies$/, 'ys').slice(0, -1), 1) : nearest);
 }
 
 /** The term that a long word is two slips away from. */
 export function repairTwoSlips(word: string): Term | undefined {
-  return word.length < TWO_SLIPS_FROM ? undefined : agreedTerm(nearestTerms(word, 2));
+  return word.length < TWO_SLIPS_FROM ? undefined : agreedTerm(termsWithin(word, 2));
 }

@@ -68,7 +68,8 @@ export function scanPieces(text: string): Piece[] {
     let group = 1;
     while (match[group] === undefined) group++;
     const type = PATTERNS[group - 1]?.[0] ?? 'skip';
-    const [printed, start, end] = [match[0], match.index, PIECE.lastIndex];
+    const { 0: printed, index: start } = match;
+    const end = PIECE.lastIndex;
 
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
     else if (type === 'and') pieces.push(createPiece('word', 'and', start, end));

@@ -90,20 +90,22 @@ function chooseLanguage(pieces: readonly Piece[]): boolean {
   return true;
 }
 
-/** The word "ingredients" that opens the list, not one in a footnote or inside brackets. */
+/** The word "ingredients" that opens the list, not one inside brackets or in a footnote after it. */
 function headingIndex(pieces: readonly Piece[]): number {
-  let lastIngredient = pieces.length - 1;
-  const isIngredient = (piece?: Piece): boolean => piece?.zone === 'list' && isNoun(piece.term);
-  while (lastIngredient >= 0 && !isIngredient(pieces[lastIngredient])) lastIngredient--;
-
+  const isIngredient = ({ zone, term }: Piece): boolean => zone === 'list' && isNoun(term);
+  let after = pieces.filter(isIngredient).length;
+  let before = 0;
   let depth = 0;
-  return pieces.findIndex(({ type, term, zone }, at) => {
+  return pieces.findIndex((piece, at) => {
+    const { type, term, zone } = piece;
+    if (isIngredient(piece)) {
+      before++;
+      after--;
+    }
     if (type === 'open') depth++;
     else if (type === 'close' || type === 'stop') depth = type === 'stop' ? 0 : Math.max(0, depth - 1);
-    if (term?.role !== 'heading' || zone !== 'list' || depth > 0 || at > lastIngredient) return false;
-    const before = pieces[at - 1];
-    const isInPhrase = before?.type === 'comma' || ['descriptor', 'glue'].includes(before?.term?.role ?? '');
-    return pieces[at + 1]?.type === 'colon' || !isInPhrase;
+    if (term?.role !== 'heading' || zone !== 'list' || depth > 0 || after === 0) return false;
+    return pieces[at + 1]?.type === 'colon' || (after >= before && pieces[at + 1]?.term?.role !== 'glue');
   });
 }
 

@@ -8,8 +8,15 @@ export interface WordPart {
 
 const HEAD_LENGTH = 3;
 const TWO_LETTER_PARTS = ['ui', 'ei'];
-/** What Dutch puts between the parts of a compound, or after them. */
-const LINKS = ['', 's', 'e', 'n', 'en', 'je', 'jes', 'tje', 'tjes'];
+/** What Dutch puts between the parts of a compound, or after them, by first letter. */
+const LINKS: Readonly<Record<string, readonly string[]>> = {
+  s: ['', 's'],
+  n: ['', 'n'],
+  e: ['', 'e', 'en'],
+  j: ['', 'je', 'jes'],
+  t: ['', 'tje', 'tjes'],
+};
+const NO_LINK = [''];
 
 // Of all ways to split a word the cheapest wins: few unexplained letters first, then few parts,
 // then the longer first part: kokosmelk-poeder, not kokos-melkpoeder.
@@ -39,36 +46,44 @@ function indexParts(): Map<string, Term[]> {
   return index;
 }
 
+/** The cheapest way found to explain a word up to some letter. */
 interface Step {
   from: number;
   term: Term | null;
   cost: number;
 }
 
-/** Splits a word into known parts and the unknown stretches between them. */
-export function splitCompound(word: string): WordPart[] {
-  const index = (partsByHead ??= indexParts());
-  const steps: (Step | undefined)[] = new Array(word.length + 1);
-  const offer = (to: number, from: number, term: Term | null, cost: number): void => {
-    if (cost <= (steps[to]?.cost ?? Infinity)) steps[to] = { from, term, cost };
-  };
-  const offerParts = (terms: readonly Term[] | undefined, from: number, cost: number): void => {
-    if (!terms) return;
-    for (const term of terms) {
-      if (!word.startsWith(term.key, from)) continue;
-      const end = from + term.key.length;
-      for (const link of LINKS) {
-        if (word.startsWith(link, end)) offer(end + link.length, from, term, cost + (link ? LINK_COST : 0));
-        if (term.key.length < HEAD_LENGTH) break;
-      }
+function offerParts(steps: Step[], word: string, from: number, cost: number, terms: readonly Term[]): void {
+  for (const term of terms) {
+    if (!word.startsWith(term.key, from)) continue;
+    const end = from + term.key.length;
+    const links = term.key.length < HEAD_LENGTH ? undefined : LINKS[word.charAt(end)];
+    for (const link of links ?? NO_LINK) {
+      const total = cost + PART_COST + (link ? LINK_COST : 0);
+      const to = end + link.length;
+      if (word.startsWith(link, end) && total <= (steps[to]?.cost ?? Infinity))
+        steps[to] = { from, term, cost: total };
     }
-  };
+  }
+}
 
+/**
+ * Splits a word into known parts. With `allowsUnknown` the stretches between them are parts too; without it, a
+ * word that is not wholly known gives none.
+ */
+export function splitCompound(word: string, allowsUnknown: boolean): WordPart[] {
+  const index = (partsByHead ??= indexParts());
+  const steps: Step[] = new Array(word.length + 1);
   for (let at = 0; at < word.length; at++) {
-    const cost = steps[at]?.cost ?? 0;
-    offer(at + 1, at, null, cost + UNKNOWN_LETTER_COST);
-    offerParts(index.get(word.slice(at, at + HEAD_LENGTH)), at, cost + PART_COST);
-    if (word[at + 1] === 'i') offerParts(index.get(word.slice(at, at + 2)), at, cost + PART_COST);
+    const cost = at === 0 ? 0 : steps[at]?.cost;
+    if (cost === undefined) continue;
+    const skipping = cost + UNKNOWN_LETTER_COST;
+    if (allowsUnknown && skipping <= (steps[at + 1]?.cost ?? Infinity))
+      steps[at + 1] = { from: at, term: null, cost: skipping };
+    const terms = index.get(word.slice(at, at + HEAD_LENGTH));
+    if (terms) offerParts(steps, word, at, cost, terms);
+    const shortTerms = word[at + 1] === 'i' ? index.get(word.slice(at, at + 2)) : undefined;
+    if (shortTerms) offerParts(steps, word, at, cost, shortTerms);
   }
 
   const parts: WordPart[] = [];

@@ -2,6 +2,7 @@ import { TRACE_WEIGHT } from '../lexicon/foods';
 import { ALLERGEN_FOODS, ALLERGEN_WORDS } from '../lexicon/relations';
 import { isNoun, keysOf } from '../lexicon/terms';
 import type { Piece } from './piece';
+import { MIN_REPAIR_LENGTH } from './repairSpelling';
 
 // A statement opens with a cue and runs to the end of its sentence at most. Full stops get lost, so each kind
 // also ends where the words stop sounding like it: no statement may swallow a list.
@@ -68,14 +69,16 @@ function allergenLineLength({ pieces }: Sentence): number {
 /** "Zonder ui en knoflook": the next food, and those tied to it with "and". */
 function freeFromLength(sentence: Sentence): number {
   const { pieces } = sentence;
+  // "Red no. 40"
+  if (pieces[1]?.type !== 'word' && pieces[1]?.type !== 'colon') return 0;
   const hasWith = pieces.some((piece) => piece.text === 'met' || piece.text === 'with');
   if (namesOnlyTriggers(sentence) && !hasWith) return pieces.length;
   let awaitsFood = true;
   const length = pieces.findIndex((piece, at) => {
     if (piece.type !== 'word') return piece.type !== 'colon' && piece.type !== 'openHyphen';
-    if (at === 0 || piece.term?.role === 'form' || piece.start === pieces[at - 1]?.start) return false;
+    if (at === 0 || piece.start === pieces[at - 1]?.start) return false;
     if (['en', 'and', 'of', 'or'].includes(piece.text)) return !(awaitsFood = true);
-    if (!awaitsFood) return true;
+    if (!awaitsFood && piece.term?.role !== 'form') return true;
     awaitsFood = piece.term?.role === 'descriptor' || piece.term?.role === 'glue';
     return false;
   });
@@ -95,9 +98,12 @@ function noticeLength({ pieces, standsAlone }: Sentence): number {
     ({ term, text, isGuess }, at) =>
       term?.food &&
       term.food.weight > TRACE_WEIGHT &&
-      (!isGuess || term.food.class === 'potent') &&
+      (!isGuess || term.food.class === 'potent' || term.key.length > MIN_REPAIR_LENGTH) &&
       !EVERYDAY_NAMES.includes(text) &&
-      !(TABLE_ROWS.includes(term.id) && pieces.slice(at + 1, at + 3).some((next) => next.type === 'number')),
+      !(
+        TABLE_ROWS.includes(term.id) &&
+        pieces.slice(Math.max(0, at - 2), at + 3).some((near) => near.type === 'number')
+      ),
   );
   const length = trigger < 0 ? pieces.length : ingredientStart(pieces, trigger);
   return standsAlone ? length : Math.min(length, firstBreak(pieces));
@@ -123,7 +129,7 @@ function sentenceEnd(pieces: readonly Piece[], from: number): number {
     if (type === 'stop' || (type === 'close' && --depth < 0)) return at;
     if (type === 'lineBreak' && !isTable && !SENTENCE_GOES_ON.includes(pieces[at - 1]?.term?.role ?? ''))
       return at;
-    if (term?.role === 'cue' || (term?.role === 'heading' && pieces[at + 1]?.type === 'colon')) return at;
+    if (term?.role === 'cue' || term?.role === 'heading') return at;
     // The heading of a further list: "Sauce: water, garlic".
     if (!isTable && pieces[at + 1]?.type === 'colon' && isOtherThanAllergen(pieces[at] as Piece)) return at;
   }
@@ -168,10 +174,12 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
   let isInBrackets = false;
   let standsAlone = false;
   for (let at = 0; at < pieces.length; at++) {
-    const { type, term } = pieces[at] as Piece;
+    const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
     if (term?.id === 'free') leaveOut(freeStart(pieces, at), at + 1);
     if (term?.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
+    // These two hide any food, which a guess may not.
+    if (isGuess && (term.id === 'without' || term.id === 'serving')) continue;
 
     const start = sentenceStart(pieces, at);
     // A second cue of one statement stands where the first stood.

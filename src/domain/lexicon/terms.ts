@@ -70,7 +70,10 @@ export function visitNames(visit: (meaning: Meaning, names: string, language: Te
     visit({ id, role, food: null, dish: null }, names, 'foreign');
 }
 
+export const NAME_START_LENGTH = 4;
+
 let index: Map<string, Term> | undefined;
+const longestByStart = new Map<string, number>();
 
 /** Every name by its key. Built on first use, so that it costs nothing at start-up. */
 export function termIndex(): ReadonlyMap<string, Term> {
@@ -81,9 +84,17 @@ export function termIndex(): ReadonlyMap<string, Term> {
       const known = terms.get(key);
       if (!known) terms.set(key, { id, role, food, dish, key, language });
       else if (known.language !== language) known.language = 'shared';
+      const start = key.slice(0, NAME_START_LENGTH);
+      if (key.length > (longestByStart.get(start) ?? 0)) longestByStart.set(start, key.length);
     }
   });
   return (index = terms);
+}
+
+/** The length of the longest name that starts as this key does, so that a search for phrases can stop early. */
+export function longestNameLike(key: string): number {
+  if (!index) termIndex();
+  return longestByStart.get(key.slice(0, NAME_START_LENGTH)) ?? 0;
 }
 
 const NOUN_ROLES: ReadonlySet<Role> = new Set(['food', 'generic', 'plain', 'form', 'vague', 'dish']);
@@ -91,30 +102,30 @@ const NOUN_ROLES: ReadonlySet<Role> = new Set(['food', 'generic', 'plain', 'form
 export const isNoun = (term: Term | null | undefined): boolean => !!term && NOUN_ROLES.has(term.role);
 
 /** Plurals, Dutch diminutives and inflections by their last letter, each with what it stands in for. */
-const ENDINGS: Readonly<Record<string, readonly (readonly [ending: string, stem: string])[]>> = {
+const ENDINGS: Readonly<Record<string, readonly { ending: string; stem: string }[]>> = {
   s: [
-    ['s', ''],
-    ['es', ''],
-    ['ies', 'y'],
-    ['jes', ''],
-    ['tjes', ''],
+    { ending: 's', stem: '' },
+    { ending: 'es', stem: '' },
+    { ending: 'ies', stem: 'y' },
+    { ending: 'jes', stem: '' },
+    { ending: 'tjes', stem: '' },
   ],
-  n: [['en', '']],
+  n: [{ ending: 'en', stem: '' }],
   e: [
-    ['je', ''],
-    ['tje', ''],
-    ['e', ''],
+    { ending: 'je', stem: '' },
+    { ending: 'tje', stem: '' },
+    { ending: 'e', stem: '' },
   ],
 };
 
 /** The term for a key, or for its stem. */
 export function findTerm(key: string): Term | undefined {
-  const terms = termIndex();
+  const terms = index ?? termIndex();
   const exact = terms.get(key);
   if (exact || key.length < 4) return exact;
   const endings = ENDINGS[key.charAt(key.length - 1)];
   if (!endings) return undefined;
-  for (const [ending, stem] of endings) {
+  for (const { ending, stem } of endings) {
     if (!key.endsWith(ending) || key.length - ending.length < 3) continue;
     const term = terms.get(key.slice(0, -ending.length) + stem);
     if (!term || (ending === 'en' && term.language === 'en')) continue;

@@ -46,8 +46,8 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: ['wheat'],
     mayHold: [],
     names: {
-      en: `schnitzel, nugget, fish finger, fish stick, fish and chips, tempura, gnocchi, calamari,
-        scotch egg, breaded, battered`,
+      en: `schnitzel, nugget, fish finger, fish stick, fish and chips, fried chicken, tempura, gnocchi,
+        calamari, scotch egg, breaded, battered`,
       nl: `schnitzel, nugget, visstick, kibbeling, lekkerbekje, tempura, gnocchi, cordon bleu, gepaneerd,
         gepaneerde`,
     },
@@ -133,10 +133,11 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: [],
     mayHold: ['onion', 'garlic'],
     names: {
-      en: `satay, teriyaki, pad thai, pho, taco, nachos, barbecue sauce, BBQ sauce, hoisin, tomato soup,
-        chicken soup, vegetable soup`,
-      nl: `saté, satésaus, pindasaus, teriyaki, pad thai, pho, taco, nacho’s, barbecuesaus, gado gado,
-        foe yong hai, tjap tjoy, tomatensoep, kippensoep, groentesoep, filet americain`,
+      en: `satay, pumpkin soup, kofta, laksa, tom yum, teriyaki, pad thai, pho, taco, nachos,
+        barbecue sauce, BBQ sauce, hoisin, tomato soup, chicken soup, vegetable soup`,
+      nl: `saté, satésaus, pompoensoep, paprikachips, köfte, laksa, tom kha, pindasaus, teriyaki,
+        pad thai, pho, taco, nacho’s, barbecuesaus, gado gado, foe yong hai, tjap tjoy, tomatensoep,
+        kippensoep, groentesoep, filet americain`,
     },
   },
   {
@@ -151,11 +152,11 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: [],
     mayHold: ['milk'],
     names: {
-      en: 'mashed potato, mash, gratin, dauphinoise, chowder',
-      nl: 'aardappelpuree, stamppot, gratin',
+      en: 'mashed potato, mash, creamed spinach, gratin, dauphinoise, chowder',
+      nl: 'aardappelpuree, spinazie à la crème, stamppot, gratin',
     },
   },
-  { holds: ['apple', 'onion'], mayHold: [], names: { en: 'hot lightning', nl: 'hete bliksem' } },
+  { holds: ['apple', 'onion'], mayHold: [], names: { en: 'apple and onion mash', nl: 'hete bliksem' } },
   {
     holds: [],
     mayHold: [],
@@ -163,5 +164,10 @@ export const SAVOURY_DISHES: readonly Dish[] = [
       en: 'omelette, omelet, sashimi, hash brown, americano',
       nl: 'omelet, roerei, spiegelei, eitje, sashimi, rösti, americano, spa',
     },
+  },
+  {
+    holds: ['onion'],
+    mayHold: [],
+    names: { en: 'onion bhaji', nl: 'patat oorlog, patatje oorlog, patat speciaal, frikandel speciaal' },
   },
 ];

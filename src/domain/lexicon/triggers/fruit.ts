@@ -7,7 +7,7 @@ export const FRUIT: readonly FoodEntry[] = [
     groups: ['fructose', 'sorbitol'],
     class: 'amount',
     weight: 60,
-    names: { en: 'apple, applesauce', nl: 'appel, appelmoes, appelsap, appelstroop' },
+    names: { en: 'apple, applesauce', nl: 'appel' },
     reason: REASONS.fructoseAndSorbitol,
     source: 'MUIR09',
   },

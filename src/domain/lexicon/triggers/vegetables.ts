@@ -137,8 +137,10 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'amount',
     weight: 60,
     names: {
-      en: `mushrooms, mushroom, shiitake, porcini, portobello, portabella, cremini, cep, enoki, boletus`,
-      nl: 'champignons, champignon, paddenstoel, paddestoel, shiitake, eekhoorntjesbrood, portobello',
+      en: `mushrooms, mushroom, shiitake, porcini, portobello, portabella, cremini, cep, chanterelle,
+        morel, enoki, boletus`,
+      nl: `champignons, champignon, paddenstoel, paddestoel, shiitake, eekhoorntjesbrood, boleet, boleten,
+        cantharel, cantharellen, morieljes, portobello`,
     },
     reason: {
       en: 'Most kinds hold mannitol; oyster and canned mushrooms hold little.',
@@ -178,7 +180,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     groups: ['mannitol'],
     class: 'amount',
     weight: 50,
-    names: { en: 'sweet potato', nl: 'zoete aardappel, bataat, bataten' },
+    names: { en: 'sweet potato', nl: 'zoete aardappel, zoete aardappelpuree, bataat, bataten' },
     reason: { en: 'A large portion holds mannitol.', nl: 'Een grote portie bevat mannitol.' },
     source: 'POLY',
   },
