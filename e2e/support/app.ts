@@ -15,7 +15,8 @@ export const verdictBadge = (page: Page): Locator => page.getByTestId('verdict')
 
 export async function chooseFile(page: Page, opener: Locator, text: string): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
-  await opener.click();
+  // A slow press, so that choosing twice in a row is not taken for a double tap.
+  await opener.click({ delay: 500 });
   await (
     await chooser
   ).setFiles({ name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) });

@@ -2,14 +2,17 @@ import { inTransaction, type Database } from './database';
 import { migrate } from './migrations/migrate';
 import { openDatabase } from './openDatabase';
 
+// Deleted health data is overwritten, not just unlinked. Large pages and room for a whole restore in the
+// cache keep the number of file calls low, which is what takes the time in a browser.
+const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA page_size = 32768; PRAGMA cache_size = -32000;';
+
 let opened: Database | undefined;
 let ready: Database | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 
 async function connect(): Promise<Database> {
   opened ??= await openDatabase();
-  // Deleted health data is overwritten, not just unlinked.
-  await opened.execAsync('PRAGMA secure_delete = ON');
+  await opened.execAsync(PRAGMAS);
   await migrate(opened);
   return opened;
 }
