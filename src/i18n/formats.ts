@@ -28,7 +28,17 @@ function createFormats(language: Language, locale: Locale, decimalMark: string, 
   };
 }
 
+// date-fns abbreviates Dutch weekdays as "maa"; people write "ma".
+const dutch: Locale = {
+  ...nl,
+  localize: {
+    ...nl.localize,
+    day: (day, options) =>
+      nl.localize.day(day, options?.width === 'abbreviated' ? { ...options, width: 'short' } : options),
+  },
+};
+
 export const FORMATS: Record<Language, Formats> = {
   en: createFormats('en', enGB, '.', 'and'),
-  nl: createFormats('nl', nl, ',', 'en'),
+  nl: createFormats('nl', dutch, ',', 'en'),
 };

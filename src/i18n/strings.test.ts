@@ -28,6 +28,7 @@ test('numbers, dates and lists follow the language', () => {
   assert.equal(FORMATS.nl.number(0.5, 2), '0,50');
   assert.equal(FORMATS.en.number(12.5), '12.5');
   assert.equal(FORMATS.nl.date(new Date(2027, 4, 6)), '6 mei 2027');
+  assert.equal(FORMATS.nl.date(new Date(2027, 4, 6), 'EEE, EEEE'), 'do, donderdag');
   assert.equal(FORMATS.nl.list(['ui', 'prei', 'melk']), 'ui, prei en melk');
   assert.equal(FORMATS.en.list(['onion']), 'onion');
 });
