@@ -5,6 +5,41 @@ export const scan = defineStrings({
     history: 'Scan history',
     sample: 'Try a sample',
     modes: { label: 'What to scan', barcode: 'Barcode', list: 'Ingredient list' },
+    camera: {
+      denied: {
+        title: 'Scanning needs the camera',
+        text: 'It only reads barcodes and ingredient lists, and no photo is kept. You can also type below.',
+      },
+      blocked: {
+        title: 'The camera is turned off for this app',
+        text: 'Turn it on in your settings to scan. No photo is kept. You can also type below.',
+      },
+      unavailable: {
+        title: 'No camera is available',
+        text: 'This device has none, or another app is using it. You can type below instead.',
+      },
+      allow: 'Allow the camera',
+      settings: 'Open settings',
+      settingsByHand: "Allow the camera in your settings. In a browser, that's the icon beside the address.",
+      torch: 'Torch',
+    },
+    barcode: {
+      aim: 'Hold the barcode in the frame',
+      tip: 'Not reading? Hold the pack a little further away, or type the digits.',
+      outsideFrame: 'Move the barcode into the frame',
+      held: 'You just scanned this product',
+      again: 'Scan it again',
+      lookingUp: 'Looking it up',
+    },
+    photo: {
+      title: 'Photograph the ingredients',
+      take: 'Take the photo',
+      aiming: 'Fit the whole list in the frame',
+      reading: 'Reading the text',
+      noText: 'No text found, try better light',
+      noPhoto: "The photo couldn't be taken. Try again.",
+      unreadable: "Text recognition isn't working now. You can type the list below.",
+    },
     typed: {
       label: 'Type the barcode',
       lookUp: 'Look up',
@@ -35,6 +70,42 @@ export const scan = defineStrings({
     history: 'Scangeschiedenis',
     sample: 'Probeer een voorbeeld',
     modes: { label: 'Wat je scant', barcode: 'Streepjescode', list: 'Ingrediëntenlijst' },
+    camera: {
+      denied: {
+        title: 'Om te scannen is de camera nodig',
+        text: "Die leest alleen streepjescodes en ingrediëntenlijsten. Foto's worden niet bewaard. Je kunt ook hieronder typen.",
+      },
+      blocked: {
+        title: 'De camera staat uit voor deze app',
+        text: "Zet hem aan in je instellingen om te scannen. Foto's worden niet bewaard. Je kunt ook hieronder typen.",
+      },
+      unavailable: {
+        title: 'Er is geen camera beschikbaar',
+        text: 'Dit apparaat heeft er geen, of een andere app gebruikt hem. Je kunt wel hieronder typen.',
+      },
+      allow: 'Camera toestaan',
+      settings: 'Instellingen openen',
+      settingsByHand:
+        'Sta de camera toe in je instellingen. In een browser is dat het pictogram naast het adres.',
+      torch: 'Zaklamp',
+    },
+    barcode: {
+      aim: 'Houd de code in het kader',
+      tip: 'Lukt het niet? Houd de verpakking iets verder weg, of typ de cijfers.',
+      outsideFrame: 'Schuif de code in het kader',
+      held: 'Dit product heb je net gescand',
+      again: 'Opnieuw scannen',
+      lookingUp: 'Bezig met opzoeken',
+    },
+    photo: {
+      title: 'Fotografeer de ingrediënten',
+      take: 'Foto maken',
+      aiming: 'Houd de hele lijst in het kader',
+      reading: 'De tekst wordt gelezen',
+      noText: 'Geen tekst gevonden, probeer het met beter licht',
+      noPhoto: 'De foto is niet gelukt. Probeer het opnieuw.',
+      unreadable: 'Tekstherkenning werkt nu niet. Je kunt de lijst hieronder typen.',
+    },
     typed: {
       label: 'Typ de streepjescode',
       lookUp: 'Opzoeken',

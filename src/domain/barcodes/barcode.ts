@@ -43,3 +43,7 @@ export function parseBarcode(typed: string): Barcode | BarcodeFault {
 export function printedDigits(key: string): string {
   return key.replace(/^(0{6}|00?)/, '');
 }
+
+/** False for the codes that are never on food. */
+export const hasIngredients = (kind: BarcodeKind): kind is 'product' | 'inShop' =>
+  kind === 'product' || kind === 'inShop';

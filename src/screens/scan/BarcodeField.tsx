@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
-import { parseBarcode, type Barcode } from '../../domain/barcodes/barcode';
+import { hasIngredients, parseBarcode, type Barcode } from '../../domain/barcodes/barcode';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 
 export function BarcodeField({
@@ -28,7 +28,7 @@ export function BarcodeField({
       const digitCount = code.fault === 'length' ? code.digitCount : 0;
       return setError(t(`scan.typed.${code.fault}`, { digitCount }));
     }
-    if (code.kind === 'book' || code.kind === 'coupon') return setError(t(`scan.notFood.${code.kind}`));
+    if (!hasIngredients(code.kind)) return setError(t(`scan.notFood.${code.kind}`));
     Keyboard.dismiss();
     return onBarcode(code).then(() => change(''));
   };

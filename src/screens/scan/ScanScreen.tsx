@@ -1,54 +1,68 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import type { Barcode } from '../../domain/barcodes/barcode';
-import { scanBarcode } from '../../hooks/products/scanBarcode';
+import type { ScanTarget } from '../../domain/camera/framing';
+import { useBarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
+import { useWarmLexicon } from '../../hooks/scan/useWarmLexicon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SampleSheet } from '../products/SampleSheet';
 import { BarcodeField } from './BarcodeField';
+import { BarcodeGuide } from './BarcodeGuide';
+import { ListShutter } from './ListShutter';
 import { TypeListButton } from './TypeListButton';
+import { Viewfinder } from './Viewfinder';
 
-const MODES = ['barcode', 'list'] as const;
+const TARGETS: readonly ScanTarget[] = ['barcode', 'list'];
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [mode, setMode] = useState<(typeof MODES)[number]>('barcode');
+  const scanning = useBarcodeScanning();
+  const [target, setTarget] = useState<ScanTarget>('barcode');
   const [choosingSample, setChoosingSample] = useState(false);
+  const wantsBarcode = target === 'barcode';
+  const chooseSample = (): void => setChoosingSample(true);
+  useWarmLexicon();
 
-  const openProduct = async (barcode: Barcode): Promise<void> =>
-    navigation.navigate('ScanResult', { scanId: await scanBarcode(barcode) });
+  const changeTarget = (chosen: ScanTarget): void => {
+    setTarget(chosen);
+    scanning.resume();
+  };
+
+  const history = (
+    <IconButton icon="history" label={t('scan.history')} onPress={() => navigation.navigate('ScanHistory')} />
+  );
+  const footer = (
+    <>
+      <Segments
+        label={t('scan.modes.label')}
+        options={TARGETS.map((value) => ({ value, label: t(`scan.modes.${value}`) }))}
+        value={target}
+        onChange={changeTarget}
+      />
+      {wantsBarcode ? <BarcodeField onBarcode={scanning.open} /> : <TypeListButton />}
+    </>
+  );
 
   return (
-    <Screen
-      title={t('common.tabs.Scan')}
-      scroll={false}
-      actions={
-        <IconButton
-          icon="history"
-          label={t('scan.history')}
-          onPress={() => navigation.navigate('ScanHistory')}
-        />
-      }
-      footer={
-        <>
-          <Segments
-            label={t('scan.modes.label')}
-            options={MODES.map((value) => ({ value, label: t(`scan.modes.${value}`) }))}
-            value={mode}
-            onChange={setMode}
-          />
-          {mode === 'barcode' ? <BarcodeField onBarcode={openProduct} /> : <TypeListButton />}
-        </>
-      }
-    >
-      <View className="flex-1 justify-end">
-        <Button variant="tonal" label={t('scan.sample')} onPress={() => setChoosingSample(true)} />
-      </View>
+    <Screen title={t('common.tabs.Scan')} scroll={false} actions={history} footer={footer}>
+      <Viewfinder
+        target={target}
+        onStart={scanning.resume}
+        onSighting={wantsBarcode ? scanning.onSighting : undefined}
+        alternative={<Button variant="plain" label={t('scan.sample')} onPress={chooseSample} />}
+      >
+        {(camera) =>
+          wantsBarcode ? (
+            <BarcodeGuide scanning={scanning} onSample={chooseSample} />
+          ) : (
+            <ListShutter camera={camera} />
+          )
+        }
+      </Viewfinder>
       {choosingSample && <SampleSheet onClose={() => setChoosingSample(false)} />}
     </Screen>
   );

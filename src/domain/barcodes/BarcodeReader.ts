@@ -1,0 +1,78 @@
+import { centreOf, frameIn, type Box, type Size } from '../camera/framing';
+import { parseBarcode, type Barcode } from './barcode';
+
+/** One report from the camera. Its type of code is left out: platforms name one code differently. */
+export interface Sighting {
+  data: string;
+  /** In the camera view's points. Missing or empty when the platform doesn't know. */
+  bounds?: Box;
+}
+
+export interface Reading {
+  /** `held` is the code that was accepted last, and has not left the view since. */
+  outcome: 'accepted' | 'held' | 'outsideFrame';
+  barcode: Barcode;
+}
+
+/** Reports this close together come from one picture, and are no second opinion. */
+const SAME_PICTURE_MS = 15;
+const AGREE_WITHIN_MS = 1500;
+/** Android reports one code a picture, so a better-aimed code may be missing from the last few. */
+const RIVAL_MS = 300;
+/** Longer than glare, a wobble or refocusing hides a code that is still there. */
+const GONE_AFTER_MS = 3000;
+/** In points. A code on the frame's line is in the frame. */
+const FRAME_SLACK = 16;
+
+function aimOf(bounds: Box | undefined, view: Size): { inFrame: boolean; offCentre: number } {
+  if (!bounds || bounds.width + bounds.height === 0) return { inFrame: true, offCentre: 0 };
+  const frame = frameIn(view, 'barcode');
+  const [code, aim] = [centreOf(bounds), centreOf(frame)];
+  const [across, down] = [Math.abs(code.x - aim.x), Math.abs(code.y - aim.y)];
+  return {
+    inFrame: across <= frame.width / 2 + FRAME_SLACK && down <= frame.height / 2 + FRAME_SLACK,
+    offCentre: Math.hypot(across, down),
+  };
+}
+
+/** Turns the camera's stream of reports into one scan for each product that is held up. Times are in ms. */
+export class BarcodeReader {
+  private inFrame = new Map<string, { at: number; offCentre: number }>();
+  private held: { key: string; seenAt: number } | null = null;
+
+  /** Null while the reports settle nothing. */
+  see({ data, bounds }: Sighting, view: Size, at: number): Reading | null {
+    const barcode = parseBarcode(data);
+    if ('fault' in barcode) return null;
+
+    if (this.held && at - this.held.seenAt > GONE_AFTER_MS) this.held = null;
+    const isHeld = this.held?.key === barcode.key;
+    if (isHeld) this.hold(barcode.key, at);
+
+    for (const [key, seen] of this.inFrame) if (at - seen.at > AGREE_WITHIN_MS) this.inFrame.delete(key);
+    const { inFrame, offCentre } = aimOf(bounds, view);
+    if (!inFrame) return isHeld || this.inFrame.size > 0 ? null : { outcome: 'outsideFrame', barcode };
+
+    const before = this.inFrame.get(barcode.key);
+    this.inFrame.set(barcode.key, { at, offCentre });
+    if (!before || at - before.at < SAME_PICTURE_MS) return null;
+
+    const rivalsSince = Math.min(before.at - SAME_PICTURE_MS, at - RIVAL_MS);
+    for (const rival of this.inFrame.values())
+      if (rival.at >= rivalsSince && rival.offCentre < offCentre) return null;
+
+    this.hold(barcode.key, at);
+    return { outcome: isHeld ? 'held' : 'accepted', barcode };
+  }
+
+  /** Keeps a code from being accepted until it has been out of view. */
+  hold(key: string, at: number): void {
+    this.held = { key, seenAt: at };
+  }
+
+  /** The camera runs again. The time it was off doesn't count as the held code being gone. */
+  resume(at: number): void {
+    this.inFrame.clear();
+    if (this.held) this.held.seenAt = at;
+  }
+}

@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Photo, Size } from '../../domain/camera/framing';
+import { deletePhoto } from '../../services/camera/deletePhoto';
+import { readPhoto } from '../../services/camera/readPhoto';
+import { prepareRecognition } from '../../services/textRecognition/recogniseText';
+import { useAppNavigation } from '../useAppNavigation';
+
+export type PhotoStatus = 'aiming' | 'reading' | 'noText' | 'noPhoto' | 'unreadable';
+
+/** A camera that is running. */
+export interface LiveCamera {
+  view: Size;
+  takePhoto: () => Promise<Photo>;
+}
+
+/** Photographs a list and opens its text in the editor. Unmounting abandons a photo that is being read. */
+export function useListPhoto(
+  { view, takePhoto }: LiveCamera,
+  scanId: string | undefined,
+): { status: PhotoStatus; photograph: () => Promise<void> } {
+  const navigation = useAppNavigation();
+  const [status, setStatus] = useState<PhotoStatus>('aiming');
+  const isWanted = useRef(true);
+
+  useEffect(() => {
+    isWanted.current = true;
+    prepareRecognition();
+    return () => {
+      isWanted.current = false;
+    };
+  }, []);
+
+  const photograph = async (): Promise<void> => {
+    setStatus('reading');
+    const photo = await takePhoto().catch(() => null);
+    if (!photo) return setStatus('noPhoto');
+    if (!isWanted.current) return deletePhoto(photo.uri);
+
+    const recognised = await readPhoto(photo, view).catch(() => null);
+    if (!recognised) return setStatus(recognised === null ? 'unreadable' : 'noText');
+    setStatus('aiming');
+    if (isWanted.current) navigation.navigate('ListEditor', { scanId, recognised });
+  };
+
+  return { status, photograph };
+}

@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { hasIngredients } from '../../domain/barcodes/barcode';
+import type { BarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
+import { CameraHint } from './CameraHint';
+
+/** Most cameras that fail to read a code are too close to focus on it. */
+const TIP_AFTER_MS = 10_000;
+
+function AimingHint(): ReactElement {
+  const { t } = useTranslation();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), TIP_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <CameraHint text={t(isSlow ? 'scan.barcode.tip' : 'scan.barcode.aim')} />;
+}
+
+function Hint({ remark, isLookingUp }: BarcodeScanning): ReactElement {
+  const { t } = useTranslation();
+  if (isLookingUp) return <CameraHint icon="search" text={t('scan.barcode.lookingUp')} />;
+  if (!remark) return <AimingHint />;
+  const { outcome, barcode } = remark;
+  if (outcome === 'outsideFrame')
+    return <CameraHint icon="crop-free" text={t('scan.barcode.outsideFrame')} />;
+  if (hasIngredients(barcode.kind)) return <CameraHint icon="history" text={t('scan.barcode.held')} />;
+  return <CameraHint icon="info-outline" text={t(`scan.notFood.${barcode.kind}`)} />;
+}
+
+/** What lies over the picture in barcode mode. */
+export function BarcodeGuide({
+  scanning,
+  onSample,
+}: {
+  scanning: BarcodeScanning;
+  onSample: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { remark, open } = scanning;
+  return (
+    <>
+      <Hint {...scanning} />
+      <View className="absolute bottom-4 left-4 right-20 items-start">
+        {remark?.outcome === 'held' && hasIngredients(remark.barcode.kind) ? (
+          <Button icon="refresh" label={t('scan.barcode.again')} onPress={() => open(remark.barcode)} />
+        ) : (
+          <Button variant="tonal" label={t('scan.sample')} onPress={onSample} />
+        )}
+      </View>
+    </>
+  );
+}

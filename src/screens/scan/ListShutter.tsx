@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { useListPhoto, type LiveCamera } from '../../hooks/scan/useListPhoto';
+import { colors } from '../../theme/tokens';
+import { CameraHint } from './CameraHint';
+
+const ICONS = {
+  aiming: undefined,
+  reading: 'document-scanner',
+  noText: 'light-mode',
+  noPhoto: 'error-outline',
+  unreadable: 'error-outline',
+} as const;
+
+/** What lies over the picture in ingredient mode. */
+export function ListShutter({ camera, scanId }: { camera: LiveCamera; scanId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { status, photograph } = useListPhoto(camera, scanId);
+  return (
+    <>
+      <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} />
+      <View className="absolute inset-x-0 bottom-3 items-center">
+        <Tappable
+          label={t('scan.photo.take')}
+          onPress={photograph}
+          className="rounded-full border-2 border-action p-1"
+        >
+          <View className="h-[60px] w-[60px] items-center justify-center rounded-full bg-action">
+            {status === 'reading' ? (
+              <ActivityIndicator color={colors.onAction} aria-hidden />
+            ) : (
+              <Icon name="photo-camera" size={26} tone="onAction" />
+            )}
+          </View>
+        </Tappable>
+      </View>
+    </>
+  );
+}

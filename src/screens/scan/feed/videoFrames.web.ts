@@ -1,0 +1,55 @@
+import type { BarcodeDetector } from 'barcode-detector/ponyfill';
+import type { Sighting } from '../../../domain/barcodes/BarcodeReader';
+import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/framing';
+
+/** Where `scripts/web/servedFiles.ts` puts the decoder. */
+const DECODER_PATH = '/barcodes/zxing_reader.wasm';
+
+/** The part of the picture that the video element shows, at the camera's resolution. */
+function shownPicture(video: HTMLVideoElement): OffscreenCanvas {
+  const view = { width: video.clientWidth, height: video.clientHeight };
+  const picture = { width: video.videoWidth, height: video.videoHeight };
+  const { x, y, width, height } = centredIn(picture, sizeInPicture(view, view, picture));
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(video, -Math.round(x), -Math.round(y));
+  return canvas;
+}
+
+export async function photoOf(video: HTMLVideoElement): Promise<Photo> {
+  const canvas = shownPicture(video);
+  return {
+    uri: URL.createObjectURL(await canvas.convertToBlob()),
+    width: canvas.width,
+    height: canvas.height,
+  };
+}
+
+let loading: Promise<BarcodeDetector> | undefined;
+
+async function loadDecoder(): Promise<BarcodeDetector> {
+  const zxing = await import('barcode-detector/ponyfill');
+  zxing.purgeZXingModule();
+  await zxing.prepareZXingModule({ overrides: { locateFile: () => DECODER_PATH }, fireImmediately: true });
+  return new zxing.BarcodeDetector({ formats: ['ean_13', 'ean_8', 'upc_a'] });
+}
+
+/** Loaded on first use, and again after a failure. */
+function decoder(): Promise<BarcodeDetector> {
+  loading ??= loadDecoder().catch((error: unknown) => {
+    loading = undefined;
+    throw error;
+  });
+  return loading;
+}
+
+/** Rejects when the decoder can't be loaded. */
+export async function barcodesIn(video: HTMLVideoElement): Promise<Sighting[]> {
+  const zxing = await decoder();
+  if (video.videoWidth * video.clientWidth * video.clientHeight === 0) return [];
+  const canvas = shownPicture(video);
+  const scale = video.clientWidth / canvas.width;
+  return (await zxing.detect(canvas)).map(({ rawValue, boundingBox: { x, y, width, height } }) => ({
+    data: rawValue,
+    bounds: { x: x * scale, y: y * scale, width: width * scale, height: height * scale },
+  }));
+}

@@ -1,0 +1,3 @@
+export function deletePhoto(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
