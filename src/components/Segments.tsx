@@ -29,9 +29,7 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className="shrink grow p-1"
           >
-            <View
-              className={`grow justify-center rounded-card px-2 py-1 ${checked ? 'bg-ink' : 'bg-transparent'}`}
-            >
+            <View className={`grow justify-center rounded-card p-1 ${checked ? 'bg-ink' : 'bg-transparent'}`}>
               <AppText variant="strong" tone={checked ? 'onAction' : 'muted'} className="text-center">
                 {option.label}
               </AppText>
