@@ -1,3 +1,4 @@
+import { foodById } from '../lexicon/foods';
 import type { DishOf, Exposures } from './exposures';
 import type { MealOutcome, PatternEvidence } from './findings';
 import { forEachInSlices, type Sliced } from './slices';
@@ -20,7 +21,7 @@ const mostFirst = (counts: Map<string, number>): [string, number][] =>
   [...counts].sort((a, b) => b[1] - a[1]);
 
 export function* gatherEvidence(
-  { meals }: Exposures,
+  { subject, meals }: Exposures,
   others: Tally,
   dishOf: DishOf,
 ): Sliced<PatternEvidence> {
@@ -38,7 +39,9 @@ export function* gatherEvidence(
     meals: [...meals].reverse(),
     otherMeals: { count: others.count, meanAfter: others.count > 0 ? others.sum / others.count : null },
     usualDelayHours: middleDelay === undefined ? null : Math.round(middleDelay),
-    foods: mostFirst(foods).map(([foodId, count]) => ({ foodId, count })),
+    foods: mostFirst(foods)
+      .filter(([foodId]) => subject.kind === 'meal' || foodById(foodId)?.groups.includes(subject.key))
+      .map(([foodId, count]) => ({ foodId, count })),
     dishes: mostFirst(dishes).map(([name, count]) => ({ name, count })),
   };
 }

@@ -3,11 +3,27 @@ import type { DiaryEntry } from '../diary/entries';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { gatherEvidence, type Tally, tallyOutcomes } from './evidence';
 import { collectExposures, nameDishes } from './exposures';
-import { type DiaryFindings, MIN_LOGGED_DAYS, type Pattern, POSSIBLE_LINK_LIFT } from './findings';
+import {
+  type DiaryFindings,
+  JUDGED_DAYS,
+  MIN_LOGGED_DAYS,
+  type Pattern,
+  type PatternSubject,
+  POSSIBLE_LINK_LIFT,
+} from './findings';
 import { judge } from './judgement/judge';
 import { outcomesOnTimeline } from './mealOutcomes';
 import { forEachInSlices, runToEnd, type Sliced } from './slices';
-import { buildTimeline, type Timeline } from './timeline';
+import { buildTimeline, lastDaysOf, type Timeline } from './timeline';
+
+/** A good moment has a symptom total of at most this, and a diary needs this share of them. */
+const GOOD_MOMENTS = { highestTotal: 4, leastShare: 0.1 };
+
+const idOf = ({ kind, key }: PatternSubject): string => `${kind}:${key}`;
+
+const lacksGoodMoments = ({ symptoms }: Timeline): boolean =>
+  symptoms.filter(({ value }) => value <= GOOD_MOMENTS.highestTotal).length <
+  GOOD_MOMENTS.leastShare * symptoms.length;
 
 /** One division of whole numbers, so that a lift of exactly 1.3 is not rounded to just below it. */
 const liftOf = (after: Tally, totals: Tally): number =>
@@ -54,12 +70,17 @@ export function* findPatternsInSlices(entries: readonly DiaryEntry[]): Sliced<Di
 
   const dishOf = yield* nameDishes(meals);
   const allExposures = yield* collectExposures(outcomes, dishOf);
-  const judgement = yield* judge(outcomes, allExposures);
+  const recent = yield* lastDaysOf(timeline, JUDGED_DAYS);
+  const { subjects, stressGoesWithSymptoms } = yield* judge(recent, dishOf);
+  const judgements = new Map(subjects.map((judgement) => [idOf(judgement.subject), judgement]));
+  const shown = new Set(allExposures.map(({ subject }) => idOf(subject)));
+
   const patterns: Pattern[] = [];
   for (const exposures of allExposures) {
     const after = tallyOutcomes(exposures.meals);
     const others = { count: afterAll.count - after.count, sum: afterAll.sum - after.sum };
     const lift = liftOf(after, totals);
+    const judgement = judgements.get(idOf(exposures.subject));
     patterns.push({
       ...exposures.subject,
       exposures: after.count,
@@ -67,18 +88,16 @@ export function* findPatternsInSlices(entries: readonly DiaryEntry[]): Sliced<Di
       baseline,
       lift,
       possibleLink: lift >= POSSIBLE_LINK_LIFT,
-      standsOut: judgement.standingOut.has(exposures.subject),
-      inseparableFrom: judgement.inseparable.get(exposures.subject) ?? [],
+      standsOut: judgement?.standsOut ?? false,
+      inseparableFrom: judgement?.companions.filter((other) => shown.has(idOf(other))) ?? [],
       evidence: yield* gatherEvidence(exposures, others, dishOf),
     });
   }
   return {
     ...overview,
-    stressGoesWithSymptoms: judgement.stressGoesWithSymptoms,
-    tooFewGoodMoments: symptoms.filter(({ value }) => value < 5).length < symptoms.length / 10,
-    seldomEatenGroups: FODMAP_GROUPS.filter(
-      (group) => !patterns.some(({ kind, key }) => kind === 'group' && key === group),
-    ),
+    stressGoesWithSymptoms,
+    tooFewGoodMoments: lacksGoodMoments(recent) && !patterns.some(({ standsOut }) => standsOut),
+    seldomEatenGroups: FODMAP_GROUPS.filter((key) => !shown.has(idOf({ kind: 'group', key }))),
     patterns: patterns.sort(inDisplayOrder),
   };
 }

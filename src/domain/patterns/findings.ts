@@ -27,7 +27,7 @@ export interface PatternEvidence {
   otherMeals: { count: number; meanAfter: number | null };
   /** The median of the meals' `delayHours`, in whole hours; null when no symptoms followed. */
   usualDelayHours: number | null;
-  /** The lexicon's trigger foods in these meals, most eaten first. */
+  /** The lexicon's trigger foods in these meals (for a group, those that hold it), most eaten first. */
   foods: readonly { foodId: string; count: number }[];
   /** The names of these meals, most eaten first. */
   dishes: readonly { name: string; count: number }[];
@@ -60,7 +60,7 @@ export interface DiaryFindings {
   mealCounts: { total: number; followedUp: number; unknownGroups: number };
   /** More stress went with more symptoms, beyond chance. */
   stressGoesWithSymptoms: boolean;
-  /** Hardly any calm moment was logged, so there is little to compare the bad ones with. */
+  /** Nothing stands out and hardly any calm moment was logged, so there is little to compare the bad ones with. */
   tooFewGoodMoments: boolean;
   /** Groups with not enough meals to tell. Empty while `enoughData` is false. */
   seldomEatenGroups: readonly FodmapGroup[];

@@ -1,25 +1,61 @@
-import tCdf from '@stdlib/stats-base-dists-t-cdf';
-import type { Exposures } from '../exposures';
-import type { MealOutcome, PatternSubject } from '../findings';
+import { dayOf } from '../../diary/days';
+import type { DishOf } from '../exposures';
+import { MIN_LOGGED_DAYS, type PatternSubject } from '../findings';
 import type { Sliced } from '../slices';
+import type { Timeline } from '../timeline';
+import { accountFor } from './account';
+import { backgroundTerms, stressTerm, weekdayDoses } from './background';
+import { findCompanions } from './companions';
+import { listObservations, listSittings } from './occasions';
+import { searchExplanations } from './search';
+import { listSuspects } from './suspects';
+import { standingOutIn } from './verdicts';
+
+/** Weekdays compete with the foods, so that a fixed weekly menu is not blamed for bad Mondays. */
+const WEEKDAY_PRIOR_ODDS = 0.02;
+const LEAST_STRESS_BAYES_FACTOR = 5;
+
+export interface SubjectJudgement {
+  subject: PatternSubject;
+  standsOut: boolean;
+  companions: PatternSubject[];
+}
 
 export interface Judgement {
-  standingOut: Set<PatternSubject>;
-  inseparable: Map<PatternSubject, PatternSubject[]>;
+  subjects: SubjectJudgement[];
   stressGoesWithSymptoms: boolean;
 }
 
-/** Compares the outcomes of each subject's meals with those of the other meals. */
-export function* judge(outcomes: readonly MealOutcome[], all: readonly Exposures[]): Sliced<Judgement> {
-  const standingOut = new Set<PatternSubject>();
-  const mean = outcomes.reduce((sum, { outcome }) => sum + outcome, 0) / outcomes.length;
-  const spread = outcomes.reduce((sum, { outcome }) => sum + (outcome - mean) ** 2, 0);
-  for (const { subject, meals } of all) {
-    const excess = meals.reduce((sum, { outcome }) => sum + outcome - mean, 0);
-    const r = excess / Math.sqrt(spread * meals.length * (1 - meals.length / outcomes.length));
-    const t = r * Math.sqrt((outcomes.length - 2) / Math.max(1e-9, 1 - r * r));
-    if (tCdf(-t, outcomes.length - 2) < 0.02 / all.length) standingOut.add(subject);
+/** Tells what stands out from what could be chance. The method is described in docs/patterns.md. */
+export function* judge({ meals, symptoms, stress }: Timeline, dishOf: DishOf): Sliced<Judgement> {
+  const observations = yield* listObservations(symptoms);
+  if (new Set(observations.map(dayOf)).size < MIN_LOGGED_DAYS)
+    return { subjects: [], stressGoesWithSymptoms: false };
+  const sittings = yield* listSittings(meals, observations);
+  const suspects = yield* listSuspects(sittings, dishOf);
+  const companions = yield* findCompanions(suspects);
+
+  const background = yield* accountFor(observations, backgroundTerms(observations, sittings));
+  const stressLevels = stressTerm(observations, stress);
+  const weekdays = weekdayDoses(observations).map((doses) => ({ doses, priorOdds: WEEKDAY_PRIOR_ODDS }));
+  const contests = yield* searchExplanations(
+    [...suspects, ...weekdays],
+    yield* background.including([stressLevels]),
+    observations.length,
+  );
+
+  const standingOut = new Set<unknown>();
+  for (const contest of contests) {
+    for (const suspect of standingOutIn(contest, companions, sittings)) standingOut.add(suspect);
     yield;
   }
-  return { standingOut, inseparable: new Map(), stressGoesWithSymptoms: false };
+  const withoutStress = yield* background.including(contests.map(({ leads }) => leads[0].term));
+  return {
+    subjects: suspects.map((suspect) => ({
+      subject: suspect.subject,
+      standsOut: standingOut.has(suspect),
+      companions: companions.get(suspect)!.map(({ subject }) => subject),
+    })),
+    stressGoesWithSymptoms: withoutStress.logGainFrom(stressLevels) >= Math.log(LEAST_STRESS_BAYES_FACTOR),
+  };
 }
