@@ -3,9 +3,9 @@ import { defineStrings } from './defineStrings';
 export const summary = defineStrings({
   en: {
     range: {
-      label: 'Length of the period',
+      label: 'Number of days',
       from: 'From',
-      to: 'Up to and including',
+      to: 'To',
       adjusted: 'A summary covers 7 to 90 days, so the dates were adjusted.',
     },
     includeNotes: 'Include my notes',
@@ -26,9 +26,9 @@ export const summary = defineStrings({
     unknownGroups: 'Meals with unknown ingredients: {{unknown}}.',
     inShort: {
       mean: 'The symptom score was {{mean}} out of 40 on average.',
-      standsOut: 'More symptoms than chance would explain followed: {{names}}.',
+      standsOut: 'Followed by more symptoms than chance would explain: {{names}}.',
       nothing: {
-        chance: 'No food stands out from chance.',
+        chance: 'No food stands out: the differences could be chance.',
         noSymptoms: 'No symptoms were logged.',
         fewFollowUps: 'Too few meals had a follow-up to look for patterns.',
         fewGoodMoments: 'No food stands out.',
@@ -70,7 +70,7 @@ export const summary = defineStrings({
     notes: { title: 'Notes', when: 'Logged', text: 'Note' },
     diary: {
       title: 'Diary, day by day',
-      note: 'Meals with their FODMAP groups: ? is unknown or doubtful, and – is none found. Symptoms as the score, then bloating / pain / gas / urgency.',
+      note: 'Meals with their FODMAP groups: (?) unknown, (–) none found; a ? after a group means doubtful. Symptoms as the score, then bloating / pain / gas / urgency.',
       meals: 'Meals',
       portions: { small: 'small portion', large: 'large portion' },
       stoolForm: 'Bristol {{form}}',
@@ -79,7 +79,7 @@ export const summary = defineStrings({
   },
   nl: {
     range: {
-      label: 'Lengte van de periode',
+      label: 'Aantal dagen',
       from: 'Van',
       to: 'Tot en met',
       adjusted: 'Een overzicht beslaat 7 tot 90 dagen, dus de datums zijn aangepast.',
@@ -103,9 +103,9 @@ export const summary = defineStrings({
     unknownGroups: 'Maaltijden met onbekende ingrediënten: {{unknown}}.',
     inShort: {
       mean: 'De klachtenscore was gemiddeld {{mean}} van de 40.',
-      standsOut: 'Meer klachten dan toeval kan verklaren volgden op: {{names}}.',
+      standsOut: 'Gevolgd door meer klachten dan toeval kan verklaren: {{names}}.',
       nothing: {
-        chance: 'Geen voeding valt meer op dan toeval kan verklaren.',
+        chance: 'Er valt geen voeding op: de verschillen kunnen toeval zijn.',
         noSymptoms: 'Er zijn geen klachten genoteerd.',
         fewFollowUps: 'Te weinig maaltijden hebben een score erna om patronen te zoeken.',
         fewGoodMoments: 'Er valt geen voeding op.',
@@ -155,7 +155,7 @@ export const summary = defineStrings({
     notes: { title: 'Notities', when: 'Genoteerd', text: 'Notitie' },
     diary: {
       title: 'Dagboek, per dag',
-      note: 'Maaltijden met hun FODMAP-groepen: ? is onbekend of twijfelachtig, en – is niets gevonden. Klachten als score, daarna opgeblazen gevoel / buikpijn / winderigheid / aandrang.',
+      note: 'Maaltijden met hun FODMAP-groepen: (?) onbekend, (–) niets gevonden; een ? achter een groep betekent twijfelachtig. Klachten als score, daarna opgeblazen gevoel / buikpijn / winderigheid / aandrang.',
       meals: 'Maaltijden',
       portions: { small: 'kleine portie', large: 'grote portie' },
       stoolForm: 'Bristol {{form}}',

@@ -18,6 +18,15 @@ export function patternsInTier(patterns: readonly Pattern[], tier: PatternTier):
   return [...inTier.filter(({ kind }) => kind === 'group'), ...inTier.filter(({ kind }) => kind === 'meal')];
 }
 
+/** A page full of dishes would read as a list of foods to fear. */
+const MOST_DISHES = 3;
+
+/** The part of a tier that is shown unasked: all its groups, and the dishes with the highest lift. */
+export function firstInTier(patterns: readonly Pattern[], tier: PatternTier): Pattern[] {
+  const inTier = patternsInTier(patterns, tier);
+  return inTier.slice(0, inTier.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
+}
+
 /** To one decimal, but never rounded up to the threshold that it did not reach. */
 export function roundedLift(lift: number): number {
   const tenths = Math.round(lift * 10);

@@ -8,6 +8,8 @@ import type { Formats } from '../../i18n/formats';
 import { useFormats } from '../../i18n/useFormats';
 
 const MOST_NAMED = 3;
+/** One step of one symptom's slider. */
+const NOTICEABLE_POINTS = 1;
 
 /** How a pattern is put into words, on Insights and in the summary alike. */
 export interface PatternWording {
@@ -36,11 +38,11 @@ export function patternWording(t: TFunction, { language, number, list }: Formats
           ? t('insights.pattern.groupStandsOut', { name: nameInSentence(pattern) })
           : t('insights.pattern.dishStandsOut');
       }
-      const after = number(pattern.meanAfter, 1);
       const other = pattern.evidence.otherMeals.meanAfter;
-      return other === null
-        ? t('insights.pattern.inEveryMeal', { after })
-        : t('insights.pattern.compared', { after, other: number(other, 1) });
+      if (other === null) return t('insights.pattern.inEveryMeal');
+      const difference = pattern.meanAfter - other;
+      if (Math.abs(difference) < NOTICEABLE_POINTS) return t('insights.pattern.same');
+      return t(difference > 0 ? 'insights.pattern.more' : 'insights.pattern.fewer');
     },
     foods: (pattern) =>
       list(

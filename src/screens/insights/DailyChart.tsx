@@ -7,7 +7,7 @@ import { colors, fonts } from '../../theme/tokens';
 
 const LOOKS = {
   symptoms: { tone: 'symptom', height: 104 },
-  stress: { tone: 'stress', height: 56 },
+  stress: { tone: 'stress', height: 64 },
 } as const;
 
 const AXIS_WIDTH = 24;
@@ -83,7 +83,7 @@ export const DailyChart = memo(function DailyChart({ chart }: { chart: WordedCha
       onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
     >
       {chart.panels.map((panel) => (
-        <View key={panel.measure} className="gap-1">
+        <View key={panel.measure} className="gap-2">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText variant="strong" tone={LOOKS[panel.measure].tone}>
               {panel.title}

@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { patternsInTier } from '../../domain/insights/patternTiers';
+import { firstInTier } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import type { DiarySource } from '../../hooks/insights/useInsights';
 import { Fact } from './Fact';
 import { PatternRow } from './PatternRow';
-
-/** Room for every group and a few dishes. "All patterns" has the rest. */
-const MOST_SHOWN = 8;
 
 /** The answer that Insights opens with: what stands out, or why nothing does. */
 export function LeadFindings({
@@ -22,7 +19,7 @@ export function LeadFindings({
   source: DiarySource;
 }): ReactElement {
   const { t } = useTranslation();
-  const standingOut = patternsInTier(findings.patterns, 'standsOut');
+  const standingOut = firstInTier(findings.patterns, 'standsOut');
   const stress = findings.stressGoesWithSymptoms && (
     <Fact icon="waves" tone="stress" title={t('insights.stress.title')} text={t('insights.stress.text')} />
   );
@@ -43,7 +40,7 @@ export function LeadFindings({
   return (
     <Section title={t('insights.tiers.standsOut')}>
       <RowGroup>
-        {standingOut.slice(0, MOST_SHOWN).map((pattern) => (
+        {standingOut.map((pattern) => (
           <PatternRow key={pattern.kind + pattern.key} pattern={pattern} source={source} />
         ))}
         {stress}

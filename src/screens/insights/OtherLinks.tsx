@@ -4,15 +4,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { patternsInTier } from '../../domain/insights/patternTiers';
+import { firstInTier } from '../../domain/insights/patternTiers';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import { usePatternWording } from '../../hooks/insights/patternWording';
 import type { DiarySource } from '../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PatternRow } from './PatternRow';
-
-/** Most dishes pass the lift's threshold, and a page full of them would read as a list of foods to fear. */
-const MOST_DISHES = 3;
 
 export function OtherLinks({
   findings,
@@ -25,8 +22,7 @@ export function OtherLinks({
   const { navigate } = useAppNavigation();
   const wording = usePatternWording();
   const { patterns, allMealsLift } = findings;
-  const links = patternsInTier(patterns, 'couldBeChance');
-  const shown = links.slice(0, links.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
+  const shown = firstInTier(patterns, 'couldBeChance');
   const follows = patterns.some(({ standsOut }) => standsOut);
 
   return (

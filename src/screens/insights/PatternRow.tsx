@@ -36,26 +36,24 @@ export function PatternRow({ pattern, source }: { pattern: Pattern; source: Diar
       onPress={() => navigate('Evidence', { source, subject: { kind, key } as PatternSubject })}
       className={`gap-1.5 pl-5 pr-3 ${standsOut ? 'py-4' : 'py-3'}`}
     >
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
-          <AppText variant={standsOut ? 'title' : 'strong'} numberOfLines={3}>
+      <View>
+        <View className="flex-row items-center gap-1">
+          <AppText variant={standsOut ? 'title' : 'strong'} numberOfLines={3} className="flex-1 pr-1">
             {name}
-          </AppText>
-          <AppText variant="caption" tone="hint">
-            {facts.join(' · ')}
-          </AppText>
-        </View>
-        <View className="items-end gap-0.5">
-          <AppText variant={standsOut ? 'title' : 'body'} tone={standsOut ? 'symptom' : 'muted'} tabular>
-            {lift}
           </AppText>
           <AppText variant="caption" tone="hint">
             {t('insights.pattern.liftLabel')}
           </AppText>
+          <AppText variant={standsOut ? 'title' : 'body'} tone={standsOut ? 'symptom' : 'muted'} tabular>
+            {lift}
+          </AppText>
+          <Icon name="chevron-right" />
         </View>
-        <Icon name="chevron-right" />
+        <AppText variant="caption" tone="hint">
+          {facts.join(' · ')}
+        </AppText>
       </View>
-      <AppText variant={standsOut ? 'body' : 'caption'} tone={standsOut ? 'ink' : 'muted'} className="pr-2">
+      <AppText tone={standsOut ? 'ink' : 'muted'} className="pr-2">
         {sentence}
       </AppText>
       {details.length > 0 && (

@@ -11,16 +11,18 @@ function PreviewRow({ row, columns }: { row: Row; columns: Table['columns'] }): 
   const labelled = values.map((value, index) => ({ value, column: columns?.[index + 1] }));
   const words = labelled.filter(({ column }) => column && !column.figures).map(({ value }) => value);
   const figures = labelled.flatMap(({ value, column }) =>
-    column?.figures ? `${column.title} ${value}`.replaceAll(' ', '\u00a0') : [],
+    column?.figures ? `${column.title}: ${value}`.replaceAll(' ', '\u00a0') : [],
   );
 
   return (
     <View accessible className="flex-row gap-3">
       <View className="flex-1 gap-0.5">
-        <AppText variant={columns ? 'strong' : 'body'}>
-          {name}
-          {row.detail ? <AppText variant="caption" tone="hint">{`  ${row.detail}`}</AppText> : null}
-        </AppText>
+        <AppText variant={columns ? 'strong' : 'body'}>{name}</AppText>
+        {row.detail ? (
+          <AppText variant="caption" tone="hint">
+            {row.detail}
+          </AppText>
+        ) : null}
         {words.length > 0 && (
           <AppText tone={row.emphasised ? 'symptom' : 'muted'}>{words.join(' · ')}</AppText>
         )}

@@ -5,13 +5,13 @@ import { markup, type Markup } from './markup';
 // Black and greys only, and no backgrounds: printers leave those out.
 const STYLE = markup`<style>
   * { box-sizing: border-box; margin: 0; }
-  body { font: 8.5pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
+  body { font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
   header { display: flex; justify-content: space-between; align-items: baseline; border-bottom: 1.5pt solid #000; margin-bottom: 3pt; }
   h1 { font-size: 15pt; }
   h2, header p { font-size: 10pt; font-weight: bold; }
   h2 { break-after: avoid; }
-  section { margin-top: 7pt; }
-  svg { display: block; width: 100%; }
+  section { margin-top: 9pt; }
+  svg { display: block; width: 100%; margin-bottom: 3pt; }
   table { width: 100%; border-collapse: collapse; margin-top: 1pt; }
   th, td { padding: 1pt 6pt 1pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #ccc; }
   th { border-bottom-color: #000; vertical-align: bottom; }
@@ -26,12 +26,13 @@ const STYLE = markup`<style>
   .beside section { width: 27%; }
   .beside section:first-child { width: 40%; }
   .named td:first-child, .notes td:last-child, .diary td { overflow-wrap: anywhere; }
-  .named td:first-child { width: 52%; }
+  .named td:first-child { width: 56%; }
   .named td + td { white-space: nowrap; }
   .later { break-before: page; }
-  .notes td:first-child { width: 30%; overflow-wrap: anywhere; }
+  .notes td:first-child { width: 34%; overflow-wrap: anywhere; }
   .diary table { table-layout: fixed; }
   .diary th:first-child { width: 11%; }
+  .diary th:nth-child(3) { width: 25%; }
   .diary th:last-child { width: 10%; }
   .diary td { font-size: 8pt; padding-top: 2pt; padding-bottom: 2pt; }
 </style>`;
@@ -42,7 +43,7 @@ function tableMarkup({ title, note, columns, rows }: Table, kind: string = ''): 
   const rowMarkup = ({ cells, detail, emphasised }: Row): Markup =>
     markup`<tr class="${emphasised && 'emphasised'}">${cells.map(
       (cell, index) =>
-        markup`<td class="${alignOf(index)}">${cell}${index === 0 && detail && markup` <span class="aside">${detail}</span>`}</td>`,
+        markup`<td class="${alignOf(index)}">${cell}${index === 0 && detail && markup` <span class="aside">· ${detail}</span>`}</td>`,
     )}</tr>`;
   const head = columns?.map((column, index) => markup`<th class="${alignOf(index)}">${column.title}</th>`);
 

@@ -1,4 +1,3 @@
-import { patternsInTier } from '../../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../../domain/insights/whyNothingStandsOut';
 import type { Summary } from '../../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../../domain/summary/wordedSummary';
@@ -8,9 +7,9 @@ import { shortened, type Voice } from './voice';
 const sentences = (...parts: (string | false | null)[]): string[] =>
   parts.filter((part): part is string => Boolean(part));
 
-function wordInShort({ findings }: Summary, voice: Voice): string[] {
+function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[] {
   const { t, number, list } = voice;
-  const names = patternsInTier(findings.patterns, 'standsOut').map(({ kind, key }) =>
+  const names = topPatterns.filter(({ standsOut }) => standsOut).map(({ kind, key }) =>
     kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${shortened(key)}”`,
   );
   const aboutFood =
