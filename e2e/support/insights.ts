@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
-import { dayOf, momentOf } from '../../src/domain/diary/days';
+import { DAY, dayOf } from '../../src/domain/diary/days';
 import type { DiaryEntry } from '../../src/domain/diary/entries';
 import type { Language } from '../../src/domain/language';
 import { exampleDiary } from '../../src/domain/patterns/exampleDiary';
+import { daysAgo } from '../../src/testing/onionDiary';
 import { button } from './app';
 
 const EXAMPLE_DAYS = 28;
-const DAY = 86_400_000;
 
 /** A full diary up to yesterday, with stool forms and notes: the example's four weeks over and over. */
 export function fullDiary(days: number, language: Language = 'en'): DiaryEntry[] {
-  const today = dayOf(momentOf(new Date()));
+  const today = dayOf(daysAgo(0, 0));
   const weeks = exampleDiary(today - 1, language);
   return Array.from({ length: Math.ceil(days / EXAMPLE_DAYS) }, (_, round) =>
     weeks.map((entry, index) => ({

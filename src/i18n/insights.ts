@@ -61,7 +61,6 @@ export const insights = defineStrings({
       inEveryMeal: 'There are no other meals to compare with.',
       mostlyFrom: 'In your diary mostly from {{foods}}.',
       inseparable: "Nearly always eaten together with {{others}}, so the diary can't tell them apart.",
-      andMore: '{{count}} more',
     },
     liftNote:
       'Lift compares the worst moment after a meal with your average moment, so it is usually above 1. For all your meals together it is {{lift}}.',
@@ -185,7 +184,6 @@ export const insights = defineStrings({
       mostlyFrom: 'In je dagboek vooral uit {{foods}}.',
       inseparable:
         'Bijna altijd samen gegeten met {{others}}, dus het dagboek kan ze niet uit elkaar houden.',
-      andMore: 'nog {{count}} andere',
     },
     liftNote:
       'Lift vergelijkt het slechtste moment na een maaltijd met je gemiddelde moment, en ligt dus meestal boven 1. Voor al je maaltijden samen is dat {{lift}}.',

@@ -4,8 +4,8 @@ export const summary = defineStrings({
   en: {
     range: {
       label: 'Number of days',
-      from: 'From',
-      to: 'To',
+      first: 'From',
+      last: 'To',
       adjusted: 'A summary covers 7 to 90 days, so the dates were adjusted.',
     },
     includeNotes: 'Include my notes',
@@ -72,7 +72,6 @@ export const summary = defineStrings({
       title: 'Diary, day by day',
       note: 'Meals with their FODMAP groups: (?) unknown, (–) none found; a ? after a group means doubtful. Symptoms as the score, then bloating / pain / gas / urgency.',
       meals: 'Meals',
-      portions: { small: 'small portion', large: 'large portion' },
       stoolForm: 'Bristol {{form}}',
       nothing: 'Nothing logged',
     },
@@ -80,8 +79,8 @@ export const summary = defineStrings({
   nl: {
     range: {
       label: 'Aantal dagen',
-      from: 'Van',
-      to: 'Tot en met',
+      first: 'Van',
+      last: 'Tot en met',
       adjusted: 'Een overzicht beslaat 7 tot 90 dagen, dus de datums zijn aangepast.',
     },
     includeNotes: 'Mijn notities meesturen',
@@ -157,7 +156,6 @@ export const summary = defineStrings({
       title: 'Dagboek, per dag',
       note: 'Maaltijden met hun FODMAP-groepen: (?) onbekend, (–) niets gevonden; een ? achter een groep betekent twijfelachtig. Klachten als score, daarna opgeblazen gevoel / buikpijn / winderigheid / aandrang.',
       meals: 'Maaltijden',
-      portions: { small: 'kleine portie', large: 'grote portie' },
       stoolForm: 'Bristol {{form}}',
       nothing: 'Niets genoteerd',
     },

@@ -1,11 +1,13 @@
-import { dateOfDay, dayOf, momentOf } from '../domain/diary/days';
+import { DAY, MINUTE } from '../domain/diary/days';
 import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
 import { readMealName } from '../domain/labels/readMealName';
 import { aMeal, aSymptom } from './builders';
 
-/** A moment some days back, on this machine's clock. */
-export const daysAgo = (days: number, hour: number) =>
-  momentOf(dateOfDay(dayOf(momentOf(new Date())) - days, hour * 60));
+/** A moment some days back, on the UTC clock. */
+export const daysAgo = (days: number, hour: number) => ({
+  at: (Math.floor(Date.now() / DAY) - days) * DAY + hour * 60 * MINUTE,
+  utcOffsetMinutes: 0,
+});
 
 export const typedMeal = (mealName: string): Partial<MealEntry> => ({ mealName, ...readMealName(mealName) });
 

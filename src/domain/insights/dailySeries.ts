@@ -1,11 +1,15 @@
 import type { DailyMean } from '../diary/dailyMeans';
 import type { Day } from '../diary/days';
+import { MAX_LEVEL, SYMPTOMS } from '../diary/entries';
 
 export const MEASURES = ['symptoms', 'stress'] as const;
 
 export type Measure = (typeof MEASURES)[number];
 
-export const HIGHEST_POSSIBLE: Record<Measure, number> = { symptoms: 40, stress: 10 };
+export const HIGHEST_POSSIBLE: Record<Measure, number> = {
+  symptoms: SYMPTOMS.length * MAX_LEVEL,
+  stress: MAX_LEVEL,
+};
 
 /** One measure over the chart's days. */
 export interface DailySeries {

@@ -10,7 +10,8 @@ import { firstInTier, roundedLift, tierOf } from './patternTiers';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
 import { datedIndexes } from './wordedChart';
 
-const days = (...values: (number | null)[]) => values.map((symptoms, day) => ({ day, symptoms, stress: null }));
+const days = (...values: (number | null)[]) =>
+  values.map((symptoms, day) => ({ day, symptoms, stress: null }));
 
 test('a day at zero counts towards the mean, and a missing day does not', () => {
   const series = dailySeries(days(0, null, 12, 6), 'symptoms');
@@ -40,7 +41,8 @@ test('what stands out leads whatever its lift', () => {
 });
 
 test('dishes with a higher lift never push a group out of view', () => {
-  const link = (kind: string, key: string) => ({ kind, key, standsOut: false, possibleLink: true }) as Pattern;
+  const link = (kind: string, key: string) =>
+    ({ kind, key, standsOut: false, possibleLink: true }) as Pattern;
   const patterns = [...'abcde'].map((key) => link('meal', key)).concat(link('group', 'GOS'));
   assert.deepEqual(
     firstInTier(patterns, 'couldBeChance').map(({ key }) => key),
@@ -70,8 +72,17 @@ test('a diary that could not have shown a pattern gets its reason, not reassuran
   const twoDishes = (day: number) => `Dish ${day % 2}`;
 
   assert.equal(reasonFor(17, mixed, twoDishes), 'chance');
-  assert.equal(reasonFor(17, () => ({}), twoDishes), 'noSymptoms');
+  assert.equal(
+    reasonFor(17, () => ({}), twoDishes),
+    'noSymptoms',
+  );
   assert.equal(reasonFor(13, mixed, twoDishes), 'fewFollowUps');
-  assert.equal(reasonFor(17, () => BAD, twoDishes), 'fewGoodMoments');
-  assert.equal(reasonFor(17, mixed, (day) => `Dish ${day}`), 'nothingToCompare');
+  assert.equal(
+    reasonFor(17, () => BAD, twoDishes),
+    'fewGoodMoments',
+  );
+  assert.equal(
+    reasonFor(17, mixed, (day) => `Dish ${day}`),
+    'nothingToCompare',
+  );
 });

@@ -21,7 +21,10 @@ test('averages rated symptoms, and counts stool forms and logged days', () => {
   ]);
   assert.equal(summary.ratings, 2);
   assert.deepEqual(summary.symptomMeans, { bloating: 3, pain: 0.5, gas: 0, urgency: 0 });
-  assert.deepEqual(summary.stoolForms.filter(({ count }) => count > 0), [{ form: 6, count: 2 }]);
+  assert.deepEqual(
+    summary.stoolForms.filter(({ count }) => count > 0),
+    [{ form: 6, count: 2 }],
+  );
   assert.equal(summary.daysWithEntries, 3);
   assert.equal(summary.diary.length, 7);
 });
@@ -61,5 +64,8 @@ test('notes are the text of any entry, oldest first', () => {
     aMeal({ ...daysAgo(2, 9), text: 'first' }),
     aStress({ ...daysAgo(3, 9), text: ' ' }),
   ]);
-  assert.deepEqual(notes.map(({ text }) => text), ['first', 'second']);
+  assert.deepEqual(
+    notes.map(({ text }) => text),
+    ['first', 'second'],
+  );
 });

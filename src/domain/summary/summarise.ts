@@ -1,6 +1,13 @@
 import { dailyMeans, type DailyMean } from '../diary/dailyMeans';
 import { dayOf, type Day } from '../diary/days';
-import { SYMPTOMS, type DiaryEntry, type Symptom } from '../diary/entries';
+import {
+  STOOL_FORMS,
+  SYMPTOMS,
+  symptomTotal,
+  type DiaryEntry,
+  type StoolForm,
+  type Symptom,
+} from '../diary/entries';
 import { patternsInTier } from '../insights/patternTiers';
 import { findPatternsInSlices } from '../patterns/findPatterns';
 import type { DiaryFindings, MealOutcome, Pattern } from '../patterns/findings';
@@ -11,8 +18,6 @@ import type { DayRange } from './dayRange';
 /** As many as fit on the first page. */
 const MOST_PATTERNS = 6;
 const MOST_MEALS = 5;
-
-export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 /** What the diary shows over a range of days. Nothing outside the range counts. */
 export interface Summary {
@@ -25,7 +30,7 @@ export interface Summary {
   ratings: number;
   /** From 0 to 10; null when the symptom was never rated. */
   symptomMeans: Record<Symptom, number | null>;
-  stoolForms: { form: (typeof STOOL_FORMS)[number]; count: number }[];
+  stoolForms: { form: StoolForm; count: number }[];
   findings: DiaryFindings;
   /** What stands out, then the other possible links. */
   topPatterns: Pattern[];
@@ -56,7 +61,7 @@ export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): 
     diary,
     daysWithEntries: diary.filter((day) => day.entries.length > 0).length,
     dailyMeans: means,
-    ratings: symptomEntries.filter((entry) => SYMPTOMS.some((symptom) => entry[symptom] !== null)).length,
+    ratings: symptomEntries.filter((entry) => symptomTotal(entry) !== null).length,
     symptomMeans: Object.fromEntries(
       SYMPTOMS.map((symptom) => [symptom, symptomMean(symptom)]),
     ) as Summary['symptomMeans'],

@@ -54,7 +54,7 @@ export function patternWording(t: TFunction, { language, number, list }: Formats
       if (inseparableFrom.length === 0) return null;
       const names = inseparableFrom.map(nameInSentence);
       const rest = names.length > MOST_NAMED + 1 ? names.splice(MOST_NAMED) : [];
-      if (rest.length > 0) names.push(t('insights.pattern.andMore', { count: rest.length }));
+      if (rest.length > 0) names.push(t('result.more', { count: rest.length }));
       return t('insights.pattern.inseparable', { others: list(names) });
     },
   };

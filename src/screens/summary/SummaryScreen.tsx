@@ -27,7 +27,7 @@ export function SummaryScreen(): ReactElement {
         <Button icon="ios-share" label={t('summary.share')} disabled={!share} onPress={() => share?.()} />
       }
     >
-      <RangeChoice range={range} onChange={setRange} />
+      <RangeChoice range={range} today={today} onChange={setRange} />
       <ChoiceRow
         role="checkbox"
         title={t('summary.includeNotes')}

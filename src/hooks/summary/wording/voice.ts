@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { dateOfDay, dayOf, minuteOfDay } from '../../../domain/diary/days';
+import { clockText, dateOfDay, dayOf, minuteOfDay } from '../../../domain/diary/days';
 import type { MealEntry, Moment } from '../../../domain/diary/entries';
 import type { Formats } from '../../../i18n/formats';
 
@@ -18,7 +18,7 @@ export function shortened(name: string): string {
 
 /** On the clock that the entry was logged on. */
 export const wordMoment = (moment: Moment, { date }: Voice): string =>
-  date(dateOfDay(dayOf(moment), minuteOfDay(moment)), 'EEE d MMM, HH:mm');
+  `${date(dateOfDay(dayOf(moment)), 'EEE d MMM')}, ${clockText(minuteOfDay(moment))}`;
 
 /** "lactose, fructans?"; empty without any. */
 export const wordGroups = ({ groups, doubtfulGroups }: MealEntry, { t }: Voice): string =>

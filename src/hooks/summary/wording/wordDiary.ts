@@ -1,4 +1,4 @@
-import { dateOfDay, minuteOfDay } from '../../../domain/diary/days';
+import { clockText, dateOfDay, minuteOfDay } from '../../../domain/diary/days';
 import {
   SYMPTOMS,
   symptomTotal,
@@ -14,7 +14,7 @@ import { wordGroups, type Voice } from './voice';
 const COLUMN_TYPES = ['meal', 'symptom', 'stress'] as const;
 
 function wordMeal(meal: MealEntry, voice: Voice): string {
-  const portion = meal.portion === 'normal' ? '' : `, ${voice.t(`summary.diary.portions.${meal.portion}`)}`;
+  const portion = meal.portion === 'normal' ? '' : `, ${voice.t(`diary.row.${meal.portion}`).toLowerCase()}`;
   return `${meal.mealName}${portion} (${meal.groups ? wordGroups(meal, voice) || '–' : '?'})`;
 }
 
@@ -36,7 +36,7 @@ function wordEntry(entry: DiaryEntry, voice: Voice): string {
 
 /** The table that ends the PDF. It holds no note text: notes have their own section, or are left out. */
 export function* wordDiary({ diary }: Summary, voice: Voice): Sliced<Table> {
-  const { t, date, time } = voice;
+  const { t, date } = voice;
   const rows: Row[] = [];
   for (const { day, entries } of diary) {
     const cells = COLUMN_TYPES.map((type) =>
@@ -44,7 +44,7 @@ export function* wordDiary({ diary }: Summary, voice: Voice): Sliced<Table> {
         .filter((entry) => entry.type === type)
         .flatMap((entry) => {
           const words = wordEntry(entry, voice);
-          return words ? `${time(dateOfDay(day, minuteOfDay(entry)))} · ${words}` : [];
+          return words ? `${clockText(minuteOfDay(entry))} · ${words}` : [];
         })
         .join('\n'),
     );

@@ -9,9 +9,9 @@ const sentences = (...parts: (string | false | null)[]): string[] =>
 
 function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[] {
   const { t, number, list } = voice;
-  const names = topPatterns.filter(({ standsOut }) => standsOut).map(({ kind, key }) =>
-    kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${shortened(key)}”`,
-  );
+  const names = topPatterns
+    .filter(({ standsOut }) => standsOut)
+    .map(({ kind, key }) => (kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${shortened(key)}”`));
   const aboutFood =
     names.length > 0
       ? t('summary.inShort.standsOut', { names: list(names) })

@@ -37,13 +37,12 @@ function wordSymptoms({ ratings, symptomMeans }: Summary, { t, number }: Voice):
 }
 
 function wordStoolForms({ stoolForms }: Summary, { t }: Voice): Table {
-  const descriptions = t('diary.stoolForms', { returnObjects: true });
   const logged = stoolForms.some(({ count }) => count > 0);
   return {
     title: t('summary.stoolForms.title'),
     note: t(logged ? 'summary.stoolForms.note' : 'summary.stoolForms.none'),
     rows: (logged ? stoolForms : []).map(({ form, count }) => ({
-      cells: [`${form} · ${descriptions[form]}`, String(count)],
+      cells: [`${form} · ${t(`diary.stoolForms.${form}`)}`, String(count)],
     })),
   };
 }

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
-import { dateOfDay, dayOf, minuteOfDay } from '../../../domain/diary/days';
+import { clockText, dayOf, minuteOfDay } from '../../../domain/diary/days';
 import type { MealOutcome } from '../../../domain/patterns/findings';
 import type { DiarySource } from '../../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormats } from '../../../i18n/useFormats';
 import { showDiaryDay } from '../../../stores/diaryDay';
+import { useDayName } from '../../diary/useDayName';
 
 const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 
@@ -22,10 +22,10 @@ export function FollowedMealRow({
   source: DiarySource;
 }): ReactElement {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const dayName = useDayName();
   const navigation = useAppNavigation();
   const { meal, outcome } = followed;
-  const when = date(dateOfDay(dayOf(meal), minuteOfDay(meal)), 'EEE d MMM yyyy, HH:mm');
+  const when = `${dayName(dayOf(meal), 'EEE d MMM')}, ${clockText(minuteOfDay(meal))}`;
   const label = [meal.mealName, when, t('insights.evidence.mealScore', { score: outcome })].join('. ');
 
   const content = (

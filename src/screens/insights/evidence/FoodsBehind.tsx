@@ -7,11 +7,10 @@ import { Section } from '../../../components/Section';
 import { foodsBehind } from '../../../domain/insights/patternFoods';
 import type { Pattern } from '../../../domain/patterns/findings';
 import { useFormats } from '../../../i18n/useFormats';
+import { capitalised } from '../../diary/useDayName';
 
 const MOST_FOODS = 6;
 const MOST_DISHES = 3;
-
-const capitalised = (name: string): string => name.charAt(0).toUpperCase() + name.slice(1);
 
 export function FoodsBehind({ pattern }: { pattern: Pattern }): ReactElement | null {
   const { t } = useTranslation();

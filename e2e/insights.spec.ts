@@ -1,0 +1,169 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { mealGroupsOf } from '../src/domain/labels/mealGroupsOf';
+import { readLabel } from '../src/domain/labels/readLabel';
+import { aMeal, aScan, aStress, aSymptom } from '../src/testing/builders';
+import { BAD, daysAgo, onionDiary, typedMeal } from '../src/testing/onionDiary';
+import { button, openTab, startApp } from './support/app';
+import { exportedData } from './support/data';
+import { add, rows } from './support/diary';
+import { fullDiary } from './support/insights';
+import { field, typeIngredients } from './support/scanning';
+import { expect, test } from './support/test';
+
+test.use({ timezoneId: 'UTC' });
+
+const NEED_MORE = 'Need at least 7 days with meals and symptoms';
+const fructans = (page: Page) => button(page, /^Fructans,/);
+
+async function openInsights(page: Page, ...start: [Parameters<typeof startApp>[1]?]) {
+  await startApp(page, ...start);
+  await openTab(page, 'Insights');
+}
+
+async function saveAsYesterdaysLunch(page: Page) {
+  await page.getByLabel('Date', { exact: true }).fill(new Date(daysAgo(1, 12).at).toISOString().slice(0, 10));
+  await page.getByLabel('Time', { exact: true }).fill('12:00');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+}
+
+test('acceptance 9: with fewer than 7 logged days, Insights asks for more', async ({ page }) => {
+  await openInsights(page, { data: { entries: onionDiary({ days: 6 }) } });
+  await expect(page.getByText(NEED_MORE)).toBeVisible();
+  await expect(page.getByText('6 of 7 days so far')).toBeVisible();
+  await expect(fructans(page)).toHaveCount(0);
+});
+
+test('acceptance 10: ten days with typed onion meals list fructans as a possible link', async ({ page }) => {
+  const entries = onionDiary({ onionMeal: (back) => (back > 1 ? typedMeal('Onion soup') : null) });
+  await openInsights(page, { data: { entries } });
+  await expect(fructans(page)).toContainText('4 meals');
+
+  await add(page, /^Meal/);
+  await field(page, 'What did you eat or drink?').fill('Omelette with onion');
+  await saveAsYesterdaysLunch(page);
+  await openTab(page, 'Insights');
+
+  // 24 after each onion meal, over a mean of (5 × 24 + 5 × 1 + 10 × 0) / 20.
+  await expect(fructans(page)).toHaveAccessibleName(/Stands out, Possible link, 5 meals, Lift 3\.8×/);
+  await expect(fructans(page)).toContainText('Possible link');
+});
+
+test('acceptance 10: ten days with scanned onion meals list fructans as a possible link', async ({
+  page,
+}) => {
+  const scan = aScan({ productName: 'Ready meal', ingredientsText: 'rice, onion, salt' });
+  const scanned = {
+    mealName: 'Ready meal',
+    scanId: scan.id,
+    ...mealGroupsOf(readLabel(scan.ingredientsText)),
+  };
+  const entries = onionDiary({ onionMeal: (back) => (back > 1 ? scanned : null) });
+  await startApp(page, { data: { scans: [scan], entries } });
+
+  await typeIngredients(page, 'water, onions, salt', { name: 'Tin from the shop' });
+  await button(page, 'Log as eaten').click();
+  await saveAsYesterdaysLunch(page);
+  await openTab(page, 'Insights');
+
+  await expect(fructans(page)).toHaveAccessibleName(/Stands out, Possible link, 5 meals, Lift 3\.8×/);
+  await fructans(page).click();
+  await expect(button(page, /^Tin from the shop/)).toBeVisible();
+});
+
+test('the evidence leads to the tolerance sheet, and to the day of a meal', async ({ page }) => {
+  await openInsights(page, { data: { entries: onionDiary() } });
+  await fructans(page).click();
+  await expect(page.getByText('After these meals (5)').locator('..')).toContainText('24.0');
+  await expect(page.getByText('After other meals (5)').locator('..')).toContainText('1.0');
+  await expect(page.getByText('Usually about 5 hours later')).toBeVisible();
+  await expect(page.getByText('Onion', { exact: true }).locator('..')).toContainText('5 meals');
+  await expect(page.getByText(/Talk this over with a dietitian/)).toBeVisible();
+
+  await button(page, /^Your tolerance for fructans\. Don't know yet/).click();
+  await page.getByRole('radio', { name: /^A little is fine/ }).click();
+  await button(page, 'Done').click();
+  await expect(button(page, /^Your tolerance for fructans\. A little is fine/)).toBeVisible();
+
+  await button(page, /^Onion soup\. Yesterday, 12:00/).click();
+  await expect(page.getByRole('tab', { name: 'Diary', selected: true })).toBeVisible();
+  await expect(rows(page).filter({ hasText: 'Onion soup' })).toBeVisible();
+});
+
+test('the chart leaves gaps, and its figures can be read as text', async ({ page }) => {
+  const entries = [
+    aSymptom({ ...daysAgo(20, 9), pain: 9 }),
+    aSymptom({ ...daysAgo(4, 9), pain: 2 }),
+    aSymptom({ ...daysAgo(4, 18), pain: 5 }),
+    aSymptom(daysAgo(3, 9)),
+    aSymptom({ ...daysAgo(1, 9), gas: 7 }),
+    aStress({ ...daysAgo(1, 9), stressLevel: 8 }),
+  ];
+  await openInsights(page, { data: { entries } });
+  const symptoms = page.getByRole('img', { name: /^Symptoms, daily average/ });
+  await expect(symptoms).toHaveAccessibleName(/Logged on 3 of 14 days, 3\.5 on average/);
+  await expect(symptoms.locator('circle')).toHaveCount(3);
+  const drawnSteps = await symptoms
+    .locator('path:not([stroke=transparent])')
+    .evaluateAll((paths) => paths.flatMap((path) => path.getAttribute('d')?.match(/L/g) ?? []).length);
+  expect(drawnSteps).toBe(1);
+
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await expect(symptoms).toHaveAccessibleName(/Logged on 4 of 30 days/);
+  await button(page, 'Show as a list').click();
+  await expect(page.getByRole('listitem')).toHaveCount(30);
+  await expect(page.getByRole('listitem').nth(1)).toHaveAccessibleName(/Symptoms 7\.0, Stress 8\.0$/);
+  await expect(page.getByRole('listitem').nth(3)).toHaveAccessibleName(/Symptoms 0\.0, Stress not logged$/);
+});
+
+test('a diary of bad moments only is told that it cannot tell', async ({ page }) => {
+  const entries = Array.from({ length: 10 }, (_, day) => [
+    aMeal({ ...daysAgo(day + 1, 12), ...typedMeal(day % 2 ? 'Onion soup' : 'Rice') }),
+    aSymptom({ ...daysAgo(day + 1, 17), ...BAD }),
+  ]).flat();
+  await openInsights(page, { data: { entries: [...entries, aMeal(daysAgo(20, 12))] } });
+  await expect(page.getByText('Too few good moments to tell')).toBeVisible();
+  await expect(page.getByText('Meals with a follow-up: 10 of 11')).toBeVisible();
+  await expect(page.getByText('Meals with unknown ingredients: 1 of 11')).toBeVisible();
+  await expect(page.getByText(/too few meals with fructose, lactose, GOS/)).toBeVisible();
+});
+
+test('the example changes nothing, and leads to nothing of the user', async ({ page }) => {
+  await openInsights(page);
+  await expect(page.getByText('0 of 7 days so far')).toBeVisible();
+  await button(page, 'See an example').click();
+  await fructans(page).click();
+  await expect(page.getByRole('heading', { name: 'The meals' })).toBeVisible();
+  await expect(page.getByRole('group', { name: /Symptom score \d+ afterwards/ }).first()).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(1);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(page.getByText('0 of 7 days so far')).toBeVisible();
+  expect(await exportedData(page)).toMatchObject({ entries: [], dishes: [], tolerances: [] });
+});
+
+test('a diary of several pages is counted whole, on screens that axe accepts', async ({ page }) => {
+  const entries = fullDiary(300);
+  const violations = async () =>
+    (await new AxeBuilder({ page }).analyze()).violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+  await openInsights(page, { data: { entries } });
+  const meals = entries.filter(({ type }) => type === 'meal').length;
+  await expect(page.getByText(new RegExp(`Meals with a follow-up: \\d+ of ${meals}$`))).toBeVisible();
+  await button(page, 'Show as a list').click();
+  expect(await violations()).toEqual([]);
+
+  await button(page, /^All patterns/).click();
+  await expect(page.getByRole('heading', { name: 'All patterns' })).toBeVisible();
+  await expect(fructans(page)).toBeVisible();
+  expect(await violations()).toEqual([]);
+  await fructans(page).click();
+  await button(page, /^Consultation summary/).waitFor();
+  expect(await violations()).toEqual([]);
+  await button(page, /^Consultation summary/).click();
+  await page.getByRole('heading', { name: 'Preview' }).waitFor();
+  expect(await violations()).toEqual([]);
+});

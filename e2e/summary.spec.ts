@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import type { Backup } from '../src/domain/backup/backupFile';
+import { LANGUAGES, type Language } from '../src/domain/language';
+import { stringsIn } from '../src/i18n/strings';
+import { aMeal, aNote, aStress, aSymptom } from '../src/testing/builders';
+import { daysAgo, onionDiary } from '../src/testing/onionDiary';
+import { button, openTab, startApp } from './support/app';
+import { fullDiary, openOnPaper, printedPage } from './support/insights';
+import { expect, test } from './support/test';
+
+test.use({ timezoneId: 'UTC' });
+
+const isoDate = (daysBack: number) => new Date(daysAgo(daysBack, 12).at).toISOString().slice(0, 10);
+
+async function openSummary(page: Page, data?: Partial<Backup>, language: Language = 'en') {
+  const { common, profile } = stringsIn(language);
+  await startApp(page, { data, language });
+  await openTab(page, common.tabs.Insights);
+  await button(page, new RegExp(`^${profile.summary}`)).click();
+}
+
+test('acceptance 11: the PDF of 14 days holds the tolerances and the chart', async ({ page }) => {
+  await openSummary(page, {
+    entries: onionDiary(),
+    tolerances: [{ group: 'lactose', level: 'avoid', updatedAt: Date.parse('2026-03-04T12:00Z') }],
+  });
+  await expect(page.getByRole('radio', { name: '14', exact: true })).toBeChecked();
+  await expect(page.getByText('I avoid it')).toBeVisible();
+
+  const paper = await openOnPaper(page, await printedPage(page));
+  await expect(paper.getByRole('row', { name: /^Lactose/ })).toHaveText(/4 Mar 2026.*I avoid it/);
+  await expect(
+    paper.getByRole('row', { name: /^Fructans.*onion Stands out 5 24\.0 1\.0 3\.8×$/ }),
+  ).toBeVisible();
+  const chart = paper.getByRole('img', { name: /^Symptoms.*Logged on 10 of 14 days/ });
+  await expect(chart.locator('rect')).toHaveCount(10);
+  await expect(paper.locator('.diary tbody tr')).toHaveCount(14);
+  await expect(paper.getByText(/gives no medical advice/)).toBeVisible();
+  expect((await paper.pdf({ preferCSSPageSize: true })).toString('latin1')).toMatch(
+    /MediaBox \[0 0 59[45][.\d]* 84[12]/,
+  );
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
+
+test('notes and names stay text, and notes that are left out appear nowhere', async ({ page }) => {
+  const markup = '<img src=x onerror=alert(1)> </head> & $& {{count}} $t(common.back)';
+  await openSummary(page, {
+    entries: [
+      ...onionDiary({ onionMeal: () => ({ mealName: '<b>Soup</b>', text: 'secret on a meal' }) }),
+      aNote({ ...daysAgo(2, 8), text: `secret ${markup}` }),
+      aSymptom({ ...daysAgo(2, 20), text: 'secret on a symptom' }),
+      aStress({ ...daysAgo(2, 21), text: 'secret on stress' }),
+    ],
+  });
+  await expect(page.getByText(`secret ${markup}`)).toBeVisible();
+  const paper = await openOnPaper(page, await printedPage(page));
+  await expect(paper.getByText(`secret ${markup}`)).toBeVisible();
+  await expect(paper.getByText(/^secret/)).toHaveCount(8);
+  await expect(paper.locator('.diary')).toContainText('<b>Soup</b>');
+  await expect(paper.locator('img, b')).toHaveCount(0);
+  await paper.close();
+
+  await page.getByRole('checkbox', { name: 'Include my notes' }).click();
+  await expect(page.getByText(/secret/)).toHaveCount(0);
+  // Sharing ignores a second tap for a moment.
+  await page.waitForTimeout(500);
+  expect(await printedPage(page)).not.toContain('secret');
+});
+
+test('an empty range says so, and another can be picked within 7 to 90 days', async ({ page }) => {
+  await openSummary(page, { entries: [aMeal(daysAgo(100, 12))] });
+  await expect(page.getByText('Nothing logged in this period')).toBeVisible();
+  await expect(button(page, 'Share PDF')).toBeDisabled();
+
+  await page.getByLabel('From', { exact: true }).fill(isoDate(120));
+  await expect(page.getByLabel('To', { exact: true })).toHaveValue(isoDate(31));
+  await expect(page.getByText(/covers 7 to 90 days/)).toBeVisible();
+  await expect(page.getByText(/Entries on 1 of 90 days/)).toBeVisible();
+  await expect(page.getByText('There are too few days to look for patterns.')).toBeVisible();
+  await expect(button(page, 'Share PDF')).toBeEnabled();
+});
+
+for (const language of LANGUAGES) {
+  test(`90 full days with long names fit page one, in ${language}`, async ({ page }) => {
+    const entries = fullDiary(89, language).map((entry) =>
+      entry.type === 'meal' ? { ...entry, mealName: `${entry.mealName} `.repeat(3).slice(0, 80) } : entry,
+    );
+    await openSummary(page, { entries }, language);
+    await page.getByRole('radio', { name: '90', exact: true }).click();
+    await page.getByRole('img', { name: /90 da/ }).first().waitFor();
+
+    const paper = await openOnPaper(page, await printedPage(page, stringsIn(language).summary.share));
+    const { width, height } = paper.viewportSize()!;
+    expect((await paper.locator('.later').boundingBox())!.y).toBeLessThan(height);
+    expect(await paper.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
+  });
+}

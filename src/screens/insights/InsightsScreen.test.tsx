@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { write } from '../../db/connection';
+import { upsertEntries } from '../../db/entries';
+import * as finder from '../../domain/patterns/findPatterns';
+import { refresh } from '../../stores/queryClient';
+import { aMeal } from '../../testing/builders';
+import { daysAgo, onionDiary } from '../../testing/onionDiary';
+import { renderApp, tap } from '../../testing/renderApp';
+
+jest.mock('../../domain/patterns/findPatterns', () => {
+  const actual = jest.requireActual('../../domain/patterns/findPatterns');
+  return { ...actual, findPatternsInSlices: jest.fn(actual.findPatternsInSlices) };
+});
+
+const settle = (ms = 100) => act(() => new Promise<void>((resolve) => setTimeout(resolve, ms)));
+
+test('draws the chart, and opens a pattern to its meals', async () => {
+  await renderApp({ data: { entries: onionDiary() } });
+  await tap('Insights', 'tab');
+  const chart = await screen.findByRole('img', { name: /^Symptoms, daily average/ });
+  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+  expect(screen.UNSAFE_queryAllByType('RNSVGCircle' as never)).toHaveLength(10);
+
+  await tap(/^Fructans, Stands out, Possible link, 5 meals/);
+  expect(await screen.findAllByRole('button', { name: /^Onion soup\..*Symptom score 24/ })).toHaveLength(5);
+});
+
+test('looks for patterns only while in view, and only after a change', async () => {
+  const searches = jest.mocked(finder.findPatternsInSlices).mockClear();
+  await renderApp({ data: { entries: onionDiary() } });
+  await tap('Insights', 'tab');
+  await screen.findByText('Meals with a follow-up: 10 of 10');
+  await tap('Profile', 'tab');
+  await tap('Insights', 'tab');
+  await settle();
+  expect(searches).toHaveBeenCalledTimes(1);
+
+  await tap('Profile', 'tab');
+  await write((db) => upsertEntries(db, [aMeal(daysAgo(30, 12))]));
+  await act(() => refresh('diary'));
+  await settle();
+  expect(searches).toHaveBeenCalledTimes(1);
+
+  await tap('Insights', 'tab');
+  expect(await screen.findByText('Meals with a follow-up: 10 of 11')).toBeTruthy();
+});
