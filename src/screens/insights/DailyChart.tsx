@@ -36,6 +36,8 @@ function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElem
       initialSpacing={INSET}
       endSpacing={0}
       disableScroll
+      // Its drawing animations run even when nothing is animated.
+      animationDuration={0}
       color={colors[tone]}
       thickness={roomy ? 2 : 1}
       dataPointsColor={colors[tone]}
