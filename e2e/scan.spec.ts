@@ -84,7 +84,7 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
 
   await holdUp(
     label('Ingrediënten: water, tomaten 30%, ui, wortel, zonnebloemolie, knoflook, suiker, zout, rijst.'),
-    label('Proef ook onze honing en appelsap', -620),
+    label('Proef ook onze honing en appelsap', -670),
   );
   await button(page, nl.products.needed.photograph).click();
   await button(page, nl.scan.photo.take).click();

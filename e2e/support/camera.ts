@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { CHROMIUM_ARGS, executablePath } from './chromium';
 import { test as base } from './test';
 
-/** An upright phone camera. At 390 x 844 the app shows its full height and the middle 860 pixels of its width. */
+/** An upright phone camera. At 390 x 844 the app shows its full height and at least 700 pixels of its width. */
 const PICTURE = { width: 1080, height: 1440 };
 
 export interface Item {
@@ -24,7 +24,7 @@ export async function barcode(digits: string, down = 0): Promise<Item> {
 
 /** Printed text, wrapped to fit the list's frame. */
 export async function label(text: string, down = 0): Promise<Item> {
-  const ink = sharp({ text: { text, font: 'sans 30', width: 720, spacing: 8, rgba: true } });
+  const ink = sharp({ text: { text, font: 'sans 30', width: 620, spacing: 8, rgba: true } });
   return { image: await ink.png().toBuffer(), down };
 }
 

@@ -30,6 +30,7 @@ export const scan = defineStrings({
       held: 'You just scanned this product',
       again: 'Scan it again',
       lookingUp: 'Looking it up',
+      noDecoder: "The barcode reader couldn't be loaded. Check your connection, or type the digits.",
     },
     photo: {
       title: 'Photograph the ingredients',
@@ -61,7 +62,7 @@ export const scan = defineStrings({
       name: 'Product name (optional)',
       analyse: 'Analyse',
       empty: 'Type or paste the ingredient list first.',
-      compare: 'Compare the text with the pack, and correct what was misread.',
+      compare: 'Check that the whole list is here, and correct what was misread.',
       barcode: 'Barcode {{digits}}. The app remembers this list for your next scan.',
       cut: 'The text was cut at {{limit}} characters. What came after that is not analysed.',
     },
@@ -72,7 +73,7 @@ export const scan = defineStrings({
     modes: { label: 'Wat je scant', barcode: 'Streepjescode', list: 'Ingrediëntenlijst' },
     camera: {
       denied: {
-        title: 'Om te scannen is de camera nodig',
+        title: 'Je hebt de camera nodig',
         text: "Die leest alleen streepjescodes en ingrediëntenlijsten. Foto's worden niet bewaard. Je kunt ook hieronder typen.",
       },
       blocked: {
@@ -93,9 +94,11 @@ export const scan = defineStrings({
       aim: 'Houd de code in het kader',
       tip: 'Lukt het niet? Houd de verpakking iets verder weg, of typ de cijfers.',
       outsideFrame: 'Schuif de code in het kader',
-      held: 'Dit product heb je net gescand',
+      held: 'Dit heb je net gescand',
       again: 'Opnieuw scannen',
       lookingUp: 'Bezig met opzoeken',
+      noDecoder:
+        'De streepjescodelezer kon niet worden geladen. Controleer je verbinding, of typ de cijfers.',
     },
     photo: {
       title: 'Fotografeer de ingrediënten',
@@ -128,7 +131,7 @@ export const scan = defineStrings({
       name: 'Productnaam (niet verplicht)',
       analyse: 'Analyseren',
       empty: 'Typ of plak eerst de ingrediëntenlijst.',
-      compare: 'Vergelijk de tekst met de verpakking en verbeter wat verkeerd is gelezen.',
+      compare: 'Kijk of de hele lijst er staat, en verbeter wat verkeerd is gelezen.',
       barcode: 'Streepjescode {{digits}}. De app onthoudt deze lijst voor je volgende scan.',
       cut: 'De tekst is na {{limit}} tekens afgebroken. Wat daarna kwam, wordt niet geanalyseerd.',
     },

@@ -21,6 +21,8 @@ const AGREE_WITHIN_MS = 1500;
 const RIVAL_MS = 300;
 /** Longer than glare, a wobble or refocusing hides a code that is still there. */
 const GONE_AFTER_MS = 3000;
+/** Whoever comes back later than this is holding the product up anew. */
+const LONGEST_PAUSE_MS = 10 * 60_000;
 /** In points. A code on the frame's line is in the frame. */
 const FRAME_SLACK = 16;
 
@@ -35,9 +37,31 @@ function aimOf(bounds: Box | undefined, view: Size): { inFrame: boolean; offCent
   };
 }
 
+/** A valid code, seen in the frame. */
+interface Glimpse {
+  key: string;
+  at: number;
+  offCentre: number;
+}
+
+/** Whether an earlier picture agrees, and no other code has a better claim. */
+function isConfirmed({ key, at, offCentre }: Glimpse, earlier: readonly Glimpse[]): boolean {
+  const before = earlier.filter((each) => each.key === key && at - each.at >= SAME_PICTURE_MS).at(-1);
+  if (!before) return false;
+
+  const rivals = earlier.filter((each) => each.key !== key);
+  // A misread that recurs now and then has the true code in the pictures between.
+  const isBetween = (rival: Glimpse): boolean =>
+    Math.min(rival.at - before.at, at - rival.at) >= SAME_PICTURE_MS;
+  if (at - before.at > RIVAL_MS && rivals.some(isBetween)) return false;
+
+  const since = Math.min(before.at - SAME_PICTURE_MS, at - RIVAL_MS);
+  return !rivals.some((rival) => rival.at >= since && rival.offCentre < offCentre);
+}
+
 /** Turns the camera's stream of reports into one scan for each product that is held up. Times are in ms. */
 export class BarcodeReader {
-  private inFrame = new Map<string, { at: number; offCentre: number }>();
+  private recent: Glimpse[] = [];
   private held: { key: string; seenAt: number } | null = null;
 
   /** Null while the reports settle nothing. */
@@ -49,17 +73,13 @@ export class BarcodeReader {
     const isHeld = this.held?.key === barcode.key;
     if (isHeld) this.hold(barcode.key, at);
 
-    for (const [key, seen] of this.inFrame) if (at - seen.at > AGREE_WITHIN_MS) this.inFrame.delete(key);
+    const earlier = this.recent.filter((each) => at - each.at <= AGREE_WITHIN_MS);
     const { inFrame, offCentre } = aimOf(bounds, view);
-    if (!inFrame) return isHeld || this.inFrame.size > 0 ? null : { outcome: 'outsideFrame', barcode };
+    if (!inFrame) return isHeld || earlier.length > 0 ? null : { outcome: 'outsideFrame', barcode };
 
-    const before = this.inFrame.get(barcode.key);
-    this.inFrame.set(barcode.key, { at, offCentre });
-    if (!before || at - before.at < SAME_PICTURE_MS) return null;
-
-    const rivalsSince = Math.min(before.at - SAME_PICTURE_MS, at - RIVAL_MS);
-    for (const rival of this.inFrame.values())
-      if (rival.at >= rivalsSince && rival.offCentre < offCentre) return null;
+    const glimpse = { key: barcode.key, at, offCentre };
+    this.recent = [...earlier, glimpse];
+    if (!isConfirmed(glimpse, earlier)) return null;
 
     this.hold(barcode.key, at);
     return { outcome: isHeld ? 'held' : 'accepted', barcode };
@@ -72,7 +92,7 @@ export class BarcodeReader {
 
   /** The camera runs again. The time it was off doesn't count as the held code being gone. */
   resume(at: number): void {
-    this.inFrame.clear();
-    if (this.held) this.held.seenAt = at;
+    this.recent = [];
+    if (this.held && at - this.held.seenAt < LONGEST_PAUSE_MS) this.held.seenAt = at;
   }
 }

@@ -18,7 +18,7 @@ const BARCODE_FRAME: Size = { width: 300, height: 180 };
 /** Leaves room above and below the frame for the hint and the shutter. */
 const CONTROLS_HEIGHT = 2 * 96;
 /** A little more than the frame is kept, for a hand that moves as it presses. */
-const CROP_SLACK = 1.08;
+const CROP_SLACK = 1.12;
 /** Enough for small print, and quick to recognise. */
 const LONGEST_CROP_SIDE = 2000;
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -16,6 +17,7 @@ import { useFormats } from '../../i18n/useFormats';
 
 export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: string }): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const formats = useFormats();
   const navigation = useAppNavigation();
   const draft = useListDraft(scan, recognised);
@@ -53,7 +55,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
         autoFocus={isEmpty}
         autoCapitalize="none"
         autoCorrect={false}
-        className="h-52"
+        style={{ height: height / 3 }}
       />
       <TextField
         label={t('scan.editor.name')}

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import type { Sighting } from '../../../domain/barcodes/BarcodeReader';
+import { i18n } from '../../../i18n/i18n';
+import { showMessage } from '../../../stores/overlays';
 import type { FeedProps } from './feedProps';
 import { barcodesIn, photoOf } from './videoFrames.web';
 
@@ -9,6 +11,7 @@ const BACK_CAMERA: MediaStreamConstraints = {
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 /** Decoding shares the page's thread, which gets this long for itself between pictures. */
 const REST_MS = 100;
+const RETRY_MS = 2000;
 
 /** Not expo-camera's web view, which misplaces barcodes and takes photos too small to read a label from. */
 export function CameraFeed({ ref, torch, onStart, onFailure, onSighting }: FeedProps): ReactElement {
@@ -56,13 +59,18 @@ export function CameraFeed({ ref, torch, onStart, onFailure, onSighting }: FeedP
   useEffect(() => {
     if (!wantsBarcodes) return;
     let isLooking = true;
+    let hasWarned = false;
     const look = async (): Promise<void> => {
       while (isLooking && video.current) {
-        for (const sighting of await barcodesIn(video.current)) if (isLooking) report(sighting);
-        await new Promise((resolve) => setTimeout(resolve, REST_MS));
+        const sightings = await barcodesIn(video.current).catch(() => null);
+        if (!isLooking) return;
+        sightings?.forEach((sighting) => report(sighting));
+        if (!sightings && !hasWarned) showMessage({ text: i18n.t('scan.barcode.noDecoder') });
+        hasWarned ||= !sightings;
+        await new Promise((resolve) => setTimeout(resolve, sightings ? REST_MS : RETRY_MS));
       }
     };
-    look().catch(() => isLooking && fail());
+    void look();
     return () => {
       isLooking = false;
     };

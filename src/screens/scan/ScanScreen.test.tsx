@@ -1,0 +1,169 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import { read } from '../../db/connection';
+import { selectAllScans } from '../../db/scans';
+import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../testing/cameraStandIn';
+import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
+
+jest.mock('expo-camera', () => jest.requireActual('../../testing/cameraStandIn'));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => undefined), ImpactFeedbackStyle: {} }));
+
+type Permission = keyof typeof PERMISSIONS;
+const permissionIs = (state: Permission) =>
+  Camera.getCameraPermissionsAsync.mockResolvedValue(PERMISSIONS[state]);
+const userAnswers = (state: Permission) =>
+  Camera.requestCameraPermissionsAsync.mockImplementation(async () => {
+    permissionIs(state);
+    return PERMISSIONS[state];
+  });
+
+const storedCodes = async () => (await read(selectAllScans)).map((scan) => scan.barcode);
+const barcodeField = () => screen.getByLabelText('Type the barcode');
+
+/** Five pictures in a row, as this platform reports them. */
+async function holdUp(data: string) {
+  const { onBarcodeScanned } = (await runningCamera()).props;
+  const type = data.length === 12 && Platform.OS === 'android' ? 'upc_a' : 'ean13';
+  const bounds = { origin: { x: 100, y: 240 }, size: { width: 150, height: 20 } };
+  for (let picture = 0; picture < 5; picture += 1)
+    await act(async () => {
+      onBarcodeScanned({ type, data, bounds });
+      await new Promise((resolve) => setTimeout(resolve, 33));
+    });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  permissionIs('granted');
+});
+
+describe('permission', () => {
+  test('not asked: opening Scan asks, and a yes starts the camera', async () => {
+    permissionIs('notAsked');
+    userAnswers('granted');
+    await renderApp();
+    await runningCamera();
+    expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('denied: explains, keeps typing in reach, and asks again only on a tap', async () => {
+    permissionIs('notAsked');
+    userAnswers('denied');
+    await renderApp();
+    await screen.findByText('Scanning needs the camera');
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
+    expect(barcodeField()).toBeTruthy();
+    await moveApp('background');
+    await moveApp('active');
+    expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+
+    userAnswers('granted');
+    await tap('Allow the camera');
+    await runningCamera();
+  });
+
+  test('blocked: only the settings are offered', async () => {
+    permissionIs('blocked');
+    await renderApp();
+    await tap('Open settings');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Allow the camera')).toBeNull();
+    expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('granted in the settings: the camera starts on coming back', async () => {
+    permissionIs('blocked');
+    await renderApp();
+    await screen.findByText('The camera is turned off for this app');
+    await moveApp('background');
+    permissionIs('granted');
+    await moveApp('active');
+    expect(await runningCamera()).toBeTruthy();
+  });
+
+  test('no camera: says so, keeps typing in reach, and can try again', async () => {
+    userAnswers('granted');
+    await renderApp();
+    fireEvent(await runningCamera(), 'mountError', { message: 'Camera could not be started' });
+    await screen.findByText('No camera is available');
+    expect(barcodeField()).toBeTruthy();
+    await tap('Try again');
+    await runningCamera();
+  });
+});
+
+test('the camera and its torch stop in the background and off the tab', async () => {
+  await renderApp();
+  await runningCamera();
+  await tap('Torch', 'switch');
+  expect((await runningCamera()).props.enableTorch).toBe(true);
+  await moveApp('background');
+  expect(cameraIsOn()).toBe(false);
+  await moveApp('active');
+  expect((await runningCamera()).props.enableTorch).toBe(false);
+  await tap('Profile', 'tab');
+  expect(cameraIsOn()).toBe(false);
+});
+
+test('a product held up gives one tick and one scan, also after coming back to it', async () => {
+  await renderApp();
+  await holdUp('036000291452');
+  await screen.findByText('Barcode 036000291452');
+  expect(cameraIsOn()).toBe(false);
+  await tap('Back');
+  await holdUp('036000291452');
+  await screen.findByText('You just scanned this product');
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(await storedCodes()).toEqual(['00036000291452']);
+});
+
+test('a book and a coupon are explained and not stored, and ingredient mode reads no codes', async () => {
+  await renderApp();
+  await holdUp('9780306406157');
+  await screen.findByText(/belongs to a book/);
+  await holdUp('9912345678909');
+  await screen.findByText(/belongs to a coupon/);
+  await tap('Ingredient list', 'radio');
+  await holdUp('9520001000010');
+  expect(await storedCodes()).toEqual([]);
+});
+
+test('a reading that cannot be stored says so, and can be tried again', async () => {
+  await renderApp();
+  await setDiskFull(true);
+  await holdUp('9520001000010');
+  await screen.findByText(/couldn't be saved/);
+  await setDiskFull(false);
+  await holdUp('9520001000010');
+  await tap('Scan it again');
+  expect(await storedCodes()).toEqual(['09520001000010']);
+});
+
+test('what is wrong with a typed code is named, and nothing is stored', async () => {
+  await renderApp();
+  const faults = {
+    '': /Type the digits/,
+    '952 000': /8, 12 or 13 digits, and this has 6/,
+    '9520001000011': /check digit/,
+    onion: /only digits/,
+    '978-0-306-40615-7': /belongs to a book/,
+  };
+  for (const [typed, message] of Object.entries(faults)) {
+    fireEvent.changeText(barcodeField(), typed);
+    await tap('Look up');
+    expect(screen.getByText(message)).toBeTruthy();
+  }
+  expect(await storedCodes()).toEqual([]);
+});
+
+test('a typed code that cannot be stored stays in its field', async () => {
+  await renderApp();
+  await setDiskFull(true);
+  fireEvent.changeText(barcodeField(), '9 520001 000010');
+  await tap('Look up');
+  await screen.findByText(/couldn't be saved/);
+  expect(barcodeField().props.value).toBe('9 520001 000010');
+});
