@@ -1,10 +1,19 @@
-import { CHEESE_MAKING, CLEARINGS, SHARED_ENDINGS, SPLIT_BY_LACTASE, YIELDS_TO } from '../lexicon/relations';
+import {
+  CHEESE_MAKING,
+  CLEARINGS,
+  PLAIN_SOURCES,
+  RECIPE_STAPLES,
+  SHARED_ENDINGS,
+  SPLIT_BY_LACTASE,
+  YIELDS_TO,
+} from '../lexicon/relations';
 import { isNoun, type Term } from '../lexicon/terms';
 import type { Ingredient } from './ingredients';
 import type { Piece } from './piece';
 
 /** How far a word's meaning reaches in a run of words that lost its commas. */
 const REACH = 4;
+const MAX_NOTE_LENGTH = 12;
 
 const idOf = (word: Piece | undefined): string => word?.term?.id ?? '';
 const isLink = (word: Piece | undefined): boolean => idOf(word) === 'from' || idOf(word) === 'contains';
@@ -53,17 +62,34 @@ function clearsNote(head: Term | null, term: Term, isBare: boolean): boolean {
   return isBare && ((head.role === 'food' && head.id === term.id) || (inNote?.includes(term.id) ?? false));
 }
 
+/** Whether a word's brackets only name sources, and hold no recipe or the rest of a list that lost a sign. */
+function standsInNote({ words, siblings }: Ingredient, at: number): boolean {
+  const isOtherIngredient = (word: Piece): boolean =>
+    word.term?.role === 'plain' && !PLAIN_SOURCES.includes(idOf(word));
+  const isStaple = (sibling: Ingredient): boolean =>
+    sibling.words.some((word) => RECIPE_STAPLES.includes(idOf(word)));
+  return (
+    siblings.length <= MAX_NOTE_LENGTH &&
+    !words.slice(0, at).some(isOtherIngredient) &&
+    !siblings.some(isStaple)
+  );
+}
+
 /** "dextrose (wheat)", "boter van melk", "soy sauce (soybeans, wheat)". */
-function isSourceInNote({ words, parent }: Ingredient, at: number, term: Term): boolean {
+function isSourceInNote(ingredient: Ingredient, at: number, term: Term): boolean {
+  const { words, parent } = ingredient;
   const isBare = !words.slice(at, at + 2).some(isForm);
   const before = neighbour(words, at, -1);
-  if (before && isLink(before)) {
-    const link = words.lastIndexOf(before, at);
-    if (clearsNote(headOf(words, link), term, isBare)) return true;
-  }
+  if (before && isLink(before) && clearsNote(headOf(words, words.lastIndexOf(before, at)), term, isBare))
+    return true;
   if (!parent || at > REACH) return false;
   const head = headOf(parent.words);
-  if (clearsNote(head, term, isBare)) return true;
+  if (
+    clearsNote(head, term, false) ||
+    (isBare && clearsNote(head, term, true) && standsInNote(ingredient, at))
+  ) {
+    return true;
+  }
   // "soy sauce (wheat (wheat flour, iron))"
   return head?.food === term.food && !!parent.parent && clearsNote(headOf(parent.parent.words), term, false);
 }

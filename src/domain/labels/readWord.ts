@@ -45,7 +45,9 @@ export function knownParts(word: string): WordPart[] | undefined {
   return parts.length > 0 ? parts : undefined;
 }
 
-const isFirm = (part: WordPart | undefined): boolean => (part?.term?.key.length ?? 0) >= 4;
+/** Shorter parts turn up by chance, apart from endings such as "sap". */
+const isFirm = (part: WordPart | undefined): boolean =>
+  !!part?.term && (part.term.key.length >= 4 || part.term.role === 'form');
 const lengthOf = (parts: readonly WordPart[]): number =>
   parts.reduce((sum, part) => sum + part.text.length, 0);
 
@@ -72,7 +74,13 @@ function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | 
   if (headCount === 0 && tailFrom === parts.length) return undefined;
   const head = parts.slice(0, headCount);
   const tail = parts.slice(tailFrom);
-  return repairBetween(word, head, []) ?? repairBetween(word, [], tail) ?? repairBetween(word, head, tail);
+  // The last part alone comes first: "aarfappel|zetmeel" holds no apple.
+  return (
+    (tail.length > 1 ? repairBetween(word, [], tail.slice(-1)) : undefined) ??
+    repairBetween(word, head, []) ??
+    repairBetween(word, [], tail) ??
+    (head.length > 0 && tail.length > 0 ? repairBetween(word, head, tail) : undefined)
+  );
 }
 
 /** An unknown compound still shows the triggers in it, where their names are long enough to mean them. */
@@ -92,7 +100,10 @@ function guessParts(word: string): WordPart[] | undefined {
   if (word.length > MAX_REPAIR_LENGTH) return triggerParts(word, splitCompound(word, true));
   const lookAlike = whole(word, repairLookAlike(word));
   if (lookAlike || word.length < MIN_REPAIR_LENGTH) return lookAlike;
-  const slip = whole(word, repairSlip(word));
+  const slip = whole(
+    word,
+    repairSlip(word) ?? (word.includes('rn') ? repairSlip(word.replace('rn', 'm')) : undefined),
+  );
   if (slip || (word.length < MIN_REPAIRED_COMPOUND_LENGTH && !SHORT_WORD_WITH_TRIGGER.test(word)))
     return slip;
   const parts = splitCompound(word, true);

@@ -109,7 +109,7 @@ function nameBareNumbers(pieces: readonly Piece[]): void {
 /** "Look for the logo" names no Flemish garlic. */
 function dropEnglishHomonyms(pieces: readonly Piece[]): void {
   const isEnglishSmallWord = (piece?: Piece): boolean =>
-    piece?.term?.role === 'glue' && piece.term.language === 'en';
+    piece?.term?.role === 'glue' && piece.term.language === 'en' && piece.text !== 'i';
   pieces.forEach((piece, at) => {
     if (!ENGLISH_HOMONYMS.includes(piece.text)) return;
     if (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) piece.term = null;

@@ -7,7 +7,7 @@ export interface WordPart {
 }
 
 const HEAD_LENGTH = 3;
-const TWO_LETTER_PARTS = ['ui', 'ei'];
+const SHORT_PARTS = ['ui', 'ei', 'kan', 'met', 'van', 'and', 'oil', 'fat'];
 /** What Dutch puts between the parts of a compound, or after them, by first letter. */
 const LINKS: Readonly<Record<string, readonly string[]>> = {
   s: ['', 's'],
@@ -24,12 +24,12 @@ const PART_COST = 4;
 const LINK_COST = 1;
 const UNKNOWN_LETTER_COST = 20;
 
-/** Short English words and small words turn up inside too many others to be parts. */
+/** Short English words and small words turn up inside too many others to be parts, but for a few. */
 function canBePart(term: Term): boolean {
-  if (term.language === 'foreign' || (term.language === 'en' && term.key.length < 4)) return false;
-  if (term.key.length < HEAD_LENGTH) return TWO_LETTER_PARTS.includes(term.key);
-  if (term.role === 'cue') return term.key === 'kan' || term.key.length > 4;
-  return isNoun(term) || term.role === 'descriptor' || term.role === 'heading';
+  const { key, role, language } = term;
+  if (key.length <= HEAD_LENGTH && SHORT_PARTS.includes(key)) return true;
+  if (language === 'foreign' || key.length < (language === 'en' ? 4 : HEAD_LENGTH)) return false;
+  return isNoun(term) || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
 }
 
 let partsByHead: Map<string, Term[]> | undefined;

@@ -20,6 +20,8 @@ const EVERYDAY_NAMES = ['date', 'room', 'stock', 'fond'];
 const TABLE_ROWS = ['lactose', 'polyols', 'fructose'];
 const STAPLES = ['sugar', 'water', 'oil', 'starch', 'additive', 'function', 'flavouring', 'flour'];
 
+const MAX_BROKEN_LENGTH = 20;
+
 let allergenKeys: Set<string> | undefined;
 
 function isOtherThanAllergen({ term, isGuess }: Piece): boolean {
@@ -166,6 +168,16 @@ function freeStart(pieces: readonly Piece[], free: number): number {
     : free;
 }
 
+/** Dutch ends a statement with its verb, so a stray full stop in "kan melk. soja bevatten" did not end it. */
+function brokenStatementStart(pieces: readonly Piece[], verb: number): number {
+  for (let at = verb - 1; at >= Math.max(0, verb - MAX_BROKEN_LENGTH); at--) {
+    const piece = pieces[at] as Piece;
+    if (piece.zone === 'statement') return at + 1;
+    if (isOtherThanAllergen(piece) || piece.term?.role === 'heading') break;
+  }
+  return verb;
+}
+
 /** Moves allergen lines, free-from claims, advice and nutrition tables out of the list. */
 export function leaveOutStatements(pieces: readonly Piece[]): void {
   const leaveOut = (from: number, to: number): void => {
@@ -176,6 +188,7 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
   for (let at = 0; at < pieces.length; at++) {
     const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
+    if (term?.key === 'bevatten') leaveOut(brokenStatementStart(pieces, at), at + 1);
     if (term?.id === 'free') leaveOut(freeStart(pieces, at), at + 1);
     if (term?.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
     // These two hide any food, which a guess may not.
@@ -183,7 +196,10 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
 
     const start = sentenceStart(pieces, at);
     // A second cue of one statement stands where the first stood.
-    if (start === undefined || pieces[start - 1]?.zone !== 'statement') standsAlone = start !== undefined;
+    if (start === undefined || pieces[start - 1]?.zone !== 'statement') {
+      const isListed = pieces[at - 1]?.type === 'comma' || pieces[at - 1]?.type === 'open';
+      standsAlone = start !== undefined || (term.id === 'notice' && !isListed);
+    }
     const sentence = { pieces: pieces.slice(at, sentenceEnd(pieces, at)), standsAlone };
     const length = LENGTH_OF[term.id]?.(sentence) ?? 0;
     if (length > 0) leaveOut(start ?? at, at + length);

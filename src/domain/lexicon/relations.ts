@@ -17,10 +17,11 @@ const MALTS = ['malted-barley', 'malt-extract'];
 const SOY = ['soy', 'soybean'];
 const PULSES = ['pea', 'split-pea', 'beans', 'chickpea', 'lentil', 'lupin'];
 const NUTS = ['almond', 'hazelnut', 'cashew', 'pistachio', 'coconut'];
+const CELERY = ['celery', 'celery-seasoning'];
 const FRUITS = FRUIT.map((food) => food.id);
 
 /** What the law makes a label name in brackets, however little of it is left. */
-const ALLERGEN_SOURCES = [...CEREALS, ...SOY, 'milk', 'celery', 'celery-seasoning', 'lupin'];
+const ALLERGEN_SOURCES = [...CEREALS, ...SOY, ...CELERY, 'milk', 'lupin'];
 const TASTES = [
   ...FRUITS,
   ...NUTS,
@@ -35,9 +36,9 @@ const TASTES = [
 
 const madeFrom = (...sources: string[]): Clearing => ({ inName: sources, inNote: sources });
 const ADDITIVE: Clearing = { inNote: ALLERGEN_SOURCES };
-const MILK_PRODUCT: Clearing = { inNote: ['milk'] };
-const SET_MILK: Clearing = { inName: ['milk'], inRecipe: ['milk'] };
-const FLAVOUR: Clearing = { inName: TASTES, inNote: [...ALLERGEN_SOURCES, ...TASTES] };
+const MILK_PRODUCT: Clearing = { inNote: ['milk', 'lactose'] };
+const SET_MILK: Clearing = { inName: ['milk'], inNote: ['lactose'], inRecipe: ['milk'] };
+const FLAVOUR: Clearing = { inName: TASTES, inNote: [...ALLERGEN_SOURCES, ...FRUITS, ...NUTS] };
 
 export const CLEARINGS: Readonly<Record<string, Clearing>> = {
   starch: madeFrom(...CEREALS, ...PULSES, 'sweet-potato'),
@@ -53,10 +54,11 @@ export const CLEARINGS: Readonly<Record<string, Clearing>> = {
   vinegar: { inName: [...CEREALS, ...MALTS, ...FRUITS], inRecipe: [...CEREALS, ...MALTS, 'apple', 'grape'] },
   spirit: { inNote: [...CEREALS, ...MALTS] },
   sugar: { inName: ['beetroot'], inNote: ['beetroot', 'wheat'] },
-  'soy-sauce': { inRecipe: [...SOY, 'wheat', 'flour', 'hydrolysed-soy'] },
+  'soy-sauce': { inRecipe: [...SOY, 'soy-flour', 'wheat', 'flour', 'hydrolysed-soy'] },
   tofu: { inName: ['soy'], inRecipe: SOY },
   butter: { inRecipe: ['milk', 'cream'] },
-  cheese: SET_MILK,
+  cheese: { inName: ['milk'], inRecipe: ['milk'] },
+  'whey-isolate': { inNote: ['milk'] },
   casein: madeFrom('milk', 'milk-protein'),
   culture: { inName: ['milk', 'yoghurt'], inNote: ALLERGEN_SOURCES },
   colour: { inNote: [...ALLERGEN_SOURCES, 'amaranth'] },
@@ -69,24 +71,27 @@ export const CLEARINGS: Readonly<Record<string, Clearing>> = {
   rennet: ADDITIVE,
   yeast: ADDITIVE,
   'yeast-extract': ADDITIVE,
-  spices: { inNote: ['celery', 'celery-seasoning'] },
+  spices: { inNote: CELERY },
+  stock: { inNote: CELERY },
 
   // These foods are counted themselves, so their source would be the same food a second time.
   yoghurt: SET_MILK,
   buttermilk: SET_MILK,
   quark: SET_MILK,
   'fresh-cheese': SET_MILK,
-  cream: { inName: ['milk'], inNote: ['milk'] },
+  milk: MILK_PRODUCT,
+  cream: { ...MILK_PRODUCT, inName: ['milk'] },
   'condensed-milk': { inRecipe: ['milk'] },
   'milk-powder': MILK_PRODUCT,
-  'milk-protein': MILK_PRODUCT,
+  'milk-protein': { inNote: ['milk'] },
   whey: MILK_PRODUCT,
   'whey-protein': MILK_PRODUCT,
   lactose: MILK_PRODUCT,
-  'galacto-oligosaccharides': MILK_PRODUCT,
-  lactitol: MILK_PRODUCT,
-  'look-alike': MILK_PRODUCT,
+  'galacto-oligosaccharides': { inNote: ['milk'] },
+  lactitol: { inNote: ['milk'] },
+
   soybean: { inNote: ['soy'] },
+  'soy-flour': { inNote: SOY },
   soy: { inNote: ['soybean'] },
   'hydrolysed-soy': { inNote: SOY },
   sourdough: madeFrom('wheat', 'spelt'),
@@ -99,7 +104,18 @@ export const CLEARINGS: Readonly<Record<string, Clearing>> = {
 };
 
 const STAPLES = ['starchy', ...CEREALS.filter((id) => id !== 'oats'), 'sourdough', 'amaranth'];
-const MILLED = [...STAPLES, ...PULSES, ...SOY, ...NUTS, ...MALTS, 'oats', 'potato', 'sweet-potato', 'seed'];
+const MILLED = [
+  ...STAPLES,
+  ...PULSES,
+  ...SOY,
+  'soy-flour',
+  ...NUTS,
+  ...MALTS,
+  'oats',
+  'potato',
+  'sweet-potato',
+  'seed',
+];
 
 /** A word that is no trigger of its own once one of these sources is named with it: rice flour, citrus fibre. */
 export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
@@ -120,6 +136,20 @@ export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
   ],
   flavouring: [...TASTES, 'fruity', 'cocoa', 'spice', 'butter', 'onion', 'garlic'],
 };
+
+/** Brackets that name one of these, water and salt included, hold a recipe and are no source note. */
+export const RECIPE_STAPLES: readonly string[] = ['water', 'sugar'];
+
+/** The plain foods that a source note names beside a trigger. */
+export const PLAIN_SOURCES: readonly string[] = [
+  'seed',
+  'starchy',
+  'potato',
+  'gluten',
+  'animal',
+  'savoury',
+  'fruity',
+];
 
 /** English leaves these shared endings without a hyphen: soybean and palm oil. */
 export const SHARED_ENDINGS: readonly string[] = ['oil', 'starch', 'lecithin'];
@@ -182,7 +212,7 @@ export const ALLERGEN_FOODS: readonly string[] = [...ALLERGEN_SOURCES, ...NUTS, 
 /** The other words of allergen statements that name an ingredient. */
 export const ALLERGEN_WORDS = `gluten, nut, peanut, groundnut, walnut, pecan, macadamia, brazil nut, pine nut, egg,
   fish, shellfish, crustacean, mollusc, mollusk, shrimp, prawn, crab, mustard, sesame, seed, sulphite, sulfite,
-  sulphur, sulfur, dioxide, cereal, grain, protein, product, derivative, shell, piece, noot, noten, schaalvruchten,
+  sulphur, sulfur, dioxide, cereal, grain, protein, product, derivative, shell, piece, noot, noten, schaalvruchten, dopvruchten,
   pinda, aardnoot, aardnoten, arachide, walnoot, walnoten, pecannoten, paranoten, ei, eieren, vis, schaaldieren,
   weekdieren, schelpdieren, mosterd, sesam, zaad, zaden, sulfiet, zwavel, graan, granen, eiwit, producten,
   bestanddelen`;

@@ -13,14 +13,13 @@ export const LOOK_ALIKES: readonly WordList[] = [
         beet juice color, beet juice for color, beet red, beetroot colour, beetroot red, blackcurrant,
         buckwheat groats, cacao bean, celeriac, celery root, celery seed, cherry pepper, cherry wood,
         cocoa bean, coconut aminos, coconut blossom, coconut nectar, coconut palm sugar, coconut sugar,
-        coffee bean, cream of tartar, custard apple, fine bean, french bean, garlic chives,
-        garlic infused oil, garlic infused olive oil, garlic oil, grape seed, grape skin, green bean,
-        hemp milk, honeybush, honeycomb, honeydew, honeysuckle, isomaltulose, jelly bean, leek leaves,
-        mango butter, mango fat, mango kernel, mangosteen, milk thistle, mung bean sprout, onion oil,
-        onion seed, oyster mushroom, pineapple, plant cream, plant milk, pomegranate, prickly pear,
-        redcurrant, rice drink, rice milk, runner bean, spearmint, spring onion greens, spring onion tops,
-        string bean, sugar beet, tonka bean, vanilla bean, water chestnut, wheatgrass, whey isolate,
-        whey protein isolate`,
+        coffee bean, cream of tartar, custard apple, fine bean, french bean, garlic infused oil,
+        garlic infused olive oil, garlic oil, grape seed, grape skin, green bean, hemp milk, honeybush,
+        honeycomb, honeydew, honeysuckle, isomaltulose, jelly bean, leek leaves, mango butter, mango fat,
+        mango kernel, mangosteen, milk thistle, mung bean sprout, onion oil, onion seed, oyster mushroom,
+        pineapple, plant cream, plant milk, pomegranate, prickly pear, redcurrant, rice drink, rice milk,
+        runner bean, spearmint, spring onion greens, spring onion tops, string bean, sugar beet, tonka bean,
+        vanilla bean, water chestnut, wheatgrass`,
       nl: `abrikozenpit, abrikozenpitten, acerolakers, appelbes, appelbessen, appelsien, bietenrood,
         bonenkruid, boontjes, cacaobonen, cacaoboon, druivenpit, druivenpitten, druivenschil, gerstegras,
         goudbloem, goudsbloem, granaatappel, groene bonen, haricots verts, hibiscusbloem, honingbos,
@@ -30,8 +29,7 @@ export const LOOK_ALIKES: readonly WordList[] = [
         passiebloem, plantaardige melk, plantaardige room, plantaardige yoghurt, preiblad, prinsessenbonen,
         rijstdrink, rijstmelk, selderijzaad, selderzaad, sinaasappel, snijbiet, snijbonen, snijboon,
         speculaaskruiden, sperziebonen, sperzieboon, sterrenkers, suikerbiet, tarwegras, tonkaboon, tuinkers,
-        uienolie, uiolie, vanillebonen, vanilleboon, vlas, vlierbloesem, waterkers, wei-eiwitisolaat,
-        wijnsteen, zonnebloem`,
+        uienolie, uiolie, vanillebonen, vanilleboon, vlas, vlierbloesem, waterkers, wijnsteen, zonnebloem`,
     },
   },
   {
@@ -119,6 +117,11 @@ export const LOOK_ALIKES: readonly WordList[] = [
     },
   },
   {
+    id: 'whey-isolate',
+    role: 'plain',
+    names: { en: 'whey isolate, whey protein isolate', nl: 'wei-eiwitisolaat, weiproteïne-isolaat' },
+  },
+  {
     id: 'culture',
     role: 'plain',
     names: {
@@ -137,7 +140,7 @@ export const LOOK_ALIKES: readonly WordList[] = [
     role: 'plain',
     names: {
       en: 'cheese culture, chymosin, coagulant, rennet',
-      nl: 'coagulant, kaasstremsel, leb, stremsel',
+      nl: 'coagulant, kaasstremsel, leb, lebferment, stremmiddel, stremmingsmiddel, stremsel',
     },
   },
   {
