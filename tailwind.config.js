@@ -1,4 +1,11 @@
-const { colors, fonts, radii, MAX_CONTENT_WIDTH, TOUCH_TARGET } = require('./src/theme/tokens');
+const {
+  colors,
+  fonts,
+  radii,
+  MAX_CONTENT_WIDTH,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET,
+} = require('./src/theme/tokens');
 
 const inPixels = (sizes) =>
   Object.fromEntries(Object.entries(sizes).map(([name, size]) => [name, `${size}px`]));
@@ -22,7 +29,7 @@ module.exports = {
     },
     extend: {
       borderRadius: inPixels(radii),
-      spacing: inPixels({ touch: TOUCH_TARGET }),
+      spacing: inPixels({ touch: TOUCH_TARGET, tab: TAB_BAR_HEIGHT }),
       maxWidth: inPixels({ content: MAX_CONTENT_WIDTH }),
     },
   },

@@ -2,7 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAB_BAR_HEIGHT } from '../theme/tokens';
 import { useHasRail } from '../theme/useHasRail';
+import { PageFooter } from './PageFooter';
 
 const COLUMN = 'w-full max-w-content self-center px-5';
 
@@ -44,7 +46,11 @@ export function Page({ header, footer, scroll = true, children }: PageProps): Re
         ) : (
           <View className={`${COLUMN} flex-1 gap-3`}>{children}</View>
         )}
-        {footer ? <View className={`${COLUMN} gap-2 py-3`}>{footer}</View> : null}
+        {footer ? (
+          <PageFooter raisedBy={aboveTabBar ? TAB_BAR_HEIGHT : 0} className={`${COLUMN} gap-2 py-3`}>
+            {footer}
+          </PageFooter>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -3,18 +3,19 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { dismissMessage, useOverlays } from '../stores/overlays';
+import { TAB_BAR_HEIGHT } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
 const READING_MS_PER_CHARACTER = 70;
-/** Clears the tab bar, and a screen's main button. */
-const LIFT = 84;
+const GAP = 8;
 
 /** Shows the message that `showMessage` set. */
 export function Snackbar(): ReactElement {
   const message = useOverlays((state) => state.message);
+  const footerTop = useOverlays((state) => state.footerTop);
   const insets = useSafeAreaInsets();
   const action = message?.action;
 
@@ -34,7 +35,7 @@ export function Snackbar(): ReactElement {
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: insets.bottom + LIFT }}
+      style={{ bottom: insets.bottom + Math.max(TAB_BAR_HEIGHT, footerTop) + GAP }}
     >
       {message && (
         <View

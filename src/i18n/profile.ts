@@ -91,8 +91,8 @@ export const profile = defineStrings({
       leavesTitle: 'Leaves only when you choose',
       leaves: [
         'A summary or export goes where you share it.',
-        'Signing in sends your email address, password and subscription status to our server.',
-        'An AI analysis sends the ingredient text and your language. The server counts your analyses and does not keep the text.',
+        'Signing in sends your email address and password to our server.',
+        'An AI analysis sends the ingredient text, your language and your subscription status. The server counts your analyses and does not keep the text.',
       ],
       tracking:
         "The app shows no ads and does not track you. Google's ML Kit, which reads labels on the phone, may send Google technical statistics such as the phone model, but no photos or text.",
@@ -189,8 +189,8 @@ export const profile = defineStrings({
       leavesTitle: 'Gaat alleen weg als jij dat kiest',
       leaves: [
         'Een overzicht of export gaat naar de plek waar jij het deelt.',
-        'Als je inlogt, gaan je e-mailadres, wachtwoord en abonnementsstatus naar onze server.',
-        'Een AI-analyse verstuurt de ingrediëntentekst en je taal. De server telt je analyses en bewaart de tekst niet.',
+        'Als je inlogt, gaan je e-mailadres en wachtwoord naar onze server.',
+        'Een AI-analyse verstuurt de ingrediëntentekst, je taal en je abonnementsstatus. De server telt je analyses en bewaart de tekst niet.',
       ],
       tracking:
         "De app toont geen advertenties en volgt je niet. ML Kit van Google, dat etiketten op de telefoon leest, kan technische statistieken zoals het telefoonmodel naar Google sturen, maar geen foto's of tekst.",

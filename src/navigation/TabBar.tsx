@@ -25,7 +25,7 @@ export function TabBar({
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   const openTab = state.routeNames[state.index];
-  const slot = `items-center justify-center ${rail ? 'h-[72px]' : 'h-[68px] flex-1'}`;
+  const slot = `h-tab items-center justify-center ${rail ? '' : 'flex-1'}`;
 
   const tab = (name: TabName): ReactElement => {
     const selected = name === openTab;

@@ -17,10 +17,17 @@ interface OverlayState {
   message: Message | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   openSheets: number;
+  /** How far the front screen's main buttons reach above the bottom inset. */
+  footerTop: number;
 }
 
 /** What lies over the screens: the snackbar, the dialog and sheets. */
-export const useOverlays = create<OverlayState>(() => ({ message: null, question: null, openSheets: 0 }));
+export const useOverlays = create<OverlayState>(() => ({
+  message: null,
+  question: null,
+  openSheets: 0,
+  footerTop: 0,
+}));
 
 export function showMessage(message: Message): void {
   useOverlays.setState({ message });

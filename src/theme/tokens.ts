@@ -15,6 +15,7 @@ export const fonts = {
 export const radii = { field: 12, entry: 16, card: 24 } as const;
 
 export const TOUCH_TARGET = 48;
+export const TAB_BAR_HEIGHT = 68;
 export const RAIL_FROM_WIDTH = 600;
 export const MAX_CONTENT_WIDTH = 680;
 export const MOTION_MS = 220;
