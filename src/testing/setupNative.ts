@@ -21,3 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 jest.mock('@gorhom/bottom-sheet', () => require('./sheetStandIn'));
+// On Android the library asks for its native dialogs at import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
