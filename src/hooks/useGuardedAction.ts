@@ -13,24 +13,35 @@ export function reportFailedSave(): void {
   showMessage({ text: i18n.t('common.saveFailed') });
 }
 
+/** The last press of any control, if it started a save. A press elsewhere in between is no double tap. */
+let lastSave: { control: object; at: number } | null = null;
+
+function isSecondTap(control: object): boolean {
+  return lastSave?.control === control && performance.now() - lastSave.at < DOUBLE_TAP_MS;
+}
+
+function notePress(control: object | null): void {
+  lastSave = control && { control, at: performance.now() };
+}
+
 /** An action that returns a promise runs once per double tap, and its failure is shown. Others just run. */
 export function useGuardedAction(action: Action): { run: () => void; busy: boolean } {
-  const blockedUntil = useRef(0);
+  const running = useRef(false);
   const [slow, setSlow] = useState(false);
   // While the dialog waits for an answer, it is not the app that is busy.
   const busy = useOverlays((state) => slow && state.question === null);
 
   const run = (): void => {
-    const start = performance.now();
-    if (start < blockedUntil.current) return;
+    if (running.current || isSecondTap(running)) return;
     const result = action();
+    notePress(result instanceof Promise ? running : null);
     if (!(result instanceof Promise)) return;
 
-    blockedUntil.current = Infinity;
+    running.current = true;
     const timer = setTimeout(() => setSlow(true), BUSY_AFTER_MS);
     void result.catch(reportFailedSave).finally(() => {
       clearTimeout(timer);
-      blockedUntil.current = start + DOUBLE_TAP_MS;
+      running.current = false;
       setSlow(false);
     });
   };

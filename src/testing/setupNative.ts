@@ -27,3 +27,4 @@ jest.mock('@react-native-community/datetimepicker', () =>
     ? { DateTimePickerAndroid: { open: jest.fn() } }
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
+jest.mock('expo-network', () => require('./networkStandIn'));
