@@ -1,5 +1,6 @@
 import type { FoodClass } from '../lexicon/food';
 import { TRACE_WEIGHT } from '../lexicon/foods';
+import { addTo } from './addTo';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
 
@@ -26,9 +27,7 @@ function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
   const below = new Map<Ingredient, Mention[]>();
   for (const mention of mentions) {
     for (let heading = mention.ingredient.parent; heading; heading = heading.parent) {
-      const subList = below.get(heading);
-      if (subList) subList.push(mention);
-      else below.set(heading, [mention]);
+      addTo(below, heading, mention);
     }
   }
   return mentions.filter((mention) => {

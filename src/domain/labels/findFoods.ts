@@ -1,4 +1,5 @@
 import type { Food } from '../lexicon/food';
+import { foodById } from '../lexicon/foods';
 import { CLEARINGS, SAVOURY, SWEET } from '../lexicon/relations';
 import { clearedWords } from './clearedWords';
 import type { Ingredient } from './ingredients';
@@ -16,8 +17,13 @@ export interface Mention {
   doubt: Doubt | null;
 }
 
-/** Up to this many words with one food among them read as one name: "organic chicken stock". */
 const MAX_NAME_WORDS = 5;
+
+/** "organic chicken stock", but not "salt sugar garlic". */
+const readsAsOneName = (words: readonly Piece[]): boolean =>
+  words.length <= MAX_NAME_WORDS &&
+  !words.some(isUnknown) &&
+  words.filter(({ term }) => term?.role === 'plain').length <= 1;
 
 /** Plainly savoury: meat, fish, cheese, potato, tomato or a savoury seasoning comes before any sugar or sweetener. */
 function isSavoury(ingredients: readonly Ingredient[]): boolean {
@@ -32,6 +38,14 @@ function isSavoury(ingredients: readonly Ingredient[]): boolean {
     }
   }
   return false;
+}
+
+/** Onion and garlic are no allergens, so "pesto" without a sub-list can hold them unnamed. */
+function foodOf({ term }: Piece, { children }: Ingredient): Food | undefined {
+  if (!term?.dish) return term?.food ?? undefined;
+  const hidesPotentFood =
+    children.length === 0 && term.dish.holds.some((id) => foodById(id)?.class === 'potent');
+  return hidesPotentFood ? foodById('savoury-preparation') : undefined;
 }
 
 function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {
@@ -55,7 +69,7 @@ function wordsAround(
   const trails = (word: Piece): boolean =>
     isSameWord(word) ||
     word.term?.role === 'form' ||
-    word.term?.food === term?.food ||
+    (!!word.term?.food && word.term.food === term?.food) ||
     (word.term?.role === 'generic' && cleared.has(word));
   while (start > from && leads(words[start - 1] as Piece)) start--;
   while (end < words.length && trails(words[end] as Piece)) end++;
@@ -74,14 +88,14 @@ export function findFoods(ingredients: readonly Ingredient[]): Mention[] {
     let taken = 0;
     for (let at = 0; at < words.length; at++) {
       const name = words[at] as Piece;
-      const food = name.term?.food;
+      const food = foodOf(name, ingredient);
       if (!food || cleared.has(name) || (food.id === 'flavouring' && !countsFlavouring)) continue;
       const [start, end] = wordsAround(words, at, taken, cleared);
       mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
       at = (taken = end) - 1;
     }
     const only = mentions.length === firstMention + 1 ? mentions[firstMention] : undefined;
-    if (only && words.length <= MAX_NAME_WORDS && !words.some(isUnknown)) only.words = words;
+    if (only && readsAsOneName(words)) only.words = words;
   }
   return mentions;
 }

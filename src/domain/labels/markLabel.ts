@@ -5,7 +5,7 @@ import type { Piece } from './piece';
 type MarkKind = LabelMark['kind'];
 
 /** The parts of a compound word share one mark: the last of these that any of them has. */
-const PRECEDENCE: readonly (MarkKind | undefined)[] = [undefined, 'leftOut', 'unknown', 'trigger', 'guess'];
+const PRECEDENCE: readonly MarkKind[] = ['leftOut', 'unknown', 'trigger', 'guess'];
 
 /** The stretches of a label to highlight. */
 export function markLabel(
@@ -18,7 +18,8 @@ export function markLabel(
     for (const word of words) triggers.set(word, doubt === 'guessedSpelling' ? 'guess' : 'trigger');
   }
   const kindOf = (piece: Piece): MarkKind | undefined => {
-    if (triggers.has(piece)) return triggers.get(piece);
+    const trigger = triggers.get(piece);
+    if (trigger) return trigger;
     if (piece.zone !== 'list') return 'leftOut';
     if (unexplained.has(piece)) return 'unknown';
     return piece.isGuess ? 'guess' : undefined;
@@ -29,12 +30,13 @@ export function markLabel(
   for (let at = 0; at < pieces.length;) {
     const { start } = pieces[at] as Piece;
     let end = start + 1;
-    let rank = 0;
+    let rank = -1;
     for (let part = pieces[at]; part && part.start < end; part = pieces[++at]) {
-      end = Math.max(end, part.end);
-      rank = Math.max(rank, PRECEDENCE.indexOf(kindOf(part)));
+      if (part.end > end) end = part.end;
+      const kind = kindOf(part);
+      if (kind) rank = Math.max(rank, PRECEDENCE.indexOf(kind));
     }
-    const kind = PRECEDENCE[rank];
+    const kind = rank < 0 ? undefined : PRECEDENCE[rank];
     const last = marks[marks.length - 1];
     if (kind && last && kind === previous) last.end = end;
     else if (kind) marks.push({ kind, start, end });

@@ -92,7 +92,7 @@ describe('words', () => {
     'e-965, E 421, INS 953(i)': 'maltitol mannitol isomalt',
     'sweeteners (950, 967)': 'xylitol',
     'sorbitol (E420)': 'sorbitol',
-    'rice 420 g, calcium 420 mg, E422, E202': '',
+    'rice 420 g, calcium 420 mg, E4200, E422, E202': '',
   });
 
   reads('a slip is repaired as a guess, and under five letters only a look-alike is', {
@@ -150,6 +150,11 @@ describe('sub-lists', () => {
     'stock (salt, carrot)': 'stock',
     'garlic (spices)': 'garlic spices',
     'apples (fructose)': 'apple fructose',
+  });
+
+  reads('a preparation that usually holds onion or garlic is doubtful unless its sub-list is given', {
+    'rice, pesto': 'savoury-preparation',
+    'rice, pesto (basil, oil)': '',
   });
 
   reads('the same token counts once', {
@@ -227,7 +232,7 @@ describe('confidence', () => {
 
   test('falls for an unknown word beside a trigger, and for a recipe that is not given', () => {
     assert.deepEqual(readLabel('blorf garlic').unmatchedTokens, ['blorf']);
-    assert.deepEqual(readLabel('rice, pesto, sauce').unmatchedTokens, ['pesto', 'sauce']);
+    assert.deepEqual(readLabel('rice, cake, sauce').unmatchedTokens, ['cake', 'sauce']);
     assert.deepEqual(readLabel('rice, sauce (water, salt)').unmatchedTokens, []);
   });
 

@@ -70,11 +70,13 @@ export function readMealName(name: string): MealReading {
   const words = pieces.filter(({ term }) => term?.role !== 'cue' || term.id === 'without');
   leaveOutStatements(words);
   const ingredients = groupIngredients(words);
-  const named = findFoods(ingredients).map(({ food, doubt }) => ({
-    foodId: food.id,
-    groups: food.groups,
-    doubt,
-  }));
+  const named = findFoods(ingredients)
+    .filter((mention) => !mention.name.term?.dish)
+    .map(({ food, doubt }) => ({
+      foodId: food.id,
+      groups: food.groups,
+      doubt,
+    }));
   return mealReadingOf(
     [...named, ...dishFoods(words, ingredients)],
     isExplained(ingredients.flatMap((ingredient) => ingredient.words)),

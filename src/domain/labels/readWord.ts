@@ -122,7 +122,7 @@ function readUncached(word: string): WordReading | null {
 
 function withoutOuterDigits(word: string): WordPart[] | undefined {
   const letters = word.replace(/^[\d|]|\d$/g, '');
-  return letters === word ? undefined : knownParts(letters);
+  return letters === word || /^e\d/.test(word) ? undefined : knownParts(letters);
 }
 
 const CACHE_SIZE = 5000;

@@ -1,9 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
+import { addTo } from './addTo';
 
 /** Under this length only look-alike characters are repaired: silk is not milk. */
 export const MIN_REPAIR_LENGTH = 5;
 const TWO_SLIPS_FROM = 10;
+const MAX_EDGE_LENGTH = 4;
 
 /** What text recognition prints, and what stood there. */
 const LOOK_ALIKE_LETTERS = Object.entries({ l: 'i', i: 'l', rn: 'm', m: 'rn', vv: 'w', ii: 'u' }).map(
@@ -26,26 +28,28 @@ export function withLettersForSigns(word: string): string[] {
   return /[1!|]/.test(lettered) ? ['l', 'i'].map((letter) => lettered.replace(/[1!|]/g, letter)) : [lettered];
 }
 
-// One slip leaves the start or the end of a word whole, so only terms that share one are compared.
-const edgeLength = (length: number): number => (length > 8 ? 4 : (length - 1) >> 1);
-const startOf = (word: string, length: number): string => word.slice(0, edgeLength(length)) + length;
-const endOf = (word: string, length: number): string => length + word.slice(-edgeLength(length));
+/** One slip leaves the start or the end of a word whole, so only names that share one are compared. */
+interface NamesOfLength {
+  edgeLength: number;
+  byStart: Map<string, Term[]>;
+  byEnd: Map<string, Term[]>;
+}
 
-let termsByEdge: Map<string, Term[]> | undefined;
+let namesByLength: NamesOfLength[] | undefined;
 
-function indexEdges(): Map<string, Term[]> {
-  const index = new Map<string, Term[]>();
-  const add = (edge: string, term: Term): void => {
-    const terms = index.get(edge);
-    if (terms) terms.push(term);
-    else index.set(edge, [term]);
-  };
+function indexEdges(): NamesOfLength[] {
+  const index: NamesOfLength[] = [];
   for (const term of termIndex().values()) {
     const { key, role, language } = term;
     if (key.length < MIN_REPAIR_LENGTH || role === 'other') continue;
     if (language === 'foreign' && role !== 'heading' && role !== 'cue') continue;
-    add(startOf(key, key.length), term);
-    add(endOf(key, key.length), term);
+    const { edgeLength, byStart, byEnd } = (index[key.length] ??= {
+      edgeLength: Math.min(MAX_EDGE_LENGTH, Math.floor((key.length - 1) / 2)),
+      byStart: new Map(),
+      byEnd: new Map(),
+    });
+    addTo(byStart, key.slice(0, edgeLength), term);
+    addTo(byEnd, key.slice(-edgeLength), term);
   }
   return index;
 }
@@ -62,19 +66,16 @@ function isOneSlipApart(word: string, key: string): boolean {
 const isTwoSlipsApart = (word: string, key: string): boolean => distance(word, key) <= 2;
 
 function termsWithin(word: string, slips: 1 | 2): Term[] {
-  const index = (termsByEdge ??= indexEdges());
+  const index = (namesByLength ??= indexEdges());
   const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
   const near: Term[] = [];
-  const compare = (term: Term): void => {
-    if (isNear(word, term.key)) near.push(term);
-  };
-  for (
-    let length = Math.max(MIN_REPAIR_LENGTH, word.length - slips);
-    length <= word.length + slips;
-    length++
-  ) {
-    index.get(startOf(word, length))?.forEach(compare);
-    index.get(endOf(word, length))?.forEach(compare);
+  for (let length = word.length - slips; length <= word.length + slips; length++) {
+    const names = index[length];
+    if (!names) continue;
+    const sameStart = names.byStart.get(word.slice(0, names.edgeLength));
+    const sameEnd = names.byEnd.get(word.slice(-names.edgeLength));
+    if (sameStart) for (const term of sameStart) if (isNear(word, term.key)) near.push(term);
+    if (sameEnd) for (const term of sameEnd) if (isNear(word, term.key)) near.push(term);
   }
   return near;
 }

@@ -1,4 +1,5 @@
 import { isNoun, termIndex, type Term } from '../lexicon/terms';
+import { addTo } from './addTo';
 
 /** A stretch of a word, with its term or, for letters that no term explains, null. */
 export interface WordPart {
@@ -37,11 +38,7 @@ let partsByHead: Map<string, Term[]> | undefined;
 function indexParts(): Map<string, Term[]> {
   const index = new Map<string, Term[]>();
   for (const term of termIndex().values()) {
-    if (!canBePart(term)) continue;
-    const head = term.key.slice(0, HEAD_LENGTH);
-    const terms = index.get(head);
-    if (terms) terms.push(term);
-    else index.set(head, [term]);
+    if (canBePart(term)) addTo(index, term.key.slice(0, HEAD_LENGTH), term);
   }
   return index;
 }

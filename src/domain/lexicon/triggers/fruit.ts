@@ -109,7 +109,7 @@ export const FRUIT: readonly FoodEntry[] = [
     groups: ['sorbitol'],
     class: 'amount',
     weight: 70,
-    names: { en: 'prune, dried plum', nl: 'gedroogde pruim' },
+    names: { en: 'prune, dried plum', nl: 'gedroogde pruim, pruimedant' },
     reason: {
       en: 'Drying concentrates the sorbitol of plums.',
       nl: 'Door het drogen is de sorbitol uit pruimen geconcentreerd.',

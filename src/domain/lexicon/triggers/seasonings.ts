@@ -26,6 +26,18 @@ export const SEASONINGS: readonly FoodEntry[] = [
     source: 'MON21',
   },
   {
+    id: 'savoury-preparation',
+    groups: ['fructans'],
+    class: 'doubtful',
+    weight: 40,
+    names: { en: 'savoury preparation', nl: 'hartige bereiding' },
+    reason: {
+      en: 'Usually made with onion or garlic, and the label does not list its ingredients.',
+      nl: 'Meestal gemaakt met ui of knoflook, en de ingrediënten ervan staan niet op het etiket.',
+    },
+    source: 'general',
+  },
+  {
     id: 'table-sauce',
     groups: ['fructans'],
     class: 'doubtful',

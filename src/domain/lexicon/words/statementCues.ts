@@ -34,8 +34,8 @@ export const STATEMENT_CUES: readonly WordList[] = [
     role: 'cue',
     names: {
       en: `add, delicious in, delicious on, delicious served, delicious with, directions, enjoy,
-        great with, ideal for, ideal with, instructions, perfect for, perfect with, serve,
-        serving suggestion, to prepare, try`,
+        great for, great in, great on, great with, ideal for, ideal with, instructions, perfect for,
+        perfect with, serve, serving suggestion, to prepare, try`,
       nl: `bereidingsadvies, bereidingswijze, gebruik, gebruiksaanwijzing, gebruiksadvies, heerlijk,
         lekker, probeer, serveer, serveersuggestie, serveertip, serveren, tip, voeg`,
     },
