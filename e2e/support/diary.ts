@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Backup } from '../../src/domain/backup/backupFile';
 import type { Language } from '../../src/domain/language';
 import { stringsIn } from '../../src/i18n/strings';
@@ -21,11 +21,19 @@ export async function startDiary(
 export const rows = (page: Page): Locator =>
   page.getByTestId('timeline').getByRole('button', { name: /^\d\d:\d\d,/ });
 
-/** What a screen reader says of each entry, from the top down. The list reuses its rows in any order. */
-export const rowLabels = (page: Page): Promise<(string | null)[]> =>
-  rows(page).evaluateAll((all) =>
-    all.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((row) => row.ariaLabel),
-  );
+/** Waits until a screen reader would say these of the entries, from the top down. */
+export function expectRows(page: Page, ...labels: (string | RegExp)[]): Promise<void> {
+  // The list reuses its rows in any order.
+  const said = () =>
+    rows(page).evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.ariaLabel),
+    );
+  return expect
+    .poll(said)
+    .toEqual(labels.map((label) => (typeof label === 'string' ? label : expect.stringMatching(label))));
+}
 
 /** Taps "+" and then something in its sheet. */
 export async function add(page: Page, name: string | RegExp, language: Language = 'en'): Promise<void> {

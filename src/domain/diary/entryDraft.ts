@@ -88,6 +88,15 @@ export function draftOfEntry(entry: DiaryEntry): EntryDraft {
   return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
 }
 
+/** Whether saving would drop something that was entered before the type was switched. */
+export function hasInputForOtherType({ type, meals, ratings, stoolForm, stressLevel }: EntryDraft): boolean {
+  return (
+    (type !== 'meal' && !meals.every(isBlank)) ||
+    (type !== 'symptom' && (symptomTotal(ratings) !== null || stoolForm !== null)) ||
+    (type !== 'stress' && stressLevel !== MIDDLE_LEVEL)
+  );
+}
+
 const mealsToSave = ({ type, meals }: EntryDraft): MealDraft[] =>
   type === 'meal' ? meals.filter((meal) => !isBlank(meal)) : [];
 

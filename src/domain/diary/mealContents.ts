@@ -11,7 +11,7 @@ export type Correction =
   | { kind: 'none'; present: boolean };
 
 /** The foods that a meal's name most often leaves out. */
-export const CHIP_FOOD_IDS = ['onion', 'garlic', 'wheat', 'milk', 'beans', 'apple', 'mushroom'] as const;
+export const CHIP_FOOD_IDS = ['onion', 'garlic', 'wheat', 'milk', 'beans', 'apple'] as const;
 
 export const UNKNOWN_CONTENTS: MealContents = { groups: null, doubtfulGroups: [], foodIds: [] };
 

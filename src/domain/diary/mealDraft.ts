@@ -68,7 +68,7 @@ export function unlinked({ mealName, portion }: MealDraft, scanName: string | nu
   return { ...BLANK_MEAL, portion, mealName: mealName === scanName ? '' : mealName };
 }
 
-/** "None of these" was said of the old name, and must not hide what the new one holds. */
+/** "No groups" was said of the old name, and must not hide what the new one holds. */
 export function renamed(draft: MealDraft, mealName: string): MealDraft {
   const outdated = draft.scanId === null && !isSameDish(draft.mealName, mealName);
   const corrections = outdated ? draft.corrections.filter(({ kind }) => kind !== 'none') : draft.corrections;

@@ -11,10 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ENTRY_TEXT_LENGTH } from '../../domain/diary/entries';
 import {
   entryDraftSchema,
+  hasInputForOtherType,
   MAX_MEAL_NAME_LENGTH,
   type DraftProblem,
   type EntryDraft,
 } from '../../domain/diary/entryDraft';
+import { askToConfirm } from '../../stores/overlays';
 import { useAppNavigation } from '../useAppNavigation';
 import { useUnsavedGuard } from '../useUnsavedGuard';
 import { removeEntry, saveDraft } from './changeDiary';
@@ -51,6 +53,14 @@ export function useEntryForm(opening: EntryDraft, entryId: string | undefined): 
     navigation.popTo('Tabs', { screen: 'Diary' });
   };
 
+  const agreesToDrop = (): Promise<boolean> =>
+    askToConfirm({
+      title: t('diary.form.otherTypes.title', { type: t(`diary.types.${draft.type}`) }),
+      body: t('diary.form.otherTypes.body'),
+      confirmLabel: t('diary.form.otherTypes.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+
   return {
     draft,
     set: (field, value) => {
@@ -68,6 +78,7 @@ export function useEntryForm(opening: EntryDraft, entryId: string | undefined): 
     },
     refused: isSubmitted && Object.keys(errors).length > 0,
     save: handleSubmit(async (valid) => {
+      if (hasInputForOtherType(valid) && !(await agreesToDrop())) return;
       await saveDraft(valid, entryId);
       backToDiary();
     }),

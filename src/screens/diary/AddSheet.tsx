@@ -31,11 +31,11 @@ function QuickRow({ icon, tone, title, aside, ...control }: QuickRowProps): Reac
   return (
     <Tappable className="flex-row items-center gap-3 px-4 py-2" {...control}>
       <Icon name={icon} tone={tone} />
-      <AppText variant="strong" numberOfLines={2} className="flex-1">
+      <AppText variant="strong" numberOfLines={2} className="min-w-0 flex-1">
         {title}
       </AppText>
       {aside ? (
-        <AppText variant="caption" tone="muted" tabular>
+        <AppText variant="caption" tone="muted" tabular className="shrink-0">
           {aside}
         </AppText>
       ) : null}

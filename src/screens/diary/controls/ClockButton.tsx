@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
-import type { ClockPickerProps } from './clockValues';
-import { FieldButton } from './FieldButton';
+import { Tappable } from '../../../components/Tappable';
+import { CLOCK_ICONS, type ClockPickerProps } from './clockValues';
+import { FieldFace } from './FieldFace';
 
 type ClockButtonProps = Pick<ClockPickerProps, 'mode' | 'label' | 'text'> & { onPress: () => void };
 
 /** Opens a phone's date or time picker. */
 export function ClockButton({ mode, label, text, onPress }: ClockButtonProps): ReactElement {
-  const control = { icon: mode === 'day' ? 'calendar-today' : 'schedule', label, onPress } as const;
-  return text === undefined ? <IconButton {...control} /> : <FieldButton {...control} text={text} />;
+  if (text === undefined) return <IconButton icon={CLOCK_ICONS[mode]} label={label} onPress={onPress} />;
+  return (
+    <Tappable label={`${label}: ${text}`} onPress={onPress}>
+      <FieldFace text={text} icon={CLOCK_ICONS[mode]} />
+    </Tappable>
+  );
 }

@@ -2,38 +2,37 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { clockText, DAY, MINUTE } from '../../../domain/diary/days';
-import { colors, fonts, radii, TOUCH_TARGET } from '../../../theme/tokens';
-import type { ClockPickerProps } from './clockValues';
+import { colors, fonts, radii } from '../../../theme/tokens';
+import { CLOCK_ICONS, type ClockPickerProps } from './clockValues';
+import { FieldFace } from './FieldFace';
 
 /** While a year is being typed, the browser reports the years 2, 20 and 202. */
 const EARLIEST_DATE = '2000-01-01';
 
-const FIELD: CSSProperties = {
+const OVER_FACE: CSSProperties = {
+  position: 'absolute',
   boxSizing: 'border-box',
   width: '100%',
-  height: TOUCH_TARGET,
-  padding: '0 12px 0 16px',
-  border: `1px solid ${colors.hairline}`,
+  height: '100%',
+  paddingLeft: 8,
+  border: 0,
   borderRadius: radii.field,
   background: colors.field,
   color: colors.ink,
-  font: `16px ${fonts.regular}`,
-};
-const OVER_ICON: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  opacity: 0,
+  font: `14px ${fonts.regular}`,
   cursor: 'pointer',
 };
 
 const isoDate = (day: number): string => new Date(day * DAY).toISOString().slice(0, 10);
 
-/** The browser's own date and time inputs, since the phones' picker draws nothing here. */
+/**
+ * The browser's own input, since the phones' picker draws nothing here. It writes dates in the browser's
+ * language, not the app's, so it shows only while it has the focus.
+ */
 export function ClockPicker({ mode, label, value, text, lastDay, onChange }: ClockPickerProps): ReactElement {
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
   const isDay = mode === 'day';
-  const asIcon = text === undefined;
 
   const input = (
     <input
@@ -48,15 +47,30 @@ export function ClockPicker({ mode, label, value, text, lastDay, onChange }: Clo
         setHalfTyped(isComplete ? null : target.value);
         if (isComplete) onChange(Math.floor(target.valueAsNumber / (isDay ? DAY : MINUTE)));
       }}
-      onBlur={() => setHalfTyped(null)}
-      onClick={({ currentTarget }) => asIcon && currentTarget.showPicker()}
-      style={asIcon ? OVER_ICON : FIELD}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        setHalfTyped(null);
+      }}
+      onClick={({ currentTarget }) => currentTarget.showPicker()}
+      style={{ ...OVER_FACE, opacity: focused && text !== undefined ? 1 : 0 }}
     />
   );
-  if (!asIcon) return input;
+  if (text === undefined) {
+    return (
+      <View
+        className={`h-touch w-touch items-center justify-center rounded-full ${focused ? 'bg-selected' : ''}`}
+      >
+        <Icon name={CLOCK_ICONS[mode]} size={24} tone="ink" />
+        {input}
+      </View>
+    );
+  }
   return (
-    <View className="h-touch w-touch items-center justify-center rounded-full focus-within:bg-selected">
-      <Icon name="calendar-today" size={24} tone="ink" />
+    <View>
+      <View aria-hidden>
+        <FieldFace text={text} icon={CLOCK_ICONS[mode]} />
+      </View>
       {input}
     </View>
   );

@@ -11,6 +11,8 @@ export interface ClockPickerProps {
   onChange: (value: number) => void;
 }
 
+export const CLOCK_ICONS = { day: 'calendar-today', minute: 'schedule' } as const;
+
 /** Any day will do, as long as it is not the epoch: the native side reads a zero as "no value". */
 const SOME_MIDNIGHT = 20_000 * DAY;
 

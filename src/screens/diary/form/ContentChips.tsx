@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -21,15 +21,19 @@ const CHIP_ROW = 'flex-row flex-wrap gap-x-1.5';
 export function ContentChips({ meal, onChange }: MealProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormats();
+  const [showsAllGroups, setShowsAllGroups] = useState(false);
   const dishes = useDishesNamed(meal.mealName);
   const uncorrected = uncorrectedContents(meal, dishes);
   const contents = corrected(uncorrected, meal.corrections);
   const { groups, foodIds } = contents;
   const holdsNone = groups?.length === 0;
 
-  // A food that was tapped away keeps its chip, so that it can be tapped back.
+  // A food or group that was tapped away keeps its chip, so that it can be tapped back.
   const foods = [...new Set([...CHIP_FOOD_IDS, ...uncorrected.foodIds, ...foodIds])].flatMap(
     (id) => foodById(id) ?? [],
+  );
+  const shownGroups = FODMAP_GROUPS.filter(
+    (group) => showsAllGroups || groups?.includes(group) || uncorrected.groups?.includes(group),
   );
   const correct = (correction: Correction): void =>
     onChange({ ...meal, corrections: [...meal.corrections, correction] });
@@ -51,7 +55,7 @@ export function ContentChips({ meal, onChange }: MealProps): ReactElement {
       </View>
       <FieldLabel text={t('diary.meal.groups')} />
       <View role="group" aria-label={t('diary.meal.groups')} className={CHIP_ROW}>
-        {FODMAP_GROUPS.map((group) => (
+        {shownGroups.map((group) => (
           <Chip
             key={group}
             icon="add"
@@ -60,12 +64,21 @@ export function ContentChips({ meal, onChange }: MealProps): ReactElement {
             onPress={() => correct({ kind: 'group', group, present: !groups?.includes(group) })}
           />
         ))}
-        <Chip
-          icon="block"
-          label={t('diary.meal.none')}
-          checked={holdsNone}
-          onPress={() => correct({ kind: 'none', present: !holdsNone })}
-        />
+        {shownGroups.length < FODMAP_GROUPS.length && (
+          <Chip
+            icon="more-horiz"
+            label={t('diary.meal.moreGroups')}
+            onPress={() => setShowsAllGroups(true)}
+          />
+        )}
+        {(showsAllGroups || !groups?.length) && (
+          <Chip
+            icon="block"
+            label={t('diary.meal.none')}
+            checked={holdsNone}
+            onPress={() => correct({ kind: 'none', present: !holdsNone })}
+          />
+        )}
       </View>
       <AppText variant="caption" tone="hint">
         {t(`diary.meal.${groups === null ? 'unknown' : source}`)}

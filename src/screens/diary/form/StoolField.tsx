@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Sheet } from '../../../components/Sheet';
+import { Tappable } from '../../../components/Tappable';
 import { STOOL_FORMS, type StoolForm } from '../../../domain/diary/entries';
-import { FieldButton } from '../controls/FieldButton';
+import { FieldFace } from '../controls/FieldFace';
 import { FieldLabel } from '../controls/FieldLabel';
 
 interface StoolFieldProps {
@@ -17,6 +18,7 @@ export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const label = t('diary.symptom.stool');
+  const text = value === null ? t('diary.symptom.chooseStool') : t(`diary.stoolForms.${value as StoolForm}`);
 
   const choose = (form: StoolForm | null): void => {
     setChoosing(false);
@@ -26,13 +28,9 @@ export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
   return (
     <View className="gap-1.5">
       <FieldLabel text={label} />
-      <FieldButton
-        label={label}
-        icon="expand-more"
-        text={value === null ? t('diary.symptom.chooseStool') : t(`diary.stoolForms.${value as StoolForm}`)}
-        isPlaceholder={value === null}
-        onPress={() => setChoosing(true)}
-      />
+      <Tappable label={`${label}: ${text}`} onPress={() => setChoosing(true)}>
+        <FieldFace icon="expand-more" text={text} isPlaceholder={value === null} />
+      </Tappable>
       {choosing && (
         <Sheet title={label} onClose={() => setChoosing(false)}>
           <View role="radiogroup" aria-label={label} className="gap-1.5">

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
+import { Segments } from '../../../components/Segments';
 import { clockText, minuteOfDay } from '../../../domain/diary/days';
 import type { FollowUpTime } from '../../../domain/diary/followUp';
 import { logFeelingFine } from '../../../hooks/diary/changeDiary';
@@ -29,7 +29,7 @@ export function FollowUpCard(): ReactElement | null {
     times[0]!;
 
   return (
-    <View className="mb-2 gap-1 rounded-entry border border-outline/40 p-4 pt-3">
+    <View className="mb-2 gap-2 rounded-entry border border-outline/40 p-4 pt-3">
       <View className="flex-row items-start">
         <View className="flex-1 gap-0.5 pt-1">
           <AppText variant="strong">{t('diary.followUp.title')}</AppText>
@@ -47,18 +47,16 @@ export function FollowUpCard(): ReactElement | null {
           className="-mr-3 -mt-2"
         />
       </View>
-      <View role="radiogroup" aria-label={t('diary.followUp.when')} className="flex-row flex-wrap gap-x-2">
-        {times.map(({ name, moment }) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={t(`diary.followUp.times.${name}`, { time: clockText(minuteOfDay(moment)) })}
-            checked={name === chosen.name}
-            onPress={() => setPicked(name)}
-          />
-        ))}
-      </View>
-      <View className="flex-row gap-2 pt-1">
+      <Segments
+        label={t('diary.followUp.when')}
+        options={times.map(({ name, moment }) => ({
+          value: name,
+          label: t(`diary.followUp.times.${name}`, { time: clockText(minuteOfDay(moment)) }),
+        }))}
+        value={chosen.name}
+        onChange={setPicked}
+      />
+      <View className="flex-row gap-2">
         <Button
           variant="tonal"
           label={t('diary.followUp.fine')}

@@ -37,6 +37,7 @@ function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<EntryDescr
     (symptom) => `${t(`diary.symptoms.${symptom}`)}\u00a0${entry[symptom]}`,
   );
   return {
+    title: t('diary.row.symptoms'),
     details: [felt.join(' · '), ...stool],
     figure: { value: total, most: MAX_LEVEL * SYMPTOMS.length },
   };
