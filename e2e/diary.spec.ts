@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { aMeal, aNote, aScan, aSymptom } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';

@@ -111,7 +111,6 @@ export const diary = defineStrings({
       stool: 'Stool form (optional)',
       chooseStool: 'Choose a description',
       noStool: 'Leave out',
-      stoolType: 'Type {{number}}',
     },
     stress: { level: 'Stress level', scale: '0 is calm, 10 is the most stress you know.' },
     problems: {
@@ -245,7 +244,6 @@ export const diary = defineStrings({
       stool: 'Ontlasting (optioneel)',
       chooseStool: 'Kies een omschrijving',
       noStool: 'Niet invullen',
-      stoolType: 'Type {{number}}',
     },
     stress: { level: 'Stressniveau', scale: '0 is ontspannen, 10 is de meeste stress die je kent.' },
     problems: {

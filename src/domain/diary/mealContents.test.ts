@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
 import { CHIP_FOOD_IDS, corrected, UNKNOWN_CONTENTS, type Correction } from './mealContents';

@@ -8,7 +8,7 @@ const SHOWN_CHARACTERS = 40;
 export function scanName({ productName, ingredientsText }: Scan): string {
   if (productName) return productName;
   const list = tidyName(ingredientsText);
-  const start = list.slice(0, SHOWN_CHARACTERS + 1).replace(/[\s,;:(]+\S*$/, '');
+  const start = list.slice(0, SHOWN_CHARACTERS + 1).replace(/[,;:(]*\s\S*$/, '');
   return i18n.t('diary.meal.unnamedScan', {
     ingredients: list.length > SHOWN_CHARACTERS ? `${start}…` : list,
   });

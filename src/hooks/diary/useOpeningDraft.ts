@@ -39,9 +39,9 @@ async function openDraft({
 /** What the form starts from, read once for each time it opens. Null when the entry no longer exists. */
 export function useOpeningDraft(request: EntryRequest): UseQueryResult<EntryDraft | null> {
   return useQuery({
-    queryKey: ['diary', 'openingDraft', useId(), request],
+    // Not under 'diary': a write must not restart a form that is being filled in.
+    queryKey: ['openingDraft', useId(), request],
     queryFn: () => openDraft(request),
-    staleTime: 'static',
     gcTime: 0,
   });
 }

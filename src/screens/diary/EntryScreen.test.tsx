@@ -136,8 +136,8 @@ test('a failed quick entry is shown, and leaves the sheet open', async () => {
 });
 
 test('scans without a name get different ones, so that they never count as one dish', async () => {
-  const scans = ['milk, sugar', 'wheat flour, water, yeast, sunflower oil, salt'].map((ingredientsText) =>
-    aScan({ ingredientsText }),
+  const scans = ['milk, sugar', 'wheat flour, water, yeast, sugar, salt, rapeseed oil'].map(
+    (ingredientsText) => aScan({ ingredientsText }),
   );
   await renderApp({ data: { scans } });
   for (const { id } of scans) {
@@ -146,7 +146,7 @@ test('scans without a name get different ones, so that they never count as one d
   }
   expect(await stored()).toMatchObject([
     { mealName: 'Product with milk, sugar', scanId: scans[0]!.id, groups: ['lactose'] },
-    { mealName: 'Product with wheat flour, water, yeast, sunflower oil…', groups: ['fructans'] },
+    { mealName: 'Product with wheat flour, water, yeast, sugar, salt…', groups: ['fructans'] },
   ]);
 });
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Sheet } from '../../../components/Sheet';
 import { Tappable } from '../../../components/Tappable';
@@ -34,23 +33,14 @@ export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
       {choosing && (
         <Sheet title={label} onClose={() => setChoosing(false)}>
           <View role="radiogroup" aria-label={label} className="gap-1.5">
-            {STOOL_FORMS.map((form) => {
-              const number = t('diary.symptom.stoolType', { number: form });
-              return (
-                <ChoiceRow
-                  key={form}
-                  title={t(`diary.stoolForms.${form}`)}
-                  aside={
-                    <AppText variant="caption" tone="muted" tabular>
-                      {number}
-                    </AppText>
-                  }
-                  spokenExtra={number}
-                  checked={value === form}
-                  onPress={() => choose(form)}
-                />
-              );
-            })}
+            {STOOL_FORMS.map((form) => (
+              <ChoiceRow
+                key={form}
+                title={t(`diary.stoolForms.${form}`)}
+                checked={value === form}
+                onPress={() => choose(form)}
+              />
+            ))}
             <ChoiceRow
               title={t('diary.symptom.noStool')}
               checked={value === null}
