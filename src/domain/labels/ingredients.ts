@@ -75,7 +75,8 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     return ingredient;
   }
 
-  for (const piece of pieces) {
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
     const role = piece.term?.role;
     if (piece.type === 'number') continue;
     if (piece.type === 'word' && piece.zone !== 'statement' && role !== 'and' && role !== 'heading') {
@@ -97,6 +98,9 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     if (current && piece.type === 'openHyphen') current.tie = 'hyphen';
     else if (current && (piece.text === 'and' || piece.text === 'or')) current.tie = 'and';
     current = null;
+    // A stray comma does not part a note from its food: "flavouring, (contains milk)".
+    if (piece.type === 'comma' && pieces[at + 1]?.type === 'open' && pieces[at + 2]?.term?.id === 'contains')
+      continue;
     if (piece.type === 'open' && paired.has(piece))
       headings.push(headsNext ?? last ?? headings[headings.length - 1] ?? null);
     else if (piece.type === 'close' && paired.has(piece)) {

@@ -124,6 +124,7 @@ describe('sub-lists', () => {
     'soy sauce (water, soya beans, wheat flour)': '',
     'geitenmelk, zout, zuursel, microbieel stremsel': '',
     'milk, cream, sugar, lactase': '',
+    'sugar, flavourings, (contain milk, barley)': '',
     'lactose-free yoghurt (milk), melk (lactosevrij)': '',
     'melk (bevat lactose), bouillon (bevat selderij)': 'milk stock',
     'whey powder (milk), yoghurt (milk, cultures)': 'whey yoghurt',
