@@ -63,11 +63,9 @@ export function selectHistoryPage(
   ]);
 }
 
-/** Brings what a search reads into SQLite's cache, whose default of 2 MB is too small for years of scans. */
-export async function warmUpSearch(db: Database): Promise<void> {
-  await db.execAsync(
-    `PRAGMA cache_size = -16000; SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''`,
-  );
+/** Brings all that a search reads into SQLite's cache. */
+export function warmUpSearch(db: Database): Promise<void> {
+  return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
 }
 
 export function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
