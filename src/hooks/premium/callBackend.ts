@@ -29,5 +29,7 @@ export async function callBackend<Value>(
     const failure = failureOf(error);
     if (failure === 'signInNeeded') await queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });
     return { failure };
+  } finally {
+    mutation.reset();
   }
 }

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
+import { Section } from '../../components/Section';
 import type { Scan } from '../../domain/scans/scan';
 import { useAccount } from '../../hooks/premium/account';
 import { useAiAnalysis } from '../../hooks/premium/useAiAnalysis';
@@ -21,17 +22,19 @@ export function AiAnalysisPanel({ scan }: { scan: Scan }): ReactElement {
 
   const signInAgain = failure === 'signInNeeded';
   return (
-    <Card>
-      <AppText tone="muted">{t(premium ? 'premium.ai.offer' : 'premium.ai.offerWithPremium')}</AppText>
-      {failure && !(signInAgain && signedIn) && (
-        <FieldError message={t('premium.ai.unavailable', { reason: failureText(failure) })} />
-      )}
-      <Button
-        variant="tonal"
-        icon="manage-search"
-        label={t(signInAgain && !signedIn ? 'premium.account.login' : 'premium.ai.title')}
-        onPress={analyse}
-      />
-    </Card>
+    <Section title={t('premium.ai.title')}>
+      <Card>
+        <AppText tone="muted">{t(premium ? 'premium.ai.offer' : 'premium.ai.offerWithPremium')}</AppText>
+        {failure && !(signInAgain && signedIn) && (
+          <FieldError message={t('premium.ai.unavailable', { reason: failureText(failure) })} />
+        )}
+        <Button
+          variant="tonal"
+          icon="manage-search"
+          label={t(signInAgain && !signedIn ? 'premium.account.login' : 'premium.ai.title')}
+          onPress={analyse}
+        />
+      </Card>
+    </Section>
   );
 }

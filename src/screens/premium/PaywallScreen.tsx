@@ -36,15 +36,12 @@ function Benefits(): ReactElement {
   );
 }
 
-function Price({ offer: { priceText: price, trialDays: days, simulated } }: { offer: Offer }): ReactElement {
+function Price({ offer: { priceText: price, trialDays: days } }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
-      <AppText variant="title">
-        {t(days > 0 ? 'premium.paywall.priceAfterTrial' : 'premium.paywall.price', { price, days })}
-      </AppText>
-      {simulated && <AppText tone="muted">{t('premium.paywall.noCharge')}</AppText>}
-    </Card>
+    <AppText variant="title" className="pb-1 text-center">
+      {t(days > 0 ? 'premium.paywall.priceAfterTrial' : 'premium.paywall.price', { price, days })}
+    </AppText>
   );
 }
 
@@ -74,11 +71,11 @@ export function PaywallScreen(): ReactElement {
       {isError && <Button label={t('common.retry')} onPress={() => refetch()} />}
       {offer && (
         <>
+          <Price offer={offer} />
           <Button
             label={t(offer.trialDays > 0 ? 'premium.paywall.startTrial' : 'premium.paywall.subscribe')}
             onPress={() => obtain('purchase')}
           />
-          <Button variant="plain" label={t('premium.paywall.restore')} onPress={() => obtain('restore')} />
         </>
       )}
     </>
@@ -92,9 +89,12 @@ export function PaywallScreen(): ReactElement {
       {entitlement && (subscribed || entitlement.trialEndsAt !== null) && (
         <Notice icon="star-outline" text={statusText(entitlement)} />
       )}
+      {offer?.simulated && <Notice text={t('premium.paywall.noCharge')} />}
       <Benefits />
-      {offer && !subscribed && <Price offer={offer} />}
       <AppText tone="muted">{t('premium.paywall.staysFree')}</AppText>
+      {!subscribed && (
+        <Button variant="tonal" label={t('premium.paywall.restore')} onPress={() => obtain('restore')} />
+      )}
     </Screen>
   );
 }
