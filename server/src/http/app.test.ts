@@ -45,6 +45,14 @@ serverTest('browsers are let in from listed origins, and in development from loo
   assert.ok(await letsIn(development.url, 'http://localhost:8081'));
   assert.ok(await letsIn(development.url, 'http://127.0.0.1:49152'));
   assert.ok(!(await letsIn(development.url, 'http://localhost.example')));
+
+  const preflight = await new Caller(development.url, '', {
+    Origin: 'http://localhost:8081',
+    'Access-Control-Request-Method': 'DELETE',
+    'Access-Control-Request-Headers': 'authorization',
+  }).send('OPTIONS', '/me');
+  assert.equal(preflight.headers.get('Access-Control-Allow-Headers'), 'authorization');
+  assert.match(preflight.headers.get('Access-Control-Allow-Methods') ?? '', /PUT.*DELETE/);
 });
 
 serverTest('the health check fails with the database, and the log has no message of it', async (world) => {
