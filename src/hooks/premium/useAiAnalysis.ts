@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { BACKEND_URL } from '../../config/backend';
-import { attachAiResult } from '../../db/aiResults';
 import { read, write } from '../../db/connection';
 import { selectSetting, upsertSettings } from '../../db/settings';
 import type { AiAnalysis, AiResult, Entitlement } from '../../domain/api/schemas';
@@ -8,7 +7,7 @@ import type { Scan } from '../../domain/scans/scan';
 import { i18n } from '../../i18n/i18n';
 import { backend } from '../../services/backend/backend';
 import { askToConfirm } from '../../stores/overlays';
-import { refresh } from '../../stores/queryClient';
+import { saveAiResult } from '../products/scans';
 import { useAppNavigation } from '../useAppNavigation';
 import { readAccount } from './account';
 import { callBackend, type BackendFailure, type Outcome } from './callBackend';
@@ -55,8 +54,7 @@ export function useAiAnalysis(scan: Scan): Attempt & { analyse: () => Promise<vo
     if (outcome.failure) return setLatest({ text, failure: outcome.failure });
     const result = { ...outcome.value, createdAt: Date.now() };
     setLatest({ text, result });
-    await write((db) => attachAiResult(db, scan, result));
-    await refresh('scans');
+    await saveAiResult(scan.id, text, result);
   };
 
   const attempt = latest?.text === text ? latest : undefined;
