@@ -9,9 +9,7 @@ const SHOP_BARCODE = '2112345002507';
 const product = knownProduct();
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-
-/** Takes as long as a person, whose next tap on the same button would not count as a double tap. */
-const goBack = (page: Page) => button(page, 'Back').click({ delay: 500 });
+const goBack = (page: Page) => button(page, 'Back').click();
 
 async function enterList(page: Page, text: string, name?: string) {
   await field(page, 'Ingredients').fill(text);

@@ -7,10 +7,10 @@ import { openScan, withAnswer, withList } from '../../domain/scans/scanLists';
 import { isReusedUnasked } from '../../domain/scans/teaching';
 import { newId } from '../../services/ids';
 import { orAfter } from '../../services/products/orAfter';
-import { lookUp, settlePending } from './lookups';
+import { lookUp } from './lookups';
 import { showWritten } from './scanCache';
 
-/** A slower lookup goes on behind Scan Result, where the user can already enter the list. */
+/** The pending queue takes over a slower lookup, behind Scan Result, where the user can already enter the list. */
 const WAIT_FOR_LOOKUP_MS = 250;
 
 /** Stores a scan of this barcode and gives its id: the taught list, else pending, the lookup's or not found. */
@@ -28,7 +28,5 @@ export async function scanBarcode({ key, kind }: Barcode): Promise<string> {
     return { scan: stored, taught: known };
   });
   showWritten({ scans: [scan], taught });
-  // If storing a late answer fails, the scan stays pending and is tried again.
-  if (scan.status === 'pending') settlePending(key, lookup).catch(() => undefined);
   return scan.id;
 }

@@ -20,19 +20,19 @@ async function settleAll(navigation: AppNavigation): Promise<void> {
   if (settledIds.length > 0) await tellSettled(settledIds, navigation);
 }
 
-/** Looks up the pending scans at launch, on reconnection and on return to the app, and tells the user. */
+/** Looks up the pending scans when one is added, at launch, on reconnection and on return to the app, and tells the user. */
 export function usePendingLookups(): void {
   const navigation = useAppNavigation();
   const isOnboarded = useSettings((settings) => settings.onboardedAt !== null);
-  const { data: anyPending } = useQuery({
-    queryKey: ['scans', 'pending', 'any'],
-    queryFn: async () => (await read(selectPendingScans)).length > 0,
+  const { data: lastQueuedAt } = useQuery({
+    queryKey: ['scans', 'pending', 'last'],
+    queryFn: async () => (await read(selectPendingScans)).at(-1)?.createdAt ?? null,
   });
 
   const startRound = useEffectEvent(() => void settleAll(navigation).catch(() => undefined));
 
   useEffect(() => {
-    if (!isOnboarded || !anyPending) return;
+    if (!isOnboarded || typeof lastQueuedAt !== 'number') return;
     startRound();
     const stopWatching = watchConnection((online) => online && startRound());
     const appState = AppState.addEventListener('change', (state) => state === 'active' && startRound());
@@ -42,5 +42,5 @@ export function usePendingLookups(): void {
       appState.remove();
       clearInterval(timer);
     };
-  }, [isOnboarded, anyPending]);
+  }, [isOnboarded, lastQueuedAt]);
 }

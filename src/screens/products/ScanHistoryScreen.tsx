@@ -19,6 +19,10 @@ import { HistoryRow } from './HistoryRow';
 const LIST_END = { paddingBottom: 148 };
 /** Otherwise a new or restored first row is put just above the top, out of sight. */
 const NO_ANCHORING = { disabled: true };
+/** Fills the screen in two passes of layout instead of five. */
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
+/** About one row beyond each edge. */
+const DRAW_DISTANCE = 100;
 
 export function ScanHistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -103,6 +107,8 @@ export function ScanHistoryScreen(): ReactElement {
               </View>
             }
             maintainVisibleContentPosition={NO_ANCHORING}
+            overrideProps={FIRST_DRAW}
+            drawDistance={DRAW_DISTANCE}
             contentContainerStyle={LIST_END}
             keyboardShouldPersistTaps="handled"
           />

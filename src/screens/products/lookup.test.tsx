@@ -11,8 +11,6 @@ import { aScan } from '../../testing/builders';
 import { setOnline } from '../../testing/networkStandIn';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
-jest.mock('expo-network', () => jest.requireActual('../../testing/networkStandIn'));
-
 const CODE: Barcode = { key: '09529999999993', kind: 'product' };
 const SOUP = { productName: 'Soup', ingredientsText: 'water, onion' };
 const aPendingScan = () =>
@@ -87,6 +85,8 @@ test('a slow lookup opens the scan without waiting, and fills it in', async () =
   expect(screen.getByRole('button', { name: 'Photograph the ingredient list' })).toBeTruthy();
   await answer();
   expect(await screen.findByTestId('verdict')).toBeTruthy();
+  expect(await screen.findByText('Soup was looked up, and has a verdict.')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
   expect(find).toHaveBeenCalledTimes(1);
 });
 

@@ -11,8 +11,6 @@ import { useOverlays } from '../../stores/overlays';
 import { aScan } from '../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
-jest.mock('expo-network', () => jest.requireActual('../../testing/networkStandIn'));
-
 const KEY = '09529999999993';
 const SHOP_KEY = '02112345002507';
 const DAY = 86_400_000;
