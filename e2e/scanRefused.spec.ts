@@ -1,6 +1,7 @@
 import { stringsIn } from '../src/i18n/strings';
 import { button, startApp, verdictBadge } from './support/app';
 import { test } from './support/camera';
+import { knownProduct } from './support/products';
 import { field, typeBarcode, typeIngredients } from './support/scanning';
 import { expect } from './support/test';
 
@@ -27,8 +28,8 @@ test('acceptance 1: Scan asks for the camera, and a refusal leaves the settings 
   await button(page, scan.camera.settings).click();
   await expect(page.getByText(scan.camera.settingsByHand)).toBeVisible();
 
-  await typeBarcode(page, '9 520001-000010');
-  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable');
+  await typeBarcode(page, knownProduct().barcode);
+  await expect(verdictBadge(page)).toContainText(knownProduct().verdict);
   await button(page, common.back).click();
   await typeIngredients(page, 'garlic, salt');
   await expect(verdictBadge(page)).toHaveAccessibleName('Probably not suitable');

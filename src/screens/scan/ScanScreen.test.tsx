@@ -8,6 +8,7 @@ import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../t
 import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
 jest.mock('expo-camera', () => jest.requireActual('../../testing/cameraStandIn'));
+jest.mock('expo-network', () => jest.requireActual('../../testing/networkStandIn'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => undefined), ImpactFeedbackStyle: {} }));
 
