@@ -4,6 +4,8 @@ import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/fra
 
 /** Where `scripts/web/servedFiles.ts` puts the decoder. */
 const DECODER_PATH = '/barcodes/zxing_reader.wasm';
+/** A blurred code that is held still can be misread alike in every picture, but seldom at two sizes. */
+const CHECK_SCALES = [0.75, 1.3];
 
 /** The part of the picture that the video element shows, at the camera's resolution. */
 function shownPicture(video: HTMLVideoElement): OffscreenCanvas {
@@ -42,14 +44,30 @@ function decoder(): Promise<BarcodeDetector> {
   return loading;
 }
 
+async function readsAtAnotherSize(
+  zxing: BarcodeDetector,
+  picture: OffscreenCanvas,
+  digits: string,
+): Promise<boolean> {
+  for (const scale of CHECK_SCALES) {
+    const copy = new OffscreenCanvas(picture.width * scale, picture.height * scale);
+    copy.getContext('2d', { willReadFrequently: true })?.drawImage(picture, 0, 0, copy.width, copy.height);
+    if ((await zxing.detect(copy)).some(({ rawValue }) => rawValue === digits)) return true;
+  }
+  return false;
+}
+
 /** Rejects when the decoder can't be loaded. */
 export async function barcodesIn(video: HTMLVideoElement): Promise<Sighting[]> {
   const zxing = await decoder();
   if (video.videoWidth * video.clientWidth * video.clientHeight === 0) return [];
-  const canvas = shownPicture(video);
-  const scale = video.clientWidth / canvas.width;
-  return (await zxing.detect(canvas)).map(({ rawValue, boundingBox: { x, y, width, height } }) => ({
-    data: rawValue,
-    bounds: { x: x * scale, y: y * scale, width: width * scale, height: height * scale },
-  }));
+  const picture = shownPicture(video);
+  const scale = video.clientWidth / picture.width;
+  const sightings: Sighting[] = [];
+  for (const { rawValue: data, boundingBox } of await zxing.detect(picture)) {
+    const { x, y, width, height } = boundingBox;
+    const bounds = { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
+    if (await readsAtAnotherSize(zxing, picture, data)) sightings.push({ data, bounds });
+  }
+  return sightings;
 }
