@@ -1,7 +1,8 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLeave } from '../hooks/useLeave';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
@@ -15,17 +16,12 @@ interface ScreenProps extends Omit<PageProps, 'header'> {
 /** A page with its title, and a way back unless it is a tab. */
 export function Screen({ title, actions, ...page }: ScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const isTab = useNavigationState((state) => state.type === 'tab');
-
-  // A second tap lands while the screen slides away, and must not close the one below.
-  const goBack = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
 
   const header = (
     <View className="min-h-16 flex-row items-center gap-1 py-2">
-      {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} className="-ml-3" />}
+      {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} className="-ml-3" />}
       <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
         {title}
       </AppText>

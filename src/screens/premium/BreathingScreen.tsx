@@ -13,7 +13,7 @@ import { usePremiumGate } from '../../hooks/premium/subscription';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BreathingGuide } from './BreathingGuide';
-import { useLeave } from './useLeave';
+import { useLeave } from '../../hooks/useLeave';
 
 function Finished(): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { DAILY_ANALYSES } from '../../domain/api/schemas';
 import { obtainPremium, useCurrentEntitlement, useOffer, type Offer } from '../../hooks/premium/subscription';
 import { showMessage } from '../../stores/overlays';
-import { useLeave } from './useLeave';
+import { useLeave } from '../../hooks/useLeave';
 import { useStatusText } from './useStatusText';
 
 const BENEFITS = [

@@ -22,7 +22,7 @@ import type { BackendFailure } from '../../hooks/premium/callBackend';
 import { reportFailedSave } from '../../hooks/useGuardedAction';
 import { showMessage } from '../../stores/overlays';
 import { useFailureText } from './useFailureText';
-import { useLeave } from './useLeave';
+import { useLeave } from '../../hooks/useLeave';
 
 const WAYS = ['login', 'register'] as const;
 const LENGTHS = { least: MIN_PASSWORD_LENGTH, most: MAX_PASSWORD_LENGTH };

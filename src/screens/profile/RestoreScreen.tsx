@@ -8,7 +8,7 @@ import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import type { Backup } from '../../domain/backup/backupFile';
 import { useRestore } from '../../hooks/data/useRestore';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLeave } from '../../hooks/useLeave';
 import { i18n } from '../../i18n/i18n';
 import { useFormats } from '../../i18n/useFormats';
 import { askToConfirm, showMessage } from '../../stores/overlays';
@@ -43,7 +43,7 @@ function BackupContents({ backup }: { backup: Backup }): ReactElement {
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const leave = useLeave();
   const { backup, refusal, choose, restore } = useRestore();
   const isNewPhone = useSettings((settings) => settings.onboardedAt === null);
 
@@ -56,7 +56,7 @@ export function RestoreScreen(): ReactElement {
     const confirmed = isNewPhone || (await askToConfirm(question));
     if (!confirmed || !(await restore(checked))) return;
     showMessage({ text: t('profile.restore.done', { lng: checked.language ?? i18n.language }) });
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   };
 
   const footer = (

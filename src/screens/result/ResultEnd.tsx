@@ -4,15 +4,15 @@ import { Button } from '../../components/Button';
 import { Disclaimer } from '../../components/Disclaimer';
 import type { Scan } from '../../domain/scans/scan';
 import { removeScan } from '../../hooks/products/scans';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLeave } from '../../hooks/useLeave';
 
 export function ResultEnd({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const leave = useLeave();
 
   const remove = async (): Promise<void> => {
     await removeScan(scan);
-    navigation.goBack();
+    leave();
   };
 
   return (

@@ -1,6 +1,6 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from './useAppNavigation';
 
-/** Goes back after slow work, unless the user has left this screen in the meantime. */
+/** Goes back, unless this screen has been left already: by a first tap, or during slow work. */
 export function useLeave(): () => void {
   const navigation = useAppNavigation();
   return () => {
