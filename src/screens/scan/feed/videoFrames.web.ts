@@ -1,4 +1,4 @@
-import type { BarcodeDetector } from 'barcode-detector/ponyfill';
+import type { BarcodeDetector, DetectedBarcode } from 'barcode-detector/ponyfill';
 import type { Sighting } from '../../../domain/barcodes/BarcodeReader';
 import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/framing';
 
@@ -6,6 +6,8 @@ import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/fra
 const DECODER_PATH = '/barcodes/zxing_reader.wasm';
 /** A blurred code that is held still can be misread alike in every picture, but seldom at two sizes. */
 const CHECK_SCALES = [0.75, 1.3];
+/** The blank that a decoder needs around the bars, as a share of their length. */
+const QUIET_ZONE = 0.1;
 
 /** The part of the picture that the video element shows, at the camera's resolution. */
 function shownPicture(video: HTMLVideoElement): OffscreenCanvas {
@@ -44,15 +46,19 @@ function decoder(): Promise<BarcodeDetector> {
   return loading;
 }
 
-async function readsAtAnotherSize(
+async function readsInCloseUp(
   zxing: BarcodeDetector,
   picture: OffscreenCanvas,
-  digits: string,
+  { rawValue, boundingBox: code }: DetectedBarcode,
 ): Promise<boolean> {
+  const margin = Math.max(code.width, code.height) * QUIET_ZONE;
+  const [width, height] = [code.width + 2 * margin, code.height + 2 * margin];
   for (const scale of CHECK_SCALES) {
-    const copy = new OffscreenCanvas(picture.width * scale, picture.height * scale);
-    copy.getContext('2d', { willReadFrequently: true })?.drawImage(picture, 0, 0, copy.width, copy.height);
-    if ((await zxing.detect(copy)).some(({ rawValue }) => rawValue === digits)) return true;
+    const closeUp = new OffscreenCanvas(width * scale, height * scale);
+    const pen = closeUp.getContext('2d', { willReadFrequently: true });
+    pen?.scale(scale, scale);
+    pen?.drawImage(picture, margin - code.x, margin - code.y);
+    if ((await zxing.detect(closeUp)).some((found) => found.rawValue === rawValue)) return true;
   }
   return false;
 }
@@ -64,10 +70,10 @@ export async function barcodesIn(video: HTMLVideoElement): Promise<Sighting[]> {
   const picture = shownPicture(video);
   const scale = video.clientWidth / picture.width;
   const sightings: Sighting[] = [];
-  for (const { rawValue: data, boundingBox } of await zxing.detect(picture)) {
-    const { x, y, width, height } = boundingBox;
+  for (const code of await zxing.detect(picture)) {
+    const { x, y, width, height } = code.boundingBox;
     const bounds = { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
-    if (await readsAtAnotherSize(zxing, picture, data)) sightings.push({ data, bounds });
+    if (await readsInCloseUp(zxing, picture, code)) sightings.push({ data: code.rawValue, bounds });
   }
   return sightings;
 }
