@@ -29,7 +29,6 @@ export const scan = defineStrings({
       outsideFrame: 'Move the barcode into the frame',
       held: 'You just scanned this product',
       again: 'Scan it again',
-      lookingUp: 'Looking it up',
       noDecoder: "The barcode reader couldn't be loaded. Check your connection, or type the digits.",
     },
     photo: {
@@ -96,7 +95,6 @@ export const scan = defineStrings({
       outsideFrame: 'Schuif de code in het kader',
       held: 'Dit heb je net gescand',
       again: 'Opnieuw scannen',
-      lookingUp: 'Bezig met opzoeken',
       noDecoder:
         'De streepjescodelezer kon niet worden geladen. Controleer je verbinding, of typ de cijfers.',
     },

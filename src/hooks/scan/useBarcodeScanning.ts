@@ -13,7 +13,6 @@ const REMARK_MS = 2500;
 export interface BarcodeScanning {
   /** A code in view that opens nothing by itself. */
   remark: Reading | null;
-  isLookingUp: boolean;
   /** Call when the camera starts looking for barcodes. */
   resume: () => void;
   onSighting: (sighting: Sighting, view: Size) => void;
@@ -25,7 +24,6 @@ export function useBarcodeScanning(): BarcodeScanning {
   const navigation = useAppNavigation();
   const [reader] = useState(() => new BarcodeReader());
   const [remark, setRemark] = useState<Reading | null>(null);
-  const [isLookingUp, setLookingUp] = useState(false);
   // The camera reports again before React has rendered.
   const busy = useRef(false);
   const remarkTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -33,7 +31,6 @@ export function useBarcodeScanning(): BarcodeScanning {
 
   const open = async (barcode: Barcode): Promise<void> => {
     busy.current = true;
-    setLookingUp(true);
     setRemark(null);
     try {
       const scanId = await scanBarcode(barcode);
@@ -42,7 +39,6 @@ export function useBarcodeScanning(): BarcodeScanning {
     } finally {
       reader.hold(barcode.key, performance.now());
       busy.current = false;
-      setLookingUp(false);
     }
   };
 
@@ -64,5 +60,5 @@ export function useBarcodeScanning(): BarcodeScanning {
     else showRemark(reading);
   };
 
-  return { remark, isLookingUp, resume: () => reader.resume(performance.now()), onSighting, open };
+  return { remark, resume: () => reader.resume(performance.now()), onSighting, open };
 }

@@ -19,9 +19,8 @@ function AimingHint(): ReactElement {
   return <CameraHint text={t(isSlow ? 'scan.barcode.tip' : 'scan.barcode.aim')} />;
 }
 
-function Hint({ remark, isLookingUp }: BarcodeScanning): ReactElement {
+function Hint({ remark }: Pick<BarcodeScanning, 'remark'>): ReactElement {
   const { t } = useTranslation();
-  if (isLookingUp) return <CameraHint icon="search" text={t('scan.barcode.lookingUp')} />;
   if (!remark) return <AimingHint />;
   const { outcome, barcode } = remark;
   if (outcome === 'outsideFrame')
@@ -42,7 +41,7 @@ export function BarcodeGuide({
   const { remark, open } = scanning;
   return (
     <>
-      <Hint {...scanning} />
+      <Hint remark={remark} />
       <View className="absolute bottom-4 left-4 right-20 items-start">
         {remark?.outcome === 'held' && hasIngredients(remark.barcode.kind) ? (
           <Button icon="refresh" label={t('scan.barcode.again')} onPress={() => open(remark.barcode)} />
