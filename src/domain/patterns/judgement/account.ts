@@ -12,8 +12,10 @@ export interface Account {
   /** The log of the Bayes factor for one more term. */
   logGainFrom(term: Series): number;
   including(terms: readonly Series[]): Sliced<Account>;
-  /** What this account leaves unexplained, under the kind of spell that fits best once `term` is in. */
-  unexplained(term?: Series): Series;
+  /** What this account leaves unexplained, under the likeliest kind of spell. */
+  unexplained(): Series;
+  /** The same in two readings: with the spells that fit best once `term` is in, and with hardly any. */
+  unexplainedBefore(term: Series): Series[];
 }
 
 function averageOf(all: readonly Regression[], observationCount: number): Account {
@@ -33,9 +35,10 @@ function averageOf(all: readonly Regression[], observationCount: number): Accoun
       }
       return averageOf(extended, observationCount);
     },
-    unexplained(term) {
-      const evidence = term ? evidenceWith(term) : [0];
-      return likeliest[evidence.indexOf(Math.max(...evidence))]!.unexplained();
+    unexplained: likeliest[0]!.unexplained,
+    unexplainedBefore(term) {
+      const evidence = evidenceWith(term);
+      return [likeliest[evidence.indexOf(Math.max(...evidence))]!.unexplained(), all[0]!.unexplained()];
     },
   };
 }

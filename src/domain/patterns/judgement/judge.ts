@@ -4,15 +4,13 @@ import { MIN_LOGGED_DAYS, type PatternSubject } from '../findings';
 import type { Sliced } from '../slices';
 import type { Timeline } from '../timeline';
 import { accountFor } from './account';
-import { backgroundTerms, stressTerm, weekdayDoses } from './background';
+import { backgroundTerms, rivalExplanations, stressTerm } from './background';
 import { findCompanions } from './companions';
 import { listObservations, listSittings } from './occasions';
 import { searchExplanations } from './search';
 import { listSuspects } from './suspects';
-import { standingOutIn } from './verdicts';
+import { pickStandingOut } from './verdicts';
 
-/** Weekdays compete with the foods, so that a fixed weekly menu is not blamed for bad Mondays. */
-const WEEKDAY_PRIOR_ODDS = 0.02;
 const LEAST_STRESS_BAYES_FACTOR = 5;
 
 export interface SubjectJudgement {
@@ -37,18 +35,14 @@ export function* judge({ meals, symptoms, stress }: Timeline, dishOf: DishOf): S
 
   const background = yield* accountFor(observations, backgroundTerms(observations, sittings));
   const stressLevels = stressTerm(observations, stress);
-  const weekdays = weekdayDoses(observations).map((doses) => ({ doses, priorOdds: WEEKDAY_PRIOR_ODDS }));
   const contests = yield* searchExplanations(
-    [...suspects, ...weekdays],
+    [...suspects, ...rivalExplanations(observations, sittings)],
+    companions,
     yield* background.including([stressLevels]),
     observations.length,
   );
 
-  const standingOut = new Set<unknown>();
-  for (const contest of contests) {
-    for (const suspect of standingOutIn(contest, companions, sittings)) standingOut.add(suspect);
-    yield;
-  }
+  const standingOut = yield* pickStandingOut(contests, companions, sittings);
   const withoutStress = yield* background.including(contests.map(({ leads }) => leads[0].term));
   return {
     subjects: suspects.map((suspect) => ({

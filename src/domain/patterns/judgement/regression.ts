@@ -11,7 +11,6 @@ const LEAST_SQUARED_NOISE = 1;
  * prior of its coefficient is normal with the spread of the noise.
  */
 export interface Regression {
-  spells: SpellFilter;
   /** The log of the marginal likelihood, up to a constant. */
   logEvidence: number;
   /** The log of the Bayes factor for one more term, which can only raise symptoms. */
@@ -22,17 +21,22 @@ export interface Regression {
 }
 
 /** A series' surprises, and its row in the Cholesky factor of the terms' products. */
-interface Projection {
+interface Placement {
   surprises: Series;
   coordinates: number[];
+}
+
+interface Projection extends Placement {
   /** The squared length of the part that the terms don't cover. */
   remainder: number;
+  /** That part's product with the same part of the symptoms. */
+  agreement: number;
 }
 
 /** The standard normal distribution function, to within 0.01. */
 const logChanceAboveZero = (z: number): number => -Math.log1p(Math.exp(-1.7 * Math.max(z, -100)));
 
-const productOfRemainders = (a: Projection, b: Projection): number =>
+const productOfRemainders = (a: Placement, b: Placement): number =>
   dot(a.surprises, b.surprises) - dot(a.coordinates, b.coordinates);
 
 export function regress(symptoms: Series, background: readonly Series[], spells: SpellFilter): Regression {
@@ -46,13 +50,22 @@ export function regress(symptoms: Series, background: readonly Series[], spells:
   });
   const factor = new CholeskyDecomposition(products).lowerTriangularMatrix.to2DArray();
 
-  const projectOnBackground = memoised((series: Series): Projection => {
+  function place(series: Series): Placement {
     const surprises = spells.surprises(series);
     const coordinates: number[] = [];
     factor.forEach((row, index) => {
       coordinates.push((dot(columns[index]!, surprises) - dot(coordinates, row)) / row[index]!);
     });
-    return { surprises, coordinates, remainder: dot(surprises, surprises) - dot(coordinates, coordinates) };
+    return { surprises, coordinates };
+  }
+  const placedSymptoms = place(symptoms);
+  const projectOnBackground = memoised((series: Series): Projection => {
+    const placed = series === symptoms ? placedSymptoms : place(series);
+    return {
+      ...placed,
+      remainder: productOfRemainders(placed, placed),
+      agreement: productOfRemainders(placed, placedSymptoms),
+    };
   });
 
   function fit(
@@ -68,19 +81,17 @@ export function regress(symptoms: Series, background: readonly Series[], spells:
       spells.logDeterminant,
     );
     return {
-      spells,
       logEvidence: -(logDeterminant + count * Math.log(noise)) / 2,
       logGainFrom(term) {
-        const added = project(term);
-        const precision = added.remainder + 1;
-        const agreement = productOfRemainders(added, target);
+        const { remainder, agreement } = project(term);
+        const precision = remainder + 1;
         const noiseLeft = noise - agreement ** 2 / precision;
         const z = agreement / Math.sqrt((precision * noiseLeft) / count);
         return (
           (count * Math.log(noise / noiseLeft) - Math.log(precision)) / 2 + Math.LN2 + logChanceAboveZero(z)
         );
       },
-      including(term) {
+      including: memoised((term: Series) => {
         const added = project(term);
         const pivot = Math.sqrt(added.remainder + 1);
         const projectFurther = memoised((series: Series): Projection => {
@@ -90,10 +101,11 @@ export function regress(symptoms: Series, background: readonly Series[], spells:
             surprises: before.surprises,
             coordinates: [...before.coordinates, coordinate],
             remainder: before.remainder - coordinate ** 2,
+            agreement: before.agreement - (coordinate * added.agreement) / pivot,
           };
         });
         return fit([...terms, added.surprises], [...rows, [...added.coordinates, pivot]], projectFurther);
-      },
+      }),
       unexplained() {
         const coefficients = target.coordinates.slice();
         const residuals = target.surprises.slice();

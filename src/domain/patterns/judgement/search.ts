@@ -8,6 +8,8 @@ const MOST_EXPLANATIONS = 4;
 const SHORTLIST_LENGTH = 8;
 /** The prior spread of a reaction's height, in standard deviations of the noise. */
 const REACTION_SIZE = 2;
+/** A gut that clearly reacts to one thing is likelier to react to another. */
+const FURTHER_TRIGGER = { afterLogOdds: 1.5, boost: 2.5 };
 
 /** Something that might explain symptoms. */
 export interface Candidate {
@@ -60,6 +62,7 @@ function* shortlist(candidates: readonly Candidate[], unexplained: Series): Slic
 /** Adds the likeliest explanation to the account for as long as there is one, and says how each was won. */
 export function* searchExplanations(
   candidates: readonly Candidate[],
+  companions: ReadonlyMap<Candidate, readonly Candidate[]>,
   background: Account,
   observationCount: number,
 ): Sliced<Contest[]> {
@@ -70,20 +73,28 @@ export function* searchExplanations(
   function* contestBeside(others: readonly Contest[]): Sliced<Contest | null> {
     const taken = others.map(({ leads }) => leads[0]);
     const account = yield* background.including(taken.map(({ term }) => term));
-    const open = candidates.filter((candidate) => !taken.some((lead) => lead.candidate === candidate));
+    // A companion would only split the evidence for what is already in.
+    const spokenFor = taken.flatMap(({ candidate }) => [candidate, ...(companions.get(candidate) ?? [])]);
+    const open = candidates.filter((candidate) => !spokenFor.includes(candidate));
+    const boost = taken.some(({ logOdds }) => logOdds > FURTHER_TRIGGER.afterLogOdds)
+      ? FURTHER_TRIGGER.boost
+      : 1;
 
     const leads: Lead[] = [];
     for (const candidate of yield* shortlist(open, account.unexplained())) {
       const terms = termsOf(candidate);
-      const logs = terms.map((term, course) => account.logGainFrom(term) + Math.log(COURSES[course]!.chance));
+      const logs: number[] = [];
+      for (const { chance } of COURSES) {
+        logs.push(account.logGainFrom(terms[logs.length]!) + Math.log(chance));
+        yield;
+      }
       const course = logs.indexOf(Math.max(...logs));
       leads.push({
         candidate,
-        logOdds: logOfSum(logs) + Math.log(candidate.priorOdds),
+        logOdds: logOfSum(logs) + Math.log(candidate.priorOdds * boost),
         course,
         term: terms[course]!,
       });
-      yield;
     }
     const [best, ...rest] = leads.sort((a, b) => b.logOdds - a.logOdds);
     return best && best.logOdds > 0 ? { leads: [best, ...rest], account } : null;
@@ -95,11 +106,14 @@ export function* searchExplanations(
     if (!contest) break;
     contests.push(contest);
   }
-  // An early pick may only have stood in for later ones, so each must win its place again.
-  for (let left = contests.length > 1 ? contests.length : 0; left > 0; left -= 1) {
+  // An early pick may only have stood in for later ones, so each must win its place again. If one can't,
+  // the rest were judged beside it, and start over.
+  let unconfirmed = contests.length > 1 ? contests.length : 0;
+  while (unconfirmed > 0) {
     contests.shift();
     const contest = yield* contestBeside(contests);
     if (contest) contests.push(contest);
+    unconfirmed = contest ? unconfirmed - 1 : contests.length;
   }
   return contests;
 }

@@ -8,7 +8,16 @@ export const meanOf = (values: readonly number[]): number =>
 
 export function dot(a: Series, b: Series): number {
   let sum = 0;
-  for (let index = 0, end = a.length; index < end; index += 1) sum += a[index]! * b[index]!;
+  let index = 0;
+  // Four at a time: a phone interprets this loop, and spends most of the analysis in it.
+  for (const end = a.length - 3; index < end; index += 4) {
+    sum +=
+      a[index]! * b[index]! +
+      a[index + 1]! * b[index + 1]! +
+      a[index + 2]! * b[index + 2]! +
+      a[index + 3]! * b[index + 3]!;
+  }
+  for (; index < a.length; index += 1) sum += a[index]! * b[index]!;
   return sum;
 }
 
@@ -21,4 +30,10 @@ export function centred(series: Series, scale: number = 1): Series {
 export function logOfSum(logs: readonly number[]): number {
   const largest = Math.max(...logs);
   return largest + Math.log(logs.reduce((sum, value) => sum + Math.exp(value - largest), 0));
+}
+
+/** The skewness of values around zero: positive when the largest are the high ones. */
+export function skewOf(series: Series): number {
+  const variance = dot(series, series) / series.length;
+  return variance > 0 ? meanOf(series.map((value) => value ** 3)) / variance ** 1.5 : 0;
 }

@@ -7,6 +7,7 @@ interface SpellKind {
   days: number;
 }
 
+/** The faintest comes first. */
 export const SPELL_KINDS: readonly SpellKind[] = [
   { share: 0.1, days: 2 },
   ...[0.35, 0.6, 0.85].flatMap((share) => [0.4, 1.5, 6].map((days) => ({ share, days }))),
