@@ -85,7 +85,6 @@ export const insights = defineStrings({
       title: 'What this is based on',
       followUps: 'Meals with a follow-up: {{followedUp}} of {{total}}',
       followUpsText: 'A meal counts when you log how you feel 2 to 24 hours later.',
-      fewGoodMoments: 'Few good moments were logged',
       unknownGroups: 'Meals with unknown ingredients: {{unknown}} of {{total}}',
       unknownGroupsText: 'They count by their name only. Add onion, wheat or milk to a meal when you know.',
       seldom: 'Not enough meals to tell',
@@ -211,7 +210,6 @@ export const insights = defineStrings({
       title: 'Waar dit op gebaseerd is',
       followUps: 'Maaltijden met een score erna: {{followedUp}} van de {{total}}',
       followUpsText: 'Een maaltijd telt mee als je 2 tot 24 uur later noteert hoe je je voelt.',
-      fewGoodMoments: 'Er zijn weinig goede momenten genoteerd',
       unknownGroups: 'Maaltijden met onbekende ingrediënten: {{unknown}} van de {{total}}',
       unknownGroupsText:
         'Die tellen alleen mee op naam. Voeg ui, tarwe of melk aan een maaltijd toe als je het weet.',

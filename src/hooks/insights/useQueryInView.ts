@@ -15,5 +15,7 @@ export function useQueryInView<Data>(options: UseQueryOptions<Data>): QueryInVie
     // Comparing the old result with the new would cost more than drawing it.
     structuralSharing: false,
   });
-  return { data: useDeferredValue(data, undefined), isError, refetch };
+  // Starting from null lets a screen open first, also when its data is cached.
+  const deferred = useDeferredValue<Data | null>(data ?? null, null);
+  return { data: deferred ?? undefined, isError, refetch };
 }

@@ -10,7 +10,7 @@ import { Fact } from './Fact';
 export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElement {
   const { t } = useTranslation();
   const { list } = useFormats();
-  const { mealCounts, seldomEatenGroups, tooFewGoodMoments, patterns } = findings;
+  const { mealCounts, seldomEatenGroups } = findings;
   const { total, followedUp, unknownGroups } = mealCounts;
 
   return (
@@ -21,14 +21,6 @@ export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElem
           title={t('insights.basis.followUps', { followedUp, total })}
           text={t('insights.basis.followUpsText')}
         />
-        {/* When nothing stands out, Insights opens with this. */}
-        {tooFewGoodMoments && patterns.some(({ standsOut }) => standsOut) && (
-          <Fact
-            icon="sentiment-satisfied"
-            title={t('insights.basis.fewGoodMoments')}
-            text={t('insights.nothing.fewGoodMoments.text')}
-          />
-        )}
         {unknownGroups > 0 && (
           <Fact
             icon="help-outline"

@@ -19,7 +19,6 @@ function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[]
   return sentences(
     findings.baseline !== null && t('summary.inShort.mean', { mean: number(findings.baseline, 1) }),
     findings.enoughData ? aboutFood : t('summary.inShort.tooFewDays'),
-    findings.tooFewGoodMoments && t('summary.inShort.fewGoodMoments'),
     findings.stressGoesWithSymptoms && t('summary.inShort.stress'),
   );
 }
