@@ -129,6 +129,40 @@ test('a diary of bad moments only is told that it cannot tell', async ({ page })
   await expect(page.getByText(/too few meals with fructose, lactose, GOS/)).toBeVisible();
 });
 
+test('a dish is not put down to chance when its group stands out', async ({ page }) => {
+  const onionMeal = (back: number) => typedMeal(back > 6 ? 'Onion soup' : 'Onion tart with rice');
+  const entries = onionDiary({
+    days: 14,
+    onionMeal: (back) => ({ ...onionMeal(back), groups: ['fructans'] }),
+  });
+  await openInsights(page, { data: { entries } });
+  await expect(fructans(page)).toHaveAccessibleName(/Stands out/);
+  await expect(button(page, /^Onion soup, Could be chance/)).toContainText(
+    'Holds fructans, which may explain',
+  );
+});
+
+test('groups that always come together are said to be inseparable', async ({ page }) => {
+  await openInsights(page, { data: { entries: onionDiary({ onionMeal: () => typedMeal('Apple') }) } });
+  await expect(button(page, /^Fructose, Stands out/)).toContainText(
+    /together with .*sorbitol.*can't tell them apart/,
+  );
+});
+
+test('symptoms that follow stress and not food are told so', async ({ page }) => {
+  const entries = Array.from({ length: 28 }, (_, day) => {
+    const stressLevel = (day * 4) % 9;
+    return [
+      aMeal({ ...daysAgo(day + 1, 12), ...typedMeal(day % 2 ? 'Onion soup' : 'Rice') }),
+      aStress({ ...daysAgo(day + 1, 14), stressLevel }),
+      aSymptom({ ...daysAgo(day + 1, 17), pain: stressLevel, gas: day % 3 }),
+    ];
+  }).flat();
+  await openInsights(page, { data: { entries } });
+  await expect(page.getByText('Nothing stands out')).toBeVisible();
+  await expect(page.getByText('Stress goes with your symptoms')).toBeVisible();
+});
+
 test('the example changes nothing, and leads to nothing of the user', async ({ page }) => {
   await openInsights(page);
   await expect(page.getByText('0 of 7 days so far')).toBeVisible();

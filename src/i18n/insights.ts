@@ -18,7 +18,7 @@ export const insights = defineStrings({
     onlyLinks: 'Possible links',
     tierNotes: {
       standsOut: 'A link is not proof. Talk it over with a dietitian before you leave out a food.',
-      couldBeChance: 'These could be chance, so they are no reason to leave out a food.',
+      couldBeChance: 'These could be chance, so on their own they are no reason to leave out a food.',
       noLink: 'Your diary shows no link with these so far. That can change as it grows.',
     },
     nothing: {
@@ -56,10 +56,11 @@ export const insights = defineStrings({
       groupStandsOut: 'You tended to have more symptoms after meals with {{name}}.',
       dishStandsOut: 'You tended to have more symptoms after this meal.',
       more: 'More symptoms than after other meals, but that may be chance.',
+      explainedByGroup: 'Holds {{groups}}, which may explain the link.',
       same: 'About the same symptoms as after other meals.',
       fewer: 'Fewer symptoms than after other meals.',
       inEveryMeal: 'There are no other meals to compare with.',
-      mostlyFrom: 'In your diary mostly from {{foods}}.',
+      mostlyFrom: 'Mostly from {{foods}}.',
       inseparable: "Nearly always eaten together with {{others}}, so the diary can't tell them apart.",
     },
     liftNote:
@@ -87,6 +88,8 @@ export const insights = defineStrings({
       followUpsText: 'A meal counts when you log how you feel 2 to 24 hours later.',
       unknownGroups: 'Meals with unknown ingredients: {{unknown}} of {{total}}',
       unknownGroupsText: 'They count by their name only. Add onion, wheat or milk to a meal when you know.',
+      recent: 'What stands out is about the last {{days}} days',
+      recentText: 'Lift and the number of meals cover your whole diary.',
       seldom: 'Not enough meals to tell',
       seldomText: 'Your diary has too few meals with {{groups}} to say anything either way.',
     },
@@ -94,7 +97,7 @@ export const insights = defineStrings({
       gone: 'This pattern is no longer in your diary',
       judgement: {
         standsOut: 'That is more than chance would explain, also allowing for stress and the time of day.',
-        couldBeChance: 'Many foods reach this lift by chance. It is no reason to leave this one out.',
+        couldBeChance: 'Lift is often high by chance. On its own it is no reason to leave out a food.',
         noLink: 'Your diary shows no link so far. That can change as it grows.',
       },
       comparison: 'Symptoms afterwards',
@@ -139,7 +142,7 @@ export const insights = defineStrings({
     onlyLinks: 'Mogelijke verbanden',
     tierNotes: {
       standsOut: 'Een verband is geen bewijs. Overleg met een diëtist voordat je iets laat staan.',
-      couldBeChance: 'Dit kan toeval zijn, en is dus geen reden om iets te laten staan.',
+      couldBeChance: 'Dit kan toeval zijn, en is op zichzelf dus geen reden om iets te laten staan.',
       noLink: 'Hiermee laat je dagboek tot nu toe geen verband zien. Dat kan veranderen als het groeit.',
     },
     nothing: {
@@ -177,10 +180,11 @@ export const insights = defineStrings({
       groupStandsOut: 'Na maaltijden met {{name}} had je vaak meer klachten.',
       dishStandsOut: 'Na deze maaltijd had je vaak meer klachten.',
       more: 'Meer klachten dan na andere maaltijden, maar dat kan toeval zijn.',
+      explainedByGroup: 'Bevat {{groups}}, wat het verband kan verklaren.',
       same: 'Ongeveer evenveel klachten als na andere maaltijden.',
       fewer: 'Minder klachten dan na andere maaltijden.',
       inEveryMeal: 'Er zijn geen andere maaltijden om mee te vergelijken.',
-      mostlyFrom: 'In je dagboek vooral uit {{foods}}.',
+      mostlyFrom: 'Vooral uit {{foods}}.',
       inseparable:
         'Bijna altijd samen gegeten met {{others}}, dus het dagboek kan ze niet uit elkaar houden.',
     },
@@ -213,6 +217,8 @@ export const insights = defineStrings({
       unknownGroups: 'Maaltijden met onbekende ingrediënten: {{unknown}} van de {{total}}',
       unknownGroupsText:
         'Die tellen alleen mee op naam. Voeg ui, tarwe of melk aan een maaltijd toe als je het weet.',
+      recent: 'Wat opvalt, gaat over de laatste {{days}} dagen',
+      recentText: 'De lift en het aantal maaltijden gaan over je hele dagboek.',
       seldom: 'Te weinig maaltijden om iets te zeggen',
       seldomText: 'Je dagboek heeft te weinig maaltijden met {{groups}} om daar iets over te zeggen.',
     },
@@ -220,7 +226,8 @@ export const insights = defineStrings({
       gone: 'Dit patroon staat niet meer in je dagboek',
       judgement: {
         standsOut: 'Dat is meer dan toeval kan verklaren, ook als stress en het tijdstip meetellen.',
-        couldBeChance: 'Veel voeding haalt deze lift door toeval. Het is geen reden om dit te laten staan.',
+        couldBeChance:
+          'De lift is vaak door toeval hoog. Op zichzelf is dat geen reden om iets te laten staan.',
         noLink: 'Je dagboek laat tot nu toe geen verband zien. Dat kan veranderen als het groeit.',
       },
       comparison: 'Klachten erna',

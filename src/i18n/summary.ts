@@ -26,7 +26,7 @@ export const summary = defineStrings({
     unknownGroups: 'Meals with unknown ingredients: {{unknown}}.',
     inShort: {
       mean: 'The symptom score was {{mean}} out of 40 on average.',
-      standsOut: 'Followed by more symptoms than chance would explain: {{names}}.',
+      standsOut: 'After {{names}} there were more symptoms than chance would explain.',
       nothing: {
         chance: 'No food stands out: the differences could be chance.',
         noSymptoms: 'No symptoms were logged.',
@@ -69,7 +69,8 @@ export const summary = defineStrings({
     notes: { title: 'Notes', when: 'Logged', text: 'Note' },
     diary: {
       title: 'Diary, day by day',
-      note: 'Meals with their FODMAP groups: (?) unknown, (–) none found; a ? after a group means doubtful. Symptoms as the score, then bloating / pain / gas / urgency.',
+      note: 'Meals with their FODMAP groups: (?) unknown, (–) none found; a ? after a group means doubtful.',
+      symptoms: 'Symptom score (bloating / pain / gas / urgency)',
       meals: 'Meals',
       stoolForm: 'Bristol {{form}}',
       nothing: 'Nothing logged',
@@ -101,7 +102,7 @@ export const summary = defineStrings({
     unknownGroups: 'Maaltijden met onbekende ingrediënten: {{unknown}}.',
     inShort: {
       mean: 'De klachtenscore was gemiddeld {{mean}} van de 40.',
-      standsOut: 'Gevolgd door meer klachten dan toeval kan verklaren: {{names}}.',
+      standsOut: 'Na {{names}} waren er meer klachten dan toeval kan verklaren.',
       nothing: {
         chance: 'Er valt geen voeding op: de verschillen kunnen toeval zijn.',
         noSymptoms: 'Er zijn geen klachten genoteerd.',
@@ -152,7 +153,8 @@ export const summary = defineStrings({
     notes: { title: 'Notities', when: 'Genoteerd', text: 'Notitie' },
     diary: {
       title: 'Dagboek, per dag',
-      note: 'Maaltijden met hun FODMAP-groepen: (?) onbekend, (–) niets gevonden; een ? achter een groep betekent twijfelachtig. Klachten als score, daarna opgeblazen gevoel / buikpijn / winderigheid / aandrang.',
+      note: 'Maaltijden met hun FODMAP-groepen: (?) onbekend, (–) niets gevonden; een ? achter een groep betekent twijfelachtig.',
+      symptoms: 'Klachtenscore (opgeblazen gevoel / buikpijn / winderigheid / aandrang)',
       meals: 'Maaltijden',
       stoolForm: 'Bristol {{form}}',
       nothing: 'Niets genoteerd',

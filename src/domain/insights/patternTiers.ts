@@ -1,3 +1,4 @@
+import type { FodmapGroup } from '../fodmapGroups';
 import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
 
 export const PATTERN_TIERS = ['standsOut', 'couldBeChance', 'noLink'] as const;
@@ -25,6 +26,18 @@ const MOST_DISHES = 3;
 export function firstInTier(patterns: readonly Pattern[], tier: PatternTier): Pattern[] {
   const inTier = patternsInTier(patterns, tier);
   return inTier.slice(0, inTier.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
+}
+
+/**
+ * For a dish that is only a possible link: the groups that stand out and are in most of its meals. Onion soup
+ * must not be put down to chance on the page that points to fructans.
+ */
+export function groupsThatMayExplain(pattern: Pattern, patterns: readonly Pattern[]): FodmapGroup[] {
+  if (pattern.kind !== 'meal' || tierOf(pattern) !== 'couldBeChance') return [];
+  const { meals } = pattern.evidence;
+  return patterns
+    .flatMap((other) => (other.kind === 'group' && other.standsOut ? other.key : []))
+    .filter((group) => meals.filter(({ meal }) => meal.groups?.includes(group)).length > meals.length / 2);
 }
 
 /** To one decimal, but never rounded up to the threshold that it did not reach. */

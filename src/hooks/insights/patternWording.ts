@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foodsBehind } from '../../domain/insights/patternFoods';
-import { roundedLift, tierOf } from '../../domain/insights/patternTiers';
+import { groupsThatMayExplain, roundedLift, tierOf } from '../../domain/insights/patternTiers';
 import type { Pattern, PatternSubject } from '../../domain/patterns/findings';
 import type { Formats } from '../../i18n/formats';
 import { useFormats } from '../../i18n/useFormats';
@@ -17,7 +17,9 @@ export interface PatternWording {
   lift: (lift: number) => string;
   /** "Stands out", "Could be chance" or "No link seen so far". */
   judgement: (pattern: Pattern) => string;
-  sentence: (pattern: Pattern) => string;
+  sentence: (pattern: Pattern, all: readonly Pattern[]) => string;
+  /** Null unless it is a dish that holds a group that stands out. */
+  explainedByGroup: (pattern: Pattern, all: readonly Pattern[]) => string | null;
   /** The most eaten foods behind it; empty when none is known. */
   foods: (pattern: Pattern) => string;
   /** Null when the diary can tell it from every other pattern. */
@@ -28,16 +30,24 @@ export function patternWording(t: TFunction, { language, number, list }: Formats
   const nameInSentence = ({ kind, key }: PatternSubject): string =>
     kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${key}”`;
 
+  const explainedByGroup: PatternWording['explainedByGroup'] = (pattern, all) => {
+    const groups = groupsThatMayExplain(pattern, all).map((key) => nameInSentence({ kind: 'group', key }));
+    return groups.length > 0 ? t('insights.pattern.explainedByGroup', { groups: list(groups) }) : null;
+  };
+
   return {
+    explainedByGroup,
     name: ({ kind, key }) => (kind === 'group' ? t(`common.groups.${key}`) : key),
     lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
     judgement: (pattern) => t(`insights.tiers.${tierOf(pattern)}`),
-    sentence: (pattern) => {
+    sentence: (pattern, all) => {
       if (pattern.standsOut) {
         return pattern.kind === 'group'
           ? t('insights.pattern.groupStandsOut', { name: nameInSentence(pattern) })
           : t('insights.pattern.dishStandsOut');
       }
+      const explained = explainedByGroup(pattern, all);
+      if (explained) return explained;
       const other = pattern.evidence.otherMeals.meanAfter;
       if (other === null) return t('insights.pattern.inEveryMeal');
       const difference = pattern.meanAfter - other;

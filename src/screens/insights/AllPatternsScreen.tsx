@@ -30,7 +30,7 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
   return (
     <Screen title={t('insights.all.title')} scroll={false}>
       <Loaded query={query}>
-        {() => (
+        {({ findings }) => (
           <FlashList
             data={items}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.key)}
@@ -44,7 +44,7 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
                   </Section>
                 ) : (
                   <View className="rounded-entry bg-card">
-                    <PatternRow pattern={item} source={source} />
+                    <PatternRow pattern={item} all={findings.patterns} source={source} />
                   </View>
                 )}
               </View>

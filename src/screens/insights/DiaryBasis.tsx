@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import type { DiaryFindings } from '../../domain/patterns/findings';
+import { JUDGED_DAYS, type DiaryFindings } from '../../domain/patterns/findings';
 import { useFormats } from '../../i18n/useFormats';
 import { Fact } from './Fact';
 
@@ -35,6 +35,13 @@ export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElem
             text={t('insights.basis.seldomText', {
               groups: list(seldomEatenGroups.map((group) => t(`common.groupsInSentence.${group}`))),
             })}
+          />
+        )}
+        {findings.loggedDays > JUDGED_DAYS && (
+          <Fact
+            icon="history"
+            title={t('insights.basis.recent', { days: JUDGED_DAYS })}
+            text={t('insights.basis.recentText')}
           />
         )}
       </RowGroup>

@@ -21,7 +21,7 @@ export function LeadFindings({
   const { t } = useTranslation();
   const standingOut = firstInTier(findings.patterns, 'standsOut');
   const stress = findings.stressGoesWithSymptoms && (
-    <Fact icon="waves" tone="stress" title={t('insights.stress.title')} text={t('insights.stress.text')} />
+    <Fact icon="bolt" tone="stress" title={t('insights.stress.title')} text={t('insights.stress.text')} />
   );
 
   if (standingOut.length === 0) {
@@ -41,7 +41,12 @@ export function LeadFindings({
     <Section title={t('insights.tiers.standsOut')}>
       <RowGroup>
         {standingOut.map((pattern) => (
-          <PatternRow key={pattern.kind + pattern.key} pattern={pattern} source={source} />
+          <PatternRow
+            key={pattern.kind + pattern.key}
+            pattern={pattern}
+            all={findings.patterns}
+            source={source}
+          />
         ))}
         {stress}
       </RowGroup>

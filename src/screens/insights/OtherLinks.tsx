@@ -32,7 +32,7 @@ export function OtherLinks({
           <AppText tone="muted">{t('insights.tierNotes.couldBeChance')}</AppText>
           <RowGroup>
             {shown.map((pattern) => (
-              <PatternRow key={pattern.kind + pattern.key} pattern={pattern} source={source} />
+              <PatternRow key={pattern.kind + pattern.key} pattern={pattern} all={patterns} source={source} />
             ))}
           </RowGroup>
         </Section>

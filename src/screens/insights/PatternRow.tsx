@@ -9,8 +9,15 @@ import { usePatternWording } from '../../hooks/insights/patternWording';
 import type { DiarySource } from '../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
+interface PatternRowProps {
+  pattern: Pattern;
+  /** Every pattern of the diary. */
+  all: readonly Pattern[];
+  source: DiarySource;
+}
+
 /** A pattern at a glance. One that stands out is larger and brighter than the rest. */
-export function PatternRow({ pattern, source }: { pattern: Pattern; source: DiarySource }): ReactElement {
+export function PatternRow({ pattern, all, source }: PatternRowProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const wording = usePatternWording();
@@ -22,7 +29,7 @@ export function PatternRow({ pattern, source }: { pattern: Pattern; source: Diar
     ...(pattern.possibleLink ? [t('insights.possibleLink')] : []),
     t('insights.pattern.meals', { count: pattern.exposures }),
   ];
-  const sentence = wording.sentence(pattern);
+  const sentence = wording.sentence(pattern, all);
   const foods = standsOut && kind === 'group' && wording.foods(pattern);
   const details = [
     foods && t('insights.pattern.mostlyFrom', { foods }),

@@ -5,7 +5,7 @@ import { markup, type Markup } from './markup';
 // Black and greys only, and no backgrounds: printers leave those out.
 const STYLE = markup`<style>
   * { box-sizing: border-box; margin: 0; }
-  body { font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
+  body { padding: 0 1px; font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
   header { display: flex; justify-content: space-between; align-items: baseline; border-bottom: 1.5pt solid #000; margin-bottom: 3pt; }
   h1 { font-size: 15pt; }
   h2, header p { font-size: 10pt; font-weight: bold; }
@@ -32,7 +32,7 @@ const STYLE = markup`<style>
   .notes td:first-child { width: 34%; overflow-wrap: anywhere; }
   .diary table { table-layout: fixed; }
   .diary th:first-child { width: 11%; }
-  .diary th:nth-child(3) { width: 25%; }
+  .diary th:nth-child(3) { width: 27%; }
   .diary th:last-child { width: 10%; }
   .diary td { font-size: 8pt; padding-top: 2pt; padding-bottom: 2pt; }
 </style>`;

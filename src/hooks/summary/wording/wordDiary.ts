@@ -58,7 +58,7 @@ export function* wordDiary({ diary }: Summary, voice: Voice): Sliced<Table> {
     columns: [
       t('insights.chart.day'),
       t('summary.diary.meals'),
-      t('insights.chart.measures.symptoms'),
+      t('summary.diary.symptoms'),
       t('insights.chart.measures.stress'),
     ].map((title) => ({ title })),
     rows,

@@ -53,9 +53,12 @@ function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
           other === null ? '–' : number(other, 1),
           wording.lift(pattern.lift),
         ],
-        detail: sentences(wording.foods(pattern), pattern.standsOut && wording.inseparable(pattern)).join(
-          '. ',
-        ),
+        detail: sentences(
+          wording.foods(pattern),
+          pattern.standsOut
+            ? wording.inseparable(pattern)
+            : wording.explainedByGroup(pattern, findings.patterns),
+        ).join('. '),
         emphasised: pattern.standsOut,
       };
     }),

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import type { PatternSubject } from '../../../domain/patterns/findings';
+import type { DiaryFindings, Pattern, PatternSubject } from '../../../domain/patterns/findings';
 import { usePatternWording } from '../../../hooks/insights/patternWording';
 import { useInsights, type DiarySource } from '../../../hooks/insights/useInsights';
 import { ExampleNotice } from '../ExampleNotice';
@@ -17,6 +17,42 @@ import { FollowedMealRow } from './FollowedMealRow';
 import { FoodsBehind } from './FoodsBehind';
 import { Judgement } from './Judgement';
 import { NextStep } from './NextStep';
+
+interface EvidenceProps {
+  pattern: Pattern;
+  findings: DiaryFindings;
+  source: DiarySource;
+}
+
+function Evidence({ pattern, findings, source }: EvidenceProps): ReactElement {
+  const { t } = useTranslation();
+  // The meals start below the fold, and the list lays them out in one go, so they come a moment later.
+  const meals = useDeferredValue(pattern.evidence.meals, []);
+  const header = useMemo(
+    () => (
+      <View className="gap-3 pb-2">
+        {source === 'example' && <ExampleNotice />}
+        <Judgement pattern={pattern} all={findings.patterns} />
+        <Comparison pattern={pattern} allMealsLift={findings.allMealsLift} />
+        <FoodsBehind pattern={pattern} />
+        {pattern.standsOut && source === 'own' && <NextStep subject={pattern} />}
+        <Section title={t('insights.evidence.meals')}>
+          <AppText tone="muted">{t('insights.evidence.mealsNote')}</AppText>
+        </Section>
+      </View>
+    ),
+    [pattern, findings, source, t],
+  );
+
+  return (
+    <FlashList
+      data={meals}
+      keyExtractor={({ meal }) => meal.id}
+      renderItem={({ item }) => <FollowedMealRow followed={item} source={source} />}
+      ListHeaderComponent={header}
+    />
+  );
+}
 
 type EvidenceScreenProps = StaticScreenProps<{ source: DiarySource; subject: PatternSubject }>;
 
@@ -33,25 +69,10 @@ export function EvidenceScreen({ route }: EvidenceScreenProps): ReactElement {
           const pattern = findings.patterns.find(
             ({ kind, key }) => kind === subject.kind && key === subject.key,
           );
-          if (!pattern) return <EmptyState icon="insights" title={t('insights.evidence.gone')} />;
-          return (
-            <FlashList
-              data={pattern.evidence.meals}
-              keyExtractor={({ meal }) => meal.id}
-              renderItem={({ item }) => <FollowedMealRow followed={item} source={source} />}
-              ListHeaderComponent={
-                <View className="gap-3 pb-2">
-                  {source === 'example' && <ExampleNotice />}
-                  <Judgement pattern={pattern} />
-                  <Comparison pattern={pattern} allMealsLift={findings.allMealsLift} />
-                  <FoodsBehind pattern={pattern} />
-                  {pattern.standsOut && source === 'own' && <NextStep subject={subject} />}
-                  <Section title={t('insights.evidence.meals')}>
-                    <AppText tone="muted">{t('insights.evidence.mealsNote')}</AppText>
-                  </Section>
-                </View>
-              }
-            />
+          return pattern ? (
+            <Evidence pattern={pattern} findings={findings} source={source} />
+          ) : (
+            <EmptyState icon="insights" title={t('insights.evidence.gone')} />
           );
         }}
       </Loaded>

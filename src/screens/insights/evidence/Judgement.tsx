@@ -9,7 +9,7 @@ import { tierOf } from '../../../domain/insights/patternTiers';
 import type { Pattern } from '../../../domain/patterns/findings';
 import { usePatternWording } from '../../../hooks/insights/patternWording';
 
-export function Judgement({ pattern }: { pattern: Pattern }): ReactElement {
+export function Judgement({ pattern, all }: { pattern: Pattern; all: readonly Pattern[] }): ReactElement {
   const { t } = useTranslation();
   const wording = usePatternWording();
   const inseparable = wording.inseparable(pattern);
@@ -23,7 +23,7 @@ export function Judgement({ pattern }: { pattern: Pattern }): ReactElement {
         {pattern.possibleLink && <Tag label={t('insights.possibleLink')} />}
       </View>
       <View className="gap-1">
-        <AppText>{wording.sentence(pattern)}</AppText>
+        <AppText>{wording.sentence(pattern, all)}</AppText>
         <AppText tone="muted">{t(`insights.evidence.judgement.${tierOf(pattern)}`)}</AppText>
       </View>
       {inseparable && <Notice icon="link" text={inseparable} />}
