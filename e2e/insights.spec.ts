@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { mealGroupsOf } from '../src/domain/labels/mealGroupsOf';
 import { readLabel } from '../src/domain/labels/readLabel';

@@ -1,6 +1,5 @@
+import { useMemo } from 'react';
 import { dailyMeans, type DailyMean } from '../../domain/diary/dailyMeans';
-import type { Day } from '../../domain/diary/days';
-import type { DiaryEntry } from '../../domain/diary/entries';
 import { exampleDiary } from '../../domain/patterns/exampleDiary';
 import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
 import type { DiaryFindings } from '../../domain/patterns/findings';
@@ -12,8 +11,6 @@ import { useQueryInView, type QueryInView } from './useQueryInView';
 
 export const CHART_LENGTHS = [14, 30] as const;
 
-const CACHED_MS = 3_600_000;
-
 /** Whose diary is shown. The example is made in memory, and never reaches the database. */
 export type DiarySource = 'own' | 'example';
 
@@ -23,21 +20,26 @@ export interface Insights {
   days: DailyMean[];
 }
 
-async function insightsOf(entries: DiaryEntry[], lastDay: Day, signal: AbortSignal): Promise<Insights> {
-  const findings = await runInSlices(findPatternsInSlices(entries), signal);
-  return { findings, days: dailyMeans(entries, lastDay - Math.max(...CHART_LENGTHS) + 1, lastDay) };
-}
-
 export function useInsights(source: DiarySource): QueryInView<Insights> {
   const today = useToday();
   const { language } = useFormats();
-  return useQueryInView({
-    queryKey: source === 'own' ? ['diary', 'insights', today] : ['exampleInsights', today, language],
-    queryFn: async ({ signal }) =>
-      source === 'own'
-        ? insightsOf(await readWholeDiary(signal), today, signal)
-        : // The example's days are whole, so it ends yesterday.
-          insightsOf(exampleDiary(today - 1, language), today - 1, signal),
-    gcTime: CACHED_MS,
+  // The example's days are whole, so it ends yesterday.
+  const lastDay = source === 'own' ? today : today - 1;
+  const { data, ...query } = useQueryInView({
+    queryKey: source === 'own' ? ['diary', 'insights'] : ['exampleInsights', lastDay, language],
+    queryFn: async ({ signal }) => {
+      const entries = source === 'own' ? await readWholeDiary(signal) : exampleDiary(lastDay, language);
+      return { entries, findings: await runInSlices(findPatternsInSlices(entries), signal) };
+    },
+    gcTime: Infinity,
   });
+  const insights = useMemo(
+    () =>
+      data && {
+        findings: data.findings,
+        days: dailyMeans(data.entries, lastDay - Math.max(...CHART_LENGTHS) + 1, lastDay),
+      },
+    [data, lastDay],
+  );
+  return { ...query, data: insights };
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useDeferredValue } from 'react';
 
-export type QueryInView<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError' | 'refetch'>;
+export type QueryInView<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch: () => unknown };
 
 /**
  * A heavy query. It runs only while its screen is in view: leaving cancels it, and a write elsewhere only

@@ -22,6 +22,7 @@ test('draws the chart, and opens a pattern to its meals', async () => {
   expect(screen.UNSAFE_queryAllByType('RNSVGCircle' as never)).toHaveLength(10);
 
   await tap(/^Fructans, Stands out, Possible link, 5 meals/);
+  fireEvent(await screen.findByText('The meals'), 'layout');
   expect(await screen.findAllByRole('button', { name: /^Onion soup\..*Symptom score 24/ })).toHaveLength(5);
 });
 

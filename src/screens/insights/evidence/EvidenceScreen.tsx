@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -27,10 +27,10 @@ interface EvidenceProps {
 function Evidence({ pattern, findings, source }: EvidenceProps): ReactElement {
   const { t } = useTranslation();
   // The meals start below the fold, and the list lays them out in one go, so they come a moment later.
-  const meals = useDeferredValue(pattern.evidence.meals, []);
+  const [headerIsUp, setHeaderIsUp] = useState(false);
   const header = useMemo(
     () => (
-      <View className="gap-3 pb-2">
+      <View className="gap-3 pb-2" onLayout={() => setHeaderIsUp(true)}>
         {source === 'example' && <ExampleNotice />}
         <Judgement pattern={pattern} all={findings.patterns} />
         <Comparison pattern={pattern} allMealsLift={findings.allMealsLift} />
@@ -46,7 +46,7 @@ function Evidence({ pattern, findings, source }: EvidenceProps): ReactElement {
 
   return (
     <FlashList
-      data={meals}
+      data={headerIsUp ? pattern.evidence.meals : []}
       keyExtractor={({ meal }) => meal.id}
       renderItem={({ item }) => <FollowedMealRow followed={item} source={source} />}
       ListHeaderComponent={header}
