@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aMeal, aStress, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { simulatedDiary } from '../../testing/simulatedPeople';

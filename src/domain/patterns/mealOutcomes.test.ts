@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { mealOutcomes } from './mealOutcomes';
