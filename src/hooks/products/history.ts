@@ -4,16 +4,16 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { read } from '../../db/connection';
 import { selectHistoryPage, warmUpSearch, type HistoryCursor } from '../../db/scans';
 import type { Scan } from '../../domain/scans/scan';
 import { searchTermsOf } from '../../domain/scans/search';
 import { queryClient } from '../../stores/queryClient';
-import { useGuardedAction } from '../useGuardedAction';
 import { removeScan } from './scans';
 
 const PAGE_SIZE = 40;
+const DOUBLE_TAP_MS = 500;
 const HISTORY_KEY = ['scans', 'history'];
 
 const flatten = ({ pages }: InfiniteData<Scan[]>): Scan[] => pages.flat();
@@ -50,12 +50,11 @@ export async function removeFromHistory(scan: Scan): Promise<void> {
   );
 }
 
+let lastDeleteTapAt = -Infinity;
+
 /** One guard for all rows: the second half of a double tap lands on the row that moved up. */
-export function useDeleteOnce(): (scan: Scan) => void {
-  const chosen = useRef<Scan>(null);
-  const { run } = useGuardedAction(() => chosen.current && removeFromHistory(chosen.current));
-  return (scan) => {
-    chosen.current = scan;
-    run();
-  };
+export async function removeOnTap(scan: Scan): Promise<void> {
+  if (performance.now() - lastDeleteTapAt < DOUBLE_TAP_MS) return;
+  lastDeleteTapAt = performance.now();
+  await removeFromHistory(scan);
 }

@@ -8,7 +8,7 @@ import { SwipeRow } from '../../components/SwipeRow';
 import { VerdictBadge } from '../../components/VerdictBadge';
 import { dayOf, momentOf, type Day } from '../../domain/diary/days';
 import type { Scan } from '../../domain/scans/scan';
-import { removeFromHistory } from '../../hooks/products/history';
+import { removeFromHistory, removeOnTap } from '../../hooks/products/history';
 import { cacheScan } from '../../hooks/products/scanCache';
 import { scanTitle } from '../../hooks/products/scanTitle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -30,15 +30,11 @@ interface HistoryRowProps {
   scan: Scan;
   today: Day;
   /** Adds a delete button, for anyone who can't swipe. */
-  onDeletePress?: (scan: Scan) => void;
+  deleting: boolean;
 }
 
 /** Scores its own scan, so only the rows in view are scored, and never with yesterday's tolerances. */
-export const HistoryRow = memo(function HistoryRow({
-  scan,
-  today,
-  onDeletePress,
-}: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { verdict, uncertain } = useAssessment(scan).assessment;
@@ -84,11 +80,11 @@ export const HistoryRow = memo(function HistoryRow({
           </View>
         </SwipeRow>
       </View>
-      {onDeletePress && (
+      {deleting && (
         <IconButton
           icon="delete-outline"
           label={t('products.history.delete', { name: title })}
-          onPress={() => onDeletePress(scan)}
+          onPress={() => removeOnTap(scan)}
           className="bg-field"
         />
       )}

@@ -11,7 +11,7 @@ import { TextField } from '../../components/TextField';
 import type { Scan } from '../../domain/scans/scan';
 import { MAX_SEARCH_LENGTH } from '../../domain/scans/search';
 import { useToday } from '../../hooks/diary/useToday';
-import { useDeleteOnce, useHistory } from '../../hooks/products/history';
+import { useHistory } from '../../hooks/products/history';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { HistoryRow } from './HistoryRow';
 
@@ -31,7 +31,6 @@ export function ScanHistoryScreen(): ReactElement {
   const list = useRef<FlashListRef<Scan>>(null);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
-  const deleteOnce = useDeleteOnce();
   const history = useHistory(search);
   const hasNoScans = search === '' && history.data?.length === 0 && !history.isPlaceholderData;
 
@@ -92,9 +91,7 @@ export function ScanHistoryScreen(): ReactElement {
             testID="history"
             data={scans}
             keyExtractor={(scan) => scan.id}
-            renderItem={({ item }) => (
-              <HistoryRow scan={item} today={today} onDeletePress={deleting ? deleteOnce : undefined} />
-            )}
+            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
             onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
             onEndReachedThreshold={2}
             ListEmptyComponent={
