@@ -34,11 +34,14 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly Dish[] = []): 
 async function apply(plan: Plan): Promise<Change> {
   const { shown, reverse } = await write(async (db) => {
     const { ids, entries, names, dishes } = await plan(db);
-    const before = { entries: await selectEntriesById(db, ids), dishes: await selectDishesNamed(db, names) };
-    await deleteEntries(db, ids);
+    const before = { entries: await selectEntriesById(db, ids), dishes: [] as Dish[] };
+    if (before.entries.length > 0) await deleteEntries(db, ids);
     await upsertEntries(db, entries);
-    await deleteDishesNamed(db, names);
-    await upsertDishes(db, dishes);
+    if (names.length > 0) {
+      before.dishes = await selectDishesNamed(db, names);
+      await deleteDishesNamed(db, names);
+      await upsertDishes(db, dishes);
+    }
     return { shown: entries.at(-1), reverse: { ids, names, ...before } };
   });
   if (shown) showDiaryDay(dayOf(shown), shown.id);

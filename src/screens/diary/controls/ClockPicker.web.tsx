@@ -14,7 +14,7 @@ const OVER_FACE: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',
   height: '100%',
-  paddingLeft: 8,
+  padding: 8,
   border: 0,
   borderRadius: radii.field,
   background: colors.field,
