@@ -214,6 +214,12 @@ test('the timeline scrolls to a new entry on a long day', async ({ page }) => {
   await startDiary(page, { data: { entries } });
   await add(page, 'Feeling fine');
   await expect(button(page, /, Feeling fine$/)).toBeInViewport();
+
+  await button(page, 'Previous day').click();
+  await button(page, 'Today').click();
+  await add(page, 'Stress');
+  await save(page);
+  await expect(button(page, /, Stress/)).toBeInViewport();
 });
 
 test('in Dutch, "uiensoep" shows fructans, and axe finds nothing serious', async ({ page }) => {

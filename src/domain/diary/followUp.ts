@@ -1,8 +1,8 @@
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
-import { dayOf, MINUTE, minuteOfDay, movedTo } from './days';
+import { HOUR } from '../patterns/timeline';
+import { dayOf, minuteOfDay, movedTo } from './days';
 import { symptomTotal, type DiaryEntry, type MealEntry, type Moment } from './entries';
 
-const HOUR = 60 * MINUTE;
 /** In minutes of the day. */
 const EVENING_FROM = 17 * 60;
 const MORNING_FROM = 5 * 60;
