@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FieldLabel } from '../../components/FieldLabel';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
@@ -16,7 +17,6 @@ import { useFormats } from '../../i18n/useFormats';
 import { useDiaryDay } from '../../stores/diaryDay';
 import { dismissMessage } from '../../stores/overlays';
 import type { ColorName } from '../../theme/tokens';
-import { FieldLabel } from './controls/FieldLabel';
 import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
 
 interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ClockPicker } from '../../components/clock/ClockPicker';
+import { FieldLabel } from '../../components/FieldLabel';
 import { Segments } from '../../components/Segments';
 import { dateOfDay, type Day } from '../../domain/diary/days';
 import {
@@ -13,8 +15,6 @@ import {
 } from '../../domain/summary/dayRange';
 import { useFormats } from '../../i18n/useFormats';
 import { showMessage } from '../../stores/overlays';
-import { ClockPicker } from '../diary/controls/ClockPicker';
-import { FieldLabel } from '../diary/controls/FieldLabel';
 
 const USUAL_LENGTHS = [SHORTEST_RANGE, 14, 30, LONGEST_RANGE];
 const ENDS = ['first', 'last'] as const;

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { ClockPicker } from '../../../components/clock/ClockPicker';
 import { FieldError } from '../../../components/FieldError';
+import { FieldLabel } from '../../../components/FieldLabel';
 import {
   clockText,
   dayOf,
@@ -14,8 +16,6 @@ import {
 } from '../../../domain/diary/days';
 import type { Moment } from '../../../domain/diary/entries';
 import { useToday } from '../../../hooks/diary/useToday';
-import { ClockPicker } from '../controls/ClockPicker';
-import { FieldLabel } from '../controls/FieldLabel';
 import { useDayName } from '../useDayName';
 
 interface MomentFieldsProps {

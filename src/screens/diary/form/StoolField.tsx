@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/ChoiceRow';
+import { FieldFace } from '../../../components/FieldFace';
+import { FieldLabel } from '../../../components/FieldLabel';
 import { Sheet } from '../../../components/Sheet';
 import { Tappable } from '../../../components/Tappable';
 import { STOOL_FORMS, type StoolForm } from '../../../domain/diary/entries';
-import { FieldFace } from '../controls/FieldFace';
-import { FieldLabel } from '../controls/FieldLabel';
 
 interface StoolFieldProps {
   value: number | null;

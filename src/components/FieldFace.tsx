@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface FieldFaceProps {
   text: string;

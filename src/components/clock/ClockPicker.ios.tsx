@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/Button';
-import { useFormats } from '../../../i18n/useFormats';
-import { colors } from '../../../theme/tokens';
+import { useFormats } from '../../i18n/useFormats';
+import { colors } from '../../theme/tokens';
+import { Button } from '../Button';
 import { ClockButton } from './ClockButton';
 import { nativePicker, type ClockPickerProps } from './clockValues';
 

@@ -1,10 +1,10 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { clockText, DAY, MINUTE } from '../../../domain/diary/days';
-import { colors, fonts, radii } from '../../../theme/tokens';
+import { clockText, DAY, MINUTE } from '../../domain/diary/days';
+import { colors, fonts, radii } from '../../theme/tokens';
+import { FieldFace } from '../FieldFace';
+import { Icon } from '../Icon';
 import { CLOCK_ICONS, type ClockPickerProps } from './clockValues';
-import { FieldFace } from './FieldFace';
 
 /** While a year is being typed, the browser reports the years 2, 20 and 202. */
 const EARLIEST_DATE = '2000-01-01';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../../components/IconButton';
-import { Tappable } from '../../../components/Tappable';
+import { FieldFace } from '../FieldFace';
+import { IconButton } from '../IconButton';
+import { Tappable } from '../Tappable';
 import { CLOCK_ICONS, type ClockPickerProps } from './clockValues';
-import { FieldFace } from './FieldFace';
 
 type ClockButtonProps = Pick<ClockPickerProps, 'mode' | 'label' | 'text'> & { onPress: () => void };
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
+import { AppText } from './AppText';
 
 export function FieldLabel({ text }: { text: string }): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import { dateOfDay, DAY, dayOf, MINUTE, minuteOfDay, momentOf, type Day } from '../../../domain/diary/days';
+import { dateOfDay, DAY, dayOf, MINUTE, minuteOfDay, momentOf, type Day } from '../../domain/diary/days';
 
 export interface ClockPickerProps {
   mode: 'day' | 'minute';
