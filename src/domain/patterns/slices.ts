@@ -1,7 +1,7 @@
 /** Work that pauses often, so that its caller can let the screen draw in between. */
 export type Sliced<Result> = Generator<void, Result>;
 
-const ITEMS_PER_SLICE = 2000;
+const ITEMS_PER_SLICE = 500;
 
 export function runToEnd<Result>(work: Sliced<Result>): Result {
   for (;;) {

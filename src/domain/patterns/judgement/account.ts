@@ -47,8 +47,8 @@ export function* accountFor(observations: readonly Rating[], background: readonl
   const symptoms = centred(observations.map(({ value }) => value));
   const fits: Regression[] = [];
   for (const kind of SPELL_KINDS) {
-    fits.push(regress(symptoms, background, spellFilter(observations, kind)));
     yield;
+    fits.push(regress(symptoms, background, spellFilter(observations, kind)));
   }
   return averageOf(fits, observations.length);
 }
