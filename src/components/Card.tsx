@@ -9,7 +9,7 @@ interface CardProps extends ViewProps {
 export function Card({ flush, className = '', ...props }: CardProps): ReactElement {
   return (
     <View
-      className={`overflow-hidden rounded-card border border-hairline bg-card ${flush ? '' : 'gap-3 p-5'} ${className}`}
+      className={`overflow-hidden rounded-card border border-divider bg-card ${flush ? '' : 'gap-3 p-5'} ${className}`}
       {...props}
     />
   );

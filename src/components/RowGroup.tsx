@@ -8,7 +8,7 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
     <Card flush>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <View className="mx-4 h-px bg-hairline" />}
+          {index > 0 && <View className="mx-4 h-px bg-divider" />}
           {row}
         </Fragment>
       ))}

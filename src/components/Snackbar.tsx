@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { dismissMessage, useOverlays } from '../stores/overlays';
@@ -31,31 +31,38 @@ export function Snackbar(): ReactElement {
   }, [message]);
 
   return (
-    <View
-      role="status"
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: insets.bottom + Math.max(TAB_BAR_HEIGHT, footerTop) + GAP }}
+      style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
     >
-      {message && (
-        <View
-          pointerEvents={action ? 'auto' : 'none'}
-          className="w-full max-w-md flex-row items-center rounded-entry border border-outline/40 bg-selected"
-        >
-          <AppText className="flex-1 px-4 py-3.5">{message.text}</AppText>
-          {action && (
-            <Button
-              variant="plain"
-              label={action.label}
-              className="max-w-[50%]"
-              onPress={() => {
-                dismissMessage();
-                return action.run();
-              }}
-            />
-          )}
-        </View>
-      )}
-    </View>
+      <View
+        role="status"
+        pointerEvents="box-none"
+        className="items-center px-4"
+        style={{ marginBottom: insets.bottom + Math.max(TAB_BAR_HEIGHT, footerTop) + GAP }}
+      >
+        {message && (
+          <View
+            pointerEvents={action ? 'auto' : 'none'}
+            className="w-full max-w-md flex-row items-center rounded-entry border border-outline/40 bg-selected"
+          >
+            <AppText className="flex-1 px-4 py-3.5">{message.text}</AppText>
+            {action && (
+              <Button
+                variant="plain"
+                label={action.label}
+                className="max-w-[50%]"
+                onPress={() => {
+                  dismissMessage();
+                  return action.run();
+                }}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }

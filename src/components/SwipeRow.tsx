@@ -53,7 +53,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: SwipeRowProps):
         </View>
       )}
     >
-      <View className="rounded-entry border border-hairline bg-card">
+      <View className="rounded-entry border border-divider bg-card">
         <Tappable
           label={label}
           onPress={() => swiping.current || onPress()}

@@ -4,6 +4,9 @@ import { colors } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
+/** Without a line height, which sinks and clips the text on iOS. */
+const ONE_LINE = 'min-h-touch text-[16px]';
+
 interface TextFieldProps extends TextInputProps {
   label: string;
   /** For a search box, whose placeholder says the same. */
@@ -34,7 +37,7 @@ export function TextField({
         placeholderTextColor={colors.hint}
         keyboardAppearance="dark"
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-field border bg-field px-4 py-3 font-regular text-title text-ink ${props.multiline ? 'min-h-24' : 'min-h-touch'} ${error ? 'border-ink' : 'border-hairline'} ${className}`}
+        className={`rounded-field border bg-field px-4 py-3 font-regular text-ink ${props.multiline ? 'min-h-24 text-title' : ONE_LINE} ${error ? 'border-ink' : 'border-divider'} ${className}`}
         {...props}
       />
       {error ? <FieldError message={error} /> : null}

@@ -18,7 +18,8 @@ const useIsOnboarded = (): boolean => useSettings((settings) => settings.onboard
 const useIsNew = (): boolean => !useIsOnboarded();
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere goes back, which would take a slider's drag for its own.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   layout: ({ children }) => <StackLayout>{children}</StackLayout>,
   screenLayout: ({ children, navigation }) => (
     <CrashBoundary onLeave={() => navigation.canGoBack() && navigation.goBack()}>{children}</CrashBoundary>

@@ -13,7 +13,8 @@ export function StackLayout({ children }: { children: ReactNode }): ReactElement
 
   return (
     <BottomSheetModalProvider>
-      <View className="flex-1" aria-hidden={underSheet}>
+      {/* Without `collapsable`, each sheet would move the whole native stack to a new parent view. */}
+      <View collapsable={false} className="flex-1" aria-hidden={underSheet}>
         {children}
       </View>
     </BottomSheetModalProvider>

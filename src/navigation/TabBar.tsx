@@ -59,7 +59,7 @@ export function TabBar({
   const half = rail ? '' : 'flex-[2] flex-row';
   return (
     <View
-      className={`border-hairline bg-card ${rail ? 'w-24 justify-center border-r' : 'flex-row border-t'}`}
+      className={`border-divider bg-card ${rail ? 'w-24 justify-center border-r' : 'flex-row border-t'}`}
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className={half}>

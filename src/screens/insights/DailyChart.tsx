@@ -48,7 +48,7 @@ function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElem
       xAxisColor={colors.selected}
       xAxisLabelsHeight={0}
       rulesType="solid"
-      rulesColor={colors.hairline}
+      rulesColor={colors.divider}
     />
   );
 }

@@ -41,7 +41,7 @@ export function AiAdvice({ scan, result }: { scan: Scan; result: AiResult }): Re
         {verdict !== result.verdict && verdict !== 'unknown' && <Notice text={t('premium.ai.differs')} />}
         <AppText>{result.summary}</AppText>
         {result.perIngredient.map(({ token, group, note }, index) => (
-          <View key={index} className="gap-0.5 border-t border-hairline pt-3">
+          <View key={index} className="gap-0.5 border-t border-divider pt-3">
             <Named name={token}>{group && <Tag label={t(`common.groups.${group}`)} />}</Named>
             <AppText tone="muted">{note}</AppText>
           </View>

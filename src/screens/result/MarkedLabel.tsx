@@ -56,7 +56,7 @@ export const MarkedLabel = memo(function MarkedLabel({
           {text.slice(marks.at(-1)?.end ?? 0)}
         </AppText>
         {kinds.length > 0 && (
-          <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-hairline pt-3">
+          <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-divider pt-3">
             {kinds.map((kind) => (
               <AppText key={kind} variant="caption" style={MARK_STYLES[kind]}>
                 {t(`result.marks.${kind}`)}

@@ -23,7 +23,7 @@ export function CameraNeeded({ obstacle, onAsk, onOpenSettings, children }: Came
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      className="flex-1 rounded-card border border-hairline bg-card"
+      className="flex-1 rounded-card border border-divider bg-card"
       contentContainerClassName="grow items-center justify-center gap-2 p-4"
     >
       {height / fontScale >= ROOM_FOR_ICON && <IconDisc name="no-photography" size={64} />}

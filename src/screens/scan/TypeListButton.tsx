@@ -13,7 +13,7 @@ export function TypeListButton({ scanId }: { scanId?: string }): ReactElement {
     <Tappable
       label={t('scan.typed.list')}
       onPress={() => navigation.navigate('ListEditor', { scanId })}
-      className="flex-row items-center gap-2 rounded-field border border-hairline bg-field px-4 py-3"
+      className="flex-row items-center gap-2 rounded-field border border-divider bg-field px-4 py-3"
     >
       <AppText variant="lead" tone="hint" className="flex-1">
         {t('scan.typed.list')}

@@ -24,7 +24,7 @@ function FoldedMeal({ meal, problem, onOpen, onRemove }: FoldedMealProps): React
   const portion = t(`diary.portions.${meal.portion}`);
   return (
     <>
-      <View className="flex-row items-center rounded-entry border border-hairline bg-card">
+      <View className="flex-row items-center rounded-entry border border-divider bg-card">
         <Tappable
           label={`${name}, ${portion}`}
           onPress={onOpen}

@@ -61,7 +61,7 @@ export function LinkedScan({ scanId, meal, onChange }: MealProps & { scanId: str
   const { data: scan } = useScan(scanId);
   const name = scan ? scanName(scan) : null;
   return (
-    <View className="flex-row items-center gap-3 rounded-field border border-hairline bg-card py-1 pl-4">
+    <View className="flex-row items-center gap-3 rounded-field border border-divider bg-card py-1 pl-4">
       <Icon name="qr-code-scanner" />
       <View className="flex-1">
         <AppText variant="label" tone="muted">
