@@ -14,6 +14,9 @@ import type { Piece } from './piece';
 /** How far a word's meaning reaches in a run of words that lost its commas. */
 const REACH = 4;
 const MAX_NOTE_LENGTH = 12;
+const AIDS = ['enzyme', 'function', 'culture', 'rennet'];
+/** "wheat-derived dextrose" */
+const SOURCE_ADJECTIVES = ['derived', 'based'];
 
 const idOf = (word: Piece | undefined): string => word?.term?.id ?? '';
 const isLink = (word: Piece | undefined): boolean => idOf(word) === 'from' || idOf(word) === 'contains';
@@ -51,7 +54,8 @@ function sharedEnding(ingredient: Ingredient): Piece | undefined {
 function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean {
   const { text } = ingredient.words[at] as Piece;
   if (term.language === 'en' && text.endsWith('s')) return false;
-  const next = ingredient.words[at + 1] ?? sharedEnding(ingredient);
+  const after = SOURCE_ADJECTIVES.includes(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
+  const next = ingredient.words[after] ?? sharedEnding(ingredient);
   return CLEARINGS[idOf(next)]?.inName?.includes(term.id) ?? false;
 }
 
@@ -123,16 +127,37 @@ export function isSaidToBe(claim: string, { words, children }: Ingredient, at: n
   return children.some((child) => child.words.length === 1 && idOf(child.words[0]) === claim);
 }
 
+/** "Green part of leek", "spring onion (green tops only)". */
+function isGreenPart({ words, children }: Ingredient): boolean {
+  const said = children.length === 1 ? [...words, ...(children[0]?.words ?? [])] : words;
+  return (
+    said.some((word) => idOf(word) === 'green-part') && said.filter(({ term }) => term?.food).length === 1
+  );
+}
+
+/** "Garlic oil" is one ingredient, unless other signs show that commas were lost around it. */
+function isWholeName({ words }: Ingredient, word: Piece): boolean {
+  const isSpaced = word.end - word.start > word.text.length;
+  if (!isSpaced) return true;
+  return word.term?.language === 'en' && words.every((other) => other === word || isSkipped(other));
+}
+
 const namesAny = ({ words }: Ingredient, id: string): boolean => words.some((word) => idOf(word) === id);
 
 /** The lactose foods of one list that its rennet or lactase leaves low. */
 function curedInList(list: readonly Ingredient[]): Piece[] {
   const wordsOf = (some: readonly Ingredient[], ids: readonly string[]): Piece[] =>
     some.flatMap(({ words }) => words.filter((word) => ids.includes(idOf(word))));
+  const isBelow = ({ children }: Ingredient, id: string): boolean =>
+    children.some((child) => namesAny(child, id));
+  // "Enzyme (lactase)" works on its list. The rennet of "milk, cheese (milk, rennet)" stays in the cheese.
   const names = (ingredient: Ingredient, id: string): boolean =>
-    namesAny(ingredient, id) || ingredient.children.some((child) => namesAny(child, id));
+    namesAny(ingredient, id) ||
+    (isBelow(ingredient, id) && AIDS.includes(headOf(ingredient.words)?.id ?? ''));
 
   if (list.some((ingredient) => names(ingredient, 'lactase'))) return wordsOf(list, SPLIT_BY_LACTASE);
+  const treated = list.filter((ingredient) => isBelow(ingredient, 'lactase'));
+  if (treated.length > 0) return wordsOf(treated, SPLIT_BY_LACTASE);
   const end = list.findIndex(({ words }) =>
     words.some(
       (word) => isNoun(word.term) && word.term?.role !== 'form' && !CHEESE_MAKING.includes(idOf(word)),
@@ -158,6 +183,8 @@ export function clearedWords(ingredients: readonly Ingredient[]): Set<Piece> {
         isSourceInName(ingredient, at, term) ||
         isSourceInNote(ingredient, at, term) ||
         yieldsToSource(ingredient, at, term) ||
+        (term.id === 'garlic-oil' && isWholeName(ingredient, word)) ||
+        ((term.id === 'leek' || term.id === 'spring-onion') && isGreenPart(ingredient)) ||
         (hasLactose && isSaidToBe('lactose-free', ingredient, at)) ||
         (term.role === 'generic' && isSaidToBe('gluten-free', ingredient, at))
       ) {

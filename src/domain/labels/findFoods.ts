@@ -1,7 +1,8 @@
 import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
-import { CLEARINGS, SAVOURY, SWEET } from '../lexicon/relations';
-import { clearedWords } from './clearedWords';
+import { CLEARINGS, COLOURINGS, SAVOURY, SWEET } from '../lexicon/relations';
+import { isNoun } from '../lexicon/terms';
+import { clearedWords, isSaidToBe } from './clearedWords';
 import type { Ingredient } from './ingredients';
 import type { Doubt } from './labelReading';
 import { isUnknown, type Piece } from './piece';
@@ -40,18 +41,42 @@ function isSavoury(ingredients: readonly Ingredient[]): boolean {
   return false;
 }
 
-/** Onion and garlic are no allergens, so "pesto" without a sub-list can hold them unnamed. */
-function foodOf({ term }: Piece, { children }: Ingredient): Food | undefined {
-  if (!term?.dish) return term?.food ?? undefined;
-  const hidesPotentFood =
-    children.length === 0 && term.dish.holds.some((id) => foodById(id)?.class === 'potent');
-  return hidesPotentFood ? foodById('savoury-preparation') : undefined;
+const saysColour = ({ words }: Ingredient): boolean =>
+  words.some(({ term }) => !!term && /^(?:colou?r(?!ed)|kleur)/.test(term.key));
+
+/** "Colour (beetroot)", "beet juice colouring", "beet juice (for color)". */
+function isColouring(ingredient: Ingredient): boolean {
+  const { parent, children } = ingredient;
+  if (parent && saysColour(parent)) return true;
+  const [note, more] = children;
+  if (!note) return saysColour(ingredient);
+  return !more && note.words.length === 1 && note.children.length === 0 && saysColour(note);
+}
+
+/** A dish without its sub-list stands for its usual recipe. Onion and garlic, being no allergens, can go unnamed. */
+function dishFoodIds(name: Piece, ingredient: Ingredient, at: number): readonly string[] {
+  const { words, children, parent, zone } = ingredient;
+  const holds = name.term?.dish?.holds ?? [];
+  if (children.length > 0 || name.isGuess) return [];
+  if (holds.some((id) => foodById(id)?.class === 'potent')) return ['savoury-preparation'];
+  // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste.
+  if ([...words, ...(parent?.words ?? [])].some(({ term }) => term?.id.startsWith('flavour'))) return [];
+  const isAlone = words.every((word) => word === name || word.term?.role === 'form' || !isNoun(word.term));
+  const isFreeFrom = isSaidToBe('gluten-free', ingredient, at) || isSaidToBe('lactose-free', ingredient, at);
+  return zone === 'list' && isAlone && !isFreeFrom ? holds : [];
+}
+
+function foodsOf(name: Piece, ingredient: Ingredient, at: number): Food[] {
+  const food = name.term?.food;
+  if (!food) return dishFoodIds(name, ingredient, at).flatMap((id) => foodById(id) ?? []);
+  const colouring = COLOURINGS[food.id];
+  return [(colouring && isColouring(ingredient) && foodById(colouring)) || food];
 }
 
 function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {
   if (isGuess || term?.language === 'foreign' || zone === 'foreignSection') return 'guessedSpelling';
   if (zone === 'title') return 'beforeHeading';
-  return food.class === 'doubtful' ? 'doubtfulFood' : null;
+  return food.class === 'doubtful' || term?.dish ? 'doubtfulFood' : null;
 }
 
 /** The stretch around a name that belongs to it, so that a lost comma still gives each food its own token. */
@@ -88,10 +113,14 @@ export function findFoods(ingredients: readonly Ingredient[]): Mention[] {
     let taken = 0;
     for (let at = 0; at < words.length; at++) {
       const name = words[at] as Piece;
-      const food = foodOf(name, ingredient);
-      if (!food || cleared.has(name) || (food.id === 'flavouring' && !countsFlavouring)) continue;
+      const { term } = name;
+      if (!term?.food && !term?.dish) continue;
+      if (cleared.has(name) || (term.id === 'flavouring' && !countsFlavouring)) continue;
+      const foods = foodsOf(name, ingredient, at);
+      if (foods.length === 0) continue;
       const [start, end] = wordsAround(words, at, taken, cleared);
-      mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
+      for (const food of foods)
+        mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
       at = (taken = end) - 1;
     }
     const only = mentions.length === firstMention + 1 ? mentions[firstMention] : undefined;

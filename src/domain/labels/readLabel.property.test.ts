@@ -128,6 +128,8 @@ test('a nonsense word is always unmatched', () => {
 
 test('every name of every trigger food is read as that food, among other ingredients', () => {
   for (const { id, names } of FOODS) {
+    // Standing alone, this oil is no trigger.
+    if (id === 'garlic-oil') continue;
     for (const name of `${names.en}, ${names.nl}`.split(/,\s+/)) {
       const found = readLabel(`chicken, ${name}, water`).foods.map((food) => food.foodId);
       assert.deepEqual(found, [id], name);

@@ -7,6 +7,7 @@ import { groupIngredients } from './ingredients';
 import type { FoundFood, LabelReading } from './labelReading';
 import { markLabel } from './markLabel';
 import { printedToken } from './printedToken';
+import { leaveOutProse } from './prose';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';
 import { leaveOutOtherSections } from './sections';
@@ -32,6 +33,7 @@ export function readLabel(fullText: string, wasCut: boolean = false): LabelReadi
   const pieces = recogniseWords(scanPieces(text));
   leaveOutStatements(pieces);
   const { isForeign } = leaveOutOtherSections(pieces);
+  if (!isForeign) leaveOutProse(pieces);
 
   const ingredients = groupIngredients(pieces);
   const mentions = findFoods(ingredients);

@@ -53,7 +53,8 @@ test('only plain food is known to hold nothing', () => {
   for (const name of [
     '',
     'soep',
-    'kipcurry',
+    'curry',
+    'chili',
     'lunch',
     'rijst met blorf',
     'gevulde paprika',

@@ -50,8 +50,18 @@ function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[])
   );
 }
 
-/** Typed alone, chocolate may be the milk kind. */
-const OPEN_NAMES = ['chocolate', 'chocolade', 'chocola', 'choco'];
+/** Plain on a label, but as a meal chocolate may be the milk kind, chilli a stew and liquorice made with flour. */
+const OPEN_NAMES = [
+  'chocolate',
+  'chocolade',
+  'chocola',
+  'choco',
+  'chili',
+  'chilli',
+  'drop',
+  'liquorice',
+  'licorice',
+];
 
 function leavesRecipeOpen(word: Piece): boolean {
   const { term } = word;

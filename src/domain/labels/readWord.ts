@@ -5,6 +5,7 @@ import {
   repairSlip,
   repairTwoSlips,
   withLettersForSigns,
+  withPairsJoined,
 } from './repairSpelling';
 import { splitCompound, type WordPart } from './splitCompound';
 
@@ -112,17 +113,17 @@ function guessParts(word: string): WordPart[] | undefined {
 
 function readUncached(word: string): WordReading | null {
   const hasSigns = /[\d!|@$]/.test(word);
-  // A digit at either end is an amount or a footnote, if the rest is a word.
   const exact = hasSigns ? (whole(word, eNumberTerm(word)) ?? withoutOuterDigits(word)) : knownParts(word);
   if (exact) return { parts: exact, isGuess: false };
-  const spellings = hasSigns ? withLettersForSigns(word) : [];
-  const guess = spellings.map(knownParts).find(Boolean) ?? guessParts(spellings[0] ?? word);
+  const spellings = hasSigns ? withLettersForSigns(word) : withPairsJoined(word);
+  const guess = spellings.map(knownParts).find(Boolean) ?? guessParts((hasSigns && spellings[0]) || word);
   return guess ? { parts: guess, isGuess: true } : null;
 }
 
+/** A digit at either end is an amount or a footnote, if the rest is a word. In "u1" it is a letter. */
 function withoutOuterDigits(word: string): WordPart[] | undefined {
   const letters = word.replace(/^[\d|]|\d$/g, '');
-  return letters === word || /^e\d/.test(word) ? undefined : knownParts(letters);
+  return letters === word || letters === 'u' || /^e\d/.test(word) ? undefined : knownParts(letters);
 }
 
 const CACHE_SIZE = 5000;

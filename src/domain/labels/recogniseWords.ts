@@ -4,6 +4,8 @@ import { knownParts, readWord } from './readWord';
 
 const MAX_PLURAL_LENGTH = 2;
 const MAX_BROKEN_WORD_LENGTH = 30;
+const MAX_SHARING_PIECES = 12;
+const MIN_ENDING_LENGTH = 4;
 /** What a bare number can follow when it stands for an E-number. */
 const NUMBERED_KINDS = ['function', 'sweetener', 'colour', 'additive'];
 const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
@@ -25,7 +27,10 @@ function longestPhrase(pieces: readonly Piece[], from: number): { term: Term; la
     if (key.length < NAME_START_LENGTH) continue;
     limit ??= longestNameLike(key);
     const term = key.length > limit + MAX_PLURAL_LENGTH ? undefined : findTerm(key);
-    if (term && !(term.food && isSmallWord(pieces[from]) && isSmallWord(piece))) found = { term, last: at };
+    // Small words can make a food by chance, but not letter by letter: "G A R L I C".
+    const isChance =
+      !!term?.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
+    if (term && !isChance) found = { term, last: at };
   }
   return found;
 }
@@ -63,9 +68,15 @@ function missingLetters(before: Piece, gap: Piece, after: Piece): string | undef
   return isInsideWord && (gap.text === '/' || gap.text === '\\') ? 'l' : undefined;
 }
 
+/** "glucose/fructose syrup" and "glucose - fructosestroop" name one syrup, and no pure fructose. */
+const isSugarPair = (gap: Piece, { text }: Piece): boolean =>
+  gap.text === '/' ? text.startsWith('fructose') : gap.type === 'dash' && text.startsWith('fructoses');
+
 /** "knof - look" is one word, as one half means nothing and the whole does. "garlic - oil" is two. */
 function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefined {
   if (before?.type !== 'word' || !gap || after?.type !== 'word') return undefined;
+  if (before.text === 'glucose' && isSugarPair(gap, after))
+    return createPiece('word', before.text + after.text, before.start, after.end);
   const missing = missingLetters(before, gap, after);
   if (missing === undefined) return undefined;
   const text = before.text + missing + after.text;
@@ -86,6 +97,18 @@ function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
     } else joined.push(piece);
   }
   return joined;
+}
+
+/** The name that a word makes with the ending it shares: "melkzuur" in "melk- en citroenzuur". */
+function withSharedEnding(pieces: readonly Piece[], at: number): Term | undefined {
+  const last = pieces
+    .slice(at + 2, at + MAX_SHARING_PIECES)
+    .find((piece, index) => piece.text.length > 3 && pieces[at + index + 3]?.type !== 'openHyphen');
+  for (let from = 2; last && from <= last.text.length - MIN_ENDING_LENGTH; from++) {
+    const term = findTerm(pieces[at]?.text + last.text.slice(from));
+    if (term) return term;
+  }
+  return undefined;
 }
 
 /** Turns the numbers of "humectant (420)" and "sweeteners (965, 967)" into E-numbers. */
@@ -120,7 +143,10 @@ function dropEnglishHomonyms(pieces: readonly Piece[]): void {
 export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   const pieces: Piece[] = [];
   let hasNewWords = false;
-  for (const piece of joinPhrases(joinBrokenWords(scanned))) {
+  const phrases = joinPhrases(joinBrokenWords(scanned));
+  for (let at = 0; at < phrases.length; at++) {
+    const piece = phrases[at] as Piece;
+    if (phrases[at + 1]?.type === 'openHyphen') piece.term = withSharedEnding(phrases, at) ?? piece.term;
     if (piece.type === 'word') piece.term ??= findTerm(piece.text) ?? null;
     if (piece.type !== 'word' || piece.term) {
       pieces.push(piece);

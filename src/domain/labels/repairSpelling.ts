@@ -8,9 +8,11 @@ const TWO_SLIPS_FROM = 10;
 const MAX_EDGE_LENGTH = 4;
 
 /** What text recognition prints, and what stood there. */
-const LOOK_ALIKE_LETTERS = Object.entries({ l: 'i', i: 'l', rn: 'm', m: 'rn', vv: 'w', ii: 'u' }).map(
-  ([printed, meant]) => ({ printed, meant }),
-);
+const pairsOf = (letters: Record<string, string>): { printed: string; meant: string }[] =>
+  Object.entries(letters).map(([printed, meant]) => ({ printed, meant }));
+const LOOK_ALIKE_LETTERS = pairsOf({ l: 'i', i: 'l', rn: 'm', m: 'rn', ii: 'u' });
+/** Longer words have these repaired as any other slip. */
+const SHORT_LOOK_ALIKE_LETTERS = [...LOOK_ALIKE_LETTERS, ...pairsOf({ c: 'e', t: 'l' })];
 const LOOK_ALIKE_SIGNS: Readonly<Record<string, string>> = {
   0: 'o',
   3: 'e',
@@ -26,6 +28,11 @@ const LOOK_ALIKE_SIGNS: Readonly<Record<string, string>> = {
 export function withLettersForSigns(word: string): string[] {
   const lettered = word.replace(/[034589@$]/g, (sign) => LOOK_ALIKE_SIGNS[sign] ?? sign);
   return /[1!|]/.test(lettered) ? ['l', 'i'].map((letter) => lettered.replace(/[1!|]/g, letter)) : [lettered];
+}
+
+/** The word with the letters that text recognition cuts in two made whole, if it has any: "tarvvebloern". */
+export function withPairsJoined(word: string): string[] {
+  return /rn|vv/.test(word) ? [word.replace(/rn/g, 'm').replace(/vv/g, 'w')] : [];
 }
 
 /** One slip leaves the start or the end of a word whole, so only names that share one are compared. */
@@ -89,7 +96,8 @@ function agreedTerm(terms: readonly Term[]): Term | undefined {
 /** The term that a word gives with one look-alike character put right. */
 export function repairLookAlike(word: string): Term | undefined {
   const terms: Term[] = [];
-  for (const { printed, meant } of LOOK_ALIKE_LETTERS) {
+  const letters = word.length < MIN_REPAIR_LENGTH ? SHORT_LOOK_ALIKE_LETTERS : LOOK_ALIKE_LETTERS;
+  for (const { printed, meant } of letters) {
     for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
       const term = findTerm(word.slice(0, at) + meant + word.slice(at + printed.length));
       if (term && term.language !== 'foreign') terms.push(term);

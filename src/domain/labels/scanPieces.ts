@@ -6,15 +6,24 @@ const SKIP = '_';
 const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
 const AMOUNT = '\\d{1,4}(?:[.,]\\d{1,3})?';
 const PERCENT = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
+const NEXT_TO_NOTHING = `(?:<|less\\s+than|minder\\s+dan|max\\.?)\\s{0,3}0[.,](?:0\\d{1,3}|1)\\s?[%g]`;
 
-const PATTERNS: readonly (readonly [PieceType | 'eNumber' | 'and' | 'skip', string])[] = [
+/** What is read as a word, however it is printed. */
+const SPELLED_OUT = { and: 'and', without: 'without', noLactose: 'lactosevrij' };
+type Spelled = keyof typeof SPELLED_OUT;
+const isSpelled = (type: string): type is Spelled => type in SPELLED_OUT;
+
+const PATTERNS: readonly (readonly [PieceType | Spelled | 'eNumber' | 'skip', string])[] = [
   ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})`],
   ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?(?:\\d|l ?(?=\\d))[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
+  ['noLactose', `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`],
+  ['noLactose', '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) [a-z]+) lactose'],
+  ['without', 'w/o\\b'],
   ['minorList', `(?:less\\s+than|minder\\s+dan)\\s*${PERCENT}|${PERCENT}\\s*or\\s+less`],
   // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
   [
     'word',
-    `(?:[01358|](?=[a-z]{2}))?[${LETTER}](?:[${LETTER}_]|[\\d!|@$']{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
+    `(?:[01358|](?=[a-z]{2})|0(?=[a-z]\\d))?[${LETTER}](?:[${LETTER}_]|[\\d!|@$']{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
   ],
   ['percentage', PERCENT],
   ['number', '\\d+(?:[.,]\\d+)?'],
@@ -37,6 +46,7 @@ function foldCharacter(character: string): string {
   if (/[‘’´ʼ]/.test(character)) return "'";
   if (/[·‣∙▪■●◦、]/.test(character)) return '•';
   if (/[\u0085\u2028\u2029]/.test(character)) return '\n';
+  if (character === 'ı') return 'i';
   if (/[¹²³ªº™]/.test(character)) return ' ';
   const folded = foldText(character) || ' ';
   return folded.length === 1 ? folded : character;
@@ -59,8 +69,10 @@ const cleanWord = (word: string): string =>
 
 /** Cuts a text into words and signs. */
 export function scanPieces(text: string): Piece[] {
-  const folded = foldInPlace(text);
-  const wrapsLines = /\D,|,\D/.test(folded);
+  const printedText = foldInPlace(text);
+  const wrapsLines = /\D,|,\D/.test(printedText);
+  // Between commas a stroke is a misread letter; without them it separates.
+  const folded = wrapsLines ? printedText : printedText.replace(/\|/g, '/');
   const pieces: Piece[] = [];
 
   PIECE.lastIndex = 0;
@@ -72,7 +84,7 @@ export function scanPieces(text: string): Piece[] {
     const end = PIECE.lastIndex;
 
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
-    else if (type === 'and') pieces.push(createPiece('word', 'and', start, end));
+    else if (isSpelled(type)) pieces.push(createPiece('word', SPELLED_OUT[type], start, end));
     else if (type === 'eNumber') {
       const digits = /\d[\do]+/.exec(printed.replace(/l ?/, '1'))?.[0].replace(/o/g, '0');
       pieces.push(createPiece('word', `e${digits}`, start, end));
@@ -82,7 +94,8 @@ export function scanPieces(text: string): Piece[] {
     } else if (type === 'lineBreak') {
       const previous = pieces[pieces.length - 1]?.type;
       const continues = previous === 'hyphen' || previous === 'lineBreak' || previous === 'colon';
-      if (!wrapsLines && !continues) pieces.push(createPiece(type, printed, start, end));
+      if (!wrapsLines && !continues && folded[end] !== '(')
+        pieces.push(createPiece(type, printed, start, end));
     } else if (type !== 'skip') pieces.push(createPiece(type, printed, start, end));
   }
   return pieces;

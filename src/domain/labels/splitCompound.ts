@@ -8,7 +8,7 @@ export interface WordPart {
 }
 
 const HEAD_LENGTH = 3;
-const SHORT_PARTS = ['ui', 'ei', 'kan', 'met', 'van', 'and', 'oil', 'fat'];
+const SHORT_PARTS = ['ui', 'ei', 'kan', 'met', 'van', 'and', 'oil', 'fat', 'rye', 'oat', 'soy', 'fig'];
 /** What Dutch puts between the parts of a compound, or after them, by first letter. */
 const LINKS: Readonly<Record<string, readonly string[]>> = {
   s: ['', 's'],

@@ -19,6 +19,8 @@ const EVERYDAY_NAMES = ['date', 'room', 'stock', 'fond'];
 /** Triggers that a nutrition table lists. */
 const TABLE_ROWS = ['lactose', 'polyols', 'fructose'];
 const STAPLES = ['sugar', 'water', 'oil', 'starch', 'additive', 'function', 'flavouring', 'flour'];
+const OR = ['of', 'or'];
+const AND_OR = ['en', 'and', ...OR];
 
 let allergenKeys: Set<string> | undefined;
 
@@ -55,10 +57,14 @@ function tracesLength(sentence: Sentence): number {
   if (pieces.some((piece) => piece.type === 'minorList')) return 0;
   const other = pieces.findIndex(isOtherThanAllergen);
   if (other < 0) return pieces.length;
-  // "May contain traces of garlic", but not the garlic of "may contain nuts, garlic".
-  if (other < firstBreak(pieces) && namesOnlyTriggers(sentence)) return firstBreak(pieces);
+  // "May contain garlic, onion" and "may contain nuts, milk and honey", but not "may contain nuts, garlic".
+  const isClosed = pieces.at(-1)?.text === 'bevatten' || pieces.at(-2)?.term?.role === 'and';
+  if ((other < firstBreak(pieces) || isClosed) && namesOnlyTriggers(sentence)) return pieces.length;
   const length = ingredientStart(pieces, other);
-  return standsAlone ? length : Math.min(length, firstBreak(pieces));
+  if (standsAlone) return length;
+  // In a list it ends at the first comma, unless "and" shows where its allergens end.
+  const and = pieces.slice(0, length - 1).findIndex((piece) => piece.term?.role === 'and');
+  return Math.min(length, Math.max(firstBreak(pieces), and + 2));
 }
 
 /** "Contains: milk, wheat" is an allergen line only if it names nothing else. */
@@ -73,11 +79,14 @@ function freeFromLength(sentence: Sentence): number {
   if (pieces[1]?.type !== 'word' && pieces[1]?.type !== 'colon') return 0;
   const hasWith = pieces.some((piece) => piece.text === 'met' || piece.text === 'with');
   if (namesOnlyTriggers(sentence) && !hasWith) return pieces.length;
+  // In a list, "olijven zonder pit en knoflook" has garlic in it.
+  const first = pieces.find(({ term }) => isNoun(term) || term?.role === 'and');
+  const tying = sentence.standsAlone || first?.term?.food || first?.term?.id === 'gluten' ? AND_OR : OR;
   let awaitsFood = true;
   const length = pieces.findIndex((piece, at) => {
     if (piece.type !== 'word') return piece.type !== 'colon' && piece.type !== 'openHyphen';
     if (at === 0 || piece.start === pieces[at - 1]?.start) return false;
-    const ties = ['en', 'and', 'of', 'or'].includes(piece.text);
+    const ties = tying.includes(piece.text);
     if (!ties && !awaitsFood && piece.term?.role !== 'form') return true;
     awaitsFood = ties || piece.term?.role === 'descriptor' || piece.term?.role === 'glue';
     return false;
@@ -100,6 +109,8 @@ function noticeLength({ pieces, standsAlone }: Sentence): number {
       term.food.weight > TRACE_WEIGHT &&
       (!isGuess || term.food.class === 'potent' || term.key.length > MIN_REPAIR_LENGTH) &&
       !EVERYDAY_NAMES.includes(text) &&
+      // "per 30 g with 125 ml skimmed milk"
+      !pieces.slice(Math.max(0, at - 4), at).some((near) => near.text === 'ml' && term.id === 'milk') &&
       !(
         TABLE_ROWS.includes(term.id) &&
         pieces.slice(Math.max(0, at - 2), at + 3).some((near) => near.type === 'number')

@@ -42,15 +42,33 @@ function opensNote(pieces: readonly Piece[], at: number, isInBrackets: boolean):
   );
 }
 
-/** "Onion and garlic free", "uivrij": the food before it, or all foods of a sentence that it ends. */
+const isClaim = ({ term }: Piece): boolean =>
+  term?.id === 'free' ||
+  term?.key === 'maybepresent' ||
+  (term?.role === 'descriptor' && /(?:free|vrij)$/.test(term.key));
+
+/** Where a sentence begins that only names foods and ends in its claim: "Onion, garlic and wheat free". */
+function claimedFoodsStart(pieces: readonly Piece[], claim: number): number | undefined {
+  if ((pieces[claim + 1]?.type ?? 'stop') !== 'stop') return undefined;
+  const isTied = pieces.slice(Math.max(0, claim - 2), claim).some(({ term }) => term?.role === 'and');
+  if (!isTied && pieces[claim]?.term?.id !== 'free') return undefined;
+  let hasComma = false;
+  for (let at = claim - 1; at >= 0; at--) {
+    const { type, term } = pieces[at] as Piece;
+    if (type === 'stop') return at + 1;
+    if (type === 'comma' && isTied) hasComma = true;
+    else if (type !== 'openHyphen' && (type !== 'word' || !term || term.role === 'heading')) return undefined;
+    // Between commas, salt or sugar betrays a list.
+    if (hasComma && !term?.food && isOtherThanAllergen(pieces[at] as Piece)) return undefined;
+  }
+  return hasComma ? undefined : 0;
+}
+
+/** "Onion free", "uivrij": the food before it, but not the one before "vrije uitloop". */
 function freeStart(pieces: readonly Piece[], free: number): number {
-  let start = free;
-  while (start > 0 && (isNoun(pieces[start - 1]?.term) || pieces[start - 1]?.term?.role === 'and')) start--;
-  const endsSentence = (pieces[free + 1]?.type ?? 'stop') === 'stop';
-  if (endsSentence && (pieces[start - 1]?.type ?? 'stop') === 'stop') return start;
-  return pieces[free]?.text !== 'vrije' || pieces[free - 1]?.start === pieces[free]?.start
-    ? Math.max(start, free - 1)
-    : free;
+  const before = pieces[free - 1];
+  const isOwnWord = pieces[free]?.text === 'vrije' && before?.start !== pieces[free]?.start;
+  return isNoun(before?.term) && !isOwnWord ? free - 1 : free;
 }
 
 /** Dutch ends a statement with its verb, so a stray full stop in "kan melk. soja bevatten" did not end it. */
@@ -74,7 +92,11 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
     const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
     if (term?.key === 'bevatten') leaveOut(brokenStatementStart(pieces, at), at + 1);
-    if (term?.id === 'free') leaveOut(freeStart(pieces, at), at + 1);
+    if (isClaim(pieces[at] as Piece)) {
+      const start =
+        claimedFoodsStart(pieces, at) ?? (term?.id === 'free' ? freeStart(pieces, at) : undefined);
+      if (start !== undefined) leaveOut(start, at + 1);
+    }
     if (term?.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
     // These two hide any food, which a guess may not.
     if (isGuess && (term.id === 'without' || term.id === 'serving')) continue;

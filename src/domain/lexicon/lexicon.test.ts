@@ -64,10 +64,11 @@ test('dishes and relations name only what the lexicon has', () => {
   for (const { dish } of meanings) {
     for (const id of [...(dish?.holds ?? []), ...(dish?.mayHold ?? [])]) assert.ok(foodById(id), id);
   }
-  const { CLEARINGS, YIELDS_TO, ALLERGEN_WORDS, ...lists } = relations;
+  const { CLEARINGS, YIELDS_TO, COLOURINGS, ALLERGEN_WORDS, ...lists } = relations;
   const named = [
     ...Object.entries(CLEARINGS).flatMap(([id, clearing]) => [id, ...Object.values(clearing).flat()]),
     ...Object.entries(YIELDS_TO).flat(2),
+    ...Object.entries(COLOURINGS).flat(),
     ...Object.values(lists).flat(),
   ];
   const ids = new Set(meanings.map((meaning) => meaning.id));

@@ -120,9 +120,10 @@ const MILLED = [
 /** A word that is no trigger of its own once one of these sources is named with it: rice flour, citrus fibre. */
 export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
   flour: [...MILLED, 'carob', 'banana', 'spice'],
-  pasta: [...MILLED, 'cocoa', 'spice', 'spices', 'garlic', 'date', 'fig'],
+  pasta: [...MILLED, 'cocoa', 'spice', 'spices', 'garlic', 'date', 'fig', 'fruity', 'soy-sauce'],
   bakery: STAPLES,
   beans: ['cocoa', 'soybean'],
+  'fruit-juice': ['apple', 'pear'],
   fibre: [
     ...MILLED,
     ...FRUITS,
@@ -135,6 +136,16 @@ export const YIELDS_TO: Readonly<Record<string, readonly string[]>> = {
     'oligofructose',
   ],
   flavouring: [...TASTES, 'fruity', 'cocoa', 'spice', 'butter', 'onion', 'garlic'],
+};
+
+/** The trace that a food counts as where the label calls it a colour. */
+export const COLOURINGS: Readonly<Record<string, string>> = {
+  beetroot: 'beetroot-colouring',
+  'sweet-potato': 'sweet-potato-colouring',
+  apple: 'fruit-colouring',
+  cherry: 'fruit-colouring',
+  grape: 'fruit-colouring',
+  'fruit-juice': 'fruit-colouring',
 };
 
 /** Brackets that name one of these, water and salt included, hold a recipe and are no source note. */
@@ -215,4 +226,4 @@ export const ALLERGEN_WORDS = `gluten, nut, peanut, groundnut, walnut, pecan, ma
   sulphur, sulfur, dioxide, cereal, grain, protein, product, derivative, shell, piece, noot, noten, schaalvruchten, dopvruchten,
   pinda, aardnoot, aardnoten, arachide, walnoot, walnoten, pecannoten, paranoten, ei, eieren, vis, schaaldieren,
   weekdieren, schelpdieren, mosterd, sesam, zaad, zaden, sulfiet, zwavel, graan, granen, eiwit, producten,
-  bestanddelen`;
+  bestanddelen, milk ingredients, milk solids, melkbestanddelen, melkderivaten`;

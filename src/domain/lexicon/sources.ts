@@ -94,6 +94,10 @@ export const SOURCES = {
     title: 'Liz McMahon Nutrition, on mushrooms',
     url: 'https://lizmcmahonnutrition.com/are-mushrooms-low-fodmap/',
   },
+  OIL: {
+    title: 'Olive Wellness Institute: garlic in a low-FODMAP diet',
+    url: 'https://olivewellnessinstitute.org/article/garlic-in-low-fodmap/',
+  },
   OATS: { title: 'Everyday Nutrition, on oats', url: 'https://everydaynutrition.com.au/?p=989' },
   POLY: { title: 'The Food Fix, on polyols', url: 'https://thefoodfixrd.ca/polyols' },
   'SOS-1': {

@@ -5,8 +5,9 @@ export const BREAD_AND_SWEETS: readonly Dish[] = [
     holds: ['wheat'],
     mayHold: [],
     names: {
-      en: 'sandwich, toastie, grilled cheese, panini, sub, BLT, club sandwich',
-      nl: 'sandwich, tosti, uitsmijter, panini, pistolet, kadetje',
+      en: `sandwich, toastie, grilled cheese, panini, sub, BLT, club sandwich, sarnie, butty,
+        croque monsieur, eggs benedict, PBJ`,
+      nl: 'sandwich, tosti, uitsmijter, panini, pistolet, kadetje, smos, smoske, croque monsieur, croque',
     },
   },
   {
@@ -14,9 +15,9 @@ export const BREAD_AND_SWEETS: readonly Dish[] = [
     mayHold: [],
     names: {
       en: `croissant, brioche, scone, crumpet, pretzel, shortbread, digestive, danish, pain au chocolat,
-        churros, gingerbread, speculoos`,
-      nl: `croissant, brioche, speculaas, speculoos, kruidnoten, pepernoten, stroopwafel, sprits,
-        krakeling, bokkenpootje, eierkoek, kletskop, churros, soepstengel`,
+        churros, gingerbread, speculoos, Oreo, hobnob`,
+      nl: `croissant, brioche, speculaas, speculoos, kruidnoten, pepernoten, stroopwafel, sprits, krakeling,
+        bokkenpootje, eierkoek, kletskop, churros, soepstengel, Oreo, Liga, evergreen`,
     },
   },
   {
@@ -69,7 +70,11 @@ export const BREAD_AND_SWEETS: readonly Dish[] = [
     mayHold: [],
     names: { en: 'frangipane, bakewell, baklava', nl: 'gevulde koek, banketstaaf, baklava' },
   },
-  { holds: ['wheat'], mayHold: [], names: { en: 'weetabix, shredded wheat, bran flakes', nl: 'weetabix' } },
+  {
+    holds: ['wheat'],
+    mayHold: [],
+    names: { en: 'weetabix, shredded wheat, bran flakes, Cheerios, Shreddies, Special K', nl: 'weetabix' },
+  },
   {
     holds: ['oats'],
     mayHold: ['milk'],
@@ -109,7 +114,10 @@ export const BREAD_AND_SWEETS: readonly Dish[] = [
   {
     holds: [],
     mayHold: ['milk-chocolate'],
-    names: { en: 'chocolate bar, bonbon', nl: 'hagelslag, bonbon, chocoladereep, chocolaatje, paaseitje' },
+    names: {
+      en: 'chocolate bar, bonbon, Snickers, Twix, KitKat, Mars bar, Maltesers, Magnum',
+      nl: 'hagelslag, bonbon, chocoladereep, chocolaatje, paaseitje, Snickers, Twix, KitKat, Magnum',
+    },
   },
   {
     holds: [],

@@ -7,16 +7,17 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     names: {
       en: `pizza, calzone, ravioli, tortellini, dumpling, gyoza, dim sum, ramen, chow mein, lo mein,
         spring roll, egg roll, samosa, empanada, pasty, sausage roll, stuffing, quesadilla, fajita,
-        enchilada`,
+        enchilada, wonton, bao`,
       nl: `pizza, calzone, ravioli, tortellini, dumpling, gyoza, ramen, loempia, samosa, empanada,
-        saucijzenbroodje, worstenbroodje, frikandelbroodje, quesadilla, fajita, enchilada, flammkuchen`,
+        saucijzenbroodje, worstenbroodje, frikandelbroodje, quesadilla, fajita, enchilada, flammkuchen,
+        saucijs, saucijsje, pide`,
     },
   },
   {
     holds: ['wheat', 'onion', 'garlic'],
     mayHold: [],
     names: {
-      en: 'kebab, doner, shawarma, gyro, lahmacun',
+      en: 'kebab, doner, shawarma, gyro, lahmacun, spag bol',
       nl: 'döner, kebab, bami, bami goreng, bamischijf, lahmacun, Turkse pizza',
     },
   },
@@ -29,7 +30,8 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: ['wheat', 'milk'],
     mayHold: [],
     names: {
-      en: 'mac and cheese, macaroni cheese, béchamel, white sauce, cheese sauce',
+      en: `mac and cheese, macaroni cheese, béchamel, white sauce, cheese sauce, mac n cheese,
+        toad in the hole`,
       nl: 'bechamel, bechamelsaus, kaassaus, kaassoufflé',
     },
   },
@@ -47,22 +49,25 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     mayHold: [],
     names: {
       en: `schnitzel, nugget, fish finger, fish stick, fish and chips, fried chicken, tempura, gnocchi,
-        calamari, scotch egg, breaded, battered`,
+        calamari, scotch egg, breaded, battered, fish n chips, katsu`,
       nl: `schnitzel, nugget, visstick, kibbeling, lekkerbekje, tempura, gnocchi, cordon bleu, gepaneerd,
-        gepaneerde`,
+        gepaneerde, kipkrokant, kipcorn`,
     },
   },
   {
     holds: ['wheat'],
     mayHold: ['onion'],
-    names: { en: 'burger, hamburger, cheeseburger, hot dog', nl: 'burger, hamburger, cheeseburger, hotdog' },
+    names: {
+      en: 'burger, hamburger, cheeseburger, hot dog, big mac, whopper',
+      nl: 'burger, hamburger, cheeseburger, hotdog, kipburger',
+    },
   },
   {
     holds: [],
     mayHold: ['wheat', 'onion'],
     names: {
-      en: 'meatball, meatloaf, fishcake',
-      nl: 'gehaktbal, gehaktballen, balletjes, gehaktbrood, frikandel, slavink',
+      en: 'meatball, meatloaf, fishcake, bangers, chipolata',
+      nl: `gehaktbal, gehaktballen, balletjes, gehaktbrood, frikandel, slavink, boomstammetje, blinde vink`,
     },
   },
   {
@@ -76,10 +81,13 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     mayHold: [],
     names: {
       en: `bolognese, ragù, marinara, arrabbiata, ratatouille, shakshuka, gazpacho, paella, jambalaya,
-        biryani, rendang, madras, vindaloo, jalfrezi, rogan josh, balti, tagine, fried rice, nasi goreng`,
+        biryani, rendang, madras, vindaloo, jalfrezi, rogan josh, balti, tagine, fried rice, nasi goreng,
+        chicken curry, beef curry, lamb curry, vegetable curry, green curry, red curry, thai curry,
+        curry paste, curry sauce, tikka, tandoori, soffritto, sofrito`,
       nl: `bolognese, bolognesesaus, pastasaus, arrabbiata, ratatouille, shakshuka, gazpacho, paella,
         biryani, rendang, tajine, nasi, nasi goreng, shoarma, gyros, kapsalon, babi pangang, roti, soto,
-        rijsttafel`,
+        rijsttafel, kipcurry, kip kerrie, kip siam, groene curry, rode curry, gele curry, currypasta,
+        currysaus, kerriesaus, boemboe, tandoori, ajam`,
     },
   },
   {
@@ -95,7 +103,7 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     mayHold: ['garlic'],
     names: {
       en: 'risotto, goulash, cottage pie, shepherd’s pie, pilaf, pilau, bhaji, pico de gallo, hotpot',
-      nl: 'risotto, goulash, hachee, hutspot, stoofvlees, zuurvlees, pilav, jachtschotel',
+      nl: `risotto, goulash, hachee, hutspot, stoofvlees, zuurvlees, pilav, jachtschotel, waterzooi, stoverij`,
     },
   },
   {
@@ -125,6 +133,7 @@ export const SAVOURY_DISHES: readonly Dish[] = [
       nl: 'aioli, tapenade, chimichurri, kimchi, sriracha, kruidenboter, chilisaus',
     },
   },
+  { holds: [], mayHold: ['wheat', 'beans', 'mushroom'], names: { en: 'full English', nl: 'Engels ontbijt' } },
   { holds: ['garlic'], mayHold: ['cashew'], names: { en: 'pesto', nl: 'pesto' } },
   { holds: ['garlic', 'yoghurt'], mayHold: [], names: { en: 'tzatziki', nl: 'tzatziki' } },
   { holds: ['avocado'], mayHold: ['onion', 'garlic'], names: { en: 'guacamole', nl: 'guacamole' } },
@@ -133,19 +142,21 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: [],
     mayHold: ['onion', 'garlic'],
     names: {
-      en: `satay, pumpkin soup, kofta, laksa, tom yum, teriyaki, pad thai, pho, taco, nachos,
-        barbecue sauce, BBQ sauce, hoisin, tomato soup, chicken soup, vegetable soup`,
-      nl: `saté, satésaus, pompoensoep, paprikachips, köfte, laksa, tom kha, pindasaus, teriyaki,
-        pad thai, pho, taco, nacho’s, barbecuesaus, gado gado, foe yong hai, tjap tjoy, tomatensoep,
-        kippensoep, groentesoep, filet americain`,
+      en: `satay, pumpkin soup, kofta, laksa, tom yum, teriyaki, pad thai, pho, taco, nachos, barbecue sauce,
+        BBQ sauce, hoisin, tomato soup, chicken soup, vegetable soup, stir fry, cup a soup, Chinese takeaway,
+        Indian takeaway`,
+      nl: `saté, satésaus, pompoensoep, paprikachips, köfte, laksa, tom kha, pindasaus, teriyaki, pad thai,
+        pho, taco, nacho’s, barbecuesaus, gado gado, foe yong hai, tjap tjoy, tomatensoep, kippensoep,
+        groentesoep, filet americain, cup a soup, mosterdsoep, roerbakschotel, filet american, americain,
+        borrelnootjes, woksaus`,
     },
   },
   {
     holds: [],
     mayHold: ['onion'],
     names: {
-      en: 'coleslaw, potato salad, Greek salad',
-      nl: 'huzarensalade, aardappelsalade, koolsalade, Griekse salade',
+      en: 'coleslaw, potato salad, Greek salad, tuna salad, egg salad',
+      nl: `huzarensalade, aardappelsalade, koolsalade, Griekse salade, eiersalade, tonijnsalade, kipsalade`,
     },
   },
   {
@@ -153,7 +164,7 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     mayHold: ['milk'],
     names: {
       en: 'mashed potato, mash, creamed spinach, gratin, dauphinoise, chowder',
-      nl: 'aardappelpuree, spinazie à la crème, stamppot, gratin',
+      nl: 'aardappelpuree, spinazie à la crème, stamppot, gratin, stoemp, zuurkoolschotel',
     },
   },
   { holds: ['apple', 'onion'], mayHold: [], names: { en: 'apple and onion mash', nl: 'hete bliksem' } },
@@ -161,7 +172,7 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: [],
     mayHold: [],
     names: {
-      en: 'omelette, omelet, sashimi, hash brown, americano',
+      en: 'omelette, omelet, sashimi, hash brown, americano, jacket potato, courgetti, OJ',
       nl: 'omelet, roerei, spiegelei, eitje, sashimi, rösti, americano, spa',
     },
   },

@@ -8,7 +8,7 @@ export const DAIRY: readonly FoodEntry[] = [
     class: 'amount',
     weight: 60,
     names: { en: 'milk', nl: 'melk, koemelk, geitenmelk, schapenmelk, buffelmelk' },
-    reason: { en: 'Holds lactose, the sugar in milk.', nl: 'Bevat lactose, de suiker in melk.' },
+    reason: { en: 'Contains lactose, the sugar in milk.', nl: 'Bevat lactose, de suiker in melk.' },
     source: 'FLIFE',
   },
   {
@@ -57,7 +57,7 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'melkchocolade, melkchocola, witte chocolade, witte chocola',
     },
     reason: {
-      en: 'Made with milk powder, which holds lactose.',
+      en: 'Made with milk powder, which contains lactose.',
       nl: 'Gemaakt met melkpoeder, dat lactose bevat.',
     },
     source: 'ADILAC',
@@ -90,8 +90,8 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'melkpoeder, melkbestanddelen, poedermelk, melkderivaten',
     },
     reason: {
-      en: 'Dried milk is up to half lactose.',
-      nl: 'Gedroogde melk bestaat tot de helft uit lactose.',
+      en: 'Dried milk is about half lactose.',
+      nl: 'Melkpoeder bestaat voor ongeveer de helft uit lactose.',
     },
     source: 'ADILAC',
   },
@@ -129,7 +129,7 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'room, slagroom, kookroom, koffieroom, crème fraîche',
     },
     reason: {
-      en: 'A spoonful holds little lactose, a larger portion more.',
+      en: 'A spoonful contains little lactose, a larger portion more.',
       nl: 'Een lepel bevat weinig lactose, een grotere portie meer.',
     },
     source: 'FODY',
@@ -159,7 +159,7 @@ export const DAIRY: readonly FoodEntry[] = [
     names: { en: 'quark, fromage frais', nl: 'kwark, platte kaas' },
     reason: {
       en: 'Keeps some lactose, which adds up in a bowlful.',
-      nl: 'Bevat nog lactose, wat in een hele kom optelt.',
+      nl: 'Bevat nog lactose, en in een volle kom loopt dat op.',
     },
     source: 'KERU',
   },

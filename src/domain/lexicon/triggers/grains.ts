@@ -14,7 +14,7 @@ export const GRAINS: readonly FoodEntry[] = [
         patentbloem, eenkoorn`,
     },
     reason: {
-      en: 'Holds fructans, which count mostly when wheat is a main ingredient.',
+      en: 'Contains fructans, which count mostly when wheat is a main ingredient.',
       nl: 'Bevat fructanen, die vooral meetellen als tarwe een hoofdingrediënt is.',
     },
     source: 'MON21',
@@ -47,7 +47,7 @@ export const GRAINS: readonly FoodEntry[] = [
     weight: 50,
     names: { en: 'spelt, spelt wheat', nl: 'spelt, spelttarwe' },
     reason: {
-      en: 'Holds fructans, about half as much as wheat.',
+      en: 'Contains fructans, about half as much as wheat.',
       nl: 'Bevat fructanen, ongeveer de helft van wat in tarwe zit.',
     },
     source: 'SPELT',
@@ -80,7 +80,7 @@ export const GRAINS: readonly FoodEntry[] = [
       nl: 'haver, havermout, havermelk, haverdrink, haverroom, haveryoghurt',
     },
     reason: {
-      en: 'A modest portion holds little GOS, a large one more.',
+      en: 'A modest portion contains little GOS, a large one more.',
       nl: 'Een bescheiden portie bevat weinig GOS, een grote meer.',
     },
     source: 'OATS',
@@ -107,7 +107,7 @@ export const GRAINS: readonly FoodEntry[] = [
       nl: 'gerstemout, gerstmout, gerstenmout, gemoute gerst, moutmeel, moutbloem',
     },
     reason: {
-      en: 'Holds fructans; how much ends up in the product varies.',
+      en: 'Contains fructans; how much ends up in the product varies.',
       nl: 'Bevat fructanen; hoeveel er in het product terechtkomt, verschilt.',
     },
     source: 'MALT',
@@ -124,7 +124,7 @@ export const GRAINS: readonly FoodEntry[] = [
         gerstemoutstroop, gerstemoutsiroop`,
     },
     reason: {
-      en: 'Holds some fructans, but is mostly used in traces.',
+      en: 'Contains some fructans, but is mostly used in traces.',
       nl: 'Bevat wat fructanen, maar wordt meestal in heel kleine hoeveelheden gebruikt.',
     },
     source: 'MALT',

@@ -8,12 +8,13 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     class: 'amount',
     weight: 70,
     names: {
-      en: `beans, bean, kidney bean, butter bean, haricot bean, cannellini, borlotti, fava, faba,
-        flageolet, adzuki, mung`,
-      nl: `bonen, boon, kidneybonen, tuinbonen, veldbonen, limabonen, boterbonen, mungbonen, peulvruchten`,
+      en: `beans, bean, kidney bean, butter bean, haricot bean, cannellini, borlotti, fava, faba, flageolet,
+        adzuki, mung, aduki`,
+      nl: `bonen, boon, kidneybonen, tuinbonen, veldbonen, limabonen, boterbonen, mungbonen, peulvruchten,
+        witte boontjes, bruine boontjes, zwarte boontjes`,
     },
     reason: {
-      en: 'Rich in GOS and fructans; canned and rinsed ones hold less.',
+      en: 'Rich in GOS and fructans; canned and rinsed ones contain less.',
       nl: 'Rijk aan GOS en fructanen; uit blik en afgespoeld bevatten ze minder.',
     },
     source: 'SOS-F',
@@ -39,7 +40,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     class: 'amount',
     weight: 60,
     names: {
-      en: 'chickpeas, chickpea, garbanzo, garbanzo bean, gram flour, besan, chana, hummus, houmous',
+      en: `chickpeas, chickpea, garbanzo, garbanzo bean, gram flour, besan, chana, hummus, houmous, aquafaba`,
       nl: 'kikkererwten, kikkererwt, kekererwten, hummus, humus, hoemoes',
     },
     reason: REASONS.pulse,
@@ -60,7 +61,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     class: 'amount',
     weight: 50,
     names: { en: 'peas, pea, petit pois, petits pois', nl: 'erwten, erwt, doperwten, doperwt, tuinerwten' },
-    reason: { en: 'A normal portion holds GOS.', nl: 'Een gewone portie bevat GOS.' },
+    reason: { en: 'A normal portion contains GOS.', nl: 'Een gewone portie bevat GOS.' },
     source: 'SOS-F',
   },
   {
@@ -68,8 +69,11 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     groups: ['GOS', 'fructans'],
     class: 'amount',
     weight: 60,
-    names: { en: 'soybeans, soybean, soya bean, edamame', nl: 'sojabonen, sojaboon, edamame' },
-    reason: { en: 'Whole soybeans hold GOS and fructans.', nl: 'Hele sojabonen bevatten GOS en fructanen.' },
+    names: { en: 'soybeans, soybean, soya bean, edamame', nl: 'sojabonen, sojaboon, edamame, sojaboontjes' },
+    reason: {
+      en: 'Whole soybeans contain GOS and fructans.',
+      nl: 'Hele sojabonen bevatten GOS en fructanen.',
+    },
     source: 'CAT-S',
   },
   {
@@ -100,7 +104,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
       nl: 'sojadrink, sojamelk, sojayoghurt, zijden tofu',
     },
     reason: {
-      en: 'Holds GOS and fructans when made from whole beans.',
+      en: 'Contains GOS and fructans when made from whole beans.',
       nl: 'Bevat GOS en fructanen als het van hele bonen is gemaakt.',
     },
     source: 'CAT-S',
@@ -175,7 +179,10 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     class: 'doubtful',
     weight: 30,
     names: { en: 'lupin, lupine', nl: 'lupine' },
-    reason: { en: 'A pulse that is likely to hold GOS.', nl: 'Een peulvrucht die waarschijnlijk GOS bevat.' },
+    reason: {
+      en: 'A pulse that is likely to contain GOS.',
+      nl: 'Een peulvrucht die waarschijnlijk GOS bevat.',
+    },
     source: 'general',
   },
   {
@@ -210,7 +217,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
       nl: 'kokos, kokosnoot, kokosmelk, kokosnootmelk, kokosroom, kokoswater, kokosyoghurt, santen',
     },
     reason: {
-      en: 'Larger portions hold sorbitol, and so does coconut flour.',
+      en: 'Larger portions contain sorbitol, and so does coconut flour.',
       nl: 'Grotere porties bevatten sorbitol, en kokosmeel ook.',
     },
     source: 'KARL',
@@ -221,7 +228,7 @@ export const PULSES_AND_NUTS: readonly FoodEntry[] = [
     class: 'doubtful',
     weight: 10,
     names: { en: 'carob', nl: 'carobe, johannesbrood' },
-    reason: { en: 'Carob powder may hold fructans.', nl: 'Carobepoeder kan fructanen bevatten.' },
+    reason: { en: 'Carob powder may contain fructans.', nl: 'Carobepoeder kan fructanen bevatten.' },
     source: 'general',
   },
 ];

@@ -1,4 +1,5 @@
 import type { FoodEntry } from '../food';
+import { REASONS } from './reasons';
 
 export const SEASONINGS: readonly FoodEntry[] = [
   {
@@ -30,7 +31,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
     groups: ['fructans'],
     class: 'doubtful',
     weight: 40,
-    names: { en: 'savoury preparation', nl: 'hartige bereiding' },
+    names: { en: 'savoury sauce or mix', nl: 'hartige saus of mix' },
     reason: {
       en: 'Usually made with onion or garlic, and the label does not list its ingredients.',
       nl: 'Meestal gemaakt met ui of knoflook, en de ingrediënten ervan staan niet op het etiket.',
@@ -47,7 +48,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
       nl: 'ketchup of worcestersaus, ketchup, worcestersaus, worcestershiresaus',
     },
     reason: {
-      en: 'Often holds onion or garlic, though little in one spoonful.',
+      en: 'Often contains onion or garlic, though little in one spoonful.',
       nl: 'Bevat vaak ui of knoflook, al is dat weinig in één lepel.',
     },
     source: 'SPOON2',
@@ -64,7 +65,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
     },
     reason: {
       en: 'An unnamed mix can include a little onion or garlic.',
-      nl: 'In een mengsel zonder naam kan een beetje ui of knoflook zitten.',
+      nl: 'In een mengsel dat niet is uitgeschreven, kan een beetje ui of knoflook zitten.',
     },
     source: 'SOS-1',
   },
@@ -91,7 +92,7 @@ export const SEASONINGS: readonly FoodEntry[] = [
       nl: 'selderij, selder, selderie, bladselderij',
     },
     reason: {
-      en: 'As a seasoning it holds little mannitol; the stalks hold more.',
+      en: 'As a seasoning it contains little mannitol; the stalks contain more.',
       nl: 'Als smaakmaker bevat het weinig mannitol; de stengels bevatten meer.',
     },
     source: 'general',
@@ -105,7 +106,49 @@ export const SEASONINGS: readonly FoodEntry[] = [
       en: 'chamomile or fennel tea, chamomile, camomile, fennel tea',
       nl: 'kamille- of venkelthee, kamille, venkelthee',
     },
-    reason: { en: 'A strong cup can hold fructans.', nl: 'Een sterke kop kan fructanen bevatten.' },
+    reason: { en: 'A strong cup can contain fructans.', nl: 'Een kop sterke thee kan fructanen bevatten.' },
     source: 'LOWF',
+  },
+  {
+    id: 'garlic-oil',
+    groups: ['fructans'],
+    class: 'doubtful',
+    weight: 40,
+    names: {
+      en: 'garlic or onion oil, garlic oil, onion oil',
+      nl: 'knoflook- of uienolie, knoflookolie, uienolie, uiolie',
+    },
+    reason: {
+      en: 'The oil contains no fructans, but with a comma missing this can be garlic or onion itself.',
+      nl: 'De olie bevat geen fructanen, maar als er een komma mist, kan dit knoflook of ui zelf zijn.',
+    },
+    source: 'OIL',
+  },
+  {
+    id: 'beetroot-colouring',
+    groups: ['fructans', 'GOS'],
+    class: 'doubtful',
+    weight: 10,
+    names: { en: 'beetroot colouring', nl: 'kleurstof uit rode biet' },
+    reason: REASONS.colouring,
+    source: 'general',
+  },
+  {
+    id: 'sweet-potato-colouring',
+    groups: ['mannitol'],
+    class: 'doubtful',
+    weight: 10,
+    names: { en: 'sweet potato colouring', nl: 'kleurstof uit zoete aardappel' },
+    reason: REASONS.colouring,
+    source: 'general',
+  },
+  {
+    id: 'fruit-colouring',
+    groups: ['fructose', 'sorbitol'],
+    class: 'doubtful',
+    weight: 10,
+    names: { en: 'fruit colouring', nl: 'kleurstof uit fruit' },
+    reason: REASONS.colouring,
+    source: 'general',
   },
 ];

@@ -184,7 +184,7 @@ export const SWEETENERS_AND_FIBRES: readonly FoodEntry[] = [
       nl: 'glucose-fructosestroop, glucose-fructosesiroop, glucose-fructose, isoglucose',
     },
     reason: {
-      en: 'Usually holds more glucose than fructose, but sources disagree about it.',
+      en: 'Usually contains more glucose than fructose, but sources disagree about it.',
       nl: 'Bevat meestal meer glucose dan fructose, maar bronnen zijn het er niet over eens.',
     },
     source: 'STARCH',
@@ -208,7 +208,7 @@ export const SWEETENERS_AND_FIBRES: readonly FoodEntry[] = [
     weight: 10,
     names: { en: 'polydextrose, E1200', nl: 'polydextrose' },
     reason: {
-      en: 'A fibre that may hold a little sorbitol.',
+      en: 'A fibre that may contain a little sorbitol.',
       nl: 'Een vezel die een beetje sorbitol kan bevatten.',
     },
     source: 'LOWF',
@@ -220,7 +220,7 @@ export const SWEETENERS_AND_FIBRES: readonly FoodEntry[] = [
     weight: 10,
     names: { en: 'molasses, treacle', nl: 'melasse' },
     reason: {
-      en: 'Holds some fructans, but is mostly used in small amounts.',
+      en: 'Contains some fructans, but is mostly used in small amounts.',
       nl: 'Bevat wat fructanen, maar wordt meestal in kleine hoeveelheden gebruikt.',
     },
     source: 'SOS-F',
@@ -230,8 +230,14 @@ export const SWEETENERS_AND_FIBRES: readonly FoodEntry[] = [
     groups: ['fructans'],
     class: 'doubtful',
     weight: 10,
-    names: { en: 'dietary fibre, fibre, fiber, dietary fiber', nl: 'voedingsvezel, vezel' },
-    reason: { en: 'Unnamed fibre can be inulin.', nl: 'Vezel zonder naam kan inuline zijn.' },
+    names: {
+      en: `dietary fibre, fibre, fiber, dietary fiber, isomalto-oligosaccharide, oligosaccharide, prebiotic`,
+      nl: 'voedingsvezel, vezel, isomalto-oligosacharide, isomalto-oligosacchariden, oligosacharide',
+    },
+    reason: {
+      en: 'Unnamed fibre can be inulin.',
+      nl: 'Als er niet staat welke vezel het is, kan het inuline zijn.',
+    },
     source: 'ALBY-L',
   },
 ];

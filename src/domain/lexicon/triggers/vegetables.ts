@@ -8,8 +8,8 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: {
-      en: 'onion, onion salt',
-      nl: 'ui, uien, uitje, uitjes, ajuin, zilverui, zilveruitjes, uiensmaak, uienzout',
+      en: 'onion, onion salt, cipollini',
+      nl: 'ui, uien, uitje, uitjes, ajuin, zilverui, zilveruitjes, uiensmaak, uienzout, bawang',
     },
     reason: {
       en: 'Rich in fructans, so even a little can count.',
@@ -23,7 +23,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: { en: 'shallot, eschalot, echalion', nl: 'sjalot, sjalotten, sjalotjes' },
-    reason: { en: 'Holds even more fructans than onion.', nl: 'Bevat nog meer fructanen dan ui.' },
+    reason: { en: 'Rich in fructans, like onion.', nl: 'Rijk aan fructanen, net als ui.' },
     source: 'FRUCT',
   },
   {
@@ -32,8 +32,8 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: {
-      en: 'garlic, garlic salt, garlic clove, garlicky',
-      nl: 'knoflook, knoflookzout, knoflookteen, knoflookteentjes, look',
+      en: 'garlic, garlic salt, garlic clove, garlicky, ramsons',
+      nl: 'knoflook, knoflookzout, knoflookteen, knoflookteentjes, look, daslook',
     },
     reason: {
       en: 'One of the richest sources of fructans, also as a powder.',
@@ -48,8 +48,8 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 100,
     names: { en: 'Jerusalem artichoke, sunchoke, yacon', nl: 'aardpeer, aardperen, topinamboer, topinambur' },
     reason: {
-      en: 'Stores its energy as inulin, a fructan.',
-      nl: 'Slaat zijn energie op als inuline, een fructaan.',
+      en: 'Rich in inulin, which is a fructan.',
+      nl: 'Rijk aan inuline, een fructaan.',
     },
     source: 'FRUCT',
   },
@@ -60,7 +60,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 70,
     names: { en: 'leek', nl: 'prei' },
     reason: {
-      en: 'The white part holds fructans; the green leaves hold few.',
+      en: 'The white part contains fructans; the green leaves contain few.',
       nl: 'Het witte deel bevat fructanen, het groene blad weinig.',
     },
     source: 'SOS-F',
@@ -75,7 +75,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       nl: 'bosui, bosuien, bosuitjes, lente-ui, lente-uien, lente-uitjes, stengelui, pijpajuin',
     },
     reason: {
-      en: 'The bulb holds fructans; the green tops hold few.',
+      en: 'The bulb contains fructans; the green tops contain few.',
       nl: 'Het bolletje bevat fructanen, het groen weinig.',
     },
     source: 'SOS-F',
@@ -105,7 +105,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 50,
     names: { en: 'beetroot, beet', nl: 'rode biet, biet, bieten, kroten' },
     reason: {
-      en: 'A normal portion holds fructans and GOS.',
+      en: 'A normal portion contains fructans and GOS.',
       nl: 'Een gewone portie bevat fructanen en GOS.',
     },
     source: 'SOS-F',
@@ -140,10 +140,10 @@ export const VEGETABLES: readonly FoodEntry[] = [
       en: `mushrooms, mushroom, shiitake, porcini, portobello, portabella, cremini, cep, chanterelle,
         morel, enoki, boletus`,
       nl: `champignons, champignon, paddenstoel, paddestoel, shiitake, eekhoorntjesbrood, boleet, boleten,
-        cantharel, cantharellen, morieljes, portobello`,
+        cantharel, cantharellen, morieljes, portobello, zwammen, zwam`,
     },
     reason: {
-      en: 'Most kinds hold mannitol; oyster and canned mushrooms hold little.',
+      en: 'Most kinds contain mannitol; oyster and canned mushrooms contain little.',
       nl: 'De meeste soorten bevatten mannitol; oesterzwammen en champignons uit blik weinig.',
     },
     source: 'MUSH',
@@ -162,7 +162,11 @@ export const VEGETABLES: readonly FoodEntry[] = [
     groups: ['mannitol'],
     class: 'amount',
     weight: 50,
-    names: { en: 'celery', nl: 'bleekselderij, bleekselder, bleekselderie, selderijstengel' },
+    names: {
+      en: 'celery',
+      nl: `bleekselderij, bleekselder, bleekselderie, selderijstengel, groene selder, witte selder,
+        groene selderij`,
+    },
     reason: REASONS.mannitol,
     source: 'POLY',
   },
@@ -181,7 +185,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'amount',
     weight: 50,
     names: { en: 'sweet potato', nl: 'zoete aardappel, zoete aardappelpuree, bataat, bataten' },
-    reason: { en: 'A large portion holds mannitol.', nl: 'Een grote portie bevat mannitol.' },
+    reason: { en: 'A large portion contains mannitol.', nl: 'Een grote portie bevat mannitol.' },
     source: 'POLY',
   },
   {
@@ -200,7 +204,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 50,
     names: { en: 'butternut squash, butternut', nl: 'flespompoen, butternutpompoen' },
     reason: {
-      en: 'A normal portion holds mannitol and GOS.',
+      en: 'A normal portion contains mannitol and GOS.',
       nl: 'Een gewone portie bevat mannitol en GOS.',
     },
     source: 'SOS-F',
@@ -212,7 +216,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 30,
     names: { en: 'sweetcorn, corn on the cob', nl: 'suikermaïs, maïskolf, zoete maïs' },
     reason: {
-      en: 'Can hold sorbitol, depending on the form and portion.',
+      en: 'Can contain sorbitol, depending on the form and portion.',
       nl: 'Kan sorbitol bevatten, afhankelijk van de vorm en de portie.',
     },
     source: 'FODSH',
@@ -227,7 +231,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       nl: 'tomatenpuree, tomaatpuree, tomatenconcentraat, tomatenpasta',
     },
     reason: {
-      en: 'Concentrated tomato may hold some extra fructose.',
+      en: 'Concentrated tomato may contain some excess fructose.',
       nl: 'Geconcentreerde tomaat kan wat extra fructose bevatten.',
     },
     source: 'general',
@@ -239,7 +243,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 30,
     names: { en: 'avocado', nl: 'avocado' },
     reason: {
-      en: 'Holds a polyol much like sorbitol; a small portion holds little.',
+      en: 'Contains a polyol much like sorbitol; a small portion contains little.',
       nl: 'Bevat een polyol die op sorbitol lijkt; een kleine portie bevat weinig.',
     },
     source: 'AVO',

@@ -2,7 +2,8 @@ import type { Role } from '../wordList';
 
 /** The main triggers in neighbouring languages, by food id, so that a foreign list is not called suitable. */
 export const FOREIGN_FOOD_NAMES: Readonly<Record<string, string>> = {
-  onion: 'oignon, zwiebel, cebolla, cipolla, cipolle, cebola, cebula, lök, løg, sipuli',
+  onion:
+    'oignon, zwiebel, zwiebeln, röstzwiebeln, cebolla, cipolla, cipolle, cebola, cebula, lök, løg, sipuli',
   shallot: 'échalote, schalotte, chalota, scalogno',
   garlic: 'ail, knoblauch, ajo, aglio, alho, czosnek, vitlök, hvidløg, valkosipuli',
   leek: 'poireau, lauch, porree, puerro, porro',
@@ -16,7 +17,7 @@ export const FOREIGN_FOOD_NAMES: Readonly<Record<string, string>> = {
   yoghurt: 'yaourt, joghurt, yogur',
   honey: 'miel, honig, miele',
   fructose: 'fruktose, fructosa, fruttosio',
-  apple: 'pomme, apfel, äpfel, apfelsaft, manzana, mela, mele',
+  apple: 'pomme, apfel, äpfel, apfelsaft, manzana',
   pear: 'poire, birne, pera',
   chickpea: 'pois chiches, kichererbsen, ceci',
   lentil: 'lentille, linsen, lentejas, lenticchie',
@@ -57,7 +58,9 @@ export const FOREIGN_WORDS: readonly { id: string; role: Role; names: string }[]
       edulcorante, vegetal, vegetale, vegetales, vegetabilisk, ekologisk, kakaosmör, emulgeringsmedel,
       bietet, rocou, aromates, légume, lardons, jambon, dinde, thon, crevettes, épinards, haricots,
       concombre, poivron, poivrons, eigelb, vollei, schweinefleisch, rindfleisch, gemüse, möhren,
-      petersilie, senf, sellerie, branntweinessig, hefeextrakt, gewürz`,
+      petersilie, senf, sellerie, branntweinessig, hefeextrakt, gewürz,
+      mûres, groseilles, sauvages, patates, fumée, élevé, pêché, océan, salé, graisse, feuilles, sarrasin, sucres, gras,
+      saturés, acides, pourcentages, produit, composition, magro, gordura, sementes, pescado, vino`,
   },
   {
     id: 'heading',
@@ -77,6 +80,6 @@ export const FOREIGN_WORDS: readonly { id: string; role: Role; names: string }[]
     id: 'notice',
     role: 'cue',
     names: `conserver, consommer, conservation, valeurs, valeur, nutritionnelles, conditionné, poids,
-      mindestens, haltbar, nährwerte, lagern, conservar, consumir, conservare`,
+      mindestens, haltbar, nährwerte, lagern, conservar, agriculture biologique, consumir, conservare`,
   },
 ];

@@ -5,7 +5,7 @@ export const GENERIC_WORDS: readonly WordList[] = [
   {
     id: 'flour',
     role: 'generic',
-    names: { en: 'flour', nl: 'bloem, griesmeel, meel' },
+    names: { en: 'bran, flour', nl: 'bloem, gries, griesmeel, meel, zemelen' },
   },
   {
     id: 'pasta',
@@ -26,8 +26,9 @@ export const GENERIC_WORDS: readonly WordList[] = [
         ciabatta, cookie, cracker, crispbread, crouton, crumb, filo, flatbread, focaccia, loaf, matzo, naan,
         panko, pastry, pita, pitta, rusk, toast, tortilla, wafer, wrap`,
       nl: `bagel, bammetje, beschuit, biscuit, bladerdeeg, bolletje, boterham, boterhammen, broden, brood,
-        broodje, broodkruim, ciabatta, cracker, crouton, filodeeg, focaccia, knäckebröd, koek, koekje,
-        koekjes, matze, naan, paneermeel, pita, stokbrood, toast, tortilla, wrap`,
+        broodje, broodkruim, broodkruimels, ciabatta, cracker, crouton, filodeeg, focaccia, knäckebröd, koek,
+        koekje, koekjes, kruim, matze, naan, paneermeel, paneermix, panko, pita, stokbrood, toast, tortilla,
+        wrap`,
     },
   },
 ];
