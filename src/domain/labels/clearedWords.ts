@@ -121,7 +121,7 @@ export function isSaidToBe(claim: string, { words, children }: Ingredient, at: n
   for (let before = at - 1; before >= Math.max(0, at - REACH); before--) {
     const word = words[before] as Piece;
     if (idOf(word) === claim) return true;
-    if (idOf(word) === 'wheat' || word.term?.food?.groups[0] === 'lactose') break;
+    if (['wheat', 'cheese', 'butter'].includes(idOf(word)) || word.term?.food?.groups[0] === 'lactose') break;
   }
   if (idOf(words[at + 1]) === claim && at + 2 === words.length) return true;
   return children.some((child) => child.words.length === 1 && idOf(child.words[0]) === claim);
@@ -129,6 +129,7 @@ export function isSaidToBe(claim: string, { words, children }: Ingredient, at: n
 
 /** "Green part of leek", "spring onion (green tops only)". */
 function isGreenPart({ words, children }: Ingredient): boolean {
+  if (words.length > MAX_NOTE_LENGTH) return false;
   const said = children.length === 1 ? [...words, ...(children[0]?.words ?? [])] : words;
   return (
     said.some((word) => idOf(word) === 'green-part') && said.filter(({ term }) => term?.food).length === 1

@@ -41,16 +41,16 @@ function isSavoury(ingredients: readonly Ingredient[]): boolean {
   return false;
 }
 
-const saysColour = ({ words }: Ingredient): boolean =>
-  words.some(({ term }) => !!term && /^(?:colou?r(?!ed)|kleur)/.test(term.key));
+const saysColour = (words: readonly Piece[]): boolean =>
+  words.slice(-MAX_NAME_WORDS).some(({ term }) => !!term && /^(?:colou?r(?!ed)|kleur)/.test(term.key));
 
-/** "Colour (beetroot)", "beet juice colouring", "beet juice (for color)". */
-function isColouring(ingredient: Ingredient): boolean {
-  const { parent, children } = ingredient;
-  if (parent && saysColour(parent)) return true;
+/** "Colour (beetroot)", "beet juice colouring", "beet juice (for color)", but not "apple sugar colour". */
+function isColouring({ words, parent, children }: Ingredient): boolean {
+  if (parent && saysColour(parent.words)) return true;
+  if (!readsAsOneName(words)) return false;
   const [note, more] = children;
-  if (!note) return saysColour(ingredient);
-  return !more && note.words.length === 1 && note.children.length === 0 && saysColour(note);
+  if (!note) return saysColour(words);
+  return !more && note.words.length === 1 && note.children.length === 0 && saysColour(note.words);
 }
 
 /** A dish without its sub-list stands for its usual recipe. Onion and garlic, being no allergens, can go unnamed. */
@@ -59,11 +59,13 @@ function dishFoodIds(name: Piece, ingredient: Ingredient, at: number): readonly 
   const holds = name.term?.dish?.holds ?? [];
   if (children.length > 0 || name.isGuess) return [];
   if (holds.some((id) => foodById(id)?.class === 'potent')) return ['savoury-preparation'];
+  if (zone !== 'list' || !readsAsOneName(words)) return [];
   // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste.
-  if ([...words, ...(parent?.words ?? [])].some(({ term }) => term?.id.startsWith('flavour'))) return [];
+  if ([...words, ...(parent?.words.slice(-1) ?? [])].some(({ term }) => term?.id.startsWith('flavour')))
+    return [];
   const isAlone = words.every((word) => word === name || word.term?.role === 'form' || !isNoun(word.term));
   const isFreeFrom = isSaidToBe('gluten-free', ingredient, at) || isSaidToBe('lactose-free', ingredient, at);
-  return zone === 'list' && isAlone && !isFreeFrom ? holds : [];
+  return isAlone && !isFreeFrom ? holds : [];
 }
 
 function foodsOf(name: Piece, ingredient: Ingredient, at: number): Food[] {

@@ -1,54 +1,55 @@
 import { isNoun, keysOf } from '../lexicon/terms';
-import { INSTRUCTION_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
+import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
 import type { Piece } from './piece';
 
-type Kind = 'instruction' | 'prose';
+type Kind = 'advice' | 'talk';
 
 const MIN_SIGNALS = 2;
 
 let signals: Map<string, Kind> | undefined;
 
-function indexSignals(): Map<string, Kind> {
-  return new Map([
-    ...keysOf(SENTENCE_WORDS).map((key): [string, Kind] => [key, 'prose']),
-    ...keysOf(INSTRUCTION_WORDS).map((key): [string, Kind] => [key, 'instruction']),
+function signalOf(piece: Piece | undefined): Kind | undefined {
+  signals ??= new Map([
+    ...keysOf(SENTENCE_WORDS).map((key): [string, Kind] => [key, 'talk']),
+    ...keysOf(ADVICE_WORDS).map((key): [string, Kind] => [key, 'advice']),
   ]);
+  return piece && signals.get(piece.text);
 }
 
-/** What the words up to a comma are, given what the clause before them in their sentence was. Null for a list. */
+/** A word that also describes food needs an article after it: "fruit de ui", but "stir fry vegetables". */
+function givesAdvice(clause: readonly Piece[], at: number): boolean {
+  const word = clause[at] as Piece;
+  if (signalOf(word) !== 'advice') return false;
+  const next = clause[clause[at + 1]?.text === 'in' ? at + 2 : at + 1];
+  return !word.term || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
+}
+
+/** What the words up to a comma are, given the clause before them in their sentence. Null for ingredients. */
 function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
-  signals ??= indexSignals();
   let count = before ? 1 : 0;
   let nouns = 0;
-  let isInstruction = before === 'instruction';
-  let namesPotentFood = false;
+  let isAdvice = before === 'advice';
   for (let at = 0; at < clause.length; at++) {
-    const { type, text, term, start } = clause[at] as Piece;
+    const piece = clause[at] as Piece;
+    const { type, term, start } = piece;
     if (type === 'percentage' || type === 'open' || term?.role === 'heading') return null;
-    if (start === clause[at - 1]?.start || start === clause[at + 1]?.start) {
-      // The parts of a compound are one noun, and no verb.
-      if (start !== clause[at + 1]?.start) nouns++;
-    } else {
-      const signal = signals.get(text);
-      // A verb that also describes food needs an article after it: "fruit de ui", but "stir fry vegetables".
-      const next = clause[clause[at + 1]?.text === 'in' ? at + 2 : at + 1];
-      const isVerb =
-        signal === 'instruction' &&
-        (!term || term.role === 'cue' || signals.get(next?.text ?? '') === 'prose');
-      isInstruction ||= isVerb;
-      if (isVerb || signal === 'prose' || (isInstruction && (type === 'number' || term?.role === 'and')))
-        count++;
-      else if (isNoun(term)) nouns++;
-    }
-    namesPotentFood ||= term?.food?.class === 'potent';
+    // The parts of a compound are one noun.
+    if (start === clause[at + 1]?.start) continue;
+    if (start === clause[at - 1]?.start) nouns++;
+    else if (givesAdvice(clause, at)) {
+      isAdvice = true;
+      count++;
+    } else if (signalOf(piece) === 'talk' || (isAdvice && (type === 'number' || term?.role === 'and')))
+      count++;
+    else if (isNoun(term)) nouns++;
   }
   if (count < MIN_SIGNALS || nouns > count + 1) return null;
-  if (isInstruction) return 'instruction';
-  // "The sauce has garlic in it" may be all that the text says of it.
-  return namesPotentFood ? null : 'prose';
+  if (isAdvice) return 'advice';
+  // "The filling is made with milk" may be all that the text says of it.
+  return clause.some(({ term }) => term?.food || term?.dish) ? null : 'talk';
 }
 
-/** Moves instructions and sales talk after the list out of it. Each clause must show by itself that it is no list. */
+/** Moves advice and sales talk after the list out of it. Each clause must show by itself that it is no list. */
 export function leaveOutProse(pieces: readonly Piece[]): void {
   let hasList = false;
   let opensSentence = false;
@@ -58,11 +59,11 @@ export function leaveOutProse(pieces: readonly Piece[]): void {
     const piece = pieces[at];
     const type = piece?.type ?? 'stop';
     if (piece && type !== 'stop' && type !== 'lineBreak' && type !== 'comma') {
-      if (piece.zone === 'list') clause.push(piece);
+      if (piece.zone === 'list' && (!hasList || opensSentence || before)) clause.push(piece);
       continue;
     }
     if (clause.length > 0) {
-      before = hasList && (opensSentence || before) ? kindOf(clause, before) : null;
+      before = hasList ? kindOf(clause, before) : null;
       if (before) for (const word of clause) word.zone = 'statement';
       else hasList ||= clause.some(({ term }) => isNoun(term));
       opensSentence = false;

@@ -25,6 +25,8 @@ test('a name shows the groups of the foods in it', () => {
 test('a dish shows its usual recipe, and as doubtful what only many recipes have', () => {
   groupsAre({
     cappuccino: ['lactose'],
+    'thai green curry': ['fructans'],
+    'mac n cheese': ['lactose', 'fructans'],
     pannenkoeken: ['lactose', 'fructans'],
     erwtensoep: ['fructans', 'GOS'],
   });
@@ -42,6 +44,8 @@ test('what the name rules out is taken from the recipe', () => {
   assert.deepEqual(readMealName('rijst zonder ui met knoflook').foodIds, ['garlic']);
   groupsAre({
     'glutenvrij brood': [],
+    'gf toast': [],
+    'rice w/o garlic': [],
     'glutenvrije pannenkoeken': ['lactose'],
     'lactose-free latte': [],
     'cappuccino met havermelk': ['GOS'],

@@ -6,6 +6,7 @@ const MAX_PLURAL_LENGTH = 2;
 const MAX_BROKEN_WORD_LENGTH = 30;
 const MAX_SHARING_PIECES = 12;
 const MIN_ENDING_LENGTH = 4;
+const MAX_ENDING_LENGTH = 10;
 /** What a bare number can follow when it stands for an E-number. */
 const NUMBERED_KINDS = ['function', 'sweetener', 'colour', 'additive'];
 const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
@@ -104,8 +105,9 @@ function withSharedEnding(pieces: readonly Piece[], at: number): Term | undefine
   const last = pieces
     .slice(at + 2, at + MAX_SHARING_PIECES)
     .find((piece, index) => piece.text.length > 3 && pieces[at + index + 3]?.type !== 'openHyphen');
-  for (let from = 2; last && from <= last.text.length - MIN_ENDING_LENGTH; from++) {
-    const term = findTerm(pieces[at]?.text + last.text.slice(from));
+  const text = last?.text ?? '';
+  for (let length = Math.min(MAX_ENDING_LENGTH, text.length - 2); length >= MIN_ENDING_LENGTH; length--) {
+    const term = findTerm(pieces[at]?.text + text.slice(-length));
     if (term) return term;
   }
   return undefined;
@@ -118,7 +120,7 @@ function nameBareNumbers(pieces: readonly Piece[]): void {
     if (
       piece.type === 'number' &&
       followsAdditive &&
-      !/^(?:[km]?g|ml|kj|kcal)$/.test(pieces[at + 1]?.text ?? '')
+      !/^(?:(?:k|m|mc|μ)?g|ml|kj|kcal|iu|ie)$/.test(pieces[at + 1]?.text ?? '')
     ) {
       const term = /^\d{3,4}$/.test(piece.text) ? knownParts(`e${piece.text}`)?.[0]?.term : null;
       if (term) Object.assign(piece, { type: 'word', text: term.key, term });

@@ -77,10 +77,9 @@ export function scanPieces(text: string): Piece[] {
 
   PIECE.lastIndex = 0;
   for (let match = PIECE.exec(folded); match; match = PIECE.exec(folded)) {
-    let group = 1;
-    while (match[group] === undefined) group++;
-    const type = PATTERNS[group - 1]?.[0] ?? 'skip';
     const { 0: printed, index: start } = match;
+    // The one group that took part holds the whole match.
+    const type = PATTERNS[match.indexOf(printed, 1) - 1]?.[0] ?? 'skip';
     const end = PIECE.lastIndex;
 
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));

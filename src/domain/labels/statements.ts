@@ -91,13 +91,13 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
   for (let at = 0; at < pieces.length; at++) {
     const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
-    if (term?.key === 'bevatten') leaveOut(brokenStatementStart(pieces, at), at + 1);
+    if (!term || term.food) continue;
+    if (term.key === 'bevatten') leaveOut(brokenStatementStart(pieces, at), at + 1);
     if (isClaim(pieces[at] as Piece)) {
-      const start =
-        claimedFoodsStart(pieces, at) ?? (term?.id === 'free' ? freeStart(pieces, at) : undefined);
+      const start = claimedFoodsStart(pieces, at) ?? (term.id === 'free' ? freeStart(pieces, at) : undefined);
       if (start !== undefined) leaveOut(start, at + 1);
     }
-    if (term?.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
+    if (term.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
     // These two hide any food, which a guess may not.
     if (isGuess && (term.id === 'without' || term.id === 'serving')) continue;
 

@@ -1,5 +1,4 @@
 import { LANGUAGES, type Language } from '../language';
-import { foldText } from '../text/foldText';
 import type { Dish } from './dish';
 import { BREAD_AND_SWEETS } from './dishes/breadAndSweets';
 import { SAVOURY_DISHES } from './dishes/savouryDishes';
@@ -34,7 +33,10 @@ export interface Term extends Meaning {
 }
 
 export function keysOf(names: string): string[] {
-  return foldText(names)
+  // Accents come apart here, and go with the spaces below.
+  return names
+    .normalize('NFKD')
+    .toLowerCase()
     .replace(/ß/g, 'ss')
     .replace(/[^a-z0-9,\u00e0-\u024f]+/g, '')
     .split(',');

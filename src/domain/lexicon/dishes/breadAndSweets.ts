@@ -15,9 +15,9 @@ export const BREAD_AND_SWEETS: readonly Dish[] = [
     mayHold: [],
     names: {
       en: `croissant, brioche, scone, crumpet, pretzel, shortbread, digestive, danish, pain au chocolat,
-        churros, gingerbread, speculoos, Oreo, hobnob`,
+        churros, gingerbread, speculoos, Oreo, hobnob, cornbread`,
       nl: `croissant, brioche, speculaas, speculoos, kruidnoten, pepernoten, stroopwafel, sprits, krakeling,
-        bokkenpootje, eierkoek, kletskop, churros, soepstengel, Oreo, Liga, evergreen`,
+        bokkenpootje, eierkoek, kletskop, churros, soepstengel, Oreo, Liga, evergreen, maïsbrood`,
     },
   },
   {

@@ -129,7 +129,7 @@ export const SAVOURY_DISHES: readonly Dish[] = [
     holds: ['garlic'],
     mayHold: [],
     names: {
-      en: 'aioli, tapenade, chimichurri, kimchi, sriracha, sweet chilli sauce',
+      en: 'aioli, tapenade, chimichurri, kimchi, sriracha, sweet chilli sauce, gochujang',
       nl: 'aioli, tapenade, chimichurri, kimchi, sriracha, kruidenboter, chilisaus',
     },
   },

@@ -141,7 +141,7 @@ export const DAIRY: readonly FoodEntry[] = [
     weight: 30,
     names: {
       en: `fresh cheese, cream cheese, soft cheese, cottage cheese, ricotta, ricotta cheese, mascarpone,
-        mascarpone cheese, paneer, neufchatel, curd cheese, cheese spread`,
+        mascarpone cheese, paneer, neufchatel, curd cheese, cheese spread, burrata, labneh`,
       nl: `verse kaas, roomkaas, hüttenkäse, ricotta, ricottakaas, mascarpone, zuivelspread, smeerkaas,
         monchou, paneer`,
     },

@@ -72,7 +72,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     weight: 50,
     names: {
       en: 'spring onion, green onion, salad onion, scallion',
-      nl: 'bosui, bosuien, bosuitjes, lente-ui, lente-uien, lente-uitjes, stengelui, pijpajuin',
+      nl: 'bosui, bosuien, bosuitjes, lente-ui, lente-uien, lente-uitjes, stengelui, pijpajuin, pijpui',
     },
     reason: {
       en: 'The bulb contains fructans; the green tops contain few.',
@@ -184,7 +184,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     groups: ['mannitol'],
     class: 'amount',
     weight: 50,
-    names: { en: 'sweet potato', nl: 'zoete aardappel, zoete aardappelpuree, bataat, bataten' },
+    names: { en: 'sweet potato, kumara', nl: 'zoete aardappel, zoete aardappelpuree, bataat, bataten' },
     reason: { en: 'A large portion contains mannitol.', nl: 'Een grote portie bevat mannitol.' },
     source: 'POLY',
   },

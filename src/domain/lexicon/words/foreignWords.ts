@@ -47,7 +47,7 @@ export const FOREIGN_WORDS: readonly { id: string; role: Role; names: string }[]
       säuerungsmittel, säureregulator, citronensäure, zitronensäure, farbstoff, verdickungsmittel,
       konservierungsstoff, antioxidationsmittel, backtriebmittel, natürliches, natürliche, aromen,
       pflanzliches, pflanzliche, modifizierte, haselnüsse, mandeln, kartoffeln, karotten, fett, eiweiß,
-      anbau, y, con, del, el, los, sal, azúcar, agua, aceite, harina, almidón, arroz, girasol, jarabe,
+      anbau, y, con, del, el, los, azúcar, agua, aceite, harina, almidón, arroz, girasol, jarabe,
       huevo, queso, especias, polvo, ácido, emulgente, colorante, conservador, pasta de, pasta di,
       zucchero, acqua, sale, olio, riso, amido, sciroppo, uova, burro, girasole, aromi, lievito, pomodoro,
       polvere, açúcar, óleo, farinha, och, og, socker, sukker, vatten, vand, olja, cukier, sól, woda, olej,

@@ -32,18 +32,22 @@ export const LOOK_ALIKES: readonly WordList[] = [
         groene bonen, haricots verts, hennepmelk, hibiscusbloem, honingbos, honingmeloen, isomaltulose,
         jasmijnbloem, knolselder, knolselderij, koekkruiden, koffiebonen, koffieboon, kokosbloesem,
         kokosbloesemsuiker, kokossuiker, korenbloem, kruidnagel, lavendelbloem, lindebloem, mangoboter,
-        mangopit, mangopitten, mariadistel, met knoflook geïnfuseerde olie, oesterzwam, oesterzwammen,
-        olijvenpasta, passiebloem, peperpasta, plantaardige melk, plantaardige room, plantaardige yoghurt,
-        preiblad, preigroen, prinsessenbonen, rijstdrink, rijstmelk, rozenbloem, selderijzaad, selderzaad,
-        sinaasappel, snijbiet, snijbonen, snijboon, speculaaskruiden, sperziebonen, sperzieboon, sterrenkers,
-        suikerbiet, tarwegras, tonkaboon, tuinkers, vanillebonen, vanilleboon, vismeel, vlas, vlierbloem,
-        vlierbloesem, wasabipasta, waterkers, watermeloenpitten, wijnsteen, zonnebloem`,
+        mangopit, mangopitten, mariadistel, met knoflook geïnfuseerde olie, mosterdzemelen, oesterzwam,
+        oesterzwammen, olijvenpasta, passiebloem, peperpasta, plantaardige melk, plantaardige room,
+        plantaardige yoghurt, preiblad, preigroen, prinsessenbonen, rijstdrink, rijstmelk, rozenbloem,
+        selderijzaad, selderzaad, sinaasappel, snijbiet, snijbonen, snijboon, speculaaskruiden, sperziebonen,
+        sperzieboon, sterrenkers, suikerbiet, tarwegras, tonkaboon, tuinkers, vanillebonen, vanilleboon,
+        vismeel, vlas, vlierbloem, vlierbloesem, wasabipasta, waterkers, watermeloenpitten, wijnsteen,
+        zonnebloem`,
     },
   },
   {
     id: 'starch',
     role: 'plain',
-    names: { en: 'cornstarch, dextrin, maltodextrin, starch', nl: 'dextrine, maltodextrine, zetmeel' },
+    names: {
+      en: 'cornstarch, dextrin, maltodextrin, starch, wheaten cornflour',
+      nl: 'dextrine, maltodextrine, zetmeel',
+    },
   },
   {
     id: 'glucose',
@@ -79,14 +83,14 @@ export const LOOK_ALIKES: readonly WordList[] = [
   {
     id: 'vinegar',
     role: 'plain',
-    names: { en: 'balsamic, cider vinegar, vinegar', nl: 'azijn, balsamico, ciderazijn, natuurazijn' },
+    names: { en: 'balsamic, cider vinegar, vinegar', nl: 'aceto, azijn, balsamico, ciderazijn, natuurazijn' },
   },
   {
     id: 'spirit',
     role: 'plain',
     names: {
-      en: `alcohol, brandy, calvados, cognac, ethanol, gin, kirsch, liqueur, rum, spirit, vodka, whiskey,
-        whisky`,
+      en: `alcohol, brandy, calvados, cognac, ethanol, gin, kirsch, liqueur, rum, spirit, tequila, vodka,
+        whiskey, whisky`,
       nl: 'alcohol, brandewijn, cognac, ethanol, jenever, likeur, rum, whisky, wodka',
     },
   },
@@ -100,7 +104,7 @@ export const LOOK_ALIKES: readonly WordList[] = [
     role: 'plain',
     names: {
       en: 'butter, butterfat, butteroil, ghee, milkfat, sweet cream butter',
-      nl: 'boter, boterconcentraat, boterolie, botervet, ghee, melkvet, roomboter',
+      nl: 'boter, boterconcentraat, boterolie, botervet, ghee, melkvet, melkvetten, roomboter',
     },
   },
   {
@@ -110,10 +114,10 @@ export const LOOK_ALIKES: readonly WordList[] = [
       en: `asiago, brie, camembert, cheddar, cheese, cheshire, colby, comté, cotija, edam, emmental,
         emmenthal, feta, fontina, gloucester, gorgonzola, gouda, grana, gruyère, halloumi, havarti, jack,
         leicester, manchego, monterey jack, mozzarella, muenster, padano, parmesan, parmigiano, pecorino,
-        provolone, reggiano, romano, roquefort, stilton, wensleydale`,
-      nl: `brie, camembert, cheddar, edammer, emmental, emmentaler, feta, gorgonzola, goudse, grana,
-        gruyère, kaas, kazen, maasdammer, mozzarella, padano, parmezaan, parmezaanse, parmigiano, pecorino,
-        reggiano`,
+        provolone, raclette, regato, reggiano, romano, roquefort, stilton, wensleydale`,
+      nl: `blauwader, brie, camembert, cheddar, edammer, emmental, emmentaler, feta, gorgonzola, goudse,
+        grana, gruyère, kaas, kazen, maasdammer, mozzarella, padano, parmezaan, parmezaanse, parmigiano,
+        pecorino, raclette, reggiano`,
     },
   },
   {
@@ -191,8 +195,8 @@ export const LOOK_ALIKES: readonly WordList[] = [
     names: {
       en: `cane juice, caster, corn syrup, demerara, fondant, galactose, golden syrup, jaggery, maltose,
         mannose, maple, muscovado, panela, rice syrup, saccharose, sucrose, sugar, trehalose, turbinado`,
-      nl: `ahorn, basterdsuiker, djawa, esdoorn, fondant, galactose, gula, invertsuiker, kandij, maïsstroop,
-        maltose, rijststroop, saccharose, sacharose, sucrose, suiker`,
+      nl: `ahorn, basterdsuiker, bloemsuiker, djawa, esdoorn, fondant, galactose, gula, invertsuiker, kandij,
+        maïsstroop, maltose, oerzoet, rijststroop, saccharose, sacharose, sucrose, suiker`,
     },
   },
 ];
