@@ -66,12 +66,13 @@ function clearsNote(head: Term | null, term: Term, isBare: boolean): boolean {
   return isBare && ((head.role === 'food' && head.id === term.id) || (inNote?.includes(term.id) ?? false));
 }
 
+const isOtherIngredient = (word: Piece): boolean =>
+  word.term?.role === 'plain' && !PLAIN_SOURCES.includes(idOf(word));
+const isStaple = (sibling: Ingredient): boolean =>
+  sibling.words.some((word) => RECIPE_STAPLES.includes(idOf(word)));
+
 /** Whether a word's brackets only name sources, and hold no recipe or the rest of a list that lost a sign. */
 function standsInNote({ words, siblings }: Ingredient, at: number): boolean {
-  const isOtherIngredient = (word: Piece): boolean =>
-    word.term?.role === 'plain' && !PLAIN_SOURCES.includes(idOf(word));
-  const isStaple = (sibling: Ingredient): boolean =>
-    sibling.words.some((word) => RECIPE_STAPLES.includes(idOf(word)));
   return (
     siblings.length <= MAX_NOTE_LENGTH &&
     !words.slice(0, at).some(isOtherIngredient) &&

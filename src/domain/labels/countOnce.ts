@@ -23,6 +23,8 @@ function tokenKey({ food, words }: Mention): string {
   return [food.id, ...forms.map(({ term }) => term?.key)].join();
 }
 
+const isSure = ({ doubt }: Mention): boolean => doubt !== 'guessedSpelling';
+
 function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
   const below = new Map<Ingredient, Mention[]>();
   for (const mention of mentions) {
@@ -33,7 +35,6 @@ function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
   return mentions.filter((mention) => {
     const subList = below.get(mention.ingredient);
     if (!subList) return true;
-    const isSure = ({ doubt }: Mention): boolean => doubt !== 'guessedSpelling';
     return !isShownBy(mention, isSure(mention) ? subList.filter(isSure) : subList);
   });
 }

@@ -88,6 +88,7 @@ function wordsAround(
   from: number,
   cleared: Set<Piece>,
 ): [number, number] {
+  if (words.length === 1) return [0, 1];
   const { term, start: nameStart } = words[at] as Piece;
   let start = at;
   let end = at + 1;
