@@ -45,6 +45,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: colors.page }],
     ['expo-localization', { supportedLocales: ['en', 'nl'] }],
+    './src/config/withoutDeviceTransfer',
     'expo-sqlite',
     'expo-font',
     '@react-native-community/datetimepicker',

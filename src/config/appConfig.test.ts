@@ -18,8 +18,9 @@ test('Android asks the user for the camera and nothing else', () => {
   assert.deepEqual(asked, ['CAMERA']);
 });
 
-test("Android's cloud backup is off", () => {
+test("Android's cloud backup and its transfer to another device are off", () => {
   assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+  assert.equal(manifest.application[0].$['android:dataExtractionRules'], '@xml/data_extraction_rules');
 });
 
 test('iOS asks the user for the camera and nothing else', () => {
