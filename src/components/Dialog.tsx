@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 import { useOverlays } from '../stores/overlays';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -10,6 +10,10 @@ import { Card } from './Card';
 export function Dialog(): ReactElement | null {
   const { t } = useTranslation();
   const question = useOverlays((state) => state.question);
+  // An open keyboard would cover the buttons, and take the first tap on them.
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
   if (!question) return null;
 
   return (
@@ -21,10 +25,12 @@ export function Dialog(): ReactElement | null {
       onRequestClose={() => question.answer(false)}
     >
       <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         className="bg-scrim/60"
         contentContainerClassName="grow items-center justify-center px-6 py-16"
       >
-        <Card className="w-full max-w-sm">
+        <Card className="w-full max-w-sm" onAccessibilityEscape={() => question.answer(false)}>
           <AppText role="heading" variant="title">
             {question.title}
           </AppText>

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { TAB_BAR_HEIGHT } from '../theme/tokens';
 import { useHasRail } from '../theme/useHasRail';
 import { PageFooter } from './PageFooter';
@@ -22,6 +23,7 @@ export function Page({ header, footer, scroll = true, children }: PageProps): Re
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const aboveTabBar = !useHasRail() && inTabs;
+  const fieldInView = useFieldInView();
 
   return (
     <View
@@ -37,6 +39,7 @@ export function Page({ header, footer, scroll = true, children }: PageProps): Re
         {header ? <View className={COLUMN}>{header}</View> : null}
         {scroll ? (
           <ScrollView
+            {...fieldInView}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName={`${COLUMN} grow gap-3 pb-6`}

@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,9 +60,14 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { width } = useWindowDimensions();
 
   useBackKey(onClose);
+  // Left to itself, the library keeps a sheet on the screen that is unmounted before it has started to rise.
+  useLayoutEffect(() => {
+    const modal = sheet.current;
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
   useEffect(() => {
     Keyboard.dismiss();
-    sheet.current?.present();
     countSheets(1);
     return () => countSheets(-1);
   }, []);
@@ -70,7 +75,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={onClose}
+      // This also fires once an unmounted sheet has sunk, when its owner may have opened the next.
+      onDismiss={() => sheet.current && onClose()}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -86,6 +92,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >

@@ -9,6 +9,8 @@ import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 
 const DELETE_FROM = 96;
+/** A swipe to the right is left to iOS, where it means back. */
+const NEVER = 10_000;
 
 interface SwipeRowProps extends Pick<TappableProps, 'label' | 'onPress' | 'children'> {
   /** Should offer an undo: a swipe asks no question. */
@@ -32,6 +34,8 @@ export function SwipeRow({ label, onPress, onDelete, children }: SwipeRowProps):
       .catch(reportFailedSave)
       .finally(() => {
         row.current?.reset();
+        // Only `close` switches off the open row's own tap gesture, which on a phone swallows every press.
+        row.current?.close();
         settle();
       });
 
@@ -39,6 +43,7 @@ export function SwipeRow({ label, onPress, onDelete, children }: SwipeRowProps):
     <Swipeable
       ref={row}
       rightThreshold={DELETE_FROM}
+      dragOffsetFromLeftEdge={NEVER}
       containerStyle={{ borderRadius: radii.entry }}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
       onSwipeableClose={settle}
