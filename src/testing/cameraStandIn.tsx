@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, type Ref } from 'react';
 import { AppState, View, type AppStateStatus } from 'react-native';
 
-// Stands in for expo-camera: `jest.mock('expo-camera', () => require('.../cameraStandIn'))`.
+// Stands in for expo-camera.
 
 export const PERMISSIONS = {
   notAsked: { granted: false, status: 'undetermined', canAskAgain: true },

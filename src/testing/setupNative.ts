@@ -1,5 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 import 'react-native-gesture-handler/jestSetup';
+import { Dimensions } from 'react-native';
+
+// The preset's window is as wide as a tablet.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
 
 // Stand-ins for native code that every screen needs. A test mocks what only its own flow uses.
 jest.mock(
@@ -28,3 +33,9 @@ jest.mock('@react-native-community/datetimepicker', () =>
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
 jest.mock('expo-network', () => require('./networkStandIn'));
+jest.mock('expo-camera', () => require('./cameraStandIn'));
+jest.mock('expo-secure-store', () => require('./secureStoreStandIn'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));

@@ -6,7 +6,6 @@ import { openScreen, renderApp, tap } from '../../testing/renderApp';
 import { secrets } from '../../testing/secureStoreStandIn';
 
 jest.mock('../../config/backend', () => ({ BACKEND_URL: 'https://backend.test' }));
-jest.mock('expo-secure-store', () => jest.requireActual('../../testing/secureStoreStandIn'));
 
 async function openAccount({ signedIn = false } = {}) {
   await renderApp();

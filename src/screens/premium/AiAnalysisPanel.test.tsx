@@ -11,7 +11,6 @@ import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp
 import { secrets } from '../../testing/secureStoreStandIn';
 
 jest.mock('../../config/backend', () => ({ BACKEND_URL: 'https://backend.test' }));
-jest.mock('expo-secure-store', () => jest.requireActual('../../testing/secureStoreStandIn'));
 
 const ANALYSE = 'POST /ai/analyse';
 const scan = aScan({

@@ -13,10 +13,6 @@ jest.mock('expo-keep-awake', () => ({
       return () => (mockAwake = false);
     }, []),
 }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-}));
 
 const cues = () => jest.mocked(impactAsync).mock.calls.flat();
 const spoken = () => jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();

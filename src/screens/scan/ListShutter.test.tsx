@@ -8,7 +8,6 @@ import { renderApp, tap } from '../../testing/renderApp';
 const mockFiles = new Set<string>();
 const mockCrop = jest.fn();
 
-jest.mock('expo-camera', () => jest.requireActual('../../testing/cameraStandIn'));
 jest.mock('@react-native-ml-kit/text-recognition', () => ({
   __esModule: true,
   default: { recognize: jest.fn() },

@@ -7,10 +7,7 @@ import { selectAllScans } from '../../db/scans';
 import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../testing/cameraStandIn';
 import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
-jest.mock('expo-camera', () => jest.requireActual('../../testing/cameraStandIn'));
-jest.mock('expo-network', () => jest.requireActual('../../testing/networkStandIn'));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
-jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => undefined), ImpactFeedbackStyle: {} }));
 
 type Permission = keyof typeof PERMISSIONS;
 const permissionIs = (state: Permission) =>
