@@ -6,6 +6,11 @@ import { Dimensions } from 'react-native';
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE, screen: PHONE });
 
+// Hermes lacks these, and a library that wants one must do without.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames']) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 // Stand-ins for native code that every screen needs. A test mocks what only its own flow uses.
 jest.mock(
   'react-native-safe-area-context',

@@ -1,20 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { PickedFile } from './pickedFile';
 
 const SHARED_FOLDER = 'Shared';
+const PICKED_FOLDER = 'DocumentPicker';
+/** Where iOS puts its own copy of a picked file, outside the cache. */
+const IOS_INBOX = /\/tmp\/[^/]+-Inbox\//;
 /** The folders in the cache where this app and its libraries put the user's photos and files. */
-const TEMPORARY_FOLDERS = [SHARED_FOLDER, 'Camera', 'ImageManipulator', 'DocumentPicker', 'Print'];
+const TEMPORARY_FOLDERS = [SHARED_FOLDER, 'Camera', 'ImageManipulator', PICKED_FOLDER, 'Print'];
 
-/** A place for a file that is about to be shared. It stays until the next launch, as the receiving app may read it late. */
-export function fileToShare(name: string): File {
-  const folder = new Directory(Paths.cache, SHARED_FOLDER);
+function temporaryFile(folderName: string, name: string): File {
+  const folder = new Directory(Paths.cache, folderName);
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   if (file.exists) file.delete();
   return file;
 }
+
+/** A place for a file that is about to be shared. It stays until the next launch, as the receiving app may read it late. */
+export const fileToShare = (name: string): File => temporaryFile(SHARED_FOLDER, name);
 
 export async function shareJsonFile(name: string, json: string): Promise<void> {
   const file = fileToShare(name);
@@ -25,8 +31,12 @@ export async function shareJsonFile(name: string, json: string): Promise<void> {
 
 /** Any type can be picked, since mail and drive apps often lose a JSON file's type. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
-  return asset ? new File(asset.uri) : null;
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' })).assets ?? [];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  // Left there, a whole diary would outlast "Delete all data".
+  if (IOS_INBOX.test(asset.uri)) await file.move(temporaryFile(PICKED_FOLDER, 'picked'));
+  return file;
 }
 
 export function deleteTemporaryFiles(): void {
