@@ -27,6 +27,8 @@ describe('separators', () => {
   reads('a broken word is joined when that gives a known one', {
     'zout, champig-\nnons': 'mushroom',
     'kikker - erwten': 'chickpea',
+    'zonne - bloemolie, zonne - bloempitten': '',
+    'rode - ui': 'onion',
     'water, knof-\nlookgranulaat': 'garlic',
     'sinaas-\nappelsap': '',
     'melk - zuur': 'milk',

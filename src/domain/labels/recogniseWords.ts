@@ -81,8 +81,12 @@ function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefin
   const missing = missingLetters(before, gap, after);
   if (missing === undefined) return undefined;
   const text = before.text + missing + after.text;
-  if (text.length > MAX_BROKEN_WORD_LENGTH || !knownParts(text)) return undefined;
-  if (isAsSpelled(before.text) && isAsSpelled(after.text)) return undefined;
+  const firstPart = text.length > MAX_BROKEN_WORD_LENGTH ? undefined : knownParts(text)?.[0];
+  if (!firstPart) return undefined;
+  // A description is no ingredient by itself: "zonne - bloemolie" holds no flour.
+  const completesName =
+    findTerm(before.text)?.role === 'descriptor' && firstPart.text.length > before.text.length;
+  if (!completesName && isAsSpelled(before.text) && isAsSpelled(after.text)) return undefined;
   return createPiece('word', text, before.start, after.end, null, missing !== '');
 }
 
