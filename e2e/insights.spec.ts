@@ -137,7 +137,7 @@ test('a dish is not put down to chance when its group stands out', async ({ page
   });
   await openInsights(page, { data: { entries } });
   await expect(fructans(page)).toHaveAccessibleName(/Stands out/);
-  await expect(button(page, /^Onion soup, Could be chance/)).toContainText(
+  await expect(button(page, /^Onion soup, Holds a group that stands out/)).toContainText(
     'Holds fructans, which may explain',
   );
 });

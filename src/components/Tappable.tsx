@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { useGuardedAction, type Action } from '../hooks/useGuardedAction';
+import { pressOnSpace } from './pressOnSpace';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress' | 'children'> {
   label: string;
@@ -27,6 +28,7 @@ export function Tappable({
       disabled={disabled}
       onPress={run}
       className={`min-h-touch min-w-touch active:opacity-70 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+      {...(!disabled && pressOnSpace(run))}
       {...props}
     >
       {typeof children === 'function' ? children(busy) : children}

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 
 /** Without a line height, which sinks and clips the text on iOS. */
 const ONE_LINE = 'min-h-touch text-[16px]';
@@ -27,11 +28,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <View className="gap-1.5">
-      {!hideLabel && (
-        <AppText variant="label" tone="muted" aria-hidden>
-          {label}
-        </AppText>
-      )}
+      {!hideLabel && <FieldLabel text={label} />}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.hint}

@@ -30,7 +30,7 @@ export const common = defineStrings({
     },
     crash: { title: 'Something went wrong', body: 'What you saved is still there.' },
     disclaimer:
-      'This app gives no medical advice or diagnosis, and is not an allergy checker. If you have complaints, talk to your doctor or dietitian.',
+      'This app gives no medical advice or diagnosis, and is not an allergy checker. If you have symptoms, talk to your doctor or dietitian.',
     groups: {
       fructose: 'Fructose',
       lactose: 'Lactose',
@@ -54,6 +54,7 @@ export const common = defineStrings({
       unknown: "Can't tell",
     },
     uncertainVerdict: '{{verdict}}, uncertain',
+    more: '{{count}} more',
   },
   nl: {
     appName: 'Fodmap Food Diary',
@@ -114,5 +115,6 @@ export const common = defineStrings({
       unknown: 'Niet te zeggen',
     },
     uncertainVerdict: '{{verdict}}, onzeker',
+    more: 'nog {{count}} andere',
   },
 });

@@ -11,7 +11,7 @@ export const onboarding = defineStrings({
     },
     teach: {
       title: 'Photograph each label once',
-      body: 'The app looks nothing up online. Photograph an ingredient list once, and from then on that barcode answers at once, even without signal. Your own cupboard is a good place to start.',
+      body: 'The app looks nothing up online. Photograph an ingredient list once, and its barcode gives a verdict from then on, even without signal. Your own cupboard is a good place to start.',
     },
     diary: {
       title: 'See what may be linked',
@@ -31,14 +31,14 @@ export const onboarding = defineStrings({
     },
     teach: {
       title: 'Fotografeer elk etiket één keer',
-      body: 'De app zoekt niets op internet op. Fotografeer de ingrediëntenlijst één keer, en daarna geeft die streepjescode meteen antwoord, ook zonder bereik. Je eigen voorraadkast is een goed begin.',
+      body: 'De app zoekt niets op internet op. Fotografeer de ingrediëntenlijst één keer. Daarna geeft de barcode meteen een oordeel, ook zonder bereik. Begin gerust in je eigen keukenkastje.',
     },
     diary: {
       title: 'Ontdek mogelijke verbanden',
-      body: 'Noteer wat je eet en hoe je buik voelt, en neem een overzicht mee naar je diëtist. Je dagboek blijft op deze telefoon.',
+      body: 'Noteer wat je eet en hoe het met je buik gaat, en neem een overzicht mee naar je diëtist. Je dagboek blijft op deze telefoon.',
     },
     disclaimer: { title: 'Voordat je begint', accept: 'Ik begrijp het' },
-    skip: 'Nu overslaan',
-    finish: 'Begin met scannen',
+    skip: 'Voorlopig overslaan',
+    finish: 'Beginnen met scannen',
   },
 });

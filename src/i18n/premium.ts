@@ -21,7 +21,7 @@ export const premium = defineStrings({
       subscribe: 'Subscribe',
       restore: 'Restore purchase',
       refused: "The purchase didn't go through. You can try again.",
-      nothingToRestore: 'There is no running subscription to restore.',
+      nothingToRestore: 'There is no active subscription to restore.',
       unreachable: "The store couldn't be reached. Check your connection and try again.",
     },
     account: {
@@ -36,7 +36,7 @@ export const premium = defineStrings({
       emailInvalid: 'Enter an address such as name@example.com.',
       password: 'Password',
       passwordInvalid: 'A password has {{least}} to {{most}} characters.',
-      passwordHint: "At least {{least}} characters. Keep it somewhere: it can't be reset.",
+      passwordHint: "At least {{least}} characters. Note it down: it can't be reset.",
       showPassword: 'Show password',
       signedIn: 'You are signed in',
       signOut: 'Sign out',
@@ -124,7 +124,7 @@ export const premium = defineStrings({
       restore: 'Aankoop herstellen',
       refused: 'De aankoop is niet gelukt. Je kunt het opnieuw proberen.',
       nothingToRestore: 'Er is geen lopend abonnement om te herstellen.',
-      unreachable: 'De store is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
+      unreachable: 'De appwinkel is niet bereikbaar. Controleer je verbinding en probeer het opnieuw.',
     },
     account: {
       title: 'Account',
@@ -157,7 +157,7 @@ export const premium = defineStrings({
       offerWithPremium: 'Twijfel je over dit etiket? Met Premium kijkt AI met je mee.',
       consent: {
         title: 'Deze ingrediëntenlijst versturen?',
-        body: 'Alleen de ingrediëntentekst en je taal gaan naar de AI op onze server, die ze niet bewaart. De streepjescode, de productnaam, je toleranties en je dagboek blijven op deze telefoon.',
+        body: 'Alleen de ingrediëntentekst en je taal gaan naar de AI op onze server, die ze niet bewaart. De barcode, de productnaam, je toleranties en je dagboek blijven op deze telefoon.',
         confirm: 'Versturen',
       },
       unavailable: 'AI is nu niet beschikbaar. {{reason}}',

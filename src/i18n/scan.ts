@@ -68,12 +68,12 @@ export const scan = defineStrings({
   },
   nl: {
     history: 'Scangeschiedenis',
-    sample: 'Probeer een voorbeeld',
-    modes: { label: 'Wat je scant', barcode: 'Streepjescode', list: 'Ingrediëntenlijst' },
+    sample: 'Voorbeeld proberen',
+    modes: { label: 'Wat je scant', barcode: 'Barcode', list: 'Ingrediëntenlijst' },
     camera: {
       denied: {
         title: 'Je hebt de camera nodig',
-        text: "Die leest alleen streepjescodes en ingrediëntenlijsten. Foto's worden niet bewaard. Je kunt ook hieronder typen.",
+        text: "Die leest alleen barcodes en ingrediëntenlijsten. Foto's worden niet bewaard. Je kunt ook hieronder typen.",
       },
       blocked: {
         title: 'De camera staat uit voor deze app',
@@ -90,13 +90,12 @@ export const scan = defineStrings({
       torch: 'Zaklamp',
     },
     barcode: {
-      aim: 'Houd de code in het kader',
+      aim: 'Houd de barcode in het kader',
       tip: 'Lukt het niet? Houd de verpakking iets verder weg, of typ de cijfers.',
-      outsideFrame: 'Schuif de code in het kader',
+      outsideFrame: 'Schuif de barcode in het kader',
       held: 'Dit heb je net gescand',
       again: 'Opnieuw scannen',
-      noDecoder:
-        'De streepjescodelezer kon niet worden geladen. Controleer je verbinding, of typ de cijfers.',
+      noDecoder: 'De barcodelezer kon niet worden geladen. Controleer je verbinding, of typ de cijfers.',
     },
     photo: {
       title: 'Fotografeer de ingrediënten',
@@ -108,30 +107,30 @@ export const scan = defineStrings({
       unreadable: 'Tekstherkenning werkt nu niet. Je kunt de lijst hieronder typen.',
     },
     typed: {
-      label: 'Typ de streepjescode',
+      label: 'Typ de barcode',
       lookUp: 'Opzoeken',
       list: 'Typ of plak de ingrediënten',
       empty: 'Typ eerst de cijfers onder de streepjes.',
-      characters: 'Een streepjescode heeft alleen cijfers. Kies Ingrediëntenlijst voor tekst.',
-      length: 'Een streepjescode heeft 8, 12 of 13 cijfers, en deze heeft er {{digitCount}}.',
+      characters: 'Een barcode heeft alleen cijfers. Kies Ingrediëntenlijst voor tekst.',
+      length: 'Een barcode heeft 8, 12 of 13 cijfers, en deze heeft er {{digitCount}}.',
       checkDigit:
         'Het laatste cijfer, een controlecijfer, past niet bij de rest. Vergelijk ze met de verpakking.',
     },
     notFood: {
-      book: 'Deze code hoort bij een boek of tijdschrift en heeft dus geen ingrediënten.',
-      coupon: 'Deze code hoort bij een kortingsbon of kassabon. Scan de code op de verpakking zelf.',
+      book: 'Deze barcode hoort bij een boek of tijdschrift en heeft dus geen ingrediënten.',
+      coupon: 'Deze barcode hoort bij een kortingsbon of kassabon. Scan de barcode op de verpakking zelf.',
     },
     editor: {
       title: 'Ingrediëntenlijst',
       text: 'Ingrediënten',
       placeholder: 'Bijvoorbeeld: tarwebloem, water, ui, zout',
       counter: '{{used}} van {{limit}} tekens',
-      name: 'Productnaam (niet verplicht)',
+      name: 'Productnaam (optioneel)',
       analyse: 'Analyseren',
       empty: 'Typ of plak eerst de ingrediëntenlijst.',
       compare: 'Kijk of de hele lijst er staat, en verbeter wat verkeerd is gelezen.',
-      barcode: 'Streepjescode {{digits}}. De app onthoudt deze lijst voor je volgende scan.',
-      cut: 'De tekst is na {{limit}} tekens afgebroken. Wat daarna kwam, wordt niet geanalyseerd.',
+      barcode: 'Barcode {{digits}}. De app onthoudt deze lijst voor je volgende scan.',
+      cut: 'De tekst is afgekapt op {{limit}} tekens. Wat daarna kwam, wordt niet geanalyseerd.',
     },
   },
 });

@@ -64,7 +64,7 @@ export const summary = defineStrings({
       score: 'Score after',
     },
     method:
-      'Method: self-reported, over this period only. Lift is the average highest score 2 to 24 hours after a meal, divided by the average of all scores; from 1.3 it is called a possible link. "Stands out" is a stricter test that allows for stress, time of day and chance. Neither shows a cause.',
+      'Method: self-reported, over this period only. Lift is the average highest score 2 to 24 hours after a meal, divided by the average of all scores; from 1.3 it is called a possible link. “Stands out” is a stricter test that allows for stress, time of day and chance. Neither shows a cause.',
     allMealsLift: 'For comparison, all meals together have a lift of {{lift}}.',
     notes: { title: 'Notes', when: 'Logged', text: 'Note' },
     diary: {
@@ -104,11 +104,11 @@ export const summary = defineStrings({
       mean: 'De klachtenscore was gemiddeld {{mean}} van de 40.',
       standsOut: 'Na {{names}} waren er meer klachten dan toeval kan verklaren.',
       nothing: {
-        chance: 'Er valt geen voeding op: de verschillen kunnen toeval zijn.',
+        chance: 'Er valt niets op: de verschillen kunnen toeval zijn.',
         noSymptoms: 'Er zijn geen klachten genoteerd.',
         fewFollowUps: 'Te weinig maaltijden hebben een score erna om patronen te zoeken.',
-        fewGoodMoments: 'Er zijn te weinig goede momenten genoteerd om te zeggen of er voeding opvalt.',
-        nothingToCompare: 'Er was geen voeding om te vergelijken.',
+        fewGoodMoments: 'Er zijn te weinig goede momenten genoteerd om te zeggen of er iets opvalt.',
+        nothingToCompare: 'Er was niets om te vergelijken.',
       },
       tooFewDays: 'Er zijn te weinig dagen om patronen te zoeken.',
       stress: 'Meer stress ging samen met meer klachten.',
@@ -118,7 +118,7 @@ export const summary = defineStrings({
       none: 'Geen mogelijke verbanden in deze periode.',
       seldom: 'Te weinig maaltijden om iets te zeggen: {{groups}}.',
       name: 'FODMAP-groep of maaltijd',
-      judgement: 'Oordeel',
+      judgement: 'Beoordeling',
       meals: 'Maaltijden',
       after: 'Score erna',
       other: 'Na andere',
@@ -148,7 +148,7 @@ export const summary = defineStrings({
       score: 'Score erna',
     },
     method:
-      'Methode: zelf bijgehouden, alleen over deze periode. Lift is de gemiddelde hoogste score 2 tot 24 uur na een maaltijd, gedeeld door het gemiddelde van alle scores; vanaf 1,3 heet dat een mogelijk verband. "Valt op" is een strengere toets die rekening houdt met stress, tijdstip en toeval. Geen van beide toont een oorzaak aan.',
+      'Methode: zelf bijgehouden, alleen over deze periode. Lift is de gemiddelde hoogste score 2 tot 24 uur na een maaltijd, gedeeld door het gemiddelde van alle scores; vanaf 1,3 heet dat een mogelijk verband. “Valt op” is een strengere toets die rekening houdt met stress, tijdstip en toeval. Geen van beide toont een oorzaak aan.',
     allMealsLift: 'Ter vergelijking: alle maaltijden samen hebben een lift van {{lift}}.',
     notes: { title: 'Notities', when: 'Genoteerd', text: 'Notitie' },
     diary: {

@@ -4,7 +4,7 @@ export const tolerances = defineStrings({
   en: {
     title: 'Your tolerances',
     intro:
-      'FODMAPs come in six groups, and few people react to all of them. Set what you know; leave the rest on "Don\'t know yet".',
+      "FODMAPs come in six groups, and few people react to all of them. Set what you know; leave the rest on “Don't know yet”.",
     levels: {
       tolerates: 'I tolerate it',
       limited: 'A little is fine',
@@ -13,7 +13,7 @@ export const tolerances = defineStrings({
     },
     levelHints: {
       tolerates: 'Normal portions are fine. Counts lightly.',
-      limited: 'Larger portions are not. Counts partly.',
+      limited: 'Larger portions bother me. Counts partly.',
       avoid: 'A little bothers me. Counts in full.',
       unknown: 'Not tested. Counts almost in full.',
     },
@@ -29,9 +29,9 @@ export const tolerances = defineStrings({
     wouldGive: 'This product becomes: {{verdict}}',
   },
   nl: {
-    title: 'Jouw toleranties',
+    title: 'Je toleranties',
     intro:
-      'Er zijn zes groepen FODMAP\'s, en bijna niemand reageert op alle zes. Stel in wat je weet en laat de rest op "Weet ik nog niet".',
+      "Er zijn zes groepen FODMAP's, en bijna niemand reageert op alle zes. Stel in wat je weet en laat de rest op “Weet ik nog niet”.",
     levels: {
       tolerates: 'Verdraag ik',
       limited: 'Een beetje kan',
@@ -40,8 +40,8 @@ export const tolerances = defineStrings({
     },
     levelHints: {
       tolerates: 'Een gewone portie kan. Telt licht mee.',
-      limited: 'Een grotere portie niet. Telt deels mee.',
-      avoid: 'Een beetje geeft al last. Telt volledig.',
+      limited: 'Een grotere portie geeft last. Telt deels mee.',
+      avoid: 'Een beetje geeft al last. Telt volledig mee.',
       unknown: 'Niet getest. Telt bijna volledig mee.',
     },
     foods: {
@@ -52,7 +52,7 @@ export const tolerances = defineStrings({
       sorbitol: 'Appel, peer, steenvruchten en suikervrij snoep',
       mannitol: 'Champignons, bloemkool, bleekselderij en zoete aardappel',
     },
-    coversAll: 'Je keuze geldt voor al deze producten.',
+    coversAll: 'Je keuze geldt voor allemaal.',
     wouldGive: 'Dit product wordt dan: {{verdict}}',
   },
 });

@@ -6,7 +6,7 @@ import { findPatterns } from '../patterns/findPatterns';
 import type { Pattern } from '../patterns/findings';
 import { dailySeries } from './dailySeries';
 import { foodsBehind } from './patternFoods';
-import { firstInTier, roundedLift, tierOf } from './patternTiers';
+import { firstIn, roundedLift, tierOf } from './patternTiers';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
 import { datedIndexes } from './wordedChart';
 
@@ -35,17 +35,30 @@ test('a lift below the threshold is not shown as reaching it', () => {
 });
 
 test('what stands out leads whatever its lift', () => {
-  assert.equal(tierOf({ standsOut: true, possibleLink: false }), 'standsOut');
-  assert.equal(tierOf({ standsOut: false, possibleLink: true }), 'couldBeChance');
-  assert.equal(tierOf({ standsOut: false, possibleLink: false }), 'noLink');
+  const tier = (standsOut: boolean, possibleLink: boolean) =>
+    tierOf({ kind: 'group', standsOut, possibleLink } as Pattern, []);
+  assert.equal(tier(true, false), 'standsOut');
+  assert.equal(tier(false, true), 'couldBeChance');
+  assert.equal(tier(false, false), 'noLink');
+});
+
+test('a dish is put down to chance only when no group in it stands out', () => {
+  const soup = {
+    kind: 'meal',
+    possibleLink: true,
+    evidence: { meals: [{ meal: typedMeal('Onion soup') }] },
+  } as unknown as Pattern;
+  const standingOut = (key: string) => [{ kind: 'group', key, standsOut: true } as Pattern];
+  assert.equal(tierOf(soup, standingOut('fructans')), 'throughGroup');
+  assert.equal(tierOf(soup, standingOut('lactose')), 'couldBeChance');
 });
 
 test('dishes with a higher lift never push a group out of view', () => {
   const link = (kind: string, key: string) =>
-    ({ kind, key, standsOut: false, possibleLink: true }) as Pattern;
+    ({ kind, key, standsOut: false, possibleLink: true, evidence: {} }) as Pattern;
   const patterns = [...'abcde'].map((key) => link('meal', key)).concat(link('group', 'GOS'));
   assert.deepEqual(
-    firstInTier(patterns, 'couldBeChance').map(({ key }) => key),
+    firstIn(patterns, 'couldBeChance').map(({ key }) => key),
     ['GOS', 'a', 'b', 'c'],
   );
 });

@@ -1,43 +1,48 @@
 import type { FodmapGroup } from '../fodmapGroups';
 import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
 
-export const PATTERN_TIERS = ['standsOut', 'couldBeChance', 'noLink'] as const;
+export const PATTERN_TIERS = ['standsOut', 'throughGroup', 'couldBeChance', 'noLink'] as const;
 
 /** How much weight a pattern is given. */
 export type PatternTier = (typeof PATTERN_TIERS)[number];
 
-type Judged = Pick<Pattern, 'standsOut' | 'possibleLink'>;
-
-export function tierOf({ standsOut, possibleLink }: Judged): PatternTier {
-  if (standsOut) return 'standsOut';
-  return possibleLink ? 'couldBeChance' : 'noLink';
-}
-
-/** A tier's patterns, groups before dishes: there are only six, and a long list of dishes must not bury them. */
-export function patternsInTier(patterns: readonly Pattern[], tier: PatternTier): Pattern[] {
-  const inTier = patterns.filter((pattern) => tierOf(pattern) === tier);
-  return [...inTier.filter(({ kind }) => kind === 'group'), ...inTier.filter(({ kind }) => kind === 'meal')];
-}
-
-/** A page full of dishes would read as a list of foods to fear. */
-const MOST_DISHES = 3;
-
-/** The part of a tier that is shown unasked: all its groups, and the dishes with the highest lift. */
-export function firstInTier(patterns: readonly Pattern[], tier: PatternTier): Pattern[] {
-  const inTier = patternsInTier(patterns, tier);
-  return inTier.slice(0, inTier.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
-}
+/** The possible links that don't stand out themselves. */
+export const OTHER_LINKS = ['throughGroup', 'couldBeChance'] as const;
 
 /**
  * For a dish that is only a possible link: the groups that stand out and are in most of its meals. Onion soup
  * must not be put down to chance on the page that points to fructans.
  */
-export function groupsThatMayExplain(pattern: Pattern, patterns: readonly Pattern[]): FodmapGroup[] {
-  if (pattern.kind !== 'meal' || tierOf(pattern) !== 'couldBeChance') return [];
+export function groupsThatMayExplain(pattern: Pattern, all: readonly Pattern[]): FodmapGroup[] {
+  if (pattern.kind !== 'meal' || pattern.standsOut || !pattern.possibleLink) return [];
   const { meals } = pattern.evidence;
-  return patterns
-    .flatMap((other) => (other.kind === 'group' && other.standsOut ? other.key : []))
-    .filter((group) => meals.filter(({ meal }) => meal.groups?.includes(group)).length > meals.length / 2);
+  const isInMost = (group: FodmapGroup): boolean =>
+    meals.filter(({ meal }) => meal.groups?.includes(group)).length > meals.length / 2;
+  return all.flatMap((other) =>
+    other.kind === 'group' && other.standsOut && isInMost(other.key) ? other.key : [],
+  );
+}
+
+export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
+  if (pattern.standsOut) return 'standsOut';
+  if (!pattern.possibleLink) return 'noLink';
+  return groupsThatMayExplain(pattern, all).length > 0 ? 'throughGroup' : 'couldBeChance';
+}
+
+/** The patterns of these tiers, groups before dishes: there are only six, and many dishes must not bury them. */
+export function patternsIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
+  const groups = all.filter(({ kind }) => kind === 'group');
+  const dishes = all.filter(({ kind }) => kind === 'meal');
+  return [...groups, ...dishes].filter((pattern) => tiers.includes(tierOf(pattern, groups)));
+}
+
+/** A page full of dishes would read as a list of foods to fear. */
+const MOST_DISHES = 3;
+
+/** The part of these tiers that is shown unasked: all their groups, and the dishes with the highest lift. */
+export function firstIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
+  const patterns = patternsIn(all, ...tiers);
+  return patterns.slice(0, patterns.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
 }
 
 /** To one decimal, but never rounded up to the threshold that it did not reach. */

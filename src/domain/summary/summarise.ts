@@ -8,7 +8,7 @@ import {
   type StoolForm,
   type Symptom,
 } from '../diary/entries';
-import { patternsInTier } from '../insights/patternTiers';
+import { OTHER_LINKS, patternsIn } from '../insights/patternTiers';
 import { findPatternsInSlices } from '../patterns/findPatterns';
 import type { DiaryFindings, MealOutcome, Pattern } from '../patterns/findings';
 import { mealOutcomes } from '../patterns/mealOutcomes';
@@ -71,8 +71,8 @@ export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): 
     })),
     findings,
     topPatterns: [
-      ...patternsInTier(findings.patterns, 'standsOut'),
-      ...patternsInTier(findings.patterns, 'couldBeChance'),
+      ...patternsIn(findings.patterns, 'standsOut'),
+      ...patternsIn(findings.patterns, ...OTHER_LINKS),
     ].slice(0, MOST_PATTERNS),
     highestMeals: mealOutcomes(entries)
       .filter(({ outcome }) => outcome > 0)

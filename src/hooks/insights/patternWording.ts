@@ -5,6 +5,7 @@ import { foodsBehind } from '../../domain/insights/patternFoods';
 import { groupsThatMayExplain, roundedLift, tierOf } from '../../domain/insights/patternTiers';
 import type { Pattern, PatternSubject } from '../../domain/patterns/findings';
 import type { Formats } from '../../i18n/formats';
+import { nameList } from '../../i18n/nameList';
 import { useFormats } from '../../i18n/useFormats';
 
 const MOST_NAMED = 3;
@@ -15,8 +16,8 @@ const NOTICEABLE_POINTS = 1;
 export interface PatternWording {
   name: (subject: PatternSubject) => string;
   lift: (lift: number) => string;
-  /** "Stands out", "Could be chance" or "No link seen so far". */
-  judgement: (pattern: Pattern) => string;
+  /** The name of its tier, such as "Stands out". */
+  judgement: (pattern: Pattern, all: readonly Pattern[]) => string;
   sentence: (pattern: Pattern, all: readonly Pattern[]) => string;
   /** Null unless it is a dish that holds a group that stands out. */
   explainedByGroup: (pattern: Pattern, all: readonly Pattern[]) => string | null;
@@ -26,7 +27,8 @@ export interface PatternWording {
   inseparable: (pattern: Pattern) => string | null;
 }
 
-export function patternWording(t: TFunction, { language, number, list }: Formats): PatternWording {
+export function patternWording(t: TFunction, formats: Formats): PatternWording {
+  const { language, number, list } = formats;
   const nameInSentence = ({ kind, key }: PatternSubject): string =>
     kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${key}”`;
 
@@ -39,7 +41,7 @@ export function patternWording(t: TFunction, { language, number, list }: Formats
     explainedByGroup,
     name: ({ kind, key }) => (kind === 'group' ? t(`common.groups.${key}`) : key),
     lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
-    judgement: (pattern) => t(`insights.tiers.${tierOf(pattern)}`),
+    judgement: (pattern, all) => t(`insights.tiers.${tierOf(pattern, all)}`),
     sentence: (pattern, all) => {
       if (pattern.standsOut) {
         return pattern.kind === 'group'
@@ -62,10 +64,8 @@ export function patternWording(t: TFunction, { language, number, list }: Formats
       ),
     inseparable: ({ inseparableFrom }) => {
       if (inseparableFrom.length === 0) return null;
-      const names = inseparableFrom.map(nameInSentence);
-      const rest = names.length > MOST_NAMED + 1 ? names.splice(MOST_NAMED) : [];
-      if (rest.length > 0) names.push(t('result.more', { count: rest.length }));
-      return t('insights.pattern.inseparable', { others: list(names) });
+      const others = nameList(t, formats, inseparableFrom.map(nameInSentence));
+      return t('insights.pattern.inseparable', { others });
     },
   };
 }

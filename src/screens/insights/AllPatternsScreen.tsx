@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { PATTERN_TIERS, patternsInTier, type PatternTier } from '../../domain/insights/patternTiers';
+import { PATTERN_TIERS, patternsIn, type PatternTier } from '../../domain/insights/patternTiers';
 import type { Pattern } from '../../domain/patterns/findings';
 import { useInsights, type DiarySource } from '../../hooks/insights/useInsights';
 import { ExampleNotice } from './ExampleNotice';
@@ -15,7 +15,7 @@ import { PatternRow } from './PatternRow';
 
 function underHeadings(patterns: readonly Pattern[]): (PatternTier | Pattern)[] {
   return PATTERN_TIERS.flatMap((tier) => {
-    const inTier = patternsInTier(patterns, tier);
+    const inTier = patternsIn(patterns, tier);
     return inTier.length > 0 ? [tier, ...inTier] : [];
   });
 }

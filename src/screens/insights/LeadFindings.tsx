@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { firstInTier } from '../../domain/insights/patternTiers';
+import { firstIn } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import type { DiarySource } from '../../hooks/insights/useInsights';
@@ -19,7 +19,7 @@ export function LeadFindings({
   source: DiarySource;
 }): ReactElement {
   const { t } = useTranslation();
-  const standingOut = firstInTier(findings.patterns, 'standsOut');
+  const standingOut = firstIn(findings.patterns, 'standsOut');
   const stress = findings.stressGoesWithSymptoms && (
     <Fact icon="bolt" tone="stress" title={t('insights.stress.title')} text={t('insights.stress.text')} />
   );

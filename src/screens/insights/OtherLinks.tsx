@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { firstInTier } from '../../domain/insights/patternTiers';
+import { firstIn, OTHER_LINKS } from '../../domain/insights/patternTiers';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import { usePatternWording } from '../../hooks/insights/patternWording';
 import type { DiarySource } from '../../hooks/insights/useInsights';
@@ -22,14 +22,14 @@ export function OtherLinks({
   const { navigate } = useAppNavigation();
   const wording = usePatternWording();
   const { patterns, allMealsLift } = findings;
-  const shown = firstInTier(patterns, 'couldBeChance');
+  const shown = firstIn(patterns, ...OTHER_LINKS);
   const follows = patterns.some(({ standsOut }) => standsOut);
 
   return (
     <>
       {shown.length > 0 && (
         <Section title={t(follows ? 'insights.otherLinks' : 'insights.onlyLinks')}>
-          <AppText tone="muted">{t('insights.tierNotes.couldBeChance')}</AppText>
+          <AppText tone="muted">{t('insights.linksNote')}</AppText>
           <RowGroup>
             {shown.map((pattern) => (
               <PatternRow key={pattern.kind + pattern.key} pattern={pattern} all={patterns} source={source} />

@@ -35,7 +35,12 @@ export function PatternRow({ pattern, all, source }: PatternRowProps): ReactElem
     foods && t('insights.pattern.mostlyFrom', { foods }),
     standsOut && wording.inseparable(pattern),
   ].filter(Boolean);
-  const headline = [name, wording.judgement(pattern), ...facts, t('insights.pattern.liftSpoken', { lift })];
+  const headline = [
+    name,
+    wording.judgement(pattern, all),
+    ...facts,
+    t('insights.pattern.liftSpoken', { lift }),
+  ];
 
   return (
     <Tappable

@@ -7,23 +7,30 @@ import { foodById } from '../../domain/lexicon/foods';
 import { verdictDriverOf } from '../../domain/scans/verdictDriver';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { nameList } from '../../i18n/nameList';
 import { useFormats } from '../../i18n/useFormats';
 import { useTolerances } from '../../stores/tolerances';
 import { ScoreScale } from './ScoreScale';
-import { useNameList } from './useNameList';
 
 export function VerdictCard({ assessment }: { assessment: Assessment }): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormats();
-  const nameList = useNameList();
+  const formats = useFormats();
   const levels = useTolerances((state) => state.levels);
   const { verdict, uncertain, score, matches } = assessment;
   useAnnouncement(t(`common.verdicts.${verdict}`));
 
   const foodsOf = (named: readonly TriggerMatch[]): string =>
-    nameList(named.map((match) => foodById(match.foodId)?.name[language] ?? match.token));
+    nameList(
+      t,
+      formats,
+      named.map((match) => foodById(match.foodId)?.name[formats.language] ?? match.token),
+    );
   const driver = verdictDriverOf(assessment, levels);
-  const groups = nameList(driver.matches.map((match) => t(`common.groupsInSentence.${match.group}`)));
+  const groups = nameList(
+    t,
+    formats,
+    driver.matches.map((match) => t(`common.groupsInSentence.${match.group}`)),
+  );
   const potent = verdict === 'suitable' ? matches.filter((match) => match.potent) : [];
 
   return (

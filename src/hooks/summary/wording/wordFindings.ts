@@ -47,7 +47,7 @@ function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
       return {
         cells: [
           shortened(wording.name(pattern)),
-          wording.judgement(pattern),
+          wording.judgement(pattern, findings.patterns),
           String(pattern.exposures),
           number(pattern.meanAfter, 1),
           other === null ? '–' : number(other, 1),

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
@@ -8,11 +8,11 @@ import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
 import type { Week } from '../../../hooks/diary/useWeek';
 import { useFormats } from '../../../i18n/useFormats';
 import { showDiaryDay } from '../../../stores/diaryDay';
-import { colors } from '../../../theme/tokens';
+import { colors, TOUCH_TARGET } from '../../../theme/tokens';
 import { ENTRY_LOOKS } from '../entryLooks';
 
-/** Seven days share the width, also where that leaves each a little under a full target. */
-const SHARED_WIDTH = { flex: 1, minWidth: 0 };
+/** What the Diary leaves free on both sides of the strip together. */
+const MARGINS = 16;
 const MOST_TEXT_SCALE = 1.3;
 
 interface WeekDayProps {
@@ -45,8 +45,7 @@ const WeekDay = memo(function WeekDay({
       })}
       disabled={isAhead}
       onPress={() => showDiaryDay(day)}
-      style={SHARED_WIDTH}
-      className="items-center gap-1 pt-1"
+      className="flex-1 items-center gap-1 pt-1"
     >
       <AppText variant="label" tone={isToday ? 'action' : 'hint'} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
         {formats.date(date, 'EEEEEE')}
@@ -83,17 +82,23 @@ interface WeekDaysProps {
   week: Week | undefined;
 }
 
-/** Monday to Sunday, with a dot under a day for each type of entry that it holds. */
+/**
+ * Monday to Sunday, with a dot under a day for each type of entry that it holds. A phone too narrow for seven
+ * full targets leaves out the end of the week that is furthest from the day shown.
+ */
 export function WeekDays({ day, today, lastDay, week }: WeekDaysProps): ReactElement {
   const { t } = useTranslation();
-  const days = Array.from({ length: 7 }, (_, index) => weekStartOf(day) + index);
+  const fitting = Math.min(7, Math.floor((useWindowDimensions().width - MARGINS) / TOUCH_TARGET));
+  const monday = weekStartOf(day);
+  const first = day - monday > 3 ? monday + 7 - fitting : monday;
+  const days = Array.from({ length: fitting }, (_, index) => first + index);
   return (
     <View role="radiogroup" aria-label={t('diary.days.week')} className="flex-row">
       {days.map((each, index) => (
         <WeekDay
           key={index}
           day={each}
-          entries={week?.[index]}
+          entries={week?.[each - monday]}
           isShown={each === day}
           isToday={each === today}
           isAhead={each > lastDay}

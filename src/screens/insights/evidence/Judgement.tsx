@@ -18,13 +18,13 @@ export function Judgement({ pattern, all }: { pattern: Pattern; all: readonly Pa
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText role="heading" aria-level={2} variant="headline" className="shrink">
-          {wording.judgement(pattern)}
+          {wording.judgement(pattern, all)}
         </AppText>
         {pattern.possibleLink && <Tag label={t('insights.possibleLink')} />}
       </View>
       <View className="gap-1">
         <AppText>{wording.sentence(pattern, all)}</AppText>
-        <AppText tone="muted">{t(`insights.evidence.judgement.${tierOf(pattern)}`)}</AppText>
+        <AppText tone="muted">{t(`insights.evidence.judgement.${tierOf(pattern, all)}`)}</AppText>
       </View>
       {inseparable && <Notice icon="link" text={inseparable} />}
     </Card>

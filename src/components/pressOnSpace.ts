@@ -1,0 +1,2 @@
+/** Props that let Space press a control. A phone does that by itself. */
+export const pressOnSpace = (_press: () => void): object => ({});
