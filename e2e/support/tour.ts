@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Backup } from '../../src/domain/backup/backupFile';
-import { writeBackup } from '../../src/domain/backup/backupFile';
+import { writeBackup, type Backup } from '../../src/domain/backup/backupFile';
 import { DAY, dayOf } from '../../src/domain/diary/days';
 import type { Language } from '../../src/domain/language';
 import { exampleDiary } from '../../src/domain/patterns/exampleDiary';
@@ -8,7 +7,7 @@ import { stringsIn } from '../../src/i18n/strings';
 import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from '../../src/testing/builders';
 import { button, chooseFile, openTab, startApp } from './app';
 import { add, NOW, rows } from './diary';
-import { UNKNOWN_BARCODE } from './products';
+import { knownProduct, UNKNOWN_BARCODE } from './products';
 import { chooseMode, field, typeBarcode } from './scanning';
 
 /** Called on each screen and sheet, once `landmark` shows. */
@@ -84,6 +83,9 @@ const firstLaunch: Tour = async (page, language, visit) => {
     page,
     language,
   );
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
   await page.goto('/');
   await go.choose(language === 'nl' ? 'Nederlands' : 'English');
   for (const slide of ['verdict', 'teach', 'diary'] as const) {
@@ -91,9 +93,12 @@ const firstLaunch: Tour = async (page, language, visit) => {
     await go.tap(onboarding.next);
   }
   await visit('disclaimer', go.heading(onboarding.disclaimer.title));
+  await go.tap(profile.medical.showDoctor);
+  await visit('warning signs', go.heading(profile.medical.doctorTitle));
   await go.tap(onboarding.disclaimer.accept);
   await visit('first tolerances', go.control(onboarding.skip));
   await go.tap(onboarding.skip);
+  await visit('camera refused', go.control(scan.camera.settings));
   await go.tap(scan.history);
   await visit('empty history', go.heading(products.history.empty));
   await go.back();
@@ -124,6 +129,11 @@ const shopping: Tour = async (page, language, visit) => {
   await visit('list photo', go.control(scan.photo.take));
   await go.back();
   await go.back();
+  await page.context().setOffline(true);
+  await typeBarcode(page, knownProduct().barcode, { language });
+  await visit('lookup pending', go.heading(products.needed.offline.title));
+  await go.back();
+  await page.context().setOffline(false);
   await typeBarcode(page, SHOP_CODE, { language });
   await visit('still the same', go.control(products.stillSame.yes));
   await go.back();

@@ -16,7 +16,7 @@ interface ChipProps {
 
 /** A small pill to tap. Its touch target is taller than the pill, so rows of chips need no vertical gap. */
 export function Chip({ label, onPress, icon, checked, role }: ChipProps): ReactElement {
-  const tone = checked ? 'onAction' : 'ink';
+  const tone = checked ? 'action' : 'muted';
   const mark = checked ? 'check' : icon;
   return (
     <Tappable
@@ -27,7 +27,7 @@ export function Chip({ label, onPress, icon, checked, role }: ChipProps): ReactE
       className="max-w-full justify-center py-1"
     >
       <View
-        className={`flex-row items-center justify-center gap-1 rounded-full px-3.5 py-2 ${checked ? 'bg-ink' : 'bg-selected'}`}
+        className={`flex-row items-center justify-center gap-1 rounded-full border px-3 py-2 ${checked ? 'border-ink bg-selected' : 'border-outline/40 bg-transparent'}`}
       >
         {mark && <Icon name={mark} size={16} tone={tone} />}
         <AppText variant="strong" tone={tone} className="shrink">

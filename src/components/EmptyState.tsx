@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasRoomForPictures } from '../theme/useHasRoomForPictures';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -13,9 +14,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps): ReactElement {
+  const hasRoom = useHasRoomForPictures();
   return (
-    <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center py-6">
-      <IconDisc name={icon} size={64} />
+    <View
+      className={`w-full max-w-sm grow items-center justify-center gap-2 self-center ${hasRoom ? 'py-6' : 'py-2'}`}
+    >
+      {hasRoom && <IconDisc name={icon} size={64} />}
       <AppText role="heading" aria-level={2} variant="title" className="pt-2 text-center">
         {title}
       </AppText>

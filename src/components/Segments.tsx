@@ -10,6 +10,7 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
+/** One choice of a few. With large text they wrap, so that no word is broken. */
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -17,7 +18,7 @@ export function Segments<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-card bg-field">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-card bg-field">
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -27,10 +28,12 @@ export function Segments<Value extends string | number>({
             aria-checked={checked}
             label={option.label}
             onPress={() => onChange(option.value)}
-            className="shrink grow p-1"
+            className="max-w-full grow p-1"
           >
-            <View className={`grow justify-center rounded-card p-1 ${checked ? 'bg-ink' : 'bg-transparent'}`}>
-              <AppText variant="strong" tone={checked ? 'onAction' : 'muted'} className="text-center">
+            <View
+              className={`grow justify-center rounded-card border p-0.5 ${checked ? 'border-outline bg-selected' : 'border-transparent bg-transparent'}`}
+            >
+              <AppText variant="strong" tone={checked ? 'action' : 'muted'} className="text-center">
                 {option.label}
               </AppText>
             </View>

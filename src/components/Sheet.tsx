@@ -13,6 +13,7 @@ import { useOverlays } from '../stores/overlays';
 import { colors, MAX_CONTENT_WIDTH, MOTION_MS, radii } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetFocus } from './SheetFocus';
 
 interface SheetProps {
   title: string;
@@ -96,6 +97,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           className="gap-3 px-5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >
+          <SheetFocus />
           <View className="-mb-2 flex-row items-center">
             <AppText role="heading" variant="title" className="flex-1">
               {title}

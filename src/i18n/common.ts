@@ -55,6 +55,7 @@ export const common = defineStrings({
     },
     uncertainVerdict: '{{verdict}}, uncertain',
     more: '{{count}} more',
+    counter: '{{used}} of {{limit}} characters',
   },
   nl: {
     appName: 'Fodmap Food Diary',
@@ -116,5 +117,6 @@ export const common = defineStrings({
     },
     uncertainVerdict: '{{verdict}}, onzeker',
     more: 'nog {{count}} andere',
+    counter: '{{used}} van de {{limit}} tekens',
   },
 });

@@ -73,7 +73,6 @@ export const diary = defineStrings({
       otherClock: 'This time is on the clock where you logged it ({{offset}}).',
       note: 'Note',
       optionalNote: 'Note (optional)',
-      counter: '{{used}} / {{limit}}',
       refused: 'Not saved yet. Check the marked field.',
       otherTypes: {
         title: 'Save only “{{type}}”?',
@@ -206,7 +205,6 @@ export const diary = defineStrings({
       otherClock: 'Dit is de tijd op de plek waar je dit noteerde ({{offset}}).',
       note: 'Notitie',
       optionalNote: 'Notitie (optioneel)',
-      counter: '{{used}} / {{limit}}',
       refused: 'Niet opgeslagen. Bekijk het gemarkeerde veld.',
       otherTypes: {
         title: 'Alleen “{{type}}” opslaan?',

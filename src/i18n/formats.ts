@@ -16,6 +16,8 @@ export interface Formats {
   list: (items: readonly string[]) => string;
 }
 
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 function createFormats(language: Language, locale: Locale, decimalMark: string, and: string): Formats {
   return {
     language,

@@ -21,7 +21,7 @@ export const insights = defineStrings({
     possibleLink: 'Possible link',
     otherLinks: 'Other possible links',
     onlyLinks: 'Possible links',
-    linksNote: 'On their own, these are no reason to leave out a food.',
+    linksNote: 'On their own, no reason to leave out a food.',
     tierNotes: {
       standsOut: 'A link is not proof. Talk it over with a dietitian before you leave out a food.',
       throughGroup: 'The link may be with that group, and not with the dish itself.',
@@ -153,7 +153,7 @@ export const insights = defineStrings({
     possibleLink: 'Mogelijk verband',
     otherLinks: 'Andere mogelijke verbanden',
     onlyLinks: 'Mogelijke verbanden',
-    linksNote: 'Op zichzelf zijn deze geen reden om iets te laten staan.',
+    linksNote: 'Op zichzelf geen reden om iets te laten staan.',
     tierNotes: {
       standsOut: 'Een verband is geen bewijs. Overleg met een diëtist voordat je iets laat staan.',
       throughGroup: 'Het verband kan met die groep zijn, en niet met het gerecht zelf.',

@@ -98,7 +98,7 @@ export const premium = defineStrings({
       paused: 'Paused',
       resume: 'Continue',
       finish: 'Finish now',
-      finished: 'The exercise is over',
+      finished: 'Exercise finished',
       howNow: 'If you like, note in your diary how tense you feel now.',
       logStress: 'Log stress',
     },

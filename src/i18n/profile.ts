@@ -68,6 +68,7 @@ export const profile = defineStrings({
       estimate:
         'A verdict is an estimate from the label. A label does not say how much of everything is in the product, and no dietitian has reviewed the food list. Patterns in your diary are possible links, not causes.',
       allergy: 'If you have an allergy or coeliac disease, always read the pack yourself.',
+      showDoctor: 'When to see a doctor',
       doctorTitle: 'See your doctor if you have',
       doctor: [
         'Blood in your stool',
@@ -166,6 +167,7 @@ export const profile = defineStrings({
       estimate:
         'Een oordeel is een schatting op basis van het etiket. Een etiket zegt niet van alles hoeveel erin zit, en de voedingslijst is niet door een diëtist nagekeken. Patronen in je dagboek zijn mogelijke verbanden, geen oorzaken.',
       allergy: 'Heb je een allergie of coeliakie? Lees dan altijd zelf de verpakking.',
+      showDoctor: 'Wanneer naar de huisarts?',
       doctorTitle: 'Ga naar je huisarts bij',
       doctor: [
         'Bloed bij je ontlasting',

@@ -70,7 +70,7 @@ export const result = defineStrings({
     scoreSpoken:
       'Score {{score}} van 1. Voorzichtig vanaf {{caution}}, waarschijnlijk niet geschikt vanaf {{unsuitable}}.',
     uncertain: {
-      title: 'Dit oordeel is onzeker',
+      title: 'Dit resultaat is onzeker',
       textCut: 'De tekst is afgekapt op 3000 tekens, dus het einde is niet gelezen.',
       lowConfidence: 'Maar {{percent}}% van de ingrediënten is herkend.',
       guessedSpelling: 'Bij {{tokens}} is de spelling geraden.',

@@ -1,15 +1,19 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEntitlementAtLaunch } from '../hooks/premium/useEntitlementAtLaunch';
 import { usePendingLookups } from '../hooks/products/usePendingLookups';
-import { useOverlays } from '../stores/overlays';
+import { dismissMessage, useOverlays } from '../stores/overlays';
 
 /** What lasts as long as the app is open: the layer for sheets, and the work that no screen owns. */
 export function StackLayout({ children }: { children: ReactNode }): ReactElement {
   const underSheet = useOverlays((state) => state.openSheets > 0);
   usePendingLookups();
   useEntitlementAtLaunch();
+  // An earlier message would lie over the sheet's buttons.
+  useEffect(() => {
+    if (underSheet) dismissMessage();
+  }, [underSheet]);
 
   return (
     <BottomSheetModalProvider>

@@ -19,8 +19,6 @@ export interface PatternWording {
   /** The name of its tier, such as "Stands out". */
   judgement: (pattern: Pattern, all: readonly Pattern[]) => string;
   sentence: (pattern: Pattern, all: readonly Pattern[]) => string;
-  /** Null unless it is a dish that holds a group that stands out. */
-  explainedByGroup: (pattern: Pattern, all: readonly Pattern[]) => string | null;
   /** The most eaten foods behind it; empty when none is known. */
   foods: (pattern: Pattern) => string;
   /** Null when the diary can tell it from every other pattern. */
@@ -32,13 +30,7 @@ export function patternWording(t: TFunction, formats: Formats): PatternWording {
   const nameInSentence = ({ kind, key }: PatternSubject): string =>
     kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${key}”`;
 
-  const explainedByGroup: PatternWording['explainedByGroup'] = (pattern, all) => {
-    const groups = groupsThatMayExplain(pattern, all).map((key) => nameInSentence({ kind: 'group', key }));
-    return groups.length > 0 ? t('insights.pattern.explainedByGroup', { groups: list(groups) }) : null;
-  };
-
   return {
-    explainedByGroup,
     name: ({ kind, key }) => (kind === 'group' ? t(`common.groups.${key}`) : key),
     lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
     judgement: (pattern, all) => t(`insights.tiers.${tierOf(pattern, all)}`),
@@ -48,8 +40,8 @@ export function patternWording(t: TFunction, formats: Formats): PatternWording {
           ? t('insights.pattern.groupStandsOut', { name: nameInSentence(pattern) })
           : t('insights.pattern.dishStandsOut');
       }
-      const explained = explainedByGroup(pattern, all);
-      if (explained) return explained;
+      const groups = groupsThatMayExplain(pattern, all).map((key) => nameInSentence({ kind: 'group', key }));
+      if (groups.length > 0) return t('insights.pattern.explainedByGroup', { groups: list(groups) });
       const other = pattern.evidence.otherMeals.meanAfter;
       if (other === null) return t('insights.pattern.inEveryMeal');
       const difference = pattern.meanAfter - other;

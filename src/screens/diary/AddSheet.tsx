@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,7 +15,6 @@ import { useToday } from '../../hooks/diary/useToday';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormats } from '../../i18n/useFormats';
 import { useDiaryDay } from '../../stores/diaryDay';
-import { dismissMessage } from '../../stores/overlays';
 import type { ColorName } from '../../theme/tokens';
 import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
 
@@ -31,14 +30,16 @@ function QuickRow({ icon, tone, title, aside, ...control }: QuickRowProps): Reac
   return (
     <Tappable className="flex-row items-center gap-3 px-4 py-2" {...control}>
       <Icon name={icon} tone={tone} />
-      <AppText variant="strong" numberOfLines={2} className="min-w-0 flex-1">
-        {title}
-      </AppText>
-      {aside ? (
-        <AppText variant="caption" tone="muted" tabular className="shrink-0">
-          {aside}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="strong" numberOfLines={2} className="shrink">
+          {title}
         </AppText>
-      ) : null}
+        {aside ? (
+          <AppText variant="caption" tone="muted" tabular>
+            {aside}
+          </AppText>
+        ) : null}
+      </View>
       <Icon name="add" />
     </Tappable>
   );
@@ -60,9 +61,6 @@ export function AddSheet({
   const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
   const isEarlier = day < today;
   const meals = useUsualMeals(minute);
-
-  // The snackbar would lie over the sheet's buttons.
-  useEffect(dismissMessage, []);
 
   const momentAt = (earlierMinute?: number): Moment => momentToAddOn(day, momentNow(), earlierMinute);
 
@@ -116,12 +114,10 @@ export function AddSheet({
             key={type}
             label={t(`diary.types.${type}`)}
             onPress={() => openForm(type)}
-            className="grow basis-14 items-center gap-1.5 rounded-entry bg-selected py-4"
+            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-4"
           >
             <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
-            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`diary.types.${type}`)}
-            </AppText>
+            <AppText variant="label">{t(`diary.types.${type}`)}</AppText>
           </Tappable>
         ))}
       </View>

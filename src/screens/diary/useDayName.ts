@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { dateOfDay, type Day } from '../../domain/diary/days';
 import { useToday } from '../../hooks/diary/useToday';
+import { capitalised } from '../../i18n/formats';
 import { useFormats } from '../../i18n/useFormats';
-
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "Today", "Yesterday", or the date by a date-fns pattern, with its year when that is not this one. */
 export function useDayName(): (day: Day, pattern: string) => string {

@@ -11,6 +11,7 @@ import { useBackKey } from '../../hooks/useBackKey';
 import { useOverlays } from '../../stores/overlays';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { useTolerances } from '../../stores/tolerances';
+import { useHasRoomForPictures } from '../../theme/useHasRoomForPictures';
 import { LanguageChoice } from '../profile/LanguageChoice';
 import { MedicalDisclaimer } from '../profile/MedicalDisclaimer';
 import { ToleranceEditor } from '../tolerances/ToleranceEditor';
@@ -35,6 +36,7 @@ export function OnboardingScreen(): ReactElement {
   );
   const hasTolerances = useTolerances((state) => state.chosen.length > 0);
   const underSheet = useOverlays((state) => state.openSheets > 0);
+  const hasRoom = useHasRoomForPictures();
   const step = STEPS[index] ?? 'tolerances';
 
   const next = (): void => setIndex(index + 1);
@@ -75,7 +77,7 @@ export function OnboardingScreen(): ReactElement {
         footer={<Button label={t('onboarding.disclaimer.accept')} onPress={accept} />}
       >
         <Heading text={t('onboarding.disclaimer.title')} />
-        <MedicalDisclaimer />
+        <MedicalDisclaimer folded />
       </Page>
     );
   }
@@ -93,8 +95,8 @@ export function OnboardingScreen(): ReactElement {
   );
   return (
     <Page header={header} footer={footer}>
-      <SlideArt slide={step} />
-      <View className="grow gap-2 pt-4">
+      {hasRoom && <SlideArt slide={step} />}
+      <View className="grow gap-2 pt-2">
         <Heading text={t(`onboarding.${step}.title`)} />
         <AppText variant="lead" tone="muted">
           {t(`onboarding.${step}.body`)}

@@ -54,7 +54,7 @@ const PICTURES: Record<Slide, () => ReactElement> = {
 export function SlideArt({ slide }: { slide: Slide }): ReactElement {
   const Picture = PICTURES[slide];
   return (
-    <View aria-hidden className="h-1/2 min-h-52 items-center justify-center rounded-card bg-card p-3">
+    <View aria-hidden className="h-[45%] min-h-48 items-center justify-center rounded-card bg-card p-3">
       <Picture />
     </View>
   );

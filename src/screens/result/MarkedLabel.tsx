@@ -46,7 +46,7 @@ export const MarkedLabel = memo(function MarkedLabel({
   return (
     <Section title={t('result.label')} action={edit}>
       <Card>
-        <AppText tone="muted" selectable style={{ lineHeight: 22 }}>
+        <AppText tone="muted" selectable>
           {marks.map(({ kind, start, end }, index) => (
             <Fragment key={start}>
               {text.slice(marks[index - 1]?.end ?? 0, start)}

@@ -42,24 +42,26 @@ export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
         label={[name, groupName, tolerance, ...facts, t('result.contribution', { contribution })].join(', ')}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        className="flex-row items-center gap-2 py-3 pl-5 pr-3"
+        className="gap-1 py-3 pl-5 pr-3"
       >
-        <View className="flex-1 gap-1">
-          <AppText variant="strong">{name}</AppText>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Tag label={groupName} />
-            <AppText variant="caption" tone="muted">
-              {tolerance}
-            </AppText>
-          </View>
-          <AppText variant="caption" tone="hint">
-            {facts.join(' · ')}
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" className="flex-1">
+            {name}
+          </AppText>
+          <AppText variant="strong" tabular>
+            +{contribution}
+          </AppText>
+          <Icon name={open ? 'expand-less' : 'expand-more'} />
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Tag label={groupName} />
+          <AppText variant="caption" tone="muted" className="shrink">
+            {tolerance}
           </AppText>
         </View>
-        <AppText variant="strong" tabular>
-          +{contribution}
+        <AppText variant="caption" tone="hint">
+          {facts.join(' · ')}
         </AppText>
-        <Icon name={open ? 'expand-less' : 'expand-more'} />
       </Tappable>
       {open && (
         <View className="items-start gap-2 px-5 pb-4">

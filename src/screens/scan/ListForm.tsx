@@ -47,7 +47,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
       <TextField
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
-        hint={t('scan.editor.counter', { used: formats.number(draft.text.length), limit })}
+        hint={t('common.counter', { used: formats.number(draft.text.length), limit })}
         error={triedEmpty && isEmpty ? t('scan.editor.empty') : undefined}
         value={draft.text}
         onChangeText={draft.setText}

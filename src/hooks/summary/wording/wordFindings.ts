@@ -1,6 +1,7 @@
 import { whyNothingStandsOut } from '../../../domain/insights/whyNothingStandsOut';
 import type { Summary } from '../../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../../domain/summary/wordedSummary';
+import { capitalised } from '../../../i18n/formats';
 import { patternWording } from '../../insights/patternWording';
 import { shortened, type Voice } from './voice';
 
@@ -54,10 +55,8 @@ function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
           wording.lift(pattern.lift),
         ],
         detail: sentences(
-          wording.foods(pattern),
-          pattern.standsOut
-            ? wording.inseparable(pattern)
-            : wording.explainedByGroup(pattern, findings.patterns),
+          capitalised(wording.foods(pattern)),
+          pattern.standsOut && wording.inseparable(pattern),
         ).join('. '),
         emphasised: pattern.standsOut,
       };

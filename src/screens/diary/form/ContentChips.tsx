@@ -10,9 +10,9 @@ import { uncorrectedContents } from '../../../domain/diary/mealDraft';
 import { FODMAP_GROUPS } from '../../../domain/fodmapGroups';
 import { foodById } from '../../../domain/lexicon/foods';
 import { useDishesNamed } from '../../../hooks/diary/earlierMeals';
+import { capitalised } from '../../../i18n/formats';
 import { useFormats } from '../../../i18n/useFormats';
 import { groupLabel } from '../timeline/describeEntry';
-import { capitalised } from '../useDayName';
 import type { MealProps } from './mealProps';
 
 const CHIP_ROW = 'flex-row flex-wrap gap-x-1.5';

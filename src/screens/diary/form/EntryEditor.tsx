@@ -81,7 +81,7 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
         value={draft.text}
         onChangeText={(text) => set('text', text)}
         error={problemAt('text')}
-        hint={t('diary.form.counter', { used: draft.text.length, limit: MAX_ENTRY_TEXT_LENGTH })}
+        hint={t('common.counter', { used: draft.text.length, limit: MAX_ENTRY_TEXT_LENGTH })}
         className={type === 'note' ? 'h-44' : 'h-24'}
       />
     </Screen>

@@ -17,7 +17,8 @@ export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const label = t('diary.symptom.stool');
-  const text = value === null ? t('diary.symptom.chooseStool') : t(`diary.stoolForms.${value as StoolForm}`);
+  const nameOf = (form: StoolForm): string => `${form} · ${t(`diary.stoolForms.${form}`)}`;
+  const text = value === null ? t('diary.symptom.chooseStool') : nameOf(value as StoolForm);
 
   const choose = (form: StoolForm | null): void => {
     setChoosing(false);
@@ -36,7 +37,7 @@ export function StoolField({ value, onChange }: StoolFieldProps): ReactElement {
             {STOOL_FORMS.map((form) => (
               <ChoiceRow
                 key={form}
-                title={t(`diary.stoolForms.${form}`)}
+                title={nameOf(form)}
                 checked={value === form}
                 onPress={() => choose(form)}
               />

@@ -39,7 +39,17 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
         <IconDisc name={icon} tone={tone} />
       </View>
       <View className="flex-1 gap-0.5">
-        <AppText variant="title">{title}</AppText>
+        <View className="flex-row items-baseline gap-3">
+          <AppText variant="title" className="flex-1">
+            {title}
+            {figure && (
+              <AppText variant="title" tone={tone} tabular>{`  ${figure.value}/${figure.most}`}</AppText>
+            )}
+          </AppText>
+          <AppText tone="muted" tabular className="text-right">
+            {offset ? `${time}\n${offset}` : time}
+          </AppText>
+        </View>
         {details.map((detail, index) => (
           <AppText key={index} tone="muted">
             {detail}
@@ -57,21 +67,6 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
             {entry.text}
           </AppText>
         ) : null}
-      </View>
-      <View className="min-h-10 items-end justify-center self-start">
-        <AppText tone="muted" tabular>
-          {time}
-        </AppText>
-        {offset ? (
-          <AppText variant="caption" tone="hint">
-            {offset}
-          </AppText>
-        ) : null}
-        {figure && (
-          <AppText variant="strong" tone={tone} tabular>
-            {`${figure.value}/${figure.most}`}
-          </AppText>
-        )}
       </View>
     </SwipeRow>
   );

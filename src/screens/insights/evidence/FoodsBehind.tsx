@@ -6,8 +6,8 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { foodsBehind } from '../../../domain/insights/patternFoods';
 import type { Pattern } from '../../../domain/patterns/findings';
+import { capitalised } from '../../../i18n/formats';
 import { useFormats } from '../../../i18n/useFormats';
-import { capitalised } from '../../diary/useDayName';
 
 const MOST_FOODS = 6;
 const MOST_DISHES = 3;
