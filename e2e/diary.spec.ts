@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { aMeal, aNote, aScan, aSymptom } from '../src/testing/builders';
+import { aMeal, aNote, aScan } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';
 import { button, openTab } from './support/app';
 import { add, expectRows, rows, startDiary } from './support/diary';

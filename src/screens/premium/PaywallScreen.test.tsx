@@ -45,7 +45,7 @@ test('a refused purchase and an empty restore stay on the paywall with a message
   await tap('Start free trial');
   expect(await screen.findByText(/purchase didn't go through/)).toBeTruthy();
   await tap('Restore purchase');
-  expect(await screen.findByText(/no running subscription/)).toBeTruthy();
+  expect(await screen.findByText(/no active subscription/)).toBeTruthy();
 
   expect(screen.getByText(HEADLINE)).toBeTruthy();
   expect((await billing.getEntitlement()).premium).toBe(false);

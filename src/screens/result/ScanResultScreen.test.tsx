@@ -60,7 +60,7 @@ test('a green result still names its potent ingredients', async () => {
 
 test('the uncertain banner names each cause', async () => {
   await openResult({ ingredientsText: 'onion, blorf, zindle, quoob', textWasCut: true });
-  expect(screen.getByText(/cut at 3,000 characters.*Only 25% of the ingredients/)).toBeTruthy();
+  expect(screen.getByText(/cut at 3000 characters.*Only 25% of the ingredients/)).toBeTruthy();
   expect(screen.getByText('blorf, zindle, quoob')).toBeTruthy();
 });
 
