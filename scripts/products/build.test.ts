@@ -24,6 +24,12 @@ for (const [form, file] of Object.entries({
   'a barcode saved as a decimal': CLEAN.replace('452', '452.0'),
   'a barcode kept as a formula': CLEAN.replace('036000291452', '="036000291452"'),
   'the same row twice': `${CLEAN}0036000291452,${NAME},"${TEXT}"`,
+  'JSON Lines with nested records': JSON.stringify({
+    code: '036000291452',
+    product_name: NAME,
+    ingredients: [{ id: 'en:milk' }],
+    ingredients_text: TEXT,
+  }),
   'JSON Lines': `\n${JSON.stringify({ id: 7, barcode: 36000291452, name: NAME, text: TEXT })}\r\n`,
 })) {
   test(`reads ${form}`, () => assert.deepEqual(check(file), { products: [PRODUCT], refusals: [] }));

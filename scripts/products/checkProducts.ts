@@ -2,6 +2,7 @@ import { parseBarcode } from '../../src/domain/barcodes/barcode';
 import { LANGUAGES } from '../../src/domain/language';
 import type { BundledProduct } from '../../src/domain/scans/productLookup';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../src/domain/scans/scan';
+import { foldText } from '../../src/domain/text/foldText';
 import type { Fields, Row } from './readRows';
 
 const MAX_ROWS = 5000;
@@ -38,7 +39,7 @@ function productOf({ barcode, name, text, language }: Fields): BundledProduct | 
     barcode: parsed.key,
     productName: unlessPlaceholder(name.replace(/\s+/g, ' ')),
     ingredientsText: unlessPlaceholder(text),
-    language: LANGUAGES.find((each) => language.toLowerCase().startsWith(each)),
+    language: LANGUAGES.find((each) => foldText(language).startsWith(each)),
   };
   return product.productName || product.ingredientsText ? product : 'it has neither a name nor ingredients';
 }

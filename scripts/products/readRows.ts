@@ -75,9 +75,13 @@ function csvRows(text: string): Row[] {
   });
 }
 
+/** A list of words counts. A nested record, as in some databases' `ingredients`, is a column to ignore. */
+const isText = (value: unknown): boolean =>
+  [value].flat().every((part) => !(part instanceof Object)) && String(value ?? '') !== '';
+
 function jsonRow(line: string, place: string): Row {
   try {
-    const entries = Object.entries(JSON.parse(line));
+    const entries = Object.entries(JSON.parse(line)).filter(([, value]) => isText(value));
     const cells = entries.map(([, value]) => String(value ?? ''));
     return { place, fields: fieldReader(entries.map(([key]) => key))(cells) };
   } catch {
