@@ -13,7 +13,6 @@ import { queryClient } from '../../stores/queryClient';
 import { removeScan } from './scans';
 
 const PAGE_SIZE = 40;
-const DOUBLE_TAP_MS = 500;
 const HISTORY_KEY = ['scans', 'history'];
 
 const flatten = ({ pages }: InfiniteData<Scan[]>): Scan[] => pages.flat();
@@ -50,11 +49,4 @@ export async function removeFromHistory(scan: Scan): Promise<void> {
   );
 }
 
-let lastDeleteTapAt = -Infinity;
-
-/** One guard for all rows: the second half of a double tap lands on the row that moved up. */
-export async function removeOnTap(scan: Scan): Promise<void> {
-  if (performance.now() - lastDeleteTapAt < DOUBLE_TAP_MS) return;
-  lastDeleteTapAt = performance.now();
-  await removeFromHistory(scan);
-}
+export const removeOnTap = removeFromHistory;
