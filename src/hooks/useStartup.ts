@@ -2,14 +2,18 @@ import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { DatabaseRefusal } from '../db/database';
+import { retryOpening } from '../db/retryOpening';
 import { LANGUAGES } from '../domain/language';
 import { i18n } from '../i18n/i18n';
 import { deleteTemporaryFiles } from '../services/files/files';
 import { loadSettings, useSettings } from '../stores/settings';
 import { loadTolerances } from '../stores/tolerances';
 import { fontFiles } from '../theme/fontFiles';
+
+/** A part that never loads, such as the browser's database worker, must not leave the screen blank. */
+const LONGEST_START_MS = 15_000;
 
 export type Startup =
   | { status: 'loading' | 'ready' }
@@ -36,10 +40,13 @@ export function useStartup(): Startup {
     queryKey: ['startup'],
     queryFn: () => Promise.all([loadSettings(), loadTolerances()]),
   });
-  const loading = !stored.isFetched || !(fontsLoaded || fontError);
+  const [isOverdue, setOverdue] = useState(false);
+  const loading = !isOverdue && (!stored.isFetched || !(fontsLoaded || fontError));
 
   useEffect(() => {
-    if (!loading) void hideAsync();
+    if (!loading) return void hideAsync();
+    const timer = setTimeout(() => setOverdue(true), LONGEST_START_MS);
+    return () => clearTimeout(timer);
   }, [loading]);
 
   // Clears what sharing, or a crash in the middle of a photo, left behind. A failure waits for the next launch.
@@ -54,5 +61,5 @@ export function useStartup(): Startup {
   if (loading) return { status: 'loading' };
   if (stored.isSuccess) return { status: 'ready' };
   const reason = stored.error instanceof DatabaseRefusal ? stored.error.reason : 'failed';
-  return { status: 'failed', reason, retry: stored.refetch };
+  return { status: 'failed', reason, retry: () => retryOpening(stored.refetch) };
 }

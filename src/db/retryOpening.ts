@@ -1,0 +1,2 @@
+/** On a phone, the next job opens the database again. */
+export const retryOpening = (readAgain: () => Promise<unknown>): Promise<unknown> => readAgain();
