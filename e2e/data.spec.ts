@@ -3,6 +3,7 @@ import { writeBackup } from '../src/domain/backup/backupFile';
 import { aUsedPhone } from '../src/testing/usedPhone';
 import { button, chooseFile, openTab, startApp } from './support/app';
 import { exportedData } from './support/data';
+import { storedFiles } from './support/storage';
 import { expect, test } from './support/test';
 
 async function deleteAllData(page: Page) {
@@ -13,19 +14,11 @@ async function deleteAllData(page: Page) {
   await expect(page.getByText('A verdict that fits you')).toBeVisible();
 }
 
-/** Whether any file that the site stored holds this text. Read from a page that leaves the database closed. */
+/** Leaves the app, and says whether anything that the site stored holds this text. */
 async function storageHolds(page: Page, text: string) {
-  await page.goto('/metadata.json');
-  return page.evaluate(async (wanted) => {
-    const folders: any[] = [await navigator.storage.getDirectory()];
-    for (const folder of folders) {
-      for await (const handle of folder.values()) {
-        if (handle.kind === 'directory') folders.push(handle);
-        else if ((await (await handle.getFile()).text()).includes(wanted)) return true;
-      }
-    }
-    return JSON.stringify([localStorage, sessionStorage]).includes(wanted);
-  }, text);
+  const files = await storedFiles(page);
+  const items = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  return [...files, items].some((stored) => stored.includes(text));
 }
 
 test('acceptance 12: deleting all data empties History and Diary, and onboarding shows on the next launch', async ({

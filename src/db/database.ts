@@ -33,6 +33,14 @@ export async function inTransaction<Result>(
   }
 }
 
+/** In JSON: a NUL or half a character, or else any other escape, which is matched only to step over it. */
+const ESCAPE = /\\(u0000|ud[89a-f]..)|\\./g;
+
+/** JSON for SQLite, which would cut a text at a NUL and store half a character as invalid UTF-8. */
+export function toSqlJson(value: readonly unknown[]): string {
+  return JSON.stringify(value).replace(ESCAPE, (escape, unstorable) => (unstorable ? '\ufffd' : escape));
+}
+
 /**
  * Writes any number of rows in one statement, replacing those with the same key. A row's fields are named
  * as the columns are; lists and objects are stored as JSON, and a missing field as NULL.
@@ -46,6 +54,6 @@ export async function upsertRows(
   const names = columns.map((column) => `"${column}"`).join(', ');
   const values = columns.map((column) => `value ->> '${column}'`).join(', ');
   await db.runAsync(`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`, [
-    JSON.stringify(rows),
+    toSqlJson(rows),
   ]);
 }

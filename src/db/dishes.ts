@@ -1,6 +1,6 @@
 import type { Dish } from '../domain/diary/entrySchemas';
 import { foldText } from '../domain/text/foldText';
-import { upsertRows, type Database } from './database';
+import { toSqlJson, upsertRows, type Database } from './database';
 
 const COLUMNS = ['mealName', 'groups', 'doubtfulGroups', 'foodIds'];
 
@@ -20,7 +20,7 @@ export async function selectAllDishes(db: Database): Promise<Dish[]> {
 }
 
 const AMONG_NAMES = 'WHERE mealKey IN (SELECT value FROM json_each(?))';
-const keysOf = (names: readonly string[]): string[] => [JSON.stringify(names.map(foldText))];
+const keysOf = (names: readonly string[]): string[] => [toSqlJson(names.map(foldText))];
 
 export async function selectDishesNamed(db: Database, names: readonly string[]): Promise<Dish[]> {
   return (await db.getAllAsync<DishRow>(`SELECT * FROM dishes ${AMONG_NAMES}`, keysOf(names))).map(toDish);

@@ -66,13 +66,19 @@ export function selectMealsNamedLike(db: Database, text: string, count: number):
   return selectEntries(db, NAMES_HOLDING, [foldText(text), count]) as Promise<MealEntry[]>;
 }
 
-/** Null for an empty diary. */
-export function selectDiarySpan(db: Database): Promise<{ first: Day; last: Day } | null> {
-  return db.getFirstAsync(
-    'SELECT * FROM (SELECT (SELECT min(day) FROM entries) AS first, (SELECT max(day) FROM entries) AS last) WHERE first IS NOT NULL',
-    [],
+const BEFORE_ANY_DAY = -1e9;
+
+async function selectDay(db: Database, clauses: string, params: SqlValue[]): Promise<Day | null> {
+  return (
+    (await db.getFirstAsync<{ day: Day }>(`SELECT day FROM entries ${clauses} LIMIT 1`, params))?.day ?? null
   );
 }
+
+/** The first day with an entry, from the given day on. */
+export const selectFirstDay = (db: Database, from: Day = BEFORE_ANY_DAY): Promise<Day | null> =>
+  selectDay(db, 'WHERE day >= ? ORDER BY day', [from]);
+
+export const selectLastDay = (db: Database): Promise<Day | null> => selectDay(db, 'ORDER BY day DESC', []);
 
 export function upsertEntries(db: Database, entries: readonly DiaryEntry[]): Promise<void> {
   const rows = entries.map((entry) => ({

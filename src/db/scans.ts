@@ -40,7 +40,8 @@ export function selectScansOfBarcode(db: Database, barcode: string): Promise<Sca
 
 /** The scan of this barcode that still has no list. Reading the code again reuses it. */
 export async function selectOpenScan(db: Database, barcode: string): Promise<Scan | null> {
-  const [scan] = await selectScans(db, "WHERE barcode = ? AND status != 'ready' LIMIT 1", [barcode]);
+  const clauses = "WHERE barcode = ? AND status != 'ready' ORDER BY status = 'pending' DESC LIMIT 1";
+  const [scan] = await selectScans(db, clauses, [barcode]);
   return scan ?? null;
 }
 

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+/** What ISO 8601 can write: the years 0 to 9999. An offset in a file could lead just outside them. */
+const milliseconds = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);
+
 /** Milliseconds since the epoch in the app, ISO 8601 in a file. */
-export const instantSchema = z.codec(z.iso.datetime({ offset: true }), z.int(), {
+export const instantSchema = z.codec(z.iso.datetime({ offset: true }), milliseconds, {
   decode: (text) => Date.parse(text),
-  encode: (milliseconds) => new Date(milliseconds).toISOString(),
+  encode: (instant) => new Date(instant).toISOString(),
 });

@@ -10,23 +10,35 @@ interface ToleranceChoice {
   undo: (() => void) | null;
 }
 
+interface Replaced {
+  group: FodmapGroup;
+  tolerance: Tolerance | undefined;
+}
+
 export function useToleranceChoice(): ToleranceChoice {
-  const [replaced, setReplaced] = useState<
-    readonly { group: FodmapGroup; tolerance: Tolerance | undefined }[]
-  >([]);
+  const [replaced, setReplaced] = useState<readonly Replaced[]>([]);
   const last = replaced.at(-1);
+  const remember = (before: Replaced): void => setReplaced((all) => [...all, before]);
+  const forget = (before: Replaced): void => setReplaced((all) => all.filter((each) => each !== before));
 
   const choose = (group: FodmapGroup, level: ToleranceLevel): void => {
     const { chosen, levels } = useTolerances.getState();
     if (levels[group] === level) return;
-    setReplaced([...replaced, { group, tolerance: chosen.find((each) => each.group === group) }]);
-    saveTolerance(group, { group, level, updatedAt: Date.now() }).catch(reportFailedSave);
+    const before = { group, tolerance: chosen.find((each) => each.group === group) };
+    remember(before);
+    saveTolerance(group, { group, level, updatedAt: Date.now() }).catch(() => {
+      forget(before);
+      reportFailedSave();
+    });
   };
 
-  const undo = (): void => {
-    setReplaced(replaced.slice(0, -1));
-    if (last) saveTolerance(last.group, last.tolerance).catch(reportFailedSave);
+  const undo = (before: Replaced): void => {
+    forget(before);
+    saveTolerance(before.group, before.tolerance).catch(() => {
+      remember(before);
+      reportFailedSave();
+    });
   };
 
-  return { choose, undo: last ? undo : null };
+  return { choose, undo: last ? () => undo(last) : null };
 }

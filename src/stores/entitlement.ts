@@ -28,7 +28,10 @@ export async function adoptEntitlement(entitlement: Entitlement): Promise<Entitl
 /** Asks billing, and falls back on its last answer. Never rejects. */
 export function checkEntitlement(): Promise<Entitlement> {
   return billing.getEntitlement().then(adoptEntitlement, async () => {
-    const entitlement = honouredEntitlement(await readLastKnown(), Date.now());
+    const last = await readLastKnown();
+    const entitlement = honouredEntitlement(last, Date.now());
+    // Once it has run out it is forgotten, so that putting the clock back doesn't revive it.
+    if (last && !entitlement.premium && Date.now() > last.checkedAt) return adoptEntitlement(entitlement);
     useEntitlement.setState({ entitlement });
     return entitlement;
   });

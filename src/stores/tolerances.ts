@@ -15,6 +15,7 @@ const stateOf = (chosen: readonly Tolerance[]): ToleranceState => ({ chosen, lev
 export const useTolerances = create<ToleranceState>(() => stateOf([]));
 
 let stored: readonly Tolerance[] = [];
+let savesUnderWay = 0;
 
 export async function loadTolerances(): Promise<void> {
   stored = await read(selectTolerances);
@@ -27,11 +28,14 @@ export async function saveTolerance(group: FodmapGroup, tolerance: Tolerance | u
     tolerances.filter((each) => each.group !== group).concat(tolerance ?? []);
 
   useTolerances.setState(({ chosen }) => stateOf(changed(chosen)));
+  savesUnderWay += 1;
   try {
     await write((db) => (tolerance ? upsertTolerances(db, [tolerance]) : deleteTolerance(db, group)));
     stored = changed(stored);
-  } catch (error) {
-    useTolerances.setState(stateOf(stored));
-    throw error;
+  } finally {
+    savesUnderWay -= 1;
+    // Only the last save knows what is stored: one before it may have failed, and this one not.
+    if (savesUnderWay === 0 && JSON.stringify(useTolerances.getState().chosen) !== JSON.stringify(stored))
+      useTolerances.setState(stateOf(stored));
   }
 }

@@ -1,4 +1,4 @@
-import { spawn, spawnSync, type SpawnSyncReturns } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcess, type SpawnSyncReturns } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -15,6 +15,7 @@ const nodeArguments = (program: string): string[] => ['--import', 'tsx', join(__
 export class World {
   now = Date.UTC(2030, 0, 1, 12);
   readonly logs: string[] = [];
+  readonly processes: ChildProcess[] = [];
 
   private constructor(
     readonly model: StandInModel,
@@ -41,6 +42,7 @@ export class World {
       env: { ...this.environment, NODE_ENV: 'production' },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
+    this.processes.push(child);
     const exit = once(child, 'exit');
     this.cleanUps.push(() => (child.kill(), exit));
     const [first] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);

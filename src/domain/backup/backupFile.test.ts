@@ -40,6 +40,23 @@ test('names the place where a file is damaged', () => {
   assert.deepEqual(withChanges({ scans: undefined }), damagedAt('scans'));
 });
 
+test('refuses what the app could not show, or export again', () => {
+  for (const [part, field, value] of [
+    ['entries', 'at', '0000-01-01T00:00:00+01:00'],
+    ['entries', 'id', 'a\0b'],
+    ['entries', 'mealName', 'a'.repeat(201)],
+    ['entries', 'groups', ['GOS', 'GOS']],
+    ['scans', 'productName', 'a'.repeat(201)],
+  ] as const) {
+    assert.deepEqual(withChanges({ [part]: [{ ...json[part][0], [field]: value }] }), {
+      refusal: { cause: 'damaged', place: `${part}[0].${field}` },
+    });
+  }
+  assert.deepEqual(withChanges({ scans: [{ ...json.scans[0], status: 'pending', barcode: null }] }), {
+    refusal: { cause: 'damaged', place: 'scans[0].barcode' },
+  });
+});
+
 test('a file cannot bring premium or a sign-in', () => {
   assert.deepEqual(withChanges({ entitlement: { premium: true }, token: 'abc' }), { backup: phone });
 });

@@ -17,9 +17,9 @@ export function minuteOfDay(moment: Moment): number {
   return Math.floor((wallClock(moment) - dayOf(moment) * DAY) / MINUTE);
 }
 
-/** The date as a moment on this device's clock. */
+/** The date as a moment on this device's clock. Clocks of long ago were off by part of a minute. */
 export function momentOf(date: Date): Moment {
-  return { at: date.getTime(), utcOffsetMinutes: 0 - date.getTimezoneOffset() };
+  return { at: date.getTime(), utcOffsetMinutes: 0 - Math.round(date.getTimezoneOffset()) };
 }
 
 /** A local date that shows the given day and minute, for formatting and pickers. */

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MAX_PRODUCT_NAME_LENGTH } from '../scans/scan';
 import {
   ENTRY_TYPES,
   MAX_ENTRY_TEXT_LENGTH,
@@ -9,7 +8,7 @@ import {
   type EntryType,
   type Moment,
 } from './entries';
-import { levelSchema, stoolFormSchema, type Dish } from './entrySchemas';
+import { levelSchema, MAX_MEAL_NAME_LENGTH, stoolFormSchema, type Dish } from './entrySchemas';
 import { contentsOf } from './mealContents';
 import {
   BLANK_MEAL,
@@ -21,8 +20,6 @@ import {
   type MealDraft,
 } from './mealDraft';
 
-/** A product's name must fit. */
-export const MAX_MEAL_NAME_LENGTH = MAX_PRODUCT_NAME_LENGTH;
 const MIDDLE_LEVEL = 5;
 
 /** The message of each refusal: a key that the screen translates. */

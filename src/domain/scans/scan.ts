@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { aiResultSchema } from '../api/schemas';
 import { MAX_LABEL_LENGTH } from '../labels/labelReading';
+import { idSchema } from '../id';
 import { instantSchema } from '../instant';
 
 export const MAX_PRODUCT_NAME_LENGTH = 200;
@@ -9,21 +10,23 @@ export const MAX_PRODUCT_NAME_LENGTH = 200;
 const barcodeKeySchema = z.string().regex(/^\d{14}$/);
 
 const ingredientListSchema = z.object({
-  productName: z.string().nullable(),
+  productName: z.string().max(MAX_PRODUCT_NAME_LENGTH).nullable(),
   ingredientsText: z.string().max(MAX_LABEL_LENGTH),
   textWasCut: z.boolean(),
 });
 
 /** Holds no score or verdict: those follow from the text and today's tolerances, so they are never stale. */
-export const scanSchema = ingredientListSchema.extend({
-  id: z.string().min(1),
-  createdAt: instantSchema,
-  /** Where its list came from: `barcode` is the lookup. A taught list keeps the way it was entered. */
-  source: z.enum(['barcode', 'ocr', 'manual']),
-  status: z.enum(['ready', 'pending', 'notFound']),
-  barcode: barcodeKeySchema.nullable(),
-  aiResult: aiResultSchema.nullable(),
-});
+export const scanSchema = ingredientListSchema
+  .extend({
+    id: idSchema,
+    createdAt: instantSchema,
+    /** Where its list came from: `barcode` is the lookup. A taught list keeps the way it was entered. */
+    source: z.enum(['barcode', 'ocr', 'manual']),
+    status: z.enum(['ready', 'pending', 'notFound']),
+    barcode: barcodeKeySchema.nullable(),
+    aiResult: aiResultSchema.nullable(),
+  })
+  .refine(({ status, barcode }) => status === 'ready' || barcode !== null, { path: ['barcode'] });
 
 export type Scan = z.infer<typeof scanSchema>;
 

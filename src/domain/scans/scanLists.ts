@@ -1,11 +1,15 @@
+import { DAY } from '../diary/days';
 import { cutLabel } from '../labels/cutLabel';
 import type { LookupAnswer } from './productLookup';
-import type { Scan, TaughtProduct } from './scan';
+import { MAX_PRODUCT_NAME_LENGTH, type Scan, type TaughtProduct } from './scan';
 
 export const RECHECK_AFTER_DAYS = 180;
-const DAY_MS = 86_400_000;
 
 export type IngredientList = Pick<Scan, 'productName' | 'ingredientsText' | 'textWasCut' | 'source'>;
+
+/** A name as it is stored: null when there is none. */
+export const productNameOf = (given: string): string | null =>
+  given.trim().slice(0, MAX_PRODUCT_NAME_LENGTH) || null;
 
 /** A scan that has no list yet. */
 export function openScan(id: string, createdAt: number, barcode: string | null): Scan {
@@ -36,7 +40,7 @@ export function withAnswer(scan: Scan, answer: LookupAnswer): Scan {
   if (answer === 'unreachable') return { ...scan, status: 'pending' };
   if (answer === 'notFound') return { ...scan, status: 'notFound' };
 
-  const productName = answer.productName?.trim() || scan.productName;
+  const productName = productNameOf(answer.productName ?? '') ?? scan.productName;
   const { text, wasCut } = cutLabel(answer.ingredientsText?.trim() ?? '');
   if (text === '') return { ...scan, status: 'notFound', productName };
   return withList(scan, { productName, ingredientsText: text, textWasCut: wasCut, source: 'barcode' });
@@ -50,4 +54,4 @@ export const hasSameList = (one: IngredientList, other: IngredientList): boolean
 
 /** Recipes change, so an old list is worth comparing with the pack. */
 export const isDueForRecheck = (product: TaughtProduct, now: number): boolean =>
-  now - product.confirmedAt >= RECHECK_AFTER_DAYS * DAY_MS;
+  now - product.confirmedAt >= RECHECK_AFTER_DAYS * DAY;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { replaceUserData } from '../../db/allData';
-import { write } from '../../db/connection';
 import { upsertSettings } from '../../db/settings';
 import {
   MAX_BACKUP_BYTES,
@@ -10,7 +9,7 @@ import {
 } from '../../domain/backup/backupFile';
 import { pickFile } from '../../services/files/files';
 import type { Settings } from '../../stores/settings';
-import { reloadStoredState } from './reloadStoredState';
+import { replaceStoredData } from './replaceStoredData';
 
 interface RestoreState {
   /** Checked, and waiting for the user's yes. */
@@ -43,7 +42,7 @@ export function useRestore(): Restore {
     const { language, exportedAt } = backup;
     const settings: Partial<Settings> = { lastExportAt: exportedAt, ...(language && { language }) };
     try {
-      await write(async (db) => {
+      await replaceStoredData(async (db) => {
         await replaceUserData(db, backup);
         await upsertSettings(db, settings);
       });
@@ -51,7 +50,6 @@ export function useRestore(): Restore {
       setState({ backup, refusal: { cause: 'notStored' } });
       return false;
     }
-    await reloadStoredState();
     return true;
   };
 

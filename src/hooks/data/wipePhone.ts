@@ -1,15 +1,14 @@
 import { deleteEverything } from '../../db/allData';
-import { read, write } from '../../db/connection';
+import { read } from '../../db/connection';
 import { deleteTemporaryFiles } from '../../services/files/files';
 import { forgetAccountAndPremium } from '../premium/accountRemoval';
-import { reloadStoredState } from './reloadStoredState';
+import { replaceStoredData } from './replaceStoredData';
 
 /** The database goes last: while it holds the settings, the user is still on the screen that can try again. */
 export async function wipePhone(): Promise<void> {
   deleteTemporaryFiles();
   await forgetAccountAndPremium();
-  await write(deleteEverything);
+  await replaceStoredData(deleteEverything);
   // The rows are overwritten already. This only gives the space back, which a full disk can refuse.
   await read((db) => db.execAsync('VACUUM')).catch(() => undefined);
-  await reloadStoredState();
 }

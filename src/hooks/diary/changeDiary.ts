@@ -10,8 +10,8 @@ import { draftToRepeat } from '../../domain/diary/mealDraft';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
-import { showMessage } from '../../stores/overlays';
 import { refresh } from '../../stores/queryClient';
+import { offerUndo } from '../offerUndo';
 
 /** Replaces the entries with these ids, and the dishes with these names, by the given ones. */
 interface Change {
@@ -30,8 +30,8 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly Dish[] = []): 
   dishes,
 });
 
-/** Makes the change in one transaction, turns the Diary to it, and gives the change that takes it back. */
-async function apply(plan: Plan): Promise<Change> {
+/** Makes the change in one transaction, turns the Diary to it, and gives a function that takes it back. */
+async function apply(plan: Plan): Promise<() => Promise<unknown>> {
   const { shown, reverse } = await write(async (db) => {
     const { ids, entries, names, dishes } = await plan(db);
     const before = { entries: await selectEntriesById(db, ids), dishes: [] as Dish[] };
@@ -46,28 +46,19 @@ async function apply(plan: Plan): Promise<Change> {
   });
   if (shown) showDiaryDay(dayOf(shown), shown.id);
   void refresh('diary');
-  return reverse;
-}
-
-function offerUndo(text: string, reverse: Change): void {
-  // A failed undo stays on offer: after a deletion it holds the only copy.
-  const run = (): Promise<unknown> =>
-    apply(() => reverse).catch(() =>
-      showMessage({ text: i18n.t('common.saveFailed'), action: { label: i18n.t('common.retry'), run } }),
-    );
-  showMessage({ text, action: { label: i18n.t('common.undo'), run } });
+  return () => apply(() => reverse);
 }
 
 /** With `entryId`, the draft replaces that entry. */
 export async function saveDraft(draft: EntryDraft, entryId?: string): Promise<void> {
   const fresh = draft.meals.map(() => newId()).sort();
   const names = draft.meals.map(({ mealName }) => mealName);
-  const reverse = await apply(async (db) => {
+  const undo = await apply(async (db) => {
     const dishes = await selectDishesNamed(db, names);
     const entries = entriesOfDraft(draft, entryId ? [entryId, ...fresh] : fresh, dishes);
     return storing(entries, dishesTaughtBy(draft, dishes));
   });
-  offerUndo(i18n.t(entryId ? 'diary.messages.changed' : 'diary.messages.added'), reverse);
+  offerUndo(i18n.t(entryId ? 'diary.messages.changed' : 'diary.messages.added'), undo);
 }
 
 export async function removeEntry(id: string): Promise<void> {
@@ -79,9 +70,9 @@ export async function logFeelingFine(moment: Moment): Promise<void> {
 }
 
 export async function repeatMeal(meal: MealEntry, moment: Moment): Promise<void> {
-  const reverse = await apply(async (db) => {
+  const undo = await apply(async (db) => {
     const dishes = await selectDishesNamed(db, [meal.mealName]);
     return storing(entriesOfDraft(newDraft('meal', moment, draftToRepeat(meal, dishes)), [newId()], dishes));
   });
-  offerUndo(i18n.t('diary.messages.repeated', { name: meal.mealName }), reverse);
+  offerUndo(i18n.t('diary.messages.repeated', { name: meal.mealName }), undo);
 }

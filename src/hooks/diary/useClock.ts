@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { MINUTE, momentOf } from '../../domain/diary/days';
 import type { Moment } from '../../domain/diary/entries';
+import { watchAppState } from '../watchAppState';
 
 export const momentNow = (): Moment => momentOf(new Date());
 
@@ -13,10 +13,10 @@ function watchClock(onChange: () => void): () => void {
     timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
   };
   tick();
-  const subscription = AppState.addEventListener('change', onChange);
+  const stopWatching = watchAppState(onChange);
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    stopWatching();
   };
 }
 

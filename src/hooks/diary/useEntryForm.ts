@@ -12,10 +12,10 @@ import { MAX_ENTRY_TEXT_LENGTH } from '../../domain/diary/entries';
 import {
   entryDraftSchema,
   hasInputForOtherType,
-  MAX_MEAL_NAME_LENGTH,
   type DraftProblem,
   type EntryDraft,
 } from '../../domain/diary/entryDraft';
+import { MAX_MEAL_NAME_LENGTH } from '../../domain/diary/entrySchemas';
 import { askToConfirm } from '../../stores/overlays';
 import { useAppNavigation } from '../useAppNavigation';
 import { useUnsavedGuard } from '../useUnsavedGuard';

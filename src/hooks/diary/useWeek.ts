@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { read } from '../../db/connection';
-import { selectDiarySpan, selectEntriesBetween } from '../../db/entries';
+import { selectEntriesBetween, selectLastDay } from '../../db/entries';
 import { dayOf, weekStartOf, type Day } from '../../domain/diary/days';
 import type { DiaryEntry } from '../../domain/diary/entries';
 import { queryClient } from '../../stores/queryClient';
@@ -34,6 +34,6 @@ export function useWeek(day: Day): UseQueryResult<Week> {
 
 /** The last day to step to: today, or a later one that was logged on a clock further east. */
 export function useLastDay(today: Day): Day {
-  const { data: span } = useQuery({ queryKey: ['diary', 'lastDay'], queryFn: () => read(selectDiarySpan) });
-  return Math.max(today, span?.last ?? today);
+  const { data: lastDay } = useQuery({ queryKey: ['diary', 'lastDay'], queryFn: () => read(selectLastDay) });
+  return Math.max(today, lastDay ?? today);
 }

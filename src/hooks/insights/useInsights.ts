@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { dailyMeans, type DailyMean } from '../../domain/diary/dailyMeans';
+import type { Day } from '../../domain/diary/days';
+import type { DiaryEntry } from '../../domain/diary/entries';
 import { exampleDiary } from '../../domain/patterns/exampleDiary';
 import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
 import type { DiaryFindings } from '../../domain/patterns/findings';
@@ -10,6 +12,12 @@ import { runInSlices } from './runInSlices';
 import { useQueryInView, type QueryInView } from './useQueryInView';
 
 export const CHART_LENGTHS = [14, 30] as const;
+
+/**
+ * No time zone is further ahead. A later entry was logged on a wrong clock, and waits for its day: as the
+ * diary's end, it would push every real day out of the period that is judged.
+ */
+const MOST_DAYS_AHEAD = 2;
 
 /** Whose diary is shown. The example is made in memory, and never reaches the database. */
 export type DiarySource = 'own' | 'example';
@@ -25,12 +33,16 @@ export function useInsights(source: DiarySource): QueryInView<Insights> {
   const { language } = useFormats();
   // The example's days are whole, so it ends yesterday.
   const lastDay = source === 'own' ? today : today - 1;
-  const { data, ...query } = useQueryInView({
+  const { data, ...query } = useQueryInView<{ today: Day; entries: DiaryEntry[]; findings: DiaryFindings }>({
     queryKey: source === 'own' ? ['diary', 'insights'] : ['exampleInsights', lastDay, language],
     queryFn: async ({ signal }) => {
-      const entries = source === 'own' ? await readWholeDiary(signal) : exampleDiary(lastDay, language);
-      return { entries, findings: await runInSlices(findPatternsInSlices(entries), signal) };
+      const entries =
+        source === 'own'
+          ? await readWholeDiary(today + MOST_DAYS_AHEAD, signal)
+          : exampleDiary(lastDay, language);
+      return { today, entries, findings: await runInSlices(findPatternsInSlices(entries), signal) };
     },
+    staleTime: ({ state }) => (state.data?.today === today ? Infinity : 0),
     gcTime: Infinity,
   });
   const insights = useMemo(

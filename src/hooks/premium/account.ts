@@ -22,8 +22,16 @@ export function useAccount(): UseQueryResult<Account | null> {
   return useQuery({ queryKey: ACCOUNT_KEY, queryFn: readAccount });
 }
 
+let sessionChanges = 0;
+
+/** A sign-in that the server has yet to answer is dropped when it does. */
+export function abandonSignIn(): void {
+  sessionChanges += 1;
+}
+
 /** In this order, a failure halfway never leaves one account's token under another's name. */
 export async function storeSession(session: Session | null): Promise<void> {
+  abandonSignIn();
   try {
     await clearToken();
     const account = session && { userId: session.userId, email: session.email };
@@ -39,8 +47,9 @@ export async function signIn(
   how: 'login' | 'register',
   credentials: Credentials,
 ): Promise<BackendFailure | undefined> {
+  const changesBefore = sessionChanges;
   const outcome = await callBackend(() => backend[how](credentials), { repeatable: how === 'login' });
-  if (!outcome.failure) await storeSession(outcome.value);
+  if (!outcome.failure && sessionChanges === changesBefore) await storeSession(outcome.value);
   return outcome.failure;
 }
 

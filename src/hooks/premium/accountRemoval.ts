@@ -2,7 +2,7 @@ import { backend } from '../../services/backend/backend';
 import { clearToken } from '../../services/backend/tokenStore';
 import { useEntitlement } from '../../stores/entitlement';
 import { queryClient } from '../../stores/queryClient';
-import { readAccount, storeSession } from './account';
+import { abandonSignIn, readAccount, storeSession } from './account';
 import { ACCOUNT_KEY, callBackend } from './callBackend';
 
 export async function deleteServerAccount(): Promise<
@@ -21,6 +21,7 @@ export async function deleteServerAccount(): Promise<
 
 /** Clears what is kept outside the database. The rest goes with the settings table. */
 export async function forgetAccountAndPremium(): Promise<void> {
+  abandonSignIn();
   await clearToken();
   useEntitlement.setState(useEntitlement.getInitialState());
   await queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });

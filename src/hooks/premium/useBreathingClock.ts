@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { startOfBreath, type BreathingPattern } from '../../domain/breathing/breathing';
+import { watchAppState } from '../watchAppState';
 
 const TICK_MS = 100;
 
@@ -36,10 +36,7 @@ export function useBreathingClock(pattern: BreathingPattern): BreathingClock {
     () => setClock((clock) => ({ second: startOfBreath(pattern, clock.second), runningFrom: null })),
     [pattern],
   );
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && pause());
-    return () => subscription.remove();
-  }, [pause]);
+  useEffect(() => watchAppState((state) => state !== 'active' && pause()), [pause]);
 
   return {
     second,

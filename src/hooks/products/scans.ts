@@ -5,12 +5,13 @@ import { selectTaughtProduct } from '../../db/taughtProducts';
 import type { AiResult } from '../../domain/api/schemas';
 import { cutLabel } from '../../domain/labels/cutLabel';
 import type { Scan } from '../../domain/scans/scan';
-import { hasSameList, openScan, withList } from '../../domain/scans/scanLists';
+import { hasSameList, openScan, productNameOf, withList } from '../../domain/scans/scanLists';
 import { productTaughtBy, scansFollowing } from '../../domain/scans/teaching';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showMessage } from '../../stores/overlays';
 import { refresh } from '../../stores/queryClient';
+import { offerUndo } from '../offerUndo';
 import { scanKey, showWritten, type Written } from './scanCache';
 import { storeTaughtProduct } from './taughtProducts';
 
@@ -45,7 +46,7 @@ export async function saveEnteredList({
     // A lookup or an AI analysis may have finished while the user was typing.
     const before = (await selectScan(db, edited.id)) ?? edited;
     const saved = withList(before, {
-      productName: productName.trim() || (edited.productName === null ? before.productName : null),
+      productName: productNameOf(productName) ?? (edited.productName === null ? before.productName : null),
       ingredientsText: cut.text,
       textWasCut: wasCut || cut.wasCut,
       source,
@@ -102,11 +103,13 @@ async function restoreScan(scan: Scan): Promise<void> {
 }
 
 /** Forgets nothing that the scan taught. */
-export async function removeScan(scan: Scan): Promise<void> {
-  await write((db) => deleteScan(db, scan.id));
-  showMessage({
-    text: i18n.t('result.deleted'),
-    action: { label: i18n.t('common.undo'), run: () => restoreScan(scan) },
+export async function removeScan({ id }: Scan): Promise<void> {
+  const deleted = await write(async (db) => {
+    // A lookup or an AI analysis may have changed it since it was shown.
+    const stored = await selectScan(db, id);
+    await deleteScan(db, id);
+    return stored;
   });
+  if (deleted) offerUndo(i18n.t('result.deleted'), () => restoreScan(deleted));
   void refresh('scans');
 }

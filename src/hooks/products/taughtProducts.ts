@@ -7,7 +7,7 @@ import type { Scan, TaughtProduct } from '../../domain/scans/scan';
 import { isDueForRecheck, withList } from '../../domain/scans/scanLists';
 import { scansFollowing } from '../../domain/scans/teaching';
 import { i18n } from '../../i18n/i18n';
-import { showMessage } from '../../stores/overlays';
+import { offerUndo } from '../offerUndo';
 import { showWritten, taughtKey } from './scanCache';
 
 /** Null when the user has entered no list for this barcode. */
@@ -56,8 +56,5 @@ async function rememberAgain(product: TaughtProduct): Promise<void> {
 export async function forgetProduct(product: TaughtProduct): Promise<void> {
   await write((db) => deleteTaughtProduct(db, product.barcode));
   showWritten({ scans: [], taught: null }, product.barcode);
-  showMessage({
-    text: i18n.t('products.origin.forgotten'),
-    action: { label: i18n.t('common.undo'), run: () => rememberAgain(product) },
-  });
+  offerUndo(i18n.t('products.origin.forgotten'), () => rememberAgain(product));
 }

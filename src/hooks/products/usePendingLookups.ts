@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { read } from '../../db/connection';
 import { selectPendingScans } from '../../db/scans';
 import { watchConnection } from '../../services/network/network';
 import { useSettings } from '../../stores/settings';
 import { useAppNavigation, type AppNavigation } from '../useAppNavigation';
+import { watchAppState } from '../watchAppState';
 import { settlePending } from './lookups';
 import { tellSettled } from './tellSettled';
 
@@ -24,23 +24,24 @@ async function settleAll(navigation: AppNavigation): Promise<void> {
 export function usePendingLookups(): void {
   const navigation = useAppNavigation();
   const isOnboarded = useSettings((settings) => settings.onboardedAt !== null);
-  const { data: lastQueuedAt } = useQuery({
-    queryKey: ['scans', 'pending', 'last'],
-    queryFn: async () => (await read(selectPendingScans)).at(-1)?.createdAt ?? null,
+  // Changes with each scan that is queued, or read again, whichever way the clock has moved.
+  const { data: queue } = useQuery({
+    queryKey: ['scans', 'pending'],
+    queryFn: async () => (await read(selectPendingScans)).map(({ createdAt }) => createdAt).join(),
   });
 
   const startRound = useEffectEvent(() => void settleAll(navigation).catch(() => undefined));
 
   useEffect(() => {
-    if (!isOnboarded || typeof lastQueuedAt !== 'number') return;
+    if (!isOnboarded || !queue) return;
     startRound();
     const stopWatching = watchConnection((online) => online && startRound());
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && startRound());
+    const stopWatchingApp = watchAppState((state) => state === 'active' && startRound());
     const timer = setInterval(startRound, RETRY_EVERY_MS);
     return () => {
       stopWatching();
-      appState.remove();
+      stopWatchingApp();
       clearInterval(timer);
     };
-  }, [isOnboarded, lastQueuedAt]);
+  }, [isOnboarded, queue]);
 }

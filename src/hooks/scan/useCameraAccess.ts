@@ -5,6 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import type { CameraAccess } from '../../services/camera/cameraAccess';
 import { askCameraAccess, checkCameraAccess, openCameraSettings } from '../../services/camera/permission';
 import { showMessage, useOverlays } from '../../stores/overlays';
+import { watchAppState } from '../watchAppState';
 
 export type CameraObstacle = Exclude<CameraAccess, 'notAsked' | 'granted'>;
 
@@ -18,11 +19,6 @@ interface Camera {
   reportFailure: () => void;
 }
 
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 const unavailable = (): CameraAccess => 'unavailable';
 
 async function openSettings(): Promise<void> {
@@ -33,7 +29,7 @@ async function openSettings(): Promise<void> {
 export function useCameraAccess(): Camera {
   const [access, setAccess] = useState<CameraAccess>();
   const hasAsked = useRef(false);
-  const inForeground = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+  const inForeground = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
   const onScreen = useIsFocused() && inForeground;
   const underSheet = useOverlays((state) => state.openSheets > 0);
 
