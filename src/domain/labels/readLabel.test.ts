@@ -5,6 +5,10 @@ import { MAX_LABEL_LENGTH } from './labelReading';
 import { readLabel } from './readLabel';
 
 describe('separators', () => {
+  test('the full stops of "o.a." and "e.g." separate nothing', () => {
+    assert.deepEqual(readLabel('zout, groente (o.a. wortel), oil (e.g. olive)').unmatchedTokens, []);
+  });
+
   reads('one trigger never hides another', {
     'apple & pear juice': 'apple pear',
     'prei en linzen': 'leek lentil',

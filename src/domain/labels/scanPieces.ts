@@ -14,7 +14,7 @@ type Spelled = keyof typeof SPELLED_OUT;
 const isSpelled = (type: string): type is Spelled => type in SPELLED_OUT;
 
 const PATTERNS: readonly (readonly [PieceType | Spelled | 'eNumber' | 'skip', string])[] = [
-  ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})`],
+  ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})|o\\.a\\.|e\\.g\\.`],
   ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?(?:\\d|l ?(?=\\d))[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
   ['noLactose', `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`],
   ['noLactose', '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) [a-z]+) lactose'],
