@@ -27,11 +27,15 @@ test('buying starts the one trial, which ends; buying again has no end date', as
   await tap('Start free trial');
   await screen.findByRole('button', { name: /^Subscription. Premium trial until/ });
 
+  moveClock(-48 * HOUR);
+  expect((await billing.getEntitlement()).premium).toBe(false);
   moveClock(166 * HOUR);
   expect((await billing.getEntitlement()).premium).toBe(true);
   moveClock(170 * HOUR);
   await tap(/^Breathing exercise/);
   expect(await screen.findByText('€3.99 a month')).toBeTruthy();
+  moveClock(HOUR);
+  expect((await billing.getEntitlement()).premium).toBe(false);
   await tap('Subscribe');
   await screen.findByRole('button', { name: 'Subscription. Premium is active' });
 
