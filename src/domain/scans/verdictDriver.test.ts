@@ -39,6 +39,14 @@ test('tolerated foods are not blamed when another food is enough', () => {
   ]);
 });
 
+test('tolerated foods that only tip the balance do not hide the main cause', () => {
+  assert.deepEqual(driver('onion, milk, cream', { fructans: 'limited', lactose: 'tolerates' }), [
+    'addsUp',
+    'milk',
+    'onion',
+  ]);
+});
+
 test('a green result names what was found, and claims nothing of unknown words', () => {
   assert.deepEqual(driver('rice, onion', { fructans: 'tolerates' }), ['light', 'onion']);
   assert.deepEqual(driver('rice, salt'), ['noTriggers']);

@@ -16,6 +16,9 @@ export interface VerdictDriver {
 
 const thousandths = (score: number): number => Math.round(score * 1000);
 
+const sumOf = (matches: readonly TriggerMatch[]): number =>
+  matches.reduce((sum, { contribution }) => sum + thousandths(contribution), 0);
+
 /** The fewest leading matches that reach the threshold together, or null when all of them don't. */
 function fewestReaching(matches: readonly TriggerMatch[], threshold: number): TriggerMatch[] | null {
   let sum = 0;
@@ -46,5 +49,7 @@ export function verdictDriverOf(
   if (enough) return { kind: 'addsUp', matches: enough };
 
   const tolerated = matches.filter(isTolerated);
-  return tolerated.length > 1 ? { kind: 'toleratedAddsUp', matches: tolerated } : { kind: 'addsUp', matches };
+  if (tolerated.length > 1 && sumOf(tolerated) >= sumOf(matches) / 2)
+    return { kind: 'toleratedAddsUp', matches: tolerated };
+  return { kind: 'addsUp', matches: fewestReaching(matches, threshold) ?? matches };
 }
