@@ -3,7 +3,7 @@ import { cutLabel } from '../labels/cutLabel';
 import type { LookupAnswer } from './productLookup';
 import { MAX_PRODUCT_NAME_LENGTH, type Scan, type TaughtProduct } from './scan';
 
-export const RECHECK_AFTER_DAYS = 180;
+const RECHECK_AFTER_DAYS = 180;
 
 export type IngredientList = Pick<Scan, 'productName' | 'ingredientsText' | 'textWasCut' | 'source'>;
 
