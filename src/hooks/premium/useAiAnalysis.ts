@@ -53,8 +53,8 @@ export function useAiAnalysis(scan: Scan): Attempt & { analyse: () => Promise<vo
     const outcome = await askServer(text, entitlement);
     if (outcome.failure) return setLatest({ text, failure: outcome.failure });
     const result = { ...outcome.value, createdAt: Date.now() };
-    setLatest({ text, result });
-    await saveAiResult(scan.id, text, result);
+    // Shown only after the save, so that closing the app loses no advice that was on screen.
+    await saveAiResult(scan.id, text, result).finally(() => setLatest({ text, result }));
   };
 
   const attempt = latest?.text === text ? latest : undefined;
