@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,17 +38,28 @@ const Handle = (): ReactElement => (
   </View>
 );
 
-const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessible={false}
-    accessibilityRole={null}
-    accessibilityLabel={null}
-    accessibilityHint={null}
-  />
-);
+/** Until then, a tap beside the sheet is the second half of the double tap that opened it. */
+const BACKDROP_CLOSES_AFTER_MS = 400;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const [closes, setCloses] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCloses(true), BACKDROP_CLOSES_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      pressBehavior={closes ? 'close' : 0}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
+  );
+}
 
 const countSheets = (change: number): void =>
   useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets + change }));

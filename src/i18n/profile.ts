@@ -57,10 +57,10 @@ export const profile = defineStrings({
       unreachable:
         "The server couldn't be reached, so nothing was deleted yet. Try again, or wipe this phone now and leave the account.",
       signInNeeded:
-        'Your sign-in has expired, so nothing was deleted yet. Sign in to delete your account too, or wipe this phone now and leave the account.',
+        "You are no longer signed in, so this phone wasn't wiped yet. If your account still exists, sign in to delete it too. Or wipe only this phone now.",
       signIn: 'Sign in',
       phoneOnly: 'Wipe this phone only',
-      failed: 'Not everything could be deleted. Try again.',
+      failed: 'Not everything could be deleted. Check that your phone has free space, and try again.',
     },
     medical: {
       title: 'Not medical advice',
@@ -156,10 +156,11 @@ export const profile = defineStrings({
       unreachable:
         'De server is niet bereikbaar, dus er is nog niets verwijderd. Probeer het opnieuw, of wis nu deze telefoon en laat het account staan.',
       signInNeeded:
-        'Je bent niet meer ingelogd, dus er is nog niets verwijderd. Log in om ook je account te verwijderen, of wis nu deze telefoon en laat het account staan.',
+        'Je bent niet meer ingelogd, dus deze telefoon is nog niet gewist. Bestaat je account nog, log dan in om het ook te verwijderen. Of wis nu alleen deze telefoon.',
       signIn: 'Inloggen',
       phoneOnly: 'Alleen deze telefoon wissen',
-      failed: 'Niet alles kon worden verwijderd. Probeer het opnieuw.',
+      failed:
+        'Niet alles kon worden verwijderd. Kijk of je telefoon nog vrije ruimte heeft en probeer het opnieuw.',
     },
     medical: {
       title: 'Geen medisch advies',

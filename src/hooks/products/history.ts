@@ -48,5 +48,3 @@ export async function removeFromHistory(scan: Scan): Promise<void> {
     (data) => data && { ...data, pages: data.pages.map((page) => page.filter(({ id }) => id !== scan.id)) },
   );
 }
-
-export const removeOnTap = removeFromHistory;

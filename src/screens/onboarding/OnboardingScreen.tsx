@@ -82,7 +82,6 @@ export function OnboardingScreen(): ReactElement {
     );
   }
 
-  // The second button moves "Next" up, so that a double tap on the last slide can't accept the disclaimer.
   const footer = (
     <>
       <Button label={t('onboarding.next')} onPress={next} />

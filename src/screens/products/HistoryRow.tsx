@@ -8,7 +8,7 @@ import { SwipeRow } from '../../components/SwipeRow';
 import { VerdictBadge } from '../../components/VerdictBadge';
 import { dayOf, momentOf, type Day } from '../../domain/diary/days';
 import type { Scan } from '../../domain/scans/scan';
-import { removeFromHistory, removeOnTap } from '../../hooks/products/history';
+import { removeFromHistory } from '../../hooks/products/history';
 import { cacheScan } from '../../hooks/products/scanCache';
 import { scanTitle } from '../../hooks/products/scanTitle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -84,7 +84,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: Hi
         <IconButton
           icon="delete-outline"
           label={t('products.history.delete', { name: title })}
-          onPress={() => removeOnTap(scan)}
+          onPress={() => removeFromHistory(scan)}
           className="bg-field"
         />
       )}
