@@ -227,3 +227,19 @@ test('in Dutch, "uiensoep" shows onion and fructans', async ({ page }) => {
   await page.getByRole('textbox', { name: /gegeten/ }).fill('uiensoep');
   for (const name of ['Ui', 'Fructanen']) await expect(chip(page, name)).toBeChecked();
 });
+
+test('the timeline keeps its layout under the form, or it could come back blank', async ({ page }) => {
+  await startDiary(page, { data: { entries: [aNote(momentAt('2027-01-13T08:00'))] } });
+  const layout = () =>
+    page
+      .getByTestId('timeline')
+      .evaluate((list) => [...list.innerHTML.matchAll(/["\s]height: [\d.]+px/g)].join());
+  await rows(page).waitFor();
+  await add(page, 'Stress');
+  await save(page);
+  await expect(rows(page)).toHaveCount(2);
+  const before = await layout();
+  await add(page, 'Note');
+  await page.getByRole('textbox', { name: 'Note' }).pressSequentially('Later', { delay: 50 });
+  expect(await layout()).toBe(before);
+});

@@ -136,8 +136,8 @@ test('a dish is not put down to chance when its group stands out', async ({ page
   });
   await openInsights(page, { data: { entries } });
   await expect(fructans(page)).toHaveAccessibleName(/Stands out/);
-  await expect(button(page, /^Onion soup, Holds a group that stands out/)).toContainText(
-    'Holds fructans, which may explain',
+  await expect(button(page, /^Onion soup, Contains a group that stands out/)).toContainText(
+    'Contains fructans, which may explain',
   );
 });
 

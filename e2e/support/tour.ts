@@ -84,6 +84,7 @@ const firstLaunch: Tour = async (page, language, visit) => {
     language,
   );
   await page.addInitScript(() => {
+    navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
   });
   await page.goto('/');

@@ -2,7 +2,6 @@ import { defineStrings } from './defineStrings';
 
 export const common = defineStrings({
   en: {
-    appName: 'Fodmap Food Diary',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -58,7 +57,6 @@ export const common = defineStrings({
     counter: '{{used}} of {{limit}} characters',
   },
   nl: {
-    appName: 'Fodmap Food Diary',
     back: 'Terug',
     cancel: 'Annuleren',
     close: 'Sluiten',

@@ -14,7 +14,7 @@ export const insights = defineStrings({
     },
     tiers: {
       standsOut: 'Stands out',
-      throughGroup: 'Holds a group that stands out',
+      throughGroup: 'Contains a group that stands out',
       couldBeChance: 'Could be chance',
       noLink: 'No link seen so far',
     },
@@ -63,7 +63,7 @@ export const insights = defineStrings({
       groupStandsOut: 'You tended to have more symptoms after meals with {{name}}.',
       dishStandsOut: 'You tended to have more symptoms after this meal.',
       more: 'More symptoms than after other meals, but that may be chance.',
-      explainedByGroup: 'Holds {{groups}}, which may explain the link.',
+      explainedByGroup: 'Contains {{groups}}, which may explain the link.',
       same: 'About the same symptoms as after other meals.',
       fewer: 'Fewer symptoms than after other meals.',
       inEveryMeal: 'There are no other meals to compare with.',

@@ -7,7 +7,7 @@ export const onboarding = defineStrings({
     restore: 'Restore from a file',
     verdict: {
       title: 'A verdict that fits you',
-      body: 'Scan a product in the shop, and see which FODMAPs it may hold and how they count for your own tolerances.',
+      body: 'Scan a product in the shop, and see which FODMAPs it may contain and how they count for your own tolerances.',
     },
     teach: {
       title: 'Photograph each label once',

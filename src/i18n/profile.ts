@@ -17,7 +17,8 @@ export const profile = defineStrings({
     restore: {
       title: 'Restore from a file',
       detail: 'For a new phone',
-      intro: 'Choose a file made with “Export all data”. You will see what it holds before anything changes.',
+      intro:
+        'Choose a file made with “Export all data”. You will see what it contains before anything changes.',
       choose: 'Choose a file',
       chooseOther: 'Choose another file',
       exportedOn: 'Exported on {{date}}',

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -33,6 +34,7 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
         {({ findings }) => (
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.key)}
             getItemType={(item) => typeof item}
             ListHeaderComponent={source === 'example' ? ExampleNotice : null}

@@ -35,6 +35,7 @@ function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElem
       spacing={spacingOf(width, panel.values.length)}
       initialSpacing={INSET}
       endSpacing={0}
+      overflowBottom={INSET}
       disableScroll
       // Its drawing animations run even when nothing is animated.
       animationDuration={0}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -90,6 +91,7 @@ export function ScanHistoryScreen(): ReactElement {
             ref={list}
             testID="history"
             data={scans}
+            CellRendererComponent={ListCell}
             keyExtractor={(scan) => scan.id}
             renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
             onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}

@@ -55,7 +55,12 @@ test('a green result still names its potent ingredients', async () => {
     { group: 'fructans', level: 'tolerates', updatedAt: 1 },
   ]);
   await verdictShown('Suitable');
-  expect(screen.getByText(/It does contain garlic/)).toBeTruthy();
+  expect(screen.getByText(/Even a small amount of garlic/)).toBeTruthy();
+});
+
+test('two forms of one food that add up are both named', async () => {
+  await openResult({ ingredientsText: 'wheat flour, durum wheat semolina, salt' });
+  await verdictShown('Mainly because wheat flour and durum wheat semolina add up.');
 });
 
 test('the uncertain banner names each cause', async () => {

@@ -60,8 +60,9 @@ export function ScoredScan({ scan, title }: { scan: Scan; title: string }): Reac
         </Section>
       )}
       {unmatchedTokens.length > 0 && <UnmatchedIngredients tokens={unmatchedTokens} />}
-      <AiAnalysisPanel scan={scan} />
+      {assessment.uncertain && <AiAnalysisPanel scan={scan} />}
       <MarkedLabel scanId={scan.id} reading={reading} />
+      {!assessment.uncertain && <AiAnalysisPanel scan={scan} />}
       <ResultEnd scan={scan} />
       {adjusting && (
         <ToleranceSheet

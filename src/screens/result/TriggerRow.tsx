@@ -45,7 +45,7 @@ export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
         className="gap-1 py-3 pl-5 pr-3"
       >
         <View className="flex-row items-center gap-2">
-          <AppText variant="strong" className="flex-1">
+          <AppText variant="strong" className="min-w-0 flex-1">
             {name}
           </AppText>
           <AppText variant="strong" tabular>

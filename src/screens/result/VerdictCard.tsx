@@ -26,6 +26,17 @@ export function VerdictCard({ assessment }: { assessment: Assessment }): ReactEl
       named.map((match) => foodById(match.foodId)?.name[formats.language] ?? match.token),
     );
   const driver = verdictDriverOf(assessment, levels);
+  // Two forms of one food take the label's own words, or "wheat" would add up by itself.
+  const addsUpForms =
+    (driver.kind === 'addsUp' || driver.kind === 'toleratedAddsUp') &&
+    new Set(driver.matches.map((match) => match.foodId)).size === 1;
+  const foods = addsUpForms
+    ? nameList(
+        t,
+        formats,
+        driver.matches.map((match) => match.token),
+      )
+    : foodsOf(driver.matches);
   const groups = nameList(
     t,
     formats,
@@ -36,9 +47,7 @@ export function VerdictCard({ assessment }: { assessment: Assessment }): ReactEl
   return (
     <Card testID="verdict" aria-live="polite">
       <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
-      <AppText variant="lead">
-        {t(`result.drivers.${driver.kind}`, { foods: foodsOf(driver.matches), groups })}
-      </AppText>
+      <AppText variant="lead">{t(`result.drivers.${driver.kind}`, { foods, groups })}</AppText>
       {potent.length > 0 && <AppText tone="muted">{t('result.potent', { foods: foodsOf(potent) })}</AppText>}
       {verdict !== 'unknown' && <ScoreScale score={score} verdict={verdict} />}
     </Card>

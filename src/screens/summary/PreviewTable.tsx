@@ -16,7 +16,7 @@ function PreviewRow({ row, columns }: { row: Row; columns: NonNullable<Table['co
   return (
     <View accessible className="gap-0.5 px-5 py-3">
       <View className="flex-row items-baseline gap-1">
-        <AppText variant="strong" className="flex-1 pr-2">
+        <AppText variant="strong" className="min-w-0 flex-1 pr-2">
           {name?.value}
         </AppText>
         {last && (

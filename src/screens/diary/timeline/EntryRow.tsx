@@ -40,7 +40,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
-          <AppText variant="title" className="flex-1">
+          <AppText variant="title" className="min-w-0 flex-1">
             {title}
             {figure && (
               <AppText variant="title" tone={tone} tabular>{`  ${figure.value}/${figure.most}`}</AppText>

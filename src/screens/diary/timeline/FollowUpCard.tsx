@@ -29,9 +29,9 @@ export function FollowUpCard(): ReactElement | null {
     times[0]!;
 
   return (
-    <View className="mb-2 gap-2 rounded-entry border border-outline/40 p-4 pt-3">
+    <View className="mb-2 gap-2 rounded-entry border border-outline/40 p-3">
       <View className="flex-row items-start">
-        <View className="flex-1 gap-0.5 pt-1">
+        <View className="flex-1 gap-0.5 pl-1 pt-1">
           <AppText variant="strong">{t('diary.followUp.title')}</AppText>
           <AppText tone="muted">
             {t('diary.followUp.meal', {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { momentToAddOn, type Day } from '../../../domain/diary/days';
 import type { DiaryEntry, EntryType } from '../../../domain/diary/entries';
 import { momentNow } from '../../../hooks/diary/useClock';
@@ -67,6 +68,7 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
       testID="timeline"
       data={entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={NO_ANCHOR}
       showsVerticalScrollIndicator={false}

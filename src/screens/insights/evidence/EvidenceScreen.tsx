@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -47,6 +48,7 @@ function Evidence({ pattern, findings, source }: EvidenceProps): ReactElement {
   return (
     <FlashList
       data={headerIsUp ? pattern.evidence.meals : []}
+      CellRendererComponent={ListCell}
       keyExtractor={({ meal }) => meal.id}
       renderItem={({ item }) => <FollowedMealRow followed={item} source={source} />}
       ListHeaderComponent={header}

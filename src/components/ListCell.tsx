@@ -1,0 +1,2 @@
+/** A list's `CellRendererComponent`. On a phone FlashList's own will do. */
+export const ListCell = undefined;
