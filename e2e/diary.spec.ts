@@ -118,7 +118,7 @@ test('several foods and a scan are logged at one time, and undone together', asy
   await expectRows(
     page,
     '08:05, Qwzx, Small portion · Ingredients unknown',
-    '08:05, Xzwq, None of the FODMAP groups',
+    '08:05, Xzwq, No FODMAP groups',
     '08:05, Custard, Lactose',
   );
   await button(page, 'Undo').click();

@@ -39,7 +39,7 @@ export const diary = defineStrings({
       small: 'Small portion',
       large: 'Large portion',
       unknown: 'Ingredients unknown',
-      none: 'None of the FODMAP groups',
+      none: 'No FODMAP groups',
       outOf: '{{value}} out of {{most}}',
     },
     add: {
@@ -166,7 +166,7 @@ export const diary = defineStrings({
       small: 'Kleine portie',
       large: 'Grote portie',
       unknown: 'Ingrediënten onbekend',
-      none: 'Geen van de FODMAP-groepen',
+      none: 'Geen FODMAP-groepen',
       outOf: '{{value}} van {{most}}',
     },
     add: {

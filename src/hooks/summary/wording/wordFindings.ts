@@ -1,7 +1,6 @@
 import { whyNothingStandsOut } from '../../../domain/insights/whyNothingStandsOut';
 import type { Summary } from '../../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../../domain/summary/wordedSummary';
-import { capitalised } from '../../../i18n/formats';
 import { patternWording } from '../../insights/patternWording';
 import { shortened, type Voice } from './voice';
 
@@ -54,10 +53,9 @@ function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
           other === null ? '–' : number(other, 1),
           wording.lift(pattern.lift),
         ],
-        detail: sentences(
-          capitalised(wording.foods(pattern)),
-          pattern.standsOut && wording.inseparable(pattern),
-        ).join('. '),
+        detail: sentences(wording.foods(pattern), pattern.standsOut && wording.inseparable(pattern)).join(
+          '. ',
+        ),
         emphasised: pattern.standsOut,
       };
     }),

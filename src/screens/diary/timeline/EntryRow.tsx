@@ -46,8 +46,9 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
               <AppText variant="title" tone={tone} tabular>{`  ${figure.value}/${figure.most}`}</AppText>
             )}
           </AppText>
-          <AppText tone="muted" tabular className="text-right">
-            {offset ? `${time}\n${offset}` : time}
+          <AppText tone="muted" tabular>
+            {time}
+            {offset ? <AppText variant="caption" tone="hint">{` ${offset}`}</AppText> : null}
           </AppText>
         </View>
         {details.map((detail, index) => (
