@@ -66,6 +66,8 @@ test('a sheet closes by Escape and by a tap beside it, and opens again', async (
   for (const close of [() => page.keyboard.press('Escape'), () => page.mouse.click(195, 20)]) {
     await button(page, 'Adjust tolerance').click();
     await button(page, 'Done').hover();
+    // Any sooner, a tap beside the sheet counts as half of a double tap.
+    await page.waitForTimeout(500);
     await close();
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
