@@ -35,7 +35,6 @@ function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElem
       spacing={spacingOf(width, panel.values.length)}
       initialSpacing={INSET}
       endSpacing={0}
-      overflowBottom={INSET}
       disableScroll
       // Its drawing animations run even when nothing is animated.
       animationDuration={0}
