@@ -1,3 +1,8 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/* The browser would cut a chart's dots at zero in half. */
+svg {
+  overflow: visible;
+}
