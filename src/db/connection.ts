@@ -2,9 +2,14 @@ import { inTransaction, type Database } from './database';
 import { migrate } from './migrations/migrate';
 import { openDatabase } from './openDatabase';
 
-// Deleted health data is overwritten, not just unlinked. Large pages and room for a whole restore in the
-// cache keep the number of file calls low, which is what takes the time in a browser.
-const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA page_size = 32768; PRAGMA cache_size = -32000;';
+// Deleted health data is overwritten, not just unlinked. Large pages, room for a whole restore in the cache
+// and a journal that is emptied rather than removed keep the number of file calls low: those take the time.
+const PRAGMAS = `
+  PRAGMA secure_delete = ON;
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -32000;
+  PRAGMA journal_mode = TRUNCATE;
+`;
 
 let opened: Database | undefined;
 let ready: Database | undefined;

@@ -3,8 +3,7 @@ import { aiResultSchema } from '../api/schemas';
 import { MAX_LABEL_LENGTH } from '../labels/labelReading';
 import { idSchema } from '../id';
 import { instantSchema } from '../instant';
-
-export const MAX_PRODUCT_NAME_LENGTH = 200;
+import { MAX_PRODUCT_NAME_LENGTH } from './productName';
 
 /** A barcode padded to 14 digits, so that every spelling of one product agrees. */
 const barcodeKeySchema = z.string().regex(/^\d{14}$/);

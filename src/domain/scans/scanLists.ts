@@ -1,7 +1,8 @@
 import { DAY } from '../diary/days';
 import { cutLabel } from '../labels/cutLabel';
 import type { LookupAnswer } from './productLookup';
-import { MAX_PRODUCT_NAME_LENGTH, type Scan, type TaughtProduct } from './scan';
+import { MAX_PRODUCT_NAME_LENGTH } from './productName';
+import type { Scan, TaughtProduct } from './scan';
 
 const RECHECK_AFTER_DAYS = 180;
 

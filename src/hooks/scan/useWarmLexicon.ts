@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { readLabel } from '../../domain/labels/readLabel';
 
-/** After the screen is drawn, and before anyone has aimed at a product. */
-const WARM_AFTER_MS = 300;
+/** After the screen is drawn, while the camera is still starting. */
+const WARM_AFTER_MS = 50;
 /** Passes through the label reader's slower paths: sub-lists, compounds, misspellings and advice. */
 const EXERCISE = 'Ingrediënten: tarwebloem 40%, uienpoeder, knofl0ok, kaas (melk), E330. Kan noten bevatten.';
 
