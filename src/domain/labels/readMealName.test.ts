@@ -79,3 +79,10 @@ test('a scanned meal has the groups of its label, and is unknown if that was not
   assert.equal(mealGroupsOf(readLabel('rice, blorf')).groups, null);
   assert.equal(mealGroupsOf(readLabel('rice, salt', true)).groups, null);
 });
+
+test('a creamy meal may hold lactose', () => {
+  for (const name of ['creamy chicken', 'romige kip met rijst']) {
+    assert.deepEqual(readMealName(name).doubtfulGroups, ['lactose'], name);
+  }
+  assert.equal(readMealName('lactosevrije romige kip').groups?.includes('lactose') ?? false, false);
+});

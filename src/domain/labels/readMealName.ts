@@ -16,6 +16,10 @@ const MILK_SUBSTITUTE =
   /^(?:oat|haver|soy|soja|almond|amandel|coconut|kokos|rice|rijst)a?(?:milk|melk|drink)$/;
 const PLANT_MILKS = ['oat', 'haver', 'soy', 'soya', 'soja'];
 
+/** On a label a mere description, but a creamy meal is usually made with cream. */
+const CREAMY = /^(?:creamy|creamed|romig)/;
+const CREAMY_DISH = { holds: [], mayHold: ['cream'] };
+
 function mealFood(foodId: string, doubt: Doubt | null): MealFood[] {
   const food = foodById(foodId);
   return food
@@ -35,11 +39,12 @@ function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[])
 
   return ingredients.flatMap((ingredient) =>
     ingredient.words.flatMap(({ term, isGuess }, at) => {
-      if (!term?.dish) return [];
+      const dish = term?.dish ?? (CREAMY.test(term?.key ?? '') ? CREAMY_DISH : undefined);
+      if (!dish) return [];
       const isGlutenFree = isSaidToBe('gluten-free', ingredient, at);
       return [
-        ...term.dish.holds.flatMap((id) => mealFood(id, isGuess ? 'guessedSpelling' : null)),
-        ...term.dish.mayHold.flatMap((id) => mealFood(id, 'doubtfulFood')),
+        ...dish.holds.flatMap((id) => mealFood(id, isGuess ? 'guessedSpelling' : null)),
+        ...dish.mayHold.flatMap((id) => mealFood(id, 'doubtfulFood')),
       ].filter(
         ({ foodId, groups }) =>
           !ruledOut.has(foodId) &&

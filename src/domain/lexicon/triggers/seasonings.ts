@@ -59,9 +59,9 @@ export const SEASONINGS: readonly FoodEntry[] = [
     class: 'doubtful',
     weight: 5,
     names: {
-      en: `spices or herbs, spices, spice, herbs, herb, seasoning, curry powder, masala, ras el hanout,
+      en: `spices, spice, herbs, herb, seasoning, curry powder, masala, ras el hanout,
         za’atar, five spice`,
-      nl: `specerijen of kruiden, specerijen, specerij, kruiden, kruidenmix, tuinkruiden, kerrie,
+      nl: `kruiden, specerijen, specerij, kruidenmix, tuinkruiden, kerrie,
         currypoeder, aromaten`,
     },
     reason: {
