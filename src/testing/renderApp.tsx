@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { deleteEverything, replaceUserData, type UserData } from '../db/allData';
@@ -15,6 +16,9 @@ queryClient.setDefaultOptions({
   queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
+
+// Queries tell their readers from a timer, which may fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 /** Makes every write fail, as on a full disk, or work again. */
 export const setDiskFull = (full: boolean) => read((db) => db.execAsync(`PRAGMA query_only = ${full}`));
