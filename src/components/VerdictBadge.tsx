@@ -6,7 +6,7 @@ import { colors, type ColorName } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-export const VERDICT_LOOKS: Record<Verdict, { icon: IconName; tone: ColorName }> = {
+const VERDICT_LOOKS: Record<Verdict, { icon: IconName; tone: ColorName }> = {
   suitable: { icon: 'check-circle-outline', tone: 'suitable' },
   caution: { icon: 'warning-amber', tone: 'caution' },
   unsuitable: { icon: 'remove-circle-outline', tone: 'unsuitable' },
