@@ -49,9 +49,7 @@ test('acceptance 10: ten days with typed onion meals list fructans as a possible
   await expect(fructans(page)).toContainText('Possible link');
 });
 
-test('acceptance 10: ten days with scanned onion meals list fructans as a possible link', async ({
-  page,
-}) => {
+test('ten days with scanned onion meals list fructans as a possible link too', async ({ page }) => {
   const scan = aScan({ productName: 'Ready meal', ingredientsText: 'rice, onion, salt' });
   const scanned = {
     mealName: 'Ready meal',
