@@ -1,6 +1,5 @@
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
-import { HOUR } from '../patterns/timeline';
-import { dayOf, minuteOfDay, movedTo } from './days';
+import { dayOf, minuteOfDay, movedTo, HOUR } from './days';
 import { symptomTotal, type DiaryEntry, type MealEntry, type Moment } from './entries';
 
 /** In minutes of the day. */

@@ -4,14 +4,13 @@ import * as fc from 'fast-check';
 import { aMeal, aStress, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { simulatedDiary } from '../../testing/simulatedPeople';
-import { dayOf } from '../diary/days';
+import { dayOf, HOUR } from '../diary/days';
 import type { DiaryEntry, MealEntry } from '../diary/entries';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { LANGUAGES } from '../language';
 import { exampleDiary } from './exampleDiary';
 import { findPatterns } from './findPatterns';
 import { symptomsOfTotal } from './simulation/simulateDiary';
-import { HOUR } from './timeline';
 
 const on = (day: number, time: string) => momentAt(`2027-01-${String(day + 1).padStart(2, '0')}T${time}`);
 

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { mealOutcomes } from './mealOutcomes';
-import { HOUR } from './timeline';
+import { HOUR } from '../diary/days';
 
 const lunch = aMeal(momentAt('2027-01-04T12:00'));
 const after = (ms: number, bloating: number) => aSymptom({ at: lunch.at + ms, bloating });

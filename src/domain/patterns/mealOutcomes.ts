@@ -1,7 +1,8 @@
 import type { DiaryEntry } from '../diary/entries';
 import type { MealOutcome } from './findings';
 import { forEachInSlices, runToEnd, type Sliced } from './slices';
-import { buildTimeline, HOUR, type Rating, type Timeline } from './timeline';
+import { HOUR } from '../diary/days';
+import { buildTimeline, type Rating, type Timeline } from './timeline';
 
 /** A meal's outcome is read from this many hours after it, both ends included. */
 export const OUTCOME_WINDOW_HOURS = { from: 2, to: 24 } as const;

@@ -2,8 +2,6 @@ import { type Day, dayOf } from '../diary/days';
 import { type DiaryEntry, type MealEntry, type Moment, symptomTotal } from '../diary/entries';
 import { forEachInSlices, type Sliced } from './slices';
 
-export const HOUR = 3_600_000;
-
 /** A symptom total or a stress level, at its moment. */
 export interface Rating extends Moment {
   value: number;

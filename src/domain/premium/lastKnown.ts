@@ -1,6 +1,7 @@
 import type { Entitlement } from '../api/schemas';
+import { HOUR } from '../diary/days';
 
-const HONOURED_FOR_MS = 72 * 3_600_000;
+const HONOURED_FOR_MS = 72 * HOUR;
 
 export const UNKNOWN_ENTITLEMENT: Entitlement = { premium: false, trialEndsAt: null, source: 'unknown' };
 

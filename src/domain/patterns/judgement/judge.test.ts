@@ -7,7 +7,7 @@ import type { FodmapGroup } from '../../fodmapGroups';
 import { findPatterns } from '../findPatterns';
 import { seededRandom } from '../simulation/seededRandom';
 import { symptomsOfTotal } from '../simulation/simulateDiary';
-import { HOUR } from '../timeline';
+import { HOUR } from '../../diary/days';
 
 const standingOut = (entries: readonly DiaryEntry[]) =>
   findPatterns(entries)

@@ -1,6 +1,7 @@
 import type { MealEntry, Moment, Portion } from '../../diary/entries';
 import { forEachInSlices, type Sliced } from '../slices';
-import { HOUR, type Rating } from '../timeline';
+import { HOUR } from '../../diary/days';
+import type { Rating } from '../timeline';
 import { type Reach, reachFinder } from './reactions';
 import { meanOf } from './series';
 

@@ -1,4 +1,5 @@
-import { HOUR, type Rating } from '../timeline';
+import { HOUR } from '../../diary/days';
+import type { Rating } from '../timeline';
 import { zeros, type Series } from './series';
 
 /** One way in which a reaction can run, in hours after the meal. */

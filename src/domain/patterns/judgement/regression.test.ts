@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { determinant, inverse, Matrix } from 'ml-matrix';
-import { HOUR } from '../timeline';
+import { HOUR } from '../../diary/days';
 import { regress } from './regression';
 import { dot } from './series';
 import { spellFilter } from './spells';

@@ -1,4 +1,5 @@
-import { HOUR, type Rating } from '../timeline';
+import { HOUR } from '../../diary/days';
+import type { Rating } from '../timeline';
 import { zeros, type Series } from './series';
 
 /** How good and bad spells may run: their share of the unexplained variance, and how long they last. */
