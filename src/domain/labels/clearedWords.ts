@@ -1,7 +1,13 @@
+import { SALT_NAME, SOURCE_ADJECTIVES } from '../lexicon/grammar';
 import {
   CHEESE_MAKING,
   CLEARINGS,
+  CURDLED,
+  ENDS_A_CLAIM,
+  LOW_AS_ONE_NAME,
+  LOW_WHEN_GREEN,
   PLAIN_SOURCES,
+  PROCESSING_AIDS,
   RECIPE_STAPLES,
   SHARED_ENDINGS,
   SPLIT_BY_LACTASE,
@@ -14,9 +20,6 @@ import type { Piece } from './piece';
 /** How far a word's meaning reaches in a run of words that lost its commas. */
 const REACH = 4;
 const MAX_NOTE_LENGTH = 12;
-const AIDS = ['enzyme', 'function', 'culture', 'rennet'];
-/** "wheat-derived dextrose" */
-const SOURCE_ADJECTIVES = ['derived', 'based'];
 
 const idOf = (word: Piece | undefined): string => word?.term?.id ?? '';
 const isLink = (word: Piece | undefined): boolean => idOf(word) === 'from' || idOf(word) === 'contains';
@@ -54,7 +57,7 @@ function sharedEnding(ingredient: Ingredient): Piece | undefined {
 function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean {
   const { text } = ingredient.words[at] as Piece;
   if (term.language === 'en' && text.endsWith('s')) return false;
-  const after = SOURCE_ADJECTIVES.includes(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
+  const after = SOURCE_ADJECTIVES.has(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
   const next = ingredient.words[after] ?? sharedEnding(ingredient);
   return CLEARINGS[idOf(next)]?.inName?.includes(term.id) ?? false;
 }
@@ -122,7 +125,7 @@ export function isSaidToBe(claim: string, { words, children }: Ingredient, at: n
   for (let before = at - 1; before >= Math.max(0, at - REACH); before--) {
     const word = words[before] as Piece;
     if (idOf(word) === claim) return true;
-    if (['wheat', 'cheese', 'butter'].includes(idOf(word)) || word.term?.food?.groups[0] === 'lactose') break;
+    if (ENDS_A_CLAIM.includes(idOf(word)) || word.term?.food?.groups[0] === 'lactose') break;
   }
   if (idOf(words[at + 1]) === claim && at + 2 === words.length) return true;
   return children.some((child) => child.words.length === 1 && idOf(child.words[0]) === claim);
@@ -155,7 +158,7 @@ function curedInList(list: readonly Ingredient[]): Piece[] {
   // "Enzyme (lactase)" works on its list. The rennet of "milk, cheese (milk, rennet)" stays in the cheese.
   const names = (ingredient: Ingredient, id: string): boolean =>
     namesAny(ingredient, id) ||
-    (isBelow(ingredient, id) && AIDS.includes(headOf(ingredient.words)?.id ?? ''));
+    (isBelow(ingredient, id) && PROCESSING_AIDS.includes(headOf(ingredient.words)?.id ?? ''));
 
   if (list.some((ingredient) => names(ingredient, 'lactase'))) return wordsOf(list, SPLIT_BY_LACTASE);
   const treated = list.filter((ingredient) => isBelow(ingredient, 'lactase'));
@@ -167,8 +170,8 @@ function curedInList(list: readonly Ingredient[]): Piece[] {
   );
   const cheese = end < 0 ? list : list.slice(0, end);
   const has = (id: string): boolean => cheese.some((ingredient) => names(ingredient, id));
-  const isSalted = cheese.some(({ words }) => words.some((word) => word.term?.key.endsWith('salt')));
-  return has('rennet') || (has('enzyme') && isSalted) ? wordsOf(cheese, ['milk']) : [];
+  const isSalted = cheese.some(({ words }) => words.some((word) => SALT_NAME.test(word.term?.key ?? '')));
+  return has('rennet') || (has('enzyme') && isSalted) ? wordsOf(cheese, CURDLED) : [];
 }
 
 /** The trigger words that their neighbours show to be no trigger here. */
@@ -185,8 +188,8 @@ export function clearedWords(ingredients: readonly Ingredient[]): Set<Piece> {
         isSourceInName(ingredient, at, term) ||
         isSourceInNote(ingredient, at, term) ||
         yieldsToSource(ingredient, at, term) ||
-        (term.id === 'garlic-oil' && isWholeName(ingredient, word)) ||
-        ((term.id === 'leek' || term.id === 'spring-onion') && isGreenPart(ingredient)) ||
+        (LOW_AS_ONE_NAME.includes(term.id) && isWholeName(ingredient, word)) ||
+        (LOW_WHEN_GREEN.includes(term.id) && isGreenPart(ingredient)) ||
         (hasLactose && isSaidToBe('lactose-free', ingredient, at)) ||
         (term.role === 'generic' && isSaidToBe('gluten-free', ingredient, at))
       ) {

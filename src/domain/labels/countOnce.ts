@@ -1,6 +1,6 @@
 import type { FoodClass } from '../lexicon/food';
 import { TRACE_WEIGHT } from '../lexicon/foods';
-import { addTo } from './addTo';
+import { FALSE_FRIENDS } from '../lexicon/relations';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
 
@@ -25,19 +25,26 @@ function tokenKey({ food, words }: Mention): string {
 
 const isSure = ({ doubt }: Mention): boolean => doubt !== 'guessedSpelling';
 
-function withoutShownHeadings(mentions: readonly Mention[]): Mention[] {
-  const below = new Map<Ingredient, Mention[]>();
-  for (const mention of mentions) {
-    for (let heading = mention.ingredient.parent; heading; heading = heading.parent) {
-      addTo(below, heading, mention);
-    }
+/** The mentions in the sub-list of the one at `at`, which follow those of its own ingredient. */
+function subListOf(mentions: readonly Mention[], at: number): Mention[] {
+  const heading = (mentions[at] as Mention).ingredient;
+  const below: Mention[] = [];
+  for (let next = at + 1; heading.children.length > 0 && next < mentions.length; next++) {
+    const mention = mentions[next] as Mention;
+    if (isWithin(mention.ingredient.parent, heading)) below.push(mention);
+    else if (mention.ingredient !== heading && mention.ingredient.zone === heading.zone) break;
   }
-  return mentions.filter((mention) => {
-    const subList = below.get(mention.ingredient);
-    if (!subList) return true;
-    return !isShownBy(mention, isSure(mention) ? subList.filter(isSure) : subList);
-  });
+  return below;
 }
+
+const isWithin = (ingredient: Ingredient | null, heading: Ingredient): boolean =>
+  ingredient !== null && (ingredient === heading || isWithin(ingredient.parent, heading));
+
+const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
+  mentions.filter((mention, at) => {
+    const subList = subListOf(mentions, at);
+    return subList.length === 0 || !isShownBy(mention, isSure(mention) ? subList.filter(isSure) : subList);
+  });
 
 /** Outside the list, a section in another language only adds what is too weighty to lose. */
 function isWorthKeeping({ food, name }: Mention): boolean {
@@ -47,7 +54,7 @@ function isWorthKeeping({ food, name }: Mention): boolean {
 
   return name.zone === 'otherSection'
     ? food.weight > TRACE_WEIGHT
-    : food.class === 'amount' && name.term?.id !== 'pasta';
+    : food.class === 'amount' && !FALSE_FRIENDS.includes(name.term?.id ?? '');
 }
 
 /** The mentions that are scored, in the label's order: no token twice, and no heading beside its own sub-list. */

@@ -1,8 +1,7 @@
 import { isNoun } from '../lexicon/terms';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
-import { isUnknown, type Piece } from './piece';
-import { printedToken } from './printedToken';
+import { isENumber, isUnknown, printedToken, type Piece } from './piece';
 
 /** How much of the list was understood. */
 export interface Coverage {
@@ -60,7 +59,7 @@ export function coverageOf(
     words.forEach((word, at) => {
       if (unexplained.has(word) || word.term?.role === 'glue') return;
       namesIngredient ||= word.term?.role === 'plain' || !!word.term?.food;
-      if (word.start !== words[at - 1]?.start && !/^e\d/.test(word.text)) knownWords++;
+      if (word.start !== words[at - 1]?.start && !isENumber(word)) knownWords++;
     });
   }
 

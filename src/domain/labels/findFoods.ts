@@ -1,6 +1,7 @@
 import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
-import { CLEARINGS, COLOURINGS, SAVOURY, SWEET } from '../lexicon/relations';
+import { COLOUR_NAME } from '../lexicon/grammar';
+import { CLEARINGS, COLOURINGS, DISH_WITH_ONION, SAVOURY, SWEET } from '../lexicon/relations';
 import { isNoun } from '../lexicon/terms';
 import { clearedWords, isSaidToBe } from './clearedWords';
 import type { Ingredient } from './ingredients';
@@ -42,7 +43,7 @@ function isSavoury(ingredients: readonly Ingredient[]): boolean {
 }
 
 const saysColour = (words: readonly Piece[]): boolean =>
-  words.slice(-MAX_NAME_WORDS).some(({ term }) => !!term && /^(?:colou?r(?!ed)|kleur)/.test(term.key));
+  words.slice(-MAX_NAME_WORDS).some(({ term }) => !!term && COLOUR_NAME.test(term.key));
 
 /** "Colour (beetroot)", "beet juice colouring", "beet juice (for color)", but not "apple sugar colour". */
 function isColouring({ words, parent, children }: Ingredient): boolean {
@@ -58,7 +59,7 @@ function dishFoodIds(name: Piece, ingredient: Ingredient, at: number): readonly 
   const { words, children, parent, zone } = ingredient;
   const holds = name.term?.dish?.holds ?? [];
   if (children.length > 0 || name.isGuess) return [];
-  if (holds.some((id) => foodById(id)?.class === 'potent')) return ['savoury-preparation'];
+  if (holds.some((id) => foodById(id)?.class === 'potent')) return DISH_WITH_ONION;
   if (zone !== 'list' || !readsAsOneName(words)) return [];
   // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste.
   if ([...words, ...(parent?.words.slice(-1) ?? [])].some(({ term }) => term?.id.startsWith('flavour')))
@@ -113,18 +114,19 @@ export function findFoods(ingredients: readonly Ingredient[]): Mention[] {
   for (const ingredient of ingredients) {
     const { words } = ingredient;
     const firstMention = mentions.length;
+    /** The words before this one belong to a mention already. */
     let taken = 0;
     for (let at = 0; at < words.length; at++) {
       const name = words[at] as Piece;
       const { term } = name;
-      if (!term?.food && !term?.dish) continue;
+      if (at < taken || (!term?.food && !term?.dish)) continue;
       if (cleared.has(name) || (term.id === 'flavouring' && !countsFlavouring)) continue;
       const foods = foodsOf(name, ingredient, at);
       if (foods.length === 0) continue;
       const [start, end] = wordsAround(words, at, taken, cleared);
       for (const food of foods)
         mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
-      at = (taken = end) - 1;
+      taken = end;
     }
     const only = mentions.length === firstMention + 1 ? mentions[firstMention] : undefined;
     if (only && readsAsOneName(words)) only.words = words;

@@ -1,3 +1,4 @@
+import { SHARES_ENDING } from '../lexicon/grammar';
 import type { Piece, Zone } from './piece';
 
 /** The words between two separators: the spec's token. */
@@ -83,7 +84,8 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       if (current?.zone !== piece.zone) current = null;
       // Small words open no ingredient: "of salt", "bevat melk".
       if (!current && (role === 'glue' || role === 'cue')) continue;
-      last = current ??= begin(piece.zone);
+      current ??= begin(piece.zone);
+      last = current;
       current.words.push(piece);
       continue;
     }
@@ -96,7 +98,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     }
 
     if (current && piece.type === 'openHyphen') current.tie = 'hyphen';
-    else if (current && (piece.text === 'and' || piece.text === 'or')) current.tie = 'and';
+    else if (current && SHARES_ENDING.has(piece.text)) current.tie = 'and';
     current = null;
     // A stray comma does not part a note from its food: "flavouring, (contains milk)".
     if (piece.type === 'comma' && pieces[at + 1]?.type === 'open' && pieces[at + 2]?.term?.id === 'contains')

@@ -7,6 +7,27 @@ type MarkKind = LabelMark['kind'];
 /** The parts of a compound word share one mark: the last of these that any of them has. */
 const PRECEDENCE: readonly MarkKind[] = ['leftOut', 'unknown', 'trigger', 'guess'];
 
+type Stretch = Omit<LabelMark, 'kind'> & { kind: MarkKind | undefined };
+
+const rankOf = (kind: MarkKind | undefined): number => (kind ? PRECEDENCE.indexOf(kind) : -1);
+
+/** The words and signs as printed: pieces that overlap are one. */
+function printedStretches(
+  pieces: readonly Piece[],
+  kindOf: (piece: Piece) => MarkKind | undefined,
+): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const piece of pieces) {
+    const kind = kindOf(piece);
+    const last = stretches[stretches.length - 1];
+    if (last && piece.start < last.end) {
+      last.end = Math.max(last.end, piece.end);
+      if (rankOf(kind) > rankOf(last.kind)) last.kind = kind;
+    } else stretches.push({ start: piece.start, end: piece.end, kind });
+  }
+  return stretches;
+}
+
 /** The stretches of a label to highlight. */
 export function markLabel(
   pieces: readonly Piece[],
@@ -27,16 +48,7 @@ export function markLabel(
 
   const marks: LabelMark[] = [];
   let previous: MarkKind | undefined;
-  for (let at = 0; at < pieces.length;) {
-    const { start } = pieces[at] as Piece;
-    let end = start + 1;
-    let rank = -1;
-    for (let part = pieces[at]; part && part.start < end; part = pieces[++at]) {
-      if (part.end > end) end = part.end;
-      const kind = kindOf(part);
-      if (kind) rank = Math.max(rank, PRECEDENCE.indexOf(kind));
-    }
-    const kind = rank < 0 ? undefined : PRECEDENCE[rank];
+  for (const { start, end, kind } of printedStretches(pieces, kindOf)) {
     const last = marks[marks.length - 1];
     if (kind && last && kind === previous) last.end = end;
     else if (kind) marks.push({ kind, start, end });

@@ -1,3 +1,4 @@
+import { VERB_PARTICLES } from '../lexicon/grammar';
 import { isNoun, keysOf } from '../lexicon/terms';
 import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
 import type { Piece } from './piece';
@@ -20,7 +21,7 @@ function signalOf(piece: Piece | undefined): Kind | undefined {
 function givesAdvice(clause: readonly Piece[], at: number): boolean {
   const word = clause[at] as Piece;
   if (signalOf(word) !== 'advice') return false;
-  const next = clause[clause[at + 1]?.text === 'in' ? at + 2 : at + 1];
+  const next = clause[VERB_PARTICLES.has(clause[at + 1]?.text ?? '') ? at + 2 : at + 1];
   return !word.term || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
 }
 

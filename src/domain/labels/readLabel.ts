@@ -6,7 +6,7 @@ import { findFoods, type Mention } from './findFoods';
 import { groupIngredients } from './ingredients';
 import type { FoundFood, LabelReading } from './labelReading';
 import { markLabel } from './markLabel';
-import { printedToken } from './printedToken';
+import { printedToken } from './piece';
 import { leaveOutProse } from './prose';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';

@@ -1,5 +1,12 @@
 import { foodById } from '../lexicon/foods';
 import { isNoun } from '../lexicon/terms';
+import {
+  CREAMY,
+  CREAMY_RECIPE,
+  GLUTEN_GRAINS,
+  MILK_SUBSTITUTE,
+  OPEN_NAMES,
+} from '../lexicon/words/mealWords';
 import { isSaidToBe } from './clearedWords';
 import { cutLabel } from './cutLabel';
 import { findFoods } from './findFoods';
@@ -10,15 +17,6 @@ import { isUnknown, type Piece } from './piece';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';
 import { leaveOutStatements } from './statements';
-
-/** What takes the place of a drink's milk: "cappuccino met havermelk", "soy latte". */
-const MILK_SUBSTITUTE =
-  /^(?:oat|haver|soy|soja|almond|amandel|coconut|kokos|rice|rijst)a?(?:milk|melk|drink)$/;
-const PLANT_MILKS = ['oat', 'haver', 'soy', 'soya', 'soja'];
-
-/** On a label a mere description, but a creamy meal is usually made with cream. */
-const CREAMY = /^(?:creamy|creamed|romig)/;
-const CREAMY_DISH = { holds: [], mayHold: ['cream'] };
 
 function mealFood(foodId: string, doubt: Doubt | null): MealFood[] {
   const food = foodById(foodId);
@@ -33,13 +31,13 @@ function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[])
   for (const { zone, term } of pieces) {
     const key = term?.key ?? '';
     if (zone === 'statement') ruledOut.add(term?.food?.id);
-    else if (MILK_SUBSTITUTE.test(key) || PLANT_MILKS.includes(key)) ruledOut.add('milk');
+    else if (MILK_SUBSTITUTE.test(key)) ruledOut.add('milk');
   }
   const isLactoseFree = pieces.some(({ term }) => term?.id === 'lactose-free');
 
   return ingredients.flatMap((ingredient) =>
     ingredient.words.flatMap(({ term, isGuess }, at) => {
-      const dish = term?.dish ?? (CREAMY.test(term?.key ?? '') ? CREAMY_DISH : undefined);
+      const dish = term?.dish ?? (CREAMY.test(term?.key ?? '') ? CREAMY_RECIPE : undefined);
       if (!dish) return [];
       const isGlutenFree = isSaidToBe('gluten-free', ingredient, at);
       return [
@@ -48,30 +46,17 @@ function dishFoods(pieces: readonly Piece[], ingredients: readonly Ingredient[])
       ].filter(
         ({ foodId, groups }) =>
           !ruledOut.has(foodId) &&
-          !(isGlutenFree && (foodId === 'wheat' || foodId === 'rye')) &&
+          !(isGlutenFree && GLUTEN_GRAINS.includes(foodId)) &&
           !(isLactoseFree && groups.includes('lactose')),
       );
     }),
   );
 }
 
-/** Plain on a label, but as a meal chocolate may be the milk kind, chilli a stew and liquorice made with flour. */
-const OPEN_NAMES = [
-  'chocolate',
-  'chocolade',
-  'chocola',
-  'choco',
-  'chili',
-  'chilli',
-  'drop',
-  'liquorice',
-  'licorice',
-];
-
 function leavesRecipeOpen(word: Piece): boolean {
   const { term } = word;
   if (!term || isUnknown(word) || word.isGuess) return true;
-  return term.role === 'vague' || term.id === 'dressed' || OPEN_NAMES.includes(term.key);
+  return term.role === 'vague' || term.id === 'dressed' || OPEN_NAMES.has(term.key);
 }
 
 /** Whether the words name a food and are all plain: "rijst met wortel", but not "soep" or "gevulde paprika". */

@@ -1,8 +1,10 @@
+import { TELLING_ENDINGS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
 import {
   MIN_REPAIR_LENGTH,
   repairLookAlike,
   repairSlip,
+  repairSlipBesidePair,
   repairTwoSlips,
   withLettersForSigns,
   withPairsJoined,
@@ -17,15 +19,11 @@ export interface WordReading {
 const MIN_COMPOUND_LENGTH = 5;
 /** Longer than any name, so it is words run together and not worth repairing. */
 const MAX_REPAIR_LENGTH = 40;
-/** Trigger names under five letters that no unrelated word holds. */
-const TELLING_SHORT_NAMES = ['melk', 'milk', 'uien', 'whey', 'soja', 'prei'];
-
-/** "tropeaui", but not a word that was cut short, such as "bosfrui". */
-const KIND_OF_ONION = /^[a-z]{3,}[^cqrsz]ui$/;
-
 /** Shorter words have no room for a firm part beside a repaired one, or for a longer name beside an unknown one. */
 const MIN_REPAIRED_COMPOUND_LENGTH = 7;
-const SHORT_WORD_WITH_TRIGGER = new RegExp(`${TELLING_SHORT_NAMES.join('|')}|ui$`);
+const SHORT_WORD_WITH_TRIGGER = new RegExp(
+  [...TELLING_SHORT_NAMES, ...[...TELLING_ENDINGS.keys()].map((name) => `${name}$`)].join('|'),
+);
 
 const whole = (text: string, term: Term | undefined): WordPart[] | undefined => term && [{ text, term }];
 
@@ -89,8 +87,8 @@ function triggerParts(word: string, parts: readonly WordPart[]): WordPart[] | un
   const isTelling = ({ term, text }: WordPart): boolean =>
     term?.role === 'food' &&
     (term.key.length >= MIN_REPAIR_LENGTH ||
-      TELLING_SHORT_NAMES.includes(term.key) ||
-      (text === 'ui' && KIND_OF_ONION.test(word)));
+      TELLING_SHORT_NAMES.has(term.key) ||
+      !!TELLING_ENDINGS.get(text)?.test(word));
   if (!parts.some(isTelling)) return undefined;
   return parts.map((part) =>
     part.term?.role === 'cue' || (part.term?.food && !isTelling(part)) ? { ...part, term: null } : part,
@@ -101,10 +99,7 @@ function guessParts(word: string): WordPart[] | undefined {
   if (word.length > MAX_REPAIR_LENGTH) return triggerParts(word, splitCompound(word, true));
   const lookAlike = whole(word, repairLookAlike(word));
   if (lookAlike || word.length < MIN_REPAIR_LENGTH) return lookAlike;
-  const slip = whole(
-    word,
-    repairSlip(word) ?? (word.includes('rn') ? repairSlip(word.replace('rn', 'm')) : undefined),
-  );
+  const slip = whole(word, repairSlip(word) ?? repairSlipBesidePair(word));
   if (slip || (word.length < MIN_REPAIRED_COMPOUND_LENGTH && !SHORT_WORD_WITH_TRIGGER.test(word)))
     return slip;
   const parts = splitCompound(word, true);
@@ -134,7 +129,8 @@ export function readWord(word: string): WordReading | null {
   let reading = cache.get(word);
   if (reading === undefined) {
     if (cache.size >= CACHE_SIZE) cache.clear();
-    cache.set(word, (reading = readUncached(word)));
+    reading = readUncached(word);
+    cache.set(word, reading);
   }
   return reading;
 }

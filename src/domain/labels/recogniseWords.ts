@@ -1,3 +1,6 @@
+import { ENGLISH_HOMONYMS, STROKES, UNITS } from '../lexicon/grammar';
+import { NUMBERED_KINDS } from '../lexicon/relations';
+import { LIKE_AN_ENDING, PAIRED_NAME } from '../lexicon/spelling';
 import { findTerm, longestNameLike, NAME_START_LENGTH, type Term } from '../lexicon/terms';
 import { createPiece, type Piece } from './piece';
 import { knownParts, readWord } from './readWord';
@@ -7,9 +10,6 @@ const MAX_BROKEN_WORD_LENGTH = 30;
 const MAX_SHARING_PIECES = 12;
 const MIN_ENDING_LENGTH = 4;
 const MAX_ENDING_LENGTH = 10;
-/** What a bare number can follow when it stands for an E-number. */
-const NUMBERED_KINDS = ['function', 'sweetener', 'colour', 'additive'];
-const ENGLISH_HOMONYMS = ['look', 'room', 'peer', 'fond'];
 
 const isSmallWord = (piece?: Piece): boolean => findTerm(piece?.text ?? '')?.role === 'glue';
 
@@ -19,10 +19,9 @@ function longestPhrase(pieces: readonly Piece[], from: number): { term: Term; la
   let key = pieces[from]?.text ?? '';
   let limit = key.length < NAME_START_LENGTH ? undefined : longestNameLike(key);
   for (let at = from + 1; key.length < (limit ?? Infinity); at++) {
-    const isHyphenated = pieces[at]?.type === 'hyphen';
-    const piece = pieces[isHyphenated ? ++at : at];
-    // "ui en" is not "uien".
-    if (piece?.type !== 'word' || (piece.text === 'en' && at === from + 1)) break;
+    if (pieces[at]?.type === 'hyphen') at++;
+    const piece = pieces[at];
+    if (piece?.type !== 'word' || (at === from + 1 && LIKE_AN_ENDING.has(piece.text))) break;
     key += piece.text;
     // Shorter names put together from fragments are chance.
     if (key.length < NAME_START_LENGTH) continue;
@@ -69,14 +68,16 @@ function missingLetters(before: Piece, gap: Piece, after: Piece): string | undef
   return isInsideWord && (gap.text === '/' || gap.text === '\\') ? 'l' : undefined;
 }
 
-/** "glucose/fructose syrup" and "glucose - fructosestroop" name one syrup, and no pure fructose. */
-const isSugarPair = (gap: Piece, { text }: Piece): boolean =>
-  gap.text === '/' ? text.startsWith('fructose') : gap.type === 'dash' && text.startsWith('fructoses');
+function isPairedName(before: Piece, gap: Piece, after: Piece): boolean {
+  if (before.text !== PAIRED_NAME.first) return false;
+  if (gap.text === '/') return PAIRED_NAME.afterSlash.test(after.text);
+  return gap.type === 'dash' && PAIRED_NAME.afterDash.test(after.text);
+}
 
 /** "knof - look" is one word, as one half means nothing and the whole does. "garlic - oil" is two. */
 function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefined {
   if (before?.type !== 'word' || !gap || after?.type !== 'word') return undefined;
-  if (before.text === 'glucose' && isSugarPair(gap, after))
+  if (isPairedName(before, gap, after))
     return createPiece('word', before.text + after.text, before.start, after.end);
   const missing = missingLetters(before, gap, after);
   if (missing === undefined) return undefined;
@@ -121,11 +122,7 @@ function withSharedEnding(pieces: readonly Piece[], at: number): Term | undefine
 function nameBareNumbers(pieces: readonly Piece[]): void {
   let followsAdditive = false;
   pieces.forEach((piece, at) => {
-    if (
-      piece.type === 'number' &&
-      followsAdditive &&
-      !/^(?:(?:k|m|mc|μ)?g|ml|kj|kcal|iu|ie)$/.test(pieces[at + 1]?.text ?? '')
-    ) {
+    if (piece.type === 'number' && followsAdditive && !UNITS.has(pieces[at + 1]?.text ?? '')) {
       const term = /^\d{3,4}$/.test(piece.text) ? knownParts(`e${piece.text}`)?.[0]?.term : null;
       if (term) Object.assign(piece, { type: 'word', text: term.key, term });
     } else if (piece.type === 'stop') followsAdditive = false;
@@ -138,9 +135,9 @@ function nameBareNumbers(pieces: readonly Piece[]): void {
 /** "Look for the logo" names no Flemish garlic. */
 function dropEnglishHomonyms(pieces: readonly Piece[]): void {
   const isEnglishSmallWord = (piece?: Piece): boolean =>
-    piece?.term?.role === 'glue' && piece.term.language === 'en' && piece.text !== 'i';
+    piece?.term?.role === 'glue' && piece.term.language === 'en' && !STROKES.has(piece.text);
   pieces.forEach((piece, at) => {
-    if (!ENGLISH_HOMONYMS.includes(piece.text)) return;
+    if (!ENGLISH_HOMONYMS.has(piece.text)) return;
     if (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) piece.term = null;
   });
 }

@@ -1,28 +1,14 @@
 import { distance } from 'fastest-levenshtein';
-import { findTerm, termIndex, type Term } from '../lexicon/terms';
-import { addTo } from './addTo';
+import { LOOK_ALIKE_LETTERS, LOOK_ALIKE_SIGNS, SHORT_LOOK_ALIKE_LETTERS } from '../lexicon/spelling';
+import { findTerm, groupTerms, termIndex, type Term } from '../lexicon/terms';
 
 /** Under this length only look-alike characters are repaired: silk is not milk. */
 export const MIN_REPAIR_LENGTH = 5;
 const TWO_SLIPS_FROM = 10;
 const MAX_EDGE_LENGTH = 4;
 
-/** What text recognition prints, and what stood there. */
-const pairsOf = (letters: Record<string, string>): { printed: string; meant: string }[] =>
-  Object.entries(letters).map(([printed, meant]) => ({ printed, meant }));
-const LOOK_ALIKE_LETTERS = pairsOf({ l: 'i', i: 'l', rn: 'm', m: 'rn', ii: 'u' });
-/** Longer words have these repaired as any other slip. */
-const SHORT_LOOK_ALIKE_LETTERS = [...LOOK_ALIKE_LETTERS, ...pairsOf({ c: 'e', t: 'l' })];
-const LOOK_ALIKE_SIGNS: Readonly<Record<string, string>> = {
-  0: 'o',
-  3: 'e',
-  4: 'a',
-  5: 's',
-  8: 'b',
-  9: 'g',
-  '@': 'a',
-  $: 's',
-};
+const MISREADINGS = Object.entries(LOOK_ALIKE_LETTERS);
+const SHORT_MISREADINGS = Object.entries(SHORT_LOOK_ALIKE_LETTERS);
 
 /** The word with its digits and signs read as letters: one spelling, or two where a stroke can be l or i. */
 export function withLettersForSigns(word: string): string[] {
@@ -44,19 +30,21 @@ interface NamesOfLength {
 
 let namesByLength: NamesOfLength[] | undefined;
 
+function canBeMeant({ key, role, language }: Term): boolean {
+  if (key.length < MIN_REPAIR_LENGTH || role === 'other') return false;
+  return language !== 'foreign' || role === 'heading' || role === 'cue';
+}
+
 function indexEdges(): NamesOfLength[] {
   const index: NamesOfLength[] = [];
-  for (const term of termIndex().values()) {
-    const { key, role, language } = term;
-    if (key.length < MIN_REPAIR_LENGTH || role === 'other') continue;
-    if (language === 'foreign' && role !== 'heading' && role !== 'cue') continue;
-    const { edgeLength, byStart, byEnd } = (index[key.length] ??= {
-      edgeLength: Math.min(MAX_EDGE_LENGTH, Math.floor((key.length - 1) / 2)),
-      byStart: new Map(),
-      byEnd: new Map(),
-    });
-    addTo(byStart, key.slice(0, edgeLength), term);
-    addTo(byEnd, key.slice(-edgeLength), term);
+  const names = [...termIndex().values()].filter(canBeMeant);
+  for (const [length, terms] of groupTerms(names, (key) => key.length)) {
+    const edgeLength = Math.min(MAX_EDGE_LENGTH, Math.floor((length - 1) / 2));
+    index[length] = {
+      edgeLength,
+      byStart: groupTerms(terms, (key) => key.slice(0, edgeLength)),
+      byEnd: groupTerms(terms, (key) => key.slice(-edgeLength)),
+    };
   }
   return index;
 }
@@ -73,11 +61,11 @@ function isOneSlipApart(word: string, key: string): boolean {
 const isTwoSlipsApart = (word: string, key: string): boolean => distance(word, key) <= 2;
 
 function termsWithin(word: string, slips: 1 | 2): Term[] {
-  const index = (namesByLength ??= indexEdges());
+  namesByLength ??= indexEdges();
   const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
   const near: Term[] = [];
   for (let length = word.length - slips; length <= word.length + slips; length++) {
-    const names = index[length];
+    const names = namesByLength[length];
     if (!names) continue;
     const sameStart = names.byStart.get(word.slice(0, names.edgeLength));
     const sameEnd = names.byEnd.get(word.slice(-names.edgeLength));
@@ -96,8 +84,8 @@ function agreedTerm(terms: readonly Term[]): Term | undefined {
 /** The term that a word gives with one look-alike character put right. */
 export function repairLookAlike(word: string): Term | undefined {
   const terms: Term[] = [];
-  const letters = word.length < MIN_REPAIR_LENGTH ? SHORT_LOOK_ALIKE_LETTERS : LOOK_ALIKE_LETTERS;
-  for (const { printed, meant } of letters) {
+  const letters = word.length < MIN_REPAIR_LENGTH ? SHORT_MISREADINGS : MISREADINGS;
+  for (const [printed, meant] of letters) {
     for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
       const term = findTerm(word.slice(0, at) + meant + word.slice(at + printed.length));
       if (term && term.language !== 'foreign') terms.push(term);
@@ -112,6 +100,10 @@ export function repairSlip(word: string): Term | undefined {
   const isPlural = nearest.length === 0 && word.length > MIN_REPAIR_LENGTH && word.endsWith('s');
   return agreedTerm(isPlural ? termsWithin(word.replace(/ies$/, 'ys').slice(0, -1), 1) : nearest);
 }
+
+/** The same for a word in which an m was also cut in two. */
+export const repairSlipBesidePair = (word: string): Term | undefined =>
+  word.includes('rn') ? repairSlip(word.replace('rn', 'm')) : undefined;
 
 /** The term that a long word is two slips away from. */
 export function repairTwoSlips(word: string): Term | undefined {

@@ -1,31 +1,25 @@
+import { AFTER_OPEN_HYPHEN, FILLER, MINOR_LIST, PERCENTAGE, SPELLED_OUT } from '../lexicon/phrases';
 import { foldText } from '../text/foldText';
 import { createPiece, type Piece, type PieceType } from './piece';
 
 /** Stands in for allergen marks, accents and invisible characters, which are no part of a word. */
 const SKIP = '_';
 const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
-const AMOUNT = '\\d{1,4}(?:[.,]\\d{1,3})?';
-const PERCENT = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
-const NEXT_TO_NOTHING = `(?:<|less\\s+than|minder\\s+dan|max\\.?)\\s{0,3}0[.,](?:0\\d{1,3}|1)\\s?[%g]`;
 
-/** What is read as a word, however it is printed. */
-const SPELLED_OUT = { and: 'and', without: 'without', noLactose: 'lactosevrij' };
-type Spelled = keyof typeof SPELLED_OUT;
-const isSpelled = (type: string): type is Spelled => type in SPELLED_OUT;
+/** A pattern gives a piece of its type, or the word that it spells. */
+type Reading = PieceType | 'eNumber' | 'skip' | { word: string };
 
-const PATTERNS: readonly (readonly [PieceType | Spelled | 'eNumber' | 'skip', string])[] = [
-  ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|[dl]'(?=[a-z]{2})|o\\.a\\.|e\\.g\\.`],
+const PATTERNS: readonly (readonly [Reading, string])[] = [
+  ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|${FILLER}`],
   ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?(?:\\d|l ?(?=\\d))[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
-  ['noLactose', `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`],
-  ['noLactose', '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) [a-z]+) lactose'],
-  ['without', 'w/o\\b'],
-  ['minorList', `(?:less\\s+than|minder\\s+dan)\\s*${PERCENT}|${PERCENT}\\s*or\\s+less`],
+  ...SPELLED_OUT.map(({ word, pattern }) => [{ word }, pattern] as const),
+  ['minorList', MINOR_LIST],
   // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
   [
     'word',
     `(?:[01358|](?=[a-z]{2})|0(?=[a-z]\\d))?[${LETTER}](?:[${LETTER}_]|[\\d!|@$']{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
   ],
-  ['percentage', PERCENT],
+  ['percentage', PERCENTAGE],
   ['number', '\\d+(?:[.,]\\d+)?'],
   ['comma', '[,;/\\\\|•+=]'],
   ['open', '[([{]'],
@@ -33,8 +27,7 @@ const PATTERNS: readonly (readonly [PieceType | Spelled | 'eNumber' | 'skip', st
   // Text recognition prints the flag before a language as @.
   ['stop', '[.!?@]'],
   ['colon', ':'],
-  ['and', '&(?:amp;)?'],
-  ['openHyphen', '-(?=\\s*[,/&]|\\s+(?:en|of|and|or)\\b)'],
+  ['openHyphen', `-(?=${AFTER_OPEN_HYPHEN})`],
   ['dash', '-'],
   ['lineBreak', '[\\n\\r\\t]'],
 ];
@@ -83,7 +76,7 @@ export function scanPieces(text: string): Piece[] {
     const end = PIECE.lastIndex;
 
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
-    else if (isSpelled(type)) pieces.push(createPiece('word', SPELLED_OUT[type], start, end));
+    else if (typeof type === 'object') pieces.push(createPiece('word', type.word, start, end));
     else if (type === 'eNumber') {
       const digits = /\d[\do]+/.exec(printed.replace(/l ?/, '1'))?.[0].replace(/o/g, '0');
       pieces.push(createPiece('word', `e${digits}`, start, end));

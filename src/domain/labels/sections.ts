@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { LANGUAGE_CODES } from '../lexicon/grammar';
 import { isNoun } from '../lexicon/terms';
 import type { Piece } from './piece';
 
@@ -31,22 +32,6 @@ function languageOf(pieces: readonly Piece[]): SectionLanguage | null {
   return votes[language] >= MIN_VOTES ? language : null;
 }
 
-const LANGUAGE_CODES = new Set([
-  'nl',
-  'be',
-  'en',
-  'gb',
-  'uk',
-  'fr',
-  'de',
-  'es',
-  'it',
-  'pt',
-  'pl',
-  'se',
-  'dk',
-]);
-
 /** "FR:", "(NL)" */
 const isLanguageCode = ({ text }: Piece, next?: Piece): boolean =>
   LANGUAGE_CODES.has(text) && (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash');
@@ -57,7 +42,8 @@ function segmentsOf(pieces: readonly Piece[]): Segment[] {
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
     if (!segment || piece.term?.role === 'heading' || isLanguageCode(piece, pieces[at + 1])) {
-      segments.push((segment = { pieces: [], language: null, size: 0 }));
+      segment = { pieces: [], language: null, size: 0 };
+      segments.push(segment);
     }
     segment.pieces.push(piece);
     if (piece.type === 'word' && piece.zone === 'list') segment.size++;
@@ -66,7 +52,8 @@ function segmentsOf(pieces: readonly Piece[]): Segment[] {
   let language: SectionLanguage | null = null;
   for (const each of segments) {
     const isNewList = each.pieces[0]?.term?.role === 'heading';
-    each.language = language = languageOf(each.pieces) ?? (isNewList ? null : language);
+    language = languageOf(each.pieces) ?? (isNewList ? null : language);
+    each.language = language;
   }
   return segments;
 }

@@ -1,5 +1,6 @@
 import { TRACE_WEIGHT } from '../lexicon/foods';
-import { ALLERGEN_FOODS, ALLERGEN_WORDS } from '../lexicon/relations';
+import { AND_OR, CLOSING_VERBS, EVERYDAY_NAMES, OR, SERVING_UNITS, WITH } from '../lexicon/grammar';
+import { ALLERGEN_FOODS, ALLERGEN_WORDS, LIST_STAPLES, SERVED_WITH, TABLE_ROWS } from '../lexicon/relations';
 import { isNoun, keysOf } from '../lexicon/terms';
 import type { Piece } from './piece';
 import { MIN_REPAIR_LENGTH } from './repairSpelling';
@@ -13,14 +14,6 @@ interface Sentence {
   /** False when the cue stands in the middle of a list. */
   standsAlone: boolean;
 }
-
-/** Trigger names that storage advice uses in another sense. */
-const EVERYDAY_NAMES = ['date', 'room', 'stock', 'fond'];
-/** Triggers that a nutrition table lists. */
-const TABLE_ROWS = ['lactose', 'polyols', 'fructose'];
-const STAPLES = ['sugar', 'water', 'oil', 'starch', 'additive', 'function', 'flavouring', 'flour'];
-const OR = ['of', 'or'];
-const AND_OR = ['en', 'and', ...OR];
 
 let allergenKeys: Set<string> | undefined;
 
@@ -58,7 +51,7 @@ function tracesLength(sentence: Sentence): number {
   const other = pieces.findIndex(isOtherThanAllergen);
   if (other < 0) return pieces.length;
   // "May contain garlic, onion" and "may contain nuts, milk and honey", but not "may contain nuts, garlic".
-  const isClosed = pieces.at(-1)?.text === 'bevatten' || pieces.at(-2)?.term?.role === 'and';
+  const isClosed = CLOSING_VERBS.has(pieces.at(-1)?.text ?? '') || pieces.at(-2)?.term?.role === 'and';
   if ((other < firstBreak(pieces) || isClosed) && namesOnlyTriggers(sentence)) return pieces.length;
   const length = ingredientStart(pieces, other);
   if (standsAlone) return length;
@@ -77,7 +70,7 @@ function freeFromLength(sentence: Sentence): number {
   const { pieces } = sentence;
   // "Red no. 40"
   if (pieces[1]?.type !== 'word' && pieces[1]?.type !== 'colon') return 0;
-  const hasWith = pieces.some((piece) => piece.text === 'met' || piece.text === 'with');
+  const hasWith = pieces.some((piece) => WITH.has(piece.text));
   if (namesOnlyTriggers(sentence) && !hasWith) return pieces.length;
   // In a list, "olijven zonder pit en knoflook" has garlic in it.
   const first = pieces.find(({ term }) => isNoun(term) || term?.role === 'and');
@@ -86,7 +79,7 @@ function freeFromLength(sentence: Sentence): number {
   const length = pieces.findIndex((piece, at) => {
     if (piece.type !== 'word') return piece.type !== 'colon' && piece.type !== 'openHyphen';
     if (at === 0 || piece.start === pieces[at - 1]?.start) return false;
-    const ties = tying.includes(piece.text);
+    const ties = tying.has(piece.text);
     if (!ties && !awaitsFood && piece.term?.role !== 'form') return true;
     awaitsFood = ties || piece.term?.role === 'descriptor' || piece.term?.role === 'glue';
     return false;
@@ -97,25 +90,24 @@ function freeFromLength(sentence: Sentence): number {
 /** Serving advice names foods freely, so only staples such as salt and sugar betray a list behind it. */
 function servingLength({ pieces, standsAlone }: Sentence): number {
   const rest = firstBreak(pieces);
-  const turnsIntoList = pieces.slice(rest).some((piece) => STAPLES.includes(piece.term?.id ?? ''));
+  const turnsIntoList = pieces.slice(rest).some((piece) => LIST_STAPLES.includes(piece.term?.id ?? ''));
   return standsAlone && !turnsIntoList ? pieces.length : rest;
+}
+
+/** Whether a word of a notice names a trigger as an ingredient would, and not as a table's row or serving. */
+function namesIngredient({ term, text, isGuess }: Piece, at: number, pieces: readonly Piece[]): boolean {
+  if (!term?.food || term.food.weight <= TRACE_WEIGHT || EVERYDAY_NAMES.has(text)) return false;
+  if (isGuess && term.food.class !== 'potent' && term.key.length <= MIN_REPAIR_LENGTH) return false;
+  if (SERVED_WITH.includes(term.id))
+    return !pieces.slice(Math.max(0, at - 4), at).some((near) => SERVING_UNITS.has(near.text));
+  if (TABLE_ROWS.includes(term.id))
+    return !pieces.slice(Math.max(0, at - 2), at + 3).some((near) => near.type === 'number');
+  return true;
 }
 
 /** Storage advice, addresses and nutrition tables have no cause to name a trigger, except with its grams. */
 function noticeLength({ pieces, standsAlone }: Sentence): number {
-  const trigger = pieces.findIndex(
-    ({ term, text, isGuess }, at) =>
-      term?.food &&
-      term.food.weight > TRACE_WEIGHT &&
-      (!isGuess || term.food.class === 'potent' || term.key.length > MIN_REPAIR_LENGTH) &&
-      !EVERYDAY_NAMES.includes(text) &&
-      // "per 30 g with 125 ml skimmed milk"
-      !pieces.slice(Math.max(0, at - 4), at).some((near) => near.text === 'ml' && term.id === 'milk') &&
-      !(
-        TABLE_ROWS.includes(term.id) &&
-        pieces.slice(Math.max(0, at - 2), at + 3).some((near) => near.type === 'number')
-      ),
-  );
+  const trigger = pieces.findIndex(namesIngredient);
   const length = trigger < 0 ? pieces.length : ingredientStart(pieces, trigger);
   return standsAlone ? length : Math.min(length, firstBreak(pieces));
 }

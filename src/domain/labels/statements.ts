@@ -1,3 +1,4 @@
+import { CLOSING_CUES, CLOSING_VERBS, FREE_BEFORE_NOUN, FREE_FROM_ENDING } from '../lexicon/grammar';
 import { isNoun } from '../lexicon/terms';
 import type { Piece } from './piece';
 import { isOtherThanAllergen, STATEMENT_LENGTH } from './statementLength';
@@ -44,8 +45,8 @@ function opensNote(pieces: readonly Piece[], at: number, isInBrackets: boolean):
 
 const isClaim = ({ term }: Piece): boolean =>
   term?.id === 'free' ||
-  term?.key === 'maybepresent' ||
-  (term?.role === 'descriptor' && /(?:free|vrij)$/.test(term.key));
+  CLOSING_CUES.has(term?.key ?? '') ||
+  (term?.role === 'descriptor' && FREE_FROM_ENDING.test(term.key));
 
 /** Where a sentence begins that only names foods and ends in its claim: "Onion, garlic and wheat free". */
 function claimedFoodsStart(pieces: readonly Piece[], claim: number): number | undefined {
@@ -67,7 +68,7 @@ function claimedFoodsStart(pieces: readonly Piece[], claim: number): number | un
 /** "Onion free", "uivrij": the food before it, but not the one before "vrije uitloop". */
 function freeStart(pieces: readonly Piece[], free: number): number {
   const before = pieces[free - 1];
-  const isOwnWord = pieces[free]?.text === 'vrije' && before?.start !== pieces[free]?.start;
+  const isOwnWord = FREE_BEFORE_NOUN.has(pieces[free]?.text ?? '') && before?.start !== pieces[free]?.start;
   return isNoun(before?.term) && !isOwnWord ? free - 1 : free;
 }
 
@@ -92,7 +93,7 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
     const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
     if (!term || term.food) continue;
-    if (term.key === 'bevatten') leaveOut(brokenStatementStart(pieces, at), at + 1);
+    if (CLOSING_VERBS.has(term.key)) leaveOut(brokenStatementStart(pieces, at), at + 1);
     if (isClaim(pieces[at] as Piece)) {
       const start = claimedFoodsStart(pieces, at) ?? (term.id === 'free' ? freeStart(pieces, at) : undefined);
       if (start !== undefined) leaveOut(start, at + 1);

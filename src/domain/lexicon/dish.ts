@@ -1,7 +1,7 @@
 import type { Language } from '../language';
 
 /** What people call a meal, with the trigger foods of its usual recipe. */
-export interface Dish {
+export interface DishRecipe {
   /** Ids of foods that nearly every recipe has. */
   holds: readonly string[];
   /** Ids of foods that many recipes have. They give doubtful groups. */

@@ -217,6 +217,48 @@ export const SWEET: readonly string[] = [
   'xylitol',
 ];
 
+/** Brackets after these name what was added to the list around them: enzyme (lactase). */
+export const PROCESSING_AIDS: readonly string[] = ['enzyme', 'function', 'culture', 'rennet'];
+
+/** What rennet makes cheese of. */
+export const CURDLED: readonly string[] = ['milk'];
+
+/** Their green part is low. */
+export const LOW_WHEN_GREEN: readonly string[] = ['leek', 'spring-onion'];
+
+/** No trigger as one name, but perhaps two ingredients that lost their comma. */
+export const LOW_AS_ONE_NAME: readonly string[] = ['garlic-oil'];
+
+/** "Lactose-free" or "gluten-free" before one of these, or before a lactose food, reaches no further. */
+export const ENDS_A_CLAIM: readonly string[] = ['wheat', 'cheese', 'butter'];
+
+/** What a dish counts as when its usual recipe has onion or garlic. */
+export const DISH_WITH_ONION: readonly string[] = ['savoury-preparation'];
+
+/** A bare number after one of these is an E-number: humectant (420). */
+export const NUMBERED_KINDS: readonly string[] = ['function', 'sweetener', 'colour', 'additive'];
+
+/** Serving advice names foods freely, but only a list names these. */
+export const LIST_STAPLES: readonly string[] = [
+  'sugar',
+  'water',
+  'oil',
+  'starch',
+  'additive',
+  'function',
+  'flavouring',
+  'flour',
+];
+
+/** Triggers that a nutrition table lists. */
+export const TABLE_ROWS: readonly string[] = ['lactose', 'polyols', 'fructose'];
+
+/** Triggers that a nutrition table adds to a serving. */
+export const SERVED_WITH: readonly string[] = ['milk'];
+
+/** Names that mean something else in other languages. */
+export const FALSE_FRIENDS: readonly string[] = ['pasta'];
+
 /** Foods that allergen statements name. */
 export const ALLERGEN_FOODS: readonly string[] = [...ALLERGEN_SOURCES, ...NUTS, 'lactose', 'milk-protein'];
 

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '../language';
-import type { Dish } from './dish';
+import type { DishRecipe } from './dish';
 import { BREAD_AND_SWEETS } from './dishes/breadAndSweets';
 import { SAVOURY_DISHES } from './dishes/savouryDishes';
 import type { Food } from './food';
@@ -22,7 +22,7 @@ export interface Meaning {
   id: string;
   role: Role;
   food: Food | null;
-  dish: Dish | null;
+  dish: DishRecipe | null;
 }
 
 /** One name of the lexicon. */
@@ -91,6 +91,18 @@ export function termIndex(): ReadonlyMap<string, Term> {
     }
   });
   return (index = terms);
+}
+
+/** Groups terms for a search by some part of their key. */
+export function groupTerms<Part>(terms: readonly Term[], partOf: (key: string) => Part): Map<Part, Term[]> {
+  const groups = new Map<Part, Term[]>();
+  for (const term of terms) {
+    const part = partOf(term.key);
+    const group = groups.get(part);
+    if (group) group.push(term);
+    else groups.set(part, [term]);
+  }
+  return groups;
 }
 
 /** The length of the longest name that starts as this key does, so that a search for phrases can stop early. */

@@ -28,3 +28,6 @@ export interface WordList {
   /** Comma-separated. */
   names: Record<Language, string>;
 }
+
+/** Comma-separated words, written as the reader holds them: without case, accents or spaces. */
+export const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(/,\s*/));

@@ -1,6 +1,6 @@
-import type { Dish } from '../dish';
+import type { DishRecipe } from '../dish';
 
-export const BREAD_AND_SWEETS: readonly Dish[] = [
+export const BREAD_AND_SWEETS: readonly DishRecipe[] = [
   {
     holds: ['wheat'],
     mayHold: [],

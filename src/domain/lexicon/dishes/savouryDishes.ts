@@ -1,6 +1,6 @@
-import type { Dish } from '../dish';
+import type { DishRecipe } from '../dish';
 
-export const SAVOURY_DISHES: readonly Dish[] = [
+export const SAVOURY_DISHES: readonly DishRecipe[] = [
   {
     holds: ['wheat'],
     mayHold: ['onion', 'garlic'],

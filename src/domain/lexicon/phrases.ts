@@ -1,0 +1,27 @@
+// Fixed phrases with figures or signs in them, as regular expressions over text without case or accents.
+
+const AMOUNT = '\\d{1,4}(?:[.,]\\d{1,3})?';
+const LESS_THAN = 'less\\s+than|minder\\s+dan';
+const NEXT_TO_NOTHING = `(?:<|${LESS_THAN}|max\\.?)\\s{0,3}0[.,](?:0\\d{1,3}|1)\\s?[%g]`;
+
+export const PERCENTAGE = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
+
+/** "2% or less", which opens the small ingredients. */
+export const MINOR_LIST = `(?:${LESS_THAN})\\s*${PERCENTAGE}|${PERCENTAGE}\\s*or\\s+less`;
+
+/** French articles, and abbreviations whose full stops end no sentence. */
+export const FILLER = `[dl]'(?=[a-z]{2})|o\\.a\\.|e\\.g\\.`;
+
+/** What is read as one word of the lexicon, however it is printed. */
+export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
+  {
+    word: 'lactosevrij',
+    pattern: `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`,
+  },
+  { word: 'lactosevrij', pattern: '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) [a-z]+) lactose' },
+  { word: 'without', pattern: 'w/o\\b' },
+  { word: 'and', pattern: '&(?:amp;)?' },
+];
+
+/** What follows the hyphen of a shared ending: "tarwe- en maiszetmeel". */
+export const AFTER_OPEN_HYPHEN = '\\s*[,/&]|\\s+(?:en|of|and|or)\\b';
