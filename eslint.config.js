@@ -6,23 +6,36 @@ const globals = require('globals');
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'src/testing/**'];
 const inSrc = (...folders) => folders.map((folder) => `./src/${folder}`);
 
-const VIEW = ['navigation', 'screens', 'components'];
-const OUTSIDE = ['db', 'services'];
+/** A layer imports only from those after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'actions',
+  'wording',
+  'stores',
+  'services',
+  'db',
+  'i18n',
+  'theme',
+  'config',
+  'domain',
+];
 
-/** screens -> hooks -> db, services, stores -> domain */
 const importDirection = [
-  { target: inSrc('domain'), from: './src', except: ['./domain'] },
-  { target: inSrc(...OUTSIDE, 'stores', 'i18n', 'theme', 'config'), from: inSrc(...VIEW, 'hooks') },
-  { target: inSrc('hooks'), from: inSrc(...VIEW) },
-  { target: inSrc('components'), from: inSrc('screens', 'navigation') },
-  { target: inSrc('screens'), from: inSrc('navigation') },
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: inSrc(layer),
+    from: inSrc(...LAYERS.slice(0, index + 1)),
+  })),
   {
-    target: inSrc(...VIEW),
-    from: inSrc(...OUTSIDE),
-    message: 'Screens reach storage and services through hooks.',
+    target: inSrc('navigation', 'screens', 'components'),
+    from: inSrc('services', 'db'),
+    message: 'Screens reach storage and services through hooks and actions.',
   },
+  { target: inSrc('wording'), from: inSrc('db') },
   { target: './src', from: ['./server', './scripts', './e2e', './src/testing'] },
-  { target: './server', from: './src', except: ['./domain'] },
+  { target: './server', from: './src', except: ['./domain/api', './domain/language.ts'] },
 ];
 
 const NOT_IN_HERMES = [
@@ -49,6 +62,23 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/**'], ignores: TESTS, rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] } },
+  {
+    files: ['src/hooks/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: 'db/connection$', allowImportNames: ['read'], message: 'Writes are actions.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{actions,wording}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', 'react', 'react-i18next', '@react-navigation/native'] },
+  },
   {
     files: ['src/domain/**'],
     ignores: TESTS,

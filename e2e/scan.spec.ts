@@ -6,7 +6,7 @@ import { knownProduct, UNKNOWN_BARCODE } from './support/products';
 import { chooseMode, field } from './support/scanning';
 import { expect } from './support/test';
 
-const { scan, common, products } = stringsIn('en');
+const { scan, common } = stringsIn('en');
 const [FIRST, SECOND] = [knownProduct(1), knownProduct(2)];
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -37,7 +37,7 @@ test('a barcode reaches its verdict with no tap, and is scanned once while it st
 
   await button(page, common.back).click();
   await expect(page.getByText(scan.barcode.held)).toBeVisible();
-  await button(page, scan.history).click();
+  await button(page, scan.history.title).click();
   await expect(page.getByRole('button', { name: FIRST.name })).toHaveCount(1);
 
   await button(page, common.back).click();
@@ -79,13 +79,13 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
   const nl = stringsIn('nl');
   await holdUp(barcode(UNKNOWN_BARCODE));
   await startApp(page, { language: 'nl' });
-  await expect(page.getByText(nl.products.needed.notFound.title)).toBeVisible();
+  await expect(page.getByText(nl.scan.lookup.needed.notFound.title)).toBeVisible();
 
   await holdUp(
     label('Ingrediënten: water, tomaten 30%, ui, wortel, zonnebloemolie, knoflook, suiker, zout, rijst.'),
     label('Proef ook onze honing en appelsap', -670),
   );
-  await button(page, nl.products.needed.photograph).click();
+  await button(page, nl.scan.lookup.needed.photograph).click();
   await button(page, nl.scan.photo.take).click();
   const text = field(page, nl.scan.editor.text);
   await expect(text).toHaveValue(/^Ingrediënten: water,\stomaten\s30%,\sui,.*knoflook,.*rijst\.$/s, {
@@ -100,7 +100,7 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
   await context.setOffline(true);
   await holdUp(barcode(SECOND.barcode));
   await button(page, nl.common.back).click();
-  await expect(page.getByText(nl.products.needed.offline.text)).toBeVisible();
+  await expect(page.getByText(nl.scan.lookup.needed.offline.text)).toBeVisible();
   await holdUp(barcode(UNKNOWN_BARCODE));
   await button(page, nl.common.back).click();
   await expect(heading(page, 'Tomatensaus')).toBeVisible();
@@ -144,7 +144,7 @@ test('the camera stops off the tab and under a sheet, and the recogniser waits f
   expect(await openStreams()).toBe(1);
 
   await button(page, scan.sample).click();
-  await expect(page.getByRole('dialog', { name: products.samples.title })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: scan.lookup.samples.title })).toBeVisible();
   await expect.poll(openStreams).toBe(0);
   await button(page, common.close).click();
   await expect.poll(openStreams).toBe(1);

@@ -1,6 +1,6 @@
 import { printedDigits } from '../../src/domain/barcodes/barcode';
 import { readLabel } from '../../src/domain/labels/readLabel';
-import { samplesAmong } from '../../src/domain/scans/productLookup';
+import { samplesAmong } from '../../src/domain/scan/productLookup';
 import { assess } from '../../src/domain/scoring/assess';
 import { levelsOf } from '../../src/domain/scoring/tolerances';
 import { stringsIn } from '../../src/i18n/strings';

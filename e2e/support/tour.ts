@@ -79,10 +79,7 @@ function guide(page: Page, language: Language) {
 }
 
 const firstLaunch: Tour = async (page, language, visit) => {
-  const { common, onboarding, profile, scan, products, diary, insights, summary, ...go } = guide(
-    page,
-    language,
-  );
+  const { common, onboarding, profile, scan, diary, insights, summary, ...go } = guide(page, language);
   await page.addInitScript(() => {
     navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'));
@@ -100,8 +97,8 @@ const firstLaunch: Tour = async (page, language, visit) => {
   await visit('first tolerances', go.control(onboarding.skip));
   await go.tap(onboarding.skip);
   await visit('camera refused', go.control(scan.camera.settings));
-  await go.tap(scan.history);
-  await visit('empty history', go.heading(products.history.empty));
+  await go.tap(scan.history.title);
+  await visit('empty history', go.heading(scan.history.empty));
   await go.back();
   await openTab(page, common.tabs.Diary);
   await visit('empty diary', go.heading(diary.empty.title));
@@ -115,42 +112,42 @@ const firstLaunch: Tour = async (page, language, visit) => {
 };
 
 const shopping: Tour = async (page, language, visit) => {
-  const { common, scan, products, result, premium, ...go } = guide(page, language);
+  const { common, scan, premium, ...go } = guide(page, language);
   await startApp(page, { language, data: savedScans(language) });
   await visit('barcode camera', go.control(scan.sample));
   await go.tap(scan.sample);
   await visit('samples', go.sheet);
   await go.close();
   await typeBarcode(page, UNKNOWN_BARCODE, { language });
-  await visit('not found', go.heading(products.needed.notFound.title));
-  await go.tap(products.needed.type);
+  await visit('not found', go.heading(scan.lookup.needed.notFound.title));
+  await go.tap(scan.lookup.needed.type);
   await visit('list editor', field(page, scan.editor.text));
   await go.back();
-  await go.tap(products.needed.photograph);
+  await go.tap(scan.lookup.needed.photograph);
   await visit('list photo', go.control(scan.photo.take));
   await go.back();
   await go.back();
   await page.context().setOffline(true);
   await typeBarcode(page, knownProduct().barcode, { language });
-  await visit('lookup pending', go.heading(products.needed.offline.title));
+  await visit('lookup pending', go.heading(scan.lookup.needed.offline.title));
   await go.back();
   await page.context().setOffline(false);
   await typeBarcode(page, SHOP_CODE, { language });
-  await visit('still the same', go.control(products.stillSame.yes));
+  await visit('still the same', go.control(scan.lookup.stillSame.yes));
   await go.back();
   await chooseMode(page, 'list', language);
   await visit('list camera', go.control(scan.photo.take));
-  await go.tap(scan.history);
-  await go.tap(products.history.edit);
+  await go.tap(scan.history.title);
+  await go.tap(scan.history.edit);
   await visit('history', go.control(SOUP[language]));
   await go.tap(common.done);
   await go.tap(SOUP[language]);
   await page.getByRole('button', { expanded: false }).first().click();
-  await visit('result', go.heading(result.triggers));
-  await go.tap(result.adjust);
+  await visit('result', go.heading(scan.result.triggers));
+  await go.tap(scan.result.adjust);
   await visit('adjust tolerance', go.sheet);
   await go.close();
-  await go.tap(products.origin.ocr);
+  await go.tap(scan.lookup.origin.ocr);
   await visit('list origin', go.sheet);
   await go.close();
   await go.back();

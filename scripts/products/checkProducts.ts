@@ -1,7 +1,7 @@
 import { parseBarcode } from '../../src/domain/barcodes/barcode';
 import { LANGUAGES } from '../../src/domain/language';
-import type { BundledProduct } from '../../src/domain/scans/productLookup';
-import { MAX_PRODUCT_NAME_LENGTH } from '../../src/domain/scans/productName';
+import type { BundledProduct } from '../../src/domain/scan/productLookup';
+import { MAX_PRODUCT_NAME_LENGTH } from '../../src/domain/scan/scanLists';
 import { foldText } from '../../src/domain/text/foldText';
 import type { Fields, Row } from './readRows';
 

@@ -2,7 +2,7 @@ import { toBuffer } from 'bwip-js/node';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { printedDigits } from '../../src/domain/barcodes/barcode';
 import { LANGUAGES } from '../../src/domain/language';
-import { samplesAmong } from '../../src/domain/scans/productLookup';
+import { samplesAmong } from '../../src/domain/scan/productLookup';
 import { readSamples } from './readSamples';
 
 const FOLDER = 'docs/sample-barcodes';

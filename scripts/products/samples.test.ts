@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { FODMAP_GROUPS } from '../../src/domain/fodmapGroups';
 import { readLabel } from '../../src/domain/labels/readLabel';
 import { LANGUAGES } from '../../src/domain/language';
-import { isSampleBarcode, samplesAmong } from '../../src/domain/scans/productLookup';
+import { isSampleBarcode, samplesAmong } from '../../src/domain/scan/productLookup';
 import { assess } from '../../src/domain/scoring/assess';
 import { VERDICTS } from '../../src/domain/scoring/assessment';
 import { levelsOf } from '../../src/domain/scoring/tolerances';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasRoomForPictures } from '../theme/useHasRoomForPictures';
+import { useHasRoomForPictures } from '../hooks/screenRoom';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';

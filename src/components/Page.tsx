@@ -2,9 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasRail } from '../hooks/screenRoom';
 import { useFieldInView } from '../hooks/useFieldInView';
 import { TAB_BAR_HEIGHT } from '../theme/tokens';
-import { useHasRail } from '../theme/useHasRail';
 import { PageFooter } from './PageFooter';
 
 const COLUMN = 'w-full max-w-content self-center px-5';

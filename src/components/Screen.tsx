@@ -2,7 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLeave } from '../hooks/useLeave';
+import { useLeave } from '../hooks/useAppNavigation';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';

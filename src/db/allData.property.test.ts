@@ -1,12 +1,12 @@
+import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
 import { readBackup, writeBackup } from '../domain/backup/backupFile';
 import { momentOf } from '../domain/diary/days';
 import { ENTRY_TYPES } from '../domain/diary/entries';
 import { dishesTaughtBy, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
 import { BLANK_MEAL } from '../domain/diary/mealDraft';
-import { openScan, withAnswer } from '../domain/scans/scanLists';
+import { openScan, withAnswer } from '../domain/scan/scanLists';
 import { aBackup, aNote } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
 import { replaceUserData, selectUserData, type UserData } from './allData';

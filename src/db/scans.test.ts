@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { Scan } from '../domain/scans/scan';
-import { searchTermsOf } from '../domain/scans/search';
+import type { Scan } from '../domain/scan/scan';
+import { searchTermsOf } from '../domain/scan/search';
 import { aScan } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
 import { selectHistoryPage, upsertScans, warmUpSearch } from './scans';

@@ -1,5 +1,5 @@
-import type { Scan } from '../domain/scans/scan';
-import { searchTextOf } from '../domain/scans/search';
+import type { Scan } from '../domain/scan/scan';
+import { searchTextOf } from '../domain/scan/search';
 import { upsertRows, type Database, type SqlValue } from './database';
 
 const COLUMNS = [

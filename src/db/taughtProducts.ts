@@ -1,4 +1,4 @@
-import type { TaughtProduct } from '../domain/scans/scan';
+import type { TaughtProduct } from '../domain/scan/scan';
 import { upsertRows, type Database } from './database';
 
 const COLUMNS = ['barcode', 'productName', 'ingredientsText', 'textWasCut', 'source', 'confirmedAt'];

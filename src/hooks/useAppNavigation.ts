@@ -9,3 +9,11 @@ export type AppNavigation = NativeStackNavigationProp<Routes>;
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
+
+/** Goes back, unless this screen has been left already: by a first tap, or during slow work. */
+export function useLeave(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { i18n } from '../i18n/i18n';
-import { showMessage, useOverlays } from '../stores/overlays';
-import { completesDoubleTap } from './doubleTap';
+import { reportFailedSave } from '../actions/feedback';
+import { completesDoubleTap } from '../services/device/doubleTap';
+import { useOverlays } from '../stores/overlays';
 
 export type Action = () => unknown;
 
@@ -9,10 +9,6 @@ export type Action = () => unknown;
 const SAVE_AGAIN_AFTER_MS = 500;
 /** A spinner for anything quicker would only flicker. */
 const BUSY_AFTER_MS = 150;
-
-export function reportFailedSave(): void {
-  showMessage({ text: i18n.t('common.saveFailed') });
-}
 
 type PressEvent = { nativeEvent?: object };
 

@@ -4,12 +4,26 @@ import { diary } from './diary';
 import { insights } from './insights';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
-import { products } from './products';
 import { profile } from './profile';
-import { result } from './result';
-import { scan } from './scan';
+import { capture } from './scan/capture';
+import { history } from './scan/history';
+import { lookup } from './scan/lookup';
+import { result } from './scan/result';
 import { summary } from './summary';
 import { tolerances } from './tolerances';
+
+const scanIn = (
+  language: Language,
+): typeof capture.en & {
+  lookup: typeof lookup.en;
+  result: typeof result.en;
+  history: typeof history.en;
+} => ({
+  ...capture[language],
+  lookup: lookup[language],
+  result: result[language],
+  history: history[language],
+});
 
 const flows = {
   common,
@@ -17,10 +31,8 @@ const flows = {
   insights,
   onboarding,
   premium,
-  products,
   profile,
-  result,
-  scan,
+  scan: { en: scanIn('en'), nl: scanIn('nl') },
   summary,
   tolerances,
 };

@@ -1,15 +1,23 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { diaryRoutes } from '../screens/diary/routes';
-import { insightsRoutes } from '../screens/insights/routes';
+import { EntryScreen } from '../screens/diary/EntryScreen';
+import { AllPatternsScreen } from '../screens/insights/AllPatternsScreen';
+import { EvidenceScreen } from '../screens/insights/evidence/EvidenceScreen';
+import { ExampleInsightsScreen } from '../screens/insights/ExampleInsightsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { premiumRoutes } from '../screens/premium/routes';
-import { productRoutes } from '../screens/products/routes';
+import { AccountScreen } from '../screens/premium/AccountScreen';
+import { BreathingScreen } from '../screens/premium/BreathingScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
+import { DeleteDataScreen } from '../screens/profile/DeleteDataScreen';
+import { MedicalScreen } from '../screens/profile/MedicalScreen';
+import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { RestoreScreen } from '../screens/profile/RestoreScreen';
-import { profileRoutes } from '../screens/profile/routes';
-import { ScanResultScreen } from '../screens/result/ScanResultScreen';
-import { scanRoutes } from '../screens/scan/routes';
+import { ScanHistoryScreen } from '../screens/scan/history/ScanHistoryScreen';
+import { ListEditorScreen } from '../screens/scan/ListEditorScreen';
+import { ListPhotoScreen } from '../screens/scan/ListPhotoScreen';
+import { ScanResultScreen } from '../screens/scan/result/ScanResultScreen';
 import { CrashBoundary } from '../screens/startup/CrashBoundary';
-import { summaryRoutes } from '../screens/summary/routes';
+import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import { TolerancesScreen } from '../screens/tolerances/TolerancesScreen';
 import { useSettings } from '../stores/settings';
 import { StackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
@@ -31,13 +39,22 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ScanResult: ScanResultScreen,
-        ...scanRoutes,
-        ...productRoutes,
-        ...diaryRoutes,
-        ...insightsRoutes,
-        ...summaryRoutes,
-        ...premiumRoutes,
-        ...profileRoutes,
+        ScanHistory: ScanHistoryScreen,
+        ListEditor: ListEditorScreen,
+        ListPhoto: ListPhotoScreen,
+        Entry: EntryScreen,
+        AllPatterns: AllPatternsScreen,
+        Evidence: EvidenceScreen,
+        ExampleInsights: ExampleInsightsScreen,
+        Summary: SummaryScreen,
+        Tolerances: TolerancesScreen,
+        Paywall: PaywallScreen,
+        Account: AccountScreen,
+        Breathing: BreathingScreen,
+        Restore: RestoreScreen,
+        DeleteData: DeleteDataScreen,
+        Medical: MedicalScreen,
+        Privacy: PrivacyScreen,
       },
     },
   },

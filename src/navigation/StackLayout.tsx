@@ -1,8 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useEntitlementAtLaunch } from '../hooks/premium/useEntitlementAtLaunch';
-import { usePendingLookups } from '../hooks/products/usePendingLookups';
+import { useEntitlementAtLaunch } from '../hooks/premium/subscription';
+import { usePendingLookups } from '../hooks/scan/usePendingLookups';
 import { dismissMessage, useOverlays } from '../stores/overlays';
 
 /** What lasts as long as the app is open: the layer for sheets, and the work that no screen owns. */

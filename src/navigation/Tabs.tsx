@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useHasRail } from '../hooks/screenRoom';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { CrashBoundary } from '../screens/startup/CrashBoundary';
-import { useHasRail } from '../theme/useHasRail';
 import { TabBar } from './TabBar';
 
 type TabRoutes = Record<'Scan' | 'Diary' | 'Insights' | 'Profile', undefined>;

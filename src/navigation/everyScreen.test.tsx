@@ -66,8 +66,8 @@ const startingWith = (text: string) => new RegExp(`^${text.replace(/[()]/g, '.')
 const SHEETS: Record<string, [route: string, params: Params, control: () => string | RegExp]> = {
   AddSheet: ['Tabs', { screen: 'Diary' }, () => t('common.tabs.add')],
   SampleSheet: ['Tabs', { screen: 'Scan' }, () => t('scan.sample')],
-  ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('result.adjust')],
-  ListOriginSheet: ['ScanResult', { scanId: taught.id }, () => new RegExp(t('products.origin.correct'))],
+  ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('scan.result.adjust')],
+  ListOriginSheet: ['ScanResult', { scanId: taught.id }, () => new RegExp(t('scan.lookup.origin.correct'))],
   ScanLink: ['Entry', { type: 'meal' }, () => t('diary.meal.link')],
   StoolField: ['Entry', { type: 'symptom' }, () => startingWith(t('diary.symptom.stool'))],
 };

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
-import { dayOf, momentOf, type Day } from '../domain/diary/days';
+import { dayOf, type Day } from '../domain/diary/days';
+import { momentNow } from './clock';
 
 interface DiaryDayState {
   /** Null is today, whichever day that becomes. */
@@ -13,7 +14,7 @@ export const useDiaryDay = create<DiaryDayState>(() => ({ pinnedDay: null, sough
 
 export function showDiaryDay(day: Day, entryId: string | null = null): void {
   useDiaryDay.setState({
-    pinnedDay: day === dayOf(momentOf(new Date())) ? null : day,
+    pinnedDay: day === dayOf(momentNow()) ? null : day,
     soughtEntryId: entryId,
   });
 }

@@ -48,3 +48,15 @@ export function askToConfirm(question: Question): Promise<boolean> {
     useOverlays.setState({ question: { ...question, answer } });
   });
 }
+
+/** A new message would take away the one on screen, and with it the chance to undo. */
+export function whenNoMessageShows(): Promise<void> {
+  return new Promise((resolve) => {
+    if (!useOverlays.getState().message) return resolve();
+    const stop = useOverlays.subscribe(({ message }) => {
+      if (message) return;
+      stop();
+      resolve();
+    });
+  });
+}

@@ -1,6 +1,6 @@
 import type { Backup } from '../domain/backup/backupFile';
 import type { MealEntry, NoteEntry, StressEntry, SymptomEntry } from '../domain/diary/entries';
-import type { Scan } from '../domain/scans/scan';
+import type { Scan } from '../domain/scan/scan';
 
 let count = 0;
 const nextId = () => `id-${String((count += 1)).padStart(8, '0')}`;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 import { colors } from '../../theme/tokens';
 import { Button } from '../Button';
 import { ClockButton } from './ClockButton';
@@ -18,7 +18,7 @@ const LOCALES = { en: 'en_GB', nl: 'nl_NL' };
  */
 export function ClockPicker(props: ClockPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormats();
+  const { language } = useVoice();
   const insets = useSafeAreaInsets();
   const [pending, setPending] = useState<number | null>(null);
   const { options, valueOf } = nativePicker({ ...props, value: pending ?? props.value });

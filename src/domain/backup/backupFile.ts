@@ -3,7 +3,7 @@ import { diaryEntrySchema, dishSchema } from '../diary/entrySchemas';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { instantSchema } from '../instant';
 import { LANGUAGES } from '../language';
-import { scanSchema, taughtProductSchema } from '../scans/scan';
+import { scanSchema, taughtProductSchema } from '../scan/scan';
 import { TOLERANCE_LEVELS } from '../scoring/tolerances';
 
 const BACKUP_FORMAT = 'fodmap-food-diary';

@@ -28,9 +28,12 @@ export function dateOfDay(day: Day, minute: number = 12 * 60): Date {
   return new Date(1970, 0, 1 + day, 0, minute);
 }
 
+/** From 0 for Monday to 6 for Sunday. */
+export const weekdayOf = (day: Day): number => (((day + 3) % 7) + 7) % 7;
+
 /** The Monday on or before the day. */
 export function weekStartOf(day: Day): Day {
-  return day - ((((day + 3) % 7) + 7) % 7);
+  return day - weekdayOf(day);
 }
 
 /** Whether the moment was logged on the clock that this device shows for that instant. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { idSchema } from '../id';
 import { instantSchema } from '../instant';
-import { MAX_PRODUCT_NAME_LENGTH } from '../scans/productName';
+import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 import { MAX_ENTRY_TEXT_LENGTH, MAX_LEVEL, PORTIONS, type DiaryEntry } from './entries';
 
 /** A product's name must fit. */

@@ -1,7 +1,7 @@
 import { mealGroupsOf } from '../labels/mealGroupsOf';
 import { readLabel } from '../labels/readLabel';
 import { readMealName } from '../labels/readMealName';
-import type { Scan } from '../scans/scan';
+import type { Scan } from '../scan/scan';
 import { foldText } from '../text/foldText';
 import type { MealEntry, Portion } from './entries';
 import type { Dish } from './entrySchemas';
@@ -60,7 +60,13 @@ export function draftToRepeat(meal: MealEntry, dishes: readonly Dish[]): MealDra
 export function linkedTo(draft: MealDraft, scan: Scan, scanName: string): MealDraft {
   const mealName = tidyName(draft.mealName) === '' ? scanName : draft.mealName;
   const contents = mealGroupsOf(readLabel(scan.ingredientsText, scan.textWasCut));
-  return { ...draft, mealName, scanId: scan.id, known: { mealName: scanName, ...contents }, corrections: [] };
+  return {
+    ...draft,
+    mealName,
+    scanId: scan.id,
+    known: { mealName: scanName, ...contents },
+    corrections: [],
+  };
 }
 
 /** A name that came from the scan goes with it; one that the user gave stays. */

@@ -2,11 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { BAD, daysAgo, onionDiary, typedMeal } from '../../testing/onionDiary';
-import { findPatterns } from '../patterns/findPatterns';
 import type { Pattern } from '../patterns/findings';
+import { findPatterns } from '../patterns/findPatterns';
 import { dailySeries } from './dailySeries';
-import { foodsBehind } from './patternFoods';
-import { firstIn, roundedLift, tierOf } from './patternTiers';
+import { foodsBehind, firstIn, roundedLift, tierOf } from './patternTiers';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
 import { datedIndexes } from './wordedChart';
 

@@ -1,4 +1,6 @@
 import type { FodmapGroup } from '../fodmapGroups';
+import type { Food } from '../lexicon/food';
+import { foodById } from '../lexicon/foods';
 import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
 
 export const PATTERN_TIERS = ['standsOut', 'throughGroup', 'couldBeChance', 'noLink'] as const;
@@ -49,4 +51,12 @@ export function firstIn(all: readonly Pattern[], ...tiers: PatternTier[]): Patte
 export function roundedLift(lift: number): number {
   const tenths = Math.round(lift * 10);
   return (lift < POSSIBLE_LINK_LIFT ? Math.min(tenths, POSSIBLE_LINK_LIFT * 10 - 1) : tenths) / 10;
+}
+
+/** Most eaten first. A restored diary can hold an id that the lexicon lacks. */
+export function foodsBehind(pattern: Pattern): { food: Food; count: number }[] {
+  return pattern.evidence.foods.flatMap(({ foodId, count }) => {
+    const food = foodById(foodId);
+    return food ? [{ food, count }] : [];
+  });
 }

@@ -8,6 +8,7 @@ import {
   type FieldPathValue,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { removeEntry, saveDraft } from '../../actions/diary/changeDiary';
 import { MAX_ENTRY_TEXT_LENGTH } from '../../domain/diary/entries';
 import {
   entryDraftSchema,
@@ -19,7 +20,6 @@ import { MAX_MEAL_NAME_LENGTH } from '../../domain/diary/entrySchemas';
 import { askToConfirm } from '../../stores/overlays';
 import { useAppNavigation } from '../useAppNavigation';
 import { useUnsavedGuard } from '../useUnsavedGuard';
-import { removeEntry, saveDraft } from './changeDiary';
 
 /** Nothing is missing until the user tries to save. Other problems show at once. */
 const ONLY_ON_SAVE: readonly DraftProblem[] = ['nameMissing', 'nothingRated', 'textMissing'];

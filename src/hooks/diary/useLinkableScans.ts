@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { read } from '../../db/connection';
 import { selectHistoryPage } from '../../db/scans';
-import type { Scan } from '../../domain/scans/scan';
+import type { Scan } from '../../domain/scan/scan';
 import { foldText } from '../../domain/text/foldText';
 
 export const MOST_LINKABLE_SCANS = 15;

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
+import { readWholeDiary } from '../../actions/insights/readWholeDiary';
+import { runInSlices } from '../../actions/runInSlices';
 import { dailyMeans, type DailyMean } from '../../domain/diary/dailyMeans';
 import type { Day } from '../../domain/diary/days';
 import type { DiaryEntry } from '../../domain/diary/entries';
 import { exampleDiary } from '../../domain/patterns/exampleDiary';
-import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
 import type { DiaryFindings } from '../../domain/patterns/findings';
-import { useFormats } from '../../i18n/useFormats';
-import { useToday } from '../diary/useToday';
-import { readWholeDiary } from './readWholeDiary';
-import { runInSlices } from './runInSlices';
-import { useQueryInView, type QueryInView } from './useQueryInView';
+import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
+import { useCurrentDay } from '../useClock';
+import { useQueryInView, type QueryInView } from '../useQueryInView';
+import { useVoice } from '../useVoice';
 
 export const CHART_LENGTHS = [14, 30] as const;
 
@@ -29,8 +29,8 @@ export interface Insights {
 }
 
 export function useInsights(source: DiarySource): QueryInView<Insights> {
-  const today = useToday();
-  const { language } = useFormats();
+  const today = useCurrentDay();
+  const { language } = useVoice();
   // The example's days are whole, so it ends yesterday.
   const lastDay = source === 'own' ? today : today - 1;
   const { data, ...query } = useQueryInView<{ today: Day; entries: DiaryEntry[]; findings: DiaryFindings }>({

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Entitlement } from '../../domain/api/schemas';
 import { billing } from '../../services/billing/billing';
 import type { Offer } from '../../services/billing/billingService';
-import { adoptEntitlement, checkEntitlement, useEntitlement } from '../../stores/entitlement';
+import { checkEntitlement, useEntitlement } from '../../stores/entitlement';
 import { useAppNavigation } from '../useAppNavigation';
 
 export type { Offer };
@@ -32,7 +32,6 @@ export function useOffer(): UseQueryResult<Offer> {
   return useQuery({ queryKey: ['offer', language], queryFn: () => billing.getOffer(), gcTime: 0 });
 }
 
-/** Null when the store refused, or couldn't be reached. */
-export function obtainPremium(how: 'purchase' | 'restore'): Promise<Entitlement | null> {
-  return billing[how]().then(adoptEntitlement, () => null);
+export function useEntitlementAtLaunch(): void {
+  useEffect(() => void checkEntitlement(), []);
 }

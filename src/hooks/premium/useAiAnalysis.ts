@@ -1,39 +1,18 @@
 import { useState } from 'react';
+import { readAccount } from '../../actions/premium/account';
+import { agreesToSend, askServer } from '../../actions/premium/aiAnalysis';
+import type { BackendFailure } from '../../actions/premium/callBackend';
+import { saveAiResult } from '../../actions/scan/scans';
 import { BACKEND_URL } from '../../config/backend';
-import { read, write } from '../../db/connection';
-import { selectSetting, upsertSettings } from '../../db/settings';
-import type { AiAnalysis, AiResult, Entitlement } from '../../domain/api/schemas';
-import type { Scan } from '../../domain/scans/scan';
-import { i18n } from '../../i18n/i18n';
-import { backend } from '../../services/backend/backend';
-import { askToConfirm } from '../../stores/overlays';
-import { saveAiResult } from '../products/scans';
+import type { AiResult } from '../../domain/api/schemas';
+import type { Scan } from '../../domain/scan/scan';
 import { useAppNavigation } from '../useAppNavigation';
-import { readAccount } from './account';
-import { callBackend, type BackendFailure, type Outcome } from './callBackend';
 import { usePremiumGate } from './subscription';
 
 interface Attempt {
   /** Stays in view even when it couldn't be saved. */
   result?: AiResult;
   failure?: BackendFailure;
-}
-
-async function agreesToSend(): Promise<boolean> {
-  if (await read((db) => selectSetting(db, 'aiAgreedAt'))) return true;
-  const agreed = await askToConfirm({
-    title: i18n.t('premium.ai.consent.title'),
-    body: i18n.t('premium.ai.consent.body'),
-    confirmLabel: i18n.t('premium.ai.consent.confirm'),
-  });
-  if (agreed) await write((db) => upsertSettings(db, { aiAgreedAt: Date.now() }));
-  return agreed;
-}
-
-async function askServer(text: string, entitlement: Entitlement): Promise<Outcome<AiAnalysis>> {
-  const reported = await callBackend(() => backend.reportEntitlement(entitlement), { repeatable: true });
-  if (reported.failure) return reported;
-  return callBackend(() => backend.analyse(text, i18n.language), { repeatable: false });
 }
 
 export function useAiAnalysis(scan: Scan): Attempt & { analyse: () => Promise<void> } {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { startOfBreath, type BreathingPattern } from '../../domain/breathing/breathing';
-import { watchAppState } from '../watchAppState';
+import { watchAppState } from '../../services/device/appState';
 
 const TICK_MS = 100;
 

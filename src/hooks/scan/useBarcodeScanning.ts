@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
+import { reportFailedSave } from '../../actions/feedback';
+import { scanBarcode } from '../../actions/scan/scanBarcode';
 import { hasIngredients, type Barcode } from '../../domain/barcodes/barcode';
 import { BarcodeReader, type Reading, type Sighting } from '../../domain/barcodes/BarcodeReader';
 import type { Size } from '../../domain/camera/framing';
 import { tick } from '../../services/camera/tick';
-import { scanBarcode } from '../products/scanBarcode';
 import { useAppNavigation } from '../useAppNavigation';
-import { reportFailedSave } from '../useGuardedAction';
 
 /** How long a remark stays after its code was last seen: time to read it, and to tap. */
 const REMARK_MS = 2500;

@@ -4,8 +4,8 @@ import { AppState } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import type { CameraAccess } from '../../services/camera/cameraAccess';
 import { askCameraAccess, checkCameraAccess, openCameraSettings } from '../../services/camera/permission';
+import { watchAppState } from '../../services/device/appState';
 import { showMessage, useOverlays } from '../../stores/overlays';
-import { watchAppState } from '../watchAppState';
 
 export type CameraObstacle = Exclude<CameraAccess, 'notAsked' | 'granted'>;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { saveEnteredList } from '../../actions/scan/scans';
 import { cutLabel } from '../../domain/labels/cutLabel';
 import { MAX_LABEL_LENGTH } from '../../domain/labels/labelReading';
-import type { Scan } from '../../domain/scans/scan';
-import { saveEnteredList } from '../products/scans';
+import type { Scan } from '../../domain/scan/scan';
 
 /** Corrections don't bring a lost ending back. Only replacing most of the text makes it a whole list again. */
 const STAYS_CUT_FROM = MAX_LABEL_LENGTH / 2;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { logFeelingFine, repeatMeal } from '../../actions/diary/changeDiary';
 import { AppText } from '../../components/AppText';
 import { FieldLabel } from '../../components/FieldLabel';
 import { Icon, type IconName } from '../../components/Icon';
@@ -8,12 +9,11 @@ import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { clockText, dateOfDay, minuteOfDay, momentToAddOn } from '../../domain/diary/days';
 import { ENTRY_TYPES, type EntryType, type MealEntry, type Moment } from '../../domain/diary/entries';
-import { logFeelingFine, repeatMeal } from '../../hooks/diary/changeDiary';
 import { useUsualMeals } from '../../hooks/diary/earlierMeals';
-import { momentNow, useClock } from '../../hooks/diary/useClock';
-import { useToday } from '../../hooks/diary/useToday';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormats } from '../../i18n/useFormats';
+import { useClock, useCurrentDay } from '../../hooks/useClock';
+import { useVoice } from '../../hooks/useVoice';
+import { momentNow } from '../../stores/clock';
 import { useDiaryDay } from '../../stores/diaryDay';
 import type { ColorName } from '../../theme/tokens';
 import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
@@ -54,9 +54,9 @@ export function AddSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const navigation = useAppNavigation();
-  const today = useToday();
+  const today = useCurrentDay();
   const minute = useClock(minuteOfDay);
   const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
   const isEarlier = day < today;
@@ -86,7 +86,7 @@ export function AddSheet({
   };
 
   const title = isEarlier
-    ? t('diary.add.toDay', { date: formats.date(dateOfDay(day), 'EEEE d MMMM') })
+    ? t('diary.add.toDay', { date: voice.date(dateOfDay(day), 'EEEE d MMMM') })
     : t('common.tabs.add');
 
   // Rows that log at once stay away from the bottom, where the second half of a double tap on "+" lands.

@@ -6,8 +6,8 @@ import { ClockPicker } from '../../components/clock/ClockPicker';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { weekStartOf } from '../../domain/diary/days';
-import { useToday } from '../../hooks/diary/useToday';
 import { useLastDay, useWeek } from '../../hooks/diary/useWeek';
+import { useCurrentDay } from '../../hooks/useClock';
 import { showDiaryDay, showToday, useDiaryDay } from '../../stores/diaryDay';
 import { DayStepper } from './timeline/DayStepper';
 import { Timeline } from './timeline/Timeline';
@@ -15,7 +15,7 @@ import { WeekDays } from './timeline/WeekDays';
 
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useCurrentDay();
   const lastDay = useLastDay(today);
   const day = useDiaryDay((state) => state.pinnedDay) ?? today;
   const week = useWeek(day);

@@ -1,10 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EntryRequest } from '../../actions/diary/openDraft';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useOpeningDraft, type EntryRequest } from '../../hooks/diary/useOpeningDraft';
+import { useOpeningDraft } from '../../hooks/diary/useOpeningDraft';
 import { dismissMessage } from '../../stores/overlays';
 import { EntryEditor } from './form/EntryEditor';
 

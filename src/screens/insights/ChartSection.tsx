@@ -5,22 +5,19 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import type { DailyMean } from '../../domain/diary/dailyMeans';
-import { wordChart } from '../../hooks/insights/chartWording';
 import { CHART_LENGTHS } from '../../hooks/insights/useInsights';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
+import { wordChart } from '../../wording/insights/wordChart';
 import { DailyChart } from './DailyChart';
 import { DailyFigures } from './DailyFigures';
 
 export function ChartSection({ days }: { days: readonly DailyMean[] }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const [length, setLength] = useState<number>(CHART_LENGTHS[0]);
   const [listed, setListed] = useState(false);
   const drawnLength = useDeferredValue(length);
-  const chart = useMemo(
-    () => wordChart(days.slice(-drawnLength), t, formats),
-    [days, drawnLength, t, formats],
-  );
+  const chart = useMemo(() => wordChart(days.slice(-drawnLength), voice), [days, drawnLength, voice]);
 
   return (
     <Section title={t('insights.chart.title')}>

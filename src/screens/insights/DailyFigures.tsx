@@ -5,12 +5,12 @@ import { AppText } from '../../components/AppText';
 import type { DailyMean } from '../../domain/diary/dailyMeans';
 import { dateOfDay } from '../../domain/diary/days';
 import { MEASURES } from '../../domain/insights/dailySeries';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 
 /** The chart's values as text, newest first. */
 export function DailyFigures({ days }: { days: readonly DailyMean[] }): ReactElement {
   const { t } = useTranslation();
-  const { date, number } = useFormats();
+  const { date, number } = useVoice();
 
   return (
     <View className="gap-1.5">

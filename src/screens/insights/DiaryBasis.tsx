@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { JUDGED_DAYS, type DiaryFindings } from '../../domain/patterns/findings';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 import { Fact } from './Fact';
 
 /** How much the diary can tell, and what would make it tell more. */
 export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElement {
   const { t } = useTranslation();
-  const { list } = useFormats();
+  const { list } = useVoice();
   const { mealCounts, seldomEatenGroups } = findings;
   const { total, followedUp, unknownGroups } = mealCounts;
 

@@ -6,9 +6,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { firstIn, OTHER_LINKS } from '../../domain/insights/patternTiers';
 import type { DiaryFindings } from '../../domain/patterns/findings';
-import { usePatternWording } from '../../hooks/insights/patternWording';
 import type { DiarySource } from '../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
+import { patternWording } from '../../wording/insights/patternWording';
 import { PatternRow } from './PatternRow';
 
 export function OtherLinks({
@@ -20,7 +21,7 @@ export function OtherLinks({
 }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const wording = usePatternWording();
+  const wording = patternWording(useVoice());
   const { patterns, allMealsLift } = findings;
   const shown = firstIn(patterns, ...OTHER_LINKS);
   const follows = patterns.some(({ standsOut }) => standsOut);

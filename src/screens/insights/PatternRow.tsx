@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import type { Pattern, PatternSubject } from '../../domain/patterns/findings';
-import { usePatternWording } from '../../hooks/insights/patternWording';
 import type { DiarySource } from '../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
+import { wordPatternRow } from '../../wording/insights/patternWording';
 
 interface PatternRowProps {
   pattern: Pattern;
@@ -18,33 +18,14 @@ interface PatternRowProps {
 
 /** A pattern at a glance. One that stands out is larger and brighter than the rest. */
 export function PatternRow({ pattern, all, source }: PatternRowProps): ReactElement {
-  const { t } = useTranslation();
+  const voice = useVoice();
   const { navigate } = useAppNavigation();
-  const wording = usePatternWording();
   const { kind, key, standsOut } = pattern;
-
-  const name = wording.name(pattern);
-  const lift = wording.lift(pattern.lift);
-  const facts = [
-    ...(pattern.possibleLink ? [t('insights.possibleLink')] : []),
-    t('insights.pattern.meals', { count: pattern.exposures }),
-  ];
-  const sentence = wording.sentence(pattern, all);
-  const foods = standsOut && kind === 'group' && wording.foods(pattern);
-  const details = [
-    foods && t('insights.pattern.mostlyFrom', { foods }),
-    standsOut && wording.inseparable(pattern),
-  ].filter(Boolean);
-  const headline = [
-    name,
-    wording.judgement(pattern, all),
-    ...facts,
-    t('insights.pattern.liftSpoken', { lift }),
-  ];
+  const { name, lift, facts, sentence, details, spoken } = wordPatternRow(pattern, all, voice);
 
   return (
     <Tappable
-      label={[`${headline.join(', ')}.`, sentence, ...details].join(' ')}
+      label={spoken}
       onPress={() => navigate('Evidence', { source, subject: { kind, key } as PatternSubject })}
       className={`gap-1.5 pl-5 pr-3 ${standsOut ? 'py-4' : 'py-3'}`}
     >
@@ -54,7 +35,7 @@ export function PatternRow({ pattern, all, source }: PatternRowProps): ReactElem
             {name}
           </AppText>
           <AppText variant="caption" tone="hint">
-            {t('insights.pattern.liftLabel')}
+            {voice.t('insights.pattern.liftLabel')}
           </AppText>
           <AppText variant={standsOut ? 'title' : 'body'} tone={standsOut ? 'symptom' : 'muted'} tabular>
             {lift}
@@ -62,15 +43,15 @@ export function PatternRow({ pattern, all, source }: PatternRowProps): ReactElem
           <Icon name="chevron-right" />
         </View>
         <AppText variant="caption" tone="hint">
-          {facts.join(' · ')}
+          {facts}
         </AppText>
       </View>
       <AppText tone={standsOut ? 'ink' : 'muted'} className="pr-2">
         {sentence}
       </AppText>
-      {details.length > 0 && (
+      {details !== '' && (
         <AppText tone="muted" className="pr-2">
-          {details.join(' ')}
+          {details}
         </AppText>
       )}
     </Tappable>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { readAccount, storeSession } from '../../hooks/premium/account';
-import { deleteServerAccount } from '../../hooks/premium/accountRemoval';
+import { readAccount, storeSession } from '../../actions/premium/account';
+import { deleteServerAccount } from '../../actions/premium/accountRemoval';
 import { installFakeBackend, type FakeResult } from '../../testing/fakeBackend';
 import { openScreen, renderApp, tap } from '../../testing/renderApp';
 import { secrets } from '../../testing/secureStoreStandIn';

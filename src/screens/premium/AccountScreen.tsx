@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { signOut } from '../../actions/premium/account';
+import { deleteServerAccount } from '../../actions/premium/accountRemoval';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,8 +10,7 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { BACKEND_URL } from '../../config/backend';
-import { signOut, useAccount } from '../../hooks/premium/account';
-import { deleteServerAccount } from '../../hooks/premium/accountRemoval';
+import { useAccount } from '../../hooks/premium/useAccount';
 import { askToConfirm, showMessage } from '../../stores/overlays';
 import { SignInForm } from './SignInForm';
 

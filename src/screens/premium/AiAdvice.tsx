@@ -8,9 +8,9 @@ import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
 import { VerdictBadge } from '../../components/VerdictBadge';
 import type { AiResult } from '../../domain/api/schemas';
-import type { Scan } from '../../domain/scans/scan';
-import { useAssessment } from '../../hooks/useAssessment';
-import { useFormats } from '../../i18n/useFormats';
+import type { Scan } from '../../domain/scan/scan';
+import { useAssessment } from '../../hooks/scan/useAssessment';
+import { useVoice } from '../../hooks/useVoice';
 
 function Named({ name, children }: { name: string; children: ReactNode }): ReactElement {
   return (
@@ -26,7 +26,7 @@ function Named({ name, children }: { name: string; children: ReactNode }): React
 /** The model's advice, with the app's own verdict repeated beside it. */
 export function AiAdvice({ scan, result }: { scan: Scan; result: AiResult }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const { verdict, uncertain } = useAssessment(scan).assessment;
 
   return (
@@ -47,7 +47,7 @@ export function AiAdvice({ scan, result }: { scan: Scan; result: AiResult }): Re
           </View>
         ))}
         <AppText variant="caption" tone="hint">
-          {t('premium.ai.madeOn', { date: formats.date(result.createdAt) })}
+          {t('premium.ai.madeOn', { date: voice.date(result.createdAt) })}
         </AppText>
       </Card>
     </Section>

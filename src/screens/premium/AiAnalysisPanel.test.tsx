@@ -1,9 +1,9 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { storeSession } from '../../actions/premium/account';
+import { removeScan, saveEnteredList } from '../../actions/scan/scans';
 import { read } from '../../db/connection';
 import { selectScan } from '../../db/scans';
 import type { Language } from '../../domain/language';
-import { storeSession } from '../../hooks/premium/account';
-import { removeScan, saveEnteredList } from '../../hooks/products/scans';
 import { switchLocalBilling } from '../../services/billing/localBilling';
 import { aScan } from '../../testing/builders';
 import { FAKE_ANALYSIS, installFakeBackend, type FakeResult } from '../../testing/fakeBackend';

@@ -5,16 +5,17 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { Section } from '../../components/Section';
-import type { Scan } from '../../domain/scans/scan';
-import { useAccount } from '../../hooks/premium/account';
+import type { Scan } from '../../domain/scan/scan';
+import { useAccount } from '../../hooks/premium/useAccount';
 import { useAiAnalysis } from '../../hooks/premium/useAiAnalysis';
+import { useVoice } from '../../hooks/useVoice';
 import { useEntitlement } from '../../stores/entitlement';
+import { wordFailure } from '../../wording/premium/wordPremium';
 import { AiAdvice } from './AiAdvice';
-import { useFailureText } from './useFailureText';
 
 export function AiAnalysisPanel({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
-  const failureText = useFailureText();
+  const voice = useVoice();
   const premium = useEntitlement((state) => state.entitlement?.premium);
   const signedIn = useAccount().data?.signedIn;
   const { result, failure, analyse } = useAiAnalysis(scan);
@@ -26,7 +27,7 @@ export function AiAnalysisPanel({ scan }: { scan: Scan }): ReactElement {
       <Card>
         <AppText tone="muted">{t(premium ? 'premium.ai.offer' : 'premium.ai.offerWithPremium')}</AppText>
         {failure && !(signInAgain && signedIn) && (
-          <FieldError message={t('premium.ai.unavailable', { reason: failureText(failure) })} />
+          <FieldError message={t('premium.ai.unavailable', { reason: wordFailure(failure, voice) })} />
         )}
         <Button
           variant="tonal"

@@ -11,9 +11,8 @@ import { Segments } from '../../components/Segments';
 import { BREATHING_MINUTES, BREATHING_PATTERNS, type Exercise } from '../../domain/breathing/breathing';
 import { usePremiumGate } from '../../hooks/premium/subscription';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation, useLeave } from '../../hooks/useAppNavigation';
 import { BreathingGuide } from './BreathingGuide';
-import { useLeave } from '../../hooks/useLeave';
 
 function Finished(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { obtainPremium } from '../../actions/premium/obtainPremium';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,10 +10,11 @@ import { IconDisc } from '../../components/IconDisc';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { DAILY_ANALYSES } from '../../domain/api/schemas';
-import { obtainPremium, useCurrentEntitlement, useOffer, type Offer } from '../../hooks/premium/subscription';
+import { useCurrentEntitlement, useOffer, type Offer } from '../../hooks/premium/subscription';
+import { useLeave } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
 import { showMessage } from '../../stores/overlays';
-import { useLeave } from '../../hooks/useLeave';
-import { useStatusText } from './useStatusText';
+import { wordEntitlement } from '../../wording/premium/wordPremium';
 
 const BENEFITS = [
   { flow: 'ai', icon: 'manage-search' },
@@ -49,7 +51,7 @@ export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const leave = useLeave();
   const entitlement = useCurrentEntitlement();
-  const statusText = useStatusText();
+  const voice = useVoice();
   const { data: offer, isError, refetch } = useOffer();
   const [problem, setProblem] = useState<'refused' | 'nothingToRestore' | 'unreachable' | null>(null);
   const subscribed = entitlement?.premium && entitlement.trialEndsAt === null;
@@ -58,7 +60,7 @@ export function PaywallScreen(): ReactElement {
     setProblem(null);
     const obtained = await obtainPremium(how);
     if (obtained?.premium) {
-      showMessage({ text: statusText(obtained) });
+      showMessage({ text: wordEntitlement(obtained, voice) });
       leave();
     } else if (how === 'purchase') setProblem('refused');
     else setProblem(obtained ? 'nothingToRestore' : 'unreachable');
@@ -87,7 +89,7 @@ export function PaywallScreen(): ReactElement {
         {t('premium.paywall.headline')}
       </AppText>
       {entitlement && (subscribed || entitlement.trialEndsAt !== null) && (
-        <Notice icon="star-outline" text={statusText(entitlement)} />
+        <Notice icon="star-outline" text={wordEntitlement(entitlement, voice)} />
       )}
       {offer?.simulated && <Notice text={t('premium.paywall.noCharge')} />}
       <Benefits />

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useAccount } from '../../hooks/premium/account';
 import { useCurrentEntitlement, usePremiumGate } from '../../hooks/premium/subscription';
+import { useAccount } from '../../hooks/premium/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useStatusText } from './useStatusText';
+import { useVoice } from '../../hooks/useVoice';
+import { wordEntitlement } from '../../wording/premium/wordPremium';
 
 export function PremiumSettings(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const entitlement = useCurrentEntitlement();
-  const statusText = useStatusText();
+  const voice = useVoice();
   const passGate = usePremiumGate();
   const { data: account } = useAccount();
   const signedOutText = t(account ? 'premium.account.expired' : 'premium.account.optional');
@@ -23,7 +24,7 @@ export function PremiumSettings(): ReactElement {
         <ListRow
           icon="star-outline"
           title={t('premium.subscription')}
-          detail={entitlement ? statusText(entitlement) : t('common.loading')}
+          detail={entitlement ? wordEntitlement(entitlement, voice) : t('common.loading')}
           onPress={() => navigate('Paywall')}
         />
         <ListRow

@@ -3,6 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { reportFailedSave } from '../../actions/feedback';
+import { signIn } from '../../actions/premium/account';
+import type { BackendFailure } from '../../actions/premium/callBackend';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -17,12 +20,10 @@ import {
   MIN_PASSWORD_LENGTH,
   type Credentials,
 } from '../../domain/api/schemas';
-import { signIn } from '../../hooks/premium/account';
-import type { BackendFailure } from '../../hooks/premium/callBackend';
-import { reportFailedSave } from '../../hooks/useGuardedAction';
+import { useLeave } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
 import { showMessage } from '../../stores/overlays';
-import { useFailureText } from './useFailureText';
-import { useLeave } from '../../hooks/useLeave';
+import { wordFailure } from '../../wording/premium/wordPremium';
 
 const WAYS = ['login', 'register'] as const;
 const LENGTHS = { least: MIN_PASSWORD_LENGTH, most: MAX_PASSWORD_LENGTH };
@@ -30,7 +31,7 @@ const LENGTHS = { least: MIN_PASSWORD_LENGTH, most: MAX_PASSWORD_LENGTH };
 export function SignInForm({ expiredEmail }: { expiredEmail?: string }): ReactElement {
   const { t } = useTranslation();
   const leave = useLeave();
-  const failureText = useFailureText();
+  const voice = useVoice();
   const [way, setWay] = useState<(typeof WAYS)[number]>('login');
   const [passwordShown, setPasswordShown] = useState(false);
   const [failure, setFailure] = useState<BackendFailure>();
@@ -72,7 +73,7 @@ export function SignInForm({ expiredEmail }: { expiredEmail?: string }): ReactEl
 
   const footer = (
     <>
-      {failure && <FieldError message={failureText(failure)} />}
+      {failure && <FieldError message={wordFailure(failure, voice)} />}
       <Button label={t(`premium.account.${way}`)} onPress={submit} />
     </>
   );

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteServerAccount } from '../../actions/premium/accountRemoval';
+import { wipePhone } from '../../actions/profile/wipePhone';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { wipePhone } from '../../hooks/data/wipePhone';
-import { deleteServerAccount } from '../../hooks/premium/accountRemoval';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { askToConfirm } from '../../stores/overlays';
 import { ExportRow } from './ExportRow';

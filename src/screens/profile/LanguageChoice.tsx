@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../components/Segments';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 import { saveSettings } from '../../stores/settings';
 
 /** Each in its own language, so that it can be found from the other. */
@@ -16,7 +16,7 @@ export function LanguageChoice(): ReactElement {
     <Segments
       label={t('profile.language')}
       options={OPTIONS}
-      value={useFormats().language}
+      value={useVoice().language}
       onChange={(language) => saveSettings({ language })}
     />
   );

@@ -7,10 +7,10 @@ import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import type { Backup } from '../../domain/backup/backupFile';
-import { useRestore } from '../../hooks/data/useRestore';
-import { useLeave } from '../../hooks/useLeave';
+import { useRestore } from '../../hooks/profile/useRestore';
+import { useLeave } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
 import { i18n } from '../../i18n/i18n';
-import { useFormats } from '../../i18n/useFormats';
 import { askToConfirm, showMessage } from '../../stores/overlays';
 import { useSettings } from '../../stores/settings';
 
@@ -18,7 +18,7 @@ const COUNTED = ['entries', 'scans', 'taughtProducts', 'tolerances'] as const;
 
 function BackupContents({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { date } = useVoice();
   return (
     <Card>
       <AppText variant="title">

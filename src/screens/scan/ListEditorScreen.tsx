@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useScan } from '../../hooks/products/scans';
+import { useScan } from '../../hooks/scan/storedScans';
 import { ListForm } from './ListForm';
 
 type ListEditorParams = {

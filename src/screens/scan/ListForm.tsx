@@ -8,24 +8,24 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { printedDigits } from '../../domain/barcodes/barcode';
 import { MAX_LABEL_LENGTH } from '../../domain/labels/labelReading';
-import { MAX_PRODUCT_NAME_LENGTH } from '../../domain/scans/productName';
-import type { Scan } from '../../domain/scans/scan';
+import type { Scan } from '../../domain/scan/scan';
+import { MAX_PRODUCT_NAME_LENGTH } from '../../domain/scan/scanLists';
 import { useListDraft } from '../../hooks/scan/useListDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 
 export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: string }): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const formats = useFormats();
+  const voice = useVoice();
   const navigation = useAppNavigation();
   const draft = useListDraft(scan, recognised);
   const allowLeaving = useUnsavedGuard(draft.isUnsaved);
   const [triedEmpty, setTriedEmpty] = useState(false);
   const isEmpty = draft.text.trim() === '';
-  const limit = formats.number(MAX_LABEL_LENGTH);
+  const limit = voice.number(MAX_LABEL_LENGTH);
   const cutNotice = draft.wasCut ? t('scan.editor.cut', { limit }) : undefined;
   useAnnouncement(cutNotice);
 
@@ -48,7 +48,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
       <TextField
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
-        hint={t('common.counter', { used: formats.number(draft.text.length), limit })}
+        hint={t('common.counter', { used: voice.number(draft.text.length), limit })}
         error={triedEmpty && isEmpty ? t('scan.editor.empty') : undefined}
         value={draft.text}
         onChangeText={draft.setText}

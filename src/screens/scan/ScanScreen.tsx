@@ -8,10 +8,10 @@ import type { ScanTarget } from '../../domain/camera/framing';
 import { useBarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
 import { useWarmLexicon } from '../../hooks/scan/useWarmLexicon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SampleSheet } from '../products/SampleSheet';
 import { BarcodeField } from './BarcodeField';
 import { BarcodeGuide } from './BarcodeGuide';
 import { ListShutter } from './ListShutter';
+import { SampleSheet } from './lookup/SampleSheet';
 import { TypeListButton } from './TypeListButton';
 import { Viewfinder } from './Viewfinder';
 
@@ -33,7 +33,11 @@ export function ScanScreen(): ReactElement {
   };
 
   const history = (
-    <IconButton icon="history" label={t('scan.history')} onPress={() => navigation.navigate('ScanHistory')} />
+    <IconButton
+      icon="history"
+      label={t('scan.history.title')}
+      onPress={() => navigation.navigate('ScanHistory')}
+    />
   );
   const footer = (
     <>

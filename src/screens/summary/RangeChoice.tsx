@@ -13,7 +13,7 @@ import {
   withEndMoved,
   type DayRange,
 } from '../../domain/summary/dayRange';
-import { useFormats } from '../../i18n/useFormats';
+import { useVoice } from '../../hooks/useVoice';
 import { showMessage } from '../../stores/overlays';
 
 const USUAL_LENGTHS = [SHORTEST_RANGE, 14, 30, LONGEST_RANGE];
@@ -27,7 +27,7 @@ interface RangeChoiceProps {
 
 export function RangeChoice({ range, today, onChange }: RangeChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { date } = useVoice();
 
   const moveEnd = (end: keyof DayRange, day: Day): void => {
     const asked = { ...range, [end]: day };

@@ -6,8 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { rangeEnding } from '../../domain/summary/dayRange';
-import { useToday } from '../../hooks/diary/useToday';
 import { useSummary } from '../../hooks/summary/useSummary';
+import { useCurrentDay } from '../../hooks/useClock';
 import { RangeChoice } from './RangeChoice';
 import { SummaryPreview } from './SummaryPreview';
 
@@ -15,7 +15,7 @@ const FIRST_LENGTH = 14;
 
 export function SummaryScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = useCurrentDay();
   const [range, setRange] = useState(() => rangeEnding(today, FIRST_LENGTH));
   const [withNotes, setWithNotes] = useState(true);
   const { query, share } = useSummary(range, withNotes);

@@ -10,7 +10,7 @@ import { VerdictBadge } from '../../components/VerdictBadge';
 import type { FodmapGroup } from '../../domain/fodmapGroups';
 import type { LabelReading } from '../../domain/labels/labelReading';
 import { assess } from '../../domain/scoring/assess';
-import { useToleranceChoice } from '../../hooks/useToleranceChoice';
+import { useToleranceChoice } from '../../hooks/tolerances/useToleranceChoice';
 import { useTolerances } from '../../stores/tolerances';
 
 const LEVELS_IN_ORDER = ['tolerates', 'limited', 'avoid', 'unknown'] as const;
@@ -39,9 +39,13 @@ export function ToleranceSheet({
   const switches = groups.length > 1;
 
   return (
-    <Sheet title={switches ? t('result.adjust') : name} onClose={onClose}>
+    <Sheet title={switches ? t('scan.result.adjust') : name} onClose={onClose}>
       {switches && (
-        <View role="radiogroup" aria-label={t('result.group')} className="-mb-1 flex-row flex-wrap gap-x-2">
+        <View
+          role="radiogroup"
+          aria-label={t('scan.result.group')}
+          className="-mb-1 flex-row flex-wrap gap-x-2"
+        >
           {groups.map((each) => (
             <Chip
               key={each}

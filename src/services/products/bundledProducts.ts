@@ -1,4 +1,4 @@
-import type { BundledProduct, ProductLookup } from '../../domain/scans/productLookup';
+import type { BundledProduct, ProductLookup } from '../../domain/scan/productLookup';
 
 /** Loaded on first use, so that a full file costs nothing at start-up. */
 export const bundledProducts = (): readonly BundledProduct[] => require('./products.json');

@@ -10,17 +10,17 @@ import { uncorrectedContents } from '../../../domain/diary/mealDraft';
 import { FODMAP_GROUPS } from '../../../domain/fodmapGroups';
 import { foodById } from '../../../domain/lexicon/foods';
 import { useDishesNamed } from '../../../hooks/diary/earlierMeals';
+import { useVoice } from '../../../hooks/useVoice';
 import { capitalised } from '../../../i18n/formats';
-import { useFormats } from '../../../i18n/useFormats';
-import { groupLabel } from '../timeline/describeEntry';
-import type { MealProps } from './mealProps';
+import { groupLabel } from '../../../wording/diary/describeEntry';
+import type { MealProps } from './ScanLink';
 
 const CHIP_ROW = 'flex-row flex-wrap gap-x-1.5';
 
 /** The foods and groups that the meal is taken to hold, each one tap from being corrected. */
 export function ContentChips({ meal, onChange }: MealProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormats();
+  const { language } = useVoice();
   const [showsAllGroups, setShowsAllGroups] = useState(false);
   const dishes = useDishesNamed(meal.mealName);
   const uncorrected = uncorrectedContents(meal, dishes);

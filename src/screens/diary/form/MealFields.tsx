@@ -9,8 +9,7 @@ import { PORTIONS } from '../../../domain/diary/entries';
 import { isBlank, isSameDish, renamed } from '../../../domain/diary/mealDraft';
 import { useCompletions } from '../../../hooks/diary/earlierMeals';
 import { ContentChips } from './ContentChips';
-import type { MealProps } from './mealProps';
-import { LinkedScan, LinkScanChip } from './ScanLink';
+import { type MealProps, LinkedScan, LinkScanChip } from './ScanLink';
 
 function Completions({ meal, onChange }: MealProps): ReactElement[] {
   return useCompletions(meal.mealName)

@@ -15,8 +15,8 @@ import {
   type Day,
 } from '../../../domain/diary/days';
 import type { Moment } from '../../../domain/diary/entries';
-import { useToday } from '../../../hooks/diary/useToday';
-import { useDayName } from '../useDayName';
+import { useDayName } from '../../../hooks/diary/useDayName';
+import { useCurrentDay } from '../../../hooks/useClock';
 
 interface MomentFieldsProps {
   moment: Moment;
@@ -29,7 +29,7 @@ interface MomentFieldsProps {
 export function MomentFields({ moment, opening, problem, onChange }: MomentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName();
-  const today = useToday();
+  const today = useCurrentDay();
   const day = dayOf(moment);
   const minute = minuteOfDay(moment);
   const move = (toDay: Day, toMinute: number): void => onChange(movedTo(opening, toDay, toMinute));

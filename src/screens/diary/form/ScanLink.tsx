@@ -8,16 +8,20 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
-import { linkedTo, unlinked } from '../../../domain/diary/mealDraft';
-import { scanName } from '../../../hooks/diary/scanName';
+import { linkedTo, unlinked, type MealDraft } from '../../../domain/diary/mealDraft';
 import { MOST_LINKABLE_SCANS, useLinkableScans } from '../../../hooks/diary/useLinkableScans';
-import { useScan } from '../../../hooks/products/scans';
-import { useFormats } from '../../../i18n/useFormats';
-import type { MealProps } from './mealProps';
+import { useScan } from '../../../hooks/scan/storedScans';
+import { useVoice } from '../../../hooks/useVoice';
+import { mealNameOfScan } from '../../../wording/scan/wordScans';
+
+export interface MealProps {
+  meal: MealDraft;
+  onChange: (meal: MealDraft) => void;
+}
 
 function ScanSheet({ meal, onChange, onClose }: MealProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const query = useLinkableScans(meal.mealName);
   return (
     <Sheet title={t('diary.meal.link')} onClose={onClose}>
@@ -28,9 +32,9 @@ function ScanSheet({ meal, onChange, onClose }: MealProps & { onClose: () => voi
               {scans.map((scan) => (
                 <ListRow
                   key={scan.id}
-                  title={scanName(scan)}
-                  detail={formats.date(scan.createdAt)}
-                  onPress={() => onChange(linkedTo(meal, scan, scanName(scan)))}
+                  title={mealNameOfScan(scan)}
+                  detail={voice.date(scan.createdAt)}
+                  onPress={() => onChange(linkedTo(meal, scan, mealNameOfScan(scan)))}
                 />
               ))}
             </View>
@@ -59,7 +63,7 @@ export function LinkScanChip(props: MealProps): ReactElement {
 export function LinkedScan({ scanId, meal, onChange }: MealProps & { scanId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: scan } = useScan(scanId);
-  const name = scan ? scanName(scan) : null;
+  const name = scan ? mealNameOfScan(scan) : null;
   return (
     <View className="flex-row items-center gap-3 rounded-field border border-divider bg-card py-1 pl-4">
       <Icon name="qr-code-scanner" />

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import type { Day } from '../../../domain/diary/days';
+import { useDayName } from '../../../hooks/diary/useDayName';
 import { showDiaryDay } from '../../../stores/diaryDay';
-import { useDayName } from '../useDayName';
 
 export function DayStepper({ day, lastDay }: { day: Day; lastDay: Day }): ReactElement {
   const { t } = useTranslation();

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { removeEntry } from '../../../actions/diary/changeDiary';
 import { AppText } from '../../../components/AppText';
+import { DeletableCard } from '../../../components/DeletableCard';
 import { IconDisc } from '../../../components/IconDisc';
-import { SwipeRow } from '../../../components/SwipeRow';
 import { Tag } from '../../../components/Tag';
 import { clockText, isOnDeviceClock, minuteOfDay, offsetText } from '../../../domain/diary/days';
-import type { DiaryEntry } from '../../../domain/diary/entries';
-import { removeEntry } from '../../../hooks/diary/changeDiary';
+import { type DiaryEntry, symptomTotal } from '../../../domain/diary/entries';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { ENTRY_LOOKS } from '../entryLooks';
-import { describeEntry } from './describeEntry';
+import { describeEntry } from '../../../wording/diary/describeEntry';
+import { ENTRY_LOOKS, FINE_ICON } from '../entryLooks';
 
 export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { icon, title, details, tags, figure } = describeEntry(t, entry);
-  const { tone } = ENTRY_LOOKS[entry.type];
+  const { title, details, tags, figure } = describeEntry(t, entry);
+  const { icon, tone } = ENTRY_LOOKS[entry.type];
+  const isFine = entry.type === 'symptom' && symptomTotal(entry) === 0;
   const time = clockText(minuteOfDay(entry));
   const offset = isOnDeviceClock(entry) ? null : offsetText(entry);
   const spoken = [
@@ -30,13 +31,13 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   ];
 
   return (
-    <SwipeRow
+    <DeletableCard
       label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
       onDelete={() => removeEntry(entry.id)}
     >
       <View className="self-start">
-        <IconDisc name={icon} tone={tone} />
+        <IconDisc name={isFine ? FINE_ICON : icon} tone={tone} />
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
@@ -69,6 +70,6 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
           </AppText>
         ) : null}
       </View>
-    </SwipeRow>
+    </DeletableCard>
   );
 }

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { logFeelingFine } from '../../../actions/diary/changeDiary';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Segments } from '../../../components/Segments';
 import { clockText, minuteOfDay } from '../../../domain/diary/days';
 import type { FollowUpTime } from '../../../domain/diary/followUp';
-import { logFeelingFine } from '../../../hooks/diary/changeDiary';
 import { useFollowUp } from '../../../hooks/diary/useFollowUp';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormats } from '../../../i18n/useFormats';
+import { useVoice } from '../../../hooks/useVoice';
 
 /** Asks how it went after last night's meal, while no symptom entry has followed it. */
 export function FollowUpCard(): ReactElement | null {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const navigation = useAppNavigation();
   const followUp = useFollowUp();
   const [picked, setPicked] = useState<FollowUpTime['name'] | null>(null);
@@ -35,7 +35,7 @@ export function FollowUpCard(): ReactElement | null {
           <AppText variant="strong">{t('diary.followUp.title')}</AppText>
           <AppText tone="muted">
             {t('diary.followUp.meal', {
-              names: formats.list(meals.map(({ mealName }) => mealName)),
+              names: voice.list(meals.map(({ mealName }) => mealName)),
               time: clockText(minuteOfDay(meals[0]!)),
             })}
           </AppText>

@@ -6,7 +6,7 @@ import { Tappable } from '../../../components/Tappable';
 import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
 import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
 import type { Week } from '../../../hooks/diary/useWeek';
-import { useFormats } from '../../../i18n/useFormats';
+import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
 import { colors, TOUCH_TARGET } from '../../../theme/tokens';
 import { ENTRY_LOOKS } from '../entryLooks';
@@ -31,24 +31,23 @@ const WeekDay = memo(function WeekDay({
   isAhead,
 }: WeekDayProps): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const voice = useVoice();
   const date = dateOfDay(day);
-  const sentence = (['withoutEntries', 'withEntry'] as const)[entries.length] ?? 'withEntries';
 
   return (
     <Tappable
       role="radio"
       aria-checked={isShown}
-      label={t(`diary.days.${sentence}`, {
-        date: formats.date(date, 'EEEE d MMMM'),
-        entries: entries.length,
+      label={t('diary.days.entries', {
+        date: voice.date(date, 'EEEE d MMMM'),
+        count: entries.length,
       })}
       disabled={isAhead}
       onPress={() => showDiaryDay(day)}
       className="flex-1 items-center gap-1 pt-1"
     >
       <AppText variant="label" tone={isToday ? 'action' : 'hint'} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-        {formats.date(date, 'EEEEEE')}
+        {voice.date(date, 'EEEEEE')}
       </AppText>
       <View
         className={`h-9 w-9 items-center justify-center rounded-full border ${isShown ? 'bg-ink' : 'bg-transparent'} ${isToday ? 'border-ink' : 'border-transparent'}`}

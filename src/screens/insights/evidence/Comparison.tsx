@@ -6,13 +6,13 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { HIGHEST_POSSIBLE } from '../../../domain/insights/dailySeries';
 import { POSSIBLE_LINK_LIFT, type Pattern } from '../../../domain/patterns/findings';
-import { usePatternWording } from '../../../hooks/insights/patternWording';
-import { useFormats } from '../../../i18n/useFormats';
+import { useVoice } from '../../../hooks/useVoice';
+import { patternWording } from '../../../wording/insights/patternWording';
 import { Fact } from '../Fact';
 
 /** On the whole scale, so that a small difference looks small. */
 function Bar({ label, score, marked }: { label: string; score: number; marked?: boolean }): ReactElement {
-  const { number } = useFormats();
+  const { number } = useVoice();
   return (
     <View accessible className="gap-1">
       <View className="flex-row gap-2">
@@ -41,7 +41,7 @@ export function Comparison({
   allMealsLift: number | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const wording = usePatternWording();
+  const wording = patternWording(useVoice());
   const { otherMeals, usualDelayHours } = pattern.evidence;
   const looksSlight =
     otherMeals.meanAfter !== null && pattern.meanAfter < otherMeals.meanAfter * POSSIBLE_LINK_LIFT;

@@ -10,8 +10,9 @@ import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import type { DiaryFindings, Pattern, PatternSubject } from '../../../domain/patterns/findings';
-import { usePatternWording } from '../../../hooks/insights/patternWording';
 import { useInsights, type DiarySource } from '../../../hooks/insights/useInsights';
+import { useVoice } from '../../../hooks/useVoice';
+import { patternWording } from '../../../wording/insights/patternWording';
 import { ExampleNotice } from '../ExampleNotice';
 import { Comparison } from './Comparison';
 import { FollowedMealRow } from './FollowedMealRow';
@@ -61,7 +62,7 @@ type EvidenceScreenProps = StaticScreenProps<{ source: DiarySource; subject: Pat
 export function EvidenceScreen({ route }: EvidenceScreenProps): ReactElement {
   const { t } = useTranslation();
   const { source, subject } = route.params;
-  const wording = usePatternWording();
+  const wording = patternWording(useVoice());
   const query = useInsights(source);
 
   return (

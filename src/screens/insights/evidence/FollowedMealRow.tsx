@@ -6,10 +6,10 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { clockText, dayOf, minuteOfDay } from '../../../domain/diary/days';
 import type { MealOutcome } from '../../../domain/patterns/findings';
+import { useDayName } from '../../../hooks/diary/useDayName';
 import type { DiarySource } from '../../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { showDiaryDay } from '../../../stores/diaryDay';
-import { useDayName } from '../../diary/useDayName';
 
 const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 

@@ -4,17 +4,17 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
-import { foodsBehind } from '../../../domain/insights/patternFoods';
+import { foodsBehind } from '../../../domain/insights/patternTiers';
 import type { Pattern } from '../../../domain/patterns/findings';
+import { useVoice } from '../../../hooks/useVoice';
 import { capitalised } from '../../../i18n/formats';
-import { useFormats } from '../../../i18n/useFormats';
 
 const MOST_FOODS = 6;
 const MOST_DISHES = 3;
 
 export function FoodsBehind({ pattern }: { pattern: Pattern }): ReactElement | null {
   const { t } = useTranslation();
-  const { language, list } = useFormats();
+  const { language, list } = useVoice();
   const foods = foodsBehind(pattern).slice(0, MOST_FOODS);
   const isGroup = pattern.kind === 'group';
   const dishes = pattern.evidence.dishes.slice(0, MOST_DISHES).map(({ name }) => `“${name}”`);

@@ -7,11 +7,12 @@ import { Notice } from '../../../components/Notice';
 import { Tag } from '../../../components/Tag';
 import { tierOf } from '../../../domain/insights/patternTiers';
 import type { Pattern } from '../../../domain/patterns/findings';
-import { usePatternWording } from '../../../hooks/insights/patternWording';
+import { useVoice } from '../../../hooks/useVoice';
+import { patternWording } from '../../../wording/insights/patternWording';
 
 export function Judgement({ pattern, all }: { pattern: Pattern; all: readonly Pattern[] }): ReactElement {
   const { t } = useTranslation();
-  const wording = usePatternWording();
+  const wording = patternWording(useVoice());
   const inseparable = wording.inseparable(pattern);
 
   return (

@@ -1,0 +1,51 @@
+import { write } from '../../db/connection';
+import type { Database } from '../../db/database';
+import { selectScansOfBarcode, upsertScans } from '../../db/scans';
+import { deleteTaughtProduct, selectTaughtProduct, upsertTaughtProducts } from '../../db/taughtProducts';
+import type { Scan, TaughtProduct } from '../../domain/scan/scan';
+import { isDueForRecheck, withList } from '../../domain/scan/scanLists';
+import { scansFollowing } from '../../domain/scan/teaching';
+import { i18n } from '../../i18n/i18n';
+import { offerUndo } from '../feedback';
+import { showWritten } from './scanCache';
+
+export const needsRecheck = (product: TaughtProduct): boolean => isDueForRecheck(product, Date.now());
+
+/** Within a write: stores the product, gives its list to that barcode's scans, and returns those that changed. */
+export async function storeTaughtProduct(
+  db: Database,
+  product: TaughtProduct,
+  replaced?: Scan,
+): Promise<Scan[]> {
+  const changed = scansFollowing(product, await selectScansOfBarcode(db, product.barcode), replaced);
+  await upsertTaughtProducts(db, [product]);
+  await upsertScans(db, changed);
+  return changed;
+}
+
+/** The user says that the pack still has this list. That also completes a scan that was asking. */
+export async function confirmProduct(product: TaughtProduct, scan: Scan): Promise<void> {
+  const taught = { ...product, confirmedAt: Date.now() };
+  const scans = scan.status === 'ready' ? [] : [withList(scan, taught)];
+  await write(async (db) => {
+    await upsertTaughtProducts(db, [taught]);
+    await upsertScans(db, scans);
+  });
+  showWritten({ scans, taught }, product.barcode);
+}
+
+async function rememberAgain(product: TaughtProduct): Promise<void> {
+  const written = await write(async (db) =>
+    (await selectTaughtProduct(db, product.barcode))
+      ? { scans: [] }
+      : { scans: await storeTaughtProduct(db, product), taught: product },
+  );
+  showWritten(written, product.barcode);
+}
+
+/** Its scans stay in History. The next one goes to the lookup again. */
+export async function forgetProduct(product: TaughtProduct): Promise<void> {
+  await write((db) => deleteTaughtProduct(db, product.barcode));
+  showWritten({ scans: [], taught: null }, product.barcode);
+  offerUndo(i18n.t('scan.lookup.origin.forgotten'), () => rememberAgain(product));
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { aiResultSchema } from '../api/schemas';
+import { idSchema } from '../id';
+import { instantSchema } from '../instant';
+import { MAX_LABEL_LENGTH } from '../labels/labelReading';
+import { MAX_PRODUCT_NAME_LENGTH } from './scanLists';
+
+/** A barcode padded to 14 digits, so that every spelling of one product agrees. */
+const barcodeKeySchema = z.string().regex(/^\d{14}$/);
+
+const ingredientListSchema = z.object({
+  productName: z.string().max(MAX_PRODUCT_NAME_LENGTH).nullable(),
+  ingredientsText: z.string().max(MAX_LABEL_LENGTH),
+  textWasCut: z.boolean(),
+});
+
+/** Holds no score or verdict: those follow from the text and today's tolerances, so they are never stale. */
+export const scanSchema = ingredientListSchema
+  .extend({
+    id: idSchema,
+    createdAt: instantSchema,
+    /** Where its list came from: `barcode` is the lookup. A taught list keeps the way it was entered. */
+    source: z.enum(['barcode', 'ocr', 'manual']),
+    status: z.enum(['ready', 'pending', 'notFound']),
+    barcode: barcodeKeySchema.nullable(),
+    aiResult: aiResultSchema.nullable(),
+  })
+  .refine(({ status, barcode }) => status === 'ready' || barcode !== null, { path: ['barcode'] });
+
+export type Scan = z.infer<typeof scanSchema>;
+
+/** The list that the user entered for a barcode. It outlives the scans of that product. */
+export const taughtProductSchema = ingredientListSchema.extend({
+  barcode: barcodeKeySchema,
+  source: z.enum(['ocr', 'manual']),
+  confirmedAt: instantSchema,
+});
+
+export type TaughtProduct = z.infer<typeof taughtProductSchema>;

@@ -1,0 +1,60 @@
+import { DAY } from '../diary/days';
+import { cutLabel } from '../labels/cutLabel';
+import type { LookupAnswer } from './productLookup';
+import type { Scan, TaughtProduct } from './scan';
+
+// Apart from the schemas, so that storing a scan doesn't wait for zod to load.
+export const MAX_PRODUCT_NAME_LENGTH = 200;
+
+const RECHECK_AFTER_DAYS = 180;
+
+export type IngredientList = Pick<Scan, 'productName' | 'ingredientsText' | 'textWasCut' | 'source'>;
+
+/** A name as it is stored: null when there is none. */
+export const productNameOf = (given: string): string | null =>
+  given.trim().slice(0, MAX_PRODUCT_NAME_LENGTH) || null;
+
+/** A scan that has no list yet. */
+export function openScan(id: string, createdAt: number, barcode: string | null): Scan {
+  return {
+    id,
+    createdAt,
+    barcode,
+    source: 'barcode',
+    status: 'notFound',
+    productName: null,
+    ingredientsText: '',
+    textWasCut: false,
+    aiResult: null,
+  };
+}
+
+/** An AI result is about one text, so it goes when the text changes. */
+export function withList(
+  scan: Scan,
+  { productName, ingredientsText, textWasCut, source }: IngredientList,
+): Scan {
+  const aiResult = scan.ingredientsText === ingredientsText ? scan.aiResult : null;
+  return { ...scan, status: 'ready', productName, ingredientsText, textWasCut, source, aiResult };
+}
+
+/** A name without ingredients is kept, and the scan still asks for its list. */
+export function withAnswer(scan: Scan, answer: LookupAnswer): Scan {
+  if (answer === 'unreachable') return { ...scan, status: 'pending' };
+  if (answer === 'notFound') return { ...scan, status: 'notFound' };
+
+  const productName = productNameOf(answer.productName ?? '') ?? scan.productName;
+  const { text, wasCut } = cutLabel(answer.ingredientsText?.trim() ?? '');
+  if (text === '') return { ...scan, status: 'notFound', productName };
+  return withList(scan, { productName, ingredientsText: text, textWasCut: wasCut, source: 'barcode' });
+}
+
+export const hasSameText = (one: IngredientList, other: IngredientList): boolean =>
+  one.ingredientsText === other.ingredientsText && one.textWasCut === other.textWasCut;
+
+export const hasSameList = (one: IngredientList, other: IngredientList): boolean =>
+  hasSameText(one, other) && one.productName === other.productName;
+
+/** Recipes change, so an old list is worth comparing with the pack. */
+export const isDueForRecheck = (product: TaughtProduct, now: number): boolean =>
+  now - product.confirmedAt >= RECHECK_AFTER_DAYS * DAY;

@@ -1,0 +1,7 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type Account, readAccount } from '../../actions/premium/account';
+import { ACCOUNT_KEY } from '../../actions/premium/callBackend';
+
+export function useAccount(): UseQueryResult<Account | null> {
+  return useQuery({ queryKey: ACCOUNT_KEY, queryFn: readAccount });
+}

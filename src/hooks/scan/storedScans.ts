@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult, useIsFetching } from '@tanstack/react-query';
+import { lookupKey } from '../../actions/scan/lookups';
+import { scanKey, taughtKey } from '../../actions/scan/scanCache';
+import { read } from '../../db/connection';
+import { selectScan } from '../../db/scans';
+import { selectTaughtProduct } from '../../db/taughtProducts';
+import type { Scan, TaughtProduct } from '../../domain/scan/scan';
+
+/** Null once the scan is deleted. */
+export function useScan(id: string): UseQueryResult<Scan | null> {
+  return useQuery({ queryKey: scanKey(id), queryFn: () => read((db) => selectScan(db, id)) });
+}
+
+/** Null when the user has entered no list for this barcode. */
+export function useTaughtProduct(barcode: string | null): UseQueryResult<TaughtProduct | null> {
+  return useQuery({
+    queryKey: taughtKey(barcode),
+    queryFn: () => (barcode === null ? null : read((db) => selectTaughtProduct(db, barcode))),
+  });
+}
+
+export function useIsLookingUp(barcode: string | null): boolean {
+  return useIsFetching({ queryKey: lookupKey(barcode) }) > 0;
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import type { LabelReading } from '../../domain/labels/labelReading';
+import { readLabel } from '../../domain/labels/readLabel';
+import type { Scan } from '../../domain/scan/scan';
+import { assess } from '../../domain/scoring/assess';
+import type { Assessment } from '../../domain/scoring/assessment';
+import { useTolerances } from '../../stores/tolerances';
+
+/** Scores a scan's text under today's lexicon and tolerances, and again when one changes. */
+export function useAssessment({
+  ingredientsText,
+  textWasCut,
+}: Pick<Scan, 'ingredientsText' | 'textWasCut'>): {
+  reading: LabelReading;
+  assessment: Assessment;
+} {
+  const levels = useTolerances((state) => state.levels);
+  const reading = useMemo(() => readLabel(ingredientsText, textWasCut), [ingredientsText, textWasCut]);
+  return useMemo(() => ({ reading, assessment: assess(reading, levels) }), [reading, levels]);
+}

@@ -1,3 +1,0 @@
-import { EntryScreen } from './EntryScreen';
-
-export const diaryRoutes = { Entry: EntryScreen };

@@ -1,3 +1,0 @@
-import { ScanHistoryScreen } from './ScanHistoryScreen';
-
-export const productRoutes = { ScanHistory: ScanHistoryScreen };

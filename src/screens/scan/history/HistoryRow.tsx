@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cacheScan } from '../../../actions/scan/scanCache';
+import { removeFromHistory } from '../../../actions/scan/scans';
+import { AppText } from '../../../components/AppText';
+import { DeletableCard } from '../../../components/DeletableCard';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { VerdictBadge } from '../../../components/VerdictBadge';
+import type { Day } from '../../../domain/diary/days';
+import type { Scan } from '../../../domain/scan/scan';
+import { useAssessment } from '../../../hooks/scan/useAssessment';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useVoice } from '../../../hooks/useVoice';
+import { scanTitle, wordScanTime } from '../../../wording/scan/wordScans';
+
+const STATUS_ICONS = { pending: 'schedule', notFound: 'playlist-add' } as const;
+
+interface HistoryRowProps {
+  scan: Scan;
+  today: Day;
+  /** Adds a delete button, for anyone who can't swipe. */
+  deleting: boolean;
+}
+
+/** Scores its own scan, so only the rows in view are scored, and never with yesterday's tolerances. */
+export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: HistoryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { verdict, uncertain } = useAssessment(scan).assessment;
+  const when = wordScanTime(scan.createdAt, today, useVoice());
+  const title = scanTitle(scan);
+  const { status } = scan;
+  const state = t(status === 'ready' ? `common.verdicts.${verdict}` : `scan.history.${status}`);
+  const doubt = status === 'ready' && uncertain && verdict !== 'unknown' ? t('scan.history.uncertain') : null;
+
+  const open = (): void => {
+    cacheScan(scan);
+    navigation.navigate('ScanResult', { scanId: scan.id });
+  };
+
+  return (
+    <View className="flex-row items-center gap-2 pb-2">
+      <View className="flex-1">
+        <DeletableCard
+          label={[title, state, doubt, when].filter(Boolean).join(', ')}
+          onPress={open}
+          onDelete={() => removeFromHistory(scan)}
+        >
+          <View className="flex-1 gap-2">
+            <AppText variant="strong" numberOfLines={2}>
+              {title}
+            </AppText>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+              {status === 'ready' ? (
+                <VerdictBadge verdict={verdict} uncertain={uncertain} />
+              ) : (
+                <View className="max-w-full flex-row items-center gap-1 py-0.5">
+                  <Icon name={STATUS_ICONS[status]} size={16} />
+                  <AppText variant="label" tone="muted" className="shrink">
+                    {state}
+                  </AppText>
+                </View>
+              )}
+              <AppText variant="caption" tone="hint" tabular>
+                {doubt ? `${doubt} · ${when}` : when}
+              </AppText>
+            </View>
+          </View>
+        </DeletableCard>
+      </View>
+      {deleting && (
+        <IconButton
+          icon="delete-outline"
+          label={t('scan.history.delete', { name: title })}
+          onPress={() => removeFromHistory(scan)}
+          className="bg-field"
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,42 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as reader from '../../../domain/labels/readLabel';
+import { saveTolerance } from '../../../stores/tolerances';
+import { aScan } from '../../../testing/builders';
+import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+
+const row = (name: RegExp) => screen.findByRole('button', { name });
+const deleteByScreenReader = async (name: RegExp) =>
+  fireEvent(await row(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+
+test('only the rows in view are scored, and they follow a change of tolerance', async () => {
+  const scans = Array.from({ length: 300 }, (_, age) =>
+    aScan({ createdAt: 1000 - age, productName: `Soup ${age}`, ingredientsText: `garlic, water ${age}%` }),
+  );
+  await renderApp({ data: { scans } });
+  const readLabel = jest.spyOn(reader, 'readLabel');
+  openScreen('ScanHistory');
+  await row(/^Soup 0, Probably not suitable/);
+  expect(readLabel.mock.calls.length).toBeGreaterThan(0);
+  expect(readLabel.mock.calls.length).toBeLessThan(40);
+
+  await act(() => saveTolerance('fructans', { group: 'fructans', level: 'tolerates', updatedAt: 1 }));
+  expect(await row(/^Soup 0, Suitable/)).toBeTruthy();
+});
+
+test("a screen reader's action deletes the last scan, and undo brings it back", async () => {
+  await renderApp({ data: { scans: [aScan({ productName: 'Rice cakes' })] } });
+  openScreen('ScanHistory');
+  await deleteByScreenReader(/^Rice cakes, Suitable, Today/);
+  expect(await screen.findByText('No scans yet')).toBeTruthy();
+  await tap('Undo');
+  expect(await row(/^Rice cakes/)).toBeTruthy();
+});
+
+test('a scan that cannot be deleted stays, with a message', async () => {
+  await renderApp({ data: { scans: [aScan({ productName: 'Rice cakes' })] } });
+  openScreen('ScanHistory');
+  await setDiskFull(true);
+  await deleteByScreenReader(/^Rice cakes/);
+  await waitFor(() => expect(screen.getByText(/couldn't be saved/)).toBeTruthy());
+  expect(await row(/^Rice cakes/)).toBeTruthy();
+});

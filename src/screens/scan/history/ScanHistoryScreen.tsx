@@ -1,0 +1,118 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { ListCell } from '../../../components/ListCell';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import type { Scan } from '../../../domain/scan/scan';
+import { MAX_SEARCH_LENGTH } from '../../../domain/scan/search';
+import { useHistory } from '../../../hooks/scan/useHistory';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCurrentDay } from '../../../hooks/useClock';
+import { HistoryRow } from './HistoryRow';
+
+/** Lets the last row scroll clear of the undo message. */
+const LIST_END = { paddingBottom: 148 };
+/** Otherwise a new or restored first row is put just above the top, out of sight. */
+const NO_ANCHORING = { disabled: true };
+/** Fills the screen in two passes of layout instead of five. */
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
+/** About one row beyond each edge. */
+const DRAW_DISTANCE = 100;
+
+export function ScanHistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useCurrentDay();
+  const list = useRef<FlashListRef<Scan>>(null);
+  const [search, setSearch] = useState('');
+  const [deleting, setDeleting] = useState(false);
+  const history = useHistory(search);
+  const hasNoScans = search === '' && history.data?.length === 0 && !history.isPlaceholderData;
+
+  const searchFor = (typed: string): void => {
+    setSearch(typed);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  if (hasNoScans) {
+    return (
+      <Screen title={t('scan.history.title')}>
+        <EmptyState icon="history" title={t('scan.history.empty')} text={t('scan.history.emptyText')}>
+          <Button
+            label={t('scan.history.scan')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const toggle = (
+    <Button
+      variant="plain"
+      label={t(deleting ? 'common.done' : 'scan.history.edit')}
+      onPress={() => setDeleting(!deleting)}
+    />
+  );
+
+  return (
+    <Screen title={t('scan.history.title')} actions={toggle} scroll={false}>
+      <View>
+        <TextField
+          hideLabel
+          label={t('scan.history.search')}
+          placeholder={t('scan.history.searchShort')}
+          value={search}
+          onChangeText={searchFor}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          className={search === '' ? 'pr-4' : 'pr-12'}
+        />
+        {search !== '' && (
+          <IconButton
+            icon="close"
+            label={t('scan.history.clearSearch')}
+            onPress={() => searchFor('')}
+            className="absolute inset-y-0 right-0"
+          />
+        )}
+      </View>
+      <Loaded query={history}>
+        {(scans) => (
+          <FlashList
+            ref={list}
+            testID="history"
+            data={scans}
+            CellRendererComponent={ListCell}
+            keyExtractor={(scan) => scan.id}
+            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
+            onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={2}
+            ListEmptyComponent={
+              <View role="status">
+                <EmptyState
+                  icon="search-off"
+                  title={t('scan.history.noMatch')}
+                  text={t('scan.history.noMatchText')}
+                />
+              </View>
+            }
+            maintainVisibleContentPosition={NO_ANCHORING}
+            overrideProps={FIRST_DRAW}
+            drawDistance={DRAW_DISTANCE}
+            contentContainerStyle={LIST_END}
+            keyboardShouldPersistTaps="handled"
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { scanBarcode } from '../../../actions/scan/scanBarcode';
+import { removeScan, saveAiResult, saveEnteredList } from '../../../actions/scan/scans';
+import { read } from '../../../db/connection';
+import { selectAllScans, selectScan } from '../../../db/scans';
+import { selectAllTaughtProducts } from '../../../db/taughtProducts';
+import type { AiResult } from '../../../domain/api/schemas';
+import type { Scan, TaughtProduct } from '../../../domain/scan/scan';
+import { bundledLookup } from '../../../services/products/bundledProducts';
+import { useOverlays } from '../../../stores/overlays';
+import { aScan } from '../../../testing/builders';
+import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+
+const KEY = '09529999999993';
+const SHOP_KEY = '02112345002507';
+const DAY = 86_400_000;
+const LIST = {
+  productName: 'Crackers',
+  ingredientsText: 'rice, salt',
+  textWasCut: false,
+  source: 'ocr',
+} as const;
+const AI_RESULT: AiResult = { createdAt: 1, verdict: 'suitable', summary: 'Plain.', perIngredient: [] };
+
+const taught = (fields: Partial<TaughtProduct> = {}) => ({
+  ...LIST,
+  barcode: KEY,
+  confirmedAt: 1000,
+  ...fields,
+});
+const aTaughtScan = (fields: Partial<Scan> = {}) => aScan({ ...LIST, barcode: KEY, ...fields });
+const storedScans = () => read(selectAllScans);
+const storedProducts = () => read(selectAllTaughtProducts);
+const enter = (scan: Scan, text: string, productName = 'Crackers') =>
+  act(() => saveEnteredList({ text, wasCut: false, productName, source: 'manual', scan }));
+
+const find = jest.spyOn(bundledLookup, 'find');
+beforeEach(() => find.mockReset().mockResolvedValue({ productName: 'Listed', ingredientsText: 'garlic' }));
+
+test('a taught list comes before the lookup, until the product is forgotten', async () => {
+  await renderApp({ data: { taughtProducts: [taught({ confirmedAt: Date.now() })] } });
+  openScreen('ScanResult', { scanId: await act(() => scanBarcode({ key: KEY, kind: 'product' })) });
+  expect(find).not.toHaveBeenCalled();
+  await tap(/^From your photo, checked/);
+  await tap(/^Forget this product/);
+  expect(await storedProducts()).toEqual([]);
+
+  await act(() => scanBarcode({ key: KEY, kind: 'product' }));
+  expect(await storedScans()).toMatchObject([LIST, { productName: 'Listed', source: 'barcode' }]);
+});
+
+test('forgetting can be undone, and deleting a scan forgets nothing', async () => {
+  const scan = aTaughtScan();
+  await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
+  openScreen('ScanResult', { scanId: scan.id });
+  await tap(/^From your photo/);
+  await tap(/^Forget this product/);
+  await tap('Undo');
+  await tap('Delete scan');
+  expect(await storedScans()).toEqual([]);
+  expect(await storedProducts()).toEqual([taught()]);
+});
+
+test("a correction reaches the barcode's other scans, a deleted one too, and drops their AI results", async () => {
+  const scans = [1, 2, 3].map((createdAt) => aTaughtScan({ createdAt, aiResult: AI_RESULT }));
+  const unrelated = aTaughtScan({ createdAt: 4, barcode: null, aiResult: AI_RESULT });
+  await renderApp({ data: { scans: [...scans, unrelated], taughtProducts: [taught()] } });
+  await act(() => removeScan(scans[2]!));
+  const undo = useOverlays.getState().message!.action!.run;
+  await enter(scans[0]!, 'rice, onion');
+  await act(async () => undo());
+
+  const corrected = { ingredientsText: 'rice, onion', aiResult: null };
+  expect(await storedScans()).toMatchObject([corrected, corrected, corrected, unrelated]);
+  expect((await storedProducts())[0]!.confirmedAt).toBeGreaterThan(1000);
+});
+
+test('a new name keeps the AI result, and is not a check of the pack', async () => {
+  const scan = aTaughtScan();
+  await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
+  expect(await act(() => saveAiResult(scan.id, scan.ingredientsText, AI_RESULT))).toBe(true);
+  await enter(scan, scan.ingredientsText, 'Rice crackers');
+  expect(await storedScans()).toMatchObject([{ productName: 'Rice crackers', aiResult: AI_RESULT }]);
+  expect(await storedProducts()).toEqual([taught({ productName: 'Rice crackers' })]);
+});
+
+test('an AI result is not stored on a changed or deleted scan', async () => {
+  const scan = aScan();
+  await renderApp({ data: { scans: [scan] } });
+  expect(await act(() => saveAiResult(scan.id, 'another text', AI_RESULT))).toBe(false);
+  expect(await act(() => saveAiResult('deleted', scan.ingredientsText, AI_RESULT))).toBe(false);
+  expect(await storedScans()).toEqual([scan]);
+});
+
+test("saving the lookup's list unchanged teaches nothing", async () => {
+  const scan = aTaughtScan({ source: 'barcode' });
+  await renderApp({ data: { scans: [scan] } });
+  await enter(scan, scan.ingredientsText);
+  expect(await storedProducts()).toEqual([]);
+  expect(await storedScans()).toEqual([scan]);
+});
+
+test("another product under a shop's code leaves the earlier one's scans alone", async () => {
+  const earlier = aTaughtScan({ barcode: SHOP_KEY, createdAt: 1 });
+  await renderApp({ data: { scans: [earlier], taughtProducts: [taught({ barcode: SHOP_KEY })] } });
+  const scanId = await act(() => scanBarcode({ key: SHOP_KEY, kind: 'inShop' }));
+  openScreen('ScanResult', { scanId });
+  await tap("No, it's something else");
+  expect(await screen.findByRole('button', { name: 'Type the list' })).toBeTruthy();
+  await enter((await read((db) => selectScan(db, scanId)))!, 'potato, onion', '');
+
+  const salad = { productName: null, ingredientsText: 'potato, onion' };
+  expect(await storedScans()).toMatchObject([earlier, salad]);
+  expect(await storedProducts()).toMatchObject([salad]);
+});
+
+test.each([
+  [179, false],
+  [180, true],
+])('after %i days, a look at the pack is suggested: %s', async (days, suggested) => {
+  const scan = aTaughtScan();
+  await renderApp({
+    data: { scans: [scan], taughtProducts: [taught({ confirmedAt: Date.now() - days * DAY })] },
+  });
+  openScreen('ScanResult', { scanId: scan.id });
+  await screen.findByText(/^From your photo/);
+  expect(screen.queryByText('Worth a look at the pack') !== null).toBe(suggested);
+});
+
+test('"Still the same" renews the date, and a failed save is shown', async () => {
+  const scan = aTaughtScan();
+  await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
+  openScreen('ScanResult', { scanId: scan.id });
+  await setDiskFull(true);
+  await tap('Still the same');
+  expect(await screen.findByText(/couldn't be saved/)).toBeTruthy();
+
+  await setDiskFull(false);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  await tap('Still the same');
+  expect((await storedProducts())[0]!.confirmedAt).toBeGreaterThan(Date.now() - DAY);
+  await waitFor(() => expect(screen.queryByText('Worth a look at the pack')).toBeNull());
+});

@@ -1,0 +1,78 @@
+import { screen, within } from '@testing-library/react-native';
+import type { UserData } from '../../../db/allData';
+import { read } from '../../../db/connection';
+import { selectAllScans } from '../../../db/scans';
+import { selectTolerances } from '../../../db/tolerances';
+import type { Scan } from '../../../domain/scan/scan';
+import { aScan } from '../../../testing/builders';
+import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+
+const AVOIDS_LACTOSE = [{ group: 'lactose', level: 'avoid', updatedAt: 1000 }] as const;
+
+async function openResult(fields: Partial<Scan>, tolerances: UserData['tolerances'] = []) {
+  const scan = aScan(fields);
+  await renderApp({ data: { scans: [scan], tolerances } });
+  openScreen('ScanResult', { scanId: scan.id });
+  await screen.findByTestId('verdict');
+  return scan;
+}
+
+const verdictCard = () => within(screen.getByTestId('verdict', { includeHiddenElements: true }));
+const verdictShown = (name: string) => verdictCard().findByText(name, { includeHiddenElements: true });
+
+test('each level shows the verdict it would give, and a choice is saved and can be undone', async () => {
+  await openResult({ ingredientsText: 'milk, sugar' }, [...AVOIDS_LACTOSE]);
+  await tap('Adjust tolerance');
+  await tap(/^I tolerate it.*becomes: Suitable$/, 'radio');
+  await verdictShown('Suitable');
+  expect(await read(selectTolerances)).toMatchObject([{ group: 'lactose', level: 'tolerates' }]);
+
+  await tap('Undo');
+  expect(await screen.findByRole('radio', { name: /^I avoid it/, checked: true })).toBeTruthy();
+  expect(await read(selectTolerances)).toEqual(AVOIDS_LACTOSE);
+});
+
+test('a tolerance that cannot be stored is taken back, with a message', async () => {
+  await openResult({ ingredientsText: 'milk, sugar' }, [...AVOIDS_LACTOSE]);
+  await setDiskFull(true);
+  await tap('Adjust tolerance');
+  await tap(/^I tolerate it/, 'radio');
+  expect(await screen.findByText(/couldn't be saved/)).toBeTruthy();
+  expect(screen.getByRole('radio', { name: /^I avoid it/, checked: true })).toBeTruthy();
+});
+
+test('a trigger shows its group, tolerance, place and contribution, and a tap gives the reason', async () => {
+  await openResult({ ingredientsText: 'rice, onion 0.5%' }, [
+    { group: 'fructans', level: 'limited', updatedAt: 1 },
+  ]);
+  await tap(/^onion, Fructans, You tolerate a little, Ingredient 2, 0\.5%, adds 0\.\d\d to the score$/);
+  await tap('Adjust fructans');
+  expect(screen.getByText(/^Onion, garlic, leek, wheat/)).toBeTruthy();
+});
+
+test('a green result still names its potent ingredients', async () => {
+  await openResult({ ingredientsText: 'rice, garlic' }, [
+    { group: 'fructans', level: 'tolerates', updatedAt: 1 },
+  ]);
+  await verdictShown('Suitable');
+  expect(screen.getByText(/Even a small amount of garlic/)).toBeTruthy();
+});
+
+test('two forms of one food that add up are both named', async () => {
+  await openResult({ ingredientsText: 'wheat flour, durum wheat semolina, salt' });
+  await verdictShown('Mainly because wheat flour and durum wheat semolina add up.');
+});
+
+test('the uncertain banner names each cause', async () => {
+  await openResult({ ingredientsText: 'onion, blorf, zindle, quoob', textWasCut: true });
+  expect(screen.getByText(/cut at 3000 characters.*Only 25% of the ingredients/)).toBeTruthy();
+  expect(screen.getByText('blorf, zindle, quoob')).toBeTruthy();
+});
+
+test('deleting a scan can be undone', async () => {
+  const scan = await openResult({ productName: 'Rice cakes' });
+  await tap('Delete scan');
+  expect(await read(selectAllScans)).toEqual([]);
+  await tap('Undo');
+  expect(await read(selectAllScans)).toEqual([scan]);
+});

@@ -1,0 +1,34 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { useScan } from '../../../hooks/scan/storedScans';
+import { ListNeeded } from '../lookup/ListNeeded';
+import { ResultEnd } from './ResultEnd';
+import { ScoredScan } from './ScoredScan';
+
+export function ScanResultScreen({ route }: StaticScreenProps<{ scanId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useScan(route.params.scanId);
+  const title = query.data?.productName ?? t('scan.result.title');
+  if (query.data?.status === 'ready') return <ScoredScan scan={query.data} title={title} />;
+
+  return (
+    <Screen title={title}>
+      <Loaded query={query}>
+        {(scan) =>
+          scan ? (
+            <>
+              <ListNeeded scan={scan} />
+              <ResultEnd scan={scan} />
+            </>
+          ) : (
+            <EmptyState icon="delete-outline" title={t('scan.result.gone')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,4 +1,0 @@
-import { ListEditorScreen } from './ListEditorScreen';
-import { ListPhotoScreen } from './ListPhotoScreen';
-
-export const scanRoutes = { ListEditor: ListEditorScreen, ListPhoto: ListPhotoScreen };

@@ -1,3 +1,0 @@
-import { SummaryScreen } from './SummaryScreen';
-
-export const summaryRoutes = { Summary: SummaryScreen };
