@@ -11,6 +11,8 @@ const PRAGMAS = `
   PRAGMA journal_mode = TRUNCATE;
 `;
 
+type Job<Result> = (db: Database) => Promise<Result>;
+
 let opened: Database | undefined;
 let ready: Database | undefined;
 let queue: Promise<unknown> = Promise.resolve();
@@ -26,13 +28,17 @@ async function connect(): Promise<Database> {
  * Runs a job alone on the connection, so that it never sees half of a write. A job must not call `read` or
  * `write` itself: it would wait for its own turn to end. A failed opening is tried again by the next job.
  */
-export function read<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
+function inTurn<Result>(job: Job<Result>): Promise<Result> {
   const result = queue.then(async () => job((ready ??= await connect())));
   queue = result.catch(() => undefined);
   return result;
 }
 
+/** Runs a job that changes nothing. */
+export const read = inTurn;
+
 /** Runs a job as one transaction: all of it is stored, or none. */
-export function write<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
-  return read((db) => inTransaction(db, job));
-}
+export const write = <Result>(job: Job<Result>): Promise<Result> => inTurn((db) => inTransaction(db, job));
+
+/** Shrinks the file to what it still holds. SQLite does that only outside a transaction. */
+export const reclaimSpace = (): Promise<void> => inTurn((db) => db.execAsync('VACUUM'));

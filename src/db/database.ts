@@ -40,20 +40,3 @@ const ESCAPE = /\\(u0000|ud[89a-f]..)|\\./g;
 export function toSqlJson(value: readonly unknown[]): string {
   return JSON.stringify(value).replace(ESCAPE, (escape, unstorable) => (unstorable ? '\ufffd' : escape));
 }
-
-/**
- * Writes any number of rows in one statement, replacing those with the same key. A row's fields are named
- * as the columns are; lists and objects are stored as JSON, and a missing field as NULL.
- */
-export async function upsertRows(
-  db: Database,
-  table: string,
-  columns: readonly string[],
-  rows: readonly object[],
-): Promise<void> {
-  const names = columns.map((column) => `"${column}"`).join(', ');
-  const values = columns.map((column) => `value ->> '${column}'`).join(', ');
-  await db.runAsync(`INSERT OR REPLACE INTO ${table} (${names}) SELECT ${values} FROM json_each(?)`, [
-    toSqlJson(rows),
-  ]);
-}

@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { readBackup } from '../domain/backup/backupFile';
+import { settingsSchema } from '../domain/settings';
+import { NO_USER_DATA } from '../testing/builders';
 import * as contents from '../testing/release1/contents';
 import { migratedDatabase, openTestDatabase } from '../testing/sqlite';
 import { replaceUserData, selectUserData } from './allData';
@@ -14,7 +16,8 @@ import { migrate } from './migrations/migrate';
 import { selectHistoryPage } from './scans';
 import { selectSettings } from './settings';
 
-const { settings, ...userData } = contents;
+const { settings, ...tables } = contents;
+const userData = { ...NO_USER_DATA, ...tables };
 const fixture = (name: string) => readFileSync(join(__dirname, '../testing/release1', name));
 const idsOf = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);
 
@@ -34,6 +37,8 @@ test("the first release's database opens with every field and setting", async (t
   const db = await openReleasedDatabase(t);
   assert.deepEqual(await selectUserData(db), userData);
   assert.deepEqual(await selectSettings(db), settings);
+  const known = settingsSchema.partial();
+  assert.deepEqual(known.decode(known.encode(await selectSettings(db))), settings);
 });
 
 test("the first release's rows are still found by day, name and search", async (t) => {

@@ -1,38 +1,16 @@
 import type { Scan } from '../domain/scan/scan';
-import { searchTextOf } from '../domain/scan/search';
-import { upsertRows, type Database, type SqlValue } from './database';
+import type { Database, SqlValue } from './database';
+import { deleteRowsByKey, selectAllRows, selectRows, upsertRows } from './rows';
 
-const COLUMNS = [
-  'id',
-  'createdAt',
-  'source',
-  'status',
-  'barcode',
-  'productName',
-  'ingredientsText',
-  'textWasCut',
-  'aiResult',
-];
-const SELECT = `SELECT ${COLUMNS.join(', ')} FROM scans`;
-
-type ScanRow = Omit<Scan, 'textWasCut' | 'aiResult'> & { textWasCut: number; aiResult: string | null };
-
-function toScan(row: ScanRow): Scan {
-  return { ...row, textWasCut: row.textWasCut === 1, aiResult: JSON.parse(row.aiResult ?? 'null') };
-}
-
-async function selectScans(db: Database, clauses: string, params: SqlValue[] = []): Promise<Scan[]> {
-  return (await db.getAllAsync<ScanRow>(`${SELECT} ${clauses}`, params)).map(toScan);
-}
+const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
+  selectRows(db, 'scans', clauses, params);
 
 export async function selectScan(db: Database, id: string): Promise<Scan | null> {
   const [scan] = await selectScans(db, 'WHERE id = ?', [id]);
   return scan ?? null;
 }
 
-export function selectAllScans(db: Database): Promise<Scan[]> {
-  return selectScans(db, 'ORDER BY createdAt, id');
-}
+export const selectAllScans = (db: Database): Promise<Scan[]> => selectAllRows(db, 'scans');
 
 export function selectScansOfBarcode(db: Database, barcode: string): Promise<Scan[]> {
   return selectScans(db, 'WHERE barcode = ?', [barcode]);
@@ -69,14 +47,7 @@ export function warmUpSearch(db: Database): Promise<void> {
   return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
 }
 
-export function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
-  const rows = scans.map((scan) => ({
-    ...scan,
-    searchText: searchTextOf(scan),
-  }));
-  return upsertRows(db, 'scans', [...COLUMNS, 'searchText'], rows);
-}
+export const upsertScans = (db: Database, scans: readonly Scan[]): Promise<void> =>
+  upsertRows(db, 'scans', scans);
 
-export async function deleteScan(db: Database, id: string): Promise<void> {
-  await db.runAsync('DELETE FROM scans WHERE id = ?', [id]);
-}
+export const deleteScan = (db: Database, id: string): Promise<void> => deleteRowsByKey(db, 'scans', [id]);

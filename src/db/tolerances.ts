@@ -1,15 +1,12 @@
 import type { FodmapGroup } from '../domain/fodmapGroups';
 import type { Tolerance } from '../domain/scoring/tolerances';
-import { upsertRows, type Database } from './database';
+import type { Database } from './database';
+import { deleteRowsByKey, selectAllRows, upsertRows } from './rows';
 
-export function selectTolerances(db: Database): Promise<Tolerance[]> {
-  return db.getAllAsync<Tolerance>('SELECT * FROM tolerances ORDER BY "group"', []);
-}
+export const selectTolerances = (db: Database): Promise<Tolerance[]> => selectAllRows(db, 'tolerances');
 
-export function upsertTolerances(db: Database, tolerances: readonly Tolerance[]): Promise<void> {
-  return upsertRows(db, 'tolerances', ['group', 'level', 'updatedAt'], tolerances);
-}
+export const upsertTolerances = (db: Database, tolerances: readonly Tolerance[]): Promise<void> =>
+  upsertRows(db, 'tolerances', tolerances);
 
-export async function deleteTolerance(db: Database, group: FodmapGroup): Promise<void> {
-  await db.runAsync('DELETE FROM tolerances WHERE "group" = ?', [group]);
-}
+export const deleteTolerance = (db: Database, group: FodmapGroup): Promise<void> =>
+  deleteRowsByKey(db, 'tolerances', [group]);

@@ -13,7 +13,7 @@ interface EntitlementState {
 export const useEntitlement = create<EntitlementState>(() => ({ entitlement: null }));
 
 const readLastKnown = (): Promise<KnownEntitlement | null> =>
-  read((db) => selectSetting<KnownEntitlement>(db, 'lastEntitlement')).catch(() => null);
+  read((db) => selectSetting(db, 'lastEntitlement')).catch(() => null);
 
 /** Takes what billing just answered. A full disk must not cost anyone their premium, so saving may fail. */
 export async function adoptEntitlement(entitlement: Entitlement): Promise<Entitlement> {

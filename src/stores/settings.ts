@@ -1,16 +1,13 @@
 import { create } from 'zustand';
 import { read, write } from '../db/connection';
 import { selectSettings, upsertSettings } from '../db/settings';
-import type { Language } from '../domain/language';
+import type { StoredSettings } from '../domain/settings';
 
-/** Times are milliseconds since the epoch. */
-export interface Settings {
-  /** Null follows the phone. */
-  language: Language | null;
-  disclaimerAcceptedAt: number | null;
-  onboardedAt: number | null;
-  lastExportAt: number | null;
-}
+/** The settings that screens follow. The others are read where they are used. */
+export type Settings = Pick<
+  StoredSettings,
+  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt'
+>;
 
 export const useSettings = create<Settings>(() => ({
   language: null,

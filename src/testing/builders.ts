@@ -1,6 +1,8 @@
 import type { Backup } from '../domain/backup/backupFile';
+import { forEveryTable } from '../domain/backup/userTables';
 import type { MealEntry, NoteEntry, StressEntry, SymptomEntry } from '../domain/diary/entries';
 import type { Scan } from '../domain/scan/scan';
+import { exportedSettingsOf } from '../domain/settings';
 
 let count = 0;
 const nextId = () => `id-${String((count += 1)).padStart(8, '0')}`;
@@ -56,13 +58,11 @@ export const aNote = (fields: Partial<NoteEntry> = {}): NoteEntry => ({
   ...fields,
 });
 
+export const NO_USER_DATA = forEveryTable((): never[] => []);
+
 export const aBackup = (fields: Partial<Backup> = {}): Backup => ({
   exportedAt: Date.now(),
-  language: null,
-  tolerances: [],
-  scans: [],
-  taughtProducts: [],
-  entries: [],
-  dishes: [],
+  ...exportedSettingsOf({}),
+  ...NO_USER_DATA,
   ...fields,
 });

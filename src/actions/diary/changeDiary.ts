@@ -4,9 +4,14 @@ import { deleteDishesNamed, selectDishesNamed, upsertDishes } from '../../db/dis
 import { deleteEntries, selectEntriesById, upsertEntries } from '../../db/entries';
 import { upsertSettings } from '../../db/settings';
 import { dayOf, type Day } from '../../domain/diary/days';
-import { feelingFine, type DiaryEntry, type MealEntry, type Moment } from '../../domain/diary/entries';
+import {
+  feelingFine,
+  type DiaryEntry,
+  type RememberedDish,
+  type MealEntry,
+  type Moment,
+} from '../../domain/diary/entries';
 import { dishesTaughtBy, entriesOfDraft, newDraft, type EntryDraft } from '../../domain/diary/entryDraft';
-import type { Dish } from '../../domain/diary/entrySchemas';
 import { draftToRepeat } from '../../domain/diary/mealDraft';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
@@ -19,12 +24,12 @@ interface Change {
   ids: readonly string[];
   entries: readonly DiaryEntry[];
   names: readonly string[];
-  dishes: readonly Dish[];
+  dishes: readonly RememberedDish[];
 }
 
 type Plan = (db: Database) => Change | Promise<Change>;
 
-const storing = (entries: readonly DiaryEntry[], dishes: readonly Dish[] = []): Change => ({
+const storing = (entries: readonly DiaryEntry[], dishes: readonly RememberedDish[] = []): Change => ({
   ids: entries.map(({ id }) => id),
   entries,
   names: dishes.map(({ mealName }) => mealName),
@@ -35,7 +40,7 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly Dish[] = []): 
 async function apply(plan: Plan): Promise<() => Promise<unknown>> {
   const { shown, reverse } = await write(async (db) => {
     const { ids, entries, names, dishes } = await plan(db);
-    const before = { entries: await selectEntriesById(db, ids), dishes: [] as Dish[] };
+    const before = { entries: await selectEntriesById(db, ids), dishes: [] as RememberedDish[] };
     if (before.entries.length > 0) await deleteEntries(db, ids);
     await upsertEntries(db, entries);
     if (names.length > 0) {

@@ -13,7 +13,7 @@ export type Account = Identity & { signedIn: boolean };
 
 /** The database decides: iOS keeps a token through a reinstall, and that must sign nobody in. */
 export async function readAccount(): Promise<Account | null> {
-  const identity = await read((db) => selectSetting<Identity>(db, 'account'));
+  const identity = await read((db) => selectSetting(db, 'account'));
   return identity && { ...identity, signedIn: Boolean(await readToken()) };
 }
 

@@ -3,10 +3,11 @@ import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
 import { upsertSettings } from '../../db/settings';
 import type { Backup } from '../../domain/backup/backupFile';
+import { exportedSettingsOf } from '../../domain/settings';
 import { showToday } from '../../stores/diaryDay';
 import { dismissMessage } from '../../stores/overlays';
 import { queryClient } from '../../stores/queryClient';
-import { loadSettings, type Settings } from '../../stores/settings';
+import { loadSettings, useSettings } from '../../stores/settings';
 import { loadTolerances } from '../../stores/tolerances';
 
 /** Replaces or empties the database. Nothing of the old data stays in memory, or can be undone back into it. */
@@ -22,8 +23,11 @@ export async function replaceStoredData(job: (db: Database) => Promise<void>): P
 }
 
 export function restoreBackup(backup: Backup): Promise<void> {
-  const { language, exportedAt } = backup;
-  const settings: Partial<Settings> = { lastExportAt: exportedAt, ...(language && { language }) };
+  const settings = {
+    ...exportedSettingsOf(backup),
+    language: backup.language ?? useSettings.getState().language,
+    lastExportAt: backup.exportedAt,
+  };
   return replaceStoredData(async (db) => {
     await replaceUserData(db, backup);
     await upsertSettings(db, settings);

@@ -1,5 +1,5 @@
 import { deleteEverything } from '../../db/allData';
-import { read } from '../../db/connection';
+import { reclaimSpace } from '../../db/connection';
 import { deleteTemporaryFiles } from '../../services/files/files';
 import { forgetAccountAndPremium } from '../premium/accountRemoval';
 import { replaceStoredData } from './replaceStoredData';
@@ -10,5 +10,5 @@ export async function wipePhone(): Promise<void> {
   await forgetAccountAndPremium();
   await replaceStoredData(deleteEverything);
   // The rows are overwritten already. This only gives the space back, which a full disk can refuse.
-  await read((db) => db.execAsync('VACUUM')).catch(() => undefined);
+  await reclaimSpace().catch(() => undefined);
 }

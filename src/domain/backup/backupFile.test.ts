@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aUsedPhone } from '../../testing/usedPhone';
-import { readBackup, writeBackup } from './backupFile';
+import { BACKUP_VERSION, readBackup, writeBackup } from './backupFile';
 
 const phone = aUsedPhone({ entries: 16, scans: 4, now: Date.UTC(2027, 0, 6) });
 const file = writeBackup(phone);
@@ -11,7 +11,7 @@ const withChanges = (changes: object) => readBackup(JSON.stringify({ ...json, ..
 test('a file names its format and version, and writes times in ISO 8601', () => {
   assert.deepEqual(
     [json.format, json.version, json.exportedAt],
-    ['fodmap-food-diary', 1, '2027-01-06T00:00:00.000Z'],
+    ['fodmap-food-diary', BACKUP_VERSION, '2027-01-06T00:00:00.000Z'],
   );
 });
 
@@ -25,7 +25,9 @@ test('names why a file is refused', () => {
     assert.deepEqual(readBackup(foreign), { refusal: { cause: 'foreign' } });
   }
   assert.deepEqual(readBackup(file.slice(0, -40)), { refusal: { cause: 'incomplete' } });
-  assert.deepEqual(withChanges({ version: 2, entries: 'another shape' }), { refusal: { cause: 'newer' } });
+  assert.deepEqual(withChanges({ version: BACKUP_VERSION + 1, entries: 'another shape' }), {
+    refusal: { cause: 'newer' },
+  });
 });
 
 test('names the place where a file is damaged', () => {
@@ -55,6 +57,22 @@ test('refuses what the app could not show, or export again', () => {
   assert.deepEqual(withChanges({ scans: [{ ...json.scans[0], status: 'pending', barcode: null }] }), {
     refusal: { cause: 'damaged', place: 'scans[0].barcode' },
   });
+});
+
+test('an older file goes through each later upgrade in turn, and through no earlier one', () => {
+  const upgrades = [
+    { parts: { dishes: [] }, rows: { entries: () => ({ text: 'second' }) } },
+    { rows: { entries: (row: Record<string, unknown>) => ({ text: `${row.text}, third` }) } },
+  ];
+  const readAs = (version: number, changes: object = {}) => {
+    const older = { ...json, version, entries: [{ ...json.entries[0], text: 'as written' }], ...changes };
+    const read = readBackup(JSON.stringify(older), upgrades);
+    return 'backup' in read ? [read.backup.entries[0]?.text, read.backup.dishes] : read.refusal;
+  };
+  assert.deepEqual(readAs(1, { dishes: undefined }), ['second, third', []]);
+  assert.deepEqual(readAs(2), ['as written, third', phone.dishes]);
+  assert.deepEqual(readAs(3), ['as written', phone.dishes]);
+  assert.deepEqual(readAs(1, { entries: [null] }), { cause: 'damaged', place: 'entries[0]' });
 });
 
 test('a file cannot bring premium or a sign-in', () => {

@@ -1,49 +1,61 @@
 import { z } from 'zod';
-import { diaryEntrySchema, dishSchema } from '../diary/entrySchemas';
-import { FODMAP_GROUPS } from '../fodmapGroups';
 import { instantSchema } from '../instant';
-import { LANGUAGES } from '../language';
-import { scanSchema, taughtProductSchema } from '../scan/scan';
-import { TOLERANCE_LEVELS } from '../scoring/tolerances';
+import { exportedSettingsSchema } from '../settings';
+import { upgradeParts, upgradeRow, UPGRADES, type Unchecked, type Upgrade } from './upgrades';
+import { forEveryTable, tableNamed, type TableName, type UserData } from './userTables';
 
 const BACKUP_FORMAT = 'fodmap-food-diary';
-const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = UPGRADES.length + 1;
 export const MAX_BACKUP_BYTES = 50_000_000;
 
-function uniqueRows<Row extends z.ZodType>(row: Row, key: keyof z.output<Row>): z.ZodArray<Row> {
-  return z.array(row).refine((rows) => new Set(rows.map((each) => each[key])).size === rows.length);
-}
-
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
+const particularsSchema = z.object({ exportedAt: instantSchema, ...exportedSettingsSchema.shape });
 
-const toleranceSchema = z.object({
-  group: z.enum(FODMAP_GROUPS),
-  level: z.enum(TOLERANCE_LEVELS),
-  updatedAt: instantSchema,
-});
-
-/** Premium and the sign-in are left out on purpose: a file can grant neither. */
-const backupSchema = z.object({
-  exportedAt: instantSchema,
-  language: z.enum(LANGUAGES).nullable(),
-  tolerances: uniqueRows(toleranceSchema, 'group'),
-  scans: uniqueRows(scanSchema, 'id'),
-  taughtProducts: uniqueRows(taughtProductSchema, 'barcode'),
-  entries: uniqueRows(diaryEntrySchema, 'id'),
-  dishes: z.array(dishSchema),
-});
-
-export type Backup = z.infer<typeof backupSchema>;
+export type Backup = z.infer<typeof particularsSchema> & UserData;
 
 export type BackupRefusal =
   { cause: 'tooLarge' | 'foreign' | 'newer' | 'incomplete' } | { cause: 'damaged'; place: string };
 
 export function writeBackup(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backupSchema.encode(backup) });
+  return JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    ...particularsSchema.encode(backup),
+    ...forEveryTable((name) => z.array(tableNamed(name).schema).encode(backup[name])),
+  });
+}
+
+class Damage extends Error {
+  constructor(readonly path: PropertyKey[]) {
+    super();
+  }
+}
+
+function checked<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+  path: PropertyKey[],
+): z.output<Schema> {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw new Damage([...path, ...(result.error.issues[0]?.path ?? [])]);
+}
+
+/** Row by row, so that the first damaged one ends the work. */
+function readTable(name: TableName, rows: unknown, upgrades: readonly Upgrade[]): Unchecked[] {
+  if (!Array.isArray(rows)) throw new Damage([name]);
+  const { schema, key, derived } = tableNamed(name);
+  const read = rows.map((row, index) => checked(schema, upgradeRow(name, row, upgrades), [name, index]));
+  // Storing would keep only one of two rows with the same key. A derived key is no part of the file.
+  if (!derived?.[key] && new Set(read.map((row) => row[key])).size < read.length) throw new Damage([name]);
+  return read;
 }
 
 /** Checks the whole file, so that a restore never starts on one that it can't finish. */
-export function readBackup(text: string): { backup: Backup } | { refusal: BackupRefusal } {
+export function readBackup(
+  text: string,
+  allUpgrades: readonly Upgrade[] = UPGRADES,
+): { backup: Backup } | { refusal: BackupRefusal } {
   let json: unknown;
   try {
     json = JSON.parse(text.trim());
@@ -53,9 +65,17 @@ export function readBackup(text: string): { backup: Backup } | { refusal: Backup
 
   const header = headerSchema.safeParse(json);
   if (!header.success) return { refusal: { cause: 'foreign' } };
-  if (header.data.version > BACKUP_VERSION) return { refusal: { cause: 'newer' } };
+  if (header.data.version > allUpgrades.length + 1) return { refusal: { cause: 'newer' } };
 
-  const body = backupSchema.safeParse(json);
-  if (body.success) return { backup: body.data };
-  return { refusal: { cause: 'damaged', place: z.core.toDotPath(body.error.issues[0]?.path ?? []) } };
+  const upgrades = allUpgrades.slice(header.data.version - 1);
+  const file = upgradeParts(json as Unchecked, upgrades);
+  try {
+    const particulars = checked(particularsSchema, file, []);
+    const tables = forEveryTable((name) => readTable(name, file[name], upgrades)) as UserData;
+    return { backup: { ...particulars, ...tables } };
+  } catch (error) {
+    if (error instanceof Damage)
+      return { refusal: { cause: 'damaged', place: z.core.toDotPath(error.path) } };
+    throw error;
+  }
 }

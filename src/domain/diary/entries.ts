@@ -1,4 +1,8 @@
-import type { FodmapGroup } from '../fodmapGroups';
+import { z } from 'zod';
+import { FODMAP_GROUPS } from '../fodmapGroups';
+import { idSchema } from '../id';
+import { instantSchema } from '../instant';
+import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 
 export const ENTRY_TYPES = ['meal', 'symptom', 'stress', 'note'] as const;
 export const PORTIONS = ['small', 'normal', 'large'] as const;
@@ -7,58 +11,85 @@ export const SYMPTOMS = ['bloating', 'pain', 'gas', 'urgency'] as const;
 export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
 export const MAX_LEVEL = 10;
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
+/** A product's name must fit. */
+export const MAX_MEAL_NAME_LENGTH = MAX_PRODUCT_NAME_LENGTH;
 
 export type EntryType = (typeof ENTRY_TYPES)[number];
 export type Portion = (typeof PORTIONS)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
 export type StoolForm = (typeof STOOL_FORMS)[number];
 
+export const levelSchema = z.int().min(0).max(MAX_LEVEL);
+export const stoolFormSchema = z.int().min(1).max(STOOL_FORMS.length);
+const isSet = (items: readonly string[]): boolean => items.length < 2 || new Set(items).size === items.length;
+const groupsSchema = z.array(z.enum(FODMAP_GROUPS)).refine(isSet).readonly();
+
 /** An instant with the clock it was logged on, so that travel moves it to no other day or hour. */
-export interface Moment {
+const momentSchema = z.object({
   /** Milliseconds since the epoch. */
-  at: number;
+  at: instantSchema,
   /** Minutes east of UTC: 60 in Amsterdam in winter. */
-  utcOffsetMinutes: number;
-}
+  utcOffsetMinutes: z.int().min(-1440).max(1440),
+});
 
-interface EntryBase extends Moment {
-  id: string;
-  text: string;
-}
-
-/** What a meal is known to hold. */
-export interface MealGroups {
+/** What a label, a typed name or the user says that a meal holds. */
+const mealContentsSchema = z.object({
   /** Null when nothing is known, which differs from known to hold none. */
-  groups: readonly FodmapGroup[] | null;
+  groups: groupsSchema.nullable(),
   /** Those of `groups` that rest on doubtful matches alone. */
-  doubtfulGroups: readonly FodmapGroup[];
-}
-
-export interface MealEntry extends EntryBase, MealGroups {
-  type: 'meal';
-  mealName: string;
-  portion: Portion;
-  scanId: string | null;
+  doubtfulGroups: groupsSchema,
   /** Lexicon ids of the trigger foods behind `groups`, as far as known. */
-  foodIds: readonly string[];
-}
+  foodIds: z.array(z.string()).readonly(),
+});
 
-/** Each symptom is 0 to 10. All four are null in an entry with only a stool form or a note. */
-export interface SymptomEntry extends EntryBase, Record<Symptom, number | null> {
-  type: 'symptom';
-  stoolForm: number | null;
-}
+/** What the user said a dish holds, offered again when that name is typed. */
+export const rememberedDishSchema = z.object({
+  mealName: z.string().min(1).max(MAX_MEAL_NAME_LENGTH),
+  ...mealContentsSchema.shape,
+});
 
-export interface StressEntry extends EntryBase {
-  type: 'stress';
-  stressLevel: number;
-}
+const entryBase = z.object({
+  id: idSchema,
+  ...momentSchema.shape,
+  text: z.string().max(MAX_ENTRY_TEXT_LENGTH),
+});
 
-export interface NoteEntry extends EntryBase {
-  type: 'note';
-}
+const mealEntrySchema = entryBase.extend({
+  type: z.literal('meal'),
+  ...rememberedDishSchema.shape,
+  portion: z.enum(PORTIONS),
+  scanId: idSchema.nullable(),
+});
 
-export type DiaryEntry = MealEntry | SymptomEntry | StressEntry | NoteEntry;
+/** All four symptoms are null in an entry with only a stool form or a note. */
+const symptomEntrySchema = entryBase.extend({
+  type: z.literal('symptom'),
+  bloating: levelSchema.nullable(),
+  pain: levelSchema.nullable(),
+  gas: levelSchema.nullable(),
+  urgency: levelSchema.nullable(),
+  stoolForm: stoolFormSchema.nullable(),
+});
+
+const stressEntrySchema = entryBase.extend({ type: z.literal('stress'), stressLevel: levelSchema });
+
+const noteEntrySchema = entryBase.extend({ type: z.literal('note') });
+
+export const diaryEntrySchema = z.discriminatedUnion('type', [
+  mealEntrySchema,
+  symptomEntrySchema,
+  stressEntrySchema,
+  noteEntrySchema,
+]);
+
+export type Moment = z.infer<typeof momentSchema>;
+export type MealContents = z.infer<typeof mealContentsSchema>;
+export type RememberedDish = z.infer<typeof rememberedDishSchema>;
+export type MealEntry = z.infer<typeof mealEntrySchema>;
+export type SymptomEntry = z.infer<typeof symptomEntrySchema>;
+export type StressEntry = z.infer<typeof stressEntrySchema>;
+export type NoteEntry = z.infer<typeof noteEntrySchema>;
+export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 
 export const NO_SYMPTOMS = { bloating: 0, pain: 0, gas: 0, urgency: 0 } as const;
 export const UNRATED = { bloating: null, pain: null, gas: null, urgency: null } as const;

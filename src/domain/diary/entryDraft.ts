@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import {
   ENTRY_TYPES,
+  levelSchema,
   MAX_ENTRY_TEXT_LENGTH,
+  MAX_MEAL_NAME_LENGTH,
+  stoolFormSchema,
   symptomTotal,
   UNRATED,
   type DiaryEntry,
+  type RememberedDish,
   type EntryType,
   type Moment,
 } from './entries';
-import { levelSchema, MAX_MEAL_NAME_LENGTH, stoolFormSchema, type Dish } from './entrySchemas';
 import { contentsOf } from './mealContents';
 import {
   BLANK_MEAL,
@@ -104,7 +107,7 @@ const mealsToSave = ({ type, meals }: EntryDraft): MealDraft[] =>
 export function entriesOfDraft(
   draft: EntryDraft,
   ids: readonly string[],
-  dishes: readonly Dish[],
+  dishes: readonly RememberedDish[],
 ): DiaryEntry[] {
   const { type, moment, ratings, stoolForm, stressLevel } = draft;
   const base = { id: ids[0]!, ...moment, text: draft.text.trim() };
@@ -121,7 +124,7 @@ export function entriesOfDraft(
 }
 
 /** The dishes whose chips the user corrected, to be offered that way from now on. */
-export function dishesTaughtBy(draft: EntryDraft, dishes: readonly Dish[]): Dish[] {
+export function dishesTaughtBy(draft: EntryDraft, dishes: readonly RememberedDish[]): RememberedDish[] {
   return mealsToSave(draft)
     .filter(teachesDish)
     .map((meal) => mealFieldsOf(meal, dishes))

@@ -1,8 +1,6 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
-import type { MealEntry } from './entries';
-
-export type MealContents = Pick<MealEntry, 'groups' | 'doubtfulGroups' | 'foodIds'>;
+import type { MealContents } from './entries';
 
 /** A tap on a chip. Kept apart from what it corrects, so that it still holds when the name is typed further. */
 export type Correction =

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
-import type { Dish } from './entrySchemas';
+import type { RememberedDish } from './entries';
 import type { Correction } from './mealContents';
 import {
   BLANK_MEAL,
@@ -15,8 +15,8 @@ import {
 } from './mealDraft';
 
 const typed = (name: string, ...corrections: Correction[]) => ({ ...renamed(BLANK_MEAL, name), corrections });
-const groupsOf = (draft: MealDraft, ...dishes: Dish[]) => mealFieldsOf(draft, dishes).groups;
-const dish: Dish = { mealName: 'Crème van oma', groups: ['GOS'], doubtfulGroups: [], foodIds: [] };
+const groupsOf = (draft: MealDraft, ...dishes: RememberedDish[]) => mealFieldsOf(draft, dishes).groups;
+const dish: RememberedDish = { mealName: 'Crème van oma', groups: ['GOS'], doubtfulGroups: [], foodIds: [] };
 const scan = aScan({ ingredientsText: 'milk, sugar' });
 
 test('a typed name gives its groups, or none that are known', () => {

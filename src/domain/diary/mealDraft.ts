@@ -3,16 +3,8 @@ import { readLabel } from '../labels/readLabel';
 import { readMealName } from '../labels/readMealName';
 import type { Scan } from '../scan/scan';
 import { foldText } from '../text/foldText';
-import type { MealEntry, Portion } from './entries';
-import type { Dish } from './entrySchemas';
-import {
-  additionsBetween,
-  contentsOf,
-  corrected,
-  UNKNOWN_CONTENTS,
-  type Correction,
-  type MealContents,
-} from './mealContents';
+import type { MealContents, MealEntry, Portion, RememberedDish } from './entries';
+import { additionsBetween, contentsOf, corrected, UNKNOWN_CONTENTS, type Correction } from './mealContents';
 
 /** One food or dish in the form. */
 export interface MealDraft {
@@ -20,7 +12,7 @@ export interface MealDraft {
   portion: Portion;
   scanId: string | null;
   /** What a scan or a stored meal holds, under the name it came with. */
-  known: Dish | null;
+  known: RememberedDish | null;
   corrections: readonly Correction[];
 }
 
@@ -36,7 +28,7 @@ export const tidyName = (name: string): string => name.replace(/\s+/g, ' ').trim
 
 export const isSameDish = (a: string, b: string): boolean => foldText(a) === foldText(b);
 
-const dishNamed = (dishes: readonly Dish[], name: string): Dish | undefined =>
+const dishNamed = (dishes: readonly RememberedDish[], name: string): RememberedDish | undefined =>
   dishes.find((dish) => isSameDish(dish.mealName, name));
 
 export function isBlank({ mealName, scanId, corrections }: MealDraft): boolean {
@@ -50,7 +42,7 @@ export function draftOfMeal(meal: MealEntry): MealDraft {
 }
 
 /** An earlier meal, eaten again. What the user has said about that dish since then counts. */
-export function draftToRepeat(meal: MealEntry, dishes: readonly Dish[]): MealDraft {
+export function draftToRepeat(meal: MealEntry, dishes: readonly RememberedDish[]): MealDraft {
   const draft = draftOfMeal(meal);
   if (meal.scanId !== null) return draft;
   return meal.groups === null || dishNamed(dishes, meal.mealName) ? { ...draft, known: null } : draft;
@@ -84,7 +76,7 @@ export function renamed(draft: MealDraft, mealName: string): MealDraft {
 /** What the meal holds before any chip is tapped: by its scan or stored meal, else its remembered dish, else its name. */
 export function uncorrectedContents(
   { mealName, scanId, known }: MealDraft,
-  dishes: readonly Dish[],
+  dishes: readonly RememberedDish[],
 ): MealContents {
   if (known && (scanId !== null || isSameDish(known.mealName, mealName))) return known;
   const dish = dishNamed(dishes, mealName);
@@ -97,9 +89,9 @@ export function uncorrectedContents(
   );
 }
 
-export type MealFields = Dish & Pick<MealEntry, 'portion' | 'scanId'>;
+export type MealFields = RememberedDish & Pick<MealEntry, 'portion' | 'scanId'>;
 
-export function mealFieldsOf(draft: MealDraft, dishes: readonly Dish[]): MealFields {
+export function mealFieldsOf(draft: MealDraft, dishes: readonly RememberedDish[]): MealFields {
   const { mealName, portion, scanId } = draft;
   const contents = corrected(uncorrectedContents(draft, dishes), draft.corrections);
   return { mealName: tidyName(mealName), portion, scanId, ...contentsOf(contents) };

@@ -1,19 +1,11 @@
+import type { MealContents } from '../diary/entries';
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { CONFIDENT_FROM, type FoundFood, type LabelReading } from './labelReading';
-
-/** What a label or a typed name says about a meal. */
-export interface MealReading {
-  /** Null when nothing is known, which differs from known to hold none. */
-  groups: FodmapGroup[] | null;
-  /** Those of `groups` that rest on doubtful matches alone. */
-  doubtfulGroups: FodmapGroup[];
-  foodIds: string[];
-}
 
 export type MealFood = Pick<FoundFood, 'foodId' | 'groups' | 'doubt'>;
 
 /** `isExplained` says that a meal without trigger foods is known to hold none. */
-export function mealReadingOf(foods: readonly MealFood[], isExplained: boolean): MealReading {
+export function mealContentsOf(foods: readonly MealFood[], isExplained: boolean): MealContents {
   const holding = (group: FodmapGroup): MealFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
   return {
@@ -24,6 +16,6 @@ export function mealReadingOf(foods: readonly MealFood[], isExplained: boolean):
 }
 
 /** The groups of a meal that is linked to a scan. */
-export function mealGroupsOf({ foods, parsable, confidence, wasCut }: LabelReading): MealReading {
-  return mealReadingOf(foods, parsable && !wasCut && confidence >= CONFIDENT_FROM);
+export function mealGroupsOf({ foods, parsable, confidence, wasCut }: LabelReading): MealContents {
+  return mealContentsOf(foods, parsable && !wasCut && confidence >= CONFIDENT_FROM);
 }

@@ -1,3 +1,4 @@
+import type { MealContents } from '../diary/entries';
 import { foodById } from '../lexicon/foods';
 import { isNoun } from '../lexicon/terms';
 import {
@@ -12,7 +13,7 @@ import { cutLabel } from './cutLabel';
 import { findFoods } from './findFoods';
 import { groupIngredients, type Ingredient } from './ingredients';
 import type { Doubt } from './labelReading';
-import { mealReadingOf, type MealFood, type MealReading } from './mealGroupsOf';
+import { mealContentsOf, type MealFood } from './mealGroupsOf';
 import { isUnknown, type Piece } from './piece';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';
@@ -64,7 +65,7 @@ const isExplained = (words: readonly Piece[]): boolean =>
   words.some(({ term }) => isNoun(term) && term?.role !== 'form') && !words.some(leavesRecipeOpen);
 
 /** The groups that a typed meal name shows, through the matcher that reads labels. */
-export function readMealName(name: string): MealReading {
+export function readMealName(name: string): MealContents {
   const pieces = recogniseWords(scanPieces(cutLabel(name).text));
   // Of a label's statements a meal has only "without": "lekker uiensoep" is no serving advice.
   const words = pieces.filter(({ term }) => term?.role !== 'cue' || term.id === 'without');
@@ -77,7 +78,7 @@ export function readMealName(name: string): MealReading {
       groups: food.groups,
       doubt,
     }));
-  return mealReadingOf(
+  return mealContentsOf(
     [...named, ...dishFoods(words, ingredients)],
     isExplained(ingredients.flatMap((ingredient) => ingredient.words)),
   );

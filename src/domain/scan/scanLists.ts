@@ -3,7 +3,6 @@ import { cutLabel } from '../labels/cutLabel';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
 
-// Apart from the schemas, so that storing a scan doesn't wait for zod to load.
 export const MAX_PRODUCT_NAME_LENGTH = 200;
 
 const RECHECK_AFTER_DAYS = 180;

@@ -1,16 +1,19 @@
+import { z } from 'zod';
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
+import { instantSchema } from '../instant';
 
 export const TOLERANCE_LEVELS = ['unknown', 'tolerates', 'limited', 'avoid'] as const;
 
 export type ToleranceLevel = (typeof TOLERANCE_LEVELS)[number];
 
 /** A level that the user chose. A group without one is unknown. */
-export interface Tolerance {
-  group: FodmapGroup;
-  level: ToleranceLevel;
-  /** Milliseconds since the epoch. */
-  updatedAt: number;
-}
+export const toleranceSchema = z.object({
+  group: z.enum(FODMAP_GROUPS),
+  level: z.enum(TOLERANCE_LEVELS),
+  updatedAt: instantSchema,
+});
+
+export type Tolerance = z.infer<typeof toleranceSchema>;
 
 export type ToleranceLevels = Record<FodmapGroup, ToleranceLevel>;
 

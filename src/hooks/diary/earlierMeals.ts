@@ -2,8 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { read } from '../../db/connection';
 import { selectDishesNamed } from '../../db/dishes';
 import { selectLatestMeals, selectMealsNamedLike } from '../../db/entries';
-import type { MealEntry } from '../../domain/diary/entries';
-import type { Dish } from '../../domain/diary/entrySchemas';
+import type { RememberedDish, MealEntry } from '../../domain/diary/entries';
 import { draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
 import { usualMeals } from '../../domain/diary/usualMeals';
 import { foldText } from '../../domain/text/foldText';
@@ -45,7 +44,7 @@ export function useCompletions(typed: string): MealDraft[] {
 }
 
 /** What the user has said before about the dish of this name: one item or none. */
-export function useDishesNamed(name: string): Dish[] {
+export function useDishesNamed(name: string): RememberedDish[] {
   const { data } = useQuery({
     queryKey: ['diary', 'dishes', foldText(name)],
     queryFn: () => read((db) => selectDishesNamed(db, [name])),

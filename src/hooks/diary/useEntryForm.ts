@@ -9,14 +9,13 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeEntry, saveDraft } from '../../actions/diary/changeDiary';
-import { MAX_ENTRY_TEXT_LENGTH } from '../../domain/diary/entries';
+import { MAX_ENTRY_TEXT_LENGTH, MAX_MEAL_NAME_LENGTH } from '../../domain/diary/entries';
 import {
   entryDraftSchema,
   hasInputForOtherType,
   type DraftProblem,
   type EntryDraft,
 } from '../../domain/diary/entryDraft';
-import { MAX_MEAL_NAME_LENGTH } from '../../domain/diary/entrySchemas';
 import { askToConfirm } from '../../stores/overlays';
 import { useAppNavigation } from '../useAppNavigation';
 import { useUnsavedGuard } from '../useUnsavedGuard';

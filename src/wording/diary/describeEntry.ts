@@ -4,10 +4,10 @@ import {
   SYMPTOMS,
   symptomTotal,
   type DiaryEntry,
+  type MealContents,
   type StoolForm,
   type SymptomEntry,
 } from '../../domain/diary/entries';
-import type { MealContents } from '../../domain/diary/mealContents';
 import type { FodmapGroup } from '../../domain/fodmapGroups';
 
 export interface EntryDescription {

@@ -1,0 +1,26 @@
+import type { TableName } from './userTables';
+
+/** Part of a file that has not been checked yet. */
+export type Unchecked = Record<string, unknown>;
+
+/** What the next version of the file holds that this one lacks. */
+export interface Upgrade {
+  /** New tables and settings, with the value that an older file gets. */
+  parts?: Unchecked;
+  /** The new or changed fields of a table's row. */
+  rows?: Partial<Record<TableName, (row: Unchecked) => Unchecked>>;
+}
+
+/** The first leads from version 1 to 2, and so on. A released one never changes. */
+export const UPGRADES: readonly Upgrade[] = [];
+
+const isObject = (value: unknown): value is Unchecked => typeof value === 'object' && value !== null;
+
+export function upgradeParts(file: Unchecked, upgrades: readonly Upgrade[]): Unchecked {
+  return upgrades.reduce((older, { parts }) => ({ ...older, ...parts }), file);
+}
+
+export function upgradeRow(name: TableName, row: unknown, upgrades: readonly Upgrade[]): unknown {
+  if (!isObject(row)) return row;
+  return upgrades.reduce((older, { rows }) => ({ ...older, ...rows?.[name]?.(older) }), row);
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { entitlementSchema, sessionSchema } from './api/schemas';
+import { instantSchema } from './instant';
+import { LANGUAGES } from './language';
+
+/** The settings that an export carries. Premium and the sign-in are not among them: a file grants neither. */
+export const exportedSettingsSchema = z.object({
+  /** Null follows the phone. */
+  language: z.enum(LANGUAGES).nullable(),
+});
+
+/** Every key of the settings table. One that was never set reads as null. */
+export const settingsSchema = exportedSettingsSchema.extend({
+  disclaimerAcceptedAt: instantSchema.nullable(),
+  onboardedAt: instantSchema.nullable(),
+  lastExportAt: instantSchema.nullable(),
+  aiAgreedAt: instantSchema.nullable(),
+  followUpDismissedDay: z.int().nullable(),
+  account: sessionSchema.omit({ token: true }).nullable(),
+  lastEntitlement: z.object({ entitlement: entitlementSchema, checkedAt: instantSchema }).nullable(),
+  localBilling: z
+    .object({
+      trialEndsAt: instantSchema.nullable(),
+      /** Once the trial was seen to be over, putting the clock back doesn't revive it. */
+      trialIsOver: z.boolean(),
+      subscribed: z.boolean(),
+      fault: z.enum(['refuses', 'unreachable']).nullable(),
+    })
+    .nullable(),
+});
+
+export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
+export type StoredSettings = z.infer<typeof settingsSchema>;
+export type Setting<Key extends keyof StoredSettings> = NonNullable<StoredSettings[Key]>;
+
+/** Takes the exported settings out of all settings, or out of a backup. */
+export function exportedSettingsOf(source: Partial<ExportedSettings>): ExportedSettings {
+  const keys = exportedSettingsSchema.keyof().options;
+  return Object.fromEntries(keys.map((key) => [key, source[key] ?? null])) as ExportedSettings;
+}
