@@ -6,6 +6,7 @@ const LOOPBACK = '127.0.0.1';
 const DEFAULT_PORT = 8787;
 /** Leaves the refusal time to reach an app that is still waiting. */
 const MODEL_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1500;
+const DATABASE_TIMEOUT_MS = REQUEST_TIMEOUT_MS / 2;
 
 export interface ModelConfig {
   url: string;
@@ -19,9 +20,12 @@ export interface Config {
   development: boolean;
   host: string;
   port: number;
-  database: { url: string } | { file: string };
+  database: { url: string; timeoutMs: number } | { file: string };
+  /** How long the requests under way get to finish when the server stops. */
+  stopGraceMs: number;
   allowedOrigins: readonly string[];
-  trustedProxies: number;
+  /** Null takes every hop with a private address for a proxy. */
+  trustedProxies: number | null;
   registrationsPerDay: number;
   model: ModelConfig | null;
 }
@@ -51,16 +55,17 @@ export function readConfig(environment: Record<string, string | undefined>, deve
   const parsed = environmentSchema.safeParse(given);
   if (!parsed.success) throw new Error(`The settings are not valid:\n${z.prettifyError(parsed.error)}`);
   const settings = parsed.data;
-  // A server that believes the app must never be reachable from another machine.
-  const host = development ? LOOPBACK : settings.HOST;
   return {
     development,
-    host,
+    // A server that believes the app must never be reachable from another machine.
+    host: development ? LOOPBACK : settings.HOST,
     port: development ? DEFAULT_PORT : settings.PORT,
-    database: settings.DATABASE_URL ? { url: settings.DATABASE_URL } : { file: settings.DATABASE_FILE },
+    database: settings.DATABASE_URL
+      ? { url: settings.DATABASE_URL, timeoutMs: DATABASE_TIMEOUT_MS }
+      : { file: settings.DATABASE_FILE },
+    stopGraceMs: MODEL_TIMEOUT_MS + 500,
     allowedOrigins: settings.ALLOWED_ORIGINS,
-    // On loopback, a phone can only arrive through a proxy on this machine.
-    trustedProxies: settings.TRUSTED_PROXIES ?? (host === LOOPBACK ? 1 : 0),
+    trustedProxies: settings.TRUSTED_PROXIES ?? null,
     registrationsPerDay: settings.REGISTRATIONS_PER_DAY ?? (development ? 1000 : 5),
     model: settings.MODEL_URL
       ? {

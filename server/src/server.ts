@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 import type { Config } from './config';
@@ -6,13 +7,14 @@ import { openDatabase, removeExpiredRows } from './db/openDatabase';
 import type { Database } from './db/tables';
 import { describeError } from './describeError';
 import { createApp } from './http/app';
+import { keepLoaded } from './model/keepLoaded';
 import type { Services } from './services';
 import { HOUR } from './time';
 
 export interface RunningServer {
   url: string;
   db: Database;
-  /** Resolves when the requests under way are answered and the database is closed. */
+  /** Resolves when the requests under way are answered or out of time, and the database is closed. */
   stop: () => Promise<void>;
 }
 
@@ -24,9 +26,11 @@ export async function startServer(
   const sweep = (): Promise<void> => removeExpiredRows(db, now()).catch((error) => log(describeError(error)));
   await sweep();
 
-  const { fetch } = createApp({ config, db, now, log });
-  const http = serve({ fetch, hostname: config.host, port: config.port });
+  const keeper = config.model && keepLoaded(config.model);
+  const { fetch } = createApp({ config, db, now, log, wakeModel: () => keeper?.wake() });
+  const http = serve({ fetch, hostname: config.host, port: config.port }) as Server;
   await once(http, 'listening').catch(async (error: unknown) => {
+    keeper?.stop();
     await db.destroy();
     throw error;
   });
@@ -38,7 +42,10 @@ export async function startServer(
     db,
     async stop(): Promise<void> {
       clearInterval(sweeper);
+      keeper?.stop();
+      const grace = setTimeout(() => http.closeAllConnections(), config.stopGraceMs);
       await new Promise((resolve) => http.close(resolve));
+      clearTimeout(grace);
       await db.destroy();
     },
   };

@@ -7,4 +7,6 @@ export interface Services {
   db: Database;
   now: () => number;
   log: (line: string) => void;
+  /** Has the model loaded, however long that takes. */
+  wakeModel: () => void;
 }

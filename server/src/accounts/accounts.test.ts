@@ -5,6 +5,8 @@ import { atOnce, Caller, PASSWORD, tally } from '../testing/caller';
 import { allRows, serverTest } from '../testing/world';
 import { DAY, MINUTE } from '../time';
 
+const FROM_HOME = { 'X-Forwarded-For': '192.0.2.1' };
+
 serverTest('an account is found again however its address and password are typed', async (world) => {
   const { app } = await world.start();
   const registered = await app.register(' Anna@Example.com ', 'crème brûlée'.normalize('NFC'));
@@ -89,7 +91,7 @@ serverTest('signing in rightly never locks an account', async (world) => {
 });
 
 serverTest('one network gets 100 attempts, whichever addresses it tries', async (world) => {
-  const { app } = await world.start();
+  const app = new Caller((await world.start()).url, '', FROM_HOME);
   await atOnce(100, () => app.signIn('nobody@example.com'));
   assert.equal((await app.signIn('another@example.com')).status, 429);
   assert.equal((await app.register()).status, 429);
@@ -119,7 +121,8 @@ serverTest('deleting an account leaves no row of it, and spares the others', asy
 });
 
 serverTest('deleting and registering again inherits nothing, and stops at five a day', async (world) => {
-  const { app, url } = await world.start();
+  const { url } = await world.start();
+  const app = new Caller(url, '', FROM_HOME);
   await app.registerWithPremium();
   const oldSession = new Caller(url, app.token);
   for (let again = 0; again < 4; again++) {
@@ -133,23 +136,4 @@ serverTest('deleting and registering again inherits nothing, and stops at five a
   assert.equal((await app.register()).status, 429);
   world.now += DAY;
   assert.equal((await app.register()).status, 201);
-});
-
-serverTest('a caller is counted by what the trusted proxy saw, and IPv6 by its /64', async (world) => {
-  const proxied = await world.start({ registrationsPerDay: 1 });
-  const direct = await world.start({ registrationsPerDay: 1, trustedProxies: 0 });
-  let accounts = 0;
-  const register = async (url: string, forwardedFor: string) => {
-    const caller = new Caller(url, '', { 'X-Forwarded-For': forwardedFor });
-    return (await caller.register(`user${accounts++}@example.com`)).status;
-  };
-
-  assert.equal(await register(proxied.url, '192.0.2.1'), 201);
-  assert.equal(await register(proxied.url, '198.51.100.7, 192.0.2.1'), 429);
-  assert.equal(await register(proxied.url, '::ffff:192.0.2.1'), 429);
-  assert.equal(await register(proxied.url, '2001:db8::1'), 201);
-  assert.equal(await register(proxied.url, '2001:DB8:0:0:aaaa::2'), 429);
-  assert.equal(await register(proxied.url, '2001:db8:0:1::1'), 201);
-  assert.equal(await register(direct.url, '192.0.2.2'), 201);
-  assert.equal(await register(direct.url, '192.0.2.3'), 429);
 });

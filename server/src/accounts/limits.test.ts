@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { setTimeout } from 'node:timers/promises';
 import { atOnce, Caller, LABEL, tally } from '../testing/caller';
+import { until } from '../testing/until';
 import { serverTest } from '../testing/world';
 import { HOUR } from '../time';
 
@@ -53,11 +53,11 @@ serverTest('an analysis that the app stopped waiting for costs nothing', async (
   const waiting = new AbortController();
   world.model.reply = async (request) => {
     waiting.abort();
-    while (!world.logs.some((line) => line.includes('/ai/analyse'))) await setTimeout(10);
+    await until(() => world.logs.some((line) => line.includes('/ai/analyse')));
     return reply(request);
   };
   await assert.rejects(app.analyse(LABEL, waiting.signal));
-  while (!world.logs.some((line) => line.includes('/ai/analyse'))) await setTimeout(10);
+  await until(() => world.logs.some((line) => line.includes('/ai/analyse')));
 
   assert.deepEqual(tally(await atOnce(21, () => app.analyse())), { 200: 20, 429: 1 });
 });

@@ -2,19 +2,22 @@ import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
 import type { Config } from '../config';
+import { MINUTE } from '../time';
 import { migrate } from './migrations';
+import { postgresPool } from './postgresPool';
 import type { Database } from './tables';
 
-function connectToPostgres(url: string): Database {
-  const numbers = new TypeOverrides();
-  numbers.setTypeParser(types.builtins.INT8, Number);
-  const pool = new Pool({ connectionString: url, types: numbers, connectionTimeoutMillis: 5000 });
-  // The pool replaces a dropped connection. Without listeners, the drop would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+/** A migration may take long, or wait for that of another instance. */
+const MIGRATION_TIMEOUT_MS = MINUTE;
+
+const connectToPostgres = (url: string, timeoutMs: number): Database =>
+  new Kysely({ dialect: new PostgresDialect({ pool: postgresPool(url, timeoutMs) }) });
+
+async function openPostgres(url: string, timeoutMs: number): Promise<Database> {
+  const patient = connectToPostgres(url, MIGRATION_TIMEOUT_MS);
+  await migrate(patient).finally(() => patient.destroy());
+  return connectToPostgres(url, timeoutMs);
 }
 
 function connectToSqlite(file: string): Database {
@@ -27,23 +30,22 @@ function connectToSqlite(file: string): Database {
 }
 
 /** Kysely locks PostgreSQL while it migrates, but gives SQLite neither a lock nor a transaction. */
-async function migrateSqlite(db: Database): Promise<void> {
-  await sql`begin immediate`.execute(db);
-  await migrate(db);
-  await sql`commit`.execute(db);
-}
-
-/** Connects and migrates. Safe when several instances do so at once. */
-export async function openDatabase(location: Config['database']): Promise<Database> {
-  const db = 'url' in location ? connectToPostgres(location.url) : connectToSqlite(location.file);
+async function openSqlite(file: string): Promise<Database> {
+  const db = connectToSqlite(file);
   try {
-    await ('url' in location ? migrate(db) : migrateSqlite(db));
+    await sql`begin immediate`.execute(db);
+    await migrate(db);
+    await sql`commit`.execute(db);
     return db;
   } catch (error) {
     await db.destroy();
     throw error;
   }
 }
+
+/** Connects and migrates. Safe when several instances do so at once. */
+export const openDatabase = (location: Config['database']): Promise<Database> =>
+  'url' in location ? openPostgres(location.url, location.timeoutMs) : openSqlite(location.file);
 
 export async function removeExpiredRows(db: Database, now: number): Promise<void> {
   await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();

@@ -3,19 +3,13 @@ import { languageDetector } from 'hono/language';
 import { analysisRequestSchema, credentialsSchema, entitlementSchema } from '../../../src/domain/api/schemas';
 import { checkCredentials, createAccount, deleteAccount } from '../accounts/accounts';
 import { entitlementOf, recordReport } from '../accounts/entitlements';
-import {
-  analysesBy,
-  analysisAttemptsBy,
-  registrationsFrom,
-  signInsFrom,
-  spend,
-  spendOnSuccess,
-} from '../accounts/limits';
+import { analysesBy, analysisAttemptsBy, spend, spendOnSuccess } from '../accounts/limits';
 import { endSession, startSession } from '../accounts/sessions';
 import { askModel } from '../model/askModel';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { bearerToken, callerNetwork, readBody, signedInAccount, signInNeeded } from './request';
+import { networkLimits } from './networkLimits';
+import { bearerToken, readBody, signedInAccount, signInNeeded } from './request';
 
 const acceptLanguage = languageDetector({
   supportedLanguages: ['en', 'nl'],
@@ -25,7 +19,8 @@ const acceptLanguage = languageDetector({
 });
 
 export function routes(services: Services): Hono {
-  const { config, db, now } = services;
+  const { config, db, now, wakeModel } = services;
+  const { countSignIn, countRegistration } = networkLimits(services);
   const api = new Hono();
 
   api.get('/health', async (c) => {
@@ -35,16 +30,14 @@ export function routes(services: Services): Hono {
 
   api.post('/auth/register', async (c) => {
     const credentials = await readBody(c, credentialsSchema);
-    const network = callerNetwork(c, config.trustedProxies);
-    await spend(db, signInsFrom(network), now());
-    const limit = registrationsFrom(network, config.registrationsPerDay);
-    const account = await spendOnSuccess(db, limit, now(), () => createAccount(db, credentials, now()));
+    await countSignIn(c);
+    const account = await countRegistration(c, () => createAccount(db, credentials, now()));
     return c.json(await startSession(db, account, now()), 201);
   });
 
   api.post('/auth/login', async (c) => {
     const credentials = await readBody(c, credentialsSchema);
-    await spend(db, signInsFrom(callerNetwork(c, config.trustedProxies)), now());
+    await countSignIn(c);
     const account = await checkCredentials(db, credentials, now());
     return c.json(await startSession(db, account, now()));
   });
@@ -77,7 +70,7 @@ export function routes(services: Services): Hono {
     const language = c.get('language') === 'nl' ? 'nl' : 'en';
     const analysis = await spendOnSuccess(db, analysesBy(account.id), now(), async () => {
       await spend(db, analysisAttemptsBy(account.id), now());
-      return askModel(model, { ingredientsText, language, abandoned: c.req.raw.signal });
+      return askModel(model, { ingredientsText, language, abandoned: c.req.raw.signal }, wakeModel);
     });
     return c.json(analysis);
   });

@@ -19,6 +19,27 @@ test('an ingredient is on the label whatever its case, accents or line breaks', 
   }
 });
 
+test("part of a compound, or another number, counts, and is shown as the label's own word", () => {
+  const cases = [
+    ['knoflook', 'zout, Knoflookpoeder', 'Knoflookpoeder'],
+    ['knoflook', 'knof-\nlookpoeder', 'knoflookpoeder'],
+    ['tarwe', 'volkorentarwemeel', 'volkorentarwemeel'],
+    ['magere melk', 'magere melkpoeder, zout', 'magere melkpoeder'],
+    ['ui', 'suiker, uienpoeder', 'uienpoeder'],
+    ['ui', 'bosui', 'bosui'],
+    ['ui', 'gebakken uitjes', 'uitjes'],
+    ['ui', 'uien', 'uien'],
+    ['onions', 'salt, onion', 'onion'],
+    ['milk', 'buttermilk', 'buttermilk'],
+  ];
+  for (const [token, label, shown] of cases) {
+    assert.equal(checkAnswer(naming(token!), label!).perIngredient[0]?.token, shown);
+  }
+  for (const label of ['fruit, kruiden', 'olie uit koolzaad', 'uitgelekt gewicht']) {
+    assert.throws(() => checkAnswer(naming('ui'), label), /not on the label/);
+  }
+});
+
 test('an invented trigger spoils the answer, and an invented remark is dropped', () => {
   for (const token of ['ui', 'garlic', '...']) {
     assert.throws(() => checkAnswer(naming(token), LABEL), /not on the label/);

@@ -40,6 +40,16 @@ serverTest('without a model the answer is 503', async (world) => {
   assert.deepEqual([status, body.error], [503, 'noModel']);
 });
 
+serverTest('a model is told not to think, unless its server refuses that parameter', async (world) => {
+  const app = await (await world.start()).app.registerWithPremium();
+  const { reply } = world.model;
+  world.model.reply = (request) =>
+    request.body.reasoning_effort === 'none' ? reply(request) : { content: '' };
+  assert.equal((await app.analyse()).status, 200);
+  world.model.reply = (request) => (request.body.reasoning_effort ? { status: 400 } : reply(request));
+  assert.equal((await app.analyse()).status, 200);
+});
+
 serverTest('a silent model is given up on', async (world) => {
   const { app } = await world.start({ model: { url: world.model.url, name: 'slow', timeoutMs: 50 } });
   world.model.reply = () => 'silence';
@@ -57,6 +67,8 @@ serverTest('each failure of the model is named, with no label or secret in logs 
     [{ status: 200 }, 'gave an unreadable answer'],
     [{ content: LABEL }, 'gave an unreadable answer'],
     [{ content: '{"summary": "mystery', finishReason: 'length' }, 'ran out of tokens'],
+    [{ content: '', finishReason: 'length' }, "gave an empty answer, as one does that can't stop thinking"],
+    ['endless', 'gave too long an answer'],
     [{ content: { verdict: LABEL } }, 'answered outside the schema'],
   ];
   for (const [reply, cause] of failures) {

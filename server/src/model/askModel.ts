@@ -4,11 +4,12 @@ import type { Language } from '../../../src/domain/language';
 import type { ModelConfig } from '../config';
 import { Refusal } from '../refusal';
 import { ANSWER_JSON_SCHEMA, checkAnswer, modelFailure } from './answer';
+import { chat } from './chatApi';
 import { messagesFor } from './prompt';
 
 const completionSchema = z.object({
   choices: z.array(
-    z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string() }) }),
+    z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string().nullish() }) }),
   ),
 });
 
@@ -20,35 +21,28 @@ export interface Question {
 }
 
 async function complete(model: ModelConfig, question: Question, signal: AbortSignal): Promise<unknown> {
-  const response = await fetch(`${model.url}/chat/completions`, {
-    method: 'POST',
-    // The label goes to the configured address and to no other.
-    redirect: 'error',
-    signal,
-    headers: {
-      'Content-Type': 'application/json',
-      ...(model.apiKey && { Authorization: `Bearer ${model.apiKey}` }),
+  const request = {
+    messages: messagesFor(question.ingredientsText, question.language),
+    temperature: 0,
+    max_tokens: 1024,
+    response_format: {
+      type: 'json_schema',
+      json_schema: { name: 'analysis', strict: true, schema: ANSWER_JSON_SCHEMA },
     },
-    body: JSON.stringify({
-      model: model.name,
-      messages: messagesFor(question.ingredientsText, question.language),
-      temperature: 0,
-      max_tokens: 1024,
-      response_format: {
-        type: 'json_schema',
-        json_schema: { name: 'analysis', strict: true, schema: ANSWER_JSON_SCHEMA },
-      },
-    }),
-  });
-  const body = await response.text();
-  if (!response.ok) throw modelFailure(`answered with status ${response.status}`);
-  const [choice] = completionSchema.parse(JSON.parse(body)).choices;
-  if (choice?.finish_reason === 'length') throw modelFailure('ran out of tokens');
-  return JSON.parse(choice?.message.content ?? '');
+  };
+  const [choice] = completionSchema.parse(await chat(model, request, signal)).choices;
+  if (!choice?.message.content)
+    throw modelFailure("gave an empty answer, as one does that can't stop thinking");
+  if (choice.finish_reason === 'length') throw modelFailure('ran out of tokens');
+  return JSON.parse(choice.message.content);
 }
 
-/** Asks the operator's model through the OpenAI-compatible chat API. */
-export async function askModel(model: ModelConfig, question: Question): Promise<AiAnalysis> {
+/** Asks the operator's model for an analysis. `onSlow` is called when it had to be given up on. */
+export async function askModel(
+  model: ModelConfig,
+  question: Question,
+  onSlow: () => void,
+): Promise<AiAnalysis> {
   const deadline = AbortSignal.timeout(model.timeoutMs);
   try {
     const answer = await complete(model, question, AbortSignal.any([deadline, question.abandoned]));
@@ -56,7 +50,10 @@ export async function askModel(model: ModelConfig, question: Question): Promise<
   } catch (error) {
     // Other errors can quote the label, so only their kind is passed on.
     if (error instanceof Refusal) throw error;
-    if (deadline.aborted || question.abandoned.aborted) throw modelFailure('did not answer in time');
+    if (deadline.aborted || question.abandoned.aborted) {
+      onSlow();
+      throw modelFailure('did not answer in time');
+    }
     throw modelFailure(error instanceof TypeError ? 'could not be reached' : 'gave an unreadable answer');
   }
 }

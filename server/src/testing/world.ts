@@ -62,8 +62,12 @@ export class World {
 }
 
 /** One test for each database engine at hand. */
-export function serverTest(title: string, body: (world: World) => Promise<void>): void {
-  for (const engine of ENGINES) {
+export function serverTest(
+  title: string,
+  body: (world: World) => Promise<void>,
+  engines: readonly Engine[] = ENGINES,
+): void {
+  for (const engine of engines) {
     test(`${title} (${engine.name})`, async () => {
       const world = await World.create(engine);
       await body(world).finally(() => world.end());

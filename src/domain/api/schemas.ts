@@ -9,6 +9,7 @@ export const TRIAL_DAYS = 7;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_SUMMARY_LENGTH = 600;
+export const MAX_TOKEN_LENGTH = 120;
 
 export const credentialsSchema = z.strictObject({
   email: z.string().trim().toLowerCase().pipe(z.email().max(254)),
@@ -41,7 +42,7 @@ export const aiAnalysisSchema = z.object({
   perIngredient: z
     .array(
       z.object({
-        token: z.string().min(1).max(120),
+        token: z.string().min(1).max(MAX_TOKEN_LENGTH),
         group: z.enum(FODMAP_GROUPS).optional(),
         note: z.string().max(200),
       }),
