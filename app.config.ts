@@ -5,8 +5,18 @@ import colors from './src/theme/colors.json';
 const APP_ID = 'app.fodmapfooddiary';
 const CAMERA_REASON = {
   en: 'The camera reads barcodes and ingredient lists. Photos are not kept.',
-  nl: "De camera leest streepjescodes en ingrediëntenlijsten. Foto's worden niet bewaard.",
+  nl: "De camera leest barcodes en ingrediëntenlijsten. Foto's worden niet bewaard.",
 };
+// The store wants this of any app whose libraries link Apple's Photos framework. It is never shown.
+const PHOTOS_REASON = {
+  en: 'The app does not read or change your photo library.',
+  nl: 'De app leest of wijzigt je fotobibliotheek niet.',
+};
+
+const reasonsIn = (language: 'en' | 'nl'): Record<string, string> => ({
+  NSCameraUsageDescription: CAMERA_REASON[language],
+  NSPhotoLibraryUsageDescription: PHOTOS_REASON[language],
+});
 
 const config: ExpoConfig = {
   name: 'Fodmap Food Diary',
@@ -16,11 +26,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   icon: './assets/icon.png',
-  locales: {
-    en: { ios: { NSCameraUsageDescription: CAMERA_REASON.en } },
-    nl: { ios: { NSCameraUsageDescription: CAMERA_REASON.nl } },
-  },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: { en: { ios: reasonsIn('en') }, nl: { ios: reasonsIn('nl') } },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: reasonsIn('en') },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -34,6 +41,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   web: { favicon: './assets/icon.png', output: 'single' },
@@ -45,7 +53,12 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: colors.page }],
     ['expo-localization', { supportedLocales: ['en', 'nl'] }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './src/config/withoutDeviceTransfer',
+    './src/config/withoutUsageStatistics',
+    './src/config/withoutPush',
+    ['expo-notifications', { icon: './assets/notification.png' }],
+    './src/config/withTimeZoneReceiver',
     'expo-sqlite',
     'expo-font',
     '@react-native-community/datetimepicker',

@@ -11,3 +11,9 @@ void sharp(MARK, { density: 144 })
   .flatten({ background: colors.page })
   .png()
   .toFile('assets/icon.png');
+// Android's status bar draws only the shape, at 24 points, so it gets no margin.
+void sharp(MARK)
+  .extract({ left: 256, top: 256, width: 512, height: 512 })
+  .resize(96)
+  .png()
+  .toFile('assets/notification.png');
