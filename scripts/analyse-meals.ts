@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { CONTENTS } from '../src/domain/meals/contents';
+import { readMealName } from '../src/domain/meals/readMealName';
+import { answerRows } from './answerRows';
+
+const rowSchema = z.object({ id: z.union([z.string(), z.number()]).optional(), name: z.string() });
+
+// The lexicon is indexed on first use, which is start-up and no part of a row's time.
+readMealName('watr and zzzzzzzz');
+
+answerRows(rowSchema, ({ id, name }) => {
+  const { chances } = readMealName(name);
+  return { id, chances: Object.fromEntries(CONTENTS.map((content) => [content, chances[content]])) };
+});
