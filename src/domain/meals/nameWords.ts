@@ -1,5 +1,6 @@
 import { readWord } from '../labels/readWord';
 import { foldText } from '../text/foldText';
+import { isDrink } from './foodKind';
 import { nearestKey, senseOf, senseOfTerm, type Sense } from './vocabulary';
 
 export interface NameWord {
@@ -88,7 +89,10 @@ const guessed = (word: NameWord): NameWord => ({ ...word, isGuess: true });
 function repaired(key: string): NameWord[] | undefined {
   const nearest = nearestKey(key);
   if (nearest) return [{ key: nearest, sense: senseOf(nearest), isGuess: true }];
-  return readWord(key)?.parts.map(({ text, term }) =>
+  // The labels' reader repairs more boldly, which is worth it only for a trigger food.
+  const parts = readWord(key)?.parts;
+  if (!parts?.some(({ term }) => term?.food)) return undefined;
+  return parts.map(({ text, term }) =>
     term ? { key: term.key, sense: senseOf(term.key) ?? senseOfTerm(term), isGuess: true } : unknown(text),
   );
 }
@@ -101,7 +105,7 @@ function withUnknownPart(key: string): NameWord[] {
   }
   for (let length = key.length - MIN_PART_LENGTH; length >= MIN_LONE_PART_LENGTH; length--) {
     const first = partOf(key.slice(0, length));
-    if (first?.sense?.kind) return [guessed(first), unknown(key.slice(length))];
+    if (first?.sense?.kind && !isDrink(first.sense.kind)) return [guessed(first), unknown(key.slice(length))];
   }
   return [unknown(key)];
 }

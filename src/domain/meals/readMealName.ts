@@ -1,10 +1,11 @@
 import type { MealWord } from '../lexicon/meals/mealWord';
-import { MAX_PRODUCT_NAME_LENGTH } from '../scans/productName';
+import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 import { combined } from './chances';
 import { CONSTITUENTS, type Holds, type MealContents } from './contents';
 import { isDrink, kindOf, tasteOf } from './foodKind';
 import { nameWords, type NameWord } from './nameWords';
 import { ruledOut } from './ruledOut';
+import { WRONG_LETTER_FROM } from './vocabulary';
 
 /** A meal of which the name tells nothing. */
 const ANY_MEAL: Holds = {
@@ -40,8 +41,6 @@ const UNKNOWN_WORD: Holds = { 'onion-garlic': 0.3, wheat: 0.1, lactose: 0.05, fa
 
 /** The most that a repaired word can give. */
 const REPAIRED = 0.9;
-/** A shorter repair may well be another word, so it leaves the recipe open. */
-const TRUSTED_REPAIR_LENGTH = 7;
 /** The share of the alcohol that is left in a wine sauce or a rum cake. */
 const LEFT_AFTER_COOKING = 0.1;
 
@@ -51,8 +50,9 @@ const SEASONED = { savoury: 1, vegetableInSweet: 0.5, onTheSide: 0.5, unknownWit
 
 const isFood = ({ role }: MealWord): boolean => role === 'dish' || role === 'ingredient';
 const onionOf = ({ sense }: NameWord): number => sense?.holds['onion-garlic'] ?? 0;
+/** A short repair may well be another word, so it leaves the recipe open. */
 const isUnknown = ({ key, sense, isGuess }: NameWord): boolean =>
-  !sense || (isGuess && key.length < TRUSTED_REPAIR_LENGTH);
+  !sense || (isGuess && key.length < WRONG_LETTER_FROM);
 
 /** A pie, a sauce and "Mexican" mean onion beside chicken, and none beside chocolate. */
 function seasoningOf(senses: readonly MealWord[], hasUnknown: boolean): number {
@@ -111,7 +111,9 @@ export interface NameReading extends MealContents {
 function read(name: string): NameReading {
   const { eaten, lowered } = ruledOut(nameWords(name.slice(0, MAX_PRODUCT_NAME_LENGTH)));
   const namesFood = eaten.some(({ sense }) => sense && isFood(sense));
-  const words = eaten.filter(({ sense }) => !namesFood || sense?.role !== 'occasion');
+  const words = eaten
+    .filter(({ sense }) => !namesFood || sense?.role !== 'occasion')
+    .map((word) => (word.sense?.kind === 'medicine' && isUnknown(word) ? { ...word, sense: undefined } : word));
   const senses = words.flatMap(({ sense }) => sense ?? []);
   const kind = kindOf(senses);
   const isUnderstood = namesFood && words.every(({ sense, isGuess }) => sense && !isGuess);

@@ -20,6 +20,8 @@ interface Vocabulary {
 const START_LENGTH = 2;
 const MIN_STEM_LENGTH = 3;
 const MIN_SLIP_LENGTH = 5;
+/** In a shorter word another letter mostly makes another word: party is no pasty. */
+export const WRONG_LETTER_FROM = 7;
 const TWO_SLIPS_FROM = 9;
 
 /** The names of a list as they are looked up: "Mac & cheese" is "macandcheese". */
@@ -109,8 +111,10 @@ export function nearestKey(typed: string): string | undefined {
   for (const key of vocabulary().keysByStart.get(typed.slice(0, START_LENGTH)) ?? []) {
     if (key.length < MIN_SLIP_LENGTH || Math.abs(key.length - typed.length) > allowed) continue;
     const slips = distance(typed, key);
-    if (slips === 1 || (slips === 2 && sortedLetters(typed) === sortedLetters(key))) return key;
-    if (slips <= allowed) nearest ??= key;
+    if (slips === 2 && sortedLetters(typed) === sortedLetters(key)) return key;
+    if (slips > allowed || (key.length === typed.length && key.length < WRONG_LETTER_FROM)) continue;
+    if (slips === 1) return key;
+    nearest ??= key;
   }
   return nearest;
 }

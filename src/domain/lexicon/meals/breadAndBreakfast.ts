@@ -5,7 +5,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     [
       { wheat: 100 },
       `@bakery, @rye, @spelt, wholemeal, wholegrain, granary, bloomer, tiger bread, bap, barm, cob, crumpet,
-      English muffin, Ryvita, Hovis, Warburtons, soldiers, snee, sneetje, bruin, bruinbrood, witbrood,
+      English muffin, Ryvita, Hovis, Warburtons, Kingsmill, farl, soldiers, snee, sneetje, bruin, bruinbrood, witbrood,
       volkoren, meergranen, tijgerbrood, bam, bammetje, boke, boterham, bo, stuutje, kadet, pistolet, puntje,
       bolletje, kaiserbroodje, waldkorn, casino, cracotte, Wasa, toastje, Turks brood, simit, brioche,
       🍞, 🥖, 🥯`,
@@ -13,7 +13,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     [{ wheat: 62 }, '@sourdough, sourdough bread, sourdough toast, zuurdesembrood, desembrood'],
     [{ wheat: 100, fatty: 75 }, 'croissant, puff pastry, bladerdeeg, kaasbroodje, 🥐'],
     [{ wheat: 100, onion: 45 }, 'naan, focaccia, flatbread, platbrood, pita, pitta, paratha, chapati'],
-    [{ wheat: 98, otherFructans: 98 }, 'krentenbol, mueslibol, hot cross bun, teacake, malt loaf, kramiek, stol'],
+    [{ wheat: 98, otherFructans: 98 }, 'krentenbol, mueslibol, hot cross bun, teacake, malt loaf, Soreen, barmbrack, rozijnenbol, kramiek, stol'],
     [
       {},
       `rice cake, corn cake, rice cracker, corn thins, rijstwafel, rijstewafel, maïswafel, rijstcracker,
@@ -44,7 +44,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
       griesmeelpap`,
     ],
     [{ wheat: 58, lactose: 75 }, 'cereal, ontbijtgranen, 🥣'],
-    [{ wheat: 8, lactose: 75 }, 'cornflakes, Rice Krispies, Coco Pops, Frosties, Crunchy Nut'],
+    [{ wheat: 8, lactose: 75 }, 'cornflakes, Rice Krispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut'],
     [
       { wheat: 55, GOS: 25, otherFructans: 45, fructose: 30, sorbitol: 15 },
       `cereal bar, granola bar, energy bar, Nature Valley, Belvita, mueslireep, granenreep, notenreep, Liga,
@@ -55,7 +55,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
   ]),
   ...words('ingredient', { kind: 'cereal', replaces: ['lactose'] }, [[{}, '@oats']]),
   ...words('ingredient', { taste: 'sweet' }, [
-    [{ fructose: 25, sorbitol: 15 }, 'jam, marmalade, jelly, confituur, marmelade, gelei, compote, coulis'],
+    [{ fructose: 25, sorbitol: 15 }, 'jam, marmalade, jelly, confituur, confiture, marmelade, gelei, compote, coulis'],
     [{ lactose: 25 }, 'hagelslag, hagel, vlokken, muisjes, chocoladevlokken, sprinkles'],
     [{ lactose: 55, fatty: 30 }, 'Nutella, chocolate spread, choco, chocopasta, chocoladepasta, hazelnootpasta'],
     [{ wheat: 85 }, 'Biscoff spread, speculoospasta'],
@@ -65,7 +65,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
       {},
       `@sugar, sugar, suiker, maple syrup, ahornsiroop, poedersuiker, cinnamon, kaneel, vanilla, vanille,
       caramel, karamel, toffee, butterscotch, cocoa, cacao, icing, frosting, glazuur, lemon curd, @honey,
-      @agave, sweetener, zoetje`,
+      @agave, sweetener, zoetje, stracciatella`,
     ],
   ]),
   ...words('ingredient', {}, [

@@ -109,10 +109,13 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
   ...words('ingredient', { frees: ['lactose'] }, [
     [{ sorbitol: 35, fatty: 35, onion: 35 }, 'coconut milk, coconut cream, kokosmelk, santen'],
   ]),
-  ...ingredients('dairy', [
+  ...words('ingredient', { kind: 'dairy', taste: 'sweet' }, [
     [{}, '@milk, @buttermilk, @yoghurt, @custard, @condensed-milk'],
-    [{ lactose: 100 }, 'Greek yoghurt, Greek yogurt, Griekse yoghurt, Turkse yoghurt, Activia, Müller, yog, 🥛'],
+    [{ lactose: 100 }, `Greek yoghurt, Greek yogurt, Griekse yoghurt, Turkse yoghurt, Activia, Müller, Vifit, Oikos,
+ yog, 🥛`],
     [{ lactose: 80 }, '@quark'],
+  ]),
+  ...ingredients('dairy', [
     [{ lactose: 55, fatty: 55 }, '@cream, clotted cream'],
     [{ lactose: 55, fatty: 25 }, '@fresh-cheese, Philadelphia, smeerkaas, zuivelspread, Dairylea'],
     [{ lactose: 55, fatty: 45, onion: 85 }, 'Boursin, kruidenkaas, kruidenroomkaas, Paturain, heksenkaas'],

@@ -4,7 +4,7 @@ import { words, type MealWordList } from './mealWord';
 export const SAUCES: readonly MealWordList[] = [
   ...words('dish', {}, [
     [{ onion: 62, lactose: 18, wheat: 18 }, 'sauce, saus, sausje, glaze'],
-    [{ onion: 45, fatty: 25 }, 'dressing, vinaigrette, dip, spread, smeersel'],
+    [{ onion: 35, fatty: 25 }, 'spread, smeersel'],
     [{ onion: 30 }, 'filling, vulling, topping, rolletje, torentje'],
   ]),
   ...words('dish', { taste: 'savoury' }, [
@@ -13,6 +13,7 @@ export const SAUCES: readonly MealWordList[] = [
       `tomato sauce, pasta sauce, red sauce, Dolmio, marinade, rub, tomatensaus, pastasaus, rode saus, woksaus,
       salsa, pico de gallo, salsa verde, sofrito, soffritto, zigeunersaus, romesco, ajvar, muhammara`,
     ],
+    [{ onion: 42, fatty: 25 }, 'dressing, vinaigrette, dip'],
     [{ onion: 70, wheat: 55 }, 'gravy, Bisto'],
     [{ onion: 35, fatty: 35, wheat: 15 }, 'jus, vleesjus'],
     [

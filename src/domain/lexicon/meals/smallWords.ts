@@ -88,7 +88,10 @@ export const SMALL_WORDS: readonly MealWordList[] = [
       morning, afternoon, evening, night, late, work, office, home, mum, mom, dad, nan, gran, grandma, easy,
       quick, simple, best, ultimate, classic, perfect, healthy, light, fresh, homemade, new, baby, mushy, plain,
       warm, cold, iced, hot, raw, ripe, free range, organic, next level, speedy, summer, winter, spring,
-      autumn, christmas, easter, recipe, style, ever, skinny, regular, medium, diet, favourite, old fashioned`,
+      autumn, christmas, easter, recipe, style, ever, skinny, regular, medium, diet, favourite, old fashioned,
+ super, party, family, luxury, delicious, tasty, good, proper, authentic, indulgent, giant, mega, farmhouse,
+ seeded, fruity, nutty, chewy, salty, deluxe, midweek, weeknight, budget, cheat, no bake, no cook, twist,
+ minute, ingredient, day, table, crème`,
     ],
     [
       {},
@@ -98,12 +101,14 @@ export const SMALL_WORDS: readonly MealWordList[] = [
       nacht, werk, kantoor, thuis, oma, mama, moeder, makkelijk, snel, snelle, simpel, lekker, lekkerste,
       klassiek, gezond, licht, vers, verse, zelfgemaakt, huisgemaakt, eigen, naturel, koud, lauw, rauw, rijp,
       bio, biologisch, zomer, zomers, winters, lente, herfst, kerst, paas, recept, ouderwets, gewoon, gewone,
-      oud, jong, belegen, zwart, rood, rode, wit, witte, groen, geel, gele, à la, x, g, gr, ml, mg`,
+      oud, jong, belegen, zwart, rood, rode, wit, witte, groen, geel, gele, à la, luchtig, heerlijk, feestelijk, luxe, speciaal, ultiem, doordeweeks, minuten,
+ x, g, gr, ml, mg`,
     ],
     [
       {},
       `AH, Albert Heijn, Jumbo, Lidl, Aldi, Hema, Colruyt, Delhaize, Tesco, Sainsbury, Asda, Morrisons,
-      Waitrose, M&S, Co-op, Campina, Arla, Danone, Kellogg, Heinz, Unox, Calvé, Lu, Verkade, McVities`,
+      Waitrose, M&S, Co-op, Campina, Arla, Danone, Kellogg, Heinz, Unox, Calvé, Lu, Verkade, McVities,
+ Quaker, Jordans, Jacob’s, Becel, Zonnatura, De Ruijter, Venz, Melkunie, Milbona, Nestlé, Iglo, Birds Eye`,
     ],
   ]),
 ];

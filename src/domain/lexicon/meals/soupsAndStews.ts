@@ -4,7 +4,7 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
   ...dishes('soup', [
     [
       { onion: 88, lactose: 15, mannitol: 15, wheat: 15 },
-      'soup, soep, potage, broth, bouillon, consommé, velouté, maaltijdsoep, gazpacho, salmorejo, 🍲',
+      'soup, soupe, soep, potage, broth, bouillon, consommé, velouté, maaltijdsoep, gazpacho, salmorejo, 🍲',
     ],
     [{ onion: 90, wheat: 55, lactose: 40 }, 'cup a soup, instant soup, Royco, drinkbouillon'],
     [{ onion: 90, lactose: 75, fatty: 40, wheat: 35 }, 'chowder, bisque, cullen skink, crèmesoep, mosterdsoep'],

@@ -5,7 +5,7 @@ export const SWEETS: readonly MealWordList[] = [
   ...dishes('cake', [
     [
       { wheat: 93, lactose: 35, fatty: 55, onion: 35 },
-      `cake, cupcake, muffin, sponge, gateau, bundt, drizzle, loaf, scone, madeleine, Battenberg, Swiss roll,
+      `cake, cupcake, muffin, sponge, gateau, bundt, drizzle, loaf, scone, madeleine, Battenberg, Mr Kipling, millefeuille, Swiss roll,
       red velvet, Victoria sponge, gebak, tulband, cakeje, kek, petit four, 🍰, 🎂, 🧁`,
     ],
     [
@@ -22,10 +22,10 @@ export const SWEETS: readonly MealWordList[] = [
       { wheat: 95, lactose: 15, fatty: 35, onion: 25 },
       `biscuit, bickie, cookie, shortbread, digestive, Hobnob, Oreo, Rich Tea, bourbon biscuit, custard cream,
       Jaffa Cake, Jammie Dodger, gingerbread, biscotti, cantuccini, wafer, koek, koekje, speculaas, speculoos,
-      Biscoff, Lotus, kruidnoot, kruidnoten, pepernoot, stroopwafel, sprits, krakeling, bokkenpoot, eierkoek,
+      Biscoff, Lotus, kruidnoot, kruidnoten, pepernoot, stroopwafel, stroopkoek, sprits, krakeling, bokkenpoot, eierkoek,
       kletskop, Bastogne, mariakaakje, kaakje, café noir, jodenkoek, lange vinger, Prince, 🍪`,
     ],
-    [{ wheat: 97, fructose: 55 }, 'ontbijtkoek, peperkoek, kruidkoek, taaitaai, Snelle Jelle, parkin'],
+    [{ wheat: 97, fructose: 55 }, 'ontbijtkoek, peperkoek, kruidkoek, taaitaai, Snelle Jelle, Peijnenburg, parkin'],
     [
       { wheat: 97, lactose: 40, fatty: 85 },
       `doughnut, donut, churros, Danish, pain au chocolat, cinnamon roll, cinnamon bun, Chelsea bun, oliebol,
@@ -73,7 +73,7 @@ export const SWEETS: readonly MealWordList[] = [
     [{ lactose: 8, fatty: 40 }, 'dark chocolate, pure chocolade, pure chocola, chocolade puur, zwarte chocolade'],
     [
       { lactose: 85, fatty: 50 },
-      `@milk-chocolate, bonbon, praline, truffles, fudge, Dairy Milk, Cadbury, Galaxy, Milka, Tony’s, Lindt,
+      `@milk-chocolate, bonbon, praline, truffles, fudge, Dairy Milk, Cadbury, Galaxy, Milka, Tony’s, Lindt, Chocolonely, Thorntons, After Eight,
       Côte d’Or, Toblerone, Snickers, Mars, Bounty, Milky Way, M&M, Smarties, Kinder, Twirl, Wispa, Crunchie,
       Freddo, Celebrations, Merci, Easter egg, Creme Egg, paaseitje, paasei, chocoladeletter`,
     ],
@@ -87,7 +87,7 @@ export const SWEETS: readonly MealWordList[] = [
     [
       { sorbitol: 88, mannitol: 40 },
       `gum, chewing gum, sugar free gum, sugar free sweets, sugar free mints, kauwgom, kauwgum, sjiek,
-      suikervrije kauwgom, suikervrij snoep, suikervrije drop, Sportlife, Stimorol, Smint, Fisherman’s Friend`,
+      suikervrije kauwgom, suikervrij snoep, suikervrije drop, Sportlife, Freedent, Stimorol, Smint, Fisherman’s Friend`,
     ],
     [{ sorbitol: 35 }, 'mints, Polo, Tic Tac, pepermuntje, keelpastille'],
   ]),
