@@ -12,7 +12,15 @@ const TRACE_CHANCE = 0.05;
 const FRUCTAN_FOODS: Readonly<Partial<Record<Constituent, readonly string[]>>> = {
   'onion-garlic': [
     ...['onion', 'shallot', 'garlic', 'leek', 'spring-onion'],
-    ...['stock', 'dried-vegetables', 'savoury-preparation', 'table-sauce', 'spices', 'flavouring', 'garlic-oil'],
+    ...[
+      'stock',
+      'dried-vegetables',
+      'savoury-preparation',
+      'table-sauce',
+      'spices',
+      'flavouring',
+      'garlic-oil',
+    ],
   ],
   wheat: ['wheat', 'rye', 'barley', 'spelt', 'kamut', 'sourdough', 'malted-barley', 'malt-extract'],
 };
@@ -47,6 +55,7 @@ export function combined(parts: readonly Holds[]): Chances {
       if (chance) chances[constituent] = either(chances[constituent], chance);
     }
   }
-  for (const constituent of FRUCTAN_CONSTITUENTS) chances.fructans = either(chances.fructans, chances[constituent]);
+  for (const constituent of FRUCTAN_CONSTITUENTS)
+    chances.fructans = either(chances.fructans, chances[constituent]);
   return chances;
 }

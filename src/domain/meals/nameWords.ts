@@ -1,7 +1,7 @@
 import { readWord } from '../labels/readWord';
 import { foldText } from '../text/foldText';
 import { isDrink } from './foodKind';
-import { nearestKey, senseOf, senseOfTerm, type Sense } from './vocabulary';
+import { nearestKey, senseOf, senseOfPhrase, senseOfTerm, type Sense } from './vocabulary';
 
 export interface NameWord {
   key: string;
@@ -35,7 +35,7 @@ const isJoiner = ({ sense }: NameWord): boolean => sense?.role === 'and' || sens
 /** Lets the longest known phrase claim its words, from left to right. "ui en" is not "uien". */
 function joinPhrases(words: readonly NameWord[]): NameWord[] {
   const joined: NameWord[] = [];
-  for (let from = 0; from < words.length; ) {
+  for (let from = 0; from < words.length;) {
     let phrase = words[from] as NameWord;
     let { key, isGuess } = phrase;
     const rest = isJoiner(phrase) ? [] : words.slice(from + 1, from + MAX_PHRASE_WORDS);
@@ -43,7 +43,7 @@ function joinPhrases(words: readonly NameWord[]): NameWord[] {
     rest.forEach((word, index) => {
       key += word.key;
       isGuess ||= word.isGuess;
-      const sense = isJoiner(word) || key.length > MAX_WORD_LENGTH ? undefined : senseOf(key);
+      const sense = isJoiner(word) || key.length > MAX_WORD_LENGTH ? undefined : senseOfPhrase(key);
       if (!sense) return;
       phrase = { key, sense, isGuess };
       length = index + 2;
@@ -70,13 +70,14 @@ function* endingsOf(key: string, shortest: number): Generator<{ before: string; 
   }
 }
 
-/** A compound of up to `most` known parts. Plurals stand in for the letters that link them: "kippensoep". */
+/** A compound of up to `most` known parts. Plurals stand in for the letters that link them: "kippe(n)soep". */
 function knownParts(key: string, most: number): NameWord[] | undefined {
   const whole = partOf(key);
   if (whole || most === 1) return whole && [whole];
   let fewest: NameWord[] | undefined;
   for (const { before, last } of endingsOf(key, 2)) {
-    const first = knownParts(before, most - 1);
+    const first =
+      knownParts(before, most - 1) ?? (before.endsWith('e') ? knownParts(`${before}n`, 1) : undefined);
     if (first && first.length + 1 < (fewest?.length ?? Infinity)) fewest = [...first, last];
     if (fewest?.length === 2) break;
   }

@@ -35,7 +35,13 @@ const ANY_SAVOURY_RECIPE: Holds = {
   spicy: 0.03,
   'other-fructans': 0.03,
 };
-const ANY_SWEET_RECIPE: Holds = { wheat: 0.03, lactose: 0.05, fructose: 0.05, sorbitol: 0.03, 'other-fructans': 0.03 };
+const ANY_SWEET_RECIPE: Holds = {
+  wheat: 0.03,
+  lactose: 0.05,
+  fructose: 0.05,
+  sorbitol: 0.03,
+  'other-fructans': 0.03,
+};
 /** Beside words that are known. */
 const UNKNOWN_WORD: Holds = { 'onion-garlic': 0.3, wheat: 0.1, lactose: 0.05, fatty: 0.05 };
 
@@ -60,7 +66,9 @@ function seasoningOf(senses: readonly MealWord[], hasUnknown: boolean): number {
   const sweet = senses.filter((sense) => tasteOf(sense) === 'sweet');
   const isSweetDish = sweet.some(({ role }) => role === 'dish');
   if (savoury.length > 0) {
-    const isMild = savoury.every(({ role, kind }) => role === 'ingredient' && kind !== 'meat' && kind !== 'fish');
+    const isMild = savoury.every(
+      ({ role, kind }) => role === 'ingredient' && kind !== 'meat' && kind !== 'fish',
+    );
     return isMild && isSweetDish ? SEASONED.vegetableInSweet : SEASONED.savoury;
   }
   if (sweet.length === 0) return SEASONED.savoury;
@@ -88,7 +96,8 @@ function holdsOfWord(words: readonly NameWord[], at: number): Holds {
   const { sense, isGuess } = words[at] as NameWord;
   const holds = { ...sense?.holds };
   if (holds.alcohol && isCookedIn(words, at)) holds.alcohol *= LEFT_AFTER_COOKING;
-  if (isGuess) for (const each of CONSTITUENTS) if (holds[each]) holds[each] = Math.min(holds[each], REPAIRED);
+  if (isGuess)
+    for (const each of CONSTITUENTS) if (holds[each]) holds[each] = Math.min(holds[each], REPAIRED);
   return holds;
 }
 
@@ -113,7 +122,9 @@ function read(name: string): NameReading {
   const namesFood = eaten.some(({ sense }) => sense && isFood(sense));
   const words = eaten
     .filter(({ sense }) => !namesFood || sense?.role !== 'occasion')
-    .map((word) => (word.sense?.kind === 'medicine' && isUnknown(word) ? { ...word, sense: undefined } : word));
+    .map((word) =>
+      word.sense?.kind === 'medicine' && isUnknown(word) ? { ...word, sense: undefined } : word,
+    );
   const senses = words.flatMap(({ sense }) => sense ?? []);
   const kind = kindOf(senses);
   const isUnderstood = namesFood && words.every(({ sense, isGuess }) => sense && !isGuess);

@@ -33,7 +33,9 @@ function clauseAround(words: readonly NameWord[], at: number): NameWord[] {
 /** What can go on a list of things left out: "zonder ui en prei", but not "zonder suiker en een appel". */
 function canBeListed(word: NameWord | undefined): word is NameWord {
   const { role, kind } = word?.sense ?? {};
-  return role === 'substance' || (role === 'ingredient' && (!kind || kind === 'vegetable' || kind === 'dairy'));
+  return (
+    role === 'substance' || (role === 'ingredient' && (!kind || kind === 'vegetable' || kind === 'dairy'))
+  );
 }
 
 /** The food next to a cue, and those listed with it, going forward (1) or back (-1). */
@@ -50,7 +52,10 @@ function listedFrom(words: readonly NameWord[], cueAt: number, step: 1 | -1): Na
     const next = words[at];
     if (!canBeListed(next)) return listed;
     // Going back, only its like belongs to the list: "yoghurt, lactose free".
-    const isAlike = roleOf(first) === 'substance' ? roleOf(next) === 'substance' : certainIn(next)[0] === certainIn(first)[0];
+    const isAlike =
+      roleOf(first) === 'substance'
+        ? roleOf(next) === 'substance'
+        : certainIn(next)[0] === certainIn(first)[0];
     if ((step === -1 || !isJoined) && !isAlike) return listed;
     listed.push(next);
   }
@@ -59,6 +64,9 @@ function listedFrom(words: readonly NameWord[], cueAt: number, step: 1 | -1): Na
 function leftOutBy(words: readonly NameWord[], at: number): NameWord[] {
   const role = roleOf(words[at]);
   if (role === 'free') return listedFrom(words, at, -1);
+  // "Gluten and dairy-free", "gluten- en lactosevrij".
+  if (role === 'diet' && roleOf(words[at - 1]) === 'and' && roleOf(words[at - 2]) === 'substance')
+    return listedFrom(words, at - 1, -1);
   return role === 'without' || role === 'insteadOf' ? listedFrom(words, at, 1) : [];
 }
 
@@ -96,7 +104,12 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
         spares: role === 'insteadOf' ? words[at - 1] : undefined,
       });
     }
-    if (frees) exclusions.push({ constituents: frees, left: LEFT, reaches: role === 'diet' ? clauseAround(words, at) : [] });
+    if (frees)
+      exclusions.push({
+        constituents: frees,
+        left: LEFT,
+        reaches: role === 'diet' ? clauseAround(words, at) : [],
+      });
     if (replaces) exclusions.push(...replacedBy(words, at));
   });
 

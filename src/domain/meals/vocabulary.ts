@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Food } from '../lexicon/food';
 import { MEAL_WORD_LISTS } from '../lexicon/meals/mealWordLists';
-import type { MealWord } from '../lexicon/meals/mealWord';
+import type { MealRole, MealWord } from '../lexicon/meals/mealWord';
 import { findTerm, type Term } from '../lexicon/terms';
 import { foldText } from '../text/foldText';
 import { holdsOfFood } from './chances';
@@ -75,17 +75,27 @@ const ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/([aou])\1tjes?$/, '$1'],
 ];
 
+const INFLECTING: readonly MealRole[] = [
+  'dish',
+  'ingredient',
+  'style',
+  'occasion',
+  'substance',
+  'diet',
+  'filler',
+];
+
 function inflected(key: string): MealWord | undefined {
   if (!/[sne]$/.test(key)) return undefined;
   const { byKey } = vocabulary();
   for (const [ending, stemEnd] of ENDINGS) {
     const stem = key.replace(ending, stemEnd);
     const word = stem.length >= MIN_STEM_LENGTH ? byKey.get(stem) : undefined;
-    if (word) return word;
+    if (word && INFLECTING.includes(word.role)) return word;
   }
   // Only adjectives take an e: "Thaise", "romige".
   const adjective = key.endsWith('e') ? byKey.get(key.slice(0, -1)) : undefined;
-  return adjective?.kind ? undefined : adjective;
+  return adjective && !adjective.kind && INFLECTING.includes(adjective.role) ? adjective : undefined;
 }
 
 /** Hummus is made of chickpeas, but Honig, a brand, is no honey. */
@@ -99,6 +109,12 @@ export function senseOf(key: string): Sense | undefined {
   const word = vocabulary().byKey.get(key) ?? (isFoodName ? undefined : inflected(key));
   if (word) return term?.food && isMadeOf(word, term.food) ? { ...word, foodId: term.food.id } : word;
   return term && (term.food || term.language !== 'foreign') ? senseOfTerm(term) : undefined;
+}
+
+/** A label's stock phrase, such as "serve with", must not swallow words that matter in a meal. */
+export function senseOfPhrase(key: string): Sense | undefined {
+  const sense = senseOf(key);
+  return sense === FILLER ? undefined : sense;
 }
 
 const sortedLetters = (key: string): string => [...key].sort().join('');

@@ -13,7 +13,10 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     [{ wheat: 62 }, '@sourdough, sourdough bread, sourdough toast, zuurdesembrood, desembrood'],
     [{ wheat: 100, fatty: 75 }, 'croissant, puff pastry, bladerdeeg, kaasbroodje, 🥐'],
     [{ wheat: 100, onion: 45 }, 'naan, focaccia, flatbread, platbrood, pita, pitta, paratha, chapati'],
-    [{ wheat: 98, otherFructans: 98 }, 'krentenbol, mueslibol, hot cross bun, teacake, malt loaf, Soreen, barmbrack, rozijnenbol, kramiek, stol'],
+    [
+      { wheat: 98, otherFructans: 98 },
+      'krentenbol, mueslibol, hot cross bun, teacake, malt loaf, Soreen, barmbrack, rozijnenbol, kramiek, stol',
+    ],
     [
       {},
       `rice cake, corn cake, rice cracker, corn thins, rijstwafel, rijstewafel, maïswafel, rijstcracker,
@@ -22,8 +25,14 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     [{ GOS: 35, wheat: 25 }, 'oatcake, haverbrood'],
   ]),
   ...dishes('bread', [
-    [{ wheat: 97, onion: 12 }, 'sandwich, sarnie, sarny, butty, butties, roll, sub, panini, belegd broodje, 🥪'],
-    [{ wheat: 97, onion: 5, fatty: 35 }, 'toastie, toasty, grilled cheese, tosti, BLT, croque, club sandwich'],
+    [
+      { wheat: 97, onion: 12 },
+      'sandwich, sarnie, sarny, butty, butties, roll, sub, panini, belegd broodje, 🥪',
+    ],
+    [
+      { wheat: 97, onion: 5, fatty: 35 },
+      'toastie, toasty, grilled cheese, tosti, BLT, croque, club sandwich',
+    ],
     [{ wheat: 97, onion: 10, lactose: 55, fatty: 60 }, 'croque monsieur, croque madame, rarebit'],
     [{ wheat: 97, onion: 15 }, 'broodje gezond, smos, smoske'],
     [{ wheat: 97 }, 'PB&J, PBJ'],
@@ -33,7 +42,10 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     [{ wheat: 97, onion: 82 }, 'bruschetta, crostini, banh mi, pan con tomate'],
   ]),
   ...dishes('cereal', [
-    [{ GOS: 35, lactose: 62 }, 'porridge, oatmeal, overnight oats, Ready Brek, havermout, pap, havermoutpap, bircher'],
+    [
+      { GOS: 35, lactose: 62 },
+      'porridge, oatmeal, overnight oats, Ready Brek, havermout, pap, havermoutpap, bircher',
+    ],
     [
       { GOS: 35, wheat: 55, otherFructans: 50, lactose: 40, fructose: 20 },
       'muesli, granola, cruesli, krokante muesli',
@@ -55,9 +67,15 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
   ]),
   ...words('ingredient', { kind: 'cereal', replaces: ['lactose'] }, [[{}, '@oats']]),
   ...words('ingredient', { taste: 'sweet' }, [
-    [{ fructose: 25, sorbitol: 15 }, 'jam, marmalade, jelly, confituur, confiture, marmelade, gelei, compote, coulis'],
+    [
+      { fructose: 25, sorbitol: 15 },
+      'jam, marmalade, jelly, confituur, confiture, marmelade, gelei, compote, coulis',
+    ],
     [{ lactose: 25 }, 'hagelslag, hagel, vlokken, muisjes, chocoladevlokken, sprinkles'],
-    [{ lactose: 55, fatty: 30 }, 'Nutella, chocolate spread, choco, chocopasta, chocoladepasta, hazelnootpasta'],
+    [
+      { lactose: 55, fatty: 30 },
+      'Nutella, chocolate spread, choco, chocopasta, chocoladepasta, hazelnootpasta',
+    ],
     [{ wheat: 85 }, 'Biscoff spread, speculoospasta'],
     [{ fructose: 25 }, 'syrup, stroop, siroop, golden syrup'],
     [{ fructose: 98, sorbitol: 98 }, 'appelstroop, perenstroop, Luikse siroop, Luikse stroop'],

@@ -39,7 +39,10 @@ export const DRINKS: readonly MealWordList[] = [
       Grolsch, Hertog Jan, Bavaria, Jupiler, Maes, Duvel, Leffe, La Chouffe, Hoegaarden, Westmalle, Karmeliet,
       Orval, Chimay, Affligem, Desperados, geuze, kriek, 🍺, 🍻`,
     ],
-    [{ alcohol: 100, fructose: 65, sorbitol: 70 }, 'cider, perry, Strongbow, Magners, Kopparberg, Apple Bandit'],
+    [
+      { alcohol: 100, fructose: 65, sorbitol: 70 },
+      'cider, perry, Strongbow, Magners, Kopparberg, Apple Bandit',
+    ],
   ]),
   ...dishes('wine', [
     [
@@ -56,7 +59,7 @@ export const DRINKS: readonly MealWordList[] = [
     [
       { alcohol: 100 },
       `gin, G&T, gin tonic, vodka, wodka, whisky, whiskey, bourbon, brandy, cognac, tequila, margarita, martini,
-      negroni, Aperol, spritz, Campari, vermouth, liqueur, likeur, limoncello, amaretto, Licor 43, Jägermeister,
+      negroni, Aperol, spritz, Campari, vermouth, liqueur, likeur, limoncello, amaretto, Licor, Jägermeister,
       sambuca, ouzo, sake, jenever, Beerenburg, advocaat, hard seltzer, aperitief, apero, 🍸, 🥃`,
     ],
     [{ alcohol: 100, lactose: 60 }, 'Baileys, eggnog'],
@@ -85,7 +88,10 @@ export const DRINKS: readonly MealWordList[] = [
       { fructose: 25 },
       'orange juice, OJ, jus d’orange, jus orange, verse jus, sinaasappelsap, appelsiensap, Tropicana, Appelsientje',
     ],
-    [{ fructose: 72, sorbitol: 60 }, 'fruit juice, vruchtensap, fruitsap, multivitaminesap, Dubbelfrisss, Innocent, J2O'],
+    [
+      { fructose: 72, sorbitol: 60 },
+      'fruit juice, vruchtensap, fruitsap, multivitaminesap, Dubbelfrisss, Innocent',
+    ],
     [{ fructose: 50, sorbitol: 30, lactose: 38, otherFructans: 25 }, 'smoothie, smoothie bowl, açaí bowl'],
     [
       { lactose: 94 },

@@ -33,7 +33,10 @@ export const FAST_FOOD: readonly MealWordList[] = [
     [{ onion: 97, wheat: 25, fatty: 98, spicy: 50 }, 'kapsalon'],
     [{ onion: 97, GOS: 98, fatty: 60, wheat: 35 }, 'falafel, 🧆'],
     [{ onion: 95, GOS: 85, fatty: 88, spicy: 45 }, 'bhaji, bhajee, pakora'],
-    [{ onion: 88, wheat: 92, fatty: 82, spicy: 30 }, 'samosa, spring roll, egg roll, loempia, vlammetje, prawn toast'],
+    [
+      { onion: 88, wheat: 92, fatty: 82, spicy: 30 },
+      'samosa, spring roll, egg roll, loempia, vlammetje, prawn toast',
+    ],
     [{ onion: 55 }, 'summer roll, rice paper roll, lettuce wrap, slawrap'],
     [{ onion: 93, wheat: 95, GOS: 72, otherFructans: 62, spicy: 50, fatty: 45 }, 'burrito, chimichanga, 🌯'],
     [{ onion: 92, wheat: 88, GOS: 30, spicy: 50, fatty: 40 }, 'fajita, enchilada, quesadilla'],
@@ -78,7 +81,10 @@ export const FAST_FOOD: readonly MealWordList[] = [
     [{ fatty: 25 }, 'popcorn, 🍿'],
     [{ onion: 25, fatty: 70 }, 'prawn cracker, kroepoek, pork scratchings'],
     [{ GOS: 70, fatty: 45 }, 'poppadom, papadum'],
-    [{ wheat: 100, onion: 8 }, 'pretzel, breadstick, grissini, soepstengel, zoute stokjes, Tuc, Ritz, Twiglets, 🥨'],
+    [
+      { wheat: 100, onion: 8 },
+      'pretzel, breadstick, grissini, soepstengel, zoute stokjes, Tuc, Ritz, Twiglets, 🥨',
+    ],
     [{ GOS: 45, otherFructans: 35, fatty: 45 }, 'nut, mixed nuts, noot, noten, nootje, notenmix'],
     [{ GOS: 55, otherFructans: 92, fatty: 35 }, 'trail mix, studentenhaver'],
     [{ fatty: 35 }, 'peanut, pinda, walnut, walnoot, pecan, pecannoot, macadamia, @cashew, @pistachio, 🥜'],

@@ -70,8 +70,14 @@ export const HOME_COOKING: readonly MealWordList[] = [
     [{ onion: 75, wheat: 70, fatty: 60 }, 'patty, rissole, latke, arancini'],
     [{ onion: 50, fatty: 65 }, 'rösti, hash brown, wedges, patatas bravas, aardappelpartjes'],
     [{ onion: 15, lactose: 10 }, 'jacket potato, jacket, baked potato, gepofte aardappel, kumpir'],
-    [{ onion: 50 }, 'courgetti, zoodles, zucchini noodles, courgette noodles, courgettenoedels, courgette spaghetti'],
-    [{ onion: 55, mannitol: 99 }, 'cauliflower rice, cauliflower pizza, bloemkoolrijst, bloemkoolpizza, bloemkoolbodem'],
+    [
+      { onion: 50 },
+      'courgetti, zoodles, zucchini noodles, courgette noodles, courgettenoedels, courgette spaghetti',
+    ],
+    [
+      { onion: 55, mannitol: 99 },
+      'cauliflower rice, cauliflower pizza, bloemkoolrijst, bloemkoolpizza, bloemkoolbodem',
+    ],
     [{ onion: 45, wheat: 30 }, 'starter, appetiser, appetizer, side, voorgerecht, bijgerecht, amuse'],
   ]),
   // Sweet beside apple, and savoury beside chicken.
@@ -96,7 +102,10 @@ export const HOME_COOKING: readonly MealWordList[] = [
     ],
     [{ onion: 30, fatty: 80 }, 'rookworst, knakworst, frankfurter, knakkie, cervela, saveloy'],
     [{ onion: 95, fatty: 75, spicy: 50 }, 'chorizo, merguez, nduja, sucuk'],
-    [{ onion: 25, wheat: 95, fatty: 72 }, 'schnitzel, escalope, milanese, cordon bleu, kipkrokant, goujon, katsu'],
+    [
+      { onion: 25, wheat: 95, fatty: 72 },
+      'schnitzel, escalope, milanese, cordon bleu, kipkrokant, goujon, katsu',
+    ],
     [{ onion: 98, wheat: 95, fatty: 80 }, 'chicken kiev, chicken kyiv, kiev, kyiv'],
     [{ onion: 75, fatty: 78, spicy: 25 }, 'ribs, spare rib, ribbetje, wings, kippenvleugel, kipkluifje'],
     [
@@ -111,14 +120,23 @@ export const HOME_COOKING: readonly MealWordList[] = [
     [{ onion: 8, wheat: 96, fatty: 60 }, 'fish finger, fish stick, visstick'],
     [{ onion: 88, mannitol: 45 }, 'moules, marinière, mosselen, mosselpan, paling in ’t groen'],
     [{ onion: 90, spicy: 40 }, 'ceviche, pil pil, al ajillo'],
-    [{ onion: 20, fatty: 50 }, 'prawn cocktail, garnalencocktail, garnaalcocktail, tomaat garnaal, tomate crevette'],
+    [
+      { onion: 20, fatty: 50 },
+      'prawn cocktail, garnalencocktail, garnaalcocktail, tomaat garnaal, tomate crevette',
+    ],
     [{ onion: 12 }, 'sashimi, gravadlax, gravlax, tataki'],
   ]),
   ...dishes('egg', [
     [{ onion: 22, lactose: 18 }, 'omelette, omelet'],
     [{ onion: 3, lactose: 25 }, 'scrambled egg, scrambled, roerei'],
-    [{ onion: 75, lactose: 25 }, 'frittata, Spanish omelette, tortilla de patatas, boerenomelet, Spaanse tortilla'],
-    [{ onion: 8, wheat: 95, fatty: 55 }, 'uitsmijter, eggs benedict, eggs florentine, eggs royale, egg and soldiers'],
+    [
+      { onion: 75, lactose: 25 },
+      'frittata, Spanish omelette, tortilla de patatas, boerenomelet, Spaanse tortilla',
+    ],
+    [
+      { onion: 8, wheat: 95, fatty: 55 },
+      'uitsmijter, eggs benedict, eggs florentine, eggs royale, egg and soldiers',
+    ],
     [{ onion: 45, wheat: 95, fatty: 88 }, 'scotch egg, eierbal'],
   ]),
   ...dishes('salad', [

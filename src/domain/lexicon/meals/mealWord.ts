@@ -66,7 +66,10 @@ const holdsOf = (percentages: Percentages): Holds =>
   );
 
 export function words(role: MealRole, traits: Traits, rows: readonly Row[]): MealWordList[] {
-  return rows.map(([percentages, names]) => ({ word: { role, ...traits, holds: holdsOf(percentages) }, names }));
+  return rows.map(([percentages, names]) => ({
+    word: { role, ...traits, holds: holdsOf(percentages) },
+    names,
+  }));
 }
 
 export const dishes = (kind: FoodKind, rows: readonly Row[]): MealWordList[] => words('dish', { kind }, rows);

@@ -30,7 +30,10 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
       `ham, prosciutto, Parma ham, serrano, pastrami, corned beef, cold cuts, hesp, achterham, beenham, rosbief,
       rookvlees, fricandeau, vleeswaren, kippenwit, coppa`,
     ],
-    [{ onion: 55, fatty: 65 }, 'salami, pepperoni, mortadella, cervelaat, boterhamworst, grillworst, fuet, metworst'],
+    [
+      { onion: 55, fatty: 65 },
+      'salami, pepperoni, mortadella, cervelaat, boterhamworst, grillworst, fuet, metworst',
+    ],
     [{ onion: 50 }, '@tofu, tofu, tahoe, tempeh, tempé, Quorn, jackfruit, vleesvervanger, kipstuckjes'],
     [{ onion: 55, wheat: 60 }, 'seitan'],
   ]),
@@ -74,7 +77,10 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
     [{ onion: 45, fructose: 50, sorbitol: 50 }, 'red cabbage, rode kool'],
     [{ onion: 25, mannitol: 75 }, 'sauerkraut, zuurkool'],
     [{ onion: 36, mannitol: 100 }, '🍄'],
-    [{ onion: 35, mannitol: 22, GOS: 12, otherFructans: 12 }, 'veg, vegetable, veggies, greens, groente, groenten'],
+    [
+      { onion: 35, mannitol: 22, GOS: 12, otherFructans: 12 },
+      'veg, vegetable, veggies, greens, groente, groenten',
+    ],
     [{ onion: 50 }, '@beans'],
     [{ onion: 75, GOS: 100, otherFructans: 100 }, 'baked beans, refried beans, witte bonen in tomatensaus'],
     [{ onion: 16 }, 'tomato, tomaat, paprika, corn, maïs, olive, olijf, olijven, @avocado, 🍅, 🌽, 🫑'],
@@ -93,7 +99,10 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
       @prune, @blackberry, @lychee, @date, @raisin, @dried-cranberry, @goji, @persimmon, @cranberry, @grape,
       @strawberry, @banana, orange, sinaasappel, appelsien, pineapple, easy peeler, 🍊, 🥝, 🍍, 🫐, 🍈`,
     ],
-    [{ fructose: 100, sorbitol: 100 }, 'Granny Smith, Pink Lady, Elstar, Jonagold, appelmoes, apple sauce, 🍎, 🍏, 🍐, 🍒'],
+    [
+      { fructose: 100, sorbitol: 100 },
+      'Granny Smith, Pink Lady, Elstar, Jonagold, appelmoes, apple sauce, 🍎, 🍏, 🍐, 🍒',
+    ],
     [{ fructose: 100 }, '🥭'],
     [{ sorbitol: 100 }, '🍑'],
     [{ fructose: 100, mannitol: 100, otherFructans: 100 }, '🍉'],
@@ -104,15 +113,20 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
     [{ fructose: 75, sorbitol: 68 }, 'fruit salad, fruit cocktail, fruitsalade, fruitsla, fruithapje'],
     [{ otherFructans: 80, sorbitol: 55, fructose: 40 }, 'dried fruit, gedroogd fruit, tutti frutti'],
   ]),
-  ...words('ingredient', { kind: 'fruit', taste: 'either' }, [[{ onion: 10 }, 'lemon, lime, citroen, limoen, 🍋']]),
+  ...words('ingredient', { kind: 'fruit', taste: 'either' }, [
+    [{ onion: 10 }, 'lemon, lime, citroen, limoen, 🍋'],
+  ]),
   ...words('ingredient', { kind: 'snack', replaces: ['lactose'] }, [[{}, '@almond, @coconut, @soy']]),
   ...words('ingredient', { frees: ['lactose'] }, [
     [{ sorbitol: 35, fatty: 35, onion: 35 }, 'coconut milk, coconut cream, kokosmelk, santen'],
   ]),
   ...words('ingredient', { kind: 'dairy', taste: 'sweet' }, [
     [{}, '@milk, @buttermilk, @yoghurt, @custard, @condensed-milk'],
-    [{ lactose: 100 }, `Greek yoghurt, Greek yogurt, Griekse yoghurt, Turkse yoghurt, Activia, Müller, Vifit, Oikos,
- yog, 🥛`],
+    [
+      { lactose: 100 },
+      `Greek yoghurt, Greek yogurt, Griekse yoghurt, Turkse yoghurt, Activia, Müller, Vifit, Oikos,
+ yog, 🥛`,
+    ],
     [{ lactose: 80 }, '@quark'],
   ]),
   ...ingredients('dairy', [

@@ -30,8 +30,14 @@ export const SAUCES: readonly MealWordList[] = [
       { onion: 20, lactose: 92, wheat: 82, fatty: 45 },
       'béchamel, white sauce, cheese sauce, parsley sauce, mornay, bechamelsaus, kaassaus, witte saus',
     ],
-    [{ onion: 62, lactose: 80, fatty: 70 }, 'cream sauce, peppercorn sauce, roomsaus, pepersaus, peperroomsaus'],
-    [{ onion: 55, fatty: 85 }, 'hollandaise, béarnaise, beurre blanc, tartare sauce, tartar sauce, ravigote, remoulade'],
+    [
+      { onion: 62, lactose: 80, fatty: 70 },
+      'cream sauce, peppercorn sauce, roomsaus, pepersaus, peperroomsaus',
+    ],
+    [
+      { onion: 55, fatty: 85 },
+      'hollandaise, béarnaise, beurre blanc, tartare sauce, tartar sauce, ravigote, remoulade',
+    ],
     [{ onion: 85, fatty: 80, spicy: 35 }, 'andalouse, samurai, samoerai, joppie, joppiesaus, burger sauce'],
     [{ onion: 82, fatty: 62, spicy: 30 }, 'peanut sauce, satay sauce, pindasaus, satésaus'],
     [
@@ -47,11 +53,20 @@ export const SAUCES: readonly MealWordList[] = [
     [{ onion: 88, spicy: 45, fructose: 25 }, 'sweet chilli, sweet chili, chilisaus, zoete chilisaus'],
   ]),
   ...words('ingredient', { taste: 'savoury' }, [
-    [{ onion: 6, fatty: 62 }, 'mayo, mayonnaise, mayonaise, fritessaus, frietsaus, salad cream, cocktailsaus'],
+    [
+      { onion: 6, fatty: 62 },
+      'mayo, mayonnaise, mayonaise, fritessaus, frietsaus, salad cream, cocktailsaus',
+    ],
     [{ onion: 25, fructose: 15 }, '@table-sauce, tomato ketchup, tomatenketchup'],
     [{ onion: 70 }, '@stock, @savoury-preparation, @dried-vegetables'],
-    [{ onion: 45 }, '@soy-sauce, soy sauce, sojasaus, ketjap, miso, oyster sauce, oestersaus, fish sauce, vissaus'],
-    [{ onion: 55, spicy: 35 }, 'kerrie, curried, curry powder, ras el hanout, garam masala, za’atar, baharat, dukkah'],
+    [
+      { onion: 45 },
+      '@soy-sauce, soy sauce, sojasaus, ketjap, miso, oyster sauce, oestersaus, fish sauce, vissaus',
+    ],
+    [
+      { onion: 55, spicy: 35 },
+      'kerrie, curried, curry powder, ras el hanout, garam masala, za’atar, baharat, dukkah',
+    ],
     [
       { onion: 45, spicy: 92 },
       'jalapeño, chillies, chilli flakes, cayenne, habanero, chilipeper, chilivlokken, rode peper, Spaanse peper',

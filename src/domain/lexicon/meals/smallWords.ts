@@ -3,7 +3,7 @@ import { words, type MealWordList } from './mealWord';
 /** The words around the foods, and those that rule something out. */
 export const SMALL_WORDS: readonly MealWordList[] = [
   ...words('and', {}, [[{}, 'and, en, or, nor, noch, plus, then, daarna, but, maar']]),
-  ...words('with', {}, [[{}, 'with, met, w, on, op, over, incl, inclusief, served with']]),
+  ...words('with', {}, [[{}, 'with, met, w, on, op, over, incl, inclusief']]),
   ...words('without', {}, [
     [{}, 'without, no, minus, not, free from, free of, hold the, zonder, geen, zndr, vrij van, sans, excl'],
   ]),
@@ -21,7 +21,16 @@ export const SMALL_WORDS: readonly MealWordList[] = [
   ...words(
     'diet',
     {
-      frees: ['onion-garlic', 'wheat', 'other-fructans', 'lactose', 'GOS', 'fructose', 'sorbitol', 'mannitol'],
+      frees: [
+        'onion-garlic',
+        'wheat',
+        'other-fructans',
+        'lactose',
+        'GOS',
+        'fructose',
+        'sorbitol',
+        'mannitol',
+      ],
     },
     [
       [
@@ -35,14 +44,14 @@ export const SMALL_WORDS: readonly MealWordList[] = [
   ...words('diet', { frees: ['wheat'] }, [
     [
       {},
-      `gf, gv, glutenvrij, gluten free, wheat free, tarwevrij, Schär, flourless, coeliac, keto, paleo,
+      `@gluten-free, gf, gv, glutenvrij, gluten free, wheat free, tarwevrij, Schär, flourless, coeliac, keto, paleo,
       low carb, koolhydraatarm, Genius, bunless`,
     ],
   ]),
   ...words('diet', { frees: ['lactose'] }, [
     [
       {},
-      `lf, lv, df, lactosevrij, lactose free, lactofree, low lactose, dairy free, non dairy, zuivelvrij,
+      `@lactose-free, lf, lv, df, lactosevrij, lactose free, lactofree, low lactose, dairy free, non dairy, zuivelvrij,
       vegan, veganistisch, plant based, plantaardig`,
     ],
   ]),
@@ -107,7 +116,7 @@ export const SMALL_WORDS: readonly MealWordList[] = [
     [
       {},
       `AH, Albert Heijn, Jumbo, Lidl, Aldi, Hema, Colruyt, Delhaize, Tesco, Sainsbury, Asda, Morrisons,
-      Waitrose, M&S, Co-op, Campina, Arla, Danone, Kellogg, Heinz, Unox, Calvé, Lu, Verkade, McVities,
+      Waitrose, M&S, Campina, Arla, Danone, Kellogg, Heinz, Unox, Calvé, Lu, Verkade, McVities,
  Quaker, Jordans, Jacob’s, Becel, Zonnatura, De Ruijter, Venz, Melkunie, Milbona, Nestlé, Iglo, Birds Eye`,
     ],
   ]),

@@ -7,7 +7,10 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
       'soup, soupe, soep, potage, broth, bouillon, consommé, velouté, maaltijdsoep, gazpacho, salmorejo, 🍲',
     ],
     [{ onion: 90, wheat: 55, lactose: 40 }, 'cup a soup, instant soup, Royco, drinkbouillon'],
-    [{ onion: 90, lactose: 75, fatty: 40, wheat: 35 }, 'chowder, bisque, cullen skink, crèmesoep, mosterdsoep'],
+    [
+      { onion: 90, lactose: 75, fatty: 40, wheat: 35 },
+      'chowder, bisque, cullen skink, crèmesoep, mosterdsoep',
+    ],
     [{ onion: 98, lactose: 70 }, 'vichyssoise'],
     [{ onion: 97, GOS: 98, otherFructans: 90, mannitol: 45, fatty: 35 }, 'pea soup, erwtensoep, snert'],
     [
@@ -33,10 +36,7 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
       { onion: 96, mannitol: 75, wheat: 35, fatty: 35 },
       'bourguignon, bourguignonne, boeuf, coq au vin, chasseur, marengo',
     ],
-    [
-      { onion: 92, mannitol: 75, lactose: 65, fatty: 55, wheat: 35 },
-      'stroganoff, blanquette, fricassee',
-    ],
+    [{ onion: 92, mannitol: 75, lactose: 65, fatty: 55, wheat: 35 }, 'stroganoff, blanquette, fricassee'],
     [{ onion: 96, lactose: 70, mannitol: 50, fatty: 45 }, 'waterzooi'],
     [
       { onion: 85, wheat: 92, mannitol: 70, lactose: 60, fatty: 65 },
@@ -57,7 +57,10 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
       `curry, currie, balti, bhuna, dopiaza, rogan josh, karahi, pathia, keema, saag, aloo, massaman, panang,
       masala, tandoori, tikka, thali, gulai, kerrieschotel, kip kerrie, 🍛`,
     ],
-    [{ onion: 97, spicy: 96, fatty: 30 }, 'vindaloo, jalfrezi, phaal, green curry, red curry, groene curry, rode curry'],
+    [
+      { onion: 97, spicy: 96, fatty: 30 },
+      'vindaloo, jalfrezi, phaal, green curry, red curry, groene curry, rode curry',
+    ],
     [
       { onion: 97, lactose: 68, fatty: 65, spicy: 50 },
       'tikka masala, butter chicken, makhani, paneer, palak paneer',

@@ -67,7 +67,10 @@ export const STYLES: readonly MealWordList[] = [
       { onion: 75 },
       'HelloFresh, Gousto, Marley Spoon, maaltijdbox, verspakket, Knorr, Honig, Maggi, Conimex, wereldgerecht',
     ],
-    [{ onion: 35, wheat: 30 }, 'canteen, cafeteria, kantine, bedrijfsrestaurant, Pret, Subway, La Place, Panos'],
+    [
+      { onion: 35, wheat: 30 },
+      'canteen, cafeteria, kantine, bedrijfsrestaurant, Pret, Subway, La Place, Panos',
+    ],
     [{ sorbitol: 35 }, 'sugar free, no added sugar, suikervrij, zonder suiker toegevoegd'],
   ]),
   ...words('style', { taste: 'savoury' }, [[{ onion: 50 }, 'savoury, savory, hartig']]),

@@ -25,7 +25,10 @@ export const SWEETS: readonly MealWordList[] = [
       Biscoff, Lotus, kruidnoot, kruidnoten, pepernoot, stroopwafel, stroopkoek, sprits, krakeling, bokkenpoot, eierkoek,
       kletskop, Bastogne, mariakaakje, kaakje, café noir, jodenkoek, lange vinger, Prince, 🍪`,
     ],
-    [{ wheat: 97, fructose: 55 }, 'ontbijtkoek, peperkoek, kruidkoek, taaitaai, Snelle Jelle, Peijnenburg, parkin'],
+    [
+      { wheat: 97, fructose: 55 },
+      'ontbijtkoek, peperkoek, kruidkoek, taaitaai, Snelle Jelle, Peijnenburg, parkin',
+    ],
     [
       { wheat: 97, lactose: 40, fatty: 85 },
       `doughnut, donut, churros, Danish, pain au chocolat, cinnamon roll, cinnamon bun, Chelsea bun, oliebol,
@@ -47,7 +50,10 @@ export const SWEETS: readonly MealWordList[] = [
       `fruit cake, mince pie, Christmas cake, Christmas pudding, Eccles cake, Welsh cake, spotted dick,
       panettone, stollen, kerststol, paasstol`,
     ],
-    [{ wheat: 95, lactose: 80, fatty: 70, otherFructans: 70 }, 'sticky toffee, bread and butter pudding, broodpudding'],
+    [
+      { wheat: 95, lactose: 80, fatty: 70, otherFructans: 70 },
+      'sticky toffee, bread and butter pudding, broodpudding',
+    ],
     [{ wheat: 20, GOS: 45, fructose: 25, fatty: 60 }, 'flapjack'],
     [
       { wheat: 94, lactose: 85, fatty: 35, onion: 30 },
@@ -70,7 +76,10 @@ export const SWEETS: readonly MealWordList[] = [
       { lactose: 58, fatty: 45 },
       'chocolate, choc, chocolade, chocola, chocolaatje, chocolate chip, ganache, bar, reep, 🍫',
     ],
-    [{ lactose: 8, fatty: 40 }, 'dark chocolate, pure chocolade, pure chocola, chocolade puur, zwarte chocolade'],
+    [
+      { lactose: 8, fatty: 40 },
+      'dark chocolate, pure chocolade, pure chocola, chocolade puur, zwarte chocolade',
+    ],
     [
       { lactose: 85, fatty: 50 },
       `@milk-chocolate, bonbon, praline, truffles, fudge, Dairy Milk, Cadbury, Galaxy, Milka, Tony’s, Lindt, Chocolonely, Thorntons, After Eight,
@@ -97,7 +106,10 @@ export const SWEETS: readonly MealWordList[] = [
       `ijs, ijsje, ijsco, sundae, Magnum, Cornetto, Ben & Jerry’s, Häagen-Dazs, McFlurry, Mr Whippy, semifreddo,
       frozen yoghurt, froyo, dame blanche, crème glace, bolletje ijs, hoorntje, 🍦, 🍨`,
     ],
-    [{ fructose: 35, sorbitol: 20 }, 'sorbet, sorbetijs, ice lolly, popsicle, granita, waterijs, raketje, Calippo'],
+    [
+      { fructose: 35, sorbitol: 20 },
+      'sorbet, sorbetijs, ice lolly, popsicle, granita, waterijs, raketje, Calippo',
+    ],
   ]),
   ...ingredients('iceCream', [[{ fatty: 45 }, '@ice-cream']]),
 ];

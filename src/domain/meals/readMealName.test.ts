@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CONSTITUENTS, isGuess, LIKELY } from './contents';
+import { readMealName } from './readMealName';
+
+const chance = (name: string, content: string) => readMealName(name).chances[content as 'wheat'];
+const onion = (name: string) => chance(name, 'onion-garlic');
+const likelyIn = (name: string) => CONSTITUENTS.filter((each) => chance(name, each) >= LIKELY).join(' ');
+
+function readsAs(read: (name: string) => unknown, cases: Record<string, unknown>) {
+  assert.deepEqual(Object.fromEntries(Object.keys(cases).map((name) => [name, read(name)])), cases);
+}
+const holds = (cases: Record<string, string>) => readsAs(likelyIn, cases);
+
+test('only a food that is named outright is certain', () => {
+  assert.equal(onion('Lekker uiensoepje'), 1);
+  assert.equal(chance('2 appels', 'sorbitol'), 1);
+  assert.equal(chance('dadels', 'fructans'), 1);
+  for (const name of ['bolognese', 'Thai curry with spicy fried rice and sambal', 'onoin']) {
+    assert.ok(isGuess(onion(name)) && onion(name) >= LIKELY, name);
+  }
+  assert.deepEqual(readMealName('boterham met hummus en knoflook').foodIds, ['wheat', 'chickpea', 'garlic']);
+  assert.deepEqual(readMealName('gf toast, no onion').foodIds, []);
+});
+
+test('the kind of dish and the cuisine tell what the foods do not', () => {
+  holds({
+    'carrot soup': 'onion-garlic',
+    'Marokkaanse kip': 'onion-garlic',
+    erwtensoep: 'onion-garlic GOS other-fructans',
+    'flat white': 'lactose coffee',
+    'twee pintjes': 'alcohol',
+    frietjes: 'fatty',
+    'romige kip': 'onion-garlic lactose fatty',
+    'boterham met kaas': 'wheat',
+  });
+});
+
+test('an open recipe is never free of onion, and plain food is', () => {
+  for (const name of [
+    '',
+    'blorf',
+    'rijst met blorf',
+    'blorf met appel',
+    'gevulde paprika',
+    'sashimi',
+    'kip',
+  ]) {
+    assert.ok(onion(name) >= 0.15, name);
+  }
+  for (const name of ['water', 'kiwi', 'zwarte koffie', 'Oma’s blorfcake'])
+    assert.ok(onion(name) < 0.05, name);
+  assert.ok(chance('tomato soup', 'sorbitol') > 0);
+  assert.ok(chance('brownie', 'sorbitol') > 0);
+});
+
+test('an unknown dinner is not like an unknown snack, and the occasion gives way to a food', () => {
+  assert.ok(onion('avondeten') > 0.6 && onion('tussendoortje') < 0.15);
+  assert.deepEqual(readMealName('dinner: banana').chances, readMealName('banana').chances);
+});
+
+test('a pie, a sauce or a cuisine means onion only in a savoury meal', () => {
+  for (const name of ['chicken pie', 'vis met saus', 'hartige muffins'])
+    assert.ok(onion(name) >= LIKELY, name);
+  for (const name of ['cherry pie', 'chocoladesaus', 'Mexican brownies']) assert.ok(onion(name) < 0.1, name);
+  assert.ok(onion('pompoenmuffins') < onion('muffins met kip'));
+});
+
+test('side dishes and what goes on bread add little onion', () => {
+  assert.ok(onion('zalm met aardappelen, sperziebonen en broccoli') < LIKELY);
+  assert.ok(onion('boterham met kipfilet') < onion('kipfilet'));
+});
+
+test('what is left out or replaced is not there', () => {
+  holds({
+    'soep zonder ui': '',
+    'soup without onions, garlic or mushrooms': '',
+    'soep zonder ui met knoflook': 'onion-garlic',
+    'garlic soup, no onion': 'onion-garlic',
+    'ui- en knoflookvrije soep': '',
+    'rice w/o garlic': '',
+    'thee zonder suiker en een appel': 'fructose sorbitol',
+    'aardappel i.p.v. brood': '',
+    'tosti instead of bread': 'wheat',
+    'chowder zonder melk': 'onion-garlic',
+    'free range eggs': '',
+  });
+  assert.ok(onion('curry zonder ui en knoflook') < onion('curry zonder ui'));
+});
+
+test('a free-from word reaches its own food and every guess, but no other named food', () => {
+  holds({
+    'glutenvrij brood': '',
+    'gf toast': '',
+    'brood zonder tarwe': '',
+    'yoghurt, lactose free': '',
+    'gluten and dairy free pancakes': '',
+    'tosti van glutenvrij brood': '',
+    'cappuccino met lactosevrije melk': 'coffee',
+    'glutenvrij brood en een cracker': 'wheat',
+    'low FODMAP garlic bread': '',
+    'decaf latte': 'lactose',
+    'Heineken 0,0': '',
+    '10% stout': 'alcohol',
+    'milde curry': 'onion-garlic',
+  });
+});
+
+test('another base takes the place of milk or wheat', () => {
+  holds({
+    'soya latte': 'coffee',
+    'cappuccino haver': 'coffee',
+    'porridge with almond milk': '',
+    boekweitcrackers: '',
+    'rice and bread': 'wheat',
+    'oat biscuits': 'wheat',
+  });
+});
+
+test('drink that is cooked in is hardly alcohol', () => {
+  for (const name of ['kip in witte wijn', 'rum cake', 'biersaus'])
+    assert.ok(chance(name, 'alcohol') < 0.2, name);
+  assert.equal(chance('kip en witte wijn', 'alcohol'), 1);
+});
+
+test('a name reads the same however it is typed', () => {
+  const same = [
+    ['mac and cheese', 'Mac & Cheese', "mac 'n' cheese", 'MAC-N-CHEESE ', 'mac\u00a0and\u200b cheese'],
+    ['crème brûlée', 'creme brulee', 'cre\u0300me bru\u0302le\u0301e'],
+    ['kroket', 'kroketten', 'kroketjes', '2x kroket'],
+    ['gehaktbal', 'gehaktballetjes', 'gehakt ballen'],
+    ['kip soep', 'kippensoep', 'kippesoepje'],
+    ['zoete aardappel friet', 'zoete aardappelfriet'],
+    ['pizza', '🍕', '🍕️'],
+  ];
+  for (const [first = '', ...others] of same) {
+    for (const other of others)
+      assert.deepEqual(readMealName(other).chances, readMealName(first).chances, other);
+  }
+});
+
+test('a slip is repaired as a guess, but a real word is not made into a food', () => {
+  for (const name of ['spagetti', 'lasange', 'sandwhich'])
+    assert.equal(likelyIn(name).includes('wheat'), true, name);
+  assert.equal(likelyIn('Zwolsesoep'), 'onion-garlic');
+  assert.ok(chance('champignondinges', 'mannitol') >= LIKELY);
+  holds({ lever: '', pager: '', suiker: '', ginsters: '' });
+  readsAs((name) => readMealName(name).isUnderstood, {
+    'rijst met kip': true,
+    spagetti: false,
+    'rijst met blorf': false,
+    groot: false,
+  });
+});
+
+test('a meal has the kind of its main food', () => {
+  readsAs((name) => readMealName(name).kind, {
+    'pasta salad': 'salad',
+    'kaas broodje': 'bread',
+    'yoghurt met muesli': 'dairy',
+    'koffie en een tosti': 'bread',
+    appelsap: 'drink',
+    blorf: 'meal',
+    'Imodium blorf 2 mg': 'medicine',
+    'paracetamol met yoghurt': 'dairy',
+    pilll: 'meal',
+  });
+  assert.equal(onion('Imodium blorf 2 mg'), 0);
+});
