@@ -64,7 +64,7 @@ test('a refused file names its cause and changes nothing; a good one is shown, c
   const refusals = [
     ['name;date', 'not an export of this app'],
     [file.slice(0, 500), 'damaged or was cut short'],
-    [file.replace('"version":1', '"version":99'), 'newer version'],
+    [file.replace(/"version":\d+/, '"version":99'), 'newer version'],
     [file.replace('"avoid"', '"never"'), 'damaged, at tolerances[1].level'],
     [file.padEnd(50_000_001), 'larger than 50 MB'],
   ] as const;

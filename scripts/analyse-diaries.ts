@@ -1,7 +1,7 @@
 import { tz, tzOffset } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { type DiaryEntry, type Moment, PORTIONS } from '../src/domain/diary/entries';
+import { type DiaryEntry, type Moment, PORTIONS, tagsSchema } from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
 import { readMealName } from '../src/domain/labels/readMealName';
 import { findPatterns } from '../src/domain/patterns/findPatterns';
@@ -29,7 +29,7 @@ const entrySchema = z.discriminatedUnion('type', [
     urgency: symptom,
   }),
   z.object({ type: z.literal('stress'), at, stressLevel: level }),
-  z.object({ type: z.literal('note'), at }),
+  z.object({ type: z.literal('note'), at, tags: tagsSchema.default([]) }),
 ]);
 
 /** A time that carries an offset from UTC was logged on that clock; any other, on the diary's. */

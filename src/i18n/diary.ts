@@ -5,6 +5,12 @@ export const diary = defineStrings({
     types: { meal: 'Meal', symptom: 'Symptom', stress: 'Stress', note: 'Note' },
     symptoms: { bloating: 'Bloating', pain: 'Pain', gas: 'Gas', urgency: 'Urgency' },
     portions: { small: 'Small', normal: 'Normal', large: 'Large' },
+    tags: {
+      'poor-sleep': 'Poor sleep',
+      period: 'Period',
+      medication: 'Medication',
+      'diet-change': 'Change of diet',
+    },
     stoolForms: {
       '1': 'Separate hard lumps',
       '2': 'Firm and lumpy',
@@ -132,6 +138,12 @@ export const diary = defineStrings({
     types: { meal: 'Maaltijd', symptom: 'Klachten', stress: 'Stress', note: 'Notitie' },
     symptoms: { bloating: 'Opgeblazen gevoel', pain: 'Buikpijn', gas: 'Winderigheid', urgency: 'Aandrang' },
     portions: { small: 'Klein', normal: 'Normaal', large: 'Groot' },
+    tags: {
+      'poor-sleep': 'Slecht geslapen',
+      period: 'Ongesteld',
+      medication: 'Medicijnen',
+      'diet-change': 'Ander dieet',
+    },
     stoolForms: {
       '1': 'Losse harde keutels',
       '2': 'Stevig en klonterig',

@@ -55,6 +55,7 @@ export const aNote = (fields: Partial<NoteEntry> = {}): NoteEntry => ({
   ...entryBase(),
   type: 'note',
   text: 'A note',
+  tags: [],
   ...fields,
 });
 

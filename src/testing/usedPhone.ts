@@ -30,7 +30,7 @@ export function aUsedPhone({
   const entryAt = (index: number) => {
     const moment = { at: now - (entries - index) * 3 * HOUR };
     if (index % 8 === 6) return aStress({ ...moment, stressLevel: index % 11 });
-    if (index % 8 === 7) return aNote({ ...moment, text: AWKWARD_TEXT });
+    if (index % 8 === 7) return aNote({ ...moment, text: AWKWARD_TEXT, tags: ['poor-sleep', 'medication'] });
     if (index % 2 === 0) return aMeal({ ...moment, ...MEALS[((index * index) % 7) % MEALS.length] });
     return aSymptom({ ...moment, bloating: index % 7, pain: index % 3, stoolForm: index % 5 || null });
   };

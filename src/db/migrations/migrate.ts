@@ -2,9 +2,10 @@ import { DatabaseRefusal, inTransaction, type Database } from '../database';
 import { settingsAndTolerances } from './001-settings-and-tolerances';
 import { scansAndProducts } from './002-scans-and-products';
 import { diary } from './003-diary';
+import { noteTags } from './004-note-tags';
 
 /** A released migration never changes. Add the next one instead. */
-const MIGRATIONS: readonly string[] = [settingsAndTolerances, scansAndProducts, diary];
+const MIGRATIONS: readonly string[] = [settingsAndTolerances, scansAndProducts, diary, noteTags];
 
 export async function migrate(db: Database, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const version =

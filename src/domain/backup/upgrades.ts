@@ -12,7 +12,13 @@ export interface Upgrade {
 }
 
 /** The first leads from version 1 to 2, and so on. A released one never changes. */
-export const UPGRADES: readonly Upgrade[] = [];
+export const UPGRADES: readonly Upgrade[] = [
+  {
+    rows: {
+      entries: (row) => (row.type === 'note' ? { tags: [] } : {}),
+    },
+  },
+];
 
 const isObject = (value: unknown): value is Unchecked => typeof value === 'object' && value !== null;
 

@@ -9,6 +9,8 @@ export const PORTIONS = ['small', 'normal', 'large'] as const;
 export const SYMPTOMS = ['bloating', 'pain', 'gas', 'urgency'] as const;
 /** The Bristol scale, from hard to watery. */
 export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
+/** What else moves a gut. A tag holds for the whole day of its note. */
+export const NOTE_TAGS = ['poor-sleep', 'period', 'medication', 'diet-change'] as const;
 export const MAX_LEVEL = 10;
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
 /** A product's name must fit. */
@@ -18,10 +20,14 @@ export type EntryType = (typeof ENTRY_TYPES)[number];
 export type Portion = (typeof PORTIONS)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
 export type StoolForm = (typeof STOOL_FORMS)[number];
+export type NoteTag = (typeof NOTE_TAGS)[number];
+/** Null is unrated. */
+export type Ratings = Record<Symptom, number | null>;
 
 export const levelSchema = z.int().min(0).max(MAX_LEVEL);
 export const stoolFormSchema = z.int().min(1).max(STOOL_FORMS.length);
 const isSet = (items: readonly string[]): boolean => items.length < 2 || new Set(items).size === items.length;
+export const tagsSchema = z.array(z.enum(NOTE_TAGS)).refine(isSet).readonly();
 const groupsSchema = z.array(z.enum(FODMAP_GROUPS)).refine(isSet).readonly();
 
 /** An instant with the clock it was logged on, so that travel moves it to no other day or hour. */
@@ -73,7 +79,7 @@ const symptomEntrySchema = entryBase.extend({
 
 const stressEntrySchema = entryBase.extend({ type: z.literal('stress'), stressLevel: levelSchema });
 
-const noteEntrySchema = entryBase.extend({ type: z.literal('note') });
+const noteEntrySchema = entryBase.extend({ type: z.literal('note'), tags: tagsSchema });
 
 export const diaryEntrySchema = z.discriminatedUnion('type', [
   mealEntrySchema,
@@ -99,12 +105,7 @@ export function feelingFine(id: string, moment: Moment): SymptomEntry {
 }
 
 /** From 0 to 40, or null when no symptom was rated. */
-export function symptomTotal({
-  bloating,
-  pain,
-  gas,
-  urgency,
-}: Record<Symptom, number | null>): number | null {
+export function symptomTotal({ bloating, pain, gas, urgency }: Ratings): number | null {
   if (bloating === null && pain === null && gas === null && urgency === null) return null;
   return (bloating ?? 0) + (pain ?? 0) + (gas ?? 0) + (urgency ?? 0);
 }

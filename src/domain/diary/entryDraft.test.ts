@@ -99,3 +99,11 @@ test('only corrected dishes without a scan are remembered', () => {
   assert.deepEqual(dishesTaughtBy(draft('note', { meals }), []), []);
   assert.equal(hasInputForOtherType(draft('note', { meals })), true);
 });
+
+test('a note needs no text when it has a tag, and keeps its tags through an edit', () => {
+  const note = aNote({ text: '', tags: ['period'] });
+  const draft = draftOfEntry(note);
+  assert.ok(entryDraftSchema(Date.now).safeParse(draft).success);
+  assert.deepEqual(entriesOfDraft(draft, [note.id], []), [note]);
+  assert.ok(hasInputForOtherType({ ...draft, type: 'stress' }));
+});

@@ -6,6 +6,7 @@ import {
   MAX_MEAL_NAME_LENGTH,
   stoolFormSchema,
   symptomTotal,
+  tagsSchema,
   UNRATED,
   type DiaryEntry,
   type RememberedDish,
@@ -39,6 +40,7 @@ const draftFields = z.object({
   ratings: z.object({ bloating: rating, pain: rating, gas: rating, urgency: rating }),
   stoolForm: stoolFormSchema.nullable(),
   stressLevel: levelSchema,
+  tags: tagsSchema,
   text: z.string(),
 });
 
@@ -46,14 +48,14 @@ export type EntryDraft = z.infer<typeof draftFields>;
 
 /** The form's rules. A stored entry's time, `storedAt`, passes even when the phone's clock was put back since. */
 export function entryDraftSchema(now: () => number, storedAt?: number): typeof draftFields {
-  return draftFields.superRefine(({ type, moment, meals, ratings, stoolForm, text }, context) => {
+  return draftFields.superRefine(({ type, moment, meals, ratings, stoolForm, tags, text }, context) => {
     const refuse = (message: DraftProblem, ...path: (string | number)[]): void =>
       context.addIssue({ code: 'custom', message, path });
     const written = text.trim();
 
     if (moment.at > now() && moment.at !== storedAt) refuse('future', 'moment');
     if (written.length > MAX_ENTRY_TEXT_LENGTH) refuse('textTooLong', 'text');
-    if (type === 'note' && !written) refuse('textMissing', 'text');
+    if (type === 'note' && !written && tags.length === 0) refuse('textMissing', 'text');
     if (type === 'symptom' && symptomTotal(ratings) === null && stoolForm === null && !written) {
       refuse('nothingRated', 'ratings');
     }
@@ -74,6 +76,7 @@ export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLAN
     ratings: UNRATED,
     stoolForm: null,
     stressLevel: MIDDLE_LEVEL,
+    tags: [],
     text: '',
   };
 }
@@ -83,17 +86,19 @@ export function draftOfEntry(entry: DiaryEntry): EntryDraft {
   const draft = { ...newDraft(type, { at, utcOffsetMinutes }), text };
   if (entry.type === 'meal') return { ...draft, meals: [draftOfMeal(entry)] };
   if (entry.type === 'stress') return { ...draft, stressLevel: entry.stressLevel };
-  if (entry.type === 'note') return draft;
+  if (entry.type === 'note') return { ...draft, tags: entry.tags };
   const { bloating, pain, gas, urgency, stoolForm } = entry;
   return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
 }
 
 /** Whether saving would drop something that was entered before the type was switched. */
-export function hasInputForOtherType({ type, meals, ratings, stoolForm, stressLevel }: EntryDraft): boolean {
+export function hasInputForOtherType(draft: EntryDraft): boolean {
+  const { type, meals, ratings, stoolForm, stressLevel, tags } = draft;
   return (
     (type !== 'meal' && !meals.every(isBlank)) ||
     (type !== 'symptom' && (symptomTotal(ratings) !== null || stoolForm !== null)) ||
-    (type !== 'stress' && stressLevel !== MIDDLE_LEVEL)
+    (type !== 'stress' && stressLevel !== MIDDLE_LEVEL) ||
+    (type !== 'note' && tags.length > 0)
   );
 }
 
@@ -109,11 +114,11 @@ export function entriesOfDraft(
   ids: readonly string[],
   dishes: readonly RememberedDish[],
 ): DiaryEntry[] {
-  const { type, moment, ratings, stoolForm, stressLevel } = draft;
+  const { type, moment, ratings, stoolForm, stressLevel, tags } = draft;
   const base = { id: ids[0]!, ...moment, text: draft.text.trim() };
   if (type === 'symptom') return [{ ...base, type, ...ratings, stoolForm }];
   if (type === 'stress') return [{ ...base, type, stressLevel }];
-  if (type === 'note') return [{ ...base, type }];
+  if (type === 'note') return [{ ...base, type, tags }];
   return mealsToSave(draft).map((meal, index) => ({
     ...base,
     ...mealFieldsOf(meal, dishes),

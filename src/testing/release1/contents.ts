@@ -188,7 +188,7 @@ export const entries = [
     text: 'Deadline',
     stressLevel: 8,
   },
-  { id: 'note', type: 'note', at: 1_780_300_000_123, utcOffsetMinutes: 420, text: TEXT },
+  { id: 'note', type: 'note', at: 1_780_300_000_123, utcOffsetMinutes: 420, text: TEXT, tags: [] },
 ];
 
 export const dishes = [

@@ -43,7 +43,9 @@ function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<EntryDescr
 /** What the timeline says of an entry, its time and note aside. */
 export function describeEntry(t: TFunction, entry: DiaryEntry): EntryDescription {
   const plain = { title: t(`diary.types.${entry.type}`), details: [], tags: [], figure: null };
-  if (entry.type === 'note') return plain;
+  if (entry.type === 'note') {
+    return { ...plain, title: entry.tags.map((tag) => t(`diary.tags.${tag}`)).join(' · ') || plain.title };
+  }
   if (entry.type === 'stress') return { ...plain, figure: { value: entry.stressLevel, most: MAX_LEVEL } };
   if (entry.type === 'symptom') return { ...plain, ...describeSymptoms(t, entry) };
 
