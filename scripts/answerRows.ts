@@ -7,18 +7,23 @@ function fail(message: string): never {
   process.exit(1);
 }
 
+/** JSON is UTF-8. Read leniently, another encoding would lose its accented words without a sign. */
+function readText(file: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(
+      readFileSync(resolve(process.env.INIT_CWD ?? '.', file)),
+    );
+  } catch (error) {
+    const cause =
+      error instanceof TypeError ? 'it is in another encoding. Save it as UTF-8.' : (error as Error).message;
+    fail(`Cannot read ${file}: ${cause}`);
+  }
+}
+
 /** Prints one JSON line, with its time in `ms`, for each row of the JSON Lines file named on the command line. */
 export function answerRows<Row>(rowSchema: z.ZodType<Row>, answer: (row: Row) => object): void {
   const file = process.argv[2] ?? fail('Name a JSON Lines file.');
-  let lines: string[];
-  try {
-    lines = new TextDecoder()
-      .decode(readFileSync(resolve(process.env.INIT_CWD ?? '.', file)))
-      .split(/\r\n?|\n/);
-  } catch (error) {
-    fail(`Cannot read ${file}: ${(error as Error).message}`);
-  }
-
+  const lines = readText(file).split(/\r\n?|\n/);
   const rows = lines.flatMap((line, index) => {
     if (line.trim() === '') return [];
     try {

@@ -53,6 +53,36 @@ for (const [row, cause] of [
   });
 }
 
+for (const [header, row, cause] of [
+  ['barcode,name,text,language', '9520001000027,Soep,Rijst,ui', /"ui" is not Dutch or English/],
+  ['barcode,name,text,language', '9520001000027,Soep,Rijst,enzymen', /"enzymen" is not Dutch or English/],
+  ['barcode,name,text,brand,size', '9520001000027,Soep,Rijst,zout,ui', /seems to go on in "ui"/],
+  ['barcode;text;name', '9520001000027;Rijst;knoflook', /seems to go on in "knoflook"/],
+  ['barcode,name,text,brand', '9520001000027,Soep, mild,"rijst, ui"', /seems to go on in "rijst, ui"/],
+] as const) {
+  test(`refuses "${row}", whose list runs on into the next columns`, () => {
+    const { products, refusals } = check(`${header}\n${row}`);
+    assert.deepEqual(products, []);
+    assert.match(refusals[0]!, cause);
+  });
+}
+
+test('keeps a list that is whole, whatever the next columns hold', () => {
+  const { products, refusals } = check(
+    `barcode,text,name,language
+9520001000010,"Rijst",Crackers voor bij uiensoep,nl-BE
+9520001000027,Melk,Volle melk,Nederlands
+9520001000034,"rice, salt",Onion crackers,English
+9520002000019,Rice,Basmati,`,
+  );
+  assert.deepEqual(refusals, []);
+  assert.deepEqual(
+    products.map(({ language }) => language),
+    ['nl', 'nl', 'en', undefined],
+  );
+  assert.deepEqual(check('barcode;text;name\n9520001000034;rice, salt;Onion crackers').refusals, []);
+});
+
 test('refuses both rows that give one barcode different lists', () => {
   const { products, refusals } = check(`${CLEAN}036000291452,${NAME},rice`);
   assert.deepEqual(products, []);

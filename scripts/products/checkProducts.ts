@@ -1,11 +1,8 @@
 import { parseBarcode } from '../../src/domain/barcodes/barcode';
-import { LANGUAGES } from '../../src/domain/language';
+import { LANGUAGES, type Language } from '../../src/domain/language';
 import type { BundledProduct } from '../../src/domain/scan/productLookup';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../src/domain/scan/scanLists';
-import { foldText } from '../../src/domain/text/foldText';
 import type { Fields, Row } from './readRows';
-
-const MAX_ROWS = 5000;
 
 const FAULTS = {
   characters: 'holds more than digits',
@@ -14,6 +11,11 @@ const FAULTS = {
   inShop: "is a shop's own code, which is never looked up",
   book: "is a book's or magazine's",
   coupon: "is a coupon's",
+};
+
+const LANGUAGE_NAMES: Record<Language, RegExp> = {
+  nl: /^(nl([-_][a-z]{2})?|nld|dutch|nederlands)$/i,
+  en: /^(en([-_][a-z]{2})?|eng|english|engels)$/i,
 };
 
 /** Undoes what a spreadsheet does to a number, short of rounding it: ="…", '…, 1,234, 1234.0 and lost zeros. */
@@ -39,16 +41,15 @@ function productOf({ barcode, name, text, language }: Fields): BundledProduct | 
     barcode: parsed.key,
     productName: unlessPlaceholder(name.replace(/\s+/g, ' ')),
     ingredientsText: unlessPlaceholder(text),
-    language: LANGUAGES.find((each) => foldText(language).startsWith(each)),
+    language: LANGUAGES.find((each) => LANGUAGE_NAMES[each].test(language)),
   };
+  if (!product.language && unlessPlaceholder(language))
+    return `its language "${language.slice(0, 40)}" is not Dutch or English. If that is an ingredient, put the whole list in quotes`;
   return product.productName || product.ingredientsText ? product : 'it has neither a name nor ingredients';
 }
 
-/** The usable products, and a sentence for every row that is refused. Throws when there are too many rows. */
+/** The usable products, and a sentence for every row that is refused. */
 export function checkProducts(rows: readonly Row[]): { products: BundledProduct[]; refusals: string[] } {
-  if (rows.length > MAX_ROWS)
-    throw new Error(`The file has ${rows.length} rows, and at most ${MAX_ROWS} fit.`);
-
   const checked = rows.map((row) => ({
     place: row.place,
     outcome: 'fault' in row ? row.fault : productOf(row.fields),

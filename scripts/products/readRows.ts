@@ -1,6 +1,7 @@
 import chardet from 'chardet';
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
+import { readLabel } from '../../src/domain/labels/readLabel';
 import { foldText } from '../../src/domain/text/foldText';
 
 const COLUMN_NAMES = {
@@ -10,7 +11,10 @@ const COLUMN_NAMES = {
   language: ['language', 'lang', 'taal'],
 };
 const DELIMITERS = [',', ';', '\t', '|'];
+/** The delimiters that also stand between ingredients. */
+const LIST_SEPARATORS = [',', ';'];
 const MOST_ROWS_ABOVE_HEADER = 20;
+const MAX_ROWS = 5000;
 
 export type Fields = Record<keyof typeof COLUMN_NAMES, string>;
 
@@ -41,6 +45,57 @@ function fieldReader(headings: readonly string[]): (cells: readonly string[]) =>
 const filledLength = (cells: readonly string[]): number =>
   cells.findLastIndex((cell) => cell.trim() !== '') + 1;
 
+function withinLimit<Item>(rows: Item[]): Item[] {
+  if (rows.length > MAX_ROWS)
+    throw new Error(`The file has ${rows.length} rows, and at most ${MAX_ROWS} fit.`);
+  return rows;
+}
+
+const foodIdsIn = (text: string): string[] => readLabel(text).foods.map(({ foodId }) => foodId);
+
+/** `source` is the row as it stands in the file, quotes and all. */
+interface CsvRecord {
+  cells: string[];
+  source: string;
+}
+
+function parseCsv(text: string, delimiter: string): CsvRecord[] {
+  const records: CsvRecord[] = [];
+  let start = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors, meta }) {
+      if (errors.length > 0)
+        throw new Error(
+          `Row ${records.length + 1} has a stray or unclosed quote, so the rest can't be read.`,
+        );
+      records.push({ cells: data, source: text.slice(start, meta.cursor) });
+      start = meta.cursor;
+    },
+  });
+  return records;
+}
+
+/** A list without quotes falls apart at its separators. Keeping its start could turn a red product green. */
+function whyCutShort(
+  { cells, source }: CsvRecord,
+  header: readonly string[],
+  delimiter: string,
+): string | undefined {
+  if (filledLength(cells) > filledLength(header)) return 'it has more cells than the header';
+  const [listColumn, languageColumn] = [columnOf('text', header), columnOf('language', header)];
+  const list = cells[listColumn] ?? '';
+  const isQuoted = source.includes(`"${list.replaceAll('"', '""')}"`);
+  // Between semicolons, a list of commas needs no quotes.
+  if (isQuoted || list.includes(', ') || !LIST_SEPARATORS.includes(delimiter)) return undefined;
+
+  const listed = foodIdsIn(list);
+  const runOn = cells
+    .filter((_, column) => column > listColumn && column !== languageColumn)
+    .find((cell) => foodIdsIn(cell).some((foodId) => !listed.includes(foodId)));
+  return runOn && `its list seems to go on in "${runOn.trim().slice(0, 40)}"`;
+}
+
 function csvRows(text: string): Row[] {
   // Ingredient lists are full of commas, so only the header can tell which separator the file uses.
   const delimiter = DELIMITERS.find((candidate) =>
@@ -52,26 +107,17 @@ function csvRows(text: string): Row[] {
     );
   }
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-  const [error] = errors;
-  if (error)
-    throw new Error(`Row ${(error.row ?? 0) + 1} has a stray or unclosed quote, so the rest can't be read.`);
-
-  const headerIndex = data.findIndex(isHeader);
-  const header = data[headerIndex] ?? [];
+  const records = parseCsv(text, delimiter);
+  const headerIndex = records.findIndex(({ cells }) => isHeader(cells));
+  const header = records[headerIndex]?.cells ?? [];
   const fieldsOf = fieldReader(header);
-  return data.flatMap((cells, index): Row[] => {
-    const place = `Row ${index + 1}`;
-    if (index <= headerIndex || filledLength(cells) === 0) return [];
-    // Reading on would keep only the start of the list, and could turn a red product green.
-    if (filledLength(cells) > filledLength(header))
-      return [
-        {
-          place,
-          fault: `it has more cells than the header. Put text that holds "${delimiter}" in quotes, with no space before them`,
-        },
-      ];
-    return [{ place, fields: fieldsOf(cells) }];
+  const filled = records
+    .map((record, index) => ({ ...record, place: `Row ${index + 1}` }))
+    .filter(({ cells }, index) => index > headerIndex && filledLength(cells) > 0);
+  return withinLimit(filled).map(({ place, ...record }) => {
+    const cause = whyCutShort(record, header, delimiter);
+    if (!cause) return { place, fields: fieldsOf(record.cells) };
+    return { place, fault: `${cause}. Put the whole list in quotes, with no space before them` };
   });
 }
 
@@ -95,5 +141,6 @@ export function readRows(bytes: Buffer): Row[] {
   // Unless it streams, Node 20 reads Windows-1252 as Latin-1, which loses curly quotes and dashes.
   const text = new TextDecoder(encoding).decode(bytes, { stream: true }).replace(/\r\n?/g, '\n');
   if (!/^ *\{.*\}\s*$/m.test(text)) return csvRows(text);
-  return text.split('\n').flatMap((line, index) => (line.trim() ? jsonRow(line, `Line ${index + 1}`) : []));
+  const lines = text.split('\n').map((line, index) => ({ line, place: `Line ${index + 1}` }));
+  return withinLimit(lines.filter(({ line }) => line.trim())).map(({ line, place }) => jsonRow(line, place));
 }
