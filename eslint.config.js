@@ -46,6 +46,14 @@ const NOT_IN_HERMES = [
   })),
 ].map((api) => ({ ...api, message: 'Hermes lacks it.' }));
 
+const STALE_AFTER_TRAVEL = [
+  'getTimezoneOffset',
+  'getHours',
+  'getMinutes',
+  'setHours',
+  'toLocaleTimeString',
+].map((property) => ({ property, message: 'Hermes keeps its first time zone: use deviceClock.' }));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
   expo,
@@ -61,7 +69,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: importDirection }],
     },
   },
-  { files: ['src/**'], ignores: TESTS, rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] } },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES, ...STALE_AFTER_TRAVEL] },
+  },
   {
     files: ['src/hooks/**'],
     ignores: TESTS,

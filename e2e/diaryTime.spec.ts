@@ -118,10 +118,31 @@ test.describe('travelling', () => {
 
     await button(page, 'Next day').click();
     await rows(page).click();
-    await expect(page.getByText('on the clock where you logged it (UTC+9)')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Where you were UTC+9' })).toBeChecked();
     await page.getByRole('slider', { name: 'Gas' }).fill('2');
     await button(page, 'Save').click();
     await shownDay(page, 'Thursday 14 January');
     await expectRows(page, /^08:1\d, UTC\+9, Symptoms/);
+  });
+
+  test("yesterday's dinner, logged after a flight, takes the clock of yesterday's lunch", async ({
+    page,
+  }) => {
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Bangkok' });
+    const lunch = aMeal({ ...momentAt('2027-01-12T12:30'), mealName: 'Soup' });
+    await startDiary(page, { now: '2027-01-13T09:00:00+07:00', data: { entries: [lunch] } });
+    await add(page, 'Meal');
+    await page.getByRole('textbox', { name: 'What did you eat' }).fill('Rice');
+    await field(page, 'Date').fill('2027-01-12');
+    await field(page, 'Time').fill('18:00');
+    await expect(page.getByRole('radio', { name: 'Where you were UTC+1' })).toBeChecked();
+    await button(page, 'Save').click();
+    await expectRows(page, /^12:30, UTC\+1, Soup/, /^18:00, UTC\+1, Rice/);
+
+    await button(page, /^18:00/).click();
+    await page.getByRole('radio', { name: 'Where you are UTC+7' }).click();
+    await button(page, 'Save').click();
+    await expectRows(page, /^18:00, Rice/, /^12:30, UTC\+1, Soup/);
   });
 });

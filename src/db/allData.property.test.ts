@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readBackup, writeBackup } from '../domain/backup/backupFile';
-import { momentOf } from '../domain/diary/days';
+import { momentOn } from '../domain/diary/clocks';
+import { deviceClock } from '../i18n/deviceClock';
 import { ENTRY_TYPES } from '../domain/diary/entries';
 import { dishesTaughtBy, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
 import { BLANK_MEAL } from '../domain/diary/mealDraft';
@@ -56,7 +57,7 @@ test('whatever the form or a lookup accepts can be stored, exported and restored
   });
   const property = fc.asyncProperty(inputs, async ({ type, date, name, text, list }) => {
     const meal = { ...BLANK_MEAL, mealName: name, corrections: [{ kind: 'none', present: true } as const] };
-    const draft = { ...newDraft(type, momentOf(date), meal), text };
+    const draft = { ...newDraft(type, momentOn(deviceClock, date.getTime()), meal), text };
     const accepted = entryDraftSchema(() => Infinity).safeParse(draft).success;
     const scan = openScan('scan', date.getTime(), '09520001000010');
     const { db, exported } = await storeAndExport({

@@ -2,14 +2,17 @@ import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
+import { momentOn } from '../domain/diary/clocks';
+import { clockText, dateOfDay, dayOf, minuteOfDay } from '../domain/diary/days';
 import type { Language } from '../domain/language';
+import { deviceClock } from './deviceClock';
 
 export interface Formats {
   language: Language;
-  /** "6 Jan 2027", or by a date-fns pattern. */
+  /** "6 Jan 2027", or by a date-fns pattern. A number is an instant, shown on the device's clock. */
   date: (date: Date | number, pattern?: string) => string;
   /** "18:30" */
-  time: (date: Date | number) => string;
+  time: (instant: number) => string;
   /** With a decimal comma in Dutch. Without `digits`, as many as the number has. */
   number: (value: number, digits?: number) => string;
   /** "onion, garlic and leek" */
@@ -18,11 +21,17 @@ export interface Formats {
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+function dateShowing(instant: number): Date {
+  const moment = momentOn(deviceClock, instant);
+  return dateOfDay(dayOf(moment), minuteOfDay(moment));
+}
+
 function createFormats(language: Language, locale: Locale, decimalMark: string, and: string): Formats {
   return {
     language,
-    date: (date, pattern = 'd MMM yyyy') => format(date, pattern, { locale }),
-    time: (date) => format(date, 'HH:mm'),
+    date: (date, pattern = 'd MMM yyyy') =>
+      format(typeof date === 'number' ? dateShowing(date) : date, pattern, { locale }),
+    time: (instant) => clockText(minuteOfDay(momentOn(deviceClock, instant))),
     number: (value, digits) =>
       (digits === undefined ? String(value) : value.toFixed(digits)).replace('.', decimalMark),
     list: (items) =>

@@ -1,8 +1,10 @@
-import { MINUTE, momentOf } from '../domain/diary/days';
+import { momentOn } from '../domain/diary/clocks';
+import { MINUTE } from '../domain/diary/days';
 import type { Moment } from '../domain/diary/entries';
+import { deviceClock } from '../i18n/deviceClock';
 import { watchAppState } from '../services/device/appState';
 
-export const momentNow = (): Moment => momentOf(new Date());
+export const momentNow = (): Moment => momentOn(deviceClock, Date.now());
 
 // No event tells of a new time zone, and timers stand still in the background: so look each minute, and on return.
 export function watchClock(onChange: () => void): () => void {

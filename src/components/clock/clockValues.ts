@@ -1,4 +1,6 @@
-import { dateOfDay, DAY, dayOf, MINUTE, minuteOfDay, momentOf, type Day } from '../../domain/diary/days';
+import { momentOn, momentShowing } from '../../domain/diary/clocks';
+import { DAY, dayOf, MINUTE, minuteOfDay, type Day } from '../../domain/diary/days';
+import { deviceClock } from '../../i18n/deviceClock';
 
 export interface ClockPickerProps {
   mode: 'day' | 'minute';
@@ -29,9 +31,10 @@ export function nativePicker({ mode, value, lastDay }: ClockPickerProps): Native
       valueOf: (picked) => minuteOfDay({ at: picked.getTime(), utcOffsetMinutes: 0 }),
     };
   }
-  const maximumDate = lastDay === undefined ? undefined : dateOfDay(lastDay, 24 * 60 - 1);
+  const dateAt = (day: Day, minute: number): Date => new Date(momentShowing(deviceClock, day, minute).at);
+  const maximumDate = lastDay === undefined ? undefined : dateAt(lastDay, 24 * 60 - 1);
   return {
-    options: { mode: 'date', value: dateOfDay(value), maximumDate },
-    valueOf: (picked) => dayOf(momentOf(picked)),
+    options: { mode: 'date', value: dateAt(value, 12 * 60), maximumDate },
+    valueOf: (picked) => dayOf(momentOn(deviceClock, picked.getTime())),
   };
 }

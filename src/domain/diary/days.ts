@@ -18,12 +18,7 @@ export function minuteOfDay(moment: Moment): number {
   return Math.floor((wallClock(moment) - dayOf(moment) * DAY) / MINUTE);
 }
 
-/** The date as a moment on this device's clock. Clocks of long ago were off by part of a minute. */
-export function momentOf(date: Date): Moment {
-  return { at: date.getTime(), utcOffsetMinutes: 0 - Math.round(date.getTimezoneOffset()) };
-}
-
-/** A local date that shows the given day and minute, for formatting and pickers. */
+/** A date that shows the given day and minute, only for formatting: on a phone its instant may be hours off. */
 export function dateOfDay(day: Day, minute: number = 12 * 60): Date {
   return new Date(1970, 0, 1 + day, 0, minute);
 }
@@ -34,27 +29,6 @@ export const weekdayOf = (day: Day): number => (((day + 3) % 7) + 7) % 7;
 /** The Monday on or before the day. */
 export function weekStartOf(day: Day): Day {
   return day - weekdayOf(day);
-}
-
-/** Whether the moment was logged on the clock that this device shows for that instant. */
-export function isOnDeviceClock({ at, utcOffsetMinutes }: Moment): boolean {
-  return momentOf(new Date(at)).utcOffsetMinutes === utcOffsetMinutes;
-}
-
-/**
- * Another day and minute on the moment's own clock. On the device's clock that includes its summer time; of
- * any other clock only the offset is known.
- */
-export function movedTo(moment: Moment, day: Day, minute: number = minuteOfDay(moment)): Moment {
-  const { at, utcOffsetMinutes } = moment;
-  if (day === dayOf(moment) && minute === minuteOfDay(moment)) return { at, utcOffsetMinutes };
-  if (isOnDeviceClock(moment)) return momentOf(dateOfDay(day, minute));
-  return { at: day * DAY + (minute - utcOffsetMinutes) * MINUTE, utcOffsetMinutes };
-}
-
-/** When something that is added to `day` happened: now, or on an earlier day at `minute`. */
-export function momentToAddOn(day: Day, now: Moment, minute?: number): Moment {
-  return day < dayOf(now) ? movedTo(now, day, minute) : now;
 }
 
 /** "07:30". Not through a date, which would skip the hour that the device's clock skips in spring. */

@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aSymptom } from '../../testing/builders';
-import { momentAt } from '../../testing/moments';
+import { clockIn, momentAt } from '../../testing/moments';
 import { UNRATED, type DiaryEntry } from './entries';
 import { followUpOf } from './followUp';
 
-process.env.TZ = 'Europe/Amsterdam';
-
+const deviceClock = clockIn('Europe/Amsterdam');
 const on = (dayAndTime: string) => momentAt(`2027-01-${dayAndTime}`);
 const dinner = aMeal(on('12T18:30'));
 const offered = (now: string, ...entries: DiaryEntry[]) =>
-  followUpOf(entries, on(now))?.times.map(({ name }) => name) ?? null;
+  followUpOf({ entries, now: on(now), deviceClock })?.times.map(({ name }) => name) ?? null;
 
 test('offers the times that have passed and lie 2 to 24 hours after the meal', () => {
   assert.deepEqual(offered('13T10:00', dinner), ['evening', 'night', 'morning', 'now']);
@@ -34,5 +33,10 @@ test('a rating in the window answers it; an early one or a stool form alone does
 
 test("names the foods of the night's last meal", () => {
   const late = [aMeal(on('12T21:00')), aMeal(on('12T21:00'))];
-  assert.deepEqual(followUpOf([dinner, ...late], on('13T10:00'))?.meals, late);
+  assert.deepEqual(followUpOf({ entries: [dinner, ...late], now: on('13T10:00'), deviceClock })?.meals, late);
+});
+
+test('after a night flight, last evening is still on the clock of its dinner', () => {
+  const landed = { entries: [dinner], now: on('13T15:00+07:00'), deviceClock: clockIn('Asia/Bangkok') };
+  assert.deepEqual(followUpOf(landed)?.times[0], { name: 'evening', moment: on('12T22:30') });
 });

@@ -1,6 +1,7 @@
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
-import { dayOf, minuteOfDay, movedTo, HOUR } from './days';
-import { symptomTotal, type DiaryEntry, type MealEntry, type Moment } from './entries';
+import { momentAmong, type DayContext } from './clocks';
+import { dayOf, minuteOfDay, HOUR } from './days';
+import { symptomTotal, type MealEntry, type Moment } from './entries';
 
 /** In minutes of the day. */
 const EVENING_FROM = 17 * 60;
@@ -30,7 +31,8 @@ function wasLastNight(meal: MealEntry, now: Moment): boolean {
 }
 
 /** What to ask about last night's meal, or null when there was none or a symptom entry has followed it. */
-export function followUpOf(entries: readonly DiaryEntry[], now: Moment): FollowUp | null {
+export function followUpOf(context: DayContext): FollowUp | null {
+  const { entries, now } = context;
   if (minuteOfDay(now) < MORNING_FROM) return null;
   const eaten = entries.filter((entry) => entry.type === 'meal').filter((meal) => wasLastNight(meal, now));
   if (eaten.length === 0) return null;
@@ -44,7 +46,7 @@ export function followUpOf(entries: readonly DiaryEntry[], now: Moment): FollowU
 
   const times: FollowUpTime[] = PRESETS.map(({ name, daysAgo, minute }) => ({
     name,
-    moment: movedTo(now, dayOf(now) - daysAgo, minute),
+    moment: momentAmong(context, dayOf(now) - daysAgo, minute),
   })).filter(({ moment }) => moment.at < now.at && follows(moment));
   if (follows(now)) times.push({ name: 'now', moment: now });
   return times.length > 0 ? { meals: eaten.filter(({ at }) => at === eatenAt), times } : null;

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { dismissFollowUp } from '../../actions/diary/changeDiary';
+import { contextOf } from '../../actions/diary/dayContext';
 import { read } from '../../db/connection';
 import { selectEntriesBetween } from '../../db/entries';
 import { selectSetting } from '../../db/settings';
 import { MINUTE } from '../../domain/diary/days';
 import { followUpOf, type FollowUp } from '../../domain/diary/followUp';
-import { momentNow } from '../../stores/clock';
 import { useClock, useCurrentDay } from '../useClock';
 
 /** The question about last night's meal, unless the user has waved it away today. */
@@ -23,6 +23,6 @@ export function useFollowUp(): (FollowUp & { dismiss: () => Promise<void> }) | n
       ),
   });
 
-  const followUp = followUpOf(entries ?? [], momentNow());
+  const followUp = followUpOf(contextOf(entries ?? []));
   return followUp && { ...followUp, dismiss: () => dismissFollowUp(today) };
 }

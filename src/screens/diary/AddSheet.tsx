@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { logFeelingFine, repeatMeal } from '../../actions/diary/changeDiary';
+import { momentToAddOn } from '../../actions/diary/dayContext';
 import { AppText } from '../../components/AppText';
 import { FieldLabel } from '../../components/FieldLabel';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
-import { clockText, dateOfDay, minuteOfDay, momentToAddOn } from '../../domain/diary/days';
-import { ENTRY_TYPES, type EntryType, type MealEntry, type Moment } from '../../domain/diary/entries';
+import { clockText, dateOfDay, minuteOfDay } from '../../domain/diary/days';
+import { ENTRY_TYPES, type EntryType, type MealEntry } from '../../domain/diary/entries';
 import { useUsualMeals } from '../../hooks/diary/earlierMeals';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
-import { momentNow } from '../../stores/clock';
 import { useDiaryDay } from '../../stores/diaryDay';
 import type { ColorName } from '../../theme/tokens';
 import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
@@ -62,11 +62,10 @@ export function AddSheet({
   const isEarlier = day < today;
   const meals = useUsualMeals(minute);
 
-  const momentAt = (earlierMinute?: number): Moment => momentToAddOn(day, momentNow(), earlierMinute);
-
-  const openForm = (type: EntryType): void => {
+  const openForm = async (type: EntryType): Promise<void> => {
+    const moment = await momentToAddOn(day);
     onClose();
-    navigation.navigate('Entry', { type, moment: momentAt() });
+    navigation.navigate('Entry', { type, moment });
   };
 
   const mealRow = (meal: MealEntry): ReactElement => {
@@ -80,7 +79,7 @@ export function AddSheet({
         title={meal.mealName}
         aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
         label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
-        onPress={() => repeatMeal(meal, momentAt(minuteOfDay(meal))).then(onClose)}
+        onPress={async () => repeatMeal(meal, await momentToAddOn(day, minuteOfDay(meal))).then(onClose)}
       />
     );
   };
@@ -105,7 +104,7 @@ export function AddSheet({
           title={t('diary.row.fine')}
           aside={isEarlier ? clockText(minute) : ''}
           label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
-          onPress={() => logFeelingFine(momentAt()).then(onClose)}
+          onPress={async () => logFeelingFine(await momentToAddOn(day)).then(onClose)}
         />
       </View>
       <View className="flex-row flex-wrap gap-2">

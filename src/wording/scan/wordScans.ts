@@ -1,8 +1,10 @@
 import { printedDigits } from '../../domain/barcodes/barcode';
-import { dayOf, momentOf, type Day } from '../../domain/diary/days';
+import { momentOn } from '../../domain/diary/clocks';
+import { dayOf, type Day } from '../../domain/diary/days';
 import { tidyName } from '../../domain/diary/mealDraft';
 import type { Scan } from '../../domain/scan/scan';
 import { i18n } from '../../i18n/i18n';
+import { deviceClock } from '../../i18n/deviceClock';
 import { shortened, type Voice } from '../voice';
 
 /** A meal's name is stored, and shown in narrower places than a scan's title. */
@@ -40,6 +42,6 @@ export function mealNameOfScan({ productName, ingredientsText }: Scan): string {
 }
 
 export function wordScanTime(createdAt: number, today: Day, { t, time, date }: Voice): string {
-  const recent = (['today', 'yesterday'] as const)[today - dayOf(momentOf(new Date(createdAt)))];
+  const recent = (['today', 'yesterday'] as const)[today - dayOf(momentOn(deviceClock, createdAt))];
   return recent ? t(`scan.history.${recent}`, { time: time(createdAt) }) : date(createdAt);
 }

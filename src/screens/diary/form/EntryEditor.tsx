@@ -56,6 +56,7 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
       <MomentFields
         moment={draft.moment}
         opening={opening.moment}
+        isStored={entryId !== undefined}
         problem={problemAt('moment')}
         onChange={(moment) => set('moment', moment)}
       />

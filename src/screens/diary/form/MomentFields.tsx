@@ -1,38 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ClockPicker } from '../../../components/clock/ClockPicker';
 import { FieldError } from '../../../components/FieldError';
 import { FieldLabel } from '../../../components/FieldLabel';
-import {
-  clockText,
-  dayOf,
-  isOnDeviceClock,
-  minuteOfDay,
-  movedTo,
-  offsetText,
-  type Day,
-} from '../../../domain/diary/days';
-import type { Moment } from '../../../domain/diary/entries';
+import { Segments } from '../../../components/Segments';
+import { isOn } from '../../../domain/diary/clocks';
+import { clockText, dayOf, minuteOfDay, offsetText } from '../../../domain/diary/days';
 import { useDayName } from '../../../hooks/diary/useDayName';
+import { useMomentChoice, type MomentField } from '../../../hooks/diary/useMomentChoice';
 import { useCurrentDay } from '../../../hooks/useClock';
+import { deviceClock } from '../../../i18n/deviceClock';
 
-interface MomentFieldsProps {
-  moment: Moment;
-  /** The moment that the form opened with. It decides the clock, and picking it again restores it exactly. */
-  opening: Moment;
-  problem: string | undefined;
-  onChange: (moment: Moment) => void;
-}
-
-export function MomentFields({ moment, opening, problem, onChange }: MomentFieldsProps): ReactElement {
+export function MomentFields({
+  problem,
+  ...field
+}: MomentField & { problem: string | undefined }): ReactElement {
+  const { moment, opening } = field;
   const { t } = useTranslation();
   const dayName = useDayName();
   const today = useCurrentDay();
   const day = dayOf(moment);
   const minute = minuteOfDay(moment);
-  const move = (toDay: Day, toMinute: number): void => onChange(movedTo(opening, toDay, toMinute));
+  const { move, readings, switchTo } = useMomentChoice(field);
 
   return (
     <View className="gap-1.5">
@@ -60,10 +50,21 @@ export function MomentFields({ moment, opening, problem, onChange }: MomentField
         </View>
       </View>
       {problem ? <FieldError message={problem} /> : null}
-      {!isOnDeviceClock(moment) && (
-        <AppText variant="caption" tone="hint">
-          {t('diary.form.otherClock', { offset: offsetText(moment) })}
-        </AppText>
+      {readings.length > 1 && (
+        <>
+          <FieldLabel text={t('diary.form.clock.label')} />
+          <Segments
+            label={t('diary.form.clock.label')}
+            options={readings.map((reading) => ({
+              value: reading.utcOffsetMinutes,
+              label: t(isOn(deviceClock, reading) ? 'diary.form.clock.here' : 'diary.form.clock.there', {
+                offset: offsetText(reading),
+              }),
+            }))}
+            value={moment.utcOffsetMinutes}
+            onChange={(offset) => switchTo(readings.find((each) => each.utcOffsetMinutes === offset)!)}
+          />
+        </>
       )}
     </View>
   );

@@ -6,9 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { DeletableCard } from '../../../components/DeletableCard';
 import { IconDisc } from '../../../components/IconDisc';
 import { Tag } from '../../../components/Tag';
-import { clockText, isOnDeviceClock, minuteOfDay, offsetText } from '../../../domain/diary/days';
+import { isOn } from '../../../domain/diary/clocks';
+import { clockText, minuteOfDay, offsetText } from '../../../domain/diary/days';
 import { type DiaryEntry, symptomTotal } from '../../../domain/diary/entries';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { deviceClock } from '../../../i18n/deviceClock';
 import { describeEntry } from '../../../wording/diary/describeEntry';
 import { ENTRY_LOOKS, FINE_ICON } from '../entryLooks';
 
@@ -19,7 +21,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
   const { icon, tone } = ENTRY_LOOKS[entry.type];
   const isFine = entry.type === 'symptom' && symptomTotal(entry) === 0;
   const time = clockText(minuteOfDay(entry));
-  const offset = isOnDeviceClock(entry) ? null : offsetText(entry);
+  const offset = isOn(deviceClock, entry) ? null : offsetText(entry);
   const spoken = [
     time,
     offset,

@@ -2,13 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { momentToAddOn } from '../../../actions/diary/dayContext';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
-import { momentToAddOn, type Day } from '../../../domain/diary/days';
+import { type Day } from '../../../domain/diary/days';
 import type { DiaryEntry, EntryType } from '../../../domain/diary/entries';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { momentNow } from '../../../stores/clock';
+import { useClock } from '../../../hooks/useClock';
 import { useDiaryDay } from '../../../stores/diaryDay';
 import { ENTRY_LOOKS } from '../entryLooks';
 import { EntryRow } from './EntryRow';
@@ -27,8 +28,8 @@ const renderEntry = ({ item }: { item: DiaryEntry }): ReactElement => (
 function EmptyDay({ day }: { day: Day }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const add = (type: EntryType): void =>
-    navigation.navigate('Entry', { type, moment: momentToAddOn(day, momentNow()) });
+  const add = async (type: EntryType): Promise<void> =>
+    navigation.navigate('Entry', { type, moment: await momentToAddOn(day) });
   return (
     <EmptyState icon="menu-book" title={t('diary.empty.title')} text={t('diary.empty.text')}>
       {(['meal', 'symptom'] as const).map((type) => (
@@ -53,6 +54,8 @@ interface TimelineProps {
 export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement {
   const list = useRef<FlashListRef<DiaryEntry>>(null);
   const soughtId = useDiaryDay((state) => state.soughtEntryId);
+  // Which entries are on another clock changes with the time zone.
+  const offsetHere = useClock((now) => now.utcOffsetMinutes);
   const soughtIndex = entries.findIndex(({ id }) => id === soughtId);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [day]);
@@ -67,6 +70,7 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
       ref={list}
       testID="timeline"
       data={entries}
+      extraData={offsetHere}
       renderItem={renderEntry}
       CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}

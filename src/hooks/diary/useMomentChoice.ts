@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { contextOf, readEntriesAround } from '../../actions/diary/dayContext';
+import { movedTo, readingsOf } from '../../domain/diary/clocks';
+import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
+import type { Moment } from '../../domain/diary/entries';
+import { deviceClock } from '../../i18n/deviceClock';
+
+export interface MomentField {
+  moment: Moment;
+  /** The moment that the form opened with. Picking it again restores it exactly. */
+  opening: Moment;
+  isStored: boolean;
+  onChange: (moment: Moment) => void;
+}
+
+interface MomentChoice {
+  move: (day: Day, minute: number) => void;
+  /** The chosen time on each clock that it may be meant on, from west to east. */
+  readings: Moment[];
+  switchTo: (reading: Moment) => void;
+}
+
+/** A time follows the clock of the entries around it, until the user chooses a clock. */
+export function useMomentChoice({ moment, opening, isStored, onChange }: MomentField): MomentChoice {
+  const [isSwitched, setIsSwitched] = useState(false);
+  const [shownDay, shownMinute] = [dayOf(moment), minuteOfDay(moment)];
+  const { data: entries = [] } = useQuery({
+    queryKey: ['diary', 'around', shownDay],
+    queryFn: () => readEntriesAround(shownDay),
+  });
+  const around = { ...contextOf(entries), entries: [opening, ...entries] };
+
+  const likeliest = (day: Day, minute: number): Moment => {
+    if (isSwitched) return movedTo(moment, deviceClock, day, minute);
+    const own = movedTo(opening, deviceClock, day, minute);
+    const [nearest = own] = isStored && day === dayOf(opening) ? [] : readingsOf(around, day, minute);
+    return nearest.utcOffsetMinutes === own.utcOffsetMinutes ? own : nearest;
+  };
+
+  // The entries around another day arrive after it was picked.
+  const settled = likeliest(shownDay, shownMinute);
+  useEffect(() => {
+    if (settled.utcOffsetMinutes !== moment.utcOffsetMinutes) onChange(settled);
+  });
+
+  return {
+    move: (day, minute) => onChange(likeliest(day, minute)),
+    readings: readingsOf({ ...around, entries: [moment, ...around.entries] }, shownDay, shownMinute).sort(
+      (a, b) => a.utcOffsetMinutes - b.utcOffsetMinutes,
+    ),
+    switchTo: (reading) => {
+      setIsSwitched(true);
+      onChange(reading);
+    },
+  };
+}
