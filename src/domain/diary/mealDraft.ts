@@ -51,7 +51,9 @@ export function draftToRepeat(meal: MealEntry, dishes: readonly RememberedDish[]
 /** `scanName` names the meal unless the user has done so. */
 export function linkedTo(draft: MealDraft, scan: Scan, scanName: string): MealDraft {
   const mealName = tidyName(draft.mealName) === '' ? scanName : draft.mealName;
-  const contents = mealGroupsOf(readLabel(scan.ingredientsText, scan.textWasCut));
+  const contents = mealGroupsOf(
+    readLabel(scan.ingredientsText, { wasCut: scan.textWasCut, productName: scan.productName }),
+  );
   return {
     ...draft,
     mealName,

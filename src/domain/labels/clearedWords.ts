@@ -1,16 +1,12 @@
-import { SALT_NAME, SOURCE_ADJECTIVES } from '../lexicon/grammar';
+import { BEFORE_PRODUCT } from '../lexicon/grammar';
 import {
-  CHEESE_MAKING,
   CLEARINGS,
-  CURDLED,
   ENDS_A_CLAIM,
   LOW_AS_ONE_NAME,
   LOW_WHEN_GREEN,
   PLAIN_SOURCES,
-  PROCESSING_AIDS,
   RECIPE_STAPLES,
   SHARED_ENDINGS,
-  SPLIT_BY_LACTASE,
   YIELDS_TO,
 } from '../lexicon/relations';
 import { isNoun, type Term } from '../lexicon/terms';
@@ -36,7 +32,7 @@ function neighbour(words: readonly Piece[], at: number, step: 1 | -1): Piece | u
 }
 
 /** The word that says what the words before `end` are: "cheese" in "grated cheese powder". */
-function headOf(words: readonly Piece[], end: number = words.length): Term | null {
+export function headOf(words: readonly Piece[], end: number = words.length): Term | null {
   for (let at = end - 1; at >= Math.max(0, end - REACH); at--) {
     const word = words[at] as Piece;
     if (!isSkipped(word) && !isLink(word) && word.term?.role !== 'form') return word.term;
@@ -57,7 +53,7 @@ function sharedEnding(ingredient: Ingredient): Piece | undefined {
 function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean {
   const { text } = ingredient.words[at] as Piece;
   if (term.language === 'en' && text.endsWith('s')) return false;
-  const after = SOURCE_ADJECTIVES.has(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
+  const after = BEFORE_PRODUCT.has(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
   const next = ingredient.words[after] ?? sharedEnding(ingredient);
   return CLEARINGS[idOf(next)]?.inName?.includes(term.id) ?? false;
 }
@@ -90,7 +86,7 @@ function isSourceInNote(ingredient: Ingredient, at: number, term: Term): boolean
   const before = neighbour(words, at, -1);
   if (before && isLink(before) && clearsNote(headOf(words, words.lastIndexOf(before, at)), term, isBare))
     return true;
-  if (!parent || at > REACH) return false;
+  if (!parent || words.slice(0, at).filter((word) => !isSkipped(word)).length > REACH) return false;
   const head = headOf(parent.words);
   if (
     clearsNote(head, term, false) ||
@@ -147,43 +143,14 @@ function isWholeName({ words }: Ingredient, word: Piece): boolean {
   return word.term?.language === 'en' && words.every((other) => other === word || isSkipped(other));
 }
 
-const namesAny = ({ words }: Ingredient, id: string): boolean => words.some((word) => idOf(word) === id);
-
-/** The lactose foods of one list that its rennet or lactase leaves low. */
-function curedInList(list: readonly Ingredient[]): Piece[] {
-  const wordsOf = (some: readonly Ingredient[], ids: readonly string[]): Piece[] =>
-    some.flatMap(({ words }) => words.filter((word) => ids.includes(idOf(word))));
-  const isBelow = ({ children }: Ingredient, id: string): boolean =>
-    children.some((child) => namesAny(child, id));
-  // "Enzyme (lactase)" works on its list. The rennet of "milk, cheese (milk, rennet)" stays in the cheese.
-  const names = (ingredient: Ingredient, id: string): boolean =>
-    namesAny(ingredient, id) ||
-    (isBelow(ingredient, id) && PROCESSING_AIDS.includes(headOf(ingredient.words)?.id ?? ''));
-
-  if (list.some((ingredient) => names(ingredient, 'lactase'))) return wordsOf(list, SPLIT_BY_LACTASE);
-  const treated = list.filter((ingredient) => isBelow(ingredient, 'lactase'));
-  if (treated.length > 0) return wordsOf(treated, SPLIT_BY_LACTASE);
-  const end = list.findIndex(({ words }) =>
-    words.some(
-      (word) => isNoun(word.term) && word.term?.role !== 'form' && !CHEESE_MAKING.includes(idOf(word)),
-    ),
-  );
-  const cheese = end < 0 ? list : list.slice(0, end);
-  const has = (id: string): boolean => cheese.some((ingredient) => names(ingredient, id));
-  const isSalted = cheese.some(({ words }) => words.some((word) => SALT_NAME.test(word.term?.key ?? '')));
-  return has('rennet') || (has('enzyme') && isSalted) ? wordsOf(cheese, CURDLED) : [];
-}
-
 /** The trigger words that their neighbours show to be no trigger here. */
 export function clearedWords(ingredients: readonly Ingredient[]): Set<Piece> {
   const cleared = new Set<Piece>();
-  const listsWithMilk = new Set<readonly Ingredient[]>();
   for (const ingredient of ingredients) {
     ingredient.words.forEach((word, at) => {
       const { term } = word;
       if (!term?.food) return;
       const hasLactose = term.food.groups[0] === 'lactose';
-      if (hasLactose) listsWithMilk.add(ingredient.siblings);
       if (
         isSourceInName(ingredient, at, term) ||
         isSourceInNote(ingredient, at, term) ||
@@ -197,6 +164,5 @@ export function clearedWords(ingredients: readonly Ingredient[]): Set<Piece> {
       }
     });
   }
-  for (const list of listsWithMilk) for (const word of curedInList(list)) cleared.add(word);
   return cleared;
 }

@@ -3,6 +3,7 @@ import { TRACE_WEIGHT } from '../lexicon/foods';
 import { FALSE_FRIENDS } from '../lexicon/relations';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
+import type { Amount } from './labelReading';
 
 const RANK: Record<FoodClass, number> = { doubtful: 0, amount: 1, potent: 2 };
 
@@ -40,10 +41,18 @@ function subListOf(mentions: readonly Mention[], at: number): Mention[] {
 const isWithin = (ingredient: Ingredient | null, heading: Ingredient): boolean =>
   ingredient !== null && (ingredient === heading || isWithin(ingredient.parent, heading));
 
+const AMOUNT_RANK: Record<Amount, number> = { small: 0, usual: 1, main: 2 };
+const isMoreThan = (one: Mention, other: Mention): boolean =>
+  AMOUNT_RANK[one.amount] > AMOUNT_RANK[other.amount];
+
+/** A heading gives way to a sub-list that shows the same, unless only the heading is known to be more. */
 const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
   mentions.filter((mention, at) => {
-    const subList = subListOf(mentions, at);
-    return subList.length === 0 || !isShownBy(mention, isSure(mention) ? subList.filter(isSure) : subList);
+    const subList = subListOf(mentions, at).filter(
+      (below) =>
+        (isSure(below) || !isSure(mention)) && !(below.food === mention.food && isMoreThan(mention, below)),
+    );
+    return subList.length === 0 || !isShownBy(mention, subList);
   });
 
 /** Outside the list, a section in another language only adds what is too weighty to lose. */
@@ -64,11 +73,15 @@ export function countOnce(mentions: readonly Mention[]): Mention[] {
   const counted = new Map<string, Mention>();
   const count = (mention: Mention): void => {
     const key = tokenKey(mention);
-    if (!counted.has(key)) counted.set(key, mention);
+    const earlier = counted.get(key);
+    if (!earlier || isMoreThan(mention, earlier)) counted.set(key, mention);
   };
 
   candidates.filter(isFirm).forEach(count);
-  const foods = new Set([...counted.values()].map((mention) => mention.food));
+  // A guess adds nothing to a food that is sure, unless that is only a small amount of it.
+  const foods = new Set(
+    [...counted.values()].flatMap(({ food, amount }) => (amount === 'small' ? [] : food)),
+  );
   for (const mention of candidates) {
     if (mention.name.zone !== 'list' || foods.has(mention.food)) continue;
     foods.add(mention.food);

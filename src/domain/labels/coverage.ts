@@ -9,7 +9,8 @@ export interface Coverage {
   unmatchedTokens: string[];
   /** The words that made a token unmatched. */
   unexplained: Set<Piece>;
-  /** False when, E-numbers aside, more words are unknown than known. */
+  unmatchedIngredients: Set<Ingredient>;
+  /** Whether, E-numbers aside, more words are known than unknown. */
   isMostlyKnown: boolean;
 }
 
@@ -23,6 +24,8 @@ function unexplainedWords({ words, children }: Ingredient): Piece[] {
   });
 }
 
+const MAX_CHANCE_LENGTH = 3;
+
 const keyOf = (words: readonly Piece[]): string => words.map((word) => word.term?.key ?? word.text).join();
 
 export function coverageOf(
@@ -33,6 +36,7 @@ export function coverageOf(
   const known = new Set<string>();
   const unmatched = new Map<string, string>();
   const unexplained = new Set<Piece>();
+  const unmatchedIngredients = new Set<Ingredient>();
   const matched = new Set<Ingredient>();
   const matchedWords = new Set<Piece>();
   for (const { ingredient, words } of mentions) {
@@ -43,12 +47,14 @@ export function coverageOf(
   }
 
   let knownWords = 0;
+  let unknownWords = 0;
   let namesIngredient = false;
   for (const ingredient of list) {
     const { words } = ingredient;
     const open = unexplainedWords(ingredient).filter((word) => !matchedWords.has(word));
     for (const word of open) unexplained.add(word);
     if (open.length > 0) {
+      unmatchedIngredients.add(ingredient);
       // Beside a trigger, the unknown words are a token of their own.
       const token = matched.has(ingredient)
         ? open.map((word) => printedToken(text, [word])).join(' ')
@@ -57,7 +63,10 @@ export function coverageOf(
     } else if (!matched.has(ingredient) && words.some((word) => isNoun(word.term))) known.add(keyOf(words));
 
     words.forEach((word, at) => {
-      if (unexplained.has(word) || word.term?.role === 'glue') return;
+      if (isUnknown(word)) unknownWords++;
+      if (isUnknown(word) || word.term?.role === 'glue') return;
+      // Among unknown words, a short known one is chance.
+      if (open.length > 0 && word.end - word.start <= MAX_CHANCE_LENGTH) return;
       namesIngredient ||= word.term?.role === 'plain' || !!word.term?.food;
       if (word.start !== words[at - 1]?.start && !isENumber(word)) knownWords++;
     });
@@ -68,6 +77,7 @@ export function coverageOf(
     confidence: total === 0 ? 0 : known.size / total,
     unmatchedTokens: [...new Set(unmatched.values())],
     unexplained,
-    isMostlyKnown: namesIngredient && knownWords >= unexplained.size,
+    unmatchedIngredients,
+    isMostlyKnown: namesIngredient && (unknownWords === 0 || knownWords > unknownWords),
   };
 }

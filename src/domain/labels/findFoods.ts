@@ -2,11 +2,14 @@ import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
 import { COLOUR_NAME } from '../lexicon/grammar';
 import { CLEARINGS, COLOURINGS, DISH_WITH_ONION, SAVOURY, SWEET } from '../lexicon/relations';
-import { isNoun } from '../lexicon/terms';
+import { isNoun, type Term } from '../lexicon/terms';
+import { amountOf, canBeSmall } from './amounts';
 import { clearedWords, isSaidToBe } from './clearedWords';
+import { treatedMilk } from './treatedMilk';
 import type { Ingredient } from './ingredients';
-import type { Doubt } from './labelReading';
-import { isUnknown, type Piece } from './piece';
+import type { Amount, Doubt } from './labelReading';
+import { MAX_NAME_WORDS, readsAsOneName, type Piece } from './piece';
+import { asNamedBy, sourcesOfProduct } from './productName';
 
 /** One mention of a trigger food. */
 export interface Mention {
@@ -16,16 +19,9 @@ export interface Mention {
   name: Piece;
   /** The name with the words that describe it. */
   words: readonly Piece[];
+  amount: Amount;
   doubt: Doubt | null;
 }
-
-const MAX_NAME_WORDS = 5;
-
-/** "organic chicken stock", but not "salt sugar garlic". */
-const readsAsOneName = (words: readonly Piece[]): boolean =>
-  words.length <= MAX_NAME_WORDS &&
-  !words.some(isUnknown) &&
-  words.filter(({ term }) => term?.role === 'plain').length <= 1;
 
 /** Plainly savoury: meat, fish, cheese, potato, tomato or a savoury seasoning comes before any sugar or sweetener. */
 function isSavoury(ingredients: readonly Ingredient[]): boolean {
@@ -105,31 +101,34 @@ function wordsAround(
   return [start, end];
 }
 
-/** Every trigger food that the ingredients name and nothing clears. */
-export function findFoods(ingredients: readonly Ingredient[]): Mention[] {
-  const cleared = clearedWords(ingredients);
-  const countsFlavouring = isSavoury(ingredients);
-  const mentions: Mention[] = [];
+function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: readonly Piece[]): Mention {
+  const shown = amountOf(ingredient, words);
+  const amount = shown === 'small' && !canBeSmall(food, words) ? 'usual' : shown;
+  return { food, ingredient, name, words, amount, doubt: doubtOf(name, food) };
+}
 
-  for (const ingredient of ingredients) {
+/** Every trigger food that the ingredients name and nothing clears. `product` is what its name says it is. */
+export function findFoods(ingredients: readonly Ingredient[], product: Term | null = null): Mention[] {
+  const treated = treatedMilk(ingredients, product);
+  const cleared = clearedWords(ingredients);
+  for (const word of sourcesOfProduct(product, ingredients)) cleared.add(word);
+  const countsFlavouring = isSavoury(ingredients);
+
+  return ingredients.flatMap((ingredient) => {
     const { words } = ingredient;
-    const firstMention = mentions.length;
-    /** The words before this one belong to a mention already. */
-    let taken = 0;
-    for (let at = 0; at < words.length; at++) {
-      const name = words[at] as Piece;
+    const named: { food: Food; name: Piece; start: number; end: number }[] = [];
+    words.forEach((name, at) => {
       const { term } = name;
-      if (at < taken || (!term?.food && !term?.dish)) continue;
-      if (cleared.has(name) || (term.id === 'flavouring' && !countsFlavouring)) continue;
-      const foods = foodsOf(name, ingredient, at);
-      if (foods.length === 0) continue;
+      const taken = named[named.length - 1]?.end ?? 0;
+      if (at < taken || (!term?.food && !term?.dish)) return;
+      if (cleared.has(name) || (term.id === 'flavouring' && !countsFlavouring)) return;
       const [start, end] = wordsAround(words, at, taken, cleared);
-      for (const food of foods)
-        mentions.push({ food, ingredient, name, words: words.slice(start, end), doubt: doubtOf(name, food) });
-      taken = end;
-    }
-    const only = mentions.length === firstMention + 1 ? mentions[firstMention] : undefined;
-    if (only && readsAsOneName(words)) only.words = words;
-  }
-  return mentions;
+      for (const food of treated.get(name) ?? foodsOf(name, ingredient, at))
+        named.push({ food: asNamedBy(product, food), name, start, end });
+    });
+    const isWhole = named.length === 1 && readsAsOneName(words);
+    return named.map(({ food, name, start, end }) =>
+      mentionOf(food, ingredient, name, isWhole ? words : words.slice(start, end)),
+    );
+  });
 }

@@ -1,4 +1,6 @@
-import { SHARES_ENDING } from '../lexicon/grammar';
+import { OPENS_MINOR_LIST, SHARES_ENDING } from '../lexicon/grammar';
+import { FAT_NAMES } from '../lexicon/portions';
+import { isNoun } from '../lexicon/terms';
 import type { Piece, Zone } from './piece';
 
 /** The words between two separators: the spec's token. */
@@ -13,10 +15,14 @@ export interface Ingredient {
   /** Place among the main ingredients, from 1. */
   position: number;
   percentage: number | null;
+  /** Whether it stands under "2% or less of". */
+  isMinor: boolean;
   /** How it is tied to the next ingredient, with which it may share an ending. */
   tie: 'hyphen' | 'and' | null;
   next: Ingredient | null;
 }
+
+export const SMALL_UP_TO = 2;
 
 /** Brackets that nest deeper than any real recipe are read as commas. */
 const MAX_DEPTH = 8;
@@ -37,6 +43,23 @@ function pairedBrackets(pieces: readonly Piece[]): Set<Piece> {
   return paired;
 }
 
+const percentageOf = ({ text }: Piece): number => parseFloat(text.replace(/^\D+/, '').replace(',', '.'));
+
+/** "Contains 2% or less of", but not "less than 2% silicon dioxide", which is about one thing. */
+function opensMinorList(pieces: readonly Piece[], at: number): boolean {
+  const piece = pieces[at] as Piece;
+  if (piece.type !== 'minorList' || piece.zone !== 'list' || percentageOf(piece) > SMALL_UP_TO) return false;
+  const next = pieces[at + 1];
+  if (next?.type === 'colon' || OPENS_MINOR_LIST.has(next?.text ?? '')) return true;
+  return pieces[at - 1]?.term?.id === 'contains' && !FAT_NAMES.has(next?.text ?? '');
+}
+
+/** A new sentence, or the heading of a further list: "Filling: milk". */
+const endsMinorList = (pieces: readonly Piece[], at: number): boolean =>
+  pieces[at]?.type === 'stop' ||
+  pieces[at]?.term?.role === 'heading' ||
+  (pieces[at]?.type === 'colon' && isNoun(pieces[at - 1]?.term) && pieces[at - 1]?.term?.role !== 'plain');
+
 /** Groups words into ingredients, each under the one whose sub-list it is in. Statements are skipped. */
 export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   const paired = pairedBrackets(pieces);
@@ -49,6 +72,8 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   /** A colon or an unclosed bracket heads the next ingredient only, as nothing shows where its list ends. */
   let headsNext: Ingredient | null = null;
   let leadingPercentage: number | null = null;
+  /** How deep in brackets "2% or less of" stood, while its list lasts. */
+  let minorDepth: number | null = null;
 
   function begin(zone: Zone): Ingredient {
     const previous = all[all.length - 1];
@@ -66,6 +91,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       siblings,
       position,
       percentage,
+      isMinor: minorDepth !== null,
       tie: null,
       next: null,
     };
@@ -89,9 +115,23 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       current.words.push(piece);
       continue;
     }
+    if (opensMinorList(pieces, at)) minorDepth ??= headings.length;
+    else if (piece.type === 'minorList' && !current && pieces[at + 1]?.type === 'close') {
+      // "honey (less than 2%)"
+      const heading = headings[headings.length - 1];
+      if (heading && percentageOf(piece) <= SMALL_UP_TO) heading.isMinor = true;
+    } else if (endsMinorList(pieces, at) || (piece.type === 'close' && minorDepth === headings.length))
+      minorDepth = null;
     if (piece.type === 'percentage' && piece.zone !== 'statement') {
-      const percentage = parseFloat(piece.text.replace(',', '.'));
-      if (percentage > 100) continue;
+      const percentage = percentageOf(piece);
+      // In "41, 2%" a space broke the figure.
+      if (
+        percentage > 100 ||
+        (pieces[at - 2]?.type === 'number' &&
+          pieces[at - 1]?.type !== 'word' &&
+          pieces[at - 1]?.type !== 'open')
+      )
+        continue;
       if (last) last.percentage ??= percentage;
       else leadingPercentage = percentage;
       continue;

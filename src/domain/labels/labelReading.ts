@@ -8,13 +8,26 @@ export const CONFIDENT_FROM = 0.6;
 /** Why a find is not certain. */
 export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
 
+/** Main: the first ingredient, or 30% or more. Small: 2% or less. */
+export type Amount = 'main' | 'usual' | 'small';
+
+export const GAP_KINDS = ['unknownWord', 'unnamedContents', 'portionLimit', 'joinedLines'] as const;
+
+/** An ingredient that gives no match and may still hold a trigger. */
+export interface Gap {
+  kind: (typeof GAP_KINDS)[number];
+  /** The ingredient as printed, lower-cased. */
+  token: string;
+}
+
 /** A trigger food found on a label, whoever reads it. */
 export interface FoundFood {
   foodId: string;
   /** The ingredient as printed, lower-cased. */
   token: string;
   groups: readonly FodmapGroup[];
-  /** In hundredths, so that scores are sums of whole numbers. */
+  amount: Amount;
+  /** For that amount. In hundredths, so that scores are sums of whole numbers. */
   weight: number;
   /** Potent foods count in small amounts too. */
   potent: boolean;
@@ -23,7 +36,7 @@ export interface FoundFood {
   position: number;
   /** Whether it stands in the sub-list of the ingredient at that place. */
   inSubList: boolean;
-  /** The percentage printed with it. */
+  /** The share printed with it. A fat content is none. */
   percentage: number | null;
 }
 
@@ -39,9 +52,12 @@ export interface LabelReading {
   /** The text that was read: at most `MAX_LABEL_LENGTH` characters. */
   text: string;
   wasCut: boolean;
-  /** False when the text holds no ingredient list that can be judged. */
-  parsable: boolean;
+  /** Whether it holds a Dutch or English ingredient list that is mostly understood. */
+  isList: boolean;
+  /** Whether an unpaired bracket or an open end shows that a part of the list is missing. */
+  looksCut: boolean;
   foods: readonly FoundFood[];
+  gaps: readonly Gap[];
   unmatchedTokens: readonly string[];
   confidence: number;
   marks: readonly LabelMark[];

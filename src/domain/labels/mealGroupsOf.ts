@@ -16,6 +16,6 @@ export function mealContentsOf(foods: readonly MealFood[], isExplained: boolean)
 }
 
 /** The groups of a meal that is linked to a scan. */
-export function mealGroupsOf({ foods, parsable, confidence, wasCut }: LabelReading): MealContents {
-  return mealContentsOf(foods, parsable && !wasCut && confidence >= CONFIDENT_FROM);
+export function mealGroupsOf({ foods, isList, confidence, wasCut }: LabelReading): MealContents {
+  return mealContentsOf(foods, isList && !wasCut && confidence >= CONFIDENT_FROM);
 }

@@ -1,4 +1,4 @@
-import { VERB_PARTICLES } from '../lexicon/grammar';
+import { UNITS, VERB_PARTICLES } from '../lexicon/grammar';
 import { isNoun, keysOf } from '../lexicon/terms';
 import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
 import type { Piece } from './piece';
@@ -6,6 +6,8 @@ import type { Piece } from './piece';
 type Kind = 'advice' | 'talk';
 
 const MIN_SIGNALS = 2;
+/** A sentence that opens with "mix" or "voeg" is advice, with up to this many foods in it. */
+const OPENING_ADVICE = 6;
 
 let signals: Map<string, Kind> | undefined;
 
@@ -22,7 +24,7 @@ function givesAdvice(clause: readonly Piece[], at: number): boolean {
   const word = clause[at] as Piece;
   if (signalOf(word) !== 'advice') return false;
   const next = clause[VERB_PARTICLES.has(clause[at + 1]?.text ?? '') ? at + 2 : at + 1];
-  return !word.term || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
+  return !word.term || word.isGuess || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
 }
 
 /** What the words up to a comma are, given the clause before them in their sentence. Null for ingredients. */
@@ -48,6 +50,20 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
   if (isAdvice) return 'advice';
   // "The filling is made with milk" may be all that the text says of it.
   return clause.some(({ term }) => term?.food || term?.dish) ? null : 'talk';
+}
+
+/** Whether a sentence has the verbs and articles of directions or sales talk, and too few foods to hold a list too. */
+export function isRunningText(sentence: readonly Piece[]): boolean {
+  const first = sentence.findIndex(({ type }) => type === 'word');
+  let count = 0;
+  let nouns = 0;
+  sentence.forEach((piece, at) => {
+    if (givesAdvice(sentence, at)) count += at === first ? OPENING_ADVICE : MIN_SIGNALS;
+    else if (piece.zone !== 'list') return;
+    else if (signalOf(piece) === 'talk' && !UNITS.has(piece.text)) count++;
+    else if (isNoun(piece.term)) nouns++;
+  });
+  return count >= MIN_SIGNALS && count >= nouns;
 }
 
 /** Moves advice and sales talk after the list out of it. Each clause must show by itself that it is no list. */

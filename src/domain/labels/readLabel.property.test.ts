@@ -5,7 +5,7 @@ import { FODMAP_GROUPS } from '../fodmapGroups';
 import { FOODS } from '../lexicon/foods';
 import { termIndex } from '../lexicon/terms';
 import { assess } from '../scoring/assess';
-import { levelsOf, type ToleranceLevels } from '../scoring/tolerances';
+import { levelsOf } from '../scoring/tolerances';
 import { readLabel } from './readLabel';
 import { readMealName } from './readMealName';
 
@@ -79,29 +79,73 @@ test('letter case changes nothing', () => {
   );
 });
 
-test('spacing and the order of plain ingredients change nothing', () => {
+test('spacing, and the order of the ingredients after the first, change nothing', () => {
   const shuffled = plainList.chain((list) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
   );
   fc.assert(
     fc.property(shuffled, fc.constantFrom(',', ' ,  ', ',\n', ';\u00a0'), ([list, reordered], separator) => {
-      const spaced = reordered.map((name) => name.replace(' ', '  ')).join(separator);
-      assert.deepEqual(outcome(` ${spaced} `), outcome(list.join(', ')));
+      const spaced = ['rice', ...reordered].map((name) => name.replace(' ', '  ')).join(separator);
+      assert.deepEqual(outcome(` ${spaced} `), outcome(['rice', ...list].join(', ')));
     }),
     RUNS,
   );
 });
 
-test('a stricter tolerance never lowers the score', () => {
-  const ranks = fc.array(fc.nat(3), { minLength: 6, maxLength: 6 });
-  const levels = (rankOf: (at: number) => number) =>
-    Object.fromEntries(FODMAP_GROUPS.map((group, at) => [group, LEVELS[rankOf(at)]])) as ToleranceLevels;
+test('a stricter tolerance, for a group or a food, never lowers the score', () => {
+  const ownFoods = ['onion', 'garlic', 'wheat', 'milk', 'spices'];
+  const ranks = fc.array(fc.nat(3), { minLength: 11, maxLength: 11 });
   fc.assert(
-    fc.property(plainList, ranks, ranks, (list, one, other) => {
-      const reading = readLabel(list.join(', '));
-      const mild = levels((at) => one[at]!);
-      const strict = levels((at) => Math.max(one[at]!, other[at]!));
-      assert.ok(assess(reading, strict).score >= assess(reading, mild).score);
+    fc.property(plainList, fc.subarray(ownFoods), ranks, ranks, (list, foodIds, one, other) => {
+      const scoreAt = (rankOf: (at: number) => number) => {
+        const groups = FODMAP_GROUPS.map((group, at) => ({ group, level: LEVELS[rankOf(at)]! }));
+        const foods = foodIds.map((foodId, at) => ({ foodId, level: LEVELS[rankOf(groups.length + at)]! }));
+        return assess(readLabel(list.join(', ')), levelsOf(groups, foods)).score;
+      };
+      assert.ok(scoreAt((at) => Math.max(one[at]!, other[at]!)) >= scoreAt((at) => one[at]!));
+    }),
+    RUNS,
+  );
+});
+
+const freeNames = fc.array(
+  fc.constantFrom(
+    'rice',
+    'zout',
+    'sunflower oil',
+    'wheat starch',
+    'citric acid',
+    'E330',
+    'kip 40%',
+    'suiker',
+  ),
+  { minLength: 1, maxLength: 6 },
+);
+const nonsense = fc.stringMatching(/^[qxz][qxzjv]{3,9}$/);
+
+function isSureGreen(text: string) {
+  const { verdict, uncertain } = outcome(text);
+  return verdict === 'suitable' && !uncertain;
+}
+
+test('a list that is cut inside a bracket is never a sure green', () => {
+  fc.assert(
+    fc.property(freeNames, freeNames, fc.nat(), (main, sub, cut) => {
+      const start = `${main.join(', ')}, marinade (`;
+      const inside = sub.join(', ');
+      assert.ok(isSureGreen(`${start}${inside})`));
+      assert.ok(!isSureGreen(start + inside.slice(0, cut % (inside.length + 1))));
+    }),
+    RUNS,
+  );
+});
+
+test('a list with an unknown word anywhere in it is never a sure green', () => {
+  fc.assert(
+    fc.property(freeNames, nonsense, fc.nat(), fc.constantFrom('', ','), (names, word, place, comma) => {
+      const words = names.join(', ').split(' ');
+      words.splice(place % (words.length + 1), 0, word + comma);
+      assert.ok(!isSureGreen(words.join(' ')));
     }),
     RUNS,
   );
@@ -117,7 +161,6 @@ test('garlic as first ingredient always shows fructans', () => {
 });
 
 test('a nonsense word is always unmatched', () => {
-  const nonsense = fc.stringMatching(/^[qxz][qxzjv]{3,9}$/);
   fc.assert(
     fc.property(plainList, nonsense, (list, word) =>
       readLabel([...list, word].join(', ')).unmatchedTokens.includes(word),

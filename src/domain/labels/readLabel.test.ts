@@ -56,7 +56,8 @@ describe('words', () => {
     karnemelkpoeder: 'buttermilk',
     'zoete aardappelpuree': 'sweet-potato',
     kokosmelkpoeder: 'coconut',
-    'rietsuiker, fruitpectine, boekweitmeel, kerstomaatjes, granaatappelsap, honingmeloen, kruidnagel': '',
+    granaatappelsap: 'pomegranate',
+    'rietsuiker, fruitpectine, boekweitmeel, kerstomaatjes, honingmeloen, kruidnagel': '',
   });
 
   reads('a shared ending belongs to each word', {
@@ -232,13 +233,13 @@ describe('confidence', () => {
     assert.deepEqual(readLabel('rice, sauce (water, salt)').unmatchedTokens, []);
   });
 
-  test('a text that is mostly unknown or foreign is not parsable, whatever traces it names', () => {
+  test('a text that is mostly unknown or foreign is no list, whatever traces it names', () => {
     const texts = ['', '12%, ()', 'organic', 'blorf, zindle, E330', 'blorf, zindle, wug, spices'];
     for (const text of [...texts, 'Zucker, Salz, Aroma, Dextrose, Paprika', 'May contain milk']) {
-      const { parsable, foods } = readLabel(text);
-      assert.deepEqual([parsable, foods], [false, []], text);
+      const { isList, foods } = readLabel(text);
+      assert.deepEqual([isList, foods], [false, []], text);
     }
-    assert.ok(readLabel('blorf, zindle, wug, milk').parsable);
+    assert.equal(readLabel('blorf, zindle, wug, milk').foods.length, 1);
   });
 });
 
@@ -278,7 +279,7 @@ describe('what the screen shows', () => {
     const { text, wasCut, foods } = readLabel(`${full}garlic`);
     assert.deepEqual([text, wasCut, foods], [full, true, []]);
     assert.equal(readLabel(`${full}\n`).wasCut, false);
-    assert.equal(readLabel('rice', true).wasCut, true);
+    assert.equal(readLabel('rice', { wasCut: true }).wasCut, true);
     assert.equal(readLabel(`${full.slice(1)}🍞`).text, full.slice(1));
   });
 });

@@ -1,56 +1,83 @@
 import { TRACE_WEIGHT } from '../lexicon/foods';
+import { shareOf, weightOf } from './amounts';
 import { countOnce } from './countOnce';
 import { coverageOf } from './coverage';
 import { cutLabel } from './cutLabel';
 import { findFoods, type Mention } from './findFoods';
+import { gapsOf } from './gaps';
 import { groupIngredients } from './ingredients';
 import type { FoundFood, LabelReading } from './labelReading';
+import { hasListShape, looksCut } from './listShape';
 import { markLabel } from './markLabel';
-import { printedToken } from './piece';
+import { printedToken, type Piece } from './piece';
+import { productOf, titleOf } from './productName';
 import { leaveOutProse } from './prose';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';
 import { leaveOutOtherSections } from './sections';
+import { leaveOutSpecies } from './species';
 import { leaveOutStatements } from './statements';
+import { leaveOutTables } from './tables';
 
-function foundFood(text: string, { food, ingredient, words, doubt }: Mention): FoundFood {
+export interface LabelContext {
+  /** That a stored text was cut short earlier. */
+  wasCut?: boolean;
+  productName?: string | null;
+}
+
+function foundFood(text: string, mention: Mention, isList: boolean): FoundFood {
+  const { food, ingredient, words, doubt } = mention;
+  // Only a list has a first ingredient and shares.
+  const amount = isList ? mention.amount : 'usual';
   return {
     foodId: food.id,
     token: printedToken(text, words),
     groups: food.groups,
-    weight: food.weight,
+    amount,
+    weight: weightOf(food, amount),
     potent: food.class === 'potent',
     doubt,
     position: ingredient.position,
     inSubList: ingredient.parent !== null,
-    percentage: ingredient.percentage,
+    percentage: shareOf(ingredient),
   };
 }
 
-/** Reads an ingredient list. `wasCut` says that a stored text was cut short earlier. */
-export function readLabel(fullText: string, wasCut: boolean = false): LabelReading {
+const wordsOf = (text: string): Piece[] => recogniseWords(scanPieces(text));
+
+/** Reads an ingredient list. */
+export function readLabel(
+  fullText: string,
+  { wasCut = false, productName }: LabelContext = {},
+): LabelReading {
   const { text, wasCut: isCutNow } = cutLabel(fullText);
-  const pieces = recogniseWords(scanPieces(text));
+  const pieces = wordsOf(text);
+  const hasTable = leaveOutTables(pieces);
   leaveOutStatements(pieces);
-  const { isForeign } = leaveOutOtherSections(pieces);
+  leaveOutSpecies(pieces);
+  const { isForeign } = leaveOutOtherSections(text, pieces);
   if (!isForeign) leaveOutProse(pieces);
 
   const ingredients = groupIngredients(pieces);
-  const mentions = findFoods(ingredients);
+  const product = productOf(wordsOf(cutLabel(productName ?? '').text)) ?? productOf(titleOf(pieces));
+  const mentions = findFoods(ingredients, product);
   const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
-  const { confidence, unmatchedTokens, unexplained, isMostlyKnown } = coverageOf(text, list, mentions);
+  const coverage = coverageOf(text, list, mentions);
+  const isList = !isForeign && coverage.isMostlyKnown && hasListShape(pieces, hasTable);
 
-  // A mere trace, such as "aroma" in a list that is otherwise not understood, must not earn it a green.
+  // Of any other text only a warning is worth showing, which a mere trace such as "aroma" never gives.
   const counted = countOnce(mentions);
-  const parsable = (isMostlyKnown && !isForeign) || counted.some(({ food }) => food.weight > TRACE_WEIGHT);
-  const marked = parsable ? [...mentions.filter(({ name }) => name.zone === 'list'), ...counted] : [];
+  const shown = isList || counted.some(({ food }) => food.weight > TRACE_WEIGHT) ? counted : [];
+  const marked = shown.length > 0 ? [...mentions.filter(({ name }) => name.zone === 'list'), ...shown] : [];
   return {
     text,
     wasCut: wasCut || isCutNow,
-    parsable,
-    foods: parsable ? counted.map((mention) => foundFood(text, mention)) : [],
-    unmatchedTokens,
-    confidence,
-    marks: markLabel(pieces, marked, unexplained),
+    isList,
+    looksCut: isList && looksCut(pieces, list),
+    foods: shown.map((mention) => foundFood(text, mention, isList)),
+    gaps: isList ? gapsOf(text, list, mentions, coverage.unmatchedIngredients) : [],
+    unmatchedTokens: coverage.unmatchedTokens,
+    confidence: coverage.confidence,
+    marks: markLabel(pieces, marked, coverage.unexplained),
   };
 }

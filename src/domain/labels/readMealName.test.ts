@@ -77,7 +77,7 @@ test('a scanned meal has the groups of its label, and is unknown if that was not
   });
   assert.deepEqual(mealGroupsOf(readLabel('rice, salt')).groups, []);
   assert.equal(mealGroupsOf(readLabel('rice, blorf')).groups, null);
-  assert.equal(mealGroupsOf(readLabel('rice, salt', true)).groups, null);
+  assert.equal(mealGroupsOf(readLabel('rice, salt', { wasCut: true })).groups, null);
 });
 
 test('a creamy meal may hold lactose', () => {

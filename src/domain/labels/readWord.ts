@@ -1,4 +1,4 @@
-import { TELLING_ENDINGS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
+import { TELLING_ENDINGS, TELLING_HEADS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
 import {
   MIN_REPAIR_LENGTH,
@@ -85,10 +85,12 @@ function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | 
 /** An unknown compound still shows the triggers in it, where their names are long enough to mean them. */
 function triggerParts(word: string, parts: readonly WordPart[]): WordPart[] | undefined {
   const isTelling = ({ term, text }: WordPart): boolean =>
-    term?.role === 'food' &&
-    (term.key.length >= MIN_REPAIR_LENGTH ||
-      TELLING_SHORT_NAMES.has(term.key) ||
-      !!TELLING_ENDINGS.get(text)?.test(word));
+    term?.role === 'generic'
+      ? TELLING_HEADS.has(term.key) && word.endsWith(text)
+      : term?.role === 'food' &&
+        (term.key.length >= MIN_REPAIR_LENGTH ||
+          TELLING_SHORT_NAMES.has(term.key) ||
+          !!TELLING_ENDINGS.get(text)?.test(word));
   if (!parts.some(isTelling)) return undefined;
   return parts.map((part) =>
     part.term?.role === 'cue' || (part.term?.food && !isTelling(part)) ? { ...part, term: null } : part,

@@ -1,12 +1,14 @@
-import { ENGLISH_HOMONYMS, STROKES, UNITS } from '../lexicon/grammar';
+import { ENGLISH_HOMONYMS, LETTER_NAMES, NO_LANGUAGE, UNITS } from '../lexicon/grammar';
 import { NUMBERED_KINDS } from '../lexicon/relations';
 import { LIKE_AN_ENDING, PAIRED_NAME } from '../lexicon/spelling';
 import { findTerm, longestNameLike, NAME_START_LENGTH, type Term } from '../lexicon/terms';
 import { createPiece, type Piece } from './piece';
 import { knownParts, readWord } from './readWord';
+import { MIN_REPAIR_LENGTH } from './repairSpelling';
 
 const MAX_PLURAL_LENGTH = 2;
 const MAX_BROKEN_WORD_LENGTH = 30;
+const MAX_STUMP_LENGTH = 2;
 const MAX_SHARING_PIECES = 12;
 const MIN_ENDING_LENGTH = 4;
 const MAX_ENDING_LENGTH = 10;
@@ -135,12 +137,31 @@ function nameBareNumbers(pieces: readonly Piece[]): void {
 /** "Look for the logo" names no Flemish garlic. */
 function dropEnglishHomonyms(pieces: readonly Piece[]): void {
   const isEnglishSmallWord = (piece?: Piece): boolean =>
-    piece?.term?.role === 'glue' && piece.term.language === 'en' && !STROKES.has(piece.text);
+    piece?.term?.role === 'glue' && piece.term.language === 'en' && !NO_LANGUAGE.has(piece.text);
   pieces.forEach((piece, at) => {
     if (!ENGLISH_HOMONYMS.has(piece.text)) return;
     if (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) piece.term = null;
   });
 }
+
+/** A small word that ends an ingredient is the stump of a longer one ("cheese & on"), but for "vitamin A, C" or "5 g". */
+function dropStumps(pieces: readonly Piece[]): void {
+  let followsAdditive = false;
+  pieces.forEach((piece, at) => {
+    const { type, term, text } = piece;
+    if (type === 'word' && term?.role !== 'glue' && term?.role !== 'and')
+      followsAdditive = NUMBERED_KINDS.includes(term?.id ?? '');
+    if (term?.role !== 'glue' || piece.end - piece.start > MAX_STUMP_LENGTH) return;
+    const next = pieces[at + 1];
+    const endsIngredient = !next || next.text === ',' || next.type === 'open' || next.type === 'stop';
+    const isExplained = pieces[at - 1]?.type === 'number' || (followsAdditive && LETTER_NAMES.has(text));
+    if (endsIngredient && !isExplained && pieces[at - 1]?.type !== 'minorList') piece.term = null;
+  });
+}
+
+/** The "mle" of "350mle" is no misread "mie". */
+const isGarbledUnit = ({ text, start }: Piece, before?: Piece): boolean =>
+  before?.type === 'number' && before.end === start && text.length < MIN_REPAIR_LENGTH;
 
 /** Gives each word its term: whole names and phrases first, then compounds and repaired slips. */
 export function recogniseWords(scanned: readonly Piece[]): Piece[] {
@@ -155,7 +176,7 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
       pieces.push(piece);
       continue;
     }
-    const reading = readWord(piece.text);
+    const reading = isGarbledUnit(piece, phrases[at - 1]) ? null : readWord(piece.text);
     if (!reading) {
       pieces.push(piece);
       continue;
@@ -172,5 +193,6 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   const words = (hasNewWords ? joinPhrases(pieces) : pieces).filter((piece) => piece.type !== 'hyphen');
   nameBareNumbers(words);
   dropEnglishHomonyms(words);
+  dropStumps(words);
   return words;
 }

@@ -30,8 +30,10 @@ interface NamesOfLength {
 
 let namesByLength: NamesOfLength[] | undefined;
 
-function canBeMeant({ key, role, language }: Term): boolean {
+function canBeMeant({ key, role, language, food }: Term): boolean {
   if (key.length < MIN_REPAIR_LENGTH || role === 'other') return false;
+  // A weak guess at a doubtful food is doubt upon doubt.
+  if (key.length === MIN_REPAIR_LENGTH && food?.class === 'doubtful') return false;
   return language !== 'foreign' || role === 'heading' || role === 'cue';
 }
 

@@ -1,4 +1,12 @@
-import { AFTER_OPEN_HYPHEN, FILLER, MINOR_LIST, PERCENTAGE, SPELLED_OUT } from '../lexicon/phrases';
+import {
+  AFTER_OPEN_HYPHEN,
+  FILLER,
+  MINOR_LIST,
+  PERCENTAGE,
+  RECIPE_LINE,
+  SPELLED_OUT,
+  TABLE_LINE,
+} from '../lexicon/phrases';
 import { foldText } from '../text/foldText';
 import { createPiece, type Piece, type PieceType } from './piece';
 
@@ -6,12 +14,16 @@ import { createPiece, type Piece, type PieceType } from './piece';
 const SKIP = '_';
 const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
 
+/** With a hyphen, a line break or a misread digit anywhere in it: "E - 420", "E 9\\n67", "El2O". */
+const BREAK = '(?:-? ?\\r?\\n ?)?';
+const E_NUMBER = `(?:e|ins|[€£])\\s{0,3}-?\\s{0,3}(?:\\d|l ?(?=\\d))(?:${BREAK}[\\do]){2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?`;
+
 /** A pattern gives a piece of its type, or the word that it spells. */
 type Reading = PieceType | 'eNumber' | 'skip' | { word: string };
 
 const PATTERNS: readonly (readonly [Reading, string])[] = [
   ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|${FILLER}`],
-  ['eNumber', '(?:e|ins|[€£])(?:\\s{1,3}|-)?(?:\\d|l ?(?=\\d))[\\do]{2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?'],
+  ['eNumber', E_NUMBER],
   ...SPELLED_OUT.map(({ word, pattern }) => [{ word }, pattern] as const),
   ['minorList', MINOR_LIST],
   // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
@@ -60,12 +72,29 @@ function foldInPlace(text: string): string {
 const cleanWord = (word: string): string =>
   /[^a-z]/.test(word) ? foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss') : word;
 
+const LIST_COMMA = /\D,|,\D/;
+const MIN_RECIPE_LINES = 3;
+
+/** A printed list has commas on most lines. A recipe has quantities or bullets before them, or few commas. */
+function isRecipe(text: string): boolean {
+  const all = text.split(/[\r\n]+/).filter((line) => line.trim() !== '');
+  const table = all.findIndex((line) => TABLE_LINE.test(line));
+  const lines = table < 0 ? all : all.slice(0, table);
+  if (lines.length < 2) return false;
+  const quantities = lines.filter((line) => RECIPE_LINE.test(line)).length;
+  if (quantities >= lines.length / 3 && (quantities > 1 || RECIPE_LINE.test(lines[0] ?? ''))) return true;
+  const end = lines.findIndex((line) => /[.,]\s*$/.test(line));
+  const withCommas = lines.filter((line) => LIST_COMMA.test(line)).length;
+  return end < 0 && lines.length >= MIN_RECIPE_LINES && withCommas < lines.length / 2;
+}
+
 /** Cuts a text into words and signs. */
 export function scanPieces(text: string): Piece[] {
   const printedText = foldInPlace(text);
-  const wrapsLines = /\D,|,\D/.test(printedText);
+  const hasCommas = LIST_COMMA.test(printedText);
+  const wrapsLines = hasCommas && !isRecipe(printedText);
   // Between commas a stroke is a misread letter; without them it separates.
-  const folded = wrapsLines ? printedText : printedText.replace(/\|/g, '/');
+  const folded = hasCommas ? printedText : printedText.replace(/\|/g, '/');
   const pieces: Piece[] = [];
 
   PIECE.lastIndex = 0;
@@ -78,7 +107,7 @@ export function scanPieces(text: string): Piece[] {
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
     else if (typeof type === 'object') pieces.push(createPiece('word', type.word, start, end));
     else if (type === 'eNumber') {
-      const digits = /\d[\do]+/.exec(printed.replace(/l ?/, '1'))?.[0].replace(/o/g, '0');
+      const digits = /\d[\do]+/.exec(printed.replace(/[-\s]/g, '').replace('l', '1'))?.[0].replace(/o/g, '0');
       pieces.push(createPiece('word', `e${digits}`, start, end));
     } else if (type === 'dash') {
       const touchesWord = /[a-z\d_]/.test(folded.charAt(start - 1));

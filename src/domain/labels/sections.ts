@@ -1,6 +1,6 @@
 import type { Language } from '../language';
-import { LANGUAGE_CODES } from '../lexicon/grammar';
-import { isNoun } from '../lexicon/terms';
+import { ACCENTED_HEADINGS, FOREIGN_LETTERS, INTERNATIONAL_WORDS, LANGUAGE_CODES } from '../lexicon/grammar';
+import { isNoun, type TermLanguage } from '../lexicon/terms';
 import type { Piece } from './piece';
 
 type SectionLanguage = Language | 'foreign';
@@ -18,16 +18,36 @@ const MIN_VOTES = 2;
 /** A Dutch or English section much shorter than a foreign one is a fragment, and cannot stand for the pack. */
 const MIN_SHARE_OF_FOREIGN = 1 / 3;
 
-function languageOf(pieces: readonly Piece[]): SectionLanguage | null {
+/** Under a foreign heading, a list is Dutch or English only when it has this many such words for each other one. */
+const OWN_WORDS_AGAINST_HEADING = 3;
+
+function languageOfWord(text: string, piece: Piece): TermLanguage | null {
+  const { term, isGuess, start, end } = piece;
+  if (term?.role === 'heading' && !ACCENTED_HEADINGS.has(term.key)) return term.language;
+  if (term && term.role !== 'heading' && !isGuess)
+    return INTERNATIONAL_WORDS.has(piece.text) ? 'shared' : term.language;
+  if (FOREIGN_LETTERS.test(text.slice(start, end).normalize('NFC'))) return 'foreign';
+  return term?.role === 'heading' || term?.language === 'foreign' ? term.language : null;
+}
+
+function languageOf(text: string, pieces: readonly Piece[]): SectionLanguage | null {
   const votes = { nl: 0, en: 0, foreign: 0, shared: 0 };
-  let lastStart = -1;
-  for (const { term, isGuess, start } of pieces) {
-    const isHeading = term?.role === 'heading';
-    if (term && (isHeading || !isGuess) && start !== lastStart)
-      votes[term.language] += isHeading ? MIN_VOTES : 1;
-    lastStart = start;
+  let unknown = 0;
+  let heading: TermLanguage | null = null;
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
+    if (piece.type !== 'word' || piece.start === pieces[at - 1]?.start) continue;
+    const language = languageOfWord(text, piece);
+    if (piece.term?.role === 'heading') heading = language;
+    if (language) votes[language] += piece.term?.role === 'heading' ? MIN_VOTES : 1;
+    else unknown++;
   }
   const own = votes.nl >= votes.en ? 'nl' : 'en';
+  const others = votes.foreign + unknown;
+  if (heading === 'foreign' && votes[own] <= (others - MIN_VOTES) * OWN_WORDS_AGAINST_HEADING)
+    return 'foreign';
+  // With no word of our own, one foreign word is enough.
+  if (votes[own] === 0 && votes.foreign > 0 && others >= MIN_VOTES) return 'foreign';
   const language = votes.foreign > votes[own] ? 'foreign' : own;
   return votes[language] >= MIN_VOTES ? language : null;
 }
@@ -36,7 +56,7 @@ function languageOf(pieces: readonly Piece[]): SectionLanguage | null {
 const isLanguageCode = ({ text }: Piece, next?: Piece): boolean =>
   LANGUAGE_CODES.has(text) && (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash');
 
-function segmentsOf(pieces: readonly Piece[]): Segment[] {
+function segmentsOf(text: string, pieces: readonly Piece[]): Segment[] {
   const segments: Segment[] = [];
   let segment: Segment | undefined;
   for (let at = 0; at < pieces.length; at++) {
@@ -52,15 +72,15 @@ function segmentsOf(pieces: readonly Piece[]): Segment[] {
   let language: SectionLanguage | null = null;
   for (const each of segments) {
     const isNewList = each.pieces[0]?.term?.role === 'heading';
-    language = languageOf(each.pieces) ?? (isNewList ? null : language);
+    language = languageOf(text, each.pieces) ?? (isNewList ? null : language);
     each.language = language;
   }
   return segments;
 }
 
 /** Keeps the fuller of the Dutch and English sections as the list. False if a foreign text has none. */
-function chooseLanguage(pieces: readonly Piece[]): boolean {
-  const segments = segmentsOf(pieces);
+function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
+  const segments = segmentsOf(text, pieces);
   const size = { nl: 0, en: 0, foreign: 0 };
   for (const segment of segments) {
     if (segment.language === 'foreign') size.foreign = Math.max(size.foreign, segment.size);
@@ -97,8 +117,8 @@ function headingIndex(pieces: readonly Piece[]): number {
 }
 
 /** Moves other languages, and what stands before the heading, out of the list. A foreign text stays whole. */
-export function leaveOutOtherSections(pieces: readonly Piece[]): { isForeign: boolean } {
-  const isForeign = !chooseLanguage(pieces);
+export function leaveOutOtherSections(text: string, pieces: readonly Piece[]): { isForeign: boolean } {
+  const isForeign = !chooseLanguage(text, pieces);
   for (const piece of pieces.slice(0, Math.max(0, headingIndex(pieces)))) {
     if (piece.zone === 'list') piece.zone = 'title';
   }

@@ -8,6 +8,7 @@ export interface WordPart {
 }
 
 const HEAD_LENGTH = 3;
+const MIN_FOREIGN_LENGTH = 6;
 const NO_LINK = [''];
 
 // Of all ways to split a word the cheapest wins: few unexplained letters first, then few parts,
@@ -20,7 +21,8 @@ const UNKNOWN_LETTER_COST = 20;
 function canBePart(term: Term): boolean {
   const { key, role, language } = term;
   if (key.length <= HEAD_LENGTH && SHORT_PARTS.has(key)) return true;
-  if (language === 'foreign' || key.length < (language === 'en' ? 4 : HEAD_LENGTH)) return false;
+  if (language === 'foreign') return role === 'food' && key.length >= MIN_FOREIGN_LENGTH;
+  if (key.length < (language === 'en' ? 4 : HEAD_LENGTH)) return false;
   return isNoun(term) || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
 }
 

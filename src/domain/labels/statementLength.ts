@@ -95,7 +95,11 @@ function servingLength({ pieces, standsAlone }: Sentence): number {
 }
 
 /** Whether a word of a notice names a trigger as an ingredient would, and not as a table's row or serving. */
-function namesIngredient({ term, text, isGuess }: Piece, at: number, pieces: readonly Piece[]): boolean {
+export function namesIngredient(
+  { term, text, isGuess }: Piece,
+  at: number,
+  pieces: readonly Piece[],
+): boolean {
   if (!term?.food || term.food.weight <= TRACE_WEIGHT || EVERYDAY_NAMES.has(text)) return false;
   if (isGuess && term.food.class !== 'potent' && term.key.length <= MIN_REPAIR_LENGTH) return false;
   if (SERVED_WITH.includes(term.id))

@@ -1,6 +1,6 @@
 import { CLOSING_CUES, CLOSING_VERBS, FREE_BEFORE_NOUN, FREE_FROM_ENDING } from '../lexicon/grammar';
 import { isNoun } from '../lexicon/terms';
-import type { Piece } from './piece';
+import { isUnknown, type Piece } from './piece';
 import { isOtherThanAllergen, STATEMENT_LENGTH } from './statementLength';
 
 const MAX_BROKEN_LENGTH = 20;
@@ -8,12 +8,26 @@ const MAX_BROKEN_LENGTH = 20;
 /** A line that ends in one of these is not the last of its sentence. */
 const SENTENCE_GOES_ON = ['cue', 'and'];
 
+/** The full stop in "may contain egg. wheat and milk": the allergens before it are not closed, and only more follow. */
+function isStrayStop(pieces: readonly Piece[], cue: number, stop: number): boolean {
+  if (pieces[cue]?.term?.id !== 'traces' || stop - cue > MAX_BROKEN_LENGTH) return false;
+  if (!pieces.slice(0, cue).some(({ term }) => isNoun(term))) return false;
+  const isClosed = ({ term, text }: Piece): boolean => term?.role === 'and' || CLOSING_VERBS.has(text);
+  if (pieces[stop + 1]?.type !== 'word' || pieces.slice(cue, stop).some(isClosed)) return false;
+  const after = pieces.slice(stop + 1, stop + MAX_BROKEN_LENGTH);
+  const end = after.findIndex(({ type }) => type === 'stop');
+  return (end < 0 ? after : after.slice(0, end)).every((piece) =>
+    piece.type === 'word' ? !isUnknown(piece) && !isOtherThanAllergen(piece) : piece.type === 'comma',
+  );
+}
+
 function sentenceEnd(pieces: readonly Piece[], from: number): number {
   const isTable = pieces[from]?.term?.id === 'notice';
   let depth = 0;
   for (let at = from + 1; at < pieces.length; at++) {
     const { type, term } = pieces[at] as Piece;
     if (type === 'open') depth++;
+    if (type === 'stop' && isStrayStop(pieces, from, at)) continue;
     if (type === 'stop' || (type === 'close' && --depth < 0)) return at;
     if (type === 'lineBreak' && !isTable && !SENTENCE_GOES_ON.includes(pieces[at - 1]?.term?.role ?? ''))
       return at;

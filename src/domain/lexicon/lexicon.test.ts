@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LANGUAGES } from '../language';
+import { FOOD_FAMILIES } from './families';
 import { foodById, FOODS } from './foods';
+import { CONCENTRATES } from './portions';
 import * as relations from './relations';
 import { SOURCES } from './sources';
 import { keysOf, termIndex, visitNames, type Meaning } from './terms';
@@ -64,11 +66,13 @@ test('dishes and relations name only what the lexicon has', () => {
   for (const { dish } of meanings) {
     for (const id of [...(dish?.holds ?? []), ...(dish?.mayHold ?? [])]) assert.ok(foodById(id), id);
   }
-  const { CLEARINGS, YIELDS_TO, COLOURINGS, ALLERGEN_WORDS, ...lists } = relations;
+  const { CLEARINGS, YIELDS_TO, COLOURINGS, NAMED_MORE_EXACTLY, ALLERGEN_WORDS, ...lists } = relations;
   const named = [
     ...Object.entries(CLEARINGS).flatMap(([id, clearing]) => [id, ...Object.values(clearing).flat()]),
     ...Object.entries(YIELDS_TO).flat(2),
-    ...Object.entries(COLOURINGS).flat(),
+    ...Object.entries({ ...COLOURINGS, ...NAMED_MORE_EXACTLY }).flat(),
+    ...Object.values(FOOD_FAMILIES).flat(),
+    ...CONCENTRATES,
     ...Object.values(lists).flat(),
   ];
   const ids = new Set(meanings.map((meaning) => meaning.id));

@@ -169,7 +169,6 @@ export const SHARED_ENDINGS: readonly string[] = ['oil', 'starch', 'lecithin'];
 export const CHEESE_MAKING: readonly string[] = [
   'milk',
   'cream',
-  'cheese',
   'water',
   'culture',
   'rennet',
@@ -258,6 +257,27 @@ export const SERVED_WITH: readonly string[] = ['milk'];
 
 /** Names that mean something else in other languages. */
 export const FALSE_FRIENDS: readonly string[] = ['pasta'];
+
+/** What milk with rennet is when no salt ripens it. */
+export const FRESH_CURD: readonly string[] = ['fresh-cheese', 'quark'];
+
+/** A product's name can say what its list leaves out: "dried cranberries" lists cranberries. */
+export const NAMED_MORE_EXACTLY: Readonly<Record<string, string>> = {
+  cranberry: 'dried-cranberry',
+  fig: 'dried-fig',
+  plum: 'prune',
+};
+
+/** Labels give the Latin name of these. */
+export const HAS_SPECIES: readonly string[] = [
+  'savoury',
+  'vegetable',
+  'fruity',
+  'cocoa',
+  'seed',
+  'spice',
+  'starchy',
+];
 
 /** Foods that allergen statements name. */
 export const ALLERGEN_FOODS: readonly string[] = [...ALLERGEN_SOURCES, ...NUTS, 'lactose', 'milk-protein'];

@@ -56,6 +56,14 @@ export const SOURCES = {
     title: 'Nutrients Review, on isomalt',
     url: 'https://www.nutrientsreview.com/carbs/sugar-alcohol-isomalt.html',
   },
+  'KARL-R': {
+    title: 'Karlijn’s Kitchen, on reintroduction',
+    url: 'https://www.karlijnskitchen.com/en/reintroduction-phase/',
+  },
+  WHITE: {
+    title: 'Melissa White, the low FODMAP approach',
+    url: 'https://melissawhitegastro.com.au/articles/the-low-fodmap-approach-to-diet',
+  },
   KARL: {
     title: 'Karlijn’s Kitchen, on coconut',
     url: 'https://www.karlijnskitchen.com/en/is-coconut-low-fodmap/',

@@ -23,6 +23,9 @@ export const TELLING_SHORT_NAMES = wordSet('melk, milk, uien, whey, soja, prei')
 /** Short names that only tell at the end of a word: "tropeaui", but not a word cut short, such as "bosfrui". */
 export const TELLING_ENDINGS: ReadonlyMap<string, RegExp> = new Map([['ui', /^[a-z]{3,}[^cqrsz]ui$/]]);
 
+/** Names that mean wheat at the end of an unknown word: "patisseriebloem", "quichedeeg". */
+export const TELLING_HEADS = wordSet('bloem, deeg, brood, pasta, noedels');
+
 /** What text recognition prints, and what stood there. */
 export const LOOK_ALIKE_LETTERS = { l: 'i', i: 'l', rn: 'm', m: 'rn', ii: 'u' };
 /** Longer words have these repaired as any other slip. */

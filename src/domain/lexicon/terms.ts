@@ -38,6 +38,7 @@ export function keysOf(names: string): string[] {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/ß/g, 'ss')
+    .replace(/ı/g, 'i')
     .replace(/[^a-z0-9,\u00e0-\u024f]+/g, '')
     .split(',');
 }

@@ -1,4 +1,5 @@
-import { CONFIDENT_FROM, type FoundFood, type LabelReading } from '../labels/labelReading';
+import { CONFIDENT_FROM, GAP_KINDS, type FoundFood, type LabelReading } from '../labels/labelReading';
+import { MAY_HIDE_ONION, ONION_AND_GARLIC } from '../lexicon/families';
 import {
   CAUTION_FROM,
   UNSUITABLE_FROM,
@@ -13,50 +14,93 @@ import type { ToleranceLevel, ToleranceLevels } from './tolerances';
 const FACTOR: Record<ToleranceLevel, number> = { tolerates: 2, limited: 6, unknown: 8, avoid: 10 };
 const FULL_SCORE = 1000;
 
+const DOUBTS = ['guessedSpelling', 'beforeHeading', 'doubtfulFood'] as const;
+
+type Deciding = Pick<TriggerMatch, 'level' | 'decidedBy'>;
+
+/** Of equally strict ones, the first. */
+const strictest = <Choice extends { level: ToleranceLevel }>(choices: readonly Choice[]): Choice =>
+  choices.reduce((best, next) => (FACTOR[next.level] > FACTOR[best.level] ? next : best));
+
+function ownTolerance(foodId: string, levels: ToleranceLevels): Deciding | undefined {
+  const level = levels.foods[foodId];
+  return level && { level, decidedBy: { foodId } };
+}
+
 function matchOf(food: FoundFood, levels: ToleranceLevels): TriggerMatch {
-  const group = food.groups.reduce((strictest, next) =>
-    FACTOR[levels[next]] > FACTOR[levels[strictest]] ? next : strictest,
-  );
+  const { foodId, amount } = food;
+  const { group } = strictest(food.groups.map((each) => ({ group: each, level: levels[each] })));
+  const hidden = MAY_HIDE_ONION.includes(foodId) ? ONION_AND_GARLIC : [];
+  const { level, decidedBy } = strictest<Deciding>([
+    ownTolerance(foodId, levels) ?? { level: levels[group], decidedBy: { group } },
+    ...hidden.flatMap((id) => ownTolerance(id, levels) ?? []),
+  ]);
   return {
     ...food,
-    ruleId: `${food.foodId}:${group}`,
+    ruleId: amount === 'usual' ? `${foodId}:${group}` : `${foodId}:${group}:${amount}`,
     group,
+    level,
+    decidedBy,
     certain: food.doubt === null,
-    contribution: (food.weight * FACTOR[levels[group]]) / FULL_SCORE,
+    contribution: (food.weight * FACTOR[level]) / FULL_SCORE,
   };
 }
 
-function verdictOf(score: number): Verdict {
-  if (score < CAUTION_FROM) return 'suitable';
+function scoreOf(matches: readonly TriggerMatch[]): number {
+  const thousandths = matches.reduce((sum, { weight, level }) => sum + weight * FACTOR[level], 0);
+  return Math.min(FULL_SCORE, thousandths) / FULL_SCORE;
+}
+
+/** Any text can show enough to warn, but only an ingredient list earns a green. */
+function verdictOf(matches: readonly TriggerMatch[], isList: boolean): Verdict {
+  const score = scoreOf(matches);
+  if (score < CAUTION_FROM) return isList ? 'suitable' : 'unknown';
   return score < UNSUITABLE_FROM ? 'caution' : 'unsuitable';
 }
 
-function uncertaintyCausesOf({ wasCut, confidence, foods }: LabelReading): UncertaintyCause[] {
-  const doubts = (['guessedSpelling', 'beforeHeading', 'doubtfulFood'] as const).filter((doubt) =>
-    foods.some((food) => food.doubt === doubt),
-  );
-  return [
-    ...(wasCut ? (['textCut'] as const) : []),
-    ...(confidence < CONFIDENT_FROM ? (['lowConfidence'] as const) : []),
-    ...doubts,
+/** What was not read can only raise the score: it matters to a green, and a cut list also to an amber. */
+function uncertaintyCausesOf(
+  reading: LabelReading,
+  verdict: Verdict,
+  matches: readonly TriggerMatch[],
+): UncertaintyCause[] {
+  const causes: (UncertaintyCause | false)[] = [
+    reading.wasCut && 'textCut',
+    !reading.isList && 'notAList',
+    reading.looksCut && !reading.wasCut && verdict !== 'unsuitable' && 'looksCut',
+    reading.confidence < CONFIDENT_FROM && 'lowConfidence',
+    ...(verdict === 'suitable'
+      ? GAP_KINDS.filter((kind) => reading.gaps.some((gap) => gap.kind === kind))
+      : []),
+    ...DOUBTS.filter((doubt) => matches.some((match) => match.doubt === doubt)),
   ];
+  return causes.filter((cause) => cause !== false);
 }
+
+const ALWAYS_MATTERS: readonly UncertaintyCause[] = ['textCut', 'notAList', 'looksCut', 'lowConfidence'];
 
 /** Judges a label for one set of tolerances: score = min(1, sum of weight x factor). */
 export function assess(reading: LabelReading, levels: ToleranceLevels): Assessment {
-  const matches = reading.foods
+  const { isList, confidence, unmatchedTokens } = reading;
+  const found = reading.foods
     .map((food) => matchOf(food, levels))
     .sort((a, b) => b.contribution - a.contribution || a.position - b.position);
-  const thousandths = matches.reduce((sum, match) => sum + match.weight * FACTOR[levels[match.group]], 0);
-  const score = Math.min(FULL_SCORE, thousandths) / FULL_SCORE;
-  const uncertaintyCauses = uncertaintyCausesOf(reading);
+  const verdict = verdictOf(found, isList);
+  const matches = verdict === 'unknown' ? [] : found;
+  const uncertaintyCauses = uncertaintyCausesOf(reading, verdict, matches);
+  const certain = matches.filter((match) => match.certain);
   return {
-    verdict: reading.parsable ? verdictOf(score) : 'unknown',
-    score,
-    confidence: reading.confidence,
+    verdict,
+    score: scoreOf(matches),
+    confidence,
     uncertain: uncertaintyCauses.length > 0,
     uncertaintyCauses,
+    banner:
+      uncertaintyCauses.some((cause) => ALWAYS_MATTERS.includes(cause)) ||
+      (verdict === 'suitable' && unmatchedTokens.length > 0) ||
+      verdictOf(certain, isList) !== verdict,
     matches,
-    unmatchedTokens: reading.unmatchedTokens,
+    gaps: verdict === 'suitable' ? reading.gaps : [],
+    unmatchedTokens,
   };
 }

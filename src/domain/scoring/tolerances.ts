@@ -15,11 +15,19 @@ export const toleranceSchema = z.object({
 
 export type Tolerance = z.infer<typeof toleranceSchema>;
 
-export type ToleranceLevels = Record<FodmapGroup, ToleranceLevel>;
+export interface ToleranceLevels extends Record<FodmapGroup, ToleranceLevel> {
+  /** By food id. A food's own level replaces that of its groups. */
+  foods: Readonly<Partial<Record<string, ToleranceLevel>>>;
+}
 
-export function levelsOf(tolerances: readonly Pick<Tolerance, 'group' | 'level'>[]): ToleranceLevels {
+export function levelsOf(
+  tolerances: readonly Pick<Tolerance, 'group' | 'level'>[],
+  foodTolerances: readonly { foodId: string; level: ToleranceLevel }[] = [],
+): ToleranceLevels {
   const chosen = new Map(tolerances.map(({ group, level }) => [group, level]));
-  return Object.fromEntries(
-    FODMAP_GROUPS.map((group) => [group, chosen.get(group) ?? 'unknown']),
-  ) as ToleranceLevels;
+  const groups = Object.fromEntries(FODMAP_GROUPS.map((group) => [group, chosen.get(group) ?? 'unknown']));
+  return {
+    ...(groups as Record<FodmapGroup, ToleranceLevel>),
+    foods: Object.fromEntries(foodTolerances.map(({ foodId, level }) => [foodId, level])),
+  };
 }

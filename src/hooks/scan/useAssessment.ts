@@ -10,11 +10,15 @@ import { useTolerances } from '../../stores/tolerances';
 export function useAssessment({
   ingredientsText,
   textWasCut,
-}: Pick<Scan, 'ingredientsText' | 'textWasCut'>): {
+  productName,
+}: Pick<Scan, 'ingredientsText' | 'textWasCut' | 'productName'>): {
   reading: LabelReading;
   assessment: Assessment;
 } {
   const levels = useTolerances((state) => state.levels);
-  const reading = useMemo(() => readLabel(ingredientsText, textWasCut), [ingredientsText, textWasCut]);
+  const reading = useMemo(
+    () => readLabel(ingredientsText, { wasCut: textWasCut, productName }),
+    [ingredientsText, textWasCut, productName],
+  );
   return useMemo(() => ({ reading, assessment: assess(reading, levels) }), [reading, levels]);
 }

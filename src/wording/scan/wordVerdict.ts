@@ -39,7 +39,7 @@ export function wordVerdict(
 }
 
 export function wordUncertainty(
-  { uncertaintyCauses, matches, confidence }: Assessment,
+  { uncertaintyCauses, matches, gaps, confidence }: Assessment,
   voice: Voice,
 ): string {
   return uncertaintyCauses
@@ -47,7 +47,10 @@ export function wordUncertainty(
       voice.t(`scan.result.uncertain.${cause}`, {
         percent: Math.floor(confidence * 100),
         tokens: nameList(
-          matches.filter((match) => match.doubt === cause).map((match) => `“${match.token}”`),
+          [
+            ...matches.filter((match) => match.doubt === cause),
+            ...gaps.filter((gap) => gap.kind === cause),
+          ].map(({ token }) => `“${token}”`),
           voice,
         ),
       }),

@@ -232,6 +232,18 @@ export const FRUIT: readonly FoodEntry[] = [
     source: 'MONRE',
   },
   {
+    id: 'pomegranate',
+    groups: ['fructans'],
+    class: 'doubtful',
+    weight: 30,
+    names: { en: 'pomegranate', nl: 'granaatappel' },
+    reason: {
+      en: 'A few spoonfuls contain few fructans, a larger portion more.',
+      nl: 'Een paar lepels bevatten weinig fructanen, een grotere portie meer.',
+    },
+    source: 'WHITE',
+  },
+  {
     id: 'fruit-juice',
     groups: ['fructose'],
     class: 'doubtful',

@@ -8,7 +8,7 @@ export const SWEETENERS_AND_FIBRES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: {
-      en: 'inulin, chicory, chicory root, agave inulin, agave fibre, agave fiber, fructan',
+      en: 'inulin, chicory, chicory root, agave inulin, agave fibre, agave fiber, fructan, cichorium',
       nl: 'inuline, cichorei, chicorei, cichoreiwortel, chicoreiwortel, cichoreivezel, fructanen',
     },
     reason: {

@@ -8,7 +8,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: {
-      en: 'onion, onion salt, cipollini',
+      en: 'onion, onion salt, cipollini, allium cepa',
       nl: 'ui, uien, uitje, uitjes, ajuin, zilverui, zilveruitjes, uiensmaak, uienzout, bawang',
     },
     reason: {
@@ -32,7 +32,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     class: 'potent',
     weight: 100,
     names: {
-      en: 'garlic, garlic salt, garlic clove, garlicky, ramsons',
+      en: 'garlic, garlic salt, garlic clove, garlicky, ramsons, allium',
       nl: 'knoflook, knoflookzout, knoflookteen, knoflookteentjes, look, daslook',
     },
     reason: {
@@ -235,6 +235,18 @@ export const VEGETABLES: readonly FoodEntry[] = [
       nl: 'Geconcentreerde tomaat kan wat extra fructose bevatten.',
     },
     source: 'general',
+  },
+  {
+    id: 'sauerkraut',
+    groups: ['mannitol'],
+    class: 'doubtful',
+    weight: 40,
+    names: { en: 'sauerkraut', nl: 'zuurkool' },
+    reason: {
+      en: 'Fermenting makes mannitol, so more than a spoonful can count.',
+      nl: 'Bij het fermenteren ontstaat mannitol, dus meer dan een lepel kan meetellen.',
+    },
+    source: 'KARL-R',
   },
   {
     id: 'avocado',

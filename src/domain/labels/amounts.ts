@@ -1,0 +1,86 @@
+import type { Food } from '../lexicon/food';
+import { TRACE_WEIGHT } from '../lexicon/foods';
+import {
+  CONCENTRATED_FORMS,
+  CONCENTRATES,
+  DRIED_FORMS,
+  FAT_GRADES,
+  FAT_NAMES,
+  WATER_NAMES,
+} from '../lexicon/portions';
+import { isNoun } from '../lexicon/terms';
+import { SMALL_UP_TO, type Ingredient } from './ingredients';
+import type { Amount } from './labelReading';
+import { hasWordOf, isUnknown, readsAsOneName, type Piece } from './piece';
+
+const MAIN_FROM = 30;
+/** No milk or yoghurt has more fat. */
+const MAX_FAT_CONTENT = 4;
+
+const MAIN_WEIGHT = { potent: 0, amount: 80, doubtful: 40 };
+const SMALL_WEIGHT = 10;
+
+const isDairy = (food: Food | null | undefined): boolean => food?.groups[0] === 'lactose';
+
+/** Anything but water, a mere description, or "mineral" before water. */
+const takesPlace = (word: Piece, at: number, words: readonly Piece[]): boolean =>
+  (isUnknown(word) || isNoun(word.term)) &&
+  !WATER_NAMES.has(word.term?.key ?? '') &&
+  !(word.term?.role === 'plain' && at === words.length - 2 && WATER_NAMES.has(words[at + 1]?.text ?? ''));
+
+/** The first of its list, water aside, in a list that is itself first. */
+function isFirst(ingredient: Ingredient): boolean {
+  const { siblings, parent, percentage } = ingredient;
+  const first = siblings.find(
+    ({ words, children }) =>
+      words.some(takesPlace) || (children.length > 0 && !hasWordOf(WATER_NAMES, words)),
+  );
+  if (first !== ingredient) return false;
+  return !parent || ((percentage ?? MAIN_FROM) >= MAIN_FROM && isFirst(parent));
+}
+
+function isFatContent(ingredient: Ingredient, percentage: number): boolean {
+  const { words } = ingredient;
+  const dairy = words.findIndex(({ term }) => isDairy(term?.food));
+  if (dairy < 0) return false;
+  if (hasWordOf(FAT_NAMES, words.slice(dairy))) return true;
+  const isPowder = CONCENTRATES.includes(words[dairy]?.term?.id ?? '');
+  return percentage <= MAX_FAT_CONTENT && !isPowder && (hasWordOf(FAT_GRADES, words) || isFirst(ingredient));
+}
+
+/** The percentage that is printed with an ingredient, if it is its share. Among run-on words it may be another's. */
+export function shareOf(ingredient: Ingredient): number | null {
+  const { percentage, words } = ingredient;
+  return percentage && readsAsOneName(words) && !isFatContent(ingredient, percentage) ? percentage : null;
+}
+
+/** The most that an ingredient can make up by the label's figures: no more than its heading does. */
+function ceilingOf(ingredient: Ingredient | null): number {
+  if (!ingredient) return 100;
+  const own = ingredient.isMinor ? SMALL_UP_TO : (shareOf(ingredient) ?? 100);
+  return Math.min(own, ceilingOf(ingredient.parent));
+}
+
+/** How much the label shows of the food that `words` name in an ingredient. */
+export function amountOf(ingredient: Ingredient, words: readonly Piece[]): Amount {
+  if (ingredient.zone !== 'list') return 'usual';
+  const ceiling = ceilingOf(ingredient);
+  const lead = ingredient.words.find(takesPlace);
+  if (lead && words.includes(lead) && isFirst(ingredient))
+    return ingredient.isMinor || ceiling <= SMALL_UP_TO ? 'usual' : 'main';
+  if (ceiling >= MAIN_FROM && shareOf(ingredient) !== null) return 'main';
+  return ceiling <= SMALL_UP_TO ? 'small' : 'usual';
+}
+
+/** Potent foods and concentrates count in any amount. */
+export const canBeSmall = (food: Food, words: readonly Piece[]): boolean =>
+  food.class !== 'potent' &&
+  !CONCENTRATES.includes(food.id) &&
+  !hasWordOf(CONCENTRATED_FORMS, words) &&
+  !(isDairy(food) && hasWordOf(DRIED_FORMS, words));
+
+/** In hundredths. A trace stays a trace wherever it stands. */
+export function weightOf({ weight, class: foodClass }: Food, amount: Amount): number {
+  if (amount === 'usual' || weight <= TRACE_WEIGHT) return weight;
+  return amount === 'main' ? Math.max(weight, MAIN_WEIGHT[foodClass]) : SMALL_WEIGHT;
+}

@@ -1,0 +1,39 @@
+import { foodById } from '../lexicon/foods';
+import { UNDRAINED } from '../lexicon/grammar';
+import { CLEARINGS, NAMED_MORE_EXACTLY, RECIPE_STAPLES } from '../lexicon/relations';
+import { isNoun, type Term } from '../lexicon/terms';
+import type { Food } from '../lexicon/food';
+import type { Ingredient } from './ingredients';
+import type { Piece } from './piece';
+
+/** What the product is, if its name or title names one food and no other: "tofu naturel", but not "tofu burger". */
+export function productOf(name: readonly Piece[]): Term | null {
+  const nouns = name.filter(({ term, isGuess }) => !isGuess && isNoun(term) && term?.role !== 'form');
+  const product = nouns[0]?.term ?? null;
+  const isOneFood = nouns.every(({ term }) => term?.id === product?.id);
+  return isOneFood && !name.some(({ text }) => UNDRAINED.has(text)) ? product : null;
+}
+
+/** The words before the heading, or else those before the first colon or full stop. */
+export function titleOf(pieces: readonly Piece[]): Piece[] {
+  const title = pieces.filter(({ zone }) => zone === 'title');
+  if (title.length > 0) return title;
+  const end = pieces.findIndex(({ type }) => type !== 'word');
+  return pieces[end]?.type === 'colon' || pieces[end]?.type === 'stop' ? pieces.slice(0, end) : [];
+}
+
+/** The sources in the list of a product that its making leaves low. The list must open as its recipe does. */
+export function sourcesOfProduct(product: Term | null, ingredients: readonly Ingredient[]): Piece[] {
+  const sources = product?.role === 'plain' ? CLEARINGS[product.id]?.inRecipe : undefined;
+  if (!product || !sources) return [];
+  const words = ingredients.flatMap((ingredient) => (ingredient.zone === 'list' ? ingredient.words : []));
+  const first = words.find(
+    ({ term }) => isNoun(term) && ![product.id, ...RECIPE_STAPLES].includes(term?.id ?? ''),
+  );
+  const isSource = (word: Piece | undefined): boolean => sources.includes(word?.term?.id ?? '');
+  return isSource(first) ? words.filter(isSource) : [];
+}
+
+/** The food that the product's name makes of an ingredient: the cranberries of "dried cranberries". */
+export const asNamedBy = (product: Term | null, food: Food): Food =>
+  (product && NAMED_MORE_EXACTLY[food.id] === product.id && foodById(product.id)) || food;

@@ -1,0 +1,60 @@
+import { isNoun } from '../lexicon/terms';
+import { TABLE_ROW_NAMES, TABLE_UNITS } from '../lexicon/words/tableWords';
+import type { Piece } from './piece';
+import { namesIngredient } from './statementLength';
+
+/** A row in several languages has this many words between two figures at most. */
+const MAX_ROW_WORDS = 16;
+const MIN_FIGURES = 2;
+
+const isFigure = (pieces: readonly Piece[], at: number): boolean =>
+  pieces[at]?.type === 'number' && TABLE_UNITS.has(pieces[at + 1]?.text ?? '');
+
+/** "Fat 20 g" and "vetten: 3 g", but not "palm fat 20 g". */
+function opensTable(pieces: readonly Piece[], at: number): boolean {
+  if (!TABLE_ROW_NAMES.has((pieces[at] as Piece).text)) return false;
+  const before = pieces[at - 1];
+  if (before && isNoun(before.term) && !TABLE_ROW_NAMES.has(before.text)) return false;
+  return isFigure(pieces, pieces[at + 1]?.type === 'colon' ? at + 2 : at + 1);
+}
+
+/** The table's heading is the rest of its first sentence, unless an ingredient stands there. */
+function tableStart(pieces: readonly Piece[], row: number): number {
+  for (let at = row - 1; at >= 0; at--) {
+    const { type, term, text, isGuess } = pieces[at] as Piece;
+    if (type === 'stop') return at + 1;
+    if (term?.role === 'heading' || term?.food) return row;
+    if (isNoun(term) && !isGuess && !TABLE_ROW_NAMES.has(text)) return row;
+  }
+  return 0;
+}
+
+/** A table runs while its figures keep coming, and never past a heading or a trigger that is no row. */
+function tableEnd(pieces: readonly Piece[], row: number): number | undefined {
+  let end = row;
+  let figures = 0;
+  let words = 0;
+  for (let at = row; at < pieces.length && words <= MAX_ROW_WORDS; at++) {
+    const piece = pieces[at] as Piece;
+    if (piece.term?.role === 'heading' || namesIngredient(piece, at, pieces)) break;
+    if (piece.type === 'word') words++;
+    if (!isFigure(pieces, at)) continue;
+    end = at + 2;
+    figures++;
+    words = 0;
+  }
+  return figures >= MIN_FIGURES ? end : undefined;
+}
+
+/** Moves nutrition tables out of the list, whatever their language and punctuation. True if there was one. */
+export function leaveOutTables(pieces: readonly Piece[]): boolean {
+  let hasTable = false;
+  for (let at = 0; at < pieces.length; at++) {
+    const end = opensTable(pieces, at) ? tableEnd(pieces, at) : undefined;
+    if (end === undefined) continue;
+    for (const piece of pieces.slice(tableStart(pieces, at), end)) piece.zone = 'statement';
+    hasTable = true;
+    at = end - 1;
+  }
+  return hasTable;
+}

@@ -1,0 +1,65 @@
+import type { Food } from '../lexicon/food';
+import { foodById } from '../lexicon/foods';
+import { SALT_NAME } from '../lexicon/grammar';
+import { CHEESE_MAKING, CURDLED, FRESH_CURD, PROCESSING_AIDS, SPLIT_BY_LACTASE } from '../lexicon/relations';
+import { isNoun, type Term } from '../lexicon/terms';
+import { headOf } from './clearedWords';
+import type { Ingredient } from './ingredients';
+import type { Piece } from './piece';
+
+const wordsOf = (list: readonly Ingredient[], ids: readonly string[]): Piece[] =>
+  list.flatMap(({ words }) => words.filter(({ term }) => ids.includes(term?.id ?? '')));
+
+const namesAny = ({ words }: Ingredient, id: string): boolean => words.some(({ term }) => term?.id === id);
+const isBelow = ({ children }: Ingredient, id: string): boolean =>
+  children.some((child) => namesAny(child, id));
+
+/** "Enzyme (lactase)" works on its list. The rennet of "milk, cheese (milk, rennet)" stays in the cheese. */
+const adds = (list: readonly Ingredient[], id: string): boolean =>
+  list.some(
+    (ingredient) =>
+      namesAny(ingredient, id) ||
+      (isBelow(ingredient, id) && PROCESSING_AIDS.includes(headOf(ingredient.words)?.id ?? '')),
+  );
+
+function splitByLactase(list: readonly Ingredient[]): Piece[] {
+  const treated = adds(list, 'lactase') ? list : list.filter((ingredient) => isBelow(ingredient, 'lactase'));
+  return wordsOf(treated, SPLIT_BY_LACTASE);
+}
+
+/** The start of a list as far as it is the recipe of a cheese. A cheese after the milk is an ingredient beside it. */
+function cheeseRecipe(list: readonly Ingredient[]): readonly Ingredient[] {
+  const end = list.findIndex(({ words }, at) =>
+    words.some(
+      ({ term }) =>
+        isNoun(term) &&
+        term?.role !== 'form' &&
+        !CHEESE_MAKING.includes(term?.id ?? '') &&
+        !(at === 0 && (term?.id === 'cheese' || FRESH_CURD.includes(term?.id ?? ''))),
+    ),
+  );
+  return end < 0 ? list : list.slice(0, end);
+}
+
+/** What rennet makes of the milk: nothing that counts if it is salted and ripens, else fresh cheese. */
+function curdOf(recipe: readonly Ingredient[], product: Term | null): Food[] | undefined {
+  const isSalted = recipe.some(({ words }) => words.some(({ term }) => SALT_NAME.test(term?.key ?? '')));
+  if (!adds(recipe, 'rennet') && !(isSalted && adds(recipe, 'enzyme'))) return undefined;
+  if (product?.food && FRESH_CURD.includes(product.id)) return [product.food];
+  return isSalted ? [] : FRESH_CURD.slice(0, 1).flatMap((id) => foodById(id) ?? []);
+}
+
+/** The foods that lactase or rennet in the same list turns each word for milk into. */
+export function treatedMilk(ingredients: readonly Ingredient[], product: Term | null): Map<Piece, Food[]> {
+  const treated = new Map<Piece, Food[]>();
+  const withMilk = ingredients.filter(({ words }) =>
+    words.some(({ term }) => term?.food?.groups[0] === 'lactose'),
+  );
+  for (const list of new Set(withMilk.map(({ siblings }) => siblings))) {
+    const recipe = cheeseRecipe(list);
+    const curd = curdOf(recipe, product);
+    if (curd) for (const word of wordsOf(recipe, CURDLED)) treated.set(word, curd);
+    for (const word of splitByLactase(list)) treated.set(word, []);
+  }
+  return treated;
+}

@@ -1,0 +1,13 @@
+import { wordSet } from '../wordList';
+
+// The words of nutrition tables, in any language. They are compared as printed.
+
+/** Rows that no recipe has, unlike salt and sugar. */
+export const TABLE_ROW_NAMES =
+  wordSet(`energy, calories, fat, saturates, saturated, carbohydrate, carbohydrates,
+  sugars, fibre, fiber, protein, cholesterol, sodium, energie, vet, vetten, verzadigd, verzadigde, koolhydraten,
+  suikers, vezels, voedingsvezel, voedingsvezels, eiwit, eiwitten, brennwert, fett, kohlenhydrate, eiweiss,
+  ballaststoffe, lipides, grasses, glucides, sucres, proteines, energia, energetico, grassi, carboidrati, proteine,
+  grasas, carbono, proteinas, lipidos, energi, fedt, kolhydrat, kulhydrat, tluszcz, weglowodany`);
+
+export const TABLE_UNITS = wordSet('g, gr, gram, mg, mcg, μg, ml, kj, kcal');
