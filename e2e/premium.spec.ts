@@ -31,7 +31,6 @@ async function startTrial(page: Page) {
 async function startSignedIn(page: Page) {
   await startTrial(page);
   await button(page, /^Account/).click();
-  await page.getByRole('radio', { name: 'Create account' }).click();
   await page.getByLabel('Email address').fill('anna@example.com');
   await page.getByLabel('Password', { exact: true }).fill('long enough');
   await button(page, 'Create account').dblclick();
@@ -113,7 +112,7 @@ test('each way the server fails is named, and the verdict stays', async ({ page,
   await button(page, 'Sign in').click({ delay: 500 });
   await page.getByLabel('Password', { exact: true }).fill('long enough');
   await page.keyboard.press('Enter');
-  await expect(button(page, 'AI analysis')).toBeVisible();
+  await expectReason('for anna@example.com');
 });
 
 test('deleting all data waits for the server, removes the account and signs out', async ({

@@ -17,3 +17,16 @@ export function useLeave(): () => void {
     if (navigation.isFocused()) navigation.goBack();
   };
 }
+
+/** Opens a screen that an action needs first, and resolves when the user is back from it. */
+export function useDetour(): (route: 'Paywall' | 'Account') => Promise<void> {
+  const navigation = useAppNavigation();
+  return (route) =>
+    new Promise((resolve) => {
+      const stopListening = navigation.addListener('focus', () => {
+        stopListening();
+        resolve();
+      });
+      navigation.navigate(route);
+    });
+}

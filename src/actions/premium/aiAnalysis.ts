@@ -1,10 +1,19 @@
 import { read, write } from '../../db/connection';
 import { selectSetting, upsertSettings } from '../../db/settings';
-import type { AiAnalysis, Entitlement } from '../../domain/api/schemas';
+import type { AiAnalysis, AiResult, Entitlement } from '../../domain/api/schemas';
+import type { Scan } from '../../domain/scan/scan';
 import { i18n } from '../../i18n/i18n';
 import { backend } from '../../services/backend/backend';
 import { askToConfirm } from '../../stores/overlays';
-import { callBackend, type Outcome } from './callBackend';
+import { reportFailedSave } from '../feedback';
+import { saveAiResult } from '../scan/scans';
+import { callBackend, type BackendFailure, type Outcome } from './callBackend';
+
+export interface Attempt {
+  /** Given even when it couldn't be saved. */
+  result?: AiResult;
+  failure?: BackendFailure;
+}
 
 export async function agreesToSend(): Promise<boolean> {
   if (await read((db) => selectSetting(db, 'aiAgreedAt'))) return true;
@@ -17,8 +26,31 @@ export async function agreesToSend(): Promise<boolean> {
   return agreed;
 }
 
-export async function askServer(text: string, entitlement: Entitlement): Promise<Outcome<AiAnalysis>> {
+async function askServer(text: string, entitlement: Entitlement): Promise<Outcome<AiAnalysis>> {
   const reported = await callBackend(() => backend.reportEntitlement(entitlement), { repeatable: true });
   if (reported.failure) return reported;
   return callBackend(() => backend.analyse(text, i18n.language), { repeatable: false });
+}
+
+async function askAndSave({ id, ingredientsText }: Scan, entitlement: Entitlement): Promise<Attempt> {
+  const outcome = await askServer(ingredientsText, entitlement);
+  if (outcome.failure) return outcome;
+  const result = { ...outcome.value, createdAt: Date.now() };
+  // Given only after the save, so that closing the app loses no advice that was on screen.
+  await saveAiResult(id, ingredientsText, result).catch(reportFailedSave);
+  return { result };
+}
+
+const underWay = new Map<string, Promise<Attempt>>();
+
+const keyOf = ({ id, ingredientsText }: Scan): string => `${id} ${ingredientsText}`;
+
+export const analysisUnderWay = (scan: Scan): Promise<Attempt> | undefined => underWay.get(keyOf(scan));
+
+/** Each analysis costs one of the day's, so a scan that is being analysed is not sent again. */
+export function analyseScan(scan: Scan, entitlement: Entitlement): Promise<Attempt> {
+  const key = keyOf(scan);
+  const attempt = underWay.get(key) ?? askAndSave(scan, entitlement).finally(() => underWay.delete(key));
+  underWay.set(key, attempt);
+  return attempt;
 }

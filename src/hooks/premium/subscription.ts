@@ -6,7 +6,7 @@ import type { Entitlement } from '../../domain/api/schemas';
 import { billing } from '../../services/billing/billing';
 import type { Offer } from '../../services/billing/billingService';
 import { checkEntitlement, useEntitlement } from '../../stores/entitlement';
-import { useAppNavigation } from '../useAppNavigation';
+import { useDetour } from '../useAppNavigation';
 
 export type { Offer };
 
@@ -16,14 +16,15 @@ export function useCurrentEntitlement(): Entitlement | null {
   return useEntitlement((state) => state.entitlement);
 }
 
-/** Call it first in a gated action. It gives the entitlement, or opens the paywall and gives null. */
+/** Call it first in a gated action. Without premium it opens the paywall, and gives null if nothing was bought. */
 export function usePremiumGate(): () => Promise<Entitlement | null> {
-  const { navigate } = useAppNavigation();
+  const detour = useDetour();
   return async () => {
-    const entitlement = await checkEntitlement();
-    if (entitlement.premium) return entitlement;
-    navigate('Paywall');
-    return null;
+    const before = await checkEntitlement();
+    if (before.premium) return before;
+    await detour('Paywall');
+    const after = await checkEntitlement();
+    return after.premium ? after : null;
   };
 }
 

@@ -1,41 +1,45 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { readAccount } from '../../actions/premium/account';
-import { agreesToSend, askServer } from '../../actions/premium/aiAnalysis';
-import type { BackendFailure } from '../../actions/premium/callBackend';
-import { saveAiResult } from '../../actions/scan/scans';
+import { agreesToSend, analyseScan, analysisUnderWay, type Attempt } from '../../actions/premium/aiAnalysis';
 import { BACKEND_URL } from '../../config/backend';
-import type { AiResult } from '../../domain/api/schemas';
 import type { Scan } from '../../domain/scan/scan';
-import { useAppNavigation } from '../useAppNavigation';
+import { useDetour } from '../useAppNavigation';
 import { usePremiumGate } from './subscription';
 
-interface Attempt {
-  /** Stays in view even when it couldn't be saved. */
-  result?: AiResult;
-  failure?: BackendFailure;
+interface AiAnalysisState extends Attempt {
+  isWaiting: boolean;
+  /** One tap leads through whatever is still needed: the paywall, signing in and consent. */
+  analyse: () => Promise<void>;
 }
 
-export function useAiAnalysis(scan: Scan): Attempt & { analyse: () => Promise<void> } {
-  const { navigate } = useAppNavigation();
+const isSignedIn = async (): Promise<boolean> => Boolean((await readAccount())?.signedIn);
+
+export function useAiAnalysis(scan: Scan): AiAnalysisState {
+  const detour = useDetour();
   const passGate = usePremiumGate();
   const text = scan.ingredientsText;
-  const [latest, setLatest] = useState<Attempt & { text: string }>();
+  // An analysis outlasts its screen, so one that is opened again waits for the same answer.
+  const [latest, setLatest] = useState(() => ({ text, request: analysisUnderWay(scan) }));
+  const [answered, setAnswered] = useState<Attempt & { request: Promise<Attempt> }>();
+  const request = latest.text === text ? latest.request : undefined;
+
+  useEffect(() => void request?.then((attempt) => setAnswered({ ...attempt, request })), [request]);
 
   const analyse = async (): Promise<void> => {
-    setLatest(undefined);
+    setLatest({ text, request: undefined });
     const entitlement = await passGate();
     if (!entitlement) return;
-    if (!BACKEND_URL) return setLatest({ text, failure: 'notConfigured' });
-    if (!(await readAccount())?.signedIn) return navigate('Account');
-    if (!(await agreesToSend())) return;
-
-    const outcome = await askServer(text, entitlement);
-    if (outcome.failure) return setLatest({ text, failure: outcome.failure });
-    const result = { ...outcome.value, createdAt: Date.now() };
-    // Shown only after the save, so that closing the app loses no advice that was on screen.
-    await saveAiResult(scan.id, text, result).finally(() => setLatest({ text, result }));
+    if (!BACKEND_URL) return setLatest({ text, request: Promise.resolve({ failure: 'notConfigured' }) });
+    if (!(await isSignedIn())) await detour('Account');
+    if (!(await isSignedIn()) || !(await agreesToSend())) return;
+    setLatest({ text, request: analyseScan(scan, entitlement) });
   };
 
-  const attempt = latest?.text === text ? latest : undefined;
-  return { result: attempt?.result ?? scan.aiResult ?? undefined, failure: attempt?.failure, analyse };
+  const attempt = answered?.request === request ? answered : undefined;
+  return {
+    result: attempt?.result ?? scan.aiResult ?? undefined,
+    failure: attempt?.failure,
+    isWaiting: request !== undefined && attempt === undefined,
+    analyse,
+  };
 }

@@ -23,7 +23,6 @@ beforeEach(() => secrets.clear());
 
 test('registers with a tidied address, and keeps the token in the secure store', async () => {
   const backend = await openAccount();
-  await tap('Create account', 'radio');
   await fillIn(' Anna@Example.com ', 'long enough');
   await tap('Create account');
   await tap('Profile', 'tab');
@@ -38,7 +37,7 @@ test('registers with a tidied address, and keeps the token in the secure store',
 test('names what is wrong beside each field, and sends nothing', async () => {
   const backend = await openAccount();
   await fillIn('anna', 'short');
-  await tap('Sign in');
+  await tap('Create account');
   expect(await screen.findByText(/an address such as/)).toBeTruthy();
   expect(screen.getByText('A password has 8 to 200 characters.')).toBeTruthy();
   expect(backend.calls()).toEqual([]);
@@ -51,6 +50,7 @@ test.each<[FakeResult, RegExp, number]>([
 ])('a sign-in that ends in %s says so and keeps what was typed', async (result, message, tries) => {
   const backend = await openAccount();
   backend.results['POST /auth/login'] = result;
+  await tap('Sign in', 'radio');
   await fillIn('anna@example.com', 'long enough');
   await tap('Sign in');
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { storeSession } from '../../actions/premium/account';
 import { removeScan, saveEnteredList } from '../../actions/scan/scans';
 import { read } from '../../db/connection';
@@ -57,16 +57,52 @@ test('sends nothing when the user declines', async () => {
   expect(backend.calls()).toEqual([]);
 });
 
-test('asks a premium user who is signed out to sign in', async () => {
+test('one tap leads a new user through the trial, a new account and consent, to the advice', async () => {
+  await renderApp({ data: { scans: [scan] } });
+  await openScreen('ScanResult', { scanId: scan.id });
+  const backend = installFakeBackend();
+  await tap('AI analysis');
+  await tap('Start free trial');
+  fireEvent.changeText(await screen.findByLabelText('Email address'), 'anna@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+  await tap('Create account');
+  await tap('Send');
+
+  await screen.findByText(FAKE_ANALYSIS.summary);
+  expect(backend.calls()).toEqual(['POST /auth/register', 'PUT /me/entitlement', ANALYSE]);
+});
+
+test('going back from signing in ends the attempt', async () => {
   const backend = await openResult({ signedIn: false });
   await tap('AI analysis');
-  expect(await screen.findByLabelText('Email address')).toBeTruthy();
+  await screen.findByLabelText('Email address');
+  await tap('Back');
+  await screen.findByRole('button', { name: 'AI analysis' });
+  expect(screen.queryByText('Send this ingredient list?')).toBeNull();
   expect(backend.calls()).toEqual([]);
+});
+
+test.each<[FakeResult, string | RegExp]>([
+  [200, FAKE_ANALYSIS.summary],
+  [500, /^AI not available now/],
+])('a scan that is reopened during its analysis waits for that one, here a %s', async (result, shown) => {
+  const backend = await openResult();
+  let answer = (_: FakeResult) => {};
+  backend.results[ANALYSE] = new Promise((resolve) => (answer = resolve));
+  await analyse();
+  await waitFor(() => expect(backend.calls()).toContain(ANALYSE));
+  await tap('Back');
+  await openScreen('ScanResult', { scanId: scan.id });
+  await tap('Reading the list…');
+  await act(async () => answer(result));
+
+  await screen.findByText(shown);
+  expect(backend.calls()).toEqual(['PUT /me/entitlement', ANALYSE]);
 });
 
 test.each<[FakeResult, RegExp]>([
   [401, /Sign in again/],
-  [403, /doesn't know your subscription/],
+  [403, /doesn't know your subscription. Ask .* for anna@example.com/],
   [429, /today's 20 analyses. You get new ones at \d\d:\d\d/],
   [500, /went wrong on the server/],
   ['timeout', /took too long/],

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,28 +12,44 @@ import { useEntitlement } from '../../stores/entitlement';
 import { wordFailure } from '../../wording/premium/wordPremium';
 import { AiAdvice } from './AiAdvice';
 
-export function AiAnalysisPanel({ scan }: { scan: Scan }): ReactElement {
-  const { t } = useTranslation();
+interface AiAnalysisPanelProps {
+  scan: Scan;
+  /** Only a button, until there is a result or a failure. */
+  quiet?: boolean;
+}
+
+export function AiAnalysisPanel({ scan, quiet = false }: AiAnalysisPanelProps): ReactElement {
   const voice = useVoice();
+  const { t } = voice;
   const premium = useEntitlement((state) => state.entitlement?.premium);
-  const signedIn = useAccount().data?.signedIn;
-  const { result, failure, analyse } = useAiAnalysis(scan);
+  const account = useAccount().data;
+  const { result, failure, isWaiting, analyse } = useAiAnalysis(scan);
   if (result) return <AiAdvice scan={scan} result={result} />;
 
-  const signInAgain = failure === 'signInNeeded';
+  const isExpired = failure === 'signInNeeded';
+  const offer = t(isExpired && !account?.signedIn ? 'premium.account.login' : 'premium.ai.title');
+  const isPlain = quiet && !failure;
+  const button = (
+    <Button
+      variant={isPlain ? 'plain' : 'tonal'}
+      icon={isWaiting ? 'hourglass-empty' : 'manage-search'}
+      label={isWaiting ? t('premium.ai.waiting') : offer}
+      disabled={isWaiting}
+      onPress={analyse}
+    />
+  );
+  if (isPlain) return button;
+
   return (
     <Section title={t('premium.ai.title')}>
       <Card>
         <AppText tone="muted">{t(premium ? 'premium.ai.offer' : 'premium.ai.offerWithPremium')}</AppText>
-        {failure && !(signInAgain && signedIn) && (
-          <FieldError message={t('premium.ai.unavailable', { reason: wordFailure(failure, voice) })} />
+        {failure && !(isExpired && account?.signedIn) && (
+          <FieldError
+            message={t('premium.ai.unavailable', { reason: wordFailure(failure, voice, account?.email) })}
+          />
         )}
-        <Button
-          variant="tonal"
-          icon="manage-search"
-          label={t(signInAgain && !signedIn ? 'premium.account.login' : 'premium.ai.title')}
-          onPress={analyse}
-        />
+        {button}
       </Card>
     </Section>
   );

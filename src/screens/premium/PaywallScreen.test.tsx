@@ -37,6 +37,9 @@ test('buying starts the one trial, which ends; buying again has no end date', as
   moveClock(HOUR);
   expect((await billing.getEntitlement()).premium).toBe(false);
   await tap('Subscribe');
+  // The purchase carries on to what was asked for.
+  await screen.findByRole('button', { name: 'Start' });
+  await tap('Back');
   await screen.findByRole('button', { name: 'Subscription. Premium is active' });
 
   moveClock(10_000 * HOUR);

@@ -32,7 +32,7 @@ export function SignInForm({ expiredEmail }: { expiredEmail?: string }): ReactEl
   const { t } = useTranslation();
   const leave = useLeave();
   const voice = useVoice();
-  const [way, setWay] = useState<(typeof WAYS)[number]>('login');
+  const [way, setWay] = useState<(typeof WAYS)[number]>(expiredEmail ? 'login' : 'register');
   const [passwordShown, setPasswordShown] = useState(false);
   const [failure, setFailure] = useState<BackendFailure>();
   const { control, handleSubmit, setFocus, formState } = useForm<Credentials>({

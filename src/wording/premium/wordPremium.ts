@@ -4,10 +4,10 @@ import type { BackendFailure } from '../../services/backend/failures';
 import type { Voice } from '../voice';
 
 /** Why a call to the server failed, and what the user can do. */
-export function wordFailure(failure: BackendFailure, { t, time }: Voice): string {
+export function wordFailure(failure: BackendFailure, { t, time }: Voice, email: string = ''): string {
   // The server's day starts at midnight UTC.
   const renewal = new Date().setUTCHours(24, 0, 0, 0);
-  return t(`premium.failures.${failure}`, { most: DAILY_ANALYSES, time: time(renewal) });
+  return t(`premium.failures.${failure}`, { most: DAILY_ANALYSES, time: time(renewal), email });
 }
 
 /** An entitlement in a few words. */
