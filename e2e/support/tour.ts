@@ -200,7 +200,7 @@ const reading: Tour = async (page, language, visit) => {
 };
 
 const settings: Tour = async (page, language, visit) => {
-  const { common, profile, tolerances, premium, ...go } = guide(page, language);
+  const { common, profile, tolerances, premium, reminders, ...go } = guide(page, language);
   await startApp(page, { language });
   await openTab(page, common.tabs.Profile);
   await visit('profile', go.control(tolerances.title));
@@ -210,6 +210,7 @@ const settings: Tour = async (page, language, visit) => {
   await go.close();
   await go.back();
   for (const [name, { title }] of Object.entries({
+    reminders,
     medical: profile.medical,
     privacy: profile.privacy,
     'delete data': profile.delete,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { entitlementSchema, sessionSchema } from './api/schemas';
 import { instantSchema } from './instant';
 import { LANGUAGES } from './language';
+import { remindersSchema } from './reminders/reminders';
 
 /** The settings that an export carries. Premium and the sign-in are not among them: a file grants neither. */
 export const exportedSettingsSchema = z.object({
@@ -16,6 +17,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
   followUpDismissedDay: z.int().nullable(),
+  /** Not exported: they rest on a permission that each phone gives for itself. */
+  reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),
   lastEntitlement: z.object({ entitlement: entitlementSchema, checkedAt: instantSchema }).nullable(),
   localBilling: z

@@ -74,7 +74,8 @@ export const premium = defineStrings({
       wrongCredentials: 'The email address or the password is wrong.',
       emailTaken: 'This email address already has an account. Sign in instead.',
       tooManyAttempts: 'There were too many attempts. Try again later.',
-      notPremium: "The server doesn't know your subscription. Ask the provider of this app, named on its page in the app store, to turn on AI analysis for {{email}}.",
+      notPremium:
+        "The server doesn't know your subscription. Ask the provider of this app, named on its page in the app store, to turn on AI analysis for {{email}}.",
       dailyLimit: "You have used today's {{most}} analyses. You get new ones at {{time}}.",
       noModel: 'The server has no AI model set up.',
       modelFailed: "The AI gave no usable answer. This didn't count towards today's {{most}}.",
@@ -178,7 +179,8 @@ export const premium = defineStrings({
       wrongCredentials: 'Het e-mailadres of het wachtwoord klopt niet.',
       emailTaken: 'Er is al een account met dit e-mailadres. Kies Inloggen.',
       tooManyAttempts: 'Er zijn te veel pogingen gedaan. Probeer het later opnieuw.',
-      notPremium: 'De server kent je abonnement niet. Vraag de aanbieder van deze app, te vinden op de pagina in de appwinkel, om AI-analyse aan te zetten voor {{email}}.',
+      notPremium:
+        'De server kent je abonnement niet. Vraag de aanbieder van deze app, te vinden op de pagina in de appwinkel, om AI-analyse aan te zetten voor {{email}}.',
       dailyLimit: 'Je hebt de {{most}} analyses van vandaag gebruikt. Om {{time}} krijg je nieuwe.',
       noModel: 'Op de server is geen AI-model ingesteld.',
       modelFailed: 'De AI gaf geen bruikbaar antwoord. Dit telt niet mee voor de {{most}} van vandaag.',

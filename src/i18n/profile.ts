@@ -8,6 +8,7 @@ export const profile = defineStrings({
     language: 'Language',
     data: 'Your data',
     about: 'About this app',
+    version: 'Version {{version}}',
     export: {
       title: 'Export all data',
       never: 'Never exported. This phone holds the only copy.',
@@ -84,7 +85,7 @@ export const profile = defineStrings({
     },
     privacy: {
       title: 'What leaves your phone',
-      detail: 'Only what you send yourself',
+      detail: 'Your diary and scans stay here',
       staysTitle: 'Stays on this phone',
       stays: [
         'Your diary, scans, barcodes and tolerances. They are left out of iCloud and Google backups, so export them now and then.',
@@ -96,8 +97,14 @@ export const profile = defineStrings({
         'Signing in sends your email address and password to our server.',
         'An AI analysis sends the ingredient text, your language and your subscription status. The server counts your analyses and does not keep the text.',
       ],
-      tracking:
-        "The app shows no ads and does not track you. Google's ML Kit, which reads labels on the phone, may send Google technical statistics such as the phone model, but no photos or text.",
+      googleTitle: 'What Google receives',
+      google: [
+        "Labels, and on Android barcodes too, are read on the phone by Google's ML Kit. It sends no photos, text or barcodes.",
+        "On an iPhone it does send Google usage statistics: the phone's model and system, the app's name and version, a code for this installation, when it was used, the image size, timings and errors. Google offers no way to turn that off.",
+        'On Android the app removes the part that uploads those statistics.',
+        'On both, ML Kit may contact Google for updates. Google sees your IP address whenever it is contacted.',
+      ],
+      tracking: 'The app shows no ads and has no tracking of its own.',
     },
   },
   nl: {
@@ -107,6 +114,7 @@ export const profile = defineStrings({
     language: 'Taal',
     data: 'Je gegevens',
     about: 'Over deze app',
+    version: 'Versie {{version}}',
     export: {
       title: 'Alle gegevens exporteren',
       never: 'Nog nooit geëxporteerd. Je gegevens staan alleen op deze telefoon.',
@@ -184,7 +192,7 @@ export const profile = defineStrings({
     },
     privacy: {
       title: 'Wat je telefoon verlaat',
-      detail: 'Alleen wat je zelf verstuurt',
+      detail: 'Je dagboek en scans blijven hier',
       staysTitle: 'Blijft op deze telefoon',
       stays: [
         'Je dagboek, scans, barcodes en toleranties. Ze gaan niet mee in back-ups van iCloud of Google, dus exporteer ze af en toe.',
@@ -196,8 +204,14 @@ export const profile = defineStrings({
         'Als je inlogt, gaan je e-mailadres en wachtwoord naar onze server.',
         'Een AI-analyse verstuurt de ingrediëntentekst, je taal en je abonnementsstatus. De server telt je analyses en bewaart de tekst niet.',
       ],
-      tracking:
-        "De app toont geen advertenties en volgt je niet. ML Kit van Google, dat etiketten op de telefoon leest, kan technische statistieken zoals het telefoonmodel naar Google sturen, maar geen foto's of tekst.",
+      googleTitle: 'Wat Google ontvangt',
+      google: [
+        "Etiketten, en op Android ook barcodes, worden op de telefoon gelezen door ML Kit van Google. Dat verstuurt geen foto's, tekst of barcodes.",
+        'Op een iPhone stuurt het Google wel gebruiksstatistieken: model en systeem van de telefoon, naam en versie van de app, een code voor deze installatie, wanneer het is gebruikt, het beeldformaat, snelheid en fouten. Google biedt geen manier om dat uit te zetten.',
+        'Op Android verwijdert de app het onderdeel dat die statistieken verstuurt.',
+        'Op beide kan ML Kit contact zoeken met Google voor updates. Bij elk contact ziet Google je IP-adres.',
+      ],
+      tracking: 'De app toont geen advertenties en volgt je zelf niet.',
     },
   },
 });

@@ -5,6 +5,7 @@ import { insights } from './insights';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { profile } from './profile';
+import { reminders } from './reminders';
 import { capture } from './scan/capture';
 import { history } from './scan/history';
 import { lookup } from './scan/lookup';
@@ -32,6 +33,7 @@ const flows = {
   onboarding,
   premium,
   profile,
+  reminders,
   scan: { en: scanIn('en'), nl: scanIn('nl') },
   summary,
   tolerances,

@@ -11,6 +11,7 @@ import { DeleteDataScreen } from '../screens/profile/DeleteDataScreen';
 import { MedicalScreen } from '../screens/profile/MedicalScreen';
 import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { RestoreScreen } from '../screens/profile/RestoreScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { ScanHistoryScreen } from '../screens/scan/history/ScanHistoryScreen';
 import { ListEditorScreen } from '../screens/scan/ListEditorScreen';
 import { ListPhotoScreen } from '../screens/scan/ListPhotoScreen';
@@ -48,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
         ExampleInsights: ExampleInsightsScreen,
         Summary: SummaryScreen,
         Tolerances: TolerancesScreen,
+        Reminders: RemindersScreen,
         Paywall: PaywallScreen,
         Account: AccountScreen,
         Breathing: BreathingScreen,

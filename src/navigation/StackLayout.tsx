@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEntitlementAtLaunch } from '../hooks/premium/subscription';
+import { useReminderSchedule } from '../hooks/reminders/reminders';
 import { usePendingLookups } from '../hooks/scan/usePendingLookups';
 import { dismissMessage, useOverlays } from '../stores/overlays';
 
@@ -10,6 +11,7 @@ export function StackLayout({ children }: { children: ReactNode }): ReactElement
   const underSheet = useOverlays((state) => state.openSheets > 0);
   usePendingLookups();
   useEntitlementAtLaunch();
+  useReminderSchedule();
   // An earlier message would lie over the sheet's buttons.
   useEffect(() => {
     if (underSheet) dismissMessage();

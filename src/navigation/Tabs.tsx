@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useReminderTaps } from '../hooks/reminders/reminders';
 import { useHasRail } from '../hooks/screenRoom';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(_: StaticScreenProps<NavigatorScreenParams<TabRoutes> | undefined>): ReactElement {
   const hasRail = useHasRail();
+  useReminderTaps();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}

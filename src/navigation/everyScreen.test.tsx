@@ -55,6 +55,7 @@ const ROUTES: Record<string, Params[]> = {
   DeleteData: [undefined],
   Medical: [undefined],
   Privacy: [undefined],
+  Reminders: [undefined],
   Restore: [undefined],
   Tolerances: [undefined],
 };

@@ -6,7 +6,7 @@ import type { StoredSettings } from '../domain/settings';
 /** The settings that screens follow. The others are read where they are used. */
 export type Settings = Pick<
   StoredSettings,
-  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt'
+  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt' | 'reminders'
 >;
 
 export const useSettings = create<Settings>(() => ({
@@ -14,6 +14,7 @@ export const useSettings = create<Settings>(() => ({
   disclaimerAcceptedAt: null,
   onboardedAt: null,
   lastExportAt: null,
+  reminders: null,
 }));
 
 export async function loadSettings(): Promise<void> {

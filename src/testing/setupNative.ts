@@ -42,6 +42,7 @@ jest.mock('@react-native-community/datetimepicker', () =>
 );
 jest.mock('expo-network', () => require('./networkStandIn'));
 jest.mock('expo-camera', () => require('./cameraStandIn'));
+jest.mock('expo-notifications', () => require('./notificationsStandIn'));
 jest.mock('expo-secure-store', () => require('./secureStoreStandIn'));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

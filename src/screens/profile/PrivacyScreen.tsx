@@ -10,7 +10,7 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('profile.privacy.title')}>
-      {(['stays', 'leaves'] as const).map((part) => (
+      {(['stays', 'leaves', 'google'] as const).map((part) => (
         <Section key={part} title={t(`profile.privacy.${part}Title`)}>
           <Card>
             <Bullets items={t(`profile.privacy.${part}`, { returnObjects: true })} />

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Disclaimer } from '../../components/Disclaimer';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { APP_VERSION } from '../../config/version';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTolerances } from '../../stores/tolerances';
 import { PremiumSettings } from '../premium/PremiumSettings';
+import { RemindersRow } from '../reminders/RemindersRow';
 import { ExportRow } from './ExportRow';
 import { LanguageChoice } from './LanguageChoice';
 
@@ -25,6 +28,7 @@ export function ProfileScreen(): ReactElement {
           detail={t('profile.tolerancesSet', { count: groupsSet })}
           onPress={() => navigate('Tolerances')}
         />
+        <RemindersRow />
         <ListRow
           icon="description"
           title={t('profile.summary')}
@@ -70,6 +74,9 @@ export function ProfileScreen(): ReactElement {
         </RowGroup>
       </Section>
       <Disclaimer />
+      <AppText variant="caption" tone="hint" className="text-center">
+        {t('profile.version', { version: APP_VERSION })}
+      </AppText>
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { syncReminders } from '../../actions/reminders/reminders';
+import { DEFAULT_REMINDERS, type Reminders } from '../../domain/reminders/reminders';
+import { watchAppState } from '../../services/device/appState';
+import { reminders } from '../../services/reminders/reminders';
+import { useSettings } from '../../stores/settings';
+import { useAppNavigation } from '../useAppNavigation';
+
+export const HAS_REMINDERS = reminders.isAvailable;
+
+export const useReminders = (): Reminders =>
+  useSettings((settings) => settings.reminders ?? DEFAULT_REMINDERS);
+
+/**
+ * The phone's reminders follow the setting, also when all data is deleted, and the language. On each return
+ * to the app they are set again, since the user may have blocked or allowed them meanwhile.
+ */
+export function useReminderSchedule(): void {
+  const chosen = useReminders();
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    void syncReminders();
+    return watchAppState((state) => state === 'active' && void syncReminders());
+  }, [chosen, language]);
+}
+
+/** A tapped reminder opens the check-in on top of whatever is open, so no half-filled form is lost. */
+export function useReminderTaps(): void {
+  const navigation = useAppNavigation();
+  useEffect(
+    () =>
+      reminders.watchTaps(() => {
+        const top = navigation.getState().routes.at(-1);
+        const isOpen = top?.name === 'Entry' && (top.params as { type?: string }).type === 'symptom';
+        if (!isOpen) navigation.push('Entry', { type: 'symptom' });
+      }),
+    [navigation],
+  );
+}
