@@ -105,3 +105,40 @@ test('the next day, the same product is a new scan', () => {
   reader.resume(86_400_000);
   assert.deepEqual(play(steady(SOUP, 86_400_500, 86_400_533, 33), reader).accepted, [SOUP]);
 });
+
+test("a pack's EAN and its GS1 link are one scan, and an advertising QR code is no rival", () => {
+  const reader = new BarcodeReader();
+  const at = (y: number) => ({ x: 140, y, width: 70, height: 70 });
+  const picture = [
+    { data: 'https://brand.example/win', symbology: 'square', bounds: at(255) },
+    { data: `https://id.gs1.org/01/0${SOUP}/10/A1`, symbology: 'square', bounds: at(200) },
+    { data: SOUP, bounds: at(300) },
+  ] as const;
+  const readings = [0, 33, 66, 99].flatMap((time) => picture.map((code) => reader.see(code, VIEW, time)));
+  assert.deepEqual(
+    readings.filter((each) => each?.outcome === 'accepted').map((each) => each?.barcode.key),
+    [`0${SOUP}`],
+  );
+});
+
+/** What expo-camera's Android view reports for bars along the frame, this far from the middle of the screen. */
+function onAndroid(across: number, down: number, turn: -1 | 0 | 1) {
+  const zoom = (width: number, height: number) => Math.max(VIEW.width / width, VIEW.height / height);
+  const scale = turn === 0 ? 1 : zoom(640, 480) / zoom(480, 640);
+  const [x, y, width, height] = turn === 0 ? [across, down, 90, 50] : [-turn * down, turn * across, 50, 90];
+  const bounds = {
+    x: VIEW.width / 2 + (x - width / 2) * scale,
+    y: VIEW.height / 2 + (y - height / 2) * scale,
+    width: width * scale,
+    height: height * scale,
+  };
+  const reader = new BarcodeReader();
+  return [0, 33].map((at) => reader.see({ data: SOUP, bounds, mayBeTurned: true }, VIEW, at))[1]?.outcome;
+}
+
+test("on Android, held sideways, a code near the frame's ends is in it, and a neighbour is not", () => {
+  for (const turn of [-1, 0, 1] as const) {
+    for (const across of [-135, -100, 0, 100, 135]) assert.equal(onAndroid(across, 30, turn), 'accepted');
+    for (const down of [-200, -140, 140, 200]) assert.equal(onAndroid(0, down, turn), 'outsideFrame');
+  }
+});

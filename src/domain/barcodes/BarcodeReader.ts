@@ -1,11 +1,14 @@
-import { centreOf, frameIn, type Box, type Size } from '../camera/framing';
-import { parseBarcode, type Barcode } from './barcode';
+import { centreOf, frameIn, turnedBack, type Box, type Size } from '../camera/framing';
+import { parseBarcode, type Barcode, type Symbology } from './barcode';
 
-/** One report from the camera. Its type of code is left out: platforms name one code differently. */
+/** One report from the camera. */
 export interface Sighting {
   data: string;
+  symbology?: Symbology;
   /** In the camera view's points. Missing or empty when the platform doesn't know. */
   bounds?: Box;
+  /** Android gives the bounds as if its screen turned with the phone, and doesn't say when it is sideways. */
+  mayBeTurned?: boolean;
 }
 
 export interface Reading {
@@ -25,9 +28,15 @@ const GONE_AFTER_MS = 3000;
 const LONGEST_PAUSE_MS = 10 * 60_000;
 /** In points. A code on the frame's line is in the frame. */
 const FRAME_SLACK = 16;
+/** Bars that are this much wider than tall lie along the frame, as they do when the phone is upright. */
+const LYING_FROM = 1.25;
 
-function aimOf(bounds: Box | undefined, view: Size): { inFrame: boolean; offCentre: number } {
-  if (!bounds || bounds.width + bounds.height === 0) return { inFrame: true, offCentre: 0 };
+interface Aim {
+  inFrame: boolean;
+  offCentre: number;
+}
+
+function aimAt(bounds: Box, view: Size): Aim {
   const frame = frameIn(view, 'barcode');
   const [code, aim] = [centreOf(bounds), centreOf(frame)];
   const [across, down] = [Math.abs(code.x - aim.x), Math.abs(code.y - aim.y)];
@@ -35,6 +44,13 @@ function aimOf(bounds: Box | undefined, view: Size): { inFrame: boolean; offCent
     inFrame: across <= frame.width / 2 + FRAME_SLACK && down <= frame.height / 2 + FRAME_SLACK,
     offCentre: Math.hypot(across, down),
   };
+}
+
+function aimOf({ bounds, mayBeTurned }: Sighting, view: Size): Aim {
+  if (!bounds || bounds.width + bounds.height === 0) return { inFrame: true, offCentre: 0 };
+  const upright = aimAt(bounds, view);
+  const isUpright = !mayBeTurned || bounds.width >= bounds.height * LYING_FROM;
+  return upright.inFrame || isUpright ? upright : aimAt(turnedBack(bounds, view), view);
 }
 
 /** A valid code, seen in the frame. */
@@ -65,8 +81,8 @@ export class BarcodeReader {
   private held: { key: string; seenAt: number } | null = null;
 
   /** Null while the reports settle nothing. */
-  see({ data, bounds }: Sighting, view: Size, at: number): Reading | null {
-    const barcode = parseBarcode(data);
+  see(sighting: Sighting, view: Size, at: number): Reading | null {
+    const barcode = parseBarcode(sighting.data, sighting.symbology);
     if ('fault' in barcode) return null;
 
     if (this.held && at - this.held.seenAt > GONE_AFTER_MS) this.held = null;
@@ -74,7 +90,7 @@ export class BarcodeReader {
     if (isHeld) this.hold(barcode.key, at);
 
     const earlier = this.recent.filter((each) => at - each.at <= AGREE_WITHIN_MS);
-    const { inFrame, offCentre } = aimOf(bounds, view);
+    const { inFrame, offCentre } = aimOf(sighting, view);
     if (!inFrame) return isHeld || earlier.length > 0 ? null : { outcome: 'outsideFrame', barcode };
 
     const glimpse = { key: barcode.key, at, offCentre };

@@ -52,6 +52,24 @@ export function sizeInPicture(part: Size, view: Size, picture: Size): Size {
 
 const turned = ({ width, height }: Size): Size => ({ width: height, height: width });
 
+/** The picture in which Android looks for codes, with the phone upright. Only its proportions matter. */
+const ANALYSED_PICTURE: Size = { width: 3, height: 4 };
+
+/**
+ * Where a box is on the screen, when Android placed it by fitting a sideways picture to the upright view. Which
+ * way the phone was turned is unknown, so this may be its mirror image through the middle.
+ */
+export function turnedBack(box: Box, view: Size): Box {
+  const zoomOf = ({ width, height }: Size): number => Math.max(view.width / width, view.height / height);
+  const scale = zoomOf(ANALYSED_PICTURE) / zoomOf(turned(ANALYSED_PICTURE));
+  return {
+    x: view.width / 2 + (box.y - view.height / 2) * scale,
+    y: view.height / 2 - (box.x + box.width - view.width / 2) * scale,
+    width: box.height * scale,
+    height: box.width * scale,
+  };
+}
+
 /**
  * The part of a photo that was in the list's frame, and the size to give it. A phone held sideways turns its
  * photo but not its screen, and doesn't say so; the crop covers the frame either way.
