@@ -1,7 +1,10 @@
 import type { Worker } from 'tesseract.js';
+import { preparePicture } from './preparePicture.web';
 
 /** Specks and wood grain come out as letters too, but far below this. */
 const LOWEST_CONFIDENCE = 35;
+/** Text that is upside down comes out at about 40, and legible text at over 80. */
+const RIGHT_WAY_UP_FROM = 65;
 /** Sauvola's, which copes with shadows and leaves a blank page blank. */
 const LOCAL_THRESHOLDING = '2';
 
@@ -34,8 +37,14 @@ function startedWorker(): Promise<Worker> {
 }
 
 export async function recogniseText(uri: string): Promise<string> {
-  const { data } = await (await startedWorker()).recognize(uri, { rotateAuto: true });
-  return data.confidence < LOWEST_CONFIDENCE ? '' : data.text.replace(/\n+/g, '\n');
+  const [worker, picture] = await Promise.all([startedWorker(), preparePicture(uri)]);
+  let best = { text: '', confidence: LOWEST_CONFIDENCE };
+  for (const quarters of picture.isSideways ? [1, 3, 0] : [0, 2]) {
+    const { data } = await worker.recognize(picture.turned(quarters), { rotateAuto: true });
+    if (data.confidence >= best.confidence) best = data;
+    if (best.confidence >= RIGHT_WAY_UP_FROM) break;
+  }
+  return best.text.replace(/\n+/g, '\n');
 }
 
 /** Loads the recogniser while the user aims. A failure shows when the photo is taken. */
