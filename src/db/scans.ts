@@ -1,6 +1,6 @@
 import type { Scan } from '../domain/scan/scan';
-import type { Database, SqlValue } from './database';
-import { deleteRowsByKey, selectAllRows, selectRows, upsertRows } from './rows';
+import { toSqlJson, type Database, type SqlValue } from './database';
+import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
 
 const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
   selectRows(db, 'scans', clauses, params);
@@ -25,6 +25,14 @@ export async function selectOpenScan(db: Database, barcode: string): Promise<Sca
 
 export function selectPendingScans(db: Database): Promise<Scan[]> {
   return selectScans(db, "WHERE status = 'pending' ORDER BY createdAt");
+}
+
+export function selectPendingScansOf(db: Database, barcodes: readonly string[]): Promise<Scan[]> {
+  return selectScans(db, `WHERE status = 'pending' AND barcode IN (SELECT value FROM json_each(?))`, [toSqlJson(barcodes)]);
+}
+
+export function selectScansById(db: Database, ids: readonly string[]): Promise<Scan[]> {
+  return selectRowsByKey(db, 'scans', ids);
 }
 
 export type HistoryCursor = Pick<Scan, 'createdAt' | 'id'>;

@@ -1,5 +1,5 @@
 import { write, read } from '../../db/connection';
-import { selectOpenScan, upsertScans, selectPendingScans, selectScan } from '../../db/scans';
+import { selectPendingScans, selectPendingScansOf, selectScansById, upsertScans } from '../../db/scans';
 import type { LookupAnswer } from '../../domain/scan/productLookup';
 import type { Scan } from '../../domain/scan/scan';
 import { withAnswer } from '../../domain/scan/scanLists';
@@ -8,6 +8,9 @@ import { askLookup } from '../../services/products/askLookup';
 import { showMessage, whenNoMessageShows } from '../../stores/overlays';
 import { queryClient } from '../../stores/queryClient';
 import { showWritten } from './scanCache';
+
+/** Few enough that a new scan gets its turn at the database at once. */
+const BATCH_SIZE = 20;
 
 export const lookupKey = (barcode: string | null): unknown[] => ['lookup', barcode];
 
@@ -19,39 +22,50 @@ export function lookUp(barcode: string): Promise<LookupAnswer> {
 }
 
 /**
- * Gives the answer to the barcode's pending scan, and returns that scan if it settled. It is read again after
- * the wait: by then the user may have entered its list, or deleted it.
+ * Looks these barcodes up, and gives the pending scans that settled by it. They are read after the wait: by
+ * then the user may have entered a list, or deleted one.
  */
-export async function settlePending(barcode: string, lookup = lookUp(barcode)): Promise<Scan | null> {
-  const answer = await lookup;
-  if (answer === 'unreachable') return null;
+async function settle(barcodes: readonly string[]): Promise<Scan[]> {
+  const answers = new Map(await Promise.all(barcodes.map(async (code) => [code, await lookUp(code)] as const)));
+  const answered = barcodes.filter((code) => answers.get(code) !== 'unreachable');
+  if (answered.length === 0) return [];
   const settled = await write(async (db) => {
-    const open = await selectOpenScan(db, barcode);
-    if (open?.status !== 'pending') return null;
-    const scan = withAnswer(open, answer);
-    await upsertScans(db, [scan]);
-    return scan;
+    const pending = await selectPendingScansOf(db, answered);
+    const scans = pending.map((scan) => withAnswer(scan, answers.get(scan.barcode ?? '') ?? 'unreachable'));
+    await upsertScans(db, scans);
+    return scans;
   });
-  if (settled) showWritten({ scans: [settled] });
+  if (settled.length > 0) showWritten({ scans: settled });
   return settled;
 }
 
 export async function lookUpAgain(barcode: string): Promise<void> {
-  const lookup = lookUp(barcode);
-  await settlePending(barcode, lookup);
-  if ((await lookup) === 'unreachable') showMessage({ text: i18n.t('scan.lookup.needed.stillNoAnswer') });
+  const [answer] = await Promise.all([lookUp(barcode), settle([barcode])]);
+  if (answer === 'unreachable') showMessage({ text: i18n.t('scan.lookup.needed.stillNoAnswer') });
 }
 
-/** Rounds may overlap: they share each lookup, and a scan settles once. What fails stays pending. Gives the ids of those that settled. */
+/** The barcodes that a round has yet to get to. */
+const waiting = new Set<string>();
+
+/**
+ * Looks up the pending scans, newest first, and gives the ids of those that settled. What fails stays pending.
+ * A round leaves alone what an earlier one is still getting to, so a new scan never waits behind a long queue.
+ */
 export async function settleAll(): Promise<string[]> {
-  const barcodes = (await read(selectPendingScans)).flatMap((scan) => scan.barcode ?? []);
-  const outcomes = await Promise.all(barcodes.map((barcode) => settlePending(barcode).catch(() => null)));
-  return outcomes.flatMap((scan) => scan?.id ?? []);
+  const barcodes = (await read(selectPendingScans)).flatMap(({ barcode }) => (barcode && !waiting.has(barcode) ? barcode : []));
+  barcodes.forEach((barcode) => waiting.add(barcode));
+  const ids: string[] = [];
+  while (barcodes.length > 0) {
+    const batch = barcodes.splice(-BATCH_SIZE);
+    batch.forEach((barcode) => waiting.delete(barcode));
+    ids.push(...(await settle(batch).catch(() => [])).map(({ id }) => id));
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+  return ids;
 }
 
 /** These scans as they are once a message about them can be shown, less any that are deleted by then. */
 export async function whenFreeToTell(ids: readonly string[]): Promise<Scan[]> {
   await whenNoMessageShows();
-  const stored = await Promise.all(ids.map((id) => read((db) => selectScan(db, id))));
-  return stored.flatMap((scan) => scan ?? []);
+  return read((db) => selectScansById(db, ids));
 }

@@ -1,5 +1,4 @@
 import { write } from '../../db/connection';
-import type { Database } from '../../db/database';
 import { selectScansOfBarcode, upsertScans } from '../../db/scans';
 import { deleteTaughtProduct, selectTaughtProduct, upsertTaughtProducts } from '../../db/taughtProducts';
 import type { Scan, TaughtProduct } from '../../domain/scan/scan';
@@ -10,18 +9,6 @@ import { offerUndo } from '../feedback';
 import { showWritten } from './scanCache';
 
 export const needsRecheck = (product: TaughtProduct): boolean => isDueForRecheck(product, Date.now());
-
-/** Within a write: stores the product, gives its list to that barcode's scans, and returns those that changed. */
-export async function storeTaughtProduct(
-  db: Database,
-  product: TaughtProduct,
-  replaced?: Scan,
-): Promise<Scan[]> {
-  const changed = scansFollowing(product, await selectScansOfBarcode(db, product.barcode), replaced);
-  await upsertTaughtProducts(db, [product]);
-  await upsertScans(db, changed);
-  return changed;
-}
 
 /** The user says that the pack still has this list. That also completes a scan that was asking. */
 export async function confirmProduct(product: TaughtProduct, scan: Scan): Promise<void> {
@@ -35,11 +22,13 @@ export async function confirmProduct(product: TaughtProduct, scan: Scan): Promis
 }
 
 async function rememberAgain(product: TaughtProduct): Promise<void> {
-  const written = await write(async (db) =>
-    (await selectTaughtProduct(db, product.barcode))
-      ? { scans: [] }
-      : { scans: await storeTaughtProduct(db, product), taught: product },
-  );
+  const written = await write(async (db) => {
+    if (await selectTaughtProduct(db, product.barcode)) return { scans: [] };
+    const scans = scansFollowing(product, await selectScansOfBarcode(db, product.barcode));
+    await upsertTaughtProducts(db, [product]);
+    await upsertScans(db, scans);
+    return { scans, taught: product };
+  });
   showWritten(written, product.barcode);
 }
 

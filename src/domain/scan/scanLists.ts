@@ -28,6 +28,15 @@ export function openScan(id: string, createdAt: number, barcode: string | null):
   };
 }
 
+/** What a reading of this barcode is stored in: its scan that has no list yet, or else a new one. */
+export function scanForReading(id: string, now: number, barcode: string, earlier: readonly Scan[]): Scan {
+  const open = earlier.filter(({ status }) => status !== 'ready');
+  const reused = open.find(({ status }) => status === 'pending') ?? open[0];
+  // A product from the lookup may have been renamed.
+  const productName = earlier.find(({ source, status }) => source === 'barcode' && status === 'ready')?.productName ?? null;
+  return { ...(reused ?? { ...openScan(id, now, barcode), productName }), createdAt: now };
+}
+
 /** An AI result is about one text, so it goes when the text changes. */
 export function withList(
   scan: Scan,
@@ -37,12 +46,12 @@ export function withList(
   return { ...scan, status: 'ready', productName, ingredientsText, textWasCut, source, aiResult };
 }
 
-/** A name without ingredients is kept, and the scan still asks for its list. */
+/** A name that the scan has stays. A name without ingredients is kept, and the scan still asks for its list. */
 export function withAnswer(scan: Scan, answer: LookupAnswer): Scan {
   if (answer === 'unreachable') return { ...scan, status: 'pending' };
   if (answer === 'notFound') return { ...scan, status: 'notFound' };
 
-  const productName = productNameOf(answer.productName ?? '') ?? scan.productName;
+  const productName = scan.productName ?? productNameOf(answer.productName ?? '');
   const { text, wasCut } = cutLabel(answer.ingredientsText?.trim() ?? '');
   if (text === '') return { ...scan, status: 'notFound', productName };
   return withList(scan, { productName, ingredientsText: text, textWasCut: wasCut, source: 'barcode' });

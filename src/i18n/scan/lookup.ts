@@ -3,8 +3,8 @@ import { defineStrings } from '../defineStrings';
 export const lookup = defineStrings({
   en: {
     barcode: 'Barcode {{digits}}',
-    otherScansUpdated_one: 'Your other scan of this product now has this list too.',
-    otherScansUpdated_other: 'Your {{count}} other scans of this product now have this list too.',
+    replaced_one: 'List replaced',
+    replaced_other: 'List replaced in {{count}} scans of this product',
     needed: {
       notFound: {
         title: 'New to the app',
@@ -47,7 +47,7 @@ export const lookup = defineStrings({
       lookup: "From the app's product list, scanned on {{date}}",
       ocr: 'From your photo, checked {{date}}',
       manual: 'Entered by you, checked {{date}}',
-      notRemembered: 'Your list, no longer remembered for this barcode',
+      notRemembered: 'Your text, not remembered for this barcode',
       remembered:
         'Your list is remembered on this phone, and works offline too. A correction also goes to your earlier scans of this product.',
       canDiffer: 'Does the pack say something else? Your own list replaces this one for this barcode.',
@@ -81,8 +81,8 @@ export const lookup = defineStrings({
   },
   nl: {
     barcode: 'Barcode {{digits}}',
-    otherScansUpdated_one: 'Je andere scan van dit product heeft nu ook deze lijst.',
-    otherScansUpdated_other: 'Je {{count}} andere scans van dit product hebben nu ook deze lijst.',
+    replaced_one: 'Lijst vervangen',
+    replaced_other: 'Lijst vervangen in {{count}} scans van dit product',
     needed: {
       notFound: {
         title: 'Nieuw voor de app',
@@ -125,7 +125,7 @@ export const lookup = defineStrings({
       lookup: 'Uit de productlijst van de app, gescand op {{date}}',
       ocr: 'Van je foto, nagekeken op {{date}}',
       manual: 'Door jou ingevoerd, nagekeken op {{date}}',
-      notRemembered: 'Jouw lijst, niet meer onthouden voor deze barcode',
+      notRemembered: 'Jouw tekst, niet onthouden voor deze barcode',
       remembered:
         'Je lijst is op deze telefoon bewaard en werkt ook offline. Een verbetering geldt ook voor je eerdere scans van dit product.',
       canDiffer: 'Staat er iets anders op de verpakking? Je eigen lijst gaat voor bij deze barcode.',

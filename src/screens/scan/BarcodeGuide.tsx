@@ -1,21 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { hasIngredients } from '../../domain/barcodes/barcode';
 import type { BarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
+import { useIsSlow } from '../../hooks/scan/useIsSlow';
 import { CameraHint } from './CameraHint';
-
-/** Most cameras that fail to read a code are too close to focus on it. */
-const TIP_AFTER_MS = 10_000;
 
 function AimingHint(): ReactElement {
   const { t } = useTranslation();
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), TIP_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useIsSlow();
   return <CameraHint text={t(isSlow ? 'scan.barcode.tip' : 'scan.barcode.aim')} />;
 }
 

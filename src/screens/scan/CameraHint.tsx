@@ -4,23 +4,36 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-/** One line of guidance at the top of the picture. With an icon it is news, and stands out. */
-export function CameraHint({ text, icon }: { text: string; icon?: IconName }): ReactElement {
-  useAnnouncement(icon && text);
+export interface Hint {
+  text: string;
+  detail?: string;
+  /** With an icon it is news, and stands out. */
+  icon?: IconName;
+}
+
+const LARGEST_TEXT = 1.5;
+
+/** Guidance at the top of the picture. */
+export function CameraHint({ text, detail, icon }: Hint): ReactElement {
+  useAnnouncement(icon && [text, detail].filter(Boolean).join('. '));
+  const tone = icon ? 'onAction' : 'ink';
+  const align = icon ? 'text-left' : 'text-center';
   return (
-    <View aria-live="polite" className="pointer-events-none absolute inset-x-3 top-4 items-center">
+    <View aria-live="polite" className="pointer-events-none absolute inset-x-3 top-3 items-center">
       <View
-        className={`max-w-full flex-row items-center gap-2 rounded-entry px-4 py-2 ${icon ? 'bg-ink' : 'bg-page'}`}
+        className={`max-w-full flex-row items-center gap-3 rounded-entry px-4 py-2 ${icon ? 'bg-ink' : 'bg-page'}`}
       >
-        {icon && <Icon name={icon} size={18} tone="onAction" />}
-        <AppText
-          variant={icon ? 'strong' : 'body'}
-          tone={icon ? 'onAction' : 'ink'}
-          maxFontSizeMultiplier={1.5}
-          className={`shrink ${icon ? 'text-left' : 'text-center'}`}
-        >
-          {text}
-        </AppText>
+        {icon && <Icon name={icon} size={18} tone={tone} />}
+        <View className="shrink">
+          <AppText variant={icon ? 'strong' : 'body'} tone={tone} maxFontSizeMultiplier={LARGEST_TEXT} className={align}>
+            {text}
+          </AppText>
+          {detail ? (
+            <AppText tone={tone} maxFontSizeMultiplier={LARGEST_TEXT} className={align}>
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
       </View>
     </View>
   );

@@ -24,6 +24,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
   const draft = useListDraft(scan, recognised);
   const allowLeaving = useUnsavedGuard(draft.isUnsaved);
   const [triedEmpty, setTriedEmpty] = useState(false);
+  const [refusedText, setRefusedText] = useState<string>();
   const isEmpty = draft.text.trim() === '';
   const limit = voice.number(MAX_LABEL_LENGTH);
   const cutNotice = draft.wasCut ? t('scan.editor.cut', { limit }) : undefined;
@@ -31,6 +32,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
 
   const saveAndShow = async (): Promise<void> => {
     const scanId = await draft.save();
+    if (scanId === null) return setRefusedText(draft.text);
     allowLeaving();
     if (scan) navigation.popTo('ScanResult', { scanId });
     else navigation.replace('ScanResult', { scanId });
@@ -49,7 +51,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
         hint={t('common.counter', { used: voice.number(draft.text.length), limit })}
-        error={triedEmpty && isEmpty ? t('scan.editor.empty') : undefined}
+        error={triedEmpty && isEmpty ? t('scan.editor.empty') : refusedText === draft.text ? t('scan.editor.notAList') : undefined}
         value={draft.text}
         onChangeText={draft.setText}
         multiline
@@ -65,7 +67,7 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
         maxLength={MAX_PRODUCT_NAME_LENGTH}
         returnKeyType="done"
       />
-      {scan?.barcode ? (
+      {scan?.barcode && draft.isRemembered ? (
         <Notice
           icon="bookmark-border"
           text={t('scan.editor.barcode', { digits: printedDigits(scan.barcode) })}

@@ -86,6 +86,12 @@ test.each([
   expect(await screen.findByLabelText('Ingredients')).toBeTruthy();
 });
 
+test('a photo without text suggests moving back', async () => {
+  recognize.mockResolvedValue({ text: '', blocks: [] });
+  await takePhoto();
+  expect(await screen.findByText('Blurred? Hold the pack further away.')).toBeTruthy();
+});
+
 test('leaving while the text is read opens nothing, and leaves no picture', async () => {
   const recognition = gate();
   recognize.mockImplementation(() => recognition.opened.then(() => found('onion')));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import { useIsSlow } from '../../hooks/scan/useIsSlow';
 import { useListPhoto, type LiveCamera } from '../../hooks/scan/useListPhoto';
 import { colors } from '../../theme/tokens';
 import { CameraHint } from './CameraHint';
@@ -19,9 +20,11 @@ const ICONS = {
 export function ListShutter({ camera, scanId }: { camera: LiveCamera; scanId?: string }): ReactElement {
   const { t } = useTranslation();
   const { status, photograph } = useListPhoto(camera, scanId);
+  const isSlow = useIsSlow();
+  const mayBeTooClose = status === 'noText' || (status === 'aiming' && isSlow);
   return (
     <>
-      <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} />
+      <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} detail={mayBeTooClose ? t('scan.photo.tip') : undefined} />
       <View className="absolute inset-x-0 bottom-3 items-center">
         <Tappable
           label={t('scan.photo.take')}

@@ -21,14 +21,20 @@ const userAnswers = (state: Permission) =>
 const storedCodes = async () => (await read(selectAllScans)).map((scan) => scan.barcode);
 const barcodeField = () => screen.getByLabelText('Type the barcode');
 
-/** Five pictures in a row, as this platform reports them. */
-async function holdUp(data: string) {
+const isAndroid = Platform.OS === 'android';
+const IN_FRAME = { origin: { x: 100, y: 240 }, size: { width: 150, height: 20 } };
+
+/** Pictures in a row, as this platform reports them. Android's `data` has no separators, and its `raw` has. */
+async function holdUp(data: string, { type = '', bounds = IN_FRAME, pictures = 5 } = {}) {
   const { onBarcodeScanned } = (await runningCamera()).props;
-  const type = data.length === 12 && Platform.OS === 'android' ? 'upc_a' : 'ean13';
-  const bounds = { origin: { x: 100, y: 240 }, size: { width: 150, height: 20 } };
-  for (let picture = 0; picture < 5; picture += 1)
+  const report = {
+    type: type || (data.length === 12 && isAndroid ? 'upc_a' : 'ean13'),
+    bounds,
+    ...(isAndroid ? { data: data.replace(/\x1d/g, ''), raw: data } : { data }),
+  };
+  for (let picture = 0; picture < pictures; picture += 1)
     await act(async () => {
-      onBarcodeScanned({ type, data, bounds });
+      onBarcodeScanned(report);
       await new Promise((resolve) => setTimeout(resolve, 33));
     });
 }
@@ -116,6 +122,37 @@ test('a product held up gives one tick and one scan, also after coming back to i
   await screen.findByText('You just scanned this product');
   expect(impactAsync).toHaveBeenCalledTimes(1);
   expect(await storedCodes()).toEqual(['00036000291452']);
+});
+
+test.each([
+  ['upc_e', '04252614', '00042100005264'],
+  ['ean8', '01234565', '00000001234565'],
+  ['qr', 'https://id.gs1.org/01/09520001000010/10/A1', '09520001000010'],
+  ['datamatrix', '\x1d10A1\x1d0109520001000010', '09520001000010'],
+])('a code of the type %s gives its product', async (type, data, key) => {
+  await renderApp();
+  expect((await runningCamera()).props.barcodeScannerSettings.barcodeTypes).toContain(type);
+  await holdUp(data, { type });
+  expect(await storedCodes()).toEqual([key]);
+});
+
+test("any other QR code is ignored, and can't hide the barcode where a picture gives only one code", async () => {
+  await renderApp();
+  await holdUp('9520001000010', { type: 'qr', pictures: 10 });
+  expect(await storedCodes()).toEqual([]);
+  const { barcodeTypes } = (await runningCamera()).props.barcodeScannerSettings;
+  expect(barcodeTypes.includes('qr')).toBe(!isAndroid);
+});
+
+test('an iPhone zooms in, so that it is held far enough away to focus', async () => {
+  await renderApp();
+  expect(150 ** (await runningCamera()).props.zoom).toBeCloseTo(isAndroid ? 1 : 1.8, 1);
+});
+
+test("only on Android may upright bars above the frame be a sideways phone's, at the frame's end", async () => {
+  await renderApp();
+  await holdUp('9520001000010', { bounds: { origin: { x: 145, y: 30 }, size: { width: 60, height: 120 } } });
+  expect(await storedCodes()).toHaveLength(isAndroid ? 1 : 0);
 });
 
 test('a book and a coupon are explained and not stored, and ingredient mode reads no codes', async () => {

@@ -43,6 +43,7 @@ function RunningCamera({
     <>
       <CameraFeed
         ref={setFeed}
+        target={target}
         torch={torch}
         onStart={(abilities) => {
           setStarted(abilities);

@@ -1,4 +1,5 @@
 import type { BarcodeDetector, DetectedBarcode } from 'barcode-detector/ponyfill';
+import type { Symbology } from '../../../domain/barcodes/barcode';
 import type { Sighting } from '../../../domain/barcodes/BarcodeReader';
 import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/framing';
 
@@ -8,6 +9,8 @@ const DECODER_PATH = '/barcodes/zxing_reader.wasm';
 const CHECK_SCALES = [0.75, 1.3];
 /** The blank that a decoder needs around the bars, as a share of their length. */
 const QUIET_ZONE = 0.1;
+
+const SYMBOLOGIES: Record<string, Symbology> = { ean_8: 'ean8', upc_e: 'upcE', qr_code: 'square', data_matrix: 'square' };
 
 /** The part of the picture that the video element shows, at the camera's resolution. */
 function shownPicture(video: HTMLVideoElement): OffscreenCanvas {
@@ -34,7 +37,7 @@ async function loadDecoder(): Promise<BarcodeDetector> {
   const zxing = await import('barcode-detector/ponyfill');
   zxing.purgeZXingModule();
   await zxing.prepareZXingModule({ overrides: { locateFile: () => DECODER_PATH }, fireImmediately: true });
-  return new zxing.BarcodeDetector({ formats: ['ean_13', 'ean_8', 'upc_a'] });
+  return new zxing.BarcodeDetector({ formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'qr_code', 'data_matrix'] });
 }
 
 /** Loaded on first use, and again after a failure. */
@@ -73,7 +76,10 @@ export async function barcodesIn(video: HTMLVideoElement): Promise<Sighting[]> {
   for (const code of await zxing.detect(picture)) {
     const { x, y, width, height } = code.boundingBox;
     const bounds = { x: x * scale, y: y * scale, width: width * scale, height: height * scale };
-    if (await readsInCloseUp(zxing, picture, code)) sightings.push({ data: code.rawValue, bounds });
+    const symbology = SYMBOLOGIES[code.format];
+    // A square code corrects its own errors.
+    if (symbology === 'square' || (await readsInCloseUp(zxing, picture, code)))
+      sightings.push({ data: code.rawValue, symbology, bounds });
   }
   return sightings;
 }

@@ -40,3 +40,19 @@ test('a scan that cannot be deleted stays, with a message', async () => {
   await waitFor(() => expect(screen.getByText(/couldn't be saved/)).toBeTruthy());
   expect(await row(/^Rice cakes/)).toBeTruthy();
 });
+
+test('two rows deleted in a row both come back, also after a failed undo', async () => {
+  await renderApp({ data: { scans: ['Soup', 'Rice', 'Jam'].map((productName) => aScan({ productName })) } });
+  openScreen('ScanHistory');
+  await deleteByScreenReader(/^Soup/);
+  await screen.findByText('Scan deleted');
+  await deleteByScreenReader(/^Rice/);
+  await screen.findByText('2 items deleted');
+  await setDiskFull(true);
+  await tap('Undo');
+  await setDiskFull(false);
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  await tap('Try again');
+  expect(await row(/^Soup/)).toBeTruthy();
+  expect(await row(/^Rice/)).toBeTruthy();
+});

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { saveEnteredList } from '../../../actions/scan/enterList';
 import { scanBarcode } from '../../../actions/scan/scanBarcode';
-import { removeScan, saveEnteredList } from '../../../actions/scan/scans';
+import { removeScan } from '../../../actions/scan/scans';
 import { read } from '../../../db/connection';
 import { selectAllScans } from '../../../db/scans';
 import type { Barcode } from '../../../domain/barcodes/barcode';
@@ -157,4 +158,24 @@ test.each([true, false])("a shop's code is never looked up or queued (online: %s
   await scan({ key: '02112345002507', kind: 'inShop' });
   expect(await screen.findByText("A shop's own barcode")).toBeTruthy();
   expect(find).not.toHaveBeenCalled();
+});
+
+test('on reconnection, a new scan is stored ahead of a long queue, which is told of once', async () => {
+  setOnline(false);
+  const scans = Array.from({ length: 500 }, (_, index) => ({
+    ...aPendingScan(),
+    barcode: String(9_521_000_000_000 + index).padStart(14, '0'),
+  }));
+  await renderApp({ data: { scans } });
+  await pause(500);
+  let waitingThen = 0;
+  await act(async () => {
+    const asked = new Promise<void>((resolve) => find.mockImplementation(async () => (resolve(), SOUP)));
+    setOnline(true);
+    await asked;
+    await scanBarcode(CODE);
+    waitingThen = (await storedScans()).filter(({ status }) => status === 'pending').length;
+  });
+  expect(waitingThen).toBeGreaterThan(400);
+  expect(await screen.findByText('500 lookups finished, each with a verdict.', {}, { timeout: 30_000 })).toBeTruthy();
 });

@@ -1,10 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveEnteredList } from '../../../actions/scan/enterList';
 import { scanBarcode } from '../../../actions/scan/scanBarcode';
-import { removeScan, saveAiResult, saveEnteredList } from '../../../actions/scan/scans';
+import { removeScan, saveAiResult } from '../../../actions/scan/scans';
 import { read } from '../../../db/connection';
 import { selectAllScans, selectScan } from '../../../db/scans';
 import { selectAllTaughtProducts } from '../../../db/taughtProducts';
 import type { AiResult } from '../../../domain/api/schemas';
+import { parseBarcode, type Barcode } from '../../../domain/barcodes/barcode';
 import type { Scan, TaughtProduct } from '../../../domain/scan/scan';
 import { bundledLookup } from '../../../services/products/bundledProducts';
 import { useOverlays } from '../../../stores/overlays';
@@ -140,4 +142,97 @@ test('"Still the same" renews the date, and a failed save is shown', async () =>
   await tap('Still the same');
   expect((await storedProducts())[0]!.confirmedAt).toBeGreaterThan(Date.now() - DAY);
   await waitFor(() => expect(screen.queryByText('Worth a look at the pack')).toBeNull());
+});
+
+describe('nothing is lost or misreported', () => {
+  const type = async (text: string) => fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
+  const scanned = async (key = KEY) => {
+    const id = await act(() => scanBarcode({ key, kind: 'product' }));
+    return (await read((db) => selectScan(db, id)))!;
+  };
+
+  test.each(['.', 'Ten minste houdbaar tot: zie deksel. Koel bewaren.'])('"%s" replaces no list', async (text) => {
+    const scan = aTaughtScan();
+    await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
+    openScreen('ListEditor', { scanId: scan.id });
+    await type(text);
+    expect(screen.queryByText(/remembers this list/)).toBeNull();
+    await tap('Analyse');
+    expect(await screen.findByText(/the list you had is kept/)).toBeTruthy();
+    expect(await storedScans()).toEqual([scan]);
+    expect(await storedProducts()).toEqual([taught()]);
+  });
+
+  test("a text that is no list is not taught, and leaves a forgotten product's scans alone", async () => {
+    find.mockResolvedValue(null);
+    const earlier = aTaughtScan({ createdAt: 1 });
+    await renderApp({ data: { scans: [earlier] } });
+    await enter(await scanned(), '.', '');
+    expect(await storedScans()).toMatchObject([earlier, { ingredientsText: '.' }]);
+    expect(await storedProducts()).toEqual([]);
+  });
+
+  test('a replacement is undone in the product and all its scans, also one made since', async () => {
+    const scans = [1, 2].map((createdAt) => aTaughtScan({ createdAt, aiResult: AI_RESULT }));
+    await renderApp({ data: { scans, taughtProducts: [taught()] } });
+    await enter(scans[0]!, 'potato, onion');
+    expect(screen.getByText('List replaced in 2 scans of this product')).toBeTruthy();
+    await scanned();
+    await tap('Undo');
+    expect(await storedScans()).toMatchObject([...scans, LIST]);
+    expect(await storedProducts()).toEqual([taught()]);
+  });
+
+  test('a replacement in a scan without a barcode is undone too', async () => {
+    const scan = aScan();
+    await renderApp({ data: { scans: [scan] } });
+    await enter(scan, 'potato, onion');
+    await tap('Undo');
+    expect(await storedScans()).toEqual([scan]);
+  });
+
+  test('a forgotten product that is taught again keeps its name', async () => {
+    find.mockResolvedValue(null);
+    await renderApp({ data: { scans: [aTaughtScan({ createdAt: 1 })] } });
+    await enter(await scanned(), 'rice, water', '');
+    const named = { productName: 'Crackers', ingredientsText: 'rice, water' };
+    expect(await storedScans()).toMatchObject([named, named]);
+    expect(await storedProducts()).toMatchObject([named]);
+  });
+
+  test("renaming or correcting an old scan of a shop's code leaves the product that has it now", async () => {
+    const old = aTaughtScan({ barcode: SHOP_KEY });
+    const salad = taught({ barcode: SHOP_KEY, productName: 'Salad', ingredientsText: 'potato, onion' });
+    await renderApp({ data: { scans: [old], taughtProducts: [salad] } });
+    await enter(old, old.ingredientsText, 'Rice');
+    await enter(old, 'rice, sugar', 'Rice');
+    expect(await storedScans()).toMatchObject([{ productName: 'Rice', ingredientsText: 'rice, sugar' }]);
+    expect(await storedProducts()).toEqual([salad]);
+  });
+
+  test("Analyse on a forgotten product's unchanged list remembers it, as it says", async () => {
+    const scan = aTaughtScan();
+    await renderApp({ data: { scans: [scan] } });
+    openScreen('ListEditor', { scanId: scan.id });
+    await screen.findByText(/remembers this list/);
+    await tap('Analyse');
+    expect(await storedProducts()).toMatchObject([LIST]);
+  });
+
+  test('a renamed sample stays a sample, keeps that name, and no list is said to have changed', async () => {
+    await renderApp();
+    await scanned();
+    const scan = await scanned();
+    await enter(scan, scan.ingredientsText, 'Mine');
+    expect(useOverlays.getState().message).toBeNull();
+    await scanned();
+    expect(await storedScans()).toMatchObject(Array(3).fill({ productName: 'Mine', source: 'barcode' }));
+    expect(await storedProducts()).toEqual([]);
+  });
+
+  test('eight typed digits find the product that the camera read as an EAN-8', async () => {
+    await renderApp({ data: { taughtProducts: [taught({ barcode: '00000001234565' })] } });
+    await act(() => scanBarcode(parseBarcode('01234565') as Barcode));
+    expect(await storedScans()).toMatchObject([{ ...LIST, barcode: '00000001234565' }]);
+  });
 });
