@@ -17,7 +17,7 @@ import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
 import { refresh } from '../../stores/queryClient';
-import { offerUndo } from '../feedback';
+import { offerUndo, offerUndoOfDeletion } from '../feedback';
 
 /** Replaces the entries with these ids, and the dishes with these names, by the given ones. */
 interface Change {
@@ -68,7 +68,7 @@ export async function saveDraft(draft: EntryDraft, entryId?: string): Promise<vo
 }
 
 export async function removeEntry(id: string): Promise<void> {
-  offerUndo(i18n.t('diary.messages.deleted'), await apply(() => ({ ...storing([]), ids: [id] })));
+  offerUndoOfDeletion(i18n.t('diary.messages.deleted'), await apply(() => ({ ...storing([]), ids: [id] })));
 }
 
 export async function logFeelingFine(moment: Moment): Promise<void> {

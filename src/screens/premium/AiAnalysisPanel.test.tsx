@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { storeSession } from '../../actions/premium/account';
-import { removeScan, saveEnteredList } from '../../actions/scan/scans';
+import { saveEnteredList } from '../../actions/scan/enterList';
+import { removeScan } from '../../actions/scan/scans';
 import { read } from '../../db/connection';
 import { selectScan } from '../../db/scans';
 import type { Language } from '../../domain/language';
