@@ -4,6 +4,7 @@ import type { LookupAnswer } from '../../domain/scan/productLookup';
 import type { Scan } from '../../domain/scan/scan';
 import { withAnswer } from '../../domain/scan/scanLists';
 import { i18n } from '../../i18n/i18n';
+import { isOnline } from '../../services/network/network';
 import { askLookup } from '../../services/products/askLookup';
 import { showMessage, whenNoMessageShows } from '../../stores/overlays';
 import { queryClient } from '../../stores/queryClient';
@@ -44,24 +45,28 @@ export async function lookUpAgain(barcode: string): Promise<void> {
   if (answer === 'unreachable') showMessage({ text: i18n.t('scan.lookup.needed.stillNoAnswer') });
 }
 
-/** The barcodes that a round has yet to get to. */
-const waiting = new Set<string>();
+/** What the rounds under way share: the barcodes that they have yet to get to, and the scans that settled. */
+const rounds = { running: 0, waiting: new Set<string>(), settledIds: [] as string[] };
 
 /**
- * Looks up the pending scans, newest first, and gives the ids of those that settled. What fails stays pending.
- * A round leaves alone what an earlier one is still getting to, so a new scan never waits behind a long queue.
+ * Looks up the pending scans, newest first. What fails stays pending. A round leaves alone what an earlier one
+ * is still getting to, so a new scan never waits behind a long queue. The last round to end gives the ids of
+ * all that settled.
  */
 export async function settleAll(): Promise<string[]> {
-  const barcodes = (await read(selectPendingScans)).flatMap(({ barcode }) => (barcode && !waiting.has(barcode) ? barcode : []));
+  const { waiting, settledIds } = rounds;
+  const pending = (await isOnline()) ? await read(selectPendingScans) : [];
+  const barcodes = pending.flatMap(({ barcode }) => (barcode && !waiting.has(barcode) ? barcode : []));
   barcodes.forEach((barcode) => waiting.add(barcode));
-  const ids: string[] = [];
+  rounds.running += 1;
   while (barcodes.length > 0) {
     const batch = barcodes.splice(-BATCH_SIZE);
     batch.forEach((barcode) => waiting.delete(barcode));
-    ids.push(...(await settle(batch).catch(() => [])).map(({ id }) => id));
+    settledIds.push(...(await settle(batch).catch(() => [])).map(({ id }) => id));
     await new Promise((resolve) => setTimeout(resolve));
   }
-  return ids;
+  rounds.running -= 1;
+  return rounds.running === 0 ? settledIds.splice(0) : [];
 }
 
 /** These scans as they are once a message about them can be shown, less any that are deleted by then. */
