@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { stringsIn } from '../src/i18n/strings';
 import { button, openTab, startApp, verdictBadge } from './support/app';
-import { barcode, label, test } from './support/camera';
+import { barcode, inverted, label, test, turned } from './support/camera';
 import { knownProduct, UNKNOWN_BARCODE } from './support/products';
 import { chooseMode, field } from './support/scanning';
 import { expect } from './support/test';
@@ -106,6 +106,22 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
   await expect(heading(page, 'Tomatensaus')).toBeVisible();
   await expect(verdictBadge(page)).toHaveAccessibleName(nl.common.verdicts.unsuitable);
 });
+
+const SAUCE =
+  'Ingredients: water, tomatoes, carrot, sunflower oil, onion, sugar, modified maize starch, salt, garlic, basil, oregano, black pepper, citric acid, rice flour.';
+
+for (const [how, picture] of Object.entries({
+  'light on a dark ground': () => inverted(label(SAUCE)),
+  'lying sideways': () => turned(label(SAUCE), 90),
+}))
+  test(`a list is read whole when it is ${how}`, async ({ page, holdUp }) => {
+    await holdUp(picture());
+    await startApp(page);
+    await chooseMode(page, 'list');
+    await button(page, scan.photo.take).click();
+    const whole = new RegExp(SAUCE.replaceAll(' ', '\\s'));
+    await expect(field(page, scan.editor.text)).toHaveValue(whole, { timeout: 90_000 });
+  });
 
 test('acceptance 5: a photo of a blank page shows "No text found"', async ({ page }) => {
   await startApp(page);
