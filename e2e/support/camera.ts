@@ -31,12 +31,19 @@ export async function label(text: string, down = 0): Promise<Item> {
 /** The same print, light on a dark panel. */
 export async function inverted(item: Promise<Item>): Promise<Item> {
   const paper = sharp((await item).image).flatten({ background: '#dddddd' });
-  const panel = await paper.extend({ top: 20, bottom: 20, left: 20, right: 20, background: '#dddddd' }).toBuffer();
+  const panel = await paper
+    .extend({ top: 20, bottom: 20, left: 20, right: 20, background: '#dddddd' })
+    .toBuffer();
   return { ...(await item), image: await sharp(panel).negate().toBuffer() };
 }
 
 export async function turned(item: Promise<Item>, degrees: number): Promise<Item> {
-  return { ...(await item), image: await sharp((await item).image).rotate(degrees).toBuffer() };
+  return {
+    ...(await item),
+    image: await sharp((await item).image)
+      .rotate(degrees)
+      .toBuffer(),
+  };
 }
 
 /** Off-white paper with a camera's grain, and the items on it. */

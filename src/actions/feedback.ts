@@ -34,7 +34,10 @@ const deletionsOnOffer = new WeakMap<Message, readonly Undo[]>();
 export function offerUndoOfDeletion(text: string, undo: Undo): void {
   const shown = useOverlays.getState().message;
   const undos = [undo, ...((shown && deletionsOnOffer.get(shown)) ?? [])];
-  const offer = offerOf(undos.length > 1 ? i18n.t('common.severalDeleted', { total: undos.length }) : text, undos);
+  const offer = offerOf(
+    undos.length > 1 ? i18n.t('common.severalDeleted', { total: undos.length }) : text,
+    undos,
+  );
   deletionsOnOffer.set(offer, undos);
   showMessage(offer);
 }

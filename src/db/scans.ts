@@ -28,7 +28,9 @@ export function selectPendingScans(db: Database): Promise<Scan[]> {
 }
 
 export function selectPendingScansOf(db: Database, barcodes: readonly string[]): Promise<Scan[]> {
-  return selectScans(db, `WHERE status = 'pending' AND barcode IN (SELECT value FROM json_each(?))`, [toSqlJson(barcodes)]);
+  return selectScans(db, `WHERE status = 'pending' AND barcode IN (SELECT value FROM json_each(?))`, [
+    toSqlJson(barcodes),
+  ]);
 }
 
 export function selectScansById(db: Database, ids: readonly string[]): Promise<Scan[]> {

@@ -32,7 +32,11 @@ async function storeRecord(db: Database, { barcode }: Scan, { scans, taught }: B
   else if (barcode) await deleteTaughtProduct(db, barcode);
 }
 
-async function undoReplacement(scan: Scan, before: BarcodeRecord, replacement: IngredientList): Promise<void> {
+async function undoReplacement(
+  scan: Scan,
+  before: BarcodeRecord,
+  replacement: IngredientList,
+): Promise<void> {
   const restored = await write(async (db) => {
     const { scans } = await selectRecord(db, scan);
     const record = { scans: afterUndoing(before, replacement, scans), taught: before.taught };
@@ -46,11 +50,22 @@ async function undoReplacement(scan: Scan, before: BarcodeRecord, replacement: I
  * Stores a list that the user photographed or typed, teaches it to the scan's barcode, and gives the scan's id.
  * Gives null, and stores nothing, for a text that is no list and would replace one.
  */
-export async function saveEnteredList({ text, wasCut, productName, source, scan }: EnteredList): Promise<string | null> {
+export async function saveEnteredList({
+  text,
+  wasCut,
+  productName,
+  source,
+  scan,
+}: EnteredList): Promise<string | null> {
   const now = Date.now();
   const edited = scan ?? openScan(newId(), now, null);
   const cut = cutLabel(text);
-  const list = { ingredientsText: cut.text, textWasCut: wasCut || cut.wasCut, source, productName: productNameOf(productName) };
+  const list = {
+    ingredientsText: cut.text,
+    textWasCut: wasCut || cut.wasCut,
+    source,
+    productName: productNameOf(productName),
+  };
 
   const change = await write(async (db) => {
     const before = await selectRecord(db, edited);
@@ -71,6 +86,8 @@ export async function saveEnteredList({ text, wasCut, productName, source, scan 
   ).length;
   const replacesTaught = before.taught && after.taught && !hasSameText(before.taught, after.taught);
   if (count > 0 || replacesTaught)
-    offerUndo(i18n.t('scan.lookup.replaced', { count: Math.max(count, 1) }), () => undoReplacement(edited, before, list));
+    offerUndo(i18n.t('scan.lookup.replaced', { count: Math.max(count, 1) }), () =>
+      undoReplacement(edited, before, list),
+    );
   return edited.id;
 }

@@ -27,7 +27,9 @@ export function lookUp(barcode: string): Promise<LookupAnswer> {
  * then the user may have entered a list, or deleted one.
  */
 async function settle(barcodes: readonly string[]): Promise<Scan[]> {
-  const answers = new Map(await Promise.all(barcodes.map(async (code) => [code, await lookUp(code)] as const)));
+  const answers = new Map(
+    await Promise.all(barcodes.map(async (code) => [code, await lookUp(code)] as const)),
+  );
   const answered = barcodes.filter((code) => answers.get(code) !== 'unreachable');
   if (answered.length === 0) return [];
   const settled = await write(async (db) => {

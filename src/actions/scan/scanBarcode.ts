@@ -27,7 +27,8 @@ export async function scanBarcode(barcode: Barcode): Promise<string> {
     const inUse = await keyInUse(db, barcode);
     return { key: inUse, isTaught: (await selectTaughtProduct(db, inUse)) !== null };
   });
-  const lookup = barcode.kind === 'product' && !isTaught ? lookUp(key) : Promise.resolve<LookupAnswer>('notFound');
+  const lookup =
+    barcode.kind === 'product' && !isTaught ? lookUp(key) : Promise.resolve<LookupAnswer>('notFound');
   const answer = await orAfter(lookup, WAIT_FOR_LOOKUP_MS, 'unreachable');
 
   const { scan, taught } = await write(async (db) => {

@@ -11,6 +11,8 @@ const FIELD = /01(\d{14})\x1d?|(?:1[1-9]\d{6}|20\d\d|3[1-6]\d{8})\x1d?|\d\d[^\x1
 export function productNumberIn(data: string): string | null {
   const text = data.trim().replace(START, '');
   const found =
-    DIGITAL_LINK.exec(text) ?? IN_BRACKETS.exec(text) ?? [...text.matchAll(FIELD)].find(([, number]) => number);
+    DIGITAL_LINK.exec(text) ??
+    IN_BRACKETS.exec(text) ??
+    [...text.matchAll(FIELD)].find(([, number]) => number);
   return found?.[1] ?? null;
 }

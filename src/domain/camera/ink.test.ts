@@ -15,7 +15,9 @@ const isPrint = (x: number, y: number) => x > 40 && x < 440 && x % 7 < 2 && y % 
 test('light print on a dark panel and dark print beside it both come out dark on white', () => {
   const [ground, ink] = [(y: number) => (y < 240 ? 215 : 50), (y: number) => (y < 240 ? 40 : 230)];
   const { values } = darkOnWhite(pictureOf((x, y) => (isPrint(x, y) ? ink(y) : ground(y) + ((x * y) % 9))));
-  const wrong = values.filter((grey, at) => (isPrint(at % SIDE, Math.floor(at / SIDE)) ? grey > 80 : grey < 230));
+  const wrong = values.filter((grey, at) =>
+    isPrint(at % SIDE, Math.floor(at / SIDE)) ? grey > 80 : grey < 230,
+  );
   assert.equal(wrong.length, 0);
 });
 

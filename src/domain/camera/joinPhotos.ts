@@ -64,7 +64,9 @@ function joinLines(lines: readonly Comparable[], others: readonly Comparable[], 
   };
   const rows = pairs.flatMap((pair, at) => [...unpaired(pairs[at - 1], pair), pair.joined]);
   // The end of a short line is too little to be paired, and is there already.
-  return [...rows, ...unpaired(pairs.at(-1))].filter((row, at, all) => !all[at - 1]?.endsWith(row)).join('\n');
+  return [...rows, ...unpaired(pairs.at(-1))]
+    .filter((row, at, all) => !all[at - 1]?.endsWith(row))
+    .join('\n');
 }
 
 /**

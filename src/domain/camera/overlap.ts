@@ -25,11 +25,18 @@ export interface Comparable {
 
 export function comparable(text: string): Comparable {
   const found = [...text.matchAll(/[\p{L}\p{N},(]/gu)];
-  return { text, letters: found.map(([letter]) => foldText(letter)), places: found.map(({ index }) => index) };
+  return {
+    text,
+    letters: found.map(([letter]) => foldText(letter)),
+    places: found.map(({ index }) => index),
+  };
 }
 
 /** The best alignment that runs from the start of either text to the end of either, give or take frayed edges. */
-function align(one: readonly string[], other: readonly string[]): { score: number; path: [number, number][] } {
+function align(
+  one: readonly string[],
+  other: readonly string[],
+): { score: number; path: [number, number][] } {
   const width = other.length + 1;
   const scores = new Int16Array((one.length + 1) * width);
   const scoreAt = (i: number, j: number): number => scores[i * width + j] as number;
@@ -47,7 +54,7 @@ function align(one: readonly string[], other: readonly string[]): { score: numbe
     }
 
   const path: [number, number][] = [];
-  for (let { i, j } = best; !mayStart(i, j) || scoreAt(i, j) > 0; ) {
+  for (let { i, j } = best; !mayStart(i, j) || scoreAt(i, j) > 0;) {
     if (scoreAt(i, j) === viaPair(i, j)) {
       [i, j] = [i - 1, j - 1];
       if (one[i] === other[j]) path.unshift([i, j]);
@@ -68,5 +75,9 @@ export function overlapOf(one: Comparable, other: Comparable): Overlap | null {
   const isReversed = j > i;
   const start = isReversed ? other.text.slice(0, otherCut) : one.text.slice(0, cut);
   const goesFurther = one.letters.length - i > other.letters.length - j;
-  return { score, isReversed, joined: start + (goesFurther ? one.text.slice(cut) : other.text.slice(otherCut)) };
+  return {
+    score,
+    isReversed,
+    joined: start + (goesFurther ? one.text.slice(cut) : other.text.slice(otherCut)),
+  };
 }

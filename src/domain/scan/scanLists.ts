@@ -33,7 +33,8 @@ export function scanForReading(id: string, now: number, barcode: string, earlier
   const open = earlier.filter(({ status }) => status !== 'ready');
   const reused = open.find(({ status }) => status === 'pending') ?? open[0];
   // A product from the lookup may have been renamed.
-  const productName = earlier.find(({ source, status }) => source === 'barcode' && status === 'ready')?.productName ?? null;
+  const productName =
+    earlier.find(({ source, status }) => source === 'barcode' && status === 'ready')?.productName ?? null;
   return { ...(reused ?? { ...openScan(id, now, barcode), productName }), createdAt: now };
 }
 

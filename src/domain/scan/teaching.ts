@@ -13,9 +13,11 @@ export interface BarcodeRecord {
 export const isOneProduct = (barcode: string | null): boolean =>
   barcode !== null && kindOfKey(barcode) !== 'inShop';
 
-const isList = ({ ingredientsText }: IngredientList): boolean => readLabel(ingredientsText).parsable;
+const isList = ({ ingredientsText, productName }: IngredientList): boolean =>
+  readLabel(ingredientsText, { productName }).isList;
 
-const holds = (scan: Scan, list: IngredientList): boolean => scan.status === 'ready' && hasSameText(scan, list);
+const holds = (scan: Scan, list: IngredientList): boolean =>
+  scan.status === 'ready' && hasSameText(scan, list);
 
 /** The wrong side of the pack, or a slip of the thumb, must not take the place of a good list. */
 export const wouldLoseList = (scan: Scan, entered: IngredientList): boolean =>
@@ -33,7 +35,9 @@ export function teaches(scan: Scan, entered: IngredientList, taught: TaughtProdu
 
 /** The scans that don't have this list yet, with it. */
 export const scansGiven = (list: IngredientList, scans: readonly Scan[]): Scan[] =>
-  scans.filter((scan) => scan.status !== 'ready' || !hasSameList(scan, list)).map((scan) => withList(scan, list));
+  scans
+    .filter((scan) => scan.status !== 'ready' || !hasSameList(scan, list))
+    .map((scan) => withList(scan, list));
 
 /** Of the scans of a product's barcode, those that change now that it is remembered. */
 export const scansFollowing = (product: TaughtProduct, scans: readonly Scan[]): Scan[] =>
@@ -46,7 +50,12 @@ function earlierName(scan: Scan, { scans }: BarcodeRecord): string | null {
   return named.sort((a, b) => b.createdAt - a.createdAt)[0]?.productName ?? null;
 }
 
-function productOf(barcode: string, list: IngredientList, known: TaughtProduct | null, now: number): TaughtProduct {
+function productOf(
+  barcode: string,
+  list: IngredientList,
+  known: TaughtProduct | null,
+  now: number,
+): TaughtProduct {
   const { productName, ingredientsText, textWasCut } = list;
   // A new name alone doesn't count as having checked the pack.
   if (known && hasSameText(known, list)) return { ...known, productName };
@@ -58,7 +67,12 @@ function productOf(barcode: string, list: IngredientList, known: TaughtProduct |
  * What changes when a list or a name is entered for a scan: that scan first, then the other scans of the
  * product, so that none keeps a verdict for a mistaken text.
  */
-export function afterEntering(scan: Scan, entered: IngredientList, record: BarcodeRecord, now: number): BarcodeRecord {
+export function afterEntering(
+  scan: Scan,
+  entered: IngredientList,
+  record: BarcodeRecord,
+  now: number,
+): BarcodeRecord {
   const isSameText = holds(scan, entered);
   const list = {
     ...entered,
@@ -77,7 +91,11 @@ export function afterEntering(scan: Scan, entered: IngredientList, record: Barco
 }
 
 /** Takes back a replacement. A scan that was made since goes to the earlier list, and a deleted one stays away. */
-export function afterUndoing(before: BarcodeRecord, replacement: IngredientList, scans: readonly Scan[]): Scan[] {
+export function afterUndoing(
+  before: BarcodeRecord,
+  replacement: IngredientList,
+  scans: readonly Scan[],
+): Scan[] {
   return scans
     .filter((scan) => holds(scan, replacement))
     .flatMap((scan) => {

@@ -25,7 +25,12 @@ export function CameraHint({ text, detail, icon }: Hint): ReactElement {
       >
         {icon && <Icon name={icon} size={18} tone={tone} />}
         <View className="shrink">
-          <AppText variant={icon ? 'strong' : 'body'} tone={tone} maxFontSizeMultiplier={LARGEST_TEXT} className={align}>
+          <AppText
+            variant={icon ? 'strong' : 'body'}
+            tone={tone}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            className={align}
+          >
             {text}
           </AppText>
           {detail ? (

@@ -51,7 +51,13 @@ export function ListForm({ scan, recognised }: { scan?: Scan; recognised?: strin
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
         hint={t('common.counter', { used: voice.number(draft.text.length), limit })}
-        error={triedEmpty && isEmpty ? t('scan.editor.empty') : refusedText === draft.text ? t('scan.editor.notAList') : undefined}
+        error={
+          triedEmpty && isEmpty
+            ? t('scan.editor.empty')
+            : refusedText === draft.text
+              ? t('scan.editor.notAList')
+              : undefined
+        }
         value={draft.text}
         onChangeText={draft.setText}
         multiline

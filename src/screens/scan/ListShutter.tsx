@@ -24,7 +24,11 @@ export function ListShutter({ camera, scanId }: { camera: LiveCamera; scanId?: s
   const mayBeTooClose = status === 'noText' || (status === 'aiming' && isSlow);
   return (
     <>
-      <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} detail={mayBeTooClose ? t('scan.photo.tip') : undefined} />
+      <CameraHint
+        icon={ICONS[status]}
+        text={t(`scan.photo.${status}`)}
+        detail={mayBeTooClose ? t('scan.photo.tip') : undefined}
+      />
       <View className="absolute inset-x-0 bottom-3 items-center">
         <Tappable
           label={t('scan.photo.take')}

@@ -8,7 +8,12 @@ import type { FeedProps } from './feedProps';
 
 const BARS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 const ALL_CODES: BarcodeSettings = { barcodeTypes: [...BARS.barcodeTypes, 'qr', 'datamatrix'] };
-const SYMBOLOGIES: Record<string, Symbology> = { ean8: 'ean8', upc_e: 'upcE', qr: 'square', datamatrix: 'square' };
+const SYMBOLOGIES: Record<string, Symbology> = {
+  ean8: 'ean8',
+  upc_e: 'upcE',
+  qr: 'square',
+  datamatrix: 'square',
+};
 /** This many pictures in a row with only an advertising code may mean that it hides the product's. */
 const HIDDEN_AFTER_PICTURES = 10;
 const PHOTO_QUALITY = 0.9;
@@ -38,7 +43,8 @@ export function CameraFeed({ ref, target, torch, onStart, onFailure, onSighting 
     const symbology = SYMBOLOGIES[type];
     const isUseless = target === 'barcode' && symbology === 'square' && !productNumberIn(data);
     uselessPictures.current = isUseless ? uselessPictures.current + 1 : 0;
-    if (cameraTraits.reportsOneCode && uselessPictures.current >= HIDDEN_AFTER_PICTURES) setReadsOnlyBars(true);
+    if (cameraTraits.reportsOneCode && uselessPictures.current >= HIDDEN_AFTER_PICTURES)
+      setReadsOnlyBars(true);
     const box = bounds && { ...bounds.origin, ...bounds.size };
     onSighting?.({ data, symbology, bounds: box, mayBeTurned: cameraTraits.turnsBounds });
   };

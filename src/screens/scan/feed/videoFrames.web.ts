@@ -10,7 +10,12 @@ const CHECK_SCALES = [0.75, 1.3];
 /** The blank that a decoder needs around the bars, as a share of their length. */
 const QUIET_ZONE = 0.1;
 
-const SYMBOLOGIES: Record<string, Symbology> = { ean_8: 'ean8', upc_e: 'upcE', qr_code: 'square', data_matrix: 'square' };
+const SYMBOLOGIES: Record<string, Symbology> = {
+  ean_8: 'ean8',
+  upc_e: 'upcE',
+  qr_code: 'square',
+  data_matrix: 'square',
+};
 
 /** The part of the picture that the video element shows, at the camera's resolution. */
 function shownPicture(video: HTMLVideoElement): OffscreenCanvas {
@@ -37,7 +42,9 @@ async function loadDecoder(): Promise<BarcodeDetector> {
   const zxing = await import('barcode-detector/ponyfill');
   zxing.purgeZXingModule();
   await zxing.prepareZXingModule({ overrides: { locateFile: () => DECODER_PATH }, fireImmediately: true });
-  return new zxing.BarcodeDetector({ formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'qr_code', 'data_matrix'] });
+  return new zxing.BarcodeDetector({
+    formats: ['ean_13', 'ean_8', 'upc_a', 'upc_e', 'qr_code', 'data_matrix'],
+  });
 }
 
 /** Loaded on first use, and again after a failure. */

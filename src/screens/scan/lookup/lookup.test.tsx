@@ -177,5 +177,7 @@ test('on reconnection, a new scan is stored ahead of a long queue, which is told
     waitingThen = (await storedScans()).filter(({ status }) => status === 'pending').length;
   });
   expect(waitingThen).toBeGreaterThan(400);
-  expect(await screen.findByText('500 lookups finished, each with a verdict.', {}, { timeout: 30_000 })).toBeTruthy();
+  expect(
+    await screen.findByText('500 lookups finished, each with a verdict.', {}, { timeout: 30_000 }),
+  ).toBeTruthy();
 });

@@ -145,23 +145,27 @@ test('"Still the same" renews the date, and a failed save is shown', async () =>
 });
 
 describe('nothing is lost or misreported', () => {
-  const type = async (text: string) => fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
+  const type = async (text: string) =>
+    fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
   const scanned = async (key = KEY) => {
     const id = await act(() => scanBarcode({ key, kind: 'product' }));
     return (await read((db) => selectScan(db, id)))!;
   };
 
-  test.each(['.', 'Ten minste houdbaar tot: zie deksel. Koel bewaren.'])('"%s" replaces no list', async (text) => {
-    const scan = aTaughtScan();
-    await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
-    openScreen('ListEditor', { scanId: scan.id });
-    await type(text);
-    expect(screen.queryByText(/remembers this list/)).toBeNull();
-    await tap('Analyse');
-    expect(await screen.findByText(/the list you had is kept/)).toBeTruthy();
-    expect(await storedScans()).toEqual([scan]);
-    expect(await storedProducts()).toEqual([taught()]);
-  });
+  test.each(['.', 'Ten minste houdbaar tot: zie deksel. Koel bewaren.'])(
+    '"%s" replaces no list',
+    async (text) => {
+      const scan = aTaughtScan();
+      await renderApp({ data: { scans: [scan], taughtProducts: [taught()] } });
+      openScreen('ListEditor', { scanId: scan.id });
+      await type(text);
+      expect(screen.queryByText(/remembers this list/)).toBeNull();
+      await tap('Analyse');
+      expect(await screen.findByText(/the list you had is kept/)).toBeTruthy();
+      expect(await storedScans()).toEqual([scan]);
+      expect(await storedProducts()).toEqual([taught()]);
+    },
+  );
 
   test("a text that is no list is not taught, and leaves a forgotten product's scans alone", async () => {
     find.mockResolvedValue(null);
