@@ -83,6 +83,12 @@ test('keeps a list that is whole, whatever the next columns hold', () => {
   assert.deepEqual(check('barcode;text;name\n9520001000034;rice, salt;Onion crackers').refusals, []);
 });
 
+test('reads Windows-1252 as that, however few accents it has', () => {
+  const list = 'suiker, maïszetmeel, salmiak';
+  const { products } = check(Buffer.from(`barcode,name,text\n9520001000010,X,"${list}"`, 'latin1'));
+  assert.equal(products[0]?.ingredientsText, list);
+});
+
 test('refuses both rows that give one barcode different lists', () => {
   const { products, refusals } = check(`${CLEAN}036000291452,${NAME},rice`);
   assert.deepEqual(products, []);

@@ -1,4 +1,3 @@
-import chardet from 'chardet';
 import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { readLabel } from '../../src/domain/labels/readLabel';
@@ -135,11 +134,16 @@ function jsonRow(line: string, place: string): Row {
   }
 }
 
+/** The three that a Dutch or English spreadsheet saves in. */
+function encodingOf(bytes: Buffer): string {
+  if (isUtf8(bytes)) return 'utf-8';
+  return bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'windows-1252';
+}
+
 /** The rows of a CSV or JSON Lines file. Throws when the file as a whole can't be read. */
 export function readRows(bytes: Buffer): Row[] {
-  const encoding = isUtf8(bytes) ? 'utf-8' : (chardet.detect(bytes) ?? undefined);
   // Unless it streams, Node 20 reads Windows-1252 as Latin-1, which loses curly quotes and dashes.
-  const text = new TextDecoder(encoding).decode(bytes, { stream: true }).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder(encodingOf(bytes)).decode(bytes, { stream: true }).replace(/\r\n?/g, '\n');
   if (!/^ *\{.*\}\s*$/m.test(text)) return csvRows(text);
   const lines = text.split('\n').map((line, index) => ({ line, place: `Line ${index + 1}` }));
   return withinLimit(lines.filter(({ line }) => line.trim())).map(({ line, place }) => jsonRow(line, place));
