@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { truncate, writeFile } from 'node:fs/promises';
 import { writeBackup } from '../src/domain/backup/backupFile';
 import { aUsedPhone } from '../src/testing/usedPhone';
 import { button, chooseFile, openTab, startApp } from './support/app';
@@ -66,7 +67,6 @@ test('a refused file names its cause and changes nothing; a good one is shown, c
     [file.slice(0, 500), 'damaged or was cut short'],
     [file.replace(/"version":\d+/, '"version":99'), 'newer version'],
     [file.replace('"avoid"', '"never"'), 'damaged, at tolerances[1].level'],
-    [file.padEnd(50_000_001), 'larger than 50 MB'],
   ] as const;
   for (const [text, cause] of refusals) {
     await chooseFile(page, button(page, 'Choose a file'), text);
@@ -75,7 +75,9 @@ test('a refused file names its cause and changes nothing; a good one is shown, c
 
   await chooseFile(page, button(page, 'Choose a file'), file);
   await expect(page.getByText('Exported on 4 May 2026, 12:00')).toBeVisible();
-  await expect(page.getByText('Diary entries').locator('..')).toContainText('24');
+  await expect(page.getByText('Diary entries').locator('../..')).toContainText(
+    /Replaces 8 on this phone\s*24/,
+  );
   await button(page, 'Restore').click();
   await button(page, 'Cancel').click();
   await button(page, 'Back').click();
@@ -87,6 +89,40 @@ test('a refused file names its cause and changes nothing; a good one is shown, c
   await button(page, 'Replace and restore').click();
   await expect(page.getByText('Your data is restored.')).toBeVisible();
   expect((await exportedData(page)).entries).toEqual(other.entries);
+});
+
+test('a file of over 50 MB is restored, and one that no export can be is refused unread', async ({
+  page,
+}, testInfo) => {
+  const phone = aUsedPhone({ entries: 8, scans: 0 });
+  const choose = async (path: string) => {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Choose a file').click({ delay: 500 });
+    await (await chooser).setFiles(path);
+  };
+  const [large, tooLarge] = [testInfo.outputPath('large.json'), testInfo.outputPath('too-large.json')];
+  await writeFile(large, writeBackup(phone).padEnd(51_000_000));
+  await writeFile(tooLarge, '');
+  await truncate(tooLarge, 200_000_001);
+
+  await startApp(page);
+  await openTab(page, 'Profile');
+  await button(page, /^Restore from a file/).click();
+  await choose(tooLarge);
+  await expect(page.getByRole('alert')).toContainText('larger than 200 MB');
+  await choose(large);
+  await button(page, 'Restore').click();
+  await button(page, 'Replace and restore').click();
+  await expect(page.getByText('Your data is restored.')).toBeVisible();
+  expect((await exportedData(page)).entries).toEqual(phone.entries);
+});
+
+test('the browser is asked to keep the data when it runs short of space', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => Boolean((document.documentElement.dataset.persist = 'asked'));
+  });
+  await startApp(page);
+  await expect(page.locator('html')).toHaveAttribute('data-persist', 'asked');
 });
 
 test('a second tab says that the app is open elsewhere, and opens once the first is closed', async ({

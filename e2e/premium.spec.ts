@@ -125,7 +125,7 @@ test('deleting all data waits for the server, removes the account and signs out'
   await button(page, /^Delete all data/).click();
   await button(page, 'Delete all data').click();
   await button(page, 'Delete everything').click();
-  await expect(page.getByText(/nothing was deleted yet/)).toBeVisible();
+  await expect(page.getByText(/Nothing on this phone was deleted yet/)).toBeVisible();
   expect(await accounts()).toHaveLength(1);
 
   backend.reachable = true;

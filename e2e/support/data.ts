@@ -8,6 +8,7 @@ export async function exportedData(page: Page): Promise<Backup> {
   await openTab(page, 'Profile');
   const download = page.waitForEvent('download');
   await button(page, /^Export all data/).click();
+  await button(page, 'Yes, I have it').click();
   const file = readBackup(await readFile(await (await download).path(), 'utf8'));
   if ('refusal' in file) throw new Error(`The export cannot be restored: ${JSON.stringify(file.refusal)}`);
   return file.backup;

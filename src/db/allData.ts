@@ -13,6 +13,11 @@ export async function selectUserData(db: Database): Promise<UserData> {
   return data as UserData;
 }
 
+export async function countUserData(db: Database): Promise<Record<TableName, number>> {
+  const counts = TABLE_NAMES.map((name) => `(SELECT count(*) FROM ${name}) AS ${name}`);
+  return (await db.getFirstAsync(`SELECT ${counts.join(', ')}`, [])) as Record<TableName, number>;
+}
+
 export async function replaceUserData(db: Database, data: UserData): Promise<void> {
   await emptyTables(db, TABLE_NAMES);
   for (const name of TABLE_NAMES) await upsertRows(db, name, data[name]);

@@ -15,4 +15,6 @@ export async function prepareStorage(): Promise<void> {
       .catch(() => reject(new DatabaseRefusal('openElsewhere')));
   });
   holdsLock = true;
+  // Otherwise a browser that is short of space may clear the diary. It may refuse, or ask the user first.
+  navigator.storage.persist().catch(() => undefined);
 }

@@ -16,10 +16,13 @@ export const settingsSchema = exportedSettingsSchema.extend({
   onboardedAt: instantSchema.nullable(),
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
+  summaryOmitsNotes: z.boolean().nullable(),
   followUpDismissedDay: z.int().nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */
   reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),
+  /** Accounts that were used here and may still exist, so that "Delete all data" can name them. */
+  signedOutEmails: z.array(z.string()).nullable(),
   lastEntitlement: z.object({ entitlement: entitlementSchema, checkedAt: instantSchema }).nullable(),
   localBilling: z
     .object({

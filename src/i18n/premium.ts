@@ -43,8 +43,11 @@ export const premium = defineStrings({
       delete: 'Delete account',
       deleteTitle: 'Delete your account?',
       deleteBody: 'It is removed from the server for good. Your diary and scans stay on this phone.',
-      deleted: 'Your account is deleted.',
-      notDeleted: 'Sign in again to delete your account.',
+      deletion: {
+        deleted: 'Your account is deleted.',
+        unconfirmed: "The server didn't confirm it, so your account may still exist. Try again.",
+        signInNeeded: 'Your sign-in has expired, or your account is gone already. Sign in to check.',
+      },
     },
     ai: {
       title: 'AI analysis',
@@ -148,8 +151,13 @@ export const premium = defineStrings({
       deleteTitle: 'Je account verwijderen?',
       deleteBody:
         'Het wordt voorgoed van de server verwijderd. Je dagboek en scans blijven op deze telefoon.',
-      deleted: 'Je account is verwijderd.',
-      notDeleted: 'Log opnieuw in om je account te verwijderen.',
+      deletion: {
+        deleted: 'Je account is verwijderd.',
+        unconfirmed:
+          'De server heeft het niet bevestigd, dus je account bestaat misschien nog. Probeer het opnieuw.',
+        signInNeeded:
+          'Je bent niet meer ingelogd, of je account is al verwijderd. Log in om dat te controleren.',
+      },
     },
     ai: {
       title: 'AI-analyse',

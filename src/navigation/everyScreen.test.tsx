@@ -67,6 +67,7 @@ const startingWith = (text: string) => new RegExp(`^${text.replace(/[()]/g, '.')
 const SHEETS: Record<string, [route: string, params: Params, control: () => string | RegExp]> = {
   AddSheet: ['Tabs', { screen: 'Diary' }, () => t('common.tabs.add')],
   SampleSheet: ['Tabs', { screen: 'Scan' }, () => t('scan.sample')],
+  ExportRow: ['Tabs', { screen: 'Profile' }, () => startingWith(t('profile.export.title'))],
   ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('scan.result.adjust')],
   ListOriginSheet: ['ScanResult', { scanId: taught.id }, () => new RegExp(t('scan.lookup.origin.correct'))],
   ScanLink: ['Entry', { type: 'meal' }, () => t('diary.meal.link')],

@@ -6,7 +6,7 @@ import type { StoredSettings } from '../domain/settings';
 /** The settings that screens follow. The others are read where they are used. */
 export type Settings = Pick<
   StoredSettings,
-  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt' | 'reminders'
+  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt' | 'summaryOmitsNotes' | 'reminders'
 >;
 
 export const useSettings = create<Settings>(() => ({
@@ -14,6 +14,7 @@ export const useSettings = create<Settings>(() => ({
   disclaimerAcceptedAt: null,
   onboardedAt: null,
   lastExportAt: null,
+  summaryOmitsNotes: null,
   reminders: null,
 }));
 

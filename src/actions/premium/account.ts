@@ -1,4 +1,5 @@
 import { read, write } from '../../db/connection';
+import type { Database } from '../../db/database';
 import { selectSetting, upsertSettings } from '../../db/settings';
 import type { Credentials, Session } from '../../domain/api/schemas';
 import { backend } from '../../services/backend/backend';
@@ -17,6 +18,19 @@ export async function readAccount(): Promise<Account | null> {
   return identity && { ...identity, signedIn: Boolean(await readToken()) };
 }
 
+/** The accounts that were used on this phone and not deleted from it, the latest last. */
+async function selectUsedEmails(db: Database): Promise<string[]> {
+  const earlier = (await selectSetting(db, 'signedOutEmails')) ?? [];
+  const present = await selectSetting(db, 'account');
+  return present ? [...earlier, present.email] : earlier;
+}
+
+/** The accounts that the app knows of but can't delete, for lack of a sign-in. */
+export async function readSignedOutEmails(): Promise<string[]> {
+  const account = await readAccount();
+  return (await read(selectUsedEmails)).filter((email) => !(account?.signedIn && email === account.email));
+}
+
 let sessionChanges = 0;
 
 /** A sign-in that the server has yet to answer is dropped when it does. */
@@ -25,12 +39,16 @@ export function abandonSignIn(): void {
 }
 
 /** In this order, a failure halfway never leaves one account's token under another's name. */
-export async function storeSession(session: Session | null): Promise<void> {
+export async function storeSession(session: Session | null, deletedEmail?: string): Promise<void> {
   abandonSignIn();
   try {
     await clearToken();
     const account = session && { userId: session.userId, email: session.email };
-    await write((db) => upsertSettings(db, { account }));
+    await write(async (db) => {
+      const used = await selectUsedEmails(db);
+      const signedOutEmails = used.filter((email) => email !== account?.email && email !== deletedEmail);
+      await upsertSettings(db, { account, signedOutEmails });
+    });
     if (session) await saveToken(session.token);
   } finally {
     await queryClient.invalidateQueries({ queryKey: ACCOUNT_KEY });

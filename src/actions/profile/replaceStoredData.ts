@@ -1,13 +1,9 @@
-import { replaceUserData } from '../../db/allData';
 import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
-import { upsertSettings } from '../../db/settings';
-import type { Backup } from '../../domain/backup/backupFile';
-import { exportedSettingsOf } from '../../domain/settings';
 import { showToday } from '../../stores/diaryDay';
 import { dismissMessage } from '../../stores/overlays';
 import { queryClient } from '../../stores/queryClient';
-import { loadSettings, useSettings } from '../../stores/settings';
+import { loadSettings } from '../../stores/settings';
 import { loadTolerances } from '../../stores/tolerances';
 
 /** Replaces or empties the database. Nothing of the old data stays in memory, or can be undone back into it. */
@@ -20,16 +16,4 @@ export async function replaceStoredData(job: (db: Database) => Promise<void>): P
   queryClient.getMutationCache().clear();
   await Promise.all([loadSettings(), loadTolerances()]);
   void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'startup' });
-}
-
-export function restoreBackup(backup: Backup): Promise<void> {
-  const settings = {
-    ...exportedSettingsOf(backup),
-    language: backup.language ?? useSettings.getState().language,
-    lastExportAt: backup.exportedAt,
-  };
-  return replaceStoredData(async (db) => {
-    await replaceUserData(db, backup);
-    await upsertSettings(db, settings);
-  });
 }

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
 import { aUsedPhone } from '../../testing/usedPhone';
-import { BACKUP_VERSION, readBackup, writeBackup } from './backupFile';
+import { BACKUP_VERSION, readBackup, readBackupBytes, writeBackup } from './backupFile';
 
 const phone = aUsedPhone({ entries: 16, scans: 4, now: Date.UTC(2027, 0, 6) });
 const file = writeBackup(phone);
@@ -74,6 +75,31 @@ test('an older file goes through each later upgrade in turn, and through no earl
   assert.deepEqual(readAs(3), ['as written', phone.dishes]);
   assert.deepEqual(readAs(1, { entries: [null] }), { cause: 'damaged', place: 'entries[0]' });
 });
+
+test('a file that was saved as Windows-1252 is refused, not stored with its accents lost', () => {
+  const text = JSON.stringify({
+    ...json,
+    entries: [],
+    taughtProducts: [],
+    scans: [{ ...json.scans[1], ingredientsText: 'échalote' }],
+  });
+  assert.ok('backup' in readBackupBytes(Buffer.from(text)));
+  assert.deepEqual(readBackupBytes(Buffer.from(text, 'latin1')), { refusal: { cause: 'notUtf8' } });
+});
+
+for (const [entries, place] of [
+  ['Array(5e6).fill({})', 'entries[0].type'],
+  ['[{ ...json.entries[0], groups: Array(8e6).fill(1) }]', 'entries[0].groups[0]'],
+]) {
+  test(`16 MB of faults is refused at ${place}, within a phone's memory`, () => {
+    const program = `const json = ${file};
+      const text = JSON.stringify({ ...json, entries: ${entries} });
+      console.log(require('./backupFile.ts').readBackup(text).refusal.place)`;
+    const options = { cwd: __dirname, input: program, encoding: 'utf8' } as const;
+    const { stdout } = spawnSync(process.execPath, ['--max-old-space-size=512', '--import', 'tsx'], options);
+    assert.equal(stdout.trim(), place);
+  });
+}
 
 test('a file cannot bring premium or a sign-in', () => {
   assert.deepEqual(withChanges({ entitlement: { premium: true }, token: 'abc' }), { backup: phone });

@@ -6,7 +6,10 @@ import { forEveryTable, tableNamed, type TableName, type UserData } from './user
 
 const BACKUP_FORMAT = 'fodmap-food-diary';
 export const BACKUP_VERSION = UPGRADES.length + 1;
-export const MAX_BACKUP_BYTES = 50_000_000;
+/** Holds for writing and reading alike, and keeps the text within what a JavaScript string can hold. */
+export const MAX_BACKUP_MEGABYTES = 200;
+
+export const fitsBackup = (bytes: number): boolean => bytes <= MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 const particularsSchema = z.object({ exportedAt: instantSchema, ...exportedSettingsSchema.shape });
@@ -14,7 +17,10 @@ const particularsSchema = z.object({ exportedAt: instantSchema, ...exportedSetti
 export type Backup = z.infer<typeof particularsSchema> & UserData;
 
 export type BackupRefusal =
-  { cause: 'tooLarge' | 'foreign' | 'newer' | 'incomplete' } | { cause: 'damaged'; place: string };
+  | { cause: 'tooLarge' | 'notUtf8' | 'foreign' | 'newer' | 'incomplete' }
+  | { cause: 'damaged'; place: string };
+
+export type BackupReading = { backup: Backup } | { refusal: BackupRefusal };
 
 export function writeBackup(backup: Backup): string {
   return JSON.stringify({
@@ -31,12 +37,15 @@ class Damage extends Error {
   }
 }
 
+/** Listing every fault of a long list would take more memory than a phone has. */
+const UP_TO_FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+
 function checked<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
   path: PropertyKey[],
 ): z.output<Schema> {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, UP_TO_FIRST_FAULT);
   if (result.success) return result.data;
   throw new Damage([...path, ...(result.error.issues[0]?.path ?? [])]);
 }
@@ -52,10 +61,7 @@ function readTable(name: TableName, rows: unknown, upgrades: readonly Upgrade[])
 }
 
 /** Checks the whole file, so that a restore never starts on one that it can't finish. */
-export function readBackup(
-  text: string,
-  allUpgrades: readonly Upgrade[] = UPGRADES,
-): { backup: Backup } | { refusal: BackupRefusal } {
+export function readBackup(text: string, allUpgrades: readonly Upgrade[] = UPGRADES): BackupReading {
   let json: unknown;
   try {
     json = JSON.parse(text.trim());
@@ -78,4 +84,15 @@ export function readBackup(
       return { refusal: { cause: 'damaged', place: z.core.toDotPath(error.path) } };
     throw error;
   }
+}
+
+/** An editor that saved the file in another encoding has lost characters, so that is refused, not mended. */
+export function readBackupBytes(bytes: Uint8Array): BackupReading {
+  let text: string;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return { refusal: { cause: 'notUtf8' } };
+  }
+  return readBackup(text);
 }

@@ -1,45 +1,32 @@
 import { useState } from 'react';
-import { restoreBackup } from '../../actions/profile/replaceStoredData';
-import {
-  MAX_BACKUP_BYTES,
-  readBackup,
-  type Backup,
-  type BackupRefusal,
-} from '../../domain/backup/backupFile';
-import { pickFile } from '../../services/files/files';
+import { planRestore, restoreBackup, type RestorePlan } from '../../actions/profile/restore';
+import type { BackupRefusal } from '../../domain/backup/backupFile';
 
 interface RestoreState {
-  /** Checked, and waiting for the user's yes. */
-  backup?: Backup;
+  /** Waits for the user's yes. */
+  plan?: RestorePlan;
   refusal?: BackupRefusal | { cause: 'unreadable' | 'notStored' };
 }
 
 interface Restore extends RestoreState {
   choose: () => Promise<void>;
   /** True once all of the backup is stored; otherwise none of it is. */
-  restore: (backup: Backup) => Promise<boolean>;
+  restore: (plan: RestorePlan) => Promise<boolean>;
 }
 
 export function useRestore(): Restore {
   const [state, setState] = useState<RestoreState>({});
 
   const choose = async (): Promise<void> => {
-    try {
-      const file = await pickFile();
-      if (file)
-        setState(
-          file.size > MAX_BACKUP_BYTES ? { refusal: { cause: 'tooLarge' } } : readBackup(await file.text()),
-        );
-    } catch {
-      setState({ refusal: { cause: 'unreadable' } });
-    }
+    const outcome = await planRestore().catch((): RestoreState => ({ refusal: { cause: 'unreadable' } }));
+    if (outcome) setState(outcome);
   };
 
-  const restore = async (backup: Backup): Promise<boolean> => {
+  const restore = async (plan: RestorePlan): Promise<boolean> => {
     try {
-      await restoreBackup(backup);
+      await restoreBackup(plan.backup);
     } catch {
-      setState({ backup, refusal: { cause: 'notStored' } });
+      setState({ plan, refusal: { cause: 'notStored' } });
       return false;
     }
     return true;

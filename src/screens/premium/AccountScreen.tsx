@@ -1,22 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../actions/premium/account';
 import { deleteServerAccount } from '../../actions/premium/accountRemoval';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FieldError } from '../../components/FieldError';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { BACKEND_URL } from '../../config/backend';
-import { useAccount } from '../../hooks/premium/useAccount';
+import { useAccount, useSignedOutEmails } from '../../hooks/premium/useAccount';
 import { askToConfirm, showMessage } from '../../stores/overlays';
 import { SignInForm } from './SignInForm';
 
 function SignedIn({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const [unreachable, setUnreachable] = useState(false);
 
   const deleteAccount = async (): Promise<void> => {
     const confirmed = await askToConfirm({
@@ -26,9 +24,7 @@ function SignedIn({ email }: { email: string }): ReactElement {
     });
     if (!confirmed) return;
     const outcome = await deleteServerAccount();
-    setUnreachable(outcome === 'unreachable');
-    if (outcome === 'deleted') showMessage({ text: t('premium.account.deleted') });
-    if (outcome === 'signInNeeded') showMessage({ text: t('premium.account.notDeleted') });
+    if (outcome !== 'noAccount') showMessage({ text: t(`premium.account.deletion.${outcome}`) });
   };
 
   return (
@@ -37,7 +33,6 @@ function SignedIn({ email }: { email: string }): ReactElement {
       <AppText tone="muted">{t('premium.account.intro')}</AppText>
       <Button variant="tonal" label={t('premium.account.signOut')} onPress={signOut} />
       <Button variant="plain" label={t('premium.account.delete')} onPress={deleteAccount} />
-      {unreachable && <FieldError message={t('premium.failures.unreachable')} />}
     </>
   );
 }
@@ -45,8 +40,9 @@ function SignedIn({ email }: { email: string }): ReactElement {
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useAccount();
+  const knownEmail = useSignedOutEmails().data?.at(-1);
   if (BACKEND_URL && query.isSuccess && !query.data?.signedIn) {
-    return <SignInForm expiredEmail={query.data?.email} />;
+    return <SignInForm key={knownEmail} knownEmail={knownEmail} hasExpired={query.data !== null} />;
   }
 
   return (

@@ -28,16 +28,22 @@ import { wordFailure } from '../../wording/premium/wordPremium';
 const WAYS = ['login', 'register'] as const;
 const LENGTHS = { least: MIN_PASSWORD_LENGTH, most: MAX_PASSWORD_LENGTH };
 
-export function SignInForm({ expiredEmail }: { expiredEmail?: string }): ReactElement {
+interface SignInFormProps {
+  /** The account that was last used on this phone. */
+  knownEmail?: string;
+  hasExpired: boolean;
+}
+
+export function SignInForm({ knownEmail, hasExpired }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const leave = useLeave();
   const voice = useVoice();
-  const [way, setWay] = useState<(typeof WAYS)[number]>(expiredEmail ? 'login' : 'register');
+  const [way, setWay] = useState<(typeof WAYS)[number]>(knownEmail ? 'login' : 'register');
   const [passwordShown, setPasswordShown] = useState(false);
   const [failure, setFailure] = useState<BackendFailure>();
   const { control, handleSubmit, setFocus, formState } = useForm<Credentials>({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    defaultValues: { email: knownEmail ?? '', password: '' },
   });
   const { isSubmitting } = formState;
 
@@ -79,7 +85,7 @@ export function SignInForm({ expiredEmail }: { expiredEmail?: string }): ReactEl
   );
   return (
     <Screen title={t('premium.account.title')} footer={footer}>
-      {expiredEmail ? <Notice text={t('premium.failures.signInNeeded')} /> : null}
+      {hasExpired ? <Notice text={t('premium.failures.signInNeeded')} /> : null}
       <AppText tone="muted">{t('premium.account.intro')}</AppText>
       <Segments
         label={t('premium.account.title')}

@@ -1,63 +1,47 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteServerAccount } from '../../actions/premium/accountRemoval';
-import { wipePhone } from '../../actions/profile/wipePhone';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { useDeleteAllData } from '../../hooks/profile/useDeleteAllData';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { askToConfirm } from '../../stores/overlays';
 import { ExportRow } from './ExportRow';
 
 export function DeleteDataScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const [obstacle, setObstacle] = useState<'unreachable' | 'signInNeeded' | 'failed' | null>(null);
-
-  const confirm = (): Promise<boolean> =>
-    askToConfirm({
-      title: t('profile.delete.confirmTitle'),
-      body: t('profile.delete.confirmBody'),
-      confirmLabel: t('profile.delete.confirm'),
-    });
-  const wipe = (): Promise<void> => wipePhone().catch(() => setObstacle('failed'));
-
-  const deleteAll = async (): Promise<void> => {
-    if (!(await confirm())) return;
-    const outcome = await deleteServerAccount();
-    if (outcome === 'deleted' || outcome === 'noAccount') await wipe();
-    else setObstacle(outcome);
-  };
+  const { navigate } = useAppNavigation();
+  const { hasPremium, signedInEmail, accountsLeft, obstacle, deleteAll, wipePhoneOnly } = useDeleteAllData();
+  const consequences = [
+    t('profile.delete.intro'),
+    signedInEmail && t('profile.delete.accountGoes', { email: signedInEmail }),
+    hasPremium && t('profile.delete.premiumEnds'),
+  ];
+  const canRetry = obstacle === 'unconfirmed' || obstacle === 'failed';
 
   const footer = (
     <>
-      {obstacle === 'signInNeeded' && (
-        <Button
-          variant="tonal"
-          label={t('profile.delete.signIn')}
-          onPress={() => navigation.navigate('Account')}
-        />
-      )}
-      {obstacle && obstacle !== 'failed' && (
-        <Button
-          variant="tonal"
-          label={t('profile.delete.phoneOnly')}
-          onPress={async () => (await confirm()) && wipe()}
-        />
+      {obstacle === 'unconfirmed' && (
+        <Button variant="tonal" label={t('profile.delete.phoneOnly')} onPress={wipePhoneOnly} />
       )}
       <Button
         icon="delete-outline"
-        label={t(obstacle ? 'common.retry' : 'profile.delete.title')}
+        label={t(canRetry ? 'common.retry' : 'profile.delete.title')}
         onPress={deleteAll}
       />
     </>
   );
   return (
     <Screen title={t('profile.delete.title')} footer={footer}>
-      <AppText variant="lead">{t('profile.delete.intro')}</AppText>
+      <AppText variant="lead">{consequences.filter(Boolean).join(' ')}</AppText>
       {obstacle && <FieldError message={t(`profile.delete.${obstacle}`)} />}
+      {accountsLeft && (
+        <Notice icon="person-outline" text={`${accountsLeft} ${t('profile.delete.signInFirst')}`}>
+          <Button variant="tonal" label={t('profile.delete.signIn')} onPress={() => navigate('Account')} />
+        </Notice>
+      )}
       <AppText tone="muted">{t('profile.delete.exportFirst')}</AppText>
       <RowGroup>
         <ExportRow />

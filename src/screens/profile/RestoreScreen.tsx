@@ -1,36 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { RestorePlan } from '../../actions/profile/restore';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
-import type { Backup } from '../../domain/backup/backupFile';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backupFile';
 import { useRestore } from '../../hooks/profile/useRestore';
 import { useLeave } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { i18n } from '../../i18n/i18n';
 import { askToConfirm, showMessage } from '../../stores/overlays';
 import { useSettings } from '../../stores/settings';
+import { countsOf, wordReplacing } from '../../wording/profile/wordRestore';
 
-const COUNTED = ['entries', 'scans', 'taughtProducts', 'tolerances'] as const;
-
-function BackupContents({ backup }: { backup: Backup }): ReactElement {
-  const { t } = useTranslation();
-  const { date } = useVoice();
+function BackupContents({ plan }: { plan: RestorePlan }): ReactElement {
+  const voice = useVoice();
+  const { t, date } = voice;
   return (
     <Card>
       <AppText variant="title">
-        {t('profile.restore.exportedOn', { date: date(backup.exportedAt, 'd MMM yyyy, HH:mm') })}
+        {t('profile.restore.exportedOn', { date: date(plan.backup.exportedAt, 'd MMM yyyy, HH:mm') })}
       </AppText>
-      {COUNTED.map((kind) => (
-        <View key={kind} accessible className="flex-row gap-3">
-          <AppText tone="muted" className="flex-1">
-            {t(`profile.restore.counts.${kind}`)}
-          </AppText>
+      {countsOf(plan.backup, plan.replaced, voice).map(({ label, inFile, onPhone }) => (
+        <View key={label} accessible className="flex-row gap-3">
+          <View className="flex-1">
+            <AppText>{label}</AppText>
+            {onPhone > 0 && (
+              <AppText variant="caption" tone="muted">
+                {t('profile.restore.replaces', { onPhone })}
+              </AppText>
+            )}
+          </View>
           <AppText variant="strong" tabular>
-            {backup[kind].length}
+            {inFile}
           </AppText>
         </View>
       ))}
@@ -43,41 +48,40 @@ function BackupContents({ backup }: { backup: Backup }): ReactElement {
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const voice = useVoice();
   const leave = useLeave();
-  const { backup, refusal, choose, restore } = useRestore();
+  const { plan, refusal, choose, restore } = useRestore();
   const isNewPhone = useSettings((settings) => settings.onboardedAt === null);
 
-  const confirmAndRestore = async (checked: Backup): Promise<void> => {
+  const confirmAndRestore = async (chosen: RestorePlan): Promise<void> => {
     const question = {
       title: t('profile.restore.confirmTitle'),
-      body: t('profile.restore.confirmBody'),
+      body: wordReplacing(countsOf(chosen.backup, chosen.replaced, voice), voice),
       confirmLabel: t('profile.restore.confirm'),
     };
     const confirmed = isNewPhone || (await askToConfirm(question));
-    if (!confirmed || !(await restore(checked))) return;
-    showMessage({ text: t('profile.restore.done', { lng: checked.language ?? i18n.language }) });
+    if (!confirmed || !(await restore(chosen))) return;
+    showMessage({ text: t('profile.restore.done', { lng: chosen.backup.language ?? i18n.language }) });
     leave();
   };
 
   const footer = (
     <>
-      {backup && <Button label={t('profile.restore.start')} onPress={() => confirmAndRestore(backup)} />}
+      {plan && <Button label={t('profile.restore.start')} onPress={() => confirmAndRestore(plan)} />}
       <Button
-        variant={backup ? 'plain' : 'main'}
-        label={t(backup ? 'profile.restore.chooseOther' : 'profile.restore.choose')}
+        variant={plan ? 'plain' : 'main'}
+        label={t(plan ? 'profile.restore.chooseOther' : 'profile.restore.choose')}
         onPress={choose}
       />
     </>
   );
+  const cause =
+    refusal && t(`profile.restore.refusals.${refusal.cause}`, { ...refusal, limit: MAX_BACKUP_MEGABYTES });
   return (
     <Screen title={t('profile.restore.title')} footer={footer}>
       <AppText tone="muted">{t('profile.restore.intro')}</AppText>
-      {backup && <BackupContents backup={backup} />}
-      {refusal && (
-        <FieldError
-          message={`${t(`profile.restore.refusals.${refusal.cause}`, refusal)} ${t('profile.restore.unchanged')}`}
-        />
-      )}
+      {plan && <BackupContents plan={plan} />}
+      {cause && <FieldError message={`${cause} ${t('profile.restore.unchanged')}`} />}
     </Screen>
   );
 }

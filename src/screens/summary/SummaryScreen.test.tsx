@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { onionDiary } from '../../testing/onionDiary';
-import { openScreen, renderApp, tap } from '../../testing/renderApp';
+import { launchApp, openScreen, renderApp, tap } from '../../testing/renderApp';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -46,4 +46,12 @@ test('a PDF that cannot be made is reported, and nothing is shared', async () =>
   await tap('Share PDF');
   expect(await screen.findByText(/The PDF couldn't be made/)).toBeTruthy();
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('notes that were left out stay out after a restart', async () => {
+  await tap('Include my notes', 'checkbox');
+  screen.unmount();
+  await launchApp();
+  await openScreen('Summary');
+  expect(await screen.findByRole('checkbox', { name: 'Include my notes' })).not.toBeChecked();
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportFailedSave } from '../../actions/feedback';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { rangeEnding } from '../../domain/summary/dayRange';
 import { useSummary } from '../../hooks/summary/useSummary';
 import { useCurrentDay } from '../../hooks/useClock';
+import { saveSettings, useSettings } from '../../stores/settings';
 import { RangeChoice } from './RangeChoice';
 import { SummaryPreview } from './SummaryPreview';
 
@@ -17,7 +19,12 @@ export function SummaryScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useCurrentDay();
   const [range, setRange] = useState(() => rangeEnding(today, FIRST_LENGTH));
-  const [withNotes, setWithNotes] = useState(true);
+  const [withNotes, setWithNotes] = useState(() => !useSettings.getState().summaryOmitsNotes);
+  const toggleNotes = (): void => {
+    // Notes can be left out on a full disk too.
+    setWithNotes(!withNotes);
+    saveSettings({ summaryOmitsNotes: withNotes }).catch(reportFailedSave);
+  };
   const { query, share } = useSummary(range, withNotes);
 
   return (
@@ -32,7 +39,7 @@ export function SummaryScreen(): ReactElement {
         role="checkbox"
         title={t('summary.includeNotes')}
         checked={withNotes}
-        onPress={() => setWithNotes(!withNotes)}
+        onPress={toggleNotes}
       />
       <Loaded query={query}>
         {(summary) =>

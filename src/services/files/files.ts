@@ -2,8 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PickedFile } from './pickedFile';
+import type { PickedFile, SaveToFolder } from './fileTypes';
 
+const JSON_TYPE = 'application/json';
 const SHARED_FOLDER = 'Shared';
 const PICKED_FOLDER = 'DocumentPicker';
 /** Where iOS puts its own copy of a picked file, outside the cache. */
@@ -22,12 +23,36 @@ function temporaryFile(folderName: string, name: string): File {
 /** A place for a file that is about to be shared. It stays until the next launch, as the receiving app may read it late. */
 export const fileToShare = (name: string): File => temporaryFile(SHARED_FOLDER, name);
 
+/** Resolves alike whether the user sends the file or cancels. */
 export async function shareJsonFile(name: string, json: string): Promise<void> {
   const file = fileToShare(name);
   file.create();
   file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json' });
 }
+
+/** iOS and Android name the error differently, and both names hold this. */
+const isCancelled = (error: unknown): boolean => /CANCELLED/.test(String((error as { code?: string }).code));
+
+/** Asks for a folder and writes the file there. False when the user backs out. */
+export const saveJsonToFolder: SaveToFolder | null = async (name, json) => {
+  let folder: Directory;
+  try {
+    folder = await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (isCancelled(error)) return false;
+    throw error;
+  }
+  const file = folder.createFile(name, JSON_TYPE);
+  try {
+    file.write(json);
+  } catch (error) {
+    // Half a file would pass for a copy.
+    file.delete();
+    throw error;
+  }
+  return true;
+};
 
 /** Any type can be picked, since mail and drive apps often lose a JSON file's type. */
 export async function pickFile(): Promise<PickedFile | null> {

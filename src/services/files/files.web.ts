@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from './pickedFile';
+import type { PickedFile, SaveToFolder } from './fileTypes';
 
 const DOWNLOAD_START_MS = 10_000;
 
@@ -8,6 +8,9 @@ export async function shareJsonFile(name: string, json: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_START_MS);
 }
+
+/** A browser has only its download, of which a page never hears the outcome. */
+export const saveJsonToFolder: SaveToFolder | null = null;
 
 export async function pickFile(): Promise<PickedFile | null> {
   const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];

@@ -1,5 +1,0 @@
-export interface PickedFile {
-  /** In bytes. */
-  size: number;
-  text(): Promise<string>;
-}
