@@ -43,7 +43,7 @@ test('feeling fine and eating again take two taps, save once, and survive a rest
     ...momentAt('2027-01-11T08:00'),
     mealName: 'Porridge',
     portion: 'large',
-    groups: ['lactose'],
+    answers: { lactose: true },
   });
   await startDiary(page, { data: { entries: [porridge] } });
   await add(page, 'Log Porridge again');
@@ -72,32 +72,10 @@ test('"Log as eaten" takes two taps without a name too, and the meal outlives it
   await button(page, 'Back').click();
   await openTab(page, 'Diary');
   await rows(page).click();
-  await expect(page.getByText('Deleted. This meal keeps its groups.')).toBeVisible();
+  await expect(page.getByText('Deleted. This meal keeps what its list said.')).toBeVisible();
   await nameField(page).fill('Dessert');
   await save(page);
   await expectRows(page, /Dessert, Lactose$/);
-});
-
-test('a typed name shows its groups, and corrections are remembered for the dish', async ({ page }) => {
-  await startDiary(page);
-  await add(page, 'Meal');
-  await nameField(page).fill('Spaghetti with garlic');
-  for (const name of ['Wheat', 'Garlic', 'Fructans']) await expect(chip(page, name)).toBeChecked();
-  await chip(page, 'Wheat').click();
-  await chip(page, 'Milk').click();
-  await button(page, 'Add a group').click();
-  await chip(page, 'Mannitol').click();
-  await save(page);
-  await expectRows(page, /Spaghetti with garlic, Lactose, Fructans, Mannitol$/);
-
-  await add(page, 'Meal');
-  await nameField(page).fill('SPAGHETTI  with garlic');
-  await expect(chip(page, 'Milk')).toBeChecked();
-  await expect(chip(page, 'Wheat')).not.toBeChecked();
-  await nameField(page).fill('garl');
-  await button(page, 'Spaghetti with garlic').click();
-  await expect(nameField(page)).toHaveValue('Spaghetti with garlic');
-  await expect(chip(page, 'Mannitol')).toBeChecked();
 });
 
 test('several foods and a scan are logged at one time, and undone together', async ({ page }) => {
@@ -105,7 +83,6 @@ test('several foods and a scan are logged at one time, and undone together', asy
   await add(page, 'Meal');
   for (const name of ['Qwzx', 'Mistake', 'Xzwq']) {
     await nameField(page).fill(name);
-    if (name === 'Xzwq') await chip(page, 'No groups').click();
     await button(page, 'Add another food').click();
   }
   await button(page, 'Remove Mistake').click();
@@ -118,7 +95,7 @@ test('several foods and a scan are logged at one time, and undone together', asy
   await expectRows(
     page,
     '08:05, Qwzx, Small portion · Ingredients unknown',
-    '08:05, Xzwq, No FODMAP groups',
+    '08:05, Xzwq, Ingredients unknown',
     '08:05, Custard, Lactose',
   );
   await button(page, 'Undo').click();
@@ -219,13 +196,6 @@ test('the timeline scrolls to a new entry on a long day', async ({ page }) => {
   await add(page, 'Stress');
   await save(page);
   await expect(button(page, /, Stress/)).toBeInViewport();
-});
-
-test('in Dutch, "uiensoep" shows onion and fructans', async ({ page }) => {
-  await startDiary(page, { language: 'nl' });
-  await add(page, 'Maaltijd', 'nl');
-  await page.getByRole('textbox', { name: /gegeten/ }).fill('uiensoep');
-  for (const name of ['Ui', 'Fructanen']) await expect(chip(page, name)).toBeChecked();
 });
 
 test('the timeline keeps its layout under the form, or it could come back blank', async ({ page }) => {

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { mealGroupsOf } from '../src/domain/labels/mealGroupsOf';
-import { readLabel } from '../src/domain/labels/readLabel';
+import { listedIn } from '../src/domain/diary/listedContents';
 import { aMeal, aScan, aStress, aSymptom } from '../src/testing/builders';
 import { BAD, daysAgo, onionDiary, typedMeal } from '../src/testing/onionDiary';
 import { button, openTab, startApp } from './support/app';
@@ -54,7 +53,7 @@ test('ten days with scanned onion meals list fructans as a possible link too', a
   const scanned = {
     mealName: 'Ready meal',
     scanId: scan.id,
-    ...mealGroupsOf(readLabel(scan.ingredientsText)),
+    ...listedIn(scan),
   };
   const entries = onionDiary({ onionMeal: (back) => (back > 1 ? scanned : null) });
   await startApp(page, { data: { scans: [scan], entries } });

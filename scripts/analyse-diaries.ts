@@ -3,9 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { type DiaryEntry, type Moment, PORTIONS, tagsSchema } from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
-import { readMealName } from '../src/domain/labels/readMealName';
+import { readMealName } from '../src/domain/meals/readMealName';
 import { findPatterns } from '../src/domain/patterns/findPatterns';
-import { memoised } from '../src/domain/patterns/judgement/memoised';
 import { answerRows } from './answerRows';
 
 const at = z.iso.datetime({ offset: true, local: true });
@@ -57,16 +56,22 @@ const rowSchema = z
 readMealName('water');
 
 answerRows(rowSchema, ({ id, entries }) => {
-  const readName = memoised(readMealName);
   const diary = entries.map((entry, index): DiaryEntry => {
     const base = { id: String(index), text: '' };
     if (entry.type === 'symptom') return { ...base, ...entry, stoolForm: null };
     if (entry.type !== 'meal') return { ...base, ...entry };
-    const mealName = entry.mealName ?? '';
-    const contents = entry.groups
-      ? { groups: entry.groups, doubtfulGroups: [], foodIds: [] }
-      : readName(mealName);
-    return { ...base, ...entry, ...contents, mealName, portion: entry.portion ?? 'normal', scanId: null };
+    return {
+      ...base,
+      ...entry,
+      mealId: String(entry.at),
+      mealName: entry.mealName ?? '',
+      portion: entry.portion ?? 'normal',
+      answers: {},
+      scanId: entry.groups ? 'scan' : null,
+      groups: entry.groups ?? null,
+      doubtfulGroups: [],
+      foodIds: [],
+    };
   });
   const { enoughData, patterns } = findPatterns(diary);
   return {

@@ -12,22 +12,26 @@ interface ChipProps {
   /** Makes it a checkbox, or with `role` one of a radio group. */
   checked?: boolean;
   role?: 'radio';
+  /** Checked by a guess: drawn with a dashed edge and no tick. */
+  tentative?: boolean;
+  /** For a screen reader, where the label leans on a sign or an icon. */
+  spoken?: string;
 }
 
 /** A small pill to tap. Its touch target is taller than the pill, so rows of chips need no vertical gap. */
-export function Chip({ label, onPress, icon, checked, role }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, checked, role, tentative, spoken }: ChipProps): ReactElement {
   const tone = checked ? 'action' : 'muted';
-  const mark = checked ? 'check' : icon;
+  const mark = checked ? !tentative && 'check' : icon;
   return (
     <Tappable
       role={role ?? (checked === undefined ? 'button' : 'checkbox')}
       aria-checked={checked}
-      label={label}
+      label={spoken ?? label}
       onPress={onPress}
       className="max-w-full justify-center py-1"
     >
       <View
-        className={`flex-row items-center justify-center gap-1 rounded-full border px-3 py-2 ${checked ? 'border-ink bg-selected' : 'border-outline/40 bg-transparent'}`}
+        className={`flex-row items-center justify-center gap-1 rounded-full border px-3 py-2 ${tentative ? 'border-dashed' : 'border-solid'} ${checked ? 'border-ink bg-selected' : 'border-outline/40 bg-transparent'}`}
       >
         {mark && <Icon name={mark} size={16} tone={tone} />}
         <AppText variant="strong" tone={tone} className="shrink">

@@ -5,8 +5,9 @@ import { readBackup, writeBackup } from '../domain/backup/backupFile';
 import { momentOn } from '../domain/diary/clocks';
 import { deviceClock } from '../i18n/deviceClock';
 import { ENTRY_TYPES } from '../domain/diary/entries';
-import { dishesTaughtBy, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
-import { BLANK_MEAL } from '../domain/diary/mealDraft';
+import { dishAnswersOf, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
+import { dishTaught } from '../domain/diary/dishAnswers';
+import { BLANK_MEAL, holdingNone } from '../domain/diary/mealDraft';
 import { openScan, withAnswer } from '../domain/scan/scanLists';
 import { aBackup, aNote } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
@@ -56,14 +57,14 @@ test('whatever the form or a lookup accepts can be stored, exported and restored
     list: textUpTo(3000),
   });
   const property = fc.asyncProperty(inputs, async ({ type, date, name, text, list }) => {
-    const meal = { ...BLANK_MEAL, mealName: name, corrections: [{ kind: 'none', present: true } as const] };
+    const meal = holdingNone({ ...BLANK_MEAL, mealName: name }, [], true);
     const draft = { ...newDraft(type, momentOn(deviceClock, date.getTime()), meal), text };
     const accepted = entryDraftSchema(() => Infinity).safeParse(draft).success;
     const scan = openScan('scan', date.getTime(), '09520001000010');
     const { db, exported } = await storeAndExport({
       scans: [withAnswer(scan, { productName: name, ingredientsText: list })],
       entries: accepted ? entriesOfDraft(draft, ['entry'], []) : [],
-      dishes: accepted ? dishesTaughtBy(draft, []) : [],
+      dishes: accepted ? dishAnswersOf(draft).map((answer) => dishTaught([], answer)) : [],
     });
 
     assert.deepEqual(readBackup(writeBackup(exported)), { backup: exported });

@@ -1,7 +1,9 @@
 import type { Day } from '../domain/diary/days';
 import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
+import { listedIn } from '../domain/diary/listedContents';
+import type { Scan } from '../domain/scan/scan';
 import { foldText } from '../domain/text/foldText';
-import type { Database, SqlValue } from './database';
+import { toSqlJson, type Database, type SqlValue } from './database';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
 
 /** Both days included, oldest first. */
@@ -14,9 +16,18 @@ export const selectAllEntries = (db: Database): Promise<DiaryEntry[]> => selectA
 export const selectEntriesById = (db: Database, ids: readonly string[]): Promise<DiaryEntry[]> =>
   selectRowsByKey(db, 'entries', ids);
 
-/** Newest first. */
+/** The entry, with the other foods of its meal if it is one. */
+export function selectEntriesSavedWith(db: Database, id: string): Promise<DiaryEntry[]> {
+  const clauses = 'WHERE id = ? OR mealId = (SELECT mealId FROM entries WHERE id = ?) ORDER BY id';
+  return selectRows(db, 'entries', clauses, [id, id]);
+}
+
+export const selectMealsNamed = (db: Database, name: string): Promise<MealEntry[]> =>
+  selectRows(db, 'entries', 'WHERE mealKey = ?', [foldText(name)]) as Promise<MealEntry[]>;
+
+/** Newest first, but a meal's foods in their own order. */
 export function selectLatestMeals(db: Database, count: number): Promise<MealEntry[]> {
-  const clauses = "WHERE type = 'meal' ORDER BY day DESC, at DESC LIMIT ?";
+  const clauses = "WHERE type = 'meal' ORDER BY day DESC, at DESC, id LIMIT ?";
   return selectRows(db, 'entries', clauses, [count]) as Promise<MealEntry[]>;
 }
 
@@ -52,6 +63,23 @@ export const selectLastDay = (db: Database): Promise<Day | null> => selectDay(db
 
 export const upsertEntries = (db: Database, entries: readonly DiaryEntry[]): Promise<void> =>
   upsertRows(db, 'entries', entries);
+
+/** Gives the meals of these scans what their new lists say. To be called before the scans are stored. */
+export async function relistMeals(db: Database, scans: readonly Scan[]): Promise<void> {
+  const clauses = `WHERE scanId IN (
+    SELECT scans.id FROM json_each(?) AS next JOIN scans ON scans.id = next.value ->> 0
+    WHERE ingredientsText != next.value ->> 1
+  )`;
+  const lists = toSqlJson(scans.map(({ id, ingredientsText }) => [id, ingredientsText]));
+  const meals = (await selectRows(db, 'entries', clauses, [lists])) as MealEntry[];
+  if (meals.length === 0) return;
+  const logged = new Set(meals.map(({ scanId }) => scanId));
+  const listed = new Map(scans.filter(({ id }) => logged.has(id)).map((scan) => [scan.id, listedIn(scan)]));
+  await upsertEntries(
+    db,
+    meals.map((meal) => ({ ...meal, ...listed.get(meal.scanId ?? '') })),
+  );
+}
 
 export const deleteEntries = (db: Database, ids: readonly string[]): Promise<void> =>
   deleteRowsByKey(db, 'entries', ids);

@@ -1,5 +1,6 @@
 import type { Scan } from '../domain/scan/scan';
 import { toSqlJson, type Database, type SqlValue } from './database';
+import { relistMeals } from './entries';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
 
 const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
@@ -57,7 +58,10 @@ export function warmUpSearch(db: Database): Promise<void> {
   return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
 }
 
-export const upsertScans = (db: Database, scans: readonly Scan[]): Promise<void> =>
-  upsertRows(db, 'scans', scans);
+/** A meal never claims a list that its scan no longer has. */
+export async function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
+  await relistMeals(db, scans);
+  await upsertRows(db, 'scans', scans);
+}
 
 export const deleteScan = (db: Database, id: string): Promise<void> => deleteRowsByKey(db, 'scans', [id]);

@@ -1,4 +1,5 @@
 import { defineStrings } from './defineStrings';
+import { meal } from './meal';
 
 export const diary = defineStrings({
   en: {
@@ -45,7 +46,6 @@ export const diary = defineStrings({
       small: 'Small portion',
       large: 'Large portion',
       unknown: 'Ingredients unknown',
-      none: 'No FODMAP groups',
       outOf: '{{value}} out of {{most}}',
     },
     add: {
@@ -90,29 +90,7 @@ export const diary = defineStrings({
         confirm: 'Save only this',
       },
     },
-    meal: {
-      name: 'What did you eat or drink?',
-      placeholder: 'For example: onion soup',
-      portion: 'Portion',
-      foods: 'What was in it?',
-      groups: 'FODMAP groups',
-      doubtful: 'Maybe {{group}}',
-      none: 'No groups',
-      moreGroups: 'Add a group',
-      unknown: 'Not known yet. You can leave it that way, or tap what you know.',
-      correct: 'Tap to correct. Your changes are remembered for this dish.',
-      fromScan: "From the scan's ingredient list. Tap to correct.",
-      another: 'Add another food',
-      unnamed: 'No name yet',
-      remove: 'Remove {{name}}',
-      link: 'Link a scan',
-      linked: 'Linked scan',
-      unlink: 'Unlink the scan',
-      scanDeleted: 'Deleted. This meal keeps its groups.',
-      noScans: 'No scans yet. Products that you scan will be listed here.',
-      olderScans: "For an older scan, first type part of its name as the meal's name.",
-      unnamedScan: 'Product with {{ingredients}}',
-    },
+    meal: meal.en,
     symptom: {
       none: 'No symptoms',
       scale: '0 is none, 10 is very strong.',
@@ -182,7 +160,6 @@ export const diary = defineStrings({
       small: 'Kleine portie',
       large: 'Grote portie',
       unknown: 'Ingrediënten onbekend',
-      none: 'Geen FODMAP-groepen',
       outOf: '{{value}} van {{most}}',
     },
     add: {
@@ -232,29 +209,7 @@ export const diary = defineStrings({
         confirm: 'Alleen dit opslaan',
       },
     },
-    meal: {
-      name: 'Wat heb je gegeten of gedronken?',
-      placeholder: 'Bijvoorbeeld: uiensoep',
-      portion: 'Portie',
-      foods: 'Wat zat erin?',
-      groups: 'FODMAP-groepen',
-      doubtful: 'Misschien {{group}}',
-      none: 'Geen groepen',
-      moreGroups: 'Groep toevoegen',
-      unknown: 'Nog onbekend. Dat mag zo blijven, of tik aan wat je weet.',
-      correct: 'Tik om aan te passen. De app onthoudt dat voor dit gerecht.',
-      fromScan: 'Uit de ingrediëntenlijst van de scan. Tik om aan te passen.',
-      another: 'Nog iets toevoegen',
-      unnamed: 'Nog geen naam',
-      remove: '{{name}} verwijderen',
-      link: 'Scan koppelen',
-      linked: 'Gekoppelde scan',
-      unlink: 'Scan loskoppelen',
-      scanDeleted: 'Verwijderd. De groepen blijven bij deze maaltijd staan.',
-      noScans: 'Nog geen scans. Producten die je scant komen hier te staan.',
-      olderScans: 'Zoek je een oudere scan? Typ dan eerst een deel van de naam bij de maaltijd.',
-      unnamedScan: 'Product met {{ingredients}}',
-    },
+    meal: meal.nl,
     symptom: {
       none: 'Geen klachten',
       scale: '0 is geen last, 10 is heel veel last.',

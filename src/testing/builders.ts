@@ -24,7 +24,9 @@ export const aScan = (fields: Partial<Scan> = {}): Scan => ({
 export const aMeal = (fields: Partial<MealEntry> = {}): MealEntry => ({
   ...entryBase(),
   type: 'meal',
+  mealId: nextId(),
   mealName: 'Lunch',
+  answers: {},
   portion: 'normal',
   scanId: null,
   groups: null,

@@ -1,6 +1,5 @@
 import { DAY, MINUTE } from '../domain/diary/days';
 import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
-import { readMealName } from '../domain/labels/readMealName';
 import { aMeal, aSymptom } from './builders';
 
 /** A moment some days back, on the UTC clock. */
@@ -9,7 +8,7 @@ export const daysAgo = (days: number, hour: number) => ({
   utcOffsetMinutes: 0,
 });
 
-export const typedMeal = (mealName: string): Partial<MealEntry> => ({ mealName, ...readMealName(mealName) });
+export const typedMeal = (mealName: string): Partial<MealEntry> => ({ mealName });
 
 export const BAD = { bloating: 8, pain: 6, gas: 7, urgency: 3 };
 const GOOD = { bloating: 1 };

@@ -6,7 +6,7 @@ const AWKWARD_TEXT = `Crème "brûlée", 100% <b>bold</b>'); DROP TABLE entries;
 const MEALS = [
   { mealName: 'Onion soup', groups: ['fructans'], foodIds: ['onion'] },
   { mealName: 'Rice with carrot', groups: [] },
-  { mealName: 'Lunch at work' },
+  { mealName: 'Lunch at work', answers: { wheat: true, lactose: false } },
   { mealName: 'Yoghurt with honey', groups: ['fructose', 'lactose'], foodIds: ['yoghurt', 'honey'] },
   { mealName: 'Porridge', groups: ['GOS'], doubtfulGroups: ['GOS'] },
 ] as const;
@@ -66,6 +66,6 @@ export function aUsedPhone({
       },
     ],
     entries: Array.from({ length: entries }, (_, index) => entryAt(index)),
-    dishes: [{ mealName: 'Curry', groups: ['fructans'], doubtfulGroups: [], foodIds: ['garlic'] }],
+    dishes: [{ mealName: 'Curry', answers: { 'onion-garlic': true, spicy: false } }],
   });
 }

@@ -1,18 +1,20 @@
 import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
 import { deleteDishesNamed, selectDishesNamed, upsertDishes } from '../../db/dishes';
-import { deleteEntries, selectEntriesById, upsertEntries } from '../../db/entries';
+import {
+  deleteEntries,
+  selectEntriesById,
+  selectEntriesSavedWith,
+  selectMealsNamed,
+  upsertEntries,
+} from '../../db/entries';
 import { upsertSettings } from '../../db/settings';
 import { dayOf, type Day } from '../../domain/diary/days';
-import {
-  feelingFine,
-  type DiaryEntry,
-  type RememberedDish,
-  type MealEntry,
-  type Moment,
-} from '../../domain/diary/entries';
-import { dishesTaughtBy, entriesOfDraft, newDraft, type EntryDraft } from '../../domain/diary/entryDraft';
-import { draftToRepeat } from '../../domain/diary/mealDraft';
+import { dishTaught, mealsAnswered, type DishAnswer } from '../../domain/diary/dishAnswers';
+import { feelingFine, type DiaryEntry, type RememberedDish, type Moment } from '../../domain/diary/entries';
+import { dishAnswersOf, eatenAgain, entriesOfDraft, type EntryDraft } from '../../domain/diary/entryDraft';
+import { nameOfMeal, type Meal } from '../../domain/diary/meals';
+import type { Answers } from '../../domain/meals/contents';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
@@ -25,6 +27,8 @@ interface Change {
   entries: readonly DiaryEntry[];
   names: readonly string[];
   dishes: readonly RememberedDish[];
+  /** The entry that the Diary turns to. */
+  shown: DiaryEntry | undefined;
 }
 
 type Plan = (db: Database) => Change | Promise<Change>;
@@ -34,12 +38,14 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly RememberedDish
   entries,
   names: dishes.map(({ mealName }) => mealName),
   dishes,
+  shown: entries[0],
 });
 
 /** Makes the change in one transaction, turns the Diary to it, and gives a function that takes it back. */
 async function apply(plan: Plan): Promise<() => Promise<unknown>> {
   const { shown, reverse } = await write(async (db) => {
-    const { ids, entries, names, dishes } = await plan(db);
+    const change = await plan(db);
+    const { ids, entries, names, dishes } = change;
     const before = { entries: await selectEntriesById(db, ids), dishes: [] as RememberedDish[] };
     if (before.entries.length > 0) await deleteEntries(db, ids);
     await upsertEntries(db, entries);
@@ -48,39 +54,91 @@ async function apply(plan: Plan): Promise<() => Promise<unknown>> {
       await deleteDishesNamed(db, names);
       await upsertDishes(db, dishes);
     }
-    return { shown: entries.at(-1), reverse: { ids, names, ...before } };
+    // Undoing a change turns to the same entry as it was, and undoing a deletion to what comes back.
+    const back =
+      entries.length === 0 ? before.entries[0] : before.entries.find(({ id }) => id === change.shown?.id);
+    return { shown: change.shown, reverse: { ids, names, ...before, shown: back } };
   });
   if (shown) showDiaryDay(dayOf(shown), shown.id);
   void refresh('diary');
   return () => apply(() => reverse);
 }
 
-/** With `entryId`, the draft replaces that entry. */
+/** Entries at one instant are listed by id, so sorted ids keep the foods of a meal in their order. */
+const idsFor = (foods: readonly unknown[], kept: readonly string[] = []): string[] =>
+  foods.map((_, index) => kept[index] ?? newId()).sort();
+
+const idsSavedWith = async (db: Database, id: string): Promise<string[]> =>
+  (await selectEntriesSavedWith(db, id)).map((entry) => entry.id);
+
+async function teaching(
+  db: Database,
+  given: readonly DishAnswer[],
+  exceptMealId: string | null = null,
+): Promise<Change> {
+  const dishes = await selectDishesNamed(
+    db,
+    given.map(({ mealName }) => mealName),
+  );
+  const entries: DiaryEntry[] = [];
+  for (const { mealName, answers } of given.filter(({ appliesToEarlier }) => appliesToEarlier)) {
+    const others = (await selectMealsNamed(db, mealName)).filter(({ mealId }) => mealId !== exceptMealId);
+    entries.push(...mealsAnswered(others, answers));
+  }
+  return {
+    ...storing(
+      entries,
+      given.map((dish) => dishTaught(dishes, dish)),
+    ),
+    shown: undefined,
+  };
+}
+
+/** With `entryId`, the draft replaces that entry, or the whole meal that it is a food of. */
 export async function saveDraft(draft: EntryDraft, entryId?: string): Promise<void> {
-  const fresh = draft.meals.map(() => newId()).sort();
-  const names = draft.meals.map(({ mealName }) => mealName);
   const undo = await apply(async (db) => {
-    const dishes = await selectDishesNamed(db, names);
-    const entries = entriesOfDraft(draft, entryId ? [entryId, ...fresh] : fresh, dishes);
-    return storing(entries, dishesTaughtBy(draft, dishes));
+    const replaced = entryId ? await idsSavedWith(db, entryId) : [];
+    const dishes = await selectDishesNamed(
+      db,
+      draft.meals.map(({ mealName }) => mealName),
+    );
+    const saved = storing(entriesOfDraft(draft, idsFor(draft.meals, replaced), dishes));
+    const taught = await teaching(db, dishAnswersOf(draft), draft.mealId);
+    return {
+      ...taught,
+      ids: [...replaced, ...saved.ids, ...taught.ids],
+      entries: [...saved.entries, ...taught.entries],
+      shown: saved.shown,
+    };
   });
   offerUndo(i18n.t(entryId ? 'diary.messages.changed' : 'diary.messages.added'), undo);
 }
 
+/** A food goes with its whole meal. */
 export async function removeEntry(id: string): Promise<void> {
-  offerUndoOfDeletion(i18n.t('diary.messages.deleted'), await apply(() => ({ ...storing([]), ids: [id] })));
+  const undo = await apply(async (db) => ({ ...storing([]), ids: await idsSavedWith(db, id) }));
+  offerUndoOfDeletion(i18n.t('diary.messages.deleted'), undo);
 }
 
 export async function logFeelingFine(moment: Moment): Promise<void> {
   offerUndo(i18n.t('diary.messages.fine'), await apply(() => storing([feelingFine(newId(), moment)])));
 }
 
-export async function repeatMeal(meal: MealEntry, moment: Moment): Promise<void> {
+export async function repeatMeal(meal: Meal, moment: Moment): Promise<void> {
   const undo = await apply(async (db) => {
-    const dishes = await selectDishesNamed(db, [meal.mealName]);
-    return storing(entriesOfDraft(newDraft('meal', moment, draftToRepeat(meal, dishes)), [newId()], dishes));
+    const dishes = await selectDishesNamed(
+      db,
+      meal.foods.map(({ mealName }) => mealName),
+    );
+    return storing(eatenAgain(meal, moment, idsFor(meal.foods), dishes));
   });
-  offerUndo(i18n.t('diary.messages.repeated', { name: meal.mealName }), undo);
+  offerUndo(i18n.t('diary.messages.repeated', { name: nameOfMeal(meal) }), undo);
+}
+
+/** Remembers what a dish holds, and gives that to its logged meals that have no answer or scan of their own. */
+export async function answerForDish(mealName: string, answers: Answers): Promise<void> {
+  const undo = await apply((db) => teaching(db, [{ mealName, answers, appliesToEarlier: true }]));
+  offerUndo(i18n.t('diary.meal.remembered', { name: mealName }), undo);
 }
 
 export async function dismissFollowUp(today: Day): Promise<void> {

@@ -1,17 +1,18 @@
 import { read } from '../../db/connection';
-import { selectEntriesById } from '../../db/entries';
+import { selectEntriesSavedWith } from '../../db/entries';
 import { selectScan } from '../../db/scans';
 import type { EntryType, Moment } from '../../domain/diary/entries';
-import { draftOfEntry, newDraft, type EntryDraft } from '../../domain/diary/entryDraft';
+import { draftOfEntries, newDraft, type EntryDraft } from '../../domain/diary/entryDraft';
 import { BLANK_MEAL, linkedTo } from '../../domain/diary/mealDraft';
 import { momentNow } from '../../stores/clock';
 import { mealNameOfScan } from '../../wording/scan/wordScans';
 
 export type EntryRequest = {
-  /** Edits that entry. The other fields are for a new one. */
+  /** Edits that entry, or the meal that it is a food of. The other fields are for a new one. */
   entryId?: string;
   type?: EntryType;
   scanId?: string;
+  mealName?: string;
   /** Now, when left out. */
   moment?: Moment;
 };
@@ -20,16 +21,11 @@ export async function openDraft({
   entryId,
   type = 'meal',
   scanId,
+  mealName = '',
   moment,
 }: EntryRequest): Promise<EntryDraft | null> {
-  if (entryId) {
-    const [entry] = await read((db) => selectEntriesById(db, [entryId]));
-    return entry ? draftOfEntry(entry) : null;
-  }
+  if (entryId) return draftOfEntries(await read((db) => selectEntriesSavedWith(db, entryId)));
   const scan = scanId ? await read((db) => selectScan(db, scanId)) : null;
-  return newDraft(
-    type,
-    moment ?? momentNow(),
-    scan ? linkedTo(BLANK_MEAL, scan, mealNameOfScan(scan)) : BLANK_MEAL,
-  );
+  const meal = { ...BLANK_MEAL, mealName };
+  return newDraft(type, moment ?? momentNow(), scan ? linkedTo(meal, scan, mealNameOfScan(scan)) : meal);
 }

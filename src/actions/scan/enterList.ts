@@ -8,6 +8,7 @@ import { hasSameText, openScan, productNameOf, type IngredientList } from '../..
 import { afterEntering, afterUndoing, wouldLoseList, type BarcodeRecord } from '../../domain/scan/teaching';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
+import { refresh } from '../../stores/queryClient';
 import { offerUndo } from '../feedback';
 import { showWritten } from './scanCache';
 
@@ -44,6 +45,7 @@ async function undoReplacement(
     return record;
   });
   showWritten(restored, scan.barcode);
+  void refresh('diary');
 }
 
 /**
@@ -85,6 +87,8 @@ export async function saveEnteredList({
     (old) => old.status === 'ready' && !hasSameText(old, list) && after.scans.some(({ id }) => id === old.id),
   ).length;
   const replacesTaught = before.taught && after.taught && !hasSameText(before.taught, after.taught);
+  // Logged meals follow their scan's list.
+  if (count > 0) void refresh('diary');
   if (count > 0 || replacesTaught)
     offerUndo(i18n.t('scan.lookup.replaced', { count: Math.max(count, 1) }), () =>
       undoReplacement(edited, before, list),

@@ -3,16 +3,28 @@ import { settingsAndTolerances } from './001-settings-and-tolerances';
 import { scansAndProducts } from './002-scans-and-products';
 import { diary } from './003-diary';
 import { noteTags } from './004-note-tags';
+import { mealAnswers } from './005-meal-answers';
+
+/** SQL, or a function for what SQL can't work out. */
+export type Migration = string | ((db: Database) => Promise<void>);
 
 /** A released migration never changes. Add the next one instead. */
-const MIGRATIONS: readonly string[] = [settingsAndTolerances, scansAndProducts, diary, noteTags];
+const MIGRATIONS: readonly Migration[] = [
+  settingsAndTolerances,
+  scansAndProducts,
+  diary,
+  noteTags,
+  mealAnswers,
+];
 
-export async function migrate(db: Database, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {
   const version =
     (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []))?.user_version ?? 0;
   if (version > migrations.length) throw new DatabaseRefusal('newerVersion');
   if (version === migrations.length) return;
-  await inTransaction(db, () =>
-    db.execAsync(`${migrations.slice(version).join('\n')} PRAGMA user_version = ${migrations.length};`),
-  );
+  await inTransaction(db, async () => {
+    for (const step of migrations.slice(version))
+      await (typeof step === 'string' ? db.execAsync(step) : step(db));
+    await db.execAsync(`PRAGMA user_version = ${migrations.length};`);
+  });
 }

@@ -1,3 +1,4 @@
+import { answersOfDish, withMealAnswers } from './firstReleaseMeals';
 import type { TableName } from './userTables';
 
 /** Part of a file that has not been checked yet. */
@@ -7,6 +8,8 @@ export type Unchecked = Record<string, unknown>;
 export interface Upgrade {
   /** New tables and settings, with the value that an older file gets. */
   parts?: Unchecked;
+  /** Tables whose rows need another table. */
+  across?: (file: Unchecked) => Unchecked;
   /** The new or changed fields of a table's row. */
   rows?: Partial<Record<TableName, (row: Unchecked) => Unchecked>>;
 }
@@ -14,8 +17,15 @@ export interface Upgrade {
 /** The first leads from version 1 to 2, and so on. A released one never changes. */
 export const UPGRADES: readonly Upgrade[] = [
   {
+    across: ({ entries, dishes }) => ({ entries: withMealAnswers(entries, dishes) }),
     rows: {
-      entries: (row) => (row.type === 'note' ? { tags: [] } : {}),
+      entries: (row) => {
+        if (row.type === 'note') return { tags: [] };
+        return row.type === 'meal'
+          ? { mealId: `meal-${Date.parse(String(row.at))}`, answers: row.answers ?? {} }
+          : {};
+      },
+      dishes: (row) => ({ answers: answersOfDish(row) }),
     },
   },
 ];
@@ -23,7 +33,7 @@ export const UPGRADES: readonly Upgrade[] = [
 const isObject = (value: unknown): value is Unchecked => typeof value === 'object' && value !== null;
 
 export function upgradeParts(file: Unchecked, upgrades: readonly Upgrade[]): Unchecked {
-  return upgrades.reduce((older, { parts }) => ({ ...older, ...parts }), file);
+  return upgrades.reduce((older, { parts, across }) => ({ ...older, ...parts, ...across?.(older) }), file);
 }
 
 export function upgradeRow(name: TableName, row: unknown, upgrades: readonly Upgrade[]): unknown {

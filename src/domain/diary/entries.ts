@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { idSchema } from '../id';
 import { instantSchema } from '../instant';
+import { CONSTITUENTS } from '../meals/contents';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 
 export const ENTRY_TYPES = ['meal', 'symptom', 'stress', 'note'] as const;
@@ -38,8 +39,8 @@ const momentSchema = z.object({
   utcOffsetMinutes: z.int().min(-1440).max(1440),
 });
 
-/** What a label, a typed name or the user says that a meal holds. */
-const mealContentsSchema = z.object({
+/** What a linked scan's list says that a meal holds. It stays when that scan is deleted. */
+const listedContentsSchema = z.object({
   /** Null when nothing is known, which differs from known to hold none. */
   groups: groupsSchema.nullable(),
   /** Those of `groups` that rest on doubtful matches alone. */
@@ -51,7 +52,7 @@ const mealContentsSchema = z.object({
 /** What the user said a dish holds, offered again when that name is typed. */
 export const rememberedDishSchema = z.object({
   mealName: z.string().min(1).max(MAX_MEAL_NAME_LENGTH),
-  ...mealContentsSchema.shape,
+  answers: z.partialRecord(z.enum(CONSTITUENTS), z.boolean()).readonly(),
 });
 
 const entryBase = z.object({
@@ -60,9 +61,13 @@ const entryBase = z.object({
   text: z.string().max(MAX_ENTRY_TEXT_LENGTH),
 });
 
+/** One food of a meal. What its answers and its list leave open is read from its name, by `contentsOf`. */
 const mealEntrySchema = entryBase.extend({
   type: z.literal('meal'),
+  /** Foods that were saved together share it. */
+  mealId: idSchema,
   ...rememberedDishSchema.shape,
+  ...listedContentsSchema.shape,
   portion: z.enum(PORTIONS),
   scanId: idSchema.nullable(),
 });
@@ -89,7 +94,7 @@ export const diaryEntrySchema = z.discriminatedUnion('type', [
 ]);
 
 export type Moment = z.infer<typeof momentSchema>;
-export type MealContents = z.infer<typeof mealContentsSchema>;
+export type ListedContents = z.infer<typeof listedContentsSchema>;
 export type RememberedDish = z.infer<typeof rememberedDishSchema>;
 export type MealEntry = z.infer<typeof mealEntrySchema>;
 export type SymptomEntry = z.infer<typeof symptomEntrySchema>;

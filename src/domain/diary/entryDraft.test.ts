@@ -4,20 +4,22 @@ import { aMeal, aNote, aStress, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { NO_SYMPTOMS, UNRATED, type EntryType } from './entries';
 import {
-  dishesTaughtBy,
-  draftOfEntry,
+  dishAnswersOf,
+  draftOfEntries,
+  eatenAgain,
   entriesOfDraft,
   entryDraftSchema,
   hasInputForOtherType,
   newDraft,
   type EntryDraft,
 } from './entryDraft';
-import { BLANK_MEAL, type MealDraft } from './mealDraft';
+import { answered, BLANK_MEAL, type MealDraft } from './mealDraft';
+import { groupMeals } from './meals';
 
 const now = momentAt('2027-01-13T10:15');
 const draft = (type: EntryType, fields: Partial<EntryDraft> = {}) => ({ ...newDraft(type, now), ...fields });
 const meal = (mealName: string, fields: Partial<MealDraft> = {}) => ({ ...BLANK_MEAL, mealName, ...fields });
-const garlic = { corrections: [{ kind: 'food', foodId: 'garlic', present: true }] } as const;
+const withGarlic = (food: MealDraft) => answered(food, [], 'onion-garlic', true);
 
 const problems = (value: EntryDraft, storedAt?: number) =>
   entryDraftSchema(() => now.at, storedAt)
@@ -47,7 +49,7 @@ test('a symptom entry needs ratings, a stool form or a note', () => {
 test('each food needs a name; one that was never filled in is dropped', () => {
   assert.deepEqual(problems(draft('meal')), ['meals.0 nameMissing']);
   assert.deepEqual(problems(draft('meal', { meals: [meal('Rice'), BLANK_MEAL] })), []);
-  assert.deepEqual(problems(draft('meal', { meals: [meal('Rice'), meal(' ', garlic)] })), [
+  assert.deepEqual(problems(draft('meal', { meals: [meal('Rice'), meal(' ', { scanId: 'scan' })] })), [
     'meals.1 nameMissing',
   ]);
   assert.deepEqual(problems(draft('meal', { meals: [meal('a'.repeat(201))] })), ['meals.0 nameTooLong']);
@@ -71,38 +73,54 @@ test('an entry comes out of the form as it went in', () => {
     aNote(tokyo),
   ];
   for (const entry of entries) {
-    assert.deepEqual(entriesOfDraft(draftOfEntry(entry), [entry.id], []), [entry]);
-    assert.equal(hasInputForOtherType(draftOfEntry(entry)), false);
+    assert.deepEqual(entriesOfDraft(draftOfEntries([entry])!, [entry.id], []), [entry]);
+    assert.equal(hasInputForOtherType(draftOfEntries([entry])!), false);
   }
 });
 
-test('several foods become ordinary entries at one instant, with the note on the first', () => {
+test('several foods become one meal, with the note on the first', () => {
   const dinner = draft('meal', {
-    meals: [meal(' Rice '), BLANK_MEAL, meal('Qwzx', garlic)],
+    meals: [meal(' Rice '), BLANK_MEAL, meal('Qwzx')],
     text: 'At home',
   });
   const entries = entriesOfDraft(dinner, ['a', 'b', 'c'], []).filter((entry) => entry.type === 'meal');
   assert.deepEqual(
-    entries.map(({ id, at, mealName, text }) => [id, at, mealName, text]),
+    entries.map(({ id, mealId, at, mealName, text }) => [id, mealId, at, mealName, text]),
     [
-      ['a', now.at, 'Rice', 'At home'],
-      ['b', now.at, 'Qwzx', ''],
+      ['a', 'a', now.at, 'Rice', 'At home'],
+      ['b', 'a', now.at, 'Qwzx', ''],
     ],
   );
 });
 
+test('a meal is moved and eaten again with all its foods, and only the move keeps its note', () => {
+  const foods = [
+    aMeal({ mealId: 'm', text: 'Out' }),
+    aMeal({ mealId: 'm', mealName: 'Tea', portion: 'small' }),
+  ];
+  const ids = foods.map(({ id }) => id);
+  assert.deepEqual(
+    entriesOfDraft({ ...draftOfEntries(foods)!, moment: now }, ids, []),
+    foods.map((food) => ({ ...food, ...now })),
+  );
+  assert.deepEqual(
+    eatenAgain(groupMeals(foods)[0]!, now, ['a', 'b'], []),
+    foods.map((food, index) => ({ ...food, ...now, id: 'ab'[index], mealId: 'a', text: '' })),
+  );
+});
+
 test('only corrected dishes without a scan are remembered', () => {
-  const meals = [meal('uiensoep'), meal('Qwzx', garlic), meal('Sauce', { ...garlic, scanId: 'scan' })];
-  assert.deepEqual(dishesTaughtBy(draft('meal', { meals }), []), [
-    { mealName: 'Qwzx', groups: ['fructans'], doubtfulGroups: [], foodIds: ['garlic'] },
+  const meals = [meal('uiensoep'), withGarlic(meal('Qwzx')), withGarlic(meal('Sauce', { scanId: 'scan' }))];
+  assert.deepEqual(dishAnswersOf(draft('meal', { meals })), [
+    { mealName: 'Qwzx', answers: { 'onion-garlic': true }, appliesToEarlier: false },
   ]);
-  assert.deepEqual(dishesTaughtBy(draft('note', { meals }), []), []);
+  assert.deepEqual(dishAnswersOf(draft('note', { meals })), []);
   assert.equal(hasInputForOtherType(draft('note', { meals })), true);
 });
 
 test('a note needs no text when it has a tag, and keeps its tags through an edit', () => {
   const note = aNote({ text: '', tags: ['period'] });
-  const draft = draftOfEntry(note);
+  const draft = draftOfEntries([note])!;
   assert.ok(entryDraftSchema(Date.now).safeParse(draft).success);
   assert.deepEqual(entriesOfDraft(draft, [note.id], []), [note]);
   assert.ok(hasInputForOtherType({ ...draft, type: 'stress' }));

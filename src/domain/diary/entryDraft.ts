@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { DishAnswer } from './dishAnswers';
 import {
   ENTRY_TYPES,
   levelSchema,
@@ -13,16 +14,17 @@ import {
   type EntryType,
   type Moment,
 } from './entries';
-import { contentsOf } from './mealContents';
 import {
+  answersGiven,
   BLANK_MEAL,
   draftOfMeal,
+  draftToRepeat,
+  factsOf,
   isBlank,
-  mealFieldsOf,
-  teachesDish,
   tidyName,
   type MealDraft,
 } from './mealDraft';
+import { groupMeals, noteOfMeal, type Meal } from './meals';
 
 const MIDDLE_LEVEL = 5;
 
@@ -36,6 +38,8 @@ const rating = levelSchema.nullable();
 const draftFields = z.object({
   type: z.enum(ENTRY_TYPES),
   moment: z.object({ at: z.number(), utcOffsetMinutes: z.number() }),
+  /** Of the stored meal that is being edited. */
+  mealId: z.string().nullable(),
   meals: z.array(z.custom<MealDraft>()).min(1),
   ratings: z.object({ bloating: rating, pain: rating, gas: rating, urgency: rating }),
   stoolForm: stoolFormSchema.nullable(),
@@ -72,6 +76,7 @@ export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLAN
   return {
     type,
     moment,
+    mealId: null,
     meals: [meal],
     ratings: UNRATED,
     stoolForm: null,
@@ -81,14 +86,22 @@ export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLAN
   };
 }
 
-export function draftOfEntry(entry: DiaryEntry): EntryDraft {
+/** Of one entry, or of the foods of one meal. */
+export function draftOfEntries(entries: readonly DiaryEntry[]): EntryDraft | null {
+  const [entry] = entries;
+  if (!entry) return null;
   const { type, at, utcOffsetMinutes, text } = entry;
   const draft = { ...newDraft(type, { at, utcOffsetMinutes }), text };
-  if (entry.type === 'meal') return { ...draft, meals: [draftOfMeal(entry)] };
   if (entry.type === 'stress') return { ...draft, stressLevel: entry.stressLevel };
   if (entry.type === 'note') return { ...draft, tags: entry.tags };
-  const { bloating, pain, gas, urgency, stoolForm } = entry;
-  return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
+  if (entry.type === 'symptom') {
+    const { bloating, pain, gas, urgency, stoolForm } = entry;
+    return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
+  }
+  const [meal] = groupMeals(entries);
+  return meal
+    ? { ...draft, mealId: meal.id, meals: meal.foods.map(draftOfMeal), text: noteOfMeal(meal) }
+    : null;
 }
 
 /** Whether saving would drop something that was entered before the type was switched. */
@@ -121,17 +134,33 @@ export function entriesOfDraft(
   if (type === 'note') return [{ ...base, type, tags }];
   return mealsToSave(draft).map((meal, index) => ({
     ...base,
-    ...mealFieldsOf(meal, dishes),
+    ...factsOf(meal, dishes),
     type,
+    mealId: draft.mealId ?? base.id,
+    portion: meal.portion,
     id: ids[index]!,
     text: index === 0 ? base.text : '',
   }));
 }
 
-/** The dishes whose chips the user corrected, to be offered that way from now on. */
-export function dishesTaughtBy(draft: EntryDraft, dishes: readonly RememberedDish[]): RememberedDish[] {
+/** The foods of an earlier meal as a new one. `ids` are sorted, and as many as it has foods. */
+export function eatenAgain(
+  { foods }: Meal,
+  moment: Moment,
+  ids: readonly string[],
+  dishes: readonly RememberedDish[],
+): DiaryEntry[] {
+  const meals = foods.map((food) => draftToRepeat(food, dishes));
+  return entriesOfDraft({ ...newDraft('meal', moment), meals }, ids, dishes);
+}
+
+/** What the user said of each dish in the form. */
+export function dishAnswersOf(draft: EntryDraft): DishAnswer[] {
   return mealsToSave(draft)
-    .filter(teachesDish)
-    .map((meal) => mealFieldsOf(meal, dishes))
-    .map((fields) => ({ mealName: fields.mealName, ...contentsOf(fields) }));
+    .map((meal) => ({
+      mealName: tidyName(meal.mealName),
+      answers: answersGiven(meal),
+      appliesToEarlier: meal.appliesToEarlier,
+    }))
+    .filter(({ answers }) => Object.keys(answers).length > 0);
 }

@@ -1,61 +1,82 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
-import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { foodById } from '../lexicon/foods';
-import { CHIP_FOOD_IDS, corrected, UNKNOWN_CONTENTS, type Correction } from './mealContents';
+import { aMeal, aNote, aScan } from '../../testing/builders';
+import { isGuess } from '../meals/contents';
+import { readMealName } from '../meals/readMealName';
+import type { MealEntry } from './entries';
+import { listedIn } from './listedContents';
+import { contentsOf, likelyConstituents, likelyGroups } from './mealContents';
+import { contentsOfMeal, groupMeals, noteOfMeal } from './meals';
 
-const food = (foodId: string, present = true): Correction => ({ kind: 'food', foodId, present });
-const group = (name: FodmapGroup, present = true): Correction => ({ kind: 'group', group: name, present });
-const none = (present = true): Correction => ({ kind: 'none', present });
-const after = (...taps: Correction[]) => corrected(UNKNOWN_CONTENTS, taps);
-
-test('every chip is a certain food of the lexicon', () => {
-  for (const id of CHIP_FOOD_IDS) assert.match(foodById(id)?.class ?? 'missing', /potent|amount/, id);
+const chancesOf = (fields: Partial<MealEntry>) => contentsOf(aMeal(fields)).chances;
+const scanned = (mealName: string, ingredientsText: string): Partial<MealEntry> => ({
+  mealName,
+  scanId: 'scan',
+  ...listedIn(aScan({ ingredientsText })),
 });
 
-test('a group stays for as long as one of its foods does', () => {
-  assert.deepEqual(after(food('onion'), food('garlic'), food('onion', false)), {
-    groups: ['fructans'],
-    doubtfulGroups: [],
-    foodIds: ['garlic'],
-  });
+test('an answer is certain, and the rest is still read from the name', () => {
+  const chances = chancesOf({ mealName: 'Lentil soup', answers: { 'onion-garlic': false, spicy: true } });
+  assert.deepEqual([chances['onion-garlic'], chances.spicy], [0, 1]);
+  assert.deepEqual(likelyGroups(chances), ['GOS']);
+  assert.equal(chances.lactose, readMealName('Lentil soup').chances.lactose);
+  assert.deepEqual(contentsOf(aMeal({ mealName: 'garlic bread', answers: { wheat: false } })).foodIds, [
+    'garlic',
+  ]);
 });
 
-test('taking the last food away leaves the meal unknown; only "no groups" says that it holds none', () => {
-  assert.equal(after(food('onion'), food('onion', false)).groups, null);
-  assert.deepEqual(after(food('onion'), none()), { groups: [], doubtfulGroups: [], foodIds: [] });
-  assert.equal(after(none(), none(false)).groups, null);
+test('a list settles the FODMAPs, and the name the rest', () => {
+  const meal = aMeal(scanned('Spicy bolognese', 'tomato, wheat flour, cream'));
+  const { chances, foodIds } = contentsOf(meal);
+  assert.deepEqual([chances['onion-garlic'], chances.wheat, chances.fructans], [0, 1, 1]);
+  assert.deepEqual(likelyConstituents(chances), ['wheat', 'lactose', 'spicy']);
+  assert.ok(isGuess(chances.lactose));
+  assert.deepEqual(foodIds, ['wheat', 'cream']);
+  assert.ok(isGuess(chancesOf(scanned('Crackers', 'wheat flour, stock'))['onion-garlic']));
+  assert.equal(chancesOf({ ...meal, answers: { wheat: false } }).fructans, 0);
 });
 
-test('taking a group away takes its foods, unless they hold another group too', () => {
-  assert.deepEqual(after(food('milk'), food('apple'), group('lactose', false), group('sorbitol', false)), {
-    groups: ['fructose'],
-    doubtfulGroups: [],
-    foodIds: ['apple'],
-  });
+test('a list that was not understood clears nothing', () => {
+  assert.equal(chancesOf(scanned('Soup', 'rice, salt')).fructans, 0);
+  assert.ok(chancesOf(scanned('Soup', 'rice, blorf, qwzx')).fructans > 0.5);
+  assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt', textWasCut: true })).groups, null);
 });
 
-test('a group is doubtful while only doubtful foods hold it', () => {
-  assert.deepEqual(after(food('cream')).doubtfulGroups, ['lactose']);
-  assert.deepEqual(after(food('cream'), food('milk')).doubtfulGroups, []);
-  assert.deepEqual(after(food('cream'), food('milk'), food('milk', false)).doubtfulGroups, ['lactose']);
-  assert.deepEqual(after(food('cream'), group('lactose')).doubtfulGroups, []);
-});
-
-test('after any taps, the last one shows and the contents agree with themselves', () => {
-  const tap = fc.oneof(
-    fc.tuple(fc.constantFrom(...CHIP_FOOD_IDS, 'cream'), fc.boolean()).map(([id, on]) => food(id, on)),
-    fc.tuple(fc.constantFrom(...FODMAP_GROUPS), fc.boolean()).map(([name, on]) => group(name, on)),
-    fc.boolean().map(none),
+test('fructans of no named source are certain, and their source is a guess by the name', () => {
+  const meal = aMeal({ mealName: 'Soup', scanId: 'scan', groups: ['fructans'] });
+  const { chances } = contentsOf(meal);
+  assert.equal(chances.fructans, 1);
+  assert.ok(
+    isGuess(chances.wheat) && isGuess(chances['onion-garlic']) && chances['onion-garlic'] > chances.wheat,
   );
-  const holds = fc.property(fc.array(tap), tap, (taps, last) => {
-    const { groups, doubtfulGroups, foodIds } = after(...taps, last);
-    if (last.kind === 'food') assert.equal(foodIds.includes(last.foodId), last.present);
-    if (last.kind === 'group') assert.equal(groups?.includes(last.group) ?? false, last.present);
-    if (last.kind === 'none') assert.equal(groups?.length === 0, last.present);
-    assert.ok(doubtfulGroups.every((name) => groups?.includes(name)));
-    assert.ok(foodIds.every((id) => foodById(id)?.groups.some((name) => groups?.includes(name))));
+  assert.ok(chancesOf({ ...meal, answers: { 'onion-garlic': false } }).fructans < 1);
+  const [withTea] = groupMeals([meal, aMeal({ mealId: meal.mealId, mealName: 'Water' })]);
+  assert.equal(contentsOfMeal(withTea!).chances.fructans, 1);
+});
+
+test('what the first release read in a name still counts, as a guess, and hides nothing', () => {
+  const chances = chancesOf({
+    mealName: 'Lentil soup',
+    groups: ['sorbitol', 'mannitol'],
+    doubtfulGroups: ['mannitol'],
   });
-  fc.assert(holds, { seed: 1, numRuns: 500 });
+  assert.deepEqual(likelyGroups(chances), ['fructans', 'GOS', 'sorbitol', 'mannitol']);
+  assert.ok(isGuess(chances.sorbitol));
+});
+
+test('foods saved together are one meal', () => {
+  const entries = [
+    aMeal({ mealId: 'a', mealName: 'Beer', text: 'Out' }),
+    aNote(),
+    aMeal({ mealId: 'b', mealName: 'Kiwi' }),
+    aMeal({ mealId: 'a', mealName: 'Onion soup', text: 'Late' }),
+  ];
+  const [dinner, snack, ...rest] = groupMeals(entries);
+  assert.deepEqual([dinner?.foods, snack?.foods, rest], [[entries[0], entries[3]], [entries[2]], []]);
+  const { chances, kind, foodIds } = contentsOfMeal(dinner!);
+  assert.deepEqual(
+    [likelyConstituents(chances), kind, foodIds],
+    [['onion-garlic', 'alcohol'], 'soup', ['onion']],
+  );
+  assert.equal(noteOfMeal(dinner!), 'Out\nLate');
 });

@@ -1,92 +1,109 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
-import type { MealContents } from './entries';
+import { combined, constituentOf, either } from '../meals/chances';
+import {
+  CONSTITUENTS,
+  FODMAP_CONSTITUENTS,
+  FRUCTAN_CONSTITUENTS,
+  LIKELY,
+  type Chances,
+  type Constituent,
+  type Holds,
+  type MealContents,
+} from '../meals/contents';
+import { readMealName } from '../meals/readMealName';
+import type { ListedContents, MealEntry } from './entries';
 
-/** A tap on a chip. Kept apart from what it corrects, so that it still holds when the name is typed further. */
-export type Correction =
-  | { kind: 'food'; foodId: string; present: boolean }
-  | { kind: 'group'; group: FodmapGroup; present: boolean }
-  | { kind: 'none'; present: boolean };
+/** All that says what a food holds. */
+export type FoodFacts = Pick<MealEntry, 'mealName' | 'scanId' | 'answers'> & ListedContents;
 
-/** The foods that a meal's name most often leaves out. */
-export const CHIP_FOOD_IDS = ['onion', 'garlic', 'wheat', 'milk', 'beans', 'apple'] as const;
+/** Groups without a scan come from the first release, which stored what it read in a name. */
+const READ_EARLIER = 0.8;
+/** When a list has fructans and does not say from what, no source is ruled out. */
+const ANY_SOURCE = 0.2;
 
-export const UNKNOWN_CONTENTS: MealContents = { groups: null, doubtfulGroups: [], foodIds: [] };
-
-export function contentsOf({ groups, doubtfulGroups, foodIds }: MealContents): MealContents {
-  return { groups, doubtfulGroups, foodIds };
+/** A doubtful match still makes the meal an exposure, as a guess. */
+function listedChance({ scanId, doubtfulGroups }: FoodFacts, group: FodmapGroup): number {
+  if (doubtfulGroups.includes(group)) return LIKELY;
+  return scanId === null ? READ_EARLIER : 1;
 }
 
-const groupsOfFood = (foodId: string): readonly FodmapGroup[] => foodById(foodId)?.groups ?? [];
-const isDoubtful = (foodId: string): boolean => foodById(foodId)?.class === 'doubtful';
+const fructanFoodsOf = ({ foodIds }: FoodFacts): string[] =>
+  foodIds.filter((id) => foodById(id)?.groups.includes('fructans'));
 
-type Presence = 'absent' | 'doubtful' | 'certain';
-
-function presenceIn({ groups, doubtfulGroups }: MealContents, group: FodmapGroup): Presence {
-  if (!groups?.includes(group)) return 'absent';
-  return doubtfulGroups.includes(group) ? 'doubtful' : 'certain';
+function listedFructans(food: FoodFacts, named: Chances): Holds {
+  const chance = listedChance(food, 'fructans');
+  const sources = fructanFoodsOf(food);
+  const holds: Partial<Record<Constituent, number>> = {};
+  for (const id of sources) {
+    const constituent = constituentOf(id, 'fructans');
+    holds[constituent] = Math.max(
+      holds[constituent] ?? 0,
+      foodById(id)?.class === 'doubtful' ? LIKELY : chance,
+    );
+  }
+  if (sources.length > 0) return holds;
+  // Each source's chance by the name, given that there is one.
+  for (const each of FRUCTAN_CONSTITUENTS) holds[each] = either(named[each], ANY_SOURCE);
+  const any = combined([holds]).fructans;
+  for (const each of FRUCTAN_CONSTITUENTS) {
+    const prior = holds[each] ?? 0;
+    holds[each] = prior === 1 ? chance : either(0, Math.min(0.99, (chance * prior) / any));
+  }
+  return holds;
 }
 
-/** Taking the last group away says nothing about the rest of the meal, so that leaves it unknown. */
-function contentsWith(
-  foodIds: readonly string[],
-  presenceOf: (group: FodmapGroup) => Presence,
-): MealContents {
-  const groups = FODMAP_GROUPS.filter((group) => presenceOf(group) !== 'absent');
-  if (groups.length === 0) return UNKNOWN_CONTENTS;
+function withList(food: FoodFacts, named: Chances): Holds {
+  const { groups, scanId } = food;
+  if (groups === null) return named;
+  const listed: Holds = Object.assign(
+    {},
+    ...groups.map((group) =>
+      group === 'fructans' ? listedFructans(food, named) : { [group]: listedChance(food, group) },
+    ),
+  );
+  const holds: Partial<Record<Constituent, number>> = { ...named };
+  for (const each of FODMAP_CONSTITUENTS)
+    holds[each] = Math.max(listed[each] ?? 0, scanId === null ? named[each] : 0);
+  return holds;
+}
+
+/** What a stored food holds: by the user's answers, else by its scan's list, else by its name. */
+export function contentsOf(food: FoodFacts): MealContents {
+  const named = readMealName(food.mealName);
+  const { groups, answers, scanId } = food;
+  if (groups === null && Object.keys(answers).length === 0) return named;
+
+  const holds = { ...withList(food, named.chances) };
+  for (const each of CONSTITUENTS) if (answers[each] !== undefined) holds[each] = Number(answers[each]);
+  const chances = combined([holds]);
+  const hasUnnamedFructans =
+    groups?.includes('fructans') &&
+    fructanFoodsOf(food).length === 0 &&
+    FRUCTAN_CONSTITUENTS.every((each) => answers[each] === undefined);
+  const foodIds =
+    scanId !== null && groups !== null ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
   return {
-    groups,
-    doubtfulGroups: groups.filter((group) => presenceOf(group) === 'doubtful'),
-    foodIds: foodIds.filter((foodId) => groupsOfFood(foodId).some((group) => groups.includes(group))),
+    chances: hasUnnamedFructans
+      ? { ...chances, fructans: Math.max(chances.fructans, listedChance(food, 'fructans')) }
+      : chances,
+    foodIds: foodIds.filter((id) =>
+      foodById(id)?.groups.some((group) => chances[constituentOf(id, group)] > 0),
+    ),
+    kind: named.kind,
   };
 }
 
-function withFood(contents: MealContents, foodId: string): MealContents {
-  return contentsWith([...new Set([...contents.foodIds, foodId])], (group) => {
-    const before = presenceIn(contents, group);
-    if (before === 'certain' || !groupsOfFood(foodId).includes(group)) return before;
-    return isDoubtful(foodId) ? 'doubtful' : 'certain';
-  });
-}
+export const likelyConstituents = (chances: Chances): Constituent[] =>
+  CONSTITUENTS.filter((each) => chances[each] >= LIKELY);
 
-function withoutFood(contents: MealContents, foodId: string): MealContents {
-  if (!contents.foodIds.includes(foodId)) return contents;
-  const others = contents.foodIds.filter((other) => other !== foodId);
-  return contentsWith(others, (group) => {
-    const before = presenceIn(contents, group);
-    if (before === 'absent' || !groupsOfFood(foodId).includes(group)) return before;
-    const holders = others.filter((other) => groupsOfFood(other).includes(group));
-    if (holders.length === 0) return 'absent';
-    return holders.every(isDoubtful) ? 'doubtful' : before;
-  });
-}
+/** The groups of which the meal is an exposure. */
+export const likelyGroups = (chances: Chances): FodmapGroup[] =>
+  FODMAP_GROUPS.filter((group) => chances[group] >= LIKELY);
 
-function correctOnce(contents: MealContents, correction: Correction): MealContents {
-  if (correction.kind === 'food')
-    return (correction.present ? withFood : withoutFood)(contents, correction.foodId);
-  if (correction.kind === 'none') {
-    if (correction.present) return { ...UNKNOWN_CONTENTS, groups: [] };
-    return contents.groups?.length === 0 ? UNKNOWN_CONTENTS : contents;
-  }
-  const wanted = correction.present ? 'certain' : 'absent';
-  if (presenceIn(contents, correction.group) === wanted) return contents;
-  return contentsWith(contents.foodIds, (group) =>
-    group === correction.group ? wanted : presenceIn(contents, group),
-  );
-}
+/** Below this, a guess of onion is not worth a question. */
+const WORTH_ASKING = 0.15;
 
-export function corrected(contents: MealContents, corrections: readonly Correction[]): MealContents {
-  return corrections.reduce(correctOnce, contents);
-}
-
-/** The taps that add to `from` what `to` holds beyond it. */
-export function additionsBetween(from: MealContents, to: MealContents): Correction[] {
-  const foods = to.foodIds
-    .filter((foodId) => !from.foodIds.includes(foodId))
-    .map((foodId): Correction => ({ kind: 'food', foodId, present: true }));
-  const withFoods = corrected(from, foods);
-  const groups = FODMAP_GROUPS.filter(
-    (group) => presenceIn(to, group) === 'certain' && presenceIn(withFoods, group) !== 'certain',
-  );
-  return [...foods, ...groups.map((group): Correction => ({ kind: 'group', group, present: true }))];
-}
+/** Whether the meal may well hold onion or garlic, and nothing has said so yet. */
+export const isRecipeOpen = ({ 'onion-garlic': chance }: Chances): boolean =>
+  chance >= WORTH_ASKING && chance < 1;

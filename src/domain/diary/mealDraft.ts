@@ -1,19 +1,23 @@
-import { mealGroupsOf } from '../labels/mealGroupsOf';
-import { readLabel } from '../labels/readLabel';
-import { readMealName } from '../labels/readMealName';
+import { distance } from 'fastest-levenshtein';
+import { CONSTITUENTS, LIKELY, type Answers, type Constituent } from '../meals/contents';
+import { readMealName } from '../meals/readMealName';
 import type { Scan } from '../scan/scan';
 import { foldText } from '../text/foldText';
-import type { MealContents, MealEntry, Portion, RememberedDish } from './entries';
-import { additionsBetween, contentsOf, corrected, UNKNOWN_CONTENTS, type Correction } from './mealContents';
+import { dishNamed, isSameDish, mergedAnswers } from './dishAnswers';
+import type { ListedContents, MealEntry, Portion, RememberedDish } from './entries';
+import { listedIn, NOT_LISTED } from './listedContents';
+import { contentsOf, isRecipeOpen, likelyConstituents, type FoodFacts } from './mealContents';
 
 /** One food or dish in the form. */
 export interface MealDraft {
   mealName: string;
   portion: Portion;
   scanId: string | null;
-  /** What a scan or a stored meal holds, under the name it came with. */
-  known: RememberedDish | null;
-  corrections: readonly Correction[];
+  /** What a scan, a stored meal or the user's taps say, with the name that it was said of. */
+  known: (RememberedDish & ListedContents) | null;
+  /** What the user answered in this form, which the dish is to remember. */
+  tapped: readonly Constituent[];
+  appliesToEarlier: boolean;
 }
 
 export const BLANK_MEAL: MealDraft = {
@@ -21,45 +25,49 @@ export const BLANK_MEAL: MealDraft = {
   portion: 'normal',
   scanId: null,
   known: null,
-  corrections: [],
+  tapped: [],
+  appliesToEarlier: false,
 };
+
+const LETTERS_PER_SLIP = 5;
 
 export const tidyName = (name: string): string => name.replace(/\s+/g, ' ').trim();
 
-export const isSameDish = (a: string, b: string): boolean => foldText(a) === foldText(b);
+export const isBlank = ({ mealName, scanId }: MealDraft): boolean =>
+  tidyName(mealName) === '' && scanId === null;
 
-const dishNamed = (dishes: readonly RememberedDish[], name: string): RememberedDish | undefined =>
-  dishes.find((dish) => isSameDish(dish.mealName, name));
-
-export function isBlank({ mealName, scanId, corrections }: MealDraft): boolean {
-  return tidyName(mealName) === '' && scanId === null && corrections.length === 0;
-}
-
-/** The stored meal as it is: today's lexicon, its scan and its dish have no say. */
+/** The stored meal as it is: what its dish has been taught since has no say. */
 export function draftOfMeal(meal: MealEntry): MealDraft {
-  const { mealName, portion, scanId } = meal;
-  return { mealName, portion, scanId, known: { mealName, ...contentsOf(meal) }, corrections: [] };
+  const { mealName, portion, scanId, answers, groups, doubtfulGroups, foodIds } = meal;
+  return {
+    ...BLANK_MEAL,
+    mealName,
+    portion,
+    scanId,
+    known: { mealName, answers, groups, doubtfulGroups, foodIds },
+  };
 }
 
 /** An earlier meal, eaten again. What the user has said about that dish since then counts. */
 export function draftToRepeat(meal: MealEntry, dishes: readonly RememberedDish[]): MealDraft {
   const draft = draftOfMeal(meal);
-  if (meal.scanId !== null) return draft;
-  return meal.groups === null || dishNamed(dishes, meal.mealName) ? { ...draft, known: null } : draft;
+  return meal.scanId === null && dishNamed(dishes, meal.mealName) ? { ...draft, known: null } : draft;
+}
+
+/** A suggestion gives the name and what it holds. A portion that the user chose stays. */
+export function completedWith({ portion }: MealDraft, suggestion: MealDraft): MealDraft {
+  return portion === BLANK_MEAL.portion ? suggestion : { ...suggestion, portion };
 }
 
 /** `scanName` names the meal unless the user has done so. */
-export function linkedTo(draft: MealDraft, scan: Scan, scanName: string): MealDraft {
-  const mealName = tidyName(draft.mealName) === '' ? scanName : draft.mealName;
-  const contents = mealGroupsOf(
-    readLabel(scan.ingredientsText, { wasCut: scan.textWasCut, productName: scan.productName }),
-  );
+export function linkedTo({ mealName: typed, portion }: MealDraft, scan: Scan, scanName: string): MealDraft {
+  const mealName = tidyName(typed) === '' ? scanName : typed;
   return {
-    ...draft,
+    ...BLANK_MEAL,
     mealName,
+    portion,
     scanId: scan.id,
-    known: { mealName: scanName, ...contents },
-    corrections: [],
+    known: { mealName, answers: {}, ...listedIn(scan) },
   };
 }
 
@@ -68,38 +76,80 @@ export function unlinked({ mealName, portion }: MealDraft, scanName: string | nu
   return { ...BLANK_MEAL, portion, mealName: mealName === scanName ? '' : mealName };
 }
 
-/** "No groups" was said of the old name, and must not hide what the new one holds. */
-export function renamed(draft: MealDraft, mealName: string): MealDraft {
-  const outdated = draft.scanId === null && !isSameDish(draft.mealName, mealName);
-  const corrections = outdated ? draft.corrections.filter(({ kind }) => kind !== 'none') : draft.corrections;
-  return { ...draft, mealName, corrections };
+/** Whether a name was only mended or added to, and so is still the dish that something was said of. */
+function isStillThatDish(before: string, after: string): boolean {
+  const [old, now] = [foldText(before), foldText(after)];
+  return ` ${now} `.includes(` ${old} `) || distance(old, now) <= old.length / LETTERS_PER_SLIP;
 }
 
-/** What the meal holds before any chip is tapped: by its scan or stored meal, else its remembered dish, else its name. */
-export function uncorrectedContents(
-  { mealName, scanId, known }: MealDraft,
-  dishes: readonly RememberedDish[],
-): MealContents {
-  if (known && (scanId !== null || isSameDish(known.mealName, mealName))) return known;
-  const dish = dishNamed(dishes, mealName);
-  if (dish) return dish;
-  if (tidyName(mealName) === '') return UNKNOWN_CONTENTS;
-  // Mending a stored meal's name keeps the garlic that a chip once added to it.
-  return corrected(
-    readMealName(mealName),
-    known ? additionsBetween(readMealName(known.mealName), known) : [],
+/** A "no" to the old name must not hide what the new one adds. */
+function carriedOver({ mealName: before, answers }: RememberedDish, after: string): Answers {
+  const [old, now] = [readMealName(before).chances, readMealName(after).chances];
+  const isAdded = (each: Constituent): boolean =>
+    (now[each] === 1 && old[each] < 1) || (now[each] >= LIKELY && old[each] < LIKELY);
+  return Object.fromEntries(
+    Object.entries(answers).filter(([each, holds]) => holds || !isAdded(each as Constituent)),
   );
 }
 
-export type MealFields = RememberedDish & Pick<MealEntry, 'portion' | 'scanId'>;
-
-export function mealFieldsOf(draft: MealDraft, dishes: readonly RememberedDish[]): MealFields {
-  const { mealName, portion, scanId } = draft;
-  const contents = corrected(uncorrectedContents(draft, dishes), draft.corrections);
-  return { mealName: tidyName(mealName), portion, scanId, ...contentsOf(contents) };
+/** What is known of the food: by its scan or stored meal, else by its remembered dish. */
+export function factsOf(
+  { mealName: typed, scanId, known }: MealDraft,
+  dishes: readonly RememberedDish[],
+): FoodFacts {
+  const mealName = tidyName(typed);
+  if (known && (scanId !== null || isSameDish(known.mealName, mealName)))
+    return { ...known, mealName, scanId };
+  const remembered = dishNamed(dishes, mealName)?.answers;
+  if (!known || !isStillThatDish(known.mealName, mealName))
+    return { ...NOT_LISTED, mealName, scanId, answers: remembered ?? {} };
+  return { ...known, mealName, scanId, answers: { ...remembered, ...carriedOver(known, mealName) } };
 }
 
-/** Corrections to a scanned product stay with that meal: its name is no dish. */
-export function teachesDish({ scanId, corrections }: MealDraft): boolean {
-  return scanId === null && corrections.length > 0;
+/** Whether "Onion or garlic in it?" is worth asking: the recipe is open, and no list says. */
+export function asksAboutOnion({ mealName, scanId }: Pick<MealDraft, 'mealName' | 'scanId'>): boolean {
+  return scanId === null && isRecipeOpen(readMealName(mealName).chances);
+}
+
+const allAnswered = (holds: boolean | undefined): Answers =>
+  Object.fromEntries(CONSTITUENTS.map((each) => [each, holds]));
+
+/** Records answers. An undefined one leaves that content to be guessed again. */
+function withAnswers(draft: MealDraft, { scanId: _, ...facts }: FoodFacts, given: Answers): MealDraft {
+  const answers = mergedAnswers(facts.answers, given);
+  const tapped = CONSTITUENTS.filter((each) => each in given || draft.tapped.includes(each));
+  return { ...draft, known: { ...facts, answers }, tapped };
+}
+
+export function holdingNone(
+  draft: MealDraft,
+  dishes: readonly RememberedDish[],
+  holdsNone: boolean,
+): MealDraft {
+  return withAnswers(draft, factsOf(draft, dishes), allAnswered(holdsNone ? false : undefined));
+}
+
+/** A tap on a chip, or an answer to the question. Unticking the last chip says that the meal holds none. */
+export function answered(
+  draft: MealDraft,
+  dishes: readonly RememberedDish[],
+  constituent: Constituent,
+  holds: boolean | undefined,
+): MealDraft {
+  const facts = factsOf(draft, dishes);
+  const [likely, ...others] = likelyConstituents(contentsOf(facts).chances);
+  const untickedAChip =
+    constituent !== 'onion-garlic' ||
+    !asksAboutOnion(draft) ||
+    draft.tapped.some((each) => each !== constituent);
+  const wasLast = holds === false && likely === constituent && others.length === 0 && untickedAChip;
+  return withAnswers(draft, facts, wasLast ? allAnswered(false) : { [constituent]: holds });
+}
+
+/** What the user said in this form of the food as it is now named. Of a scanned product no dish learns. */
+export function answersGiven(draft: MealDraft): Answers {
+  const { mealName, scanId, known, tapped } = draft;
+  if (scanId !== null || !known || !isStillThatDish(known.mealName, mealName)) return {};
+  const { answers } = factsOf(draft, []);
+  return Object.fromEntries(tapped.map((each) => [each, answers[each]]));
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
+import { groupMeals, nameOfMeal } from './meals';
 import { usualMeals } from './usualMeals';
 
 const eaten = (mealName: string, dayAndTime: string) =>
@@ -15,7 +16,7 @@ const meals = [
   eaten('Porridge', '12T08:00'),
 ];
 const names = (hour: number, count: number) =>
-  usualMeals(meals, hour * 60, count).map((meal) => meal.mealName);
+  usualMeals(groupMeals(meals), hour * 60, count).map(nameOfMeal);
 
 test('leads with what is eaten around this time, across midnight too', () => {
   assert.equal(names(7, 4)[0], 'porridge');
@@ -27,4 +28,15 @@ test('offers each dish once, and always the last meal', () => {
   assert.equal(names(7, 9).length, 4);
   assert.deepEqual(names(7, 2), ['porridge', 'Pizza']);
   assert.deepEqual(usualMeals([], 0, 5), []);
+});
+
+test('the same foods in another order are the same meal', () => {
+  const together = (mealId: string, ...foods: string[]) =>
+    foods.map((mealName) => aMeal({ mealId, mealName }));
+  const all = groupMeals([
+    ...together('a', 'Toast', 'Tea'),
+    ...together('b', 'tea', 'toast'),
+    ...together('c', 'Tea'),
+  ]);
+  assert.deepEqual(usualMeals(all, 0, 5).map(nameOfMeal), ['Toast, Tea', 'Tea']);
 });

@@ -1,6 +1,6 @@
 import { foldText } from '../text/foldText';
 import { minuteOfDay } from './days';
-import type { MealEntry } from './entries';
+import type { Meal } from './meals';
 
 const SAME_TIME_WITHIN_MINUTES = 150;
 const SAME_TIME_WEIGHT = 6;
@@ -12,20 +12,27 @@ function minutesApart(a: number, b: number): number {
   return Math.min(gap, 24 * 60 - gap);
 }
 
+/** The same for meals of the same foods, in whatever order or spelling. */
+export const menuOf = ({ foods }: Meal): string =>
+  foods
+    .map(({ mealName }) => foldText(mealName))
+    .sort()
+    .join('\n');
+
 /**
- * The dishes most likely to be eaten again at `minute` of the day, each as its latest meal: those eaten often,
+ * The meals most likely to be eaten again at `minute` of the day, each as its latest time: those eaten often,
  * lately and around that time. The very last meal is always among them, for leftovers.
  */
-export function usualMeals(newestFirst: readonly MealEntry[], minute: number, count: number): MealEntry[] {
-  const dishes = new Map<string, { meal: MealEntry; weight: number }>();
+export function usualMeals(newestFirst: readonly Meal[], minute: number, count: number): Meal[] {
+  const menus = new Map<string, { meal: Meal; weight: number }>();
   newestFirst.forEach((meal, age) => {
-    const key = foldText(meal.mealName);
-    const dish = dishes.get(key) ?? { meal, weight: 0 };
+    const key = menuOf(meal);
+    const menu = menus.get(key) ?? { meal, weight: 0 };
     const sameTime = minutesApart(minuteOfDay(meal), minute) <= SAME_TIME_WITHIN_MINUTES;
-    dish.weight += (sameTime ? SAME_TIME_WEIGHT : 1) * 0.5 ** (age / HALVING_MEALS);
-    dishes.set(key, dish);
+    menu.weight += (sameTime ? SAME_TIME_WEIGHT : 1) * 0.5 ** (age / HALVING_MEALS);
+    menus.set(key, menu);
   });
-  const likeliest = [...dishes.values()]
+  const likeliest = [...menus.values()]
     .sort((a, b) => b.weight - a.weight)
     .slice(0, count)
     .map(({ meal }) => meal);

@@ -45,7 +45,7 @@ test('a dish is put down to chance only when no group in it stands out', () => {
   const soup = {
     kind: 'meal',
     possibleLink: true,
-    evidence: { meals: [{ meal: typedMeal('Onion soup') }] },
+    evidence: { meals: [{ meal: aMeal(typedMeal('Onion soup')) }] },
   } as unknown as Pattern;
   const standingOut = (key: string) => [{ kind: 'group', key, standsOut: true } as Pattern];
   assert.equal(tierOf(soup, standingOut('fructans')), 'throughGroup');

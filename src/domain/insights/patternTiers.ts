@@ -1,3 +1,4 @@
+import { contentsOf, likelyGroups } from '../diary/mealContents';
 import type { FodmapGroup } from '../fodmapGroups';
 import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
@@ -19,7 +20,8 @@ export function groupsThatMayExplain(pattern: Pattern, all: readonly Pattern[]):
   if (pattern.kind !== 'meal' || pattern.standsOut || !pattern.possibleLink) return [];
   const { meals } = pattern.evidence;
   const isInMost = (group: FodmapGroup): boolean =>
-    meals.filter(({ meal }) => meal.groups?.includes(group)).length > meals.length / 2;
+    meals.filter(({ meal }) => likelyGroups(contentsOf(meal).chances).includes(group)).length >
+    meals.length / 2;
   return all.flatMap((other) =>
     other.kind === 'group' && other.standsOut && isInMost(other.key) ? other.key : [],
   );

@@ -1,4 +1,5 @@
 import type { FodmapGroup } from '../fodmapGroups';
+import { familyOf, MAY_HIDE_ONION } from '../lexicon/families';
 import type { Food } from '../lexicon/food';
 import { TRACE_WEIGHT } from '../lexicon/foods';
 import { CONSTITUENTS, FRUCTAN_CONSTITUENTS, type Chances, type Constituent, type Holds } from './contents';
@@ -6,29 +7,13 @@ import { CONSTITUENTS, FRUCTAN_CONSTITUENTS, type Chances, type Constituent, typ
 const LEAST_GUESS = 0.01;
 const MOST_GUESS = 0.99;
 /** A doubtful food matters in some portions only, and a trace hardly ever. */
-export const DOUBTFUL_CHANCE = 0.35;
+const DOUBTFUL_CHANCE = 0.35;
 const TRACE_CHANCE = 0.05;
-
-const FRUCTAN_FOODS: Readonly<Partial<Record<Constituent, readonly string[]>>> = {
-  'onion-garlic': [
-    ...['onion', 'shallot', 'garlic', 'leek', 'spring-onion'],
-    ...[
-      'stock',
-      'dried-vegetables',
-      'savoury-preparation',
-      'table-sauce',
-      'spices',
-      'flavouring',
-      'garlic-oil',
-    ],
-  ],
-  wheat: ['wheat', 'rye', 'barley', 'spelt', 'kamut', 'sourdough', 'malted-barley', 'malt-extract'],
-};
 
 /** The constituent that a food brings for one of its groups. */
 export function constituentOf(foodId: string, group: FodmapGroup): Constituent {
   if (group !== 'fructans') return group;
-  return FRUCTAN_CONSTITUENTS.find((each) => FRUCTAN_FOODS[each]?.includes(foodId)) ?? 'other-fructans';
+  return familyOf(foodId) ?? (MAY_HIDE_ONION.includes(foodId) ? 'onion-garlic' : 'other-fructans');
 }
 
 export function holdsOfFood({ id, groups, class: foodClass, weight }: Food): Holds {

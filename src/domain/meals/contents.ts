@@ -1,3 +1,5 @@
+import { FODMAP_GROUPS } from '../fodmapGroups';
+
 /** What a meal can hold that may move a gut. Leek counts as onion, and rye and barley as wheat. */
 export const CONTENTS = [
   'onion-garlic',
@@ -21,6 +23,12 @@ export const CONSTITUENTS = [...CONTENTS, 'other-fructans'] as const;
 export type Constituent = (typeof CONSTITUENTS)[number];
 
 export const FRUCTAN_CONSTITUENTS = ['onion-garlic', 'wheat', 'other-fructans'] as const;
+
+/** Those that an ingredient list is read for. */
+export const FODMAP_CONSTITUENTS: readonly Constituent[] = [
+  ...FRUCTAN_CONSTITUENTS,
+  ...FODMAP_GROUPS.filter((group) => group !== 'fructans'),
+];
 
 /** From 0 to 1, for every content and so for every FODMAP group. */
 export type Chances = Readonly<Record<Constituent | 'fructans', number>>;

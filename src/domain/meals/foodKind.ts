@@ -44,3 +44,9 @@ export function kindOf(words: readonly Pick<MealWord, 'role' | 'kind'>[]): FoodK
   }
   return main.kind ?? 'meal';
 }
+
+/** Of foods eaten together, the first that is neither a drink nor a medicine. */
+export function mainKind(kinds: readonly FoodKind[]): FoodKind {
+  const eaten = kinds.filter((kind) => kind !== 'medicine');
+  return eaten.find((kind) => !isDrink(kind)) ?? eaten[0] ?? 'medicine';
+}

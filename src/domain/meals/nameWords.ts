@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { readWord } from '../labels/readWord';
 import { foldText } from '../text/foldText';
 import { isDrink } from './foodKind';
@@ -113,15 +114,18 @@ function withUnknownPart(key: string): NameWord[] {
 
 const MAX_PARTS = 4;
 
-function explained(key: string): NameWord[] {
+/** Cached, since every keystroke reads the words before it again. */
+const explained = cached((key: string): NameWord[] => {
   if (key.length > MAX_WORD_LENGTH) return [unknown(key)];
   return knownParts(key, MAX_PARTS) ?? repaired(key) ?? withUnknownPart(key);
-}
+}, 2000);
 
 /** The words of a typed name: whole names and phrases first, then compounds and slips. */
 export function nameWords(name: string): NameWord[] {
   const typed = joinPhrases(tokensOf(name).map((key) => ({ key, sense: senseOf(key), isGuess: false })));
   if (typed.every(({ sense }) => sense)) return typed;
   // Parts and repairs can complete a phrase: "zoete aardappel|friet".
-  return joinPhrases(typed.flatMap((word) => (word.sense ? word : explained(word.key))));
+  return joinPhrases(
+    typed.flatMap((word) => (word.sense ? word : explained(word.key).map((part) => ({ ...part })))),
+  );
 }

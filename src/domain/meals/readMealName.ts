@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import type { MealWord } from '../lexicon/meals/mealWord';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 import { combined } from './chances';
@@ -151,14 +152,6 @@ function read(name: string): NameReading {
 
 /** More than the names in ten years of diary. */
 const CACHE_SIZE = 20_000;
-const cache = new Map<string, NameReading>();
 
 /** What a meal may hold by its name: its foods, its kind of dish, its cuisine, and what it rules out. */
-export function readMealName(name: string): NameReading {
-  let contents = cache.get(name);
-  if (!contents) {
-    if (cache.size >= CACHE_SIZE) cache.clear();
-    cache.set(name, (contents = read(name)));
-  }
-  return contents;
-}
+export const readMealName = cached(read, CACHE_SIZE);

@@ -89,6 +89,7 @@ function inflected(key: string): MealWord | undefined {
   if (!/[sne]$/.test(key)) return undefined;
   const { byKey } = vocabulary();
   for (const [ending, stemEnd] of ENDINGS) {
+    if (!ending.test(key)) continue;
     const stem = key.replace(ending, stemEnd);
     const word = stem.length >= MIN_STEM_LENGTH ? byKey.get(stem) : undefined;
     if (word && INFLECTING.includes(word.role)) return word;

@@ -1,3 +1,4 @@
+import { contentsOf } from '../diary/mealContents';
 import { foodById } from '../lexicon/foods';
 import type { DishOf, Exposures } from './exposures';
 import type { MealOutcome, PatternEvidence } from './findings';
@@ -29,7 +30,7 @@ export function* gatherEvidence(
   const dishes = new Map<string, number>();
   const delays: number[] = [];
   yield* forEachInSlices(meals, ({ meal, outcome, delayHours }) => {
-    for (const foodId of meal.foodIds) countOne(foods, foodId);
+    for (const foodId of contentsOf(meal).foodIds) countOne(foods, foodId);
     countOne(dishes, dishOf(meal));
     if (outcome > 0) delays.push(delayHours);
   });

@@ -1,3 +1,4 @@
+import { contentsOf, likelyGroups } from '../diary/mealContents';
 import type { MealEntry } from '../diary/entries';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { foldText } from '../text/foldText';
@@ -32,8 +33,9 @@ export function* collectExposures(outcomes: readonly MealOutcome[], dishOf: Dish
   }));
   const dishes = new Map<string, Exposures>();
   yield* forEachInSlices(outcomes, (followed) => {
+    const held = likelyGroups(contentsOf(followed.meal).chances);
     for (const { subject, meals } of groups) {
-      if (followed.meal.groups?.includes(subject.key)) meals.push(followed);
+      if (held.includes(subject.key)) meals.push(followed);
     }
     const key = dishOf(followed.meal);
     const dish = dishes.get(key);

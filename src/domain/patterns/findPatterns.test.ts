@@ -38,7 +38,7 @@ test('a week worked by hand', () => {
     [SOUP, 12],
     [RICE, 2],
     [bread, 9],
-    [{}, 0],
+    [{ mealName: 'Water' }, 0],
     [SOUP, 15],
     [RICE, 1],
     [RICE, 3],
@@ -118,7 +118,7 @@ test('names match without case, accents or extra spaces, and show as last typed'
   const names = ['creme  brulee ', 'CRÈME BRÛLÉE', 'Crème brûlée', ' ', '', '', ''];
   const { patterns } = findPatterns(diaryOf(names.map((mealName) => [{ mealName }, 5])));
   assert.deepEqual(
-    patterns.map(({ key, exposures }) => [key, exposures]),
+    patterns.filter(({ kind }) => kind === 'meal').map(({ key, exposures }) => [key, exposures]),
     [['Crème brûlée', 3]],
   );
 });

@@ -1,30 +1,35 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { read } from '../../db/connection';
 import { selectDishesNamed } from '../../db/dishes';
-import { selectLatestMeals, selectMealsNamedLike } from '../../db/entries';
-import type { RememberedDish, MealEntry } from '../../domain/diary/entries';
-import { draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
+import { selectLatestMeals, selectMealsNamed, selectMealsNamedLike } from '../../db/entries';
+import { mealsAnswered } from '../../domain/diary/dishAnswers';
+import type { RememberedDish } from '../../domain/diary/entries';
+import { answersGiven, draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
+import { groupMeals, type Meal } from '../../domain/diary/meals';
 import { usualMeals } from '../../domain/diary/usualMeals';
 import { foldText } from '../../domain/text/foldText';
 
 /** About a month of meals. */
-const MEALS_WEIGHED = 120;
+const FOODS_WEIGHED = 200;
 const USUAL_MEALS = 5;
 const COMPLETIONS = 3;
 
 // These queries keep nothing once closed: an outdated list would reorder under the user's finger.
 
-/** The meals to offer again at this minute of the day. */
-export function useUsualMeals(minute: number): MealEntry[] {
+/** The latest meals, newest first. */
+export function useLatestMeals(): Meal[] {
   const { data } = useQuery({
     queryKey: ['diary', 'latestMeals'],
-    queryFn: () => read((db) => selectLatestMeals(db, MEALS_WEIGHED)),
+    queryFn: async () => groupMeals(await read((db) => selectLatestMeals(db, FOODS_WEIGHED))),
     gcTime: 0,
   });
-  return usualMeals(data ?? [], minute, USUAL_MEALS);
+  return data ?? [];
 }
 
-/** Earlier meals whose name holds what was typed, ready to be eaten again. Before any typing, the latest ones. */
+/** The meals to offer again at this minute of the day. */
+export const useUsualMeals = (minute: number): Meal[] => usualMeals(useLatestMeals(), minute, USUAL_MEALS);
+
+/** Earlier foods whose name holds what was typed, ready to be eaten again. Before any typing, the latest ones. */
 export function useCompletions(typed: string): MealDraft[] {
   const { data } = useQuery({
     queryKey: ['diary', 'completions', foldText(typed)],
@@ -52,4 +57,16 @@ export function useDishesNamed(name: string): RememberedDish[] {
     gcTime: 0,
   });
   return data ?? [];
+}
+
+/** How many of the dish's meals, this one aside, the answers in the form would add to. */
+export function useEarlierMealCount(meal: MealDraft, mealId: string | null): number {
+  const answers = answersGiven(meal);
+  const { data } = useQuery({
+    queryKey: ['diary', 'mealsNamed', foldText(meal.mealName)],
+    queryFn: () => read((db) => selectMealsNamed(db, meal.mealName)),
+    enabled: Object.keys(answers).length > 0,
+    gcTime: 0,
+  });
+  return mealsAnswered(data?.filter((other) => other.mealId !== mealId) ?? [], answers).length;
 }

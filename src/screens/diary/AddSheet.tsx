@@ -9,7 +9,8 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { clockText, dateOfDay, minuteOfDay } from '../../domain/diary/days';
-import { ENTRY_TYPES, type EntryType, type MealEntry } from '../../domain/diary/entries';
+import { ENTRY_TYPES, type EntryType } from '../../domain/diary/entries';
+import { nameOfMeal, type Meal } from '../../domain/diary/meals';
 import { useUsualMeals } from '../../hooks/diary/earlierMeals';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
@@ -68,15 +69,16 @@ export function AddSheet({
     navigation.navigate('Entry', { type, moment });
   };
 
-  const mealRow = (meal: MealEntry): ReactElement => {
-    const words = { name: meal.mealName, time: clockText(minuteOfDay(meal)) };
-    const portion = meal.portion === 'normal' ? '' : t(`diary.portions.${meal.portion}`);
+  const mealRow = (meal: Meal): ReactElement => {
+    const words = { name: nameOfMeal(meal), time: clockText(minuteOfDay(meal)) };
+    const [food, ...others] = meal.foods;
+    const portion = food.portion === 'normal' || others.length > 0 ? '' : t(`diary.portions.${food.portion}`);
     return (
       <QuickRow
         key={meal.id}
         icon="history"
         tone="muted"
-        title={meal.mealName}
+        title={words.name}
         aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
         label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
         onPress={async () => repeatMeal(meal, await momentToAddOn(day, minuteOfDay(meal))).then(onClose)}

@@ -86,7 +86,7 @@ test('a failed save keeps what was typed, and the retry stores it once', async (
   await openScreen('Entry', { type: 'meal' });
   const name = await screen.findByPlaceholderText(/onion soup/);
   await act(async () => fireEvent.changeText(name, 'Qwzx'));
-  await tap('Garlic', 'checkbox');
+  await tap('Yes', 'radio');
   await setDiskFull(true);
   await tap('Save');
   expect(await screen.findByText(/couldn't be saved/)).toBeTruthy();
@@ -97,7 +97,7 @@ test('a failed save keeps what was typed, and the retry stores it once', async (
   const save = screen.getByRole('button', { name: 'Save' });
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
   expect(await screen.findByRole('tab', { name: 'Diary', selected: true })).toBeTruthy();
-  expect(await stored()).toMatchObject([{ mealName: 'Qwzx', groups: ['fructans'], foodIds: ['garlic'] }]);
+  expect(await stored()).toMatchObject([{ mealName: 'Qwzx', answers: { 'onion-garlic': true } }]);
   expect(await read(selectAllDishes)).toHaveLength(1);
 
   await tap('Undo');

@@ -91,11 +91,23 @@ export const taughtProducts = [
   },
 ];
 
+const NO_FRUCTANS_OR_OTHERS = {
+  'onion-garlic': false,
+  wheat: false,
+  'other-fructans': false,
+  GOS: false,
+  sorbitol: false,
+  mannitol: false,
+};
+const NO_FODMAPS = { ...NO_FRUCTANS_OR_OTHERS, fructose: false, lactose: false };
+
 export const entries = [
   {
     id: 'meal-linked',
     type: 'meal',
     at: 1_780_030_000_000,
+    mealId: 'meal-1780030000000',
+    answers: {},
     utcOffsetMinutes: 120,
     text: TEXT,
     mealName: 'Tomatensoep',
@@ -109,6 +121,8 @@ export const entries = [
     id: 'meal-doubtful',
     type: 'meal',
     at: 1_780_040_000_000,
+    mealId: 'meal-1780040000000',
+    answers: {},
     utcOffsetMinutes: 120,
     text: '',
     mealName: 'Crème brûlée',
@@ -122,6 +136,8 @@ export const entries = [
     id: 'meal-of-none',
     type: 'meal',
     at: 1_780_050_000_000,
+    mealId: 'meal-1780050000000',
+    answers: NO_FODMAPS,
     utcOffsetMinutes: 120,
     text: '',
     mealName: 'Rijst',
@@ -135,6 +151,8 @@ export const entries = [
     id: 'meal-unknown',
     type: 'meal',
     at: 1_780_060_000_000,
+    mealId: 'meal-1780060000000',
+    answers: {},
     utcOffsetMinutes: 120,
     text: '',
     mealName: 'Lunch at work',
@@ -192,14 +210,9 @@ export const entries = [
 ];
 
 export const dishes = [
-  {
-    mealName: 'Crème brûlée',
-    groups: ['fructose', 'lactose'],
-    doubtfulGroups: ['lactose'],
-    foodIds: ['honey', 'cream'],
-  },
-  { mealName: 'Lunch at work', groups: null, doubtfulGroups: [], foodIds: [] },
-  { mealName: 'Rijst', groups: [], doubtfulGroups: [], foodIds: [] },
+  { mealName: 'Crème brûlée', answers: { ...NO_FRUCTANS_OR_OTHERS, fructose: true } },
+  { mealName: 'Lunch at work', answers: {} },
+  { mealName: 'Rijst', answers: NO_FODMAPS },
 ];
 
 export const settings = {

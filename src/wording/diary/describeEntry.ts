@@ -4,23 +4,17 @@ import {
   SYMPTOMS,
   symptomTotal,
   type DiaryEntry,
-  type MealContents,
   type StoolForm,
   type SymptomEntry,
 } from '../../domain/diary/entries';
-import type { FodmapGroup } from '../../domain/fodmapGroups';
+import { contentsOf, isRecipeOpen } from '../../domain/diary/mealContents';
+import { wordLikelyContents } from './wordContents';
 
 export interface EntryDescription {
   title: string;
   details: string[];
   tags: string[];
   figure: { value: number; most: number } | null;
-}
-
-export function groupLabel(t: TFunction, { doubtfulGroups }: MealContents, group: FodmapGroup): string {
-  return doubtfulGroups.includes(group)
-    ? t('diary.meal.doubtful', { group: t(`common.groupsInSentence.${group}`) })
-    : t(`common.groups.${group}`);
 }
 
 function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<EntryDescription> {
@@ -49,15 +43,17 @@ export function describeEntry(t: TFunction, entry: DiaryEntry): EntryDescription
   if (entry.type === 'stress') return { ...plain, figure: { value: entry.stressLevel, most: MAX_LEVEL } };
   if (entry.type === 'symptom') return { ...plain, ...describeSymptoms(t, entry) };
 
-  const { mealName, portion, groups } = entry;
+  const { mealName, portion } = entry;
+  const { chances } = contentsOf(entry);
+  const tags = wordLikelyContents(t, chances);
   const facts = [
     ...(portion === 'normal' ? [] : [t(`diary.row.${portion}`)]),
-    ...(groups?.length ? [] : [t(groups ? 'diary.row.none' : 'diary.row.unknown')]),
+    ...(tags.length === 0 && isRecipeOpen(chances) ? [t('diary.row.unknown')] : []),
   ];
   return {
     ...plain,
     title: mealName,
     details: facts.length > 0 ? [facts.join(' · ')] : [],
-    tags: (groups ?? []).map((group) => groupLabel(t, entry, group)),
+    tags,
   };
 }

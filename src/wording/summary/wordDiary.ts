@@ -10,13 +10,15 @@ import type { Sliced } from '../../domain/patterns/slices';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
 import type { Voice } from '../voice';
+import { contentsOf, isRecipeOpen } from '../../domain/diary/mealContents';
 import { wordGroups } from './wordEntries';
 
 const COLUMN_TYPES = ['meal', 'symptom', 'stress'] as const;
 
 function wordMeal(meal: MealEntry, voice: Voice): string {
   const portion = meal.portion === 'normal' ? '' : `, ${voice.t(`diary.row.${meal.portion}`).toLowerCase()}`;
-  return `${meal.mealName}${portion} (${meal.groups ? wordGroups(meal, voice) || '–' : '?'})`;
+  const isOpen = isRecipeOpen(contentsOf(meal).chances);
+  return `${meal.mealName}${portion} (${wordGroups(meal, voice) || (isOpen ? '?' : '–')})`;
 }
 
 function wordRating(entry: SymptomEntry, { t }: Voice): string {

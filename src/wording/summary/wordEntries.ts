@@ -1,5 +1,7 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay } from '../../domain/diary/days';
 import type { MealEntry, Moment } from '../../domain/diary/entries';
+import { contentsOf, likelyGroups } from '../../domain/diary/mealContents';
+import { isGuess } from '../../domain/meals/contents';
 import type { Voice } from '../voice';
 
 /** On the clock that the entry was logged on. */
@@ -7,7 +9,9 @@ export const wordMoment = (moment: Moment, { date }: Voice): string =>
   `${date(dateOfDay(dayOf(moment)), 'EEE d MMM')}, ${clockText(minuteOfDay(moment))}`;
 
 /** "lactose, fructans?"; empty without any. */
-export const wordGroups = ({ groups, doubtfulGroups }: MealEntry, { t }: Voice): string =>
-  (groups ?? [])
-    .map((group) => t(`common.groupsInSentence.${group}`) + (doubtfulGroups.includes(group) ? '?' : ''))
+export function wordGroups(meal: MealEntry, { t }: Voice): string {
+  const { chances } = contentsOf(meal);
+  return likelyGroups(chances)
+    .map((group) => t(`common.groupsInSentence.${group}`) + (isGuess(chances[group]) ? '?' : ''))
     .join(', ');
+}

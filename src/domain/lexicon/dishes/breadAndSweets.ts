@@ -3,36 +3,21 @@ import type { DishRecipe } from '../dish';
 export const BREAD_AND_SWEETS: readonly DishRecipe[] = [
   {
     holds: ['wheat'],
-    mayHold: [],
     names: {
       en: `sandwich, toastie, grilled cheese, panini, sub, BLT, club sandwich, sarnie, butty,
-        croque monsieur, eggs benedict, PBJ`,
-      nl: 'sandwich, tosti, uitsmijter, panini, pistolet, kadetje, smos, smoske, croque monsieur, croque',
-    },
-  },
-  {
-    holds: ['wheat'],
-    mayHold: [],
-    names: {
-      en: `croissant, brioche, scone, crumpet, pretzel, shortbread, digestive, danish, pain au chocolat,
-        churros, gingerbread, speculoos, Oreo, hobnob, cornbread`,
-      nl: `croissant, brioche, speculaas, speculoos, kruidnoten, pepernoten, stroopwafel, sprits, krakeling,
-        bokkenpootje, eierkoek, kletskop, churros, soepstengel, Oreo, Liga, evergreen, maïsbrood`,
-    },
-  },
-  {
-    holds: ['wheat'],
-    mayHold: ['milk'],
-    names: {
-      en: `cake, cupcake, muffin, brownie, doughnut, donut, pie, waffle, sponge, flapjack, cinnamon roll,
-        cinnamon bun, éclair`,
-      nl: `cake, cupcake, muffin, brownie, donut, taart, gebak, gebakje, vlaai, wafel, kaneelbroodje,
-        soesje, moorkop, bossche bol, oliebol, oliebollen`,
+        croque monsieur, eggs benedict, PBJ, croissant, brioche, scone, crumpet, pretzel, shortbread,
+        digestive, danish, pain au chocolat, churros, gingerbread, speculoos, Oreo, hobnob, cornbread,
+        cake, cupcake, muffin, brownie, doughnut, donut, pie, waffle, sponge, flapjack, cinnamon roll,
+        cinnamon bun, éclair, weetabix, shredded wheat, bran flakes, Cheerios, Shreddies, Special K`,
+      nl: `sandwich, tosti, uitsmijter, panini, pistolet, kadetje, smos, smoske, croque monsieur, croque,
+        croissant, brioche, speculaas, speculoos, kruidnoten, pepernoten, stroopwafel, sprits,
+        krakeling, bokkenpootje, eierkoek, kletskop, churros, soepstengel, Oreo, Liga, evergreen,
+        maïsbrood, cake, cupcake, muffin, brownie, donut, taart, gebak, gebakje, vlaai, wafel,
+        kaneelbroodje, soesje, moorkop, bossche bol, oliebol, oliebollen, weetabix`,
     },
   },
   {
     holds: ['wheat', 'milk'],
-    mayHold: [],
     names: {
       en: 'pancake, crêpe, French toast, Yorkshire pudding, bread pudding, trifle',
       nl: `pannenkoek, pannekoek, poffertjes, flensje, crêpe, wentelteefje, tompouce, tompoes,
@@ -41,7 +26,6 @@ export const BREAD_AND_SWEETS: readonly DishRecipe[] = [
   },
   {
     holds: ['wheat', 'apple'],
-    mayHold: [],
     names: {
       en: 'apple pie, apple crumble, strudel',
       nl: 'appeltaart, appelflap, appelgebak, appelbol, apfelstrudel, appelbeignet',
@@ -49,7 +33,6 @@ export const BREAD_AND_SWEETS: readonly DishRecipe[] = [
   },
   {
     holds: ['wheat', 'raisin'],
-    mayHold: [],
     names: {
       en: 'hot cross bun, teacake, fruitcake, mince pie, malt loaf',
       nl: 'krentenbol, krentenbollen, kerststol, paasstol, mueslibol',
@@ -57,91 +40,46 @@ export const BREAD_AND_SWEETS: readonly DishRecipe[] = [
   },
   {
     holds: ['wheat', 'fresh-cheese'],
-    mayHold: [],
     names: { en: 'cheesecake, tiramisu', nl: 'cheesecake, tiramisu, kwarktaart, monchoutaart' },
   },
-  {
-    holds: ['rye'],
-    mayHold: ['glucose-fructose-syrup', 'honey'],
-    names: { en: 'ryvita', nl: 'ontbijtkoek, peperkoek, kruidkoek, taaitaai' },
-  },
+  { holds: ['rye'], names: { en: 'ryvita', nl: 'ontbijtkoek, peperkoek, kruidkoek, taaitaai' } },
   {
     holds: ['wheat', 'almond'],
-    mayHold: [],
     names: { en: 'frangipane, bakewell, baklava', nl: 'gevulde koek, banketstaaf, baklava' },
   },
   {
-    holds: ['wheat'],
-    mayHold: [],
-    names: { en: 'weetabix, shredded wheat, bran flakes, Cheerios, Shreddies, Special K', nl: 'weetabix' },
-  },
-  {
     holds: ['oats'],
-    mayHold: ['milk'],
-    names: { en: 'porridge, overnight oats', nl: 'pap, havermoutpap, haverpap' },
-  },
-  {
-    holds: ['oats'],
-    mayHold: ['wheat', 'raisin', 'honey'],
     names: {
-      en: 'muesli, granola, cereal bar, granola bar',
-      nl: 'muesli, granola, cruesli, mueslireep, granenreep',
+      en: 'porridge, overnight oats, muesli, granola, cereal bar, granola bar',
+      nl: 'pap, havermoutpap, haverpap, muesli, granola, cruesli, mueslireep, granenreep',
     },
   },
   {
     holds: ['milk'],
-    mayHold: [],
     names: {
       en: `cappuccino, latte, flat white, macchiato, mocha, cortado, hot chocolate, chocolate milk,
-        milkshake, chai latte, lassi, frappuccino`,
+        milkshake, chai latte, lassi, frappuccino, pudding, rice pudding, panna cotta, crème brûlée,
+        flan, mousse`,
       nl: `cappuccino, latte, latte macchiato, koffie verkeerd, chocolademelk, chocomel, warme chocolade,
-        milkshake, fristi, optimel, yakult`,
-    },
-  },
-  {
-    holds: ['milk'],
-    mayHold: [],
-    names: {
-      en: 'pudding, rice pudding, panna cotta, crème brûlée, flan, mousse',
-      nl: 'pudding, rijstepap, rijstpudding, panna cotta, crème brûlée, mousse',
+        milkshake, fristi, optimel, yakult, pudding, rijstepap, rijstpudding, panna cotta,
+        crème brûlée, mousse`,
     },
   },
   {
     holds: ['milk-powder', 'hazelnut'],
-    mayHold: [],
     names: { en: 'Nutella, chocolate spread', nl: 'Nutella, chocopasta, chocoladepasta' },
   },
   {
     holds: [],
-    mayHold: ['milk-chocolate'],
     names: {
-      en: 'chocolate bar, bonbon, Snickers, Twix, KitKat, Mars bar, Maltesers, Magnum',
-      nl: 'hagelslag, bonbon, chocoladereep, chocolaatje, paaseitje, Snickers, Twix, KitKat, Magnum',
+      en: `chocolate bar, bonbon, Snickers, Twix, KitKat, Mars bar, Maltesers, Magnum, protein shake,
+        protein bar, beer, lager, ale, stout, IPA, fruit salad, sugar-free gum, sugar-free sweets,
+        sugar-free mints, mixed nuts`,
+      nl: `hagelslag, bonbon, chocoladereep, chocolaatje, paaseitje, Snickers, Twix, KitKat, Magnum,
+        eiwitshake, proteïneshake, eiwitreep, proteïnereep, bier, biertje, pils, pilsje, witbier,
+        radler, fruitsalade, fruithapje, multivitaminesap, suikervrije kauwgom, suikervrij snoep,
+        suikervrije drop, gemengde noten, notenmix`,
     },
   },
-  {
-    holds: [],
-    mayHold: ['whey-protein'],
-    names: { en: 'protein shake, protein bar', nl: 'eiwitshake, proteïneshake, eiwitreep, proteïnereep' },
-  },
-  {
-    holds: [],
-    mayHold: ['malted-barley'],
-    names: { en: 'beer, lager, ale, stout, IPA', nl: 'bier, biertje, pils, pilsje, witbier, radler' },
-  },
-  {
-    holds: [],
-    mayHold: ['apple', 'pear'],
-    names: { en: 'fruit salad', nl: 'fruitsalade, fruithapje, multivitaminesap' },
-  },
-  {
-    holds: [],
-    mayHold: ['sorbitol', 'xylitol'],
-    names: {
-      en: 'sugar-free gum, sugar-free sweets, sugar-free mints',
-      nl: 'suikervrije kauwgom, suikervrij snoep, suikervrije drop',
-    },
-  },
-  { holds: [], mayHold: ['cashew', 'almond'], names: { en: 'mixed nuts', nl: 'gemengde noten, notenmix' } },
-  { holds: ['raisin'], mayHold: ['cashew', 'almond'], names: { en: 'trail mix', nl: 'studentenhaver' } },
+  { holds: ['raisin'], names: { en: 'trail mix', nl: 'studentenhaver' } },
 ];

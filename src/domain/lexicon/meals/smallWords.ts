@@ -1,3 +1,4 @@
+import { FODMAP_CONSTITUENTS } from '../../meals/contents';
 import { words, type MealWordList } from './mealWord';
 
 /** The words around the foods, and those that rule something out. */
@@ -21,16 +22,7 @@ export const SMALL_WORDS: readonly MealWordList[] = [
   ...words(
     'diet',
     {
-      frees: [
-        'onion-garlic',
-        'wheat',
-        'other-fructans',
-        'lactose',
-        'GOS',
-        'fructose',
-        'sorbitol',
-        'mannitol',
-      ],
+      frees: FODMAP_CONSTITUENTS,
     },
     [
       [

@@ -85,7 +85,7 @@ test('things that are always eaten together all stand out, and name each other',
 
 test('doubtful matches count for the lift but not for the judgement', () => {
   const entries = onionDays({
-    onion: (day) => [{ mealName: `Stew ${day}`, groups: ['fructans'], doubtfulGroups: ['fructans'] }],
+    onion: (day) => [{ mealName: `Kiwi ${day}`, groups: ['fructans'], doubtfulGroups: ['fructans'] }],
   });
   const [first] = findPatterns(entries).patterns;
   assert.deepEqual([first?.key, first?.possibleLink, first?.standsOut], ['fructans', true, false]);

@@ -1,3 +1,6 @@
+import { contentsOf } from '../../diary/mealContents';
+import { LIKELY } from '../../meals/contents';
+import { readMealName } from '../../meals/readMealName';
 import type { MealEntry } from '../../diary/entries';
 import { FODMAP_GROUPS, type FodmapGroup } from '../../fodmapGroups';
 import type { DishOf } from '../exposures';
@@ -26,8 +29,10 @@ interface Counts {
   holding: number;
 }
 
-const certainlyHolds = ({ groups, doubtfulGroups }: MealEntry, group: FodmapGroup): boolean =>
-  groups !== null && groups.includes(group) && !doubtfulGroups.includes(group);
+const certainlyHolds = (meal: MealEntry, group: FodmapGroup): boolean =>
+  contentsOf(meal).chances[group] > LIKELY;
+const isUnknown = ({ groups, answers, mealName }: MealEntry): boolean =>
+  groups === null && Object.keys(answers).length === 0 && !readMealName(mealName).isUnderstood;
 
 function* groupSuspect(key: FodmapGroup, sittings: readonly Sitting[], dishOf: DishOf): Sliced<Suspect> {
   const overall: Counts = { known: 0, holding: 0 };
@@ -35,7 +40,7 @@ function* groupSuspect(key: FodmapGroup, sittings: readonly Sitting[], dishOf: D
   yield* forEachInSlices(
     sittings.flatMap(({ meals }) => meals),
     (meal) => {
-      if (meal.groups === null) return;
+      if (isUnknown(meal)) return;
       for (const counts of [overall, countsOf(dishOf(meal))]) {
         counts.known += 1;
         if (certainlyHolds(meal, key)) counts.holding += 1;
@@ -45,7 +50,7 @@ function* groupSuspect(key: FodmapGroup, sittings: readonly Sitting[], dishOf: D
   // An unknown meal is not free of the group: it is like its namesakes, or else like meals in general.
   const guess = Math.min(MOST_GUESSED_SHARE, overall.holding / Math.max(1, overall.known));
   const chanceIn = (meal: MealEntry): number => {
-    if (meal.groups !== null) return Number(certainlyHolds(meal, key));
+    if (!isUnknown(meal)) return Number(certainlyHolds(meal, key));
     const { known, holding } = countsOf(dishOf(meal));
     return known > 0 ? holding / known : guess;
   };

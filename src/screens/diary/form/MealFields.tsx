@@ -5,30 +5,54 @@ import { Chip } from '../../../components/Chip';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { Segments } from '../../../components/Segments';
 import { TextField } from '../../../components/TextField';
+import { isSameDish } from '../../../domain/diary/dishAnswers';
 import { PORTIONS } from '../../../domain/diary/entries';
-import { isBlank, isSameDish, renamed } from '../../../domain/diary/mealDraft';
+import { completedWith, isBlank, linkedTo } from '../../../domain/diary/mealDraft';
 import { useCompletions } from '../../../hooks/diary/earlierMeals';
-import { ContentChips } from './ContentChips';
+import { useScansNamed } from '../../../hooks/diary/useLinkableScans';
+import { mealNameOfScan } from '../../../wording/scan/wordScans';
+import { ContentsCard } from './ContentsCard';
 import { type MealProps, LinkedScan, LinkScanChip } from './ScanLink';
 
-function Completions({ meal, onChange }: MealProps): ReactElement[] {
-  return useCompletions(meal.mealName)
-    .filter(({ mealName, scanId }) => scanId !== null || !isSameDish(mealName, meal.mealName))
-    .map((earlier) => (
-      <Chip
-        key={earlier.mealName}
-        icon="history"
-        label={earlier.mealName}
-        onPress={() => onChange({ ...earlier, corrections: renamed(meal, earlier.mealName).corrections })}
-      />
-    ));
+/** Earlier foods and scanned products whose name holds what was typed. */
+function Completions({ meal, onChange }: MealProps): ReactElement {
+  const { t } = useTranslation();
+  const earlier = useCompletions(meal.mealName).filter(
+    ({ mealName, scanId }) => scanId !== null || !isSameDish(mealName, meal.mealName),
+  );
+  const products = useScansNamed(meal.mealName).filter(
+    (scan) =>
+      !earlier.some(({ mealName, scanId }) => scanId !== null && isSameDish(mealName, mealNameOfScan(scan))),
+  );
+  return (
+    <>
+      {earlier.map((food) => (
+        <Chip
+          key={food.mealName}
+          icon="history"
+          label={food.mealName}
+          onPress={() => onChange(completedWith(meal, food))}
+        />
+      ))}
+      {products.map((scan) => (
+        <Chip
+          key={scan.id}
+          icon="qr-code-scanner"
+          label={mealNameOfScan(scan)}
+          spoken={t('diary.meal.scanned', { name: mealNameOfScan(scan) })}
+          onPress={() => onChange(linkedTo({ ...meal, mealName: '' }, scan, mealNameOfScan(scan)))}
+        />
+      ))}
+    </>
+  );
 }
 
-export function MealFields({
-  meal,
-  problem,
-  onChange,
-}: MealProps & { problem: string | undefined }): ReactElement {
+interface MealFieldsProps extends MealProps {
+  mealId: string | null;
+  problem: string | undefined;
+}
+
+export function MealFields({ meal, mealId, problem, onChange }: MealFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -38,7 +62,7 @@ export function MealFields({
         autoFocus={isBlank(meal)}
         returnKeyType="done"
         value={meal.mealName}
-        onChangeText={(name) => onChange(renamed(meal, name))}
+        onChangeText={(mealName) => onChange({ ...meal, mealName })}
         error={problem}
       />
       {meal.scanId === null ? (
@@ -50,8 +74,9 @@ export function MealFields({
           className="-mx-5 -my-1 grow-0"
           contentContainerClassName="gap-2 px-5"
         >
-          <LinkScanChip meal={meal} onChange={onChange} />
+          {isBlank(meal) && <LinkScanChip meal={meal} onChange={onChange} />}
           <Completions meal={meal} onChange={onChange} />
+          {!isBlank(meal) && <LinkScanChip meal={meal} onChange={onChange} />}
         </ScrollView>
       ) : (
         <LinkedScan scanId={meal.scanId} meal={meal} onChange={onChange} />
@@ -65,7 +90,7 @@ export function MealFields({
           onChange={(portion) => onChange({ ...meal, portion })}
         />
       </View>
-      <ContentChips meal={meal} onChange={onChange} />
+      {!isBlank(meal) && <ContentsCard meal={meal} mealId={mealId} onChange={onChange} />}
     </>
   );
 }

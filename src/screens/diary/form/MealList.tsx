@@ -70,6 +70,7 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
           {index === openIndex ? (
             <MealFields
               meal={meal}
+              mealId={draft.mealId}
               problem={problemAt(`meals.${index}`)}
               onChange={(changed) =>
                 set(

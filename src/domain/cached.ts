@@ -1,0 +1,12 @@
+/** Remembers a pure function's answers, and starts afresh when it holds `size` of them. */
+export function cached<Value>(compute: (key: string) => Value, size: number): (key: string) => Value {
+  const cache = new Map<string, Value>();
+  return (key) => {
+    const known = cache.get(key);
+    if (known !== undefined || cache.has(key)) return known as Value;
+    if (cache.size >= size) cache.clear();
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
