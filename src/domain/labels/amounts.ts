@@ -11,9 +11,11 @@ import {
 import { isNoun } from '../lexicon/terms';
 import { SMALL_UP_TO, type Ingredient } from './ingredients';
 import type { Amount } from './labelReading';
-import { hasWordOf, isUnknown, readsAsOneName, type Piece } from './piece';
+import { hasWordOf, isUnknown, type Piece } from './piece';
 
 const MAIN_FROM = 30;
+/** Waters and mere descriptions can take the places before it. */
+const MAX_FIRST_PLACE = 5;
 /** No milk or yoghurt has more fat. */
 const MAX_FAT_CONTENT = 4;
 
@@ -28,14 +30,13 @@ const takesPlace = (word: Piece, at: number, words: readonly Piece[]): boolean =
   !WATER_NAMES.has(word.term?.key ?? '') &&
   !(word.term?.role === 'plain' && at === words.length - 2 && WATER_NAMES.has(words[at + 1]?.text ?? ''));
 
+const isMoreThanWater = ({ words, children }: Ingredient): boolean =>
+  words.some(takesPlace) || (children.length > 0 && !hasWordOf(WATER_NAMES, words));
+
 /** The first of its list, water aside, in a list that is itself first. */
 function isFirst(ingredient: Ingredient): boolean {
   const { siblings, parent, percentage } = ingredient;
-  const first = siblings.find(
-    ({ words, children }) =>
-      words.some(takesPlace) || (children.length > 0 && !hasWordOf(WATER_NAMES, words)),
-  );
-  if (first !== ingredient) return false;
+  if (siblings.slice(0, MAX_FIRST_PLACE).find(isMoreThanWater) !== ingredient) return false;
   return !parent || ((percentage ?? MAIN_FROM) >= MAIN_FROM && isFirst(parent));
 }
 
@@ -48,10 +49,24 @@ function isFatContent(ingredient: Ingredient, percentage: number): boolean {
   return percentage <= MAX_FAT_CONTENT && !isPowder && (hasWordOf(FAT_GRADES, words) || isFirst(ingredient));
 }
 
-/** The percentage that is printed with an ingredient, if it is its share. Among run-on words it may be another's. */
+/** In "flour sugar 1%" a comma is lost, and the figure is that of only one of them. */
+function namesOneThing(words: readonly Piece[]): boolean {
+  const things = words.filter(
+    (word) =>
+      isUnknown(word) ||
+      ((word.term?.role === 'plain' || word.term?.role === 'food') && !FAT_NAMES.has(word.text)),
+  );
+  const [first] = things;
+  return things.every(
+    ({ end, term }) => end === first?.end || (!!term?.food && term.food === first?.term?.food),
+  );
+}
+
+/** The percentage that is printed with an ingredient, if it is its share. "100% honey" further on says how pure it is. */
 export function shareOf(ingredient: Ingredient): number | null {
-  const { percentage, words } = ingredient;
-  return percentage && readsAsOneName(words) && !isFatContent(ingredient, percentage) ? percentage : null;
+  const { percentage, words, position } = ingredient;
+  if (!percentage || (percentage === 100 && position > 1)) return null;
+  return namesOneThing(words) && !isFatContent(ingredient, percentage) ? percentage : null;
 }
 
 /** The most that an ingredient can make up by the label's figures: no more than its heading does. */
@@ -65,9 +80,10 @@ function ceilingOf(ingredient: Ingredient | null): number {
 export function amountOf(ingredient: Ingredient, words: readonly Piece[]): Amount {
   if (ingredient.zone !== 'list') return 'usual';
   const ceiling = ceilingOf(ingredient);
-  const lead = ingredient.words.find(takesPlace);
-  if (lead && words.includes(lead) && isFirst(ingredient))
-    return ingredient.isMinor || ceiling <= SMALL_UP_TO ? 'usual' : 'main';
+  if (isFirst(ingredient) && words.includes(ingredient.words.find(takesPlace) as Piece)) {
+    // Nothing comes first at 2%, so that figure is misread or means something else.
+    return ceiling <= SMALL_UP_TO ? 'usual' : 'main';
+  }
   if (ceiling >= MAIN_FROM && shareOf(ingredient) !== null) return 'main';
   return ceiling <= SMALL_UP_TO ? 'small' : 'usual';
 }

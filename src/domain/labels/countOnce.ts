@@ -80,10 +80,10 @@ export function countOnce(mentions: readonly Mention[]): Mention[] {
   candidates.filter(isFirm).forEach(count);
   // A guess adds nothing to a food that is sure, unless that is only a small amount of it.
   const foods = new Set(
-    [...counted.values()].flatMap(({ food, amount }) => (amount === 'small' ? [] : food)),
+    [...counted.values()].filter(({ amount }) => amount !== 'small').map(({ food }) => food),
   );
   for (const mention of candidates) {
-    if (mention.name.zone !== 'list' || foods.has(mention.food)) continue;
+    if (mention.name.zone !== 'list' || isFirm(mention) || foods.has(mention.food)) continue;
     foods.add(mention.food);
     count(mention);
   }

@@ -8,7 +8,7 @@ import { clearedWords, isSaidToBe } from './clearedWords';
 import { treatedMilk } from './treatedMilk';
 import type { Ingredient } from './ingredients';
 import type { Amount, Doubt } from './labelReading';
-import { MAX_NAME_WORDS, readsAsOneName, type Piece } from './piece';
+import { isUnknown, type Piece } from './piece';
 import { asNamedBy, sourcesOfProduct } from './productName';
 
 /** One mention of a trigger food. */
@@ -22,6 +22,14 @@ export interface Mention {
   amount: Amount;
   doubt: Doubt | null;
 }
+
+const MAX_NAME_WORDS = 5;
+
+/** "organic chicken stock", but not "salt sugar garlic". */
+const readsAsOneName = (words: readonly Piece[]): boolean =>
+  words.length <= MAX_NAME_WORDS &&
+  !words.some(isUnknown) &&
+  words.filter(({ term }) => term?.role === 'plain').length <= 1;
 
 /** Plainly savoury: meat, fish, cheese, potato, tomato or a savoury seasoning comes before any sugar or sweetener. */
 function isSavoury(ingredients: readonly Ingredient[]): boolean {
@@ -114,21 +122,26 @@ export function findFoods(ingredients: readonly Ingredient[], product: Term | nu
   for (const word of sourcesOfProduct(product, ingredients)) cleared.add(word);
   const countsFlavouring = isSavoury(ingredients);
 
-  return ingredients.flatMap((ingredient) => {
+  const foodsAt = (ingredient: Ingredient, at: number): Food[] => {
+    const name = ingredient.words[at] as Piece;
+    if (cleared.has(name) || (name.term?.id === 'flavouring' && !countsFlavouring)) return [];
+    return (treated.get(name) ?? foodsOf(name, ingredient, at)).map((food) => asNamedBy(product, food));
+  };
+
+  const mentions: Mention[] = [];
+  for (const ingredient of ingredients) {
     const { words } = ingredient;
     const named: { food: Food; name: Piece; start: number; end: number }[] = [];
-    words.forEach((name, at) => {
-      const { term } = name;
+    for (let at = 0; at < words.length; at++) {
+      const name = words[at] as Piece;
       const taken = named[named.length - 1]?.end ?? 0;
-      if (at < taken || (!term?.food && !term?.dish)) return;
-      if (cleared.has(name) || (term.id === 'flavouring' && !countsFlavouring)) return;
+      if (at < taken || (!name.term?.food && !name.term?.dish)) continue;
       const [start, end] = wordsAround(words, at, taken, cleared);
-      for (const food of treated.get(name) ?? foodsOf(name, ingredient, at))
-        named.push({ food: asNamedBy(product, food), name, start, end });
-    });
+      for (const food of foodsAt(ingredient, at)) named.push({ food, name, start, end });
+    }
     const isWhole = named.length === 1 && readsAsOneName(words);
-    return named.map(({ food, name, start, end }) =>
-      mentionOf(food, ingredient, name, isWhole ? words : words.slice(start, end)),
-    );
-  });
+    for (const { food, name, start, end } of named)
+      mentions.push(mentionOf(food, ingredient, name, isWhole ? words : words.slice(start, end)));
+  }
+  return mentions;
 }

@@ -1,4 +1,4 @@
-import { CLASS_NAMES, POLYOL_FUNCTIONS, UNNAMED_SOURCES } from '../lexicon/grammar';
+import { CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, UNNAMED_SOURCES } from '../lexicon/grammar';
 import { TRACE_WEIGHT } from '../lexicon/foods';
 import { LOW_IN_SMALL_PORTIONS, LOW_IN_USUAL_PORTIONS, SEASONING_FORMS } from '../lexicon/portions';
 import { findTerm, isNoun } from '../lexicon/terms';
@@ -7,7 +7,7 @@ import { amountOf } from './amounts';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
 import type { Gap } from './labelReading';
-import { hasWordOf, isUnknown, printedToken } from './piece';
+import { hasWordOf, isUnknown, printedToken, type Piece } from './piece';
 
 /** A word beside a line break, without a hyphen between them. */
 const BESIDE_LINE_BREAK = /\p{L}+(?=[ \t]*[\r\n])|(?<=[^-\s][ \t]*[\r\n]\s{0,9})\p{L}+/gu;
@@ -19,14 +19,11 @@ function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before
   const head = nouns.findLast(({ term }) => term?.role !== 'form')?.term;
   if (!head) {
     const isTied = tie !== null || !!before?.tie;
-    return nouns.length > 0 && !isTied && (!parent || hasWordOf(UNNAMED_SOURCES, words));
+    return hasWordOf(MADE_OF_ANYTHING, nouns) && !isTied && (!parent || hasWordOf(UNNAMED_SOURCES, words));
   }
   if (head.role === 'vague') return !CLASS_NAMES.has(head.key);
-  if (POLYOL_FUNCTIONS.has(head.key))
-    return (
-      nouns.length === 1 &&
-      !parent?.words.some(({ term }) => term?.role === 'plain' && parent.children.length === 1)
-    );
+  // In "aspartame (sweetener)" and "sweetener aspartame" it is named.
+  if (POLYOL_FUNCTIONS.has(head.key)) return nouns.length === 1 && parent?.children.length !== 1;
   return words.some(({ term }) => term?.id === 'dressed');
 }
 
@@ -56,7 +53,8 @@ export function gapsOf(
   mentions: readonly Mention[],
   unmatched: ReadonlySet<Ingredient>,
 ): Gap[] {
-  const matchedWords = new Set(mentions.flatMap(({ words }) => words));
+  const matchedWords = new Set<Piece>();
+  for (const { words } of mentions) for (const word of words) matchedWords.add(word);
   const hasLines = /[\r\n]/.test(text);
 
   function kindOf(ingredient: Ingredient, at: number): Gap['kind'] | undefined {

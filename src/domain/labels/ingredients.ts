@@ -1,6 +1,5 @@
 import { OPENS_MINOR_LIST, SHARES_ENDING } from '../lexicon/grammar';
 import { FAT_NAMES } from '../lexicon/portions';
-import { isNoun } from '../lexicon/terms';
 import type { Piece, Zone } from './piece';
 
 /** The words between two separators: the spec's token. */
@@ -55,10 +54,12 @@ function opensMinorList(pieces: readonly Piece[], at: number): boolean {
 }
 
 /** A new sentence, or the heading of a further list: "Filling: milk". */
-const endsMinorList = (pieces: readonly Piece[], at: number): boolean =>
-  pieces[at]?.type === 'stop' ||
-  pieces[at]?.term?.role === 'heading' ||
-  (pieces[at]?.type === 'colon' && isNoun(pieces[at - 1]?.term) && pieces[at - 1]?.term?.role !== 'plain');
+function endsMinorList(pieces: readonly Piece[], at: number): boolean {
+  const { type, term } = pieces[at] as Piece;
+  if (type !== 'colon') return type === 'stop' || term?.role === 'heading';
+  const before = pieces[at - 1];
+  return before?.type === 'word' && before.term?.role !== 'glue' && before.term?.role !== 'plain';
+}
 
 /** Groups words into ingredients, each under the one whose sub-list it is in. Statements are skipped. */
 export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {

@@ -1,7 +1,9 @@
+import { LETTER_NAMES } from '../lexicon/grammar';
 import { isNoun } from '../lexicon/terms';
-import type { Ingredient } from './ingredients';
-import { isUnknown, type Piece } from './piece';
+import { TABLE_ROW_NAMES } from '../lexicon/words/tableWords';
+import { isUnknown, type Piece, type PieceType } from './piece';
 import { isRunningText } from './prose';
+import { hasTable } from './tables';
 
 function sentencesOf(pieces: readonly Piece[]): Piece[][] {
   const sentences: Piece[][] = [[]];
@@ -12,28 +14,30 @@ function sentencesOf(pieces: readonly Piece[]): Piece[][] {
   return sentences;
 }
 
-const isListed = ({ zone, term, isGuess }: Piece): boolean => zone === 'list' && isNoun(term) && !isGuess;
+const isListed = ({ zone, term, text, isGuess }: Piece): boolean =>
+  zone === 'list' && isNoun(term) && !isGuess && !TABLE_ROW_NAMES.has(text);
 
-/** Foods with a comma, a bracket or a percentage between them, or a line each with their quantities. */
-function enumerates(words: readonly Piece[]): boolean {
-  const first = words.findIndex(isListed);
-  const between = words.slice(first, words.findLastIndex(isListed));
+const SEPARATORS: readonly PieceType[] = ['comma', 'open', 'dash', 'lineBreak'];
+
+/** Foods with separators between them, or a food with its percentage. */
+function enumerates(sentence: readonly Piece[]): boolean {
+  const first = sentence.findIndex(isListed);
+  if (first < 0) return false;
+  const between = sentence.slice(first, sentence.findLastIndex(isListed));
   return (
-    first >= 0 &&
-    (words.some(({ type, zone }) => type === 'percentage' && zone === 'list') ||
-      between.some(
-        ({ type }) => type === 'comma' || type === 'open' || type === 'dash' || type === 'lineBreak',
-      ))
+    between.some(({ type }) => SEPARATORS.includes(type)) ||
+    sentence.some(({ type, zone }) => type === 'percentage' && zone === 'list')
   );
 }
 
 /** Whether the text holds a list, and is not just a pack's front, its table or its directions. */
-export function hasListShape(pieces: readonly Piece[], hasTable: boolean): boolean {
+export function hasListShape(pieces: readonly Piece[]): boolean {
   if (pieces.some(({ term, zone }) => term?.role === 'heading' && zone === 'list')) return true;
   const sentences = sentencesOf(pieces);
-  const listLike = sentences.filter((sentence) => !isRunningText(sentence));
-  // Beside a table or directions, a name or two are the product's title.
-  return listLike.some(enumerates) || (!hasTable && listLike.length === sentences.length);
+  if (sentences.some((sentence) => enumerates(sentence) && !isRunningText(sentence))) return true;
+  // A name by itself is a list of one, but beside a table or directions it is the product's title.
+  const opensText = pieces.find(({ type }) => type === 'word')?.zone === 'list';
+  return opensText && !hasTable(pieces) && !sentences.some(isRunningText);
 }
 
 function hasUnpairedBracket(pieces: readonly Piece[]): boolean {
@@ -45,18 +49,22 @@ function hasUnpairedBracket(pieces: readonly Piece[]): boolean {
   return opened.some(({ zone }) => zone === 'list');
 }
 
-/** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all wait for more. */
-function endsOpen(pieces: readonly Piece[], last: Ingredient | undefined): boolean {
+const OPEN_ENDS: readonly PieceType[] = ['comma', 'colon', 'dash', 'openHyphen', 'minorList'];
+const FILLERS: readonly PieceType[] = ['word', 'number', 'percentage'];
+
+/** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all wait for more. In a recipe, "1 egg, beaten" does not. */
+function endsOpen(pieces: readonly Piece[]): boolean {
   const end = pieces.findLast(({ type }) => type !== 'lineBreak');
-  if (end?.zone !== 'list' || end.type === 'stop' || end.type === 'close') return false;
-  if (end.type === 'percentage' || end.type === 'number')
-    return pieces[pieces.indexOf(end) - 1]?.type === 'comma';
-  if (end.type !== 'word' || end.term?.role === 'and') return true;
-  if (end.term?.role === 'glue') return end.text.length > 2 && !last?.words.includes(end);
+  if (end?.zone !== 'list') return false;
+  if (OPEN_ENDS.includes(end.type) || end.term?.role === 'and') return true;
+  const beforeRest = pieces.findLast(
+    (piece) => isUnknown(piece) || isNoun(piece.term) || !FILLERS.includes(piece.type),
+  );
   const isRecipe = pieces.some(({ type }) => type === 'lineBreak');
-  return !isRecipe && !last?.parent && !last?.words.some((word) => isUnknown(word) || isNoun(word.term));
+  // "Yellow 5" and the last of "vitamin A, C" are names.
+  const isName = end.type === 'number' ? pieces.at(-2)?.type === 'word' : LETTER_NAMES.has(end.text);
+  return beforeRest?.type === 'comma' && !isRecipe && !isName;
 }
 
 /** Whether the signs of a list show that a part of it is missing. */
-export const looksCut = (pieces: readonly Piece[], list: readonly Ingredient[]): boolean =>
-  list.length > 0 && (hasUnpairedBracket(pieces) || endsOpen(pieces, list[list.length - 1]));
+export const looksCut = (pieces: readonly Piece[]): boolean => hasUnpairedBracket(pieces) || endsOpen(pieces);

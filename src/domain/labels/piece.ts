@@ -70,11 +70,3 @@ export function printedToken(text: string, words: readonly Piece[]): string {
 /** Whether one of the words is in the set, in the form in which the lexicon lists it. */
 export const hasWordOf = (set: ReadonlySet<string>, words: readonly Piece[]): boolean =>
   words.some(({ term }) => term !== null && set.has(term.key));
-
-export const MAX_NAME_WORDS = 5;
-
-/** "organic chicken stock", but not "salt sugar garlic". */
-export const readsAsOneName = (words: readonly Piece[]): boolean =>
-  words.length <= MAX_NAME_WORDS &&
-  !words.some(isUnknown) &&
-  words.filter(({ term }) => term?.role === 'plain').length <= 1;

@@ -1,6 +1,6 @@
 import { foodById } from '../lexicon/foods';
 import { UNDRAINED } from '../lexicon/grammar';
-import { CLEARINGS, NAMED_MORE_EXACTLY, RECIPE_STAPLES } from '../lexicon/relations';
+import { CLEARINGS, LOW_BY_NAME, NAMED_MORE_EXACTLY, RECIPE_STAPLES } from '../lexicon/relations';
 import { isNoun, type Term } from '../lexicon/terms';
 import type { Food } from '../lexicon/food';
 import type { Ingredient } from './ingredients';
@@ -24,7 +24,7 @@ export function titleOf(pieces: readonly Piece[]): Piece[] {
 
 /** The sources in the list of a product that its making leaves low. The list must open as its recipe does. */
 export function sourcesOfProduct(product: Term | null, ingredients: readonly Ingredient[]): Piece[] {
-  const sources = product?.role === 'plain' ? CLEARINGS[product.id]?.inRecipe : undefined;
+  const sources = product && LOW_BY_NAME.includes(product.id) ? CLEARINGS[product.id]?.inRecipe : undefined;
   if (!product || !sources) return [];
   const words = ingredients.flatMap((ingredient) => (ingredient.zone === 'list' ? ingredient.words : []));
   const first = words.find(

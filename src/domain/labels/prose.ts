@@ -1,7 +1,7 @@
 import { UNITS, VERB_PARTICLES } from '../lexicon/grammar';
 import { isNoun, keysOf } from '../lexicon/terms';
 import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
-import type { Piece } from './piece';
+import { isUnknown, type Piece } from './piece';
 
 type Kind = 'advice' | 'talk';
 
@@ -24,11 +24,14 @@ function givesAdvice(clause: readonly Piece[], at: number): boolean {
   const word = clause[at] as Piece;
   if (signalOf(word) !== 'advice') return false;
   const next = clause[VERB_PARTICLES.has(clause[at + 1]?.text ?? '') ? at + 2 : at + 1];
-  return !word.term || word.isGuess || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
+  return !word.term || ['cue', 'other'].includes(word.term.role) || signalOf(next) === 'talk';
 }
 
 /** What the words up to a comma are, given the clause before them in their sentence. Null for ingredients. */
 function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
+  // A stray letter after the list is a speck or a logo.
+  if (clause.every(({ type, start, end }) => type !== 'word' || end - start === 1) && clause.some(isUnknown))
+    return 'talk';
   let count = before ? 1 : 0;
   let nouns = 0;
   let isAdvice = before === 'advice';

@@ -28,6 +28,19 @@ describe('separators', () => {
     'garlic\r\noil\r\nsalt 0,5%': 'garlic',
   });
 
+  reads('a recipe has an ingredient a line, whatever commas it holds', {
+    '100 g rice\nmilk\n1 egg, beaten': 'milk',
+    '- rijst\n- bloem, gezeefd': 'wheat',
+    'rijst\nmelk\nei, geklopt': 'milk',
+    'sugar, salt, rice\nmilk, oil,\n3% cocoa': '',
+    'sugar, rice\nmilk\nEnergy 9 kJ\nFat 1 g\nSalt 1 g': '',
+  });
+
+  reads('a recipe’s measures hide nothing', {
+    '250 ml room\n2 el honing\n1 kan melk': 'cream honey milk',
+    'rijst 350mle, zout': '',
+  });
+
   reads('a broken word is joined when that gives a known one', {
     'zout, champig-\nnons': 'mushroom',
     'kikker - erwten': 'chickpea',
@@ -121,6 +134,7 @@ describe('words', () => {
     'e-965, E 421, INS 953(i)': 'maltitol mannitol isomalt',
     'sweeteners (950, 967)': 'xylitol',
     'sorbitol (E420)': 'sorbitol',
+    'water, E-\n965, E - 421, E 9\n67': 'maltitol mannitol xylitol',
     'rice 420 g, calcium 420 mg, biotin 420 µg, vitamin 421 IU, E4200, E422, E202': '',
   });
 
@@ -136,6 +150,7 @@ describe('words', () => {
     'rijst, bietcnsap': 'beetroot?',
     'rice, coconut rnilk': 'coconut?',
     'rice, silk, mile, union, money': '',
+    'rice, modellen, quarp, dreadfully, stockholder': '',
     'garlc, garlic': 'garlic',
   });
 
@@ -144,6 +159,8 @@ describe('words', () => {
     'knoflookblorf, zout': 'garlic?',
     'blorfmelk, zout': 'milk?',
     'tropeaui, zout': 'onion?',
+    'blorfdeeg, zout': 'wheat?',
+    'Paprika, Knoblauchgranulat': 'garlic?',
     'rice, salt, oil. Look for the logo.': '',
   });
 });
@@ -154,6 +171,7 @@ describe('sub-lists', () => {
     'cheddar (pasteurised milk, salt), butter (cream, salt)': '',
     'soy sauce (water, soya beans, wheat flour)': '',
     'geitenmelk, zout, zuursel, microbieel stremsel': '',
+    'oil (expeller pressed non-GMO high oleic soybean, canola), soybean salad oil': '',
     'milk, cream, sugar, lactase': '',
     'milk, enzyme (lactase)': '',
     'sugar, flavourings, (contain milk, barley)': '',
@@ -178,6 +196,29 @@ describe('sub-lists', () => {
     'lactosevrije kaas melkpoeder': 'milk-powder',
     'melk, kaas (melk, stremsel)': 'milk',
     'yoghurt, milk (milk, lactase)': 'yoghurt',
+  });
+
+  reads('milk with rennet is fresh cheese unless it is salted', {
+    'magere melk, zuursel, stremsel': 'fresh-cheese',
+    'melk, kaas, zout, stremsel': 'milk',
+    'Kwark. Ingrediënten: melk, zout, stremsel': 'quark',
+  });
+
+  reads('a title clears the recipe of a low food, as a heading does', {
+    'Soy sauce. Ingredients: water, soybeans, wheat, garlic': 'garlic',
+    'Tofu: water, sojabonen, nigari': '',
+    'Mozzarella. Milk, salt, citric acid': '',
+    'Cheese. Milk, sugar': 'milk',
+  });
+
+  test('so does the product’s name, if it names that food alone and the list opens as its recipe', () => {
+    const foodsOf = (productName: string, text: string) =>
+      readLabel(text, { productName }).foods.map((food) => food.foodId);
+    assert.deepEqual(foodsOf('Blorf tofu naturel', 'water, sojabonen'), []);
+    assert.deepEqual(foodsOf('Tofu burger', 'water, sojabonen'), ['soybean']);
+    assert.deepEqual(foodsOf('Tofu, silken', 'water, soybeans'), ['soybean']);
+    assert.deepEqual(foodsOf('Soy sauce', 'rice, wheat'), ['wheat']);
+    assert.deepEqual(foodsOf('Dried cranberries', 'cranberries, sugar'), ['dried-cranberry']);
   });
 
   reads('a heading is dropped only when its sub-list shows the same group', {
@@ -225,6 +266,10 @@ describe('confidence', () => {
   test('does not count sales talk after the list', () => {
     const { confidence, marks } = readLabel('rice, salt. We think you will love it.');
     assert.deepEqual([confidence, marks], [1, [{ kind: 'leftOut', start: 12, end: 37 }]]);
+  });
+
+  test('nor a stray letter after it', () => {
+    assert.equal(readLabel('rice, salt. (Q)').confidence, 1);
   });
 
   test('falls for an unknown word beside a trigger, and for a recipe that is not given', () => {

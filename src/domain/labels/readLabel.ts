@@ -52,18 +52,19 @@ export function readLabel(
 ): LabelReading {
   const { text, wasCut: isCutNow } = cutLabel(fullText);
   const pieces = wordsOf(text);
-  const hasTable = leaveOutTables(pieces);
+  leaveOutTables(pieces);
   leaveOutStatements(pieces);
   leaveOutSpecies(pieces);
   const { isForeign } = leaveOutOtherSections(text, pieces);
   if (!isForeign) leaveOutProse(pieces);
 
   const ingredients = groupIngredients(pieces);
-  const product = productOf(wordsOf(cutLabel(productName ?? '').text)) ?? productOf(titleOf(pieces));
+  const name = productName ? wordsOf(cutLabel(productName).text) : [];
+  const product = productOf(name) ?? productOf(titleOf(pieces));
   const mentions = findFoods(ingredients, product);
   const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
   const coverage = coverageOf(text, list, mentions);
-  const isList = !isForeign && coverage.isMostlyKnown && hasListShape(pieces, hasTable);
+  const isList = !isForeign && coverage.isMostlyKnown && hasListShape(pieces);
 
   // Of any other text only a warning is worth showing, which a mere trace such as "aroma" never gives.
   const counted = countOnce(mentions);
@@ -73,7 +74,7 @@ export function readLabel(
     text,
     wasCut: wasCut || isCutNow,
     isList,
-    looksCut: isList && looksCut(pieces, list),
+    looksCut: isList && looksCut(pieces),
     foods: shown.map((mention) => foundFood(text, mention, isList)),
     gaps: isList ? gapsOf(text, list, mentions, coverage.unmatchedIngredients) : [],
     unmatchedTokens: coverage.unmatchedTokens,

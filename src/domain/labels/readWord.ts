@@ -1,4 +1,4 @@
-import { TELLING_ENDINGS, TELLING_HEADS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
+import { NEVER_GUESSED, TELLING_ENDINGS, TELLING_HEADS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
 import {
   MIN_REPAIR_LENGTH,
@@ -61,7 +61,10 @@ function repairBetween(
     (text.length < MIN_REPAIR_LENGTH ? repairLookAlike(text) : undefined) ??
     repairSlip(text) ??
     repairTwoSlips(text);
-  return term && [...head, { text, term }, ...tail];
+  // A short name fits too many stretches, unless the rest says what was made of it: "tarve|bloem".
+  const isMadeInto = tail[0]?.term?.role === 'form' || tail[0]?.term?.role === 'generic';
+  if (!term || (term.food && term.key.length <= MIN_REPAIR_LENGTH && !isMadeInto)) return undefined;
+  return [...head, { text, term }, ...tail];
 }
 
 /** Repairs what follows the first parts of a compound, what precedes its last ones, or what lies between. */
@@ -88,6 +91,7 @@ function triggerParts(word: string, parts: readonly WordPart[]): WordPart[] | un
     term?.role === 'generic'
       ? TELLING_HEADS.has(term.key) && word.endsWith(text)
       : term?.role === 'food' &&
+        !NEVER_GUESSED.has(term.key) &&
         (term.key.length >= MIN_REPAIR_LENGTH ||
           TELLING_SHORT_NAMES.has(term.key) ||
           !!TELLING_ENDINGS.get(text)?.test(word));

@@ -1,5 +1,10 @@
 import { distance } from 'fastest-levenshtein';
-import { LOOK_ALIKE_LETTERS, LOOK_ALIKE_SIGNS, SHORT_LOOK_ALIKE_LETTERS } from '../lexicon/spelling';
+import {
+  LOOK_ALIKE_LETTERS,
+  LOOK_ALIKE_SIGNS,
+  NEVER_GUESSED,
+  SHORT_LOOK_ALIKE_LETTERS,
+} from '../lexicon/spelling';
 import { findTerm, groupTerms, termIndex, type Term } from '../lexicon/terms';
 
 /** Under this length only look-alike characters are repaired: silk is not milk. */
@@ -31,7 +36,7 @@ interface NamesOfLength {
 let namesByLength: NamesOfLength[] | undefined;
 
 function canBeMeant({ key, role, language, food }: Term): boolean {
-  if (key.length < MIN_REPAIR_LENGTH || role === 'other') return false;
+  if (key.length < MIN_REPAIR_LENGTH || role === 'other' || NEVER_GUESSED.has(key)) return false;
   // A weak guess at a doubtful food is doubt upon doubt.
   if (key.length === MIN_REPAIR_LENGTH && food?.class === 'doubtful') return false;
   return language !== 'foreign' || role === 'heading' || role === 'cue';

@@ -107,3 +107,15 @@ reads('but no list is taken for them', {
   'rice. Stir the rice, 20% milk': 'milk',
   'rice. This is the wheat flour sugar oil egg yeast salt': 'wheat',
 });
+
+reads('a stray full stop does not end "may contain"', {
+  'rice. May contain egg, mustard. wheat and milk.': '',
+  'rice. May contain egg and mustard. Wheat, milk.': 'wheat milk',
+  'rice. May contain egg. Wheat, sugar.': 'wheat',
+  'May contain egg. Wheat, milk.': 'wheat milk',
+});
+
+reads('a table ends at a trigger that is no row of it', {
+  'rice. Fat 2 g, lactose 1 g, fibre 3 g, salt 1 g': '',
+  'rice. Fat 2 g, salt 1 g, garlic, oil 5 g': 'garlic',
+});

@@ -12,8 +12,8 @@ const SENTENCE_GOES_ON = ['cue', 'and'];
 function isStrayStop(pieces: readonly Piece[], cue: number, stop: number): boolean {
   if (pieces[cue]?.term?.id !== 'traces' || stop - cue > MAX_BROKEN_LENGTH) return false;
   if (!pieces.slice(0, cue).some(({ term }) => isNoun(term))) return false;
-  const isClosed = ({ term, text }: Piece): boolean => term?.role === 'and' || CLOSING_VERBS.has(text);
-  if (pieces[stop + 1]?.type !== 'word' || pieces.slice(cue, stop).some(isClosed)) return false;
+  if (pieces[stop + 1]?.type !== 'word' || CLOSING_VERBS.has(pieces[stop - 1]?.text ?? '')) return false;
+  if (pieces.slice(cue, stop).some(({ term }) => term?.role === 'and')) return false;
   const after = pieces.slice(stop + 1, stop + MAX_BROKEN_LENGTH);
   const end = after.findIndex(({ type }) => type === 'stop');
   return (end < 0 ? after : after.slice(0, end)).every((piece) =>

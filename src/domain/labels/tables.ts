@@ -1,5 +1,5 @@
 import { isNoun } from '../lexicon/terms';
-import { TABLE_ROW_NAMES, TABLE_UNITS } from '../lexicon/words/tableWords';
+import { TABLE_ROW_NAMES, TABLE_SIGNS, TABLE_UNITS } from '../lexicon/words/tableWords';
 import type { Piece } from './piece';
 import { namesIngredient } from './statementLength';
 
@@ -46,15 +46,16 @@ function tableEnd(pieces: readonly Piece[], row: number): number | undefined {
   return figures >= MIN_FIGURES ? end : undefined;
 }
 
-/** Moves nutrition tables out of the list, whatever their language and punctuation. True if there was one. */
-export function leaveOutTables(pieces: readonly Piece[]): boolean {
-  let hasTable = false;
+/** Whether the text holds a table, or a part of one. */
+export const hasTable = (pieces: readonly Piece[]): boolean =>
+  pieces.some(({ text }, at) => TABLE_SIGNS.has(text) || opensTable(pieces, at));
+
+/** Moves nutrition tables out of the list, whatever their language and punctuation. */
+export function leaveOutTables(pieces: readonly Piece[]): void {
   for (let at = 0; at < pieces.length; at++) {
     const end = opensTable(pieces, at) ? tableEnd(pieces, at) : undefined;
     if (end === undefined) continue;
     for (const piece of pieces.slice(tableStart(pieces, at), end)) piece.zone = 'statement';
-    hasTable = true;
     at = end - 1;
   }
-  return hasTable;
 }

@@ -44,7 +44,9 @@ function cheeseRecipe(list: readonly Ingredient[]): readonly Ingredient[] {
 /** What rennet makes of the milk: nothing that counts if it is salted and ripens, else fresh cheese. */
 function curdOf(recipe: readonly Ingredient[], product: Term | null): Food[] | undefined {
   const isSalted = recipe.some(({ words }) => words.some(({ term }) => SALT_NAME.test(term?.key ?? '')));
-  if (!adds(recipe, 'rennet') && !(isSalted && adds(recipe, 'enzyme'))) return undefined;
+  const isCurdled =
+    adds(recipe, 'rennet') || (isSalted && (adds(recipe, 'enzyme') || product?.id === 'cheese'));
+  if (!isCurdled) return undefined;
   if (product?.food && FRESH_CURD.includes(product.id)) return [product.food];
   return isSalted ? [] : FRESH_CURD.slice(0, 1).flatMap((id) => foodById(id) ?? []);
 }

@@ -59,7 +59,13 @@ export const CLASS_NAMES = wordSet(
   'nut, fruit, berries, cereal, noot, noten, vrucht, vruchten, graan, granen, bar, reep, salad',
 );
 
-/** Unlike "plant" or "dried", these say that a mere "extract" or "juice" is of something unnamed. */
+/** Forms that hide their source when they stand alone: "plant extracts", "juice". */
+export const MADE_OF_ANYTHING =
+  wordSet(`base, blend, compote, concentrate, extract, glaze, jam, juice, marmalade, mix,
+  paste, powder, preparation, puree, spread, syrup, basis, bereiding, concentraat, concentraten, confituur, glazuur,
+  mengsel, moes, poeder, preparaat, sap, sappen, siroop, stroop`);
+
+/** With one of these, such a form hides its source in a sub-list too. */
 export const UNNAMED_SOURCES = wordSet('vegetable');
 
 /** Additive functions that polyols have, so that one without a name may be a polyol. */

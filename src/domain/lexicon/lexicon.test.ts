@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LANGUAGES } from '../language';
-import { FOOD_FAMILIES } from './families';
+import { familyOf, FOOD_FAMILIES } from './families';
 import { foodById, FOODS } from './foods';
-import { CONCENTRATES } from './portions';
+import * as grammar from './grammar';
+import * as portions from './portions';
 import * as relations from './relations';
 import { SOURCES } from './sources';
-import { keysOf, termIndex, visitNames, type Meaning } from './terms';
+import { NEVER_GUESSED } from './spelling';
+import { findTerm, keysOf, visitNames, type Meaning } from './terms';
+import { ADVICE_WORDS, SENTENCE_WORDS } from './words/proseWords';
 
 function allMeanings() {
   const meanings = new Map<Meaning, Record<string, string>>();
@@ -72,7 +75,7 @@ test('dishes and relations name only what the lexicon has', () => {
     ...Object.entries(YIELDS_TO).flat(2),
     ...Object.entries({ ...COLOURINGS, ...NAMED_MORE_EXACTLY }).flat(),
     ...Object.values(FOOD_FAMILIES).flat(),
-    ...CONCENTRATES,
+    ...portions.CONCENTRATES,
     ...Object.values(lists).flat(),
   ];
   const ids = new Set(meanings.map((meaning) => meaning.id));
@@ -81,7 +84,7 @@ test('dishes and relations name only what the lexicon has', () => {
     [],
   );
   assert.deepEqual(
-    keysOf(ALLERGEN_WORDS).filter((key) => !termIndex().has(key)),
+    [ALLERGEN_WORDS, ADVICE_WORDS, SENTENCE_WORDS].flatMap(keysOf).filter((key) => !findTerm(key)),
     [],
   );
 });
@@ -94,4 +97,18 @@ test('nothing clears onion or garlic', () => {
 test('a food is found by its id, with the name to show', () => {
   assert.deepEqual(foodById('onion')?.name, { en: 'onion', nl: 'ui' });
   assert.equal(foodById('constructor'), undefined);
+});
+
+test('the words that steer the reading are written as the lexicon holds them', () => {
+  const { CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS } = grammar;
+  const sets = [CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, NEVER_GUESSED, ...Object.values(portions)];
+  const words = sets.flatMap((set) => (set instanceof Set ? [...set] : []));
+  assert.deepEqual(
+    words.filter((word) => findTerm(word)?.key !== word),
+    [],
+  );
+});
+
+test('a food is found in its family', () => {
+  assert.deepEqual(['leek', 'rye', 'milk'].map(familyOf), ['onion-garlic', 'wheat', undefined]);
 });

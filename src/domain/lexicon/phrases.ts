@@ -23,6 +23,8 @@ export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
   { word: 'lowfat', pattern: '[12] ?%(?= milk\\b(?! (?:pow|sol|pro)))' },
   // "El" is also Spanish, and the full stop ends no sentence.
   { word: 'lepel', pattern: '(?:[etk]l|eetl|theel|koffiel|tbsp?|tsp)\\b(?<=[\\d½¼¾] ?[a-z]+)\\.?' },
+  // A jug, and no "may".
+  { word: 'beker', pattern: 'kan\\b(?<=\\b[1-9] kan)' },
   { word: 'without', pattern: 'w/o\\b' },
   { word: 'and', pattern: '&(?:amp;)?' },
 ];

@@ -25,7 +25,7 @@ export const CONCENTRATED_FORMS = wordSet(
 export const DRIED_FORMS = wordSet('powder, powdered, dried, solid, poeder, gedroogd');
 
 /** The first ingredient after these is the main one. */
-export const WATER_NAMES = wordSet('water, bronwater, mineraalwater, drinkwater');
+export const WATER_NAMES = wordSet('water, bronwater, mineraalwater');
 
 /** After a dairy food, these show that its percentage is a fat content. */
 export const FAT_NAMES = wordSet('fat, milkfat, butterfat, vet, vetgehalte, melkvet');

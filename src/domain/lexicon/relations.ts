@@ -261,6 +261,9 @@ export const FALSE_FRIENDS: readonly string[] = ['pasta'];
 /** What milk with rennet is when no salt ripens it. */
 export const FRESH_CURD: readonly string[] = ['fresh-cheese', 'quark'];
 
+/** A product of this name has its own list cleared as its recipe would be. */
+export const LOW_BY_NAME: readonly string[] = ['soy-sauce', 'tofu', 'butter', 'vinegar'];
+
 /** A product's name can say what its list leaves out: "dried cranberries" lists cranberries. */
 export const NAMED_MORE_EXACTLY: Readonly<Record<string, string>> = {
   cranberry: 'dried-cranberry',

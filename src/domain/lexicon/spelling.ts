@@ -26,6 +26,11 @@ export const TELLING_ENDINGS: ReadonlyMap<string, RegExp> = new Map([['ui', /^[a
 /** Names that mean wheat at the end of an unknown word: "patisseriebloem", "quichedeeg". */
 export const TELLING_HEADS = wordSet('bloem, deeg, brood, pasta, noedels');
 
+/** Trigger names that labels seldom print and everyday words come close to. Nothing is guessed to be one. */
+export const NEVER_GUESSED = wordSet(`emmer, durum, farro, graham, maida, besan, chana, humus, kamut, morel,
+  morellen, kroten, kwets, kriek, nashi, santen, paneer, penne, panko, matzo, matze, dough, gries, kruim, koekje,
+  koekjes, bagel, broden, bolletje, pastry, sultana, krent, peulen, zwammen, bramble, stock, broth, gravy, fond`);
+
 /** What text recognition prints, and what stood there. */
 export const LOOK_ALIKE_LETTERS = { l: 'i', i: 'l', rn: 'm', m: 'rn', ii: 'u' };
 /** Longer words have these repaired as any other slip. */

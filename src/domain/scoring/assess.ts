@@ -30,19 +30,18 @@ function ownTolerance(foodId: string, levels: ToleranceLevels): Deciding | undef
 function matchOf(food: FoundFood, levels: ToleranceLevels): TriggerMatch {
   const { foodId, amount } = food;
   const { group } = strictest(food.groups.map((each) => ({ group: each, level: levels[each] })));
-  const hidden = MAY_HIDE_ONION.includes(foodId) ? ONION_AND_GARLIC : [];
-  const { level, decidedBy } = strictest<Deciding>([
-    ownTolerance(foodId, levels) ?? { level: levels[group], decidedBy: { group } },
-    ...hidden.flatMap((id) => ownTolerance(id, levels) ?? []),
-  ]);
+  const own = ownTolerance(foodId, levels) ?? { level: levels[group], decidedBy: { group } };
+  const { level, decidedBy } = MAY_HIDE_ONION.includes(foodId)
+    ? strictest([own, ...ONION_AND_GARLIC.map((id) => ownTolerance(id, levels) ?? own)])
+    : own;
   return {
-    ...food,
     ruleId: amount === 'usual' ? `${foodId}:${group}` : `${foodId}:${group}:${amount}`,
     group,
     level,
     decidedBy,
     certain: food.doubt === null,
     contribution: (food.weight * FACTOR[level]) / FULL_SCORE,
+    ...food,
   };
 }
 

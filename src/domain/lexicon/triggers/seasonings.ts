@@ -59,8 +59,8 @@ export const SEASONINGS: readonly FoodEntry[] = [
     class: 'doubtful',
     weight: 5,
     names: {
-      en: `spices, spice, herbs, herb, seasoning, curry powder, masala, ras el hanout,
-        za’atar, five spice`,
+      en: `spices, spice, herbs, herb, seasoning, curry powder, masala, ras el hanout, za’atar, five spice,
+        aromats`,
       nl: `kruiden, specerijen, specerij, kruidenmix, tuinkruiden, kerrie,
         currypoeder, aromaten`,
     },

@@ -11,3 +11,8 @@ export const TABLE_ROW_NAMES =
   grasas, carbono, proteinas, lipidos, energi, fedt, kolhydrat, kulhydrat, tluszcz, weglowodany`);
 
 export const TABLE_UNITS = wordSet('g, gr, gram, mg, mcg, μg, ml, kj, kcal');
+
+/** These show a table even when its figures are lost. */
+export const TABLE_SIGNS =
+  wordSet(`nutrition, nutritionfacts, nutritionalinformation, nutritionalvalues, typicalvalues,
+  voedingswaarde, voedingswaarden, voedingswaardes, kj, kcal, calories, saturates, carbohydrate, koolhydraten`);

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import Papa from 'papaparse';
+import { keysOf, termIndex } from '../../src/domain/lexicon/terms';
+import { lexiconSheet } from './lexiconSheet';
+
+const { data: rows, errors } = Papa.parse<Record<string, string>>(lexiconSheet(), {
+  header: true,
+  skipEmptyLines: true,
+});
+
+test('the sheet holds every name of the lexicon, and no cell is a formula', () => {
+  assert.deepEqual(errors, []);
+  const names = rows.flatMap((row) => [row.English, row.Dutch, row['other languages']]);
+  const keys = new Set(keysOf(names.join(',')));
+  assert.deepEqual(
+    [...termIndex().keys()].filter((key) => !keys.has(key)),
+    [],
+  );
+  assert.ok(rows.flatMap(Object.values).every((cell) => !/^[=+\-@]/.test(cell)));
+});
+
+test('a trigger shows its weight for each amount', () => {
+  const weights = (id: string) => {
+    const row = rows.find((each) => each.kind === 'trigger' && each.id === id);
+    return [row?.weight, row?.['weight as main'], row?.['weight when small']];
+  };
+  assert.deepEqual(['honey', 'whey'].map(weights), [
+    ['60', '80', '10'],
+    ['60', '80', '60'],
+  ]);
+});
+
+test('free foods and cleared sources have rows of their own', () => {
+  assert.match(rows.find((row) => row.kind === 'free' && row.English === 'broccoli')?.note ?? '', /limit/);
+  assert.ok(
+    rows.some(({ kind, id, note }) => kind === 'cleared' && id === 'soy-sauce' && note?.includes('wheat')),
+  );
+});

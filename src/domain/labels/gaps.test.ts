@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readLabel } from './readLabel';
+
+/** Each ingredient is read after rice and salt, and gives that kind of gap or none. */
+function gives(kind: string | undefined, ingredients: string[]) {
+  for (const text of ingredients)
+    assert.equal(readLabel(`rice, salt, ${text}, oil`).gaps[0]?.kind, kind, text);
+}
+
+test('a word that is unknown, guessed or a stump is a gap', () => {
+  gives('unknownWord', ['knof', 'blorf oil', 'suiket', 'cheese & on', 'whole k', 'u']);
+  gives(undefined, ['vitamins (A, C, D)', 'acesulfame K', 'sugar 5 g', 'garlc']);
+});
+
+test('so is an ingredient whose contents are not named', () => {
+  gives('unnamedContents', ['groenten', 'tomato sauce', 'marinated chicken', 'sweeteners', 'plant extracts']);
+  gives('unnamedContents', ['colour (vegetable juice)']);
+  gives(undefined, ['sauce (tomato)', 'citrus fruit', 'sweetener aspartame', 'aspartame (sweetener)']);
+  gives(undefined, ['orange juice and concentrate', 'tomatoes (pieces, juice)', 'ham, in blokjes']);
+});
+
+test('so is a food with a portion limit, unless there is little of it', () => {
+  gives('portionLimit', ['broccoli', 'grapefruit juice', 'green beans 40%']);
+  gives(undefined, ['broccoli 2%', 'venkelzaad', 'green beans']);
+});
+
+test('so is a name that is harmless only when joined across a line break', () => {
+  gives('joinedLines', ['rice\nmilk', 'wheat\r\nstarch', 'garlic\noil', 'coconut\nmilk']);
+  gives(undefined, ['cocoa\nbutter', 'sinaas-\nappel', 'wheat\nflour']);
+});
+
+test('a gap is named once, as printed', () => {
+  assert.deepEqual(readLabel('Rice, Tomato Sauce 4%, tomato sauce').gaps, [
+    { kind: 'unnamedContents', token: 'tomato sauce' },
+  ]);
+});
