@@ -51,9 +51,9 @@ test('editing the text scores the same scan again', async ({ page }) => {
   await expect(page.getByText('rice, salt, <b>garlic</b>')).toBeVisible();
 });
 
-test('an uncertain green has its banner above an outlined badge', async ({ page }) => {
+test('a green with an unknown word has its banner above an outlined badge', async ({ page }) => {
   await startApp(page);
-  await typeIngredients(page, 'potatoes, sunflower oil, spices');
+  await typeIngredients(page, 'potatoes, sunflower oil, salt, zorbex');
   await expect(verdictBadge(page)).toHaveAccessibleName('Suitable, uncertain');
   await expect(verdictBadge(page)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
   const banner = await page.getByText('This result is uncertain').boundingBox();

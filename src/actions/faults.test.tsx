@@ -5,7 +5,7 @@ import { switchLocalBilling } from '../services/billing/localBilling';
 import { showDiaryDay, useDiaryDay } from '../stores/diaryDay';
 import { checkEntitlement } from '../stores/entitlement';
 import { useOverlays } from '../stores/overlays';
-import { saveTolerance, useTolerances } from '../stores/tolerances';
+import { useTolerances } from '../stores/tolerances';
 import { aBackup, aScan } from '../testing/builders';
 import { installFakeBackend, type FakeResult } from '../testing/fakeBackend';
 import { openScreen, renderApp, setDiskFull, tap } from '../testing/renderApp';
@@ -17,6 +17,7 @@ import { replaceStoredData } from './profile/replaceStoredData';
 import { wipePhone } from './profile/wipePhone';
 import { removeScan, saveAiResult } from './scan/scans';
 import { forgetProduct } from './scan/taughtProducts';
+import { setTolerance } from './tolerances/setTolerance';
 
 jest.mock('../config/backend', () => ({ BACKEND_URL: 'https://backend.test' }));
 jest.mock('../services/files/files', () => ({ deleteTemporaryFiles: () => undefined }));
@@ -55,16 +56,15 @@ test('undo brings a scan back as it was stored, not as it was last shown', async
 
 test('a tolerance that is stored just after one that failed is the one shown', async () => {
   await renderApp();
-  const lactose = { group: 'lactose', level: 'avoid', updatedAt: 1 } as const;
   await act(() =>
     Promise.allSettled([
       setDiskFull(true),
-      saveTolerance('GOS', { ...lactose, group: 'GOS' }),
+      setTolerance({ kind: 'group', key: 'GOS' }, 'avoid'),
       setDiskFull(false),
-      saveTolerance('lactose', lactose),
+      setTolerance({ kind: 'group', key: 'lactose' }, 'avoid'),
     ]),
   );
-  expect(useTolerances.getState().chosen).toEqual([lactose]);
+  expect(useTolerances.getState().chosen.tolerances).toMatchObject([{ group: 'lactose' }]);
 });
 
 test('a restore takes the undo away before it writes, and turns the Diary to today', async () => {

@@ -1,12 +1,19 @@
-import type { FodmapGroup } from '../domain/fodmapGroups';
-import type { Tolerance } from '../domain/scoring/tolerances';
+import type { ChosenTolerances, ToleranceChange } from '../domain/tolerances/changes';
+import { membersOf } from '../domain/tolerances/subjects';
 import type { Database } from './database';
 import { deleteRowsByKey, selectAllRows, upsertRows } from './rows';
 
-export const selectTolerances = (db: Database): Promise<Tolerance[]> => selectAllRows(db, 'tolerances');
+export async function selectChosenTolerances(db: Database): Promise<ChosenTolerances> {
+  return {
+    tolerances: await selectAllRows(db, 'tolerances'),
+    foodTolerances: await selectAllRows(db, 'foodTolerances'),
+  };
+}
 
-export const upsertTolerances = (db: Database, tolerances: readonly Tolerance[]): Promise<void> =>
-  upsertRows(db, 'tolerances', tolerances);
-
-export const deleteTolerance = (db: Database, group: FodmapGroup): Promise<void> =>
-  deleteRowsByKey(db, 'tolerances', [group]);
+export async function storeToleranceChange(db: Database, change: ToleranceChange): Promise<void> {
+  const { groups, foodIds } = membersOf(change.subject);
+  await deleteRowsByKey(db, 'tolerances', groups);
+  await deleteRowsByKey(db, 'foodTolerances', foodIds);
+  await upsertRows(db, 'tolerances', change.tolerances);
+  await upsertRows(db, 'foodTolerances', change.foodTolerances);
+}

@@ -2,7 +2,6 @@ import { defineStrings } from './defineStrings';
 
 export const profile = defineStrings({
   en: {
-    tolerancesSet: '{{count}} of 6 groups set',
     summaryDetail: 'A PDF for your dietitian or doctor',
     summary: 'Consultation summary',
     language: 'Language',
@@ -125,7 +124,6 @@ export const profile = defineStrings({
     },
   },
   nl: {
-    tolerancesSet: '{{count}} van de 6 groepen ingesteld',
     summaryDetail: 'Een pdf voor je diëtist of arts',
     summary: 'Overzicht voor je consult',
     language: 'Taal',

@@ -1,37 +1,41 @@
 import { create } from 'zustand';
 import { read, write } from '../db/connection';
-import { deleteTolerance, selectTolerances, upsertTolerances } from '../db/tolerances';
-import type { FodmapGroup } from '../domain/fodmapGroups';
-import { levelsOf, type Tolerance, type ToleranceLevels } from '../domain/scoring/tolerances';
+import { selectChosenTolerances, storeToleranceChange } from '../db/tolerances';
+import { levelsOf, type ToleranceLevels } from '../domain/scoring/tolerances';
+import {
+  NOTHING_CHOSEN,
+  withChange,
+  type ChosenTolerances,
+  type ToleranceChange,
+} from '../domain/tolerances/changes';
 
 interface ToleranceState {
-  /** The levels that the user chose, with their dates. */
-  chosen: readonly Tolerance[];
+  chosen: ChosenTolerances;
   levels: ToleranceLevels;
 }
 
-const stateOf = (chosen: readonly Tolerance[]): ToleranceState => ({ chosen, levels: levelsOf(chosen) });
+const stateOf = (chosen: ChosenTolerances): ToleranceState => ({
+  chosen,
+  levels: levelsOf(chosen.tolerances, chosen.foodTolerances),
+});
 
-export const useTolerances = create<ToleranceState>(() => stateOf([]));
+export const useTolerances = create<ToleranceState>(() => stateOf(NOTHING_CHOSEN));
 
-let stored: readonly Tolerance[] = [];
+let stored = NOTHING_CHOSEN;
 let savesUnderWay = 0;
 
 export async function loadTolerances(): Promise<void> {
-  stored = await read(selectTolerances);
+  stored = await read(selectChosenTolerances);
   useTolerances.setState(stateOf(stored));
 }
 
-/** Shows the change at once, and takes it back if it can't be stored. Without a tolerance the group is unset. */
-export async function saveTolerance(group: FodmapGroup, tolerance: Tolerance | undefined): Promise<void> {
-  const changed = (tolerances: readonly Tolerance[]): Tolerance[] =>
-    tolerances.filter((each) => each.group !== group).concat(tolerance ?? []);
-
-  useTolerances.setState(({ chosen }) => stateOf(changed(chosen)));
+/** Shows the change at once, and takes it back if it can't be stored. */
+export async function saveToleranceChange(change: ToleranceChange): Promise<void> {
+  useTolerances.setState(({ chosen }) => stateOf(withChange(chosen, change)));
   savesUnderWay += 1;
   try {
-    await write((db) => (tolerance ? upsertTolerances(db, [tolerance]) : deleteTolerance(db, group)));
-    stored = changed(stored);
+    await write((db) => storeToleranceChange(db, change));
+    stored = withChange(stored, change);
   } finally {
     savesUnderWay -= 1;
     // Only the last save knows what is stored: one before it may have failed, and this one not.

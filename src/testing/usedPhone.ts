@@ -47,6 +47,7 @@ export function aUsedPhone({
       { group: 'fructans', level: 'limited', updatedAt: now - HOUR },
       { group: 'lactose', level: 'avoid', updatedAt: now },
     ],
+    foodTolerances: [{ foodId: 'honey', level: 'tolerates', updatedAt: now }],
     scans: Array.from({ length: scans }, (_, index) =>
       aScan({
         createdAt: now - (scans - index) * HOUR,

@@ -24,3 +24,6 @@ export function shortened(text: string, longest: number = 60): string {
     .join('')
     .replace(/[,;:(]*\s\S*$|.$/u, '')}…`;
 }
+
+/** Someone else's words inside a sentence. */
+export const quoted = (text: string): string => `“${shortened(text, 40)}”`;

@@ -4,6 +4,7 @@ import { scansAndProducts } from './002-scans-and-products';
 import { diary } from './003-diary';
 import { noteTags } from './004-note-tags';
 import { mealAnswers } from './005-meal-answers';
+import { foodTolerances } from './006-food-tolerances';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -15,6 +16,7 @@ const MIGRATIONS: readonly Migration[] = [
   diary,
   noteTags,
   mealAnswers,
+  foodTolerances,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

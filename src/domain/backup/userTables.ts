@@ -3,7 +3,7 @@ import { dayOf } from '../diary/days';
 import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
 import { scanSchema, taughtProductSchema } from '../scan/scan';
 import { searchTextOf } from '../scan/search';
-import { toleranceSchema } from '../scoring/tolerances';
+import { foodToleranceSchema, toleranceSchema } from '../scoring/tolerances';
 import { foldText } from '../text/foldText';
 
 /** An object, or a discriminated union of objects. Each field is the column of that name. */
@@ -28,6 +28,7 @@ function table<Schema extends RowSchema>(
 /** All that is exported, restored and deleted, under the name that it has in the database and in a file. */
 export const USER_TABLES = {
   tolerances: table(toleranceSchema, { key: 'group' }),
+  foodTolerances: table(foodToleranceSchema, { key: 'foodId' }),
   scans: table(scanSchema, { key: 'id', order: ['createdAt', 'id'], derived: { searchText: searchTextOf } }),
   taughtProducts: table(taughtProductSchema, { key: 'barcode' }),
   entries: table(diaryEntrySchema, {

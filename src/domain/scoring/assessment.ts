@@ -1,6 +1,6 @@
 import type { FodmapGroup } from '../fodmapGroups';
 import type { Doubt, FoundFood, Gap } from '../labels/labelReading';
-import type { ToleranceLevel } from './tolerances';
+import type { ToleranceLevel, ToleranceLevels } from './tolerances';
 
 export const VERDICTS = ['suitable', 'caution', 'unsuitable', 'unknown'] as const;
 
@@ -38,3 +38,6 @@ export interface Assessment {
   gaps: readonly Gap[];
   unmatchedTokens: readonly string[];
 }
+
+/** Judges one label or food, for whichever tolerances. */
+export type Scorer = (levels: ToleranceLevels) => Assessment;

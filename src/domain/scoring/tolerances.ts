@@ -15,6 +15,15 @@ export const toleranceSchema = z.object({
 
 export type Tolerance = z.infer<typeof toleranceSchema>;
 
+/** An exception to a food's groups. An id that this version's lexicon lacks is kept, and has no effect. */
+export const foodToleranceSchema = z.object({
+  foodId: z.string().regex(/^[a-z][a-z0-9-]{0,59}$/),
+  level: z.enum(TOLERANCE_LEVELS).exclude(['unknown']),
+  updatedAt: instantSchema,
+});
+
+export type FoodTolerance = z.infer<typeof foodToleranceSchema>;
+
 export interface ToleranceLevels extends Record<FodmapGroup, ToleranceLevel> {
   /** By food id. A food's own level replaces that of its groups. */
   foods: Readonly<Partial<Record<string, ToleranceLevel>>>;

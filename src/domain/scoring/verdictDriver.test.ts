@@ -7,7 +7,7 @@ import { verdictDriverOf } from './verdictDriver';
 
 function driver(text: string, chosen: Partial<ToleranceLevels> = {}) {
   const levels = { ...levelsOf([]), ...chosen };
-  const { kind, matches } = verdictDriverOf(assess(readLabel(text), levels), levels);
+  const { kind, matches } = verdictDriverOf(assess(readLabel(text), levels));
   return [kind, ...matches.map((match) => match.foodId).sort()];
 }
 
@@ -48,7 +48,7 @@ test('tolerated foods that only tip the balance do not hide the main cause', () 
 });
 
 test('a green result names what was found, and claims nothing of unknown words', () => {
-  assert.deepEqual(driver('rice, onion', { fructans: 'tolerates' }), ['light', 'onion']);
+  assert.deepEqual(driver('rice, onion', { fructans: 'tolerates' }), ['tolerated', 'onion']);
   assert.deepEqual(driver('rice, salt'), ['noTriggers']);
   assert.deepEqual(driver('rice, salt, water, blorf'), ['noTriggersRecognised']);
   assert.deepEqual(driver('blorf, zindle'), ['noList']);

@@ -1,44 +1,40 @@
 import { useState } from 'react';
 import { reportFailedSave } from '../../actions/feedback';
-import type { FodmapGroup } from '../../domain/fodmapGroups';
-import type { Tolerance, ToleranceLevel } from '../../domain/scoring/tolerances';
-import { saveTolerance, useTolerances } from '../../stores/tolerances';
+import { setTolerance, type UndoTolerance } from '../../actions/tolerances/setTolerance';
+import type { ToleranceLevel, ToleranceLevels } from '../../domain/scoring/tolerances';
+import { levelOf, type ToleranceSubject } from '../../domain/tolerances/subjects';
+import { useTolerances } from '../../stores/tolerances';
 
-interface ToleranceChoice {
-  choose: (group: FodmapGroup, level: ToleranceLevel) => void;
-  /** Takes back the last choice, date and all. Null when there is none. */
-  undo: (() => void) | null;
+interface Choice {
+  subject: ToleranceSubject;
+  levelsBefore: ToleranceLevels;
+  undo: UndoTolerance;
 }
 
-interface Replaced {
-  group: FodmapGroup;
-  tolerance: Tolerance | undefined;
+interface ToleranceChoice {
+  choose: (subject: ToleranceSubject, level: ToleranceLevel) => void;
+  /** The last choice that stands. Undoing it brings up the one before. */
+  last: (Omit<Choice, 'undo'> & { undo: () => void }) | undefined;
 }
 
 export function useToleranceChoice(): ToleranceChoice {
-  const [replaced, setReplaced] = useState<readonly Replaced[]>([]);
-  const last = replaced.at(-1);
-  const remember = (before: Replaced): void => setReplaced((all) => [...all, before]);
-  const forget = (before: Replaced): void => setReplaced((all) => all.filter((each) => each !== before));
+  const [choices, setChoices] = useState<readonly Choice[]>([]);
+  const last = choices.at(-1);
+  const remember = (choice: Choice): void => setChoices((all) => [...all, choice]);
 
-  const choose = (group: FodmapGroup, level: ToleranceLevel): void => {
-    const { chosen, levels } = useTolerances.getState();
-    if (levels[group] === level) return;
-    const before = { group, tolerance: chosen.find((each) => each.group === group) };
-    remember(before);
-    saveTolerance(group, { group, level, updatedAt: Date.now() }).catch(() => {
-      forget(before);
+  const choose = (subject: ToleranceSubject, level: ToleranceLevel): void => {
+    const levelsBefore = useTolerances.getState().levels;
+    if (levelOf(subject, levelsBefore) === level) return;
+    setTolerance(subject, level).then((undo) => remember({ subject, levelsBefore, undo }), reportFailedSave);
+  };
+
+  const takeBack = (choice: Choice): void => {
+    setChoices((all) => all.filter((each) => each !== choice));
+    choice.undo().catch(() => {
+      remember(choice);
       reportFailedSave();
     });
   };
 
-  const undo = (before: Replaced): void => {
-    forget(before);
-    saveTolerance(before.group, before.tolerance).catch(() => {
-      remember(before);
-      reportFailedSave();
-    });
-  };
-
-  return { choose, undo: last ? () => undo(last) : null };
+  return { choose, last: last && { ...last, undo: () => takeBack(last) } };
 }

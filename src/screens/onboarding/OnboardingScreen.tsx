@@ -34,7 +34,9 @@ export function OnboardingScreen(): ReactElement {
   const [index, setIndex] = useState(() =>
     useSettings.getState().disclaimerAcceptedAt ? STEPS.length - 1 : 0,
   );
-  const hasTolerances = useTolerances((state) => state.chosen.length > 0);
+  const hasTolerances = useTolerances(
+    ({ chosen }) => chosen.tolerances.length + chosen.foodTolerances.length > 0,
+  );
   const underSheet = useOverlays((state) => state.openSheets > 0);
   const hasRoom = useHasRoomForPictures();
   const step = STEPS[index] ?? 'tolerances';

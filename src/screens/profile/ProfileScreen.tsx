@@ -8,7 +8,9 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { APP_VERSION } from '../../config/version';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useVoice } from '../../hooks/useVoice';
 import { useTolerances } from '../../stores/tolerances';
+import { wordTolerancesSet } from '../../wording/tolerances/wordTolerances';
 import { PremiumSettings } from '../premium/PremiumSettings';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { ExportRow } from './ExportRow';
@@ -17,7 +19,8 @@ import { LanguageChoice } from './LanguageChoice';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const groupsSet = useTolerances((state) => state.chosen.filter(({ level }) => level !== 'unknown').length);
+  const voice = useVoice();
+  const levels = useTolerances((state) => state.levels);
 
   return (
     <Screen title={t('common.tabs.Profile')}>
@@ -25,7 +28,7 @@ export function ProfileScreen(): ReactElement {
         <ListRow
           icon="tune"
           title={t('tolerances.title')}
-          detail={t('profile.tolerancesSet', { count: groupsSet })}
+          detail={wordTolerancesSet(levels, voice)}
           onPress={() => navigate('Tolerances')}
         />
         <RemindersRow />

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,83 +6,102 @@ import { Chip } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Sheet } from '../../components/Sheet';
 import { VerdictBadge } from '../../components/VerdictBadge';
-import type { FodmapGroup } from '../../domain/fodmapGroups';
-import type { LabelReading } from '../../domain/labels/labelReading';
-import { assess } from '../../domain/scoring/assess';
+import type { Assessment, Scorer } from '../../domain/scoring/assessment';
+import { levelsOf, type ToleranceLevel } from '../../domain/scoring/tolerances';
+import { changeTo, withChange } from '../../domain/tolerances/changes';
+import { levelOf, relatedSubjects, subjectId, type ToleranceSubject } from '../../domain/tolerances/subjects';
+import { verdictHolders } from '../../domain/tolerances/verdictHolders';
 import { useToleranceChoice } from '../../hooks/tolerances/useToleranceChoice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useVoice } from '../../hooks/useVoice';
 import { useTolerances } from '../../stores/tolerances';
+import {
+  wordHolders,
+  wordLevelChoice,
+  wordReach,
+  wordSubjectTitle,
+} from '../../wording/tolerances/wordTolerances';
 
 const LEVELS_IN_ORDER = ['tolerates', 'limited', 'avoid', 'unknown'] as const;
 
 interface ToleranceSheetProps {
-  /** The group that it opens on. */
-  group: FodmapGroup;
-  /** The groups to switch between. */
-  groups?: readonly FodmapGroup[];
-  /** With a label, each level shows the verdict that it would give. */
-  reading?: LabelReading;
+  /** The group, food or family that it opens on. */
+  subject: ToleranceSubject;
+  /** What to switch between, if not the subject's family and groups. */
+  subjects?: readonly ToleranceSubject[];
+  /** With it, each level shows the verdict that it would give. */
+  scorer?: Scorer;
   onClose: () => void;
 }
 
 export function ToleranceSheet({
-  group: firstGroup,
-  groups = [],
-  reading,
+  subject: opened,
+  subjects = relatedSubjects(opened),
+  scorer,
   onClose,
 }: ToleranceSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const [group, setGroup] = useState(firstGroup);
-  const levels = useTolerances((state) => state.levels);
-  const { choose, undo } = useToleranceChoice();
-  const name = t(`common.groups.${group}`);
-  const switches = groups.length > 1;
+  const voice = useVoice();
+  const { t } = voice;
+  const [subject, setSubject] = useState(opened);
+  const { chosen, levels } = useTolerances();
+  const { choose, last } = useToleranceChoice();
+  const name = wordSubjectTitle(subject, voice);
+  const switches = subjects.length > 1;
+
+  const outcomeOf = (level: ToleranceLevel): Assessment | undefined => {
+    const { tolerances, foodTolerances } = withChange(chosen, changeTo(subject, level, 0));
+    return scorer?.(levelsOf(tolerances, foodTolerances));
+  };
+  const now = scorer?.(levels);
+  const stayed = now && last && scorer?.(last.levelsBefore).verdict === now.verdict;
+  const holders = stayed ? verdictHolders(now, last.subject) : [];
+  const held = holders.length > 0 ? wordHolders(holders, voice) : undefined;
+  useAnnouncement(held);
 
   return (
     <Sheet title={switches ? t('scan.result.adjust') : name} onClose={onClose}>
       {switches && (
         <View
           role="radiogroup"
-          aria-label={t('scan.result.group')}
+          aria-label={t('tolerances.subject')}
           className="-mb-1 flex-row flex-wrap gap-x-2"
         >
-          {groups.map((each) => (
+          {subjects.map((each) => (
             <Chip
-              key={each}
+              key={subjectId(each)}
               role="radio"
-              label={t(`common.groups.${each}`)}
-              checked={each === group}
-              onPress={() => setGroup(each)}
+              label={wordSubjectTitle(each, voice)}
+              checked={subjectId(each) === subjectId(subject)}
+              onPress={() => setSubject(each)}
             />
           ))}
         </View>
       )}
-      <AppText tone="muted">
-        {t(`tolerances.foods.${group}`)}. {t('tolerances.coversAll')}
-      </AppText>
+      <AppText tone="muted">{wordReach(subject, voice)}</AppText>
       <View role="radiogroup" aria-label={name} className="gap-1.5">
         {LEVELS_IN_ORDER.map((level) => {
-          const outcome = reading && assess(reading, { ...levels, [group]: level });
+          const outcome = outcomeOf(level);
           return (
             <ChoiceRow
               key={level}
-              title={t(`tolerances.levels.${level}`)}
-              detail={t(`tolerances.levelHints.${level}`)}
+              {...wordLevelChoice(subject, level, voice)}
               spokenExtra={
                 outcome && t('tolerances.wouldGive', { verdict: t(`common.verdicts.${outcome.verdict}`) })
               }
-              checked={levels[group] === level}
-              onPress={() => choose(group, level)}
+              checked={levelOf(subject, levels) === level}
+              onPress={() => choose(subject, level)}
               extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
             />
           );
         })}
       </View>
+      {held && <AppText aria-live="polite">{held}</AppText>}
       <View className="flex-row gap-2">
         <Button
           variant="tonal"
           label={t('common.undo')}
-          disabled={!undo}
-          onPress={() => undo?.()}
+          disabled={!last}
+          onPress={() => last?.undo()}
           className="shrink grow"
         />
         <Button label={t('common.done')} onPress={onClose} className="grow" />

@@ -12,6 +12,8 @@ export const tolerances = [
   { group: 'sorbitol', level: 'tolerates', updatedAt: 1_780_000_000_004 },
 ];
 
+export const foodTolerances = [];
+
 export const scans = [
   {
     id: 'scan-looked-up',

@@ -6,7 +6,7 @@ const LINES = {
   entries: ['entries'],
   scans: ['scans'],
   taughtProducts: ['taughtProducts'],
-  tolerances: ['tolerances'],
+  tolerances: ['tolerances', 'foodTolerances'],
 } satisfies Record<string, TableName[]>;
 
 export interface RestoreCount {

@@ -1,74 +1,133 @@
-import { foodById } from '../../domain/lexicon/foods';
+import { MAY_HIDE_ONION } from '../../domain/lexicon/families';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
-import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
-import { type Voice, nameList } from '../voice';
+import { wordFood, wordWithGroups } from '../tolerances/wordTolerances';
+import { nameList, quoted, type Voice } from '../voice';
+import { wordTokens, wordUncertainty } from './wordUncertainty';
 
-/** What brought the verdict about, and a caveat for a green that holds a potent food. */
-export function wordVerdict(
-  assessment: Assessment,
-  levels: ToleranceLevels,
-  voice: Voice,
-): { sentence: string; caveat: string | null } {
-  const { t, language } = voice;
-  const foodsOf = (named: readonly TriggerMatch[]): string =>
-    nameList(
-      named.map((match) => foodById(match.foodId)?.name[language] ?? match.token),
-      voice,
-    );
-  const { kind, matches } = verdictDriverOf(assessment, levels);
-  // Two forms of one food take the label's own words, or "wheat" would add up by itself.
-  const addsUpForms =
-    (kind === 'addsUp' || kind === 'toleratedAddsUp') &&
-    new Set(matches.map((match) => match.foodId)).size === 1;
-  const foods = addsUpForms
-    ? nameList(
-        matches.map((match) => match.token),
-        voice,
-      )
-    : foodsOf(matches);
-  const groups = nameList(
-    matches.map((match) => t(`common.groupsInSentence.${match.group}`)),
+type Matches = readonly TriggerMatch[];
+
+export interface WordedVerdict {
+  sentence: string;
+  caveat: string | null;
+  /** Why it is uncertain, as far as the sentence does not say so. */
+  doubt: string;
+  banner: boolean;
+}
+
+const mayHideOnion = ({ foodId }: TriggerMatch): boolean => MAY_HIDE_ONION.includes(foodId);
+
+const isOneFood = (matches: Matches): boolean => matches.every(({ foodId }) => foodId === matches[0]?.foodId);
+
+/** The lexicon's name for a sauce or a mix is only a class, so the label's own words say more. */
+const nameOf = (match: TriggerMatch, voice: Voice): string =>
+  mayHideOnion(match) ? quoted(match.token) : wordFood(match.foodId, voice);
+
+const namesOf = (matches: Matches, voice: Voice): string =>
+  nameList(
+    matches.map((match) => nameOf(match, voice)),
     voice,
   );
-  const potent = assessment.verdict === 'suitable' ? assessment.matches.filter((match) => match.potent) : [];
-  return {
-    sentence: t(`scan.result.drivers.${kind}`, { foods, groups }),
-    caveat: potent.length > 0 ? t('scan.result.potent', { foods: foodsOf(potent) }) : null,
-  };
+
+const namesBeside = (main: TriggerMatch, matches: Matches, voice: Voice): string =>
+  namesOf(
+    matches.filter((match) => nameOf(match, voice) !== nameOf(main, voice)),
+    voice,
+  );
+
+/** Inside a sub-list, a percentage may be a share of that ingredient only. */
+const shareOf = ({ percentage, inSubList }: TriggerMatch): number | null => (inSubList ? null : percentage);
+
+/** How a sentence starts: "Mostly milk", "Contains 12% honey", "Contains onion and garlic". */
+function wordFound(matches: Matches, voice: Voice): string {
+  const { t, number } = voice;
+  const foods = namesOf(matches, voice);
+  const [first] = matches;
+  if (!first || !isOneFood(matches)) {
+    const main = matches.find(({ amount }) => amount === 'main');
+    if (!main) return t('scan.result.found.contains', { foods });
+    return t('scan.result.found.plus', {
+      found: wordFound([main], voice),
+      foods: namesBeside(main, matches, voice),
+    });
+  }
+  const share = shareOf(first);
+  if (share !== null && share <= 50 && matches.length === 1)
+    return t('scan.result.found.share', { foods, percent: number(share) });
+  if (first.amount !== 'main') return t('scan.result.found.contains', { foods });
+  const leads = share === null ? first.position === 1 && !first.inSubList : share > 50;
+  return t(leads ? 'scan.result.found.mostly' : 'scan.result.found.mainly', { foods });
 }
 
-export function wordUncertainty(
-  { uncertaintyCauses, matches, gaps, confidence }: Assessment,
-  voice: Voice,
-): string {
-  return uncertaintyCauses
-    .map((cause) =>
-      voice.t(`scan.result.uncertain.${cause}`, {
-        percent: Math.floor(confidence * 100),
-        tokens: nameList(
-          [
-            ...matches.filter((match) => match.doubt === cause),
-            ...gaps.filter((gap) => gap.kind === cause),
-          ].map(({ token }) => `“${token}”`),
-          voice,
-        ),
-      }),
-    )
-    .join(' ');
+/** Names the foods that share the heaviest one's level, so that one clause is true of them all. */
+function wordWithLevel(matches: Matches, voice: Voice): string {
+  const named = matches.filter((match) => !mayHideOnion(match));
+  const level = named[0]?.level;
+  if (!level) {
+    const kind = matches.every((match) => match.level === 'tolerates') ? 'light' : 'mayHide';
+    return voice.t(`scan.result.drivers.${kind}`, { foods: namesOf(matches, voice) });
+  }
+  const alike = named.filter((match) => match.level === level);
+  const found = wordFound(alike, voice);
+  return level === 'unknown'
+    ? `${wordWithGroups(found, alike, voice)}.`
+    : voice.t(`scan.result.withLevel.${level}`, { found });
 }
 
-/** Where a trigger stands on the label, its share, and any doubt about it. */
-export function wordMatchFacts(
-  { position, inSubList, percentage, doubt }: TriggerMatch,
-  { t, number }: Voice,
-): string[] {
-  const place = t(`scan.result.place.${inSubList ? 'within' : position === 1 ? 'first' : 'later'}`, {
-    position,
+function wordSum(kind: 'addsUp' | 'toleratedAddsUp', matches: Matches, voice: Voice): string {
+  const { t } = voice;
+  const foods = namesOf(matches, voice);
+  if (isOneFood(matches) && !matches.some(mayHideOnion)) return t(`scan.result.forms.${kind}`, { foods });
+  const main = kind === 'addsUp' && matches.find(({ amount }) => amount === 'main');
+  if (!main) return t(`scan.result.drivers.${kind}`, { foods });
+  return t('scan.result.drivers.mainAndMore', {
+    found: wordFound([main], voice),
+    foods: namesBeside(main, matches, voice),
   });
-  return [
-    ...(doubt === 'beforeHeading' ? [] : [place]),
-    ...(percentage === null ? [] : [`${number(percentage)}%`]),
-    ...(doubt ? [t(`scan.result.doubts.${doubt}`)] : []),
-  ];
+}
+
+function wordSmall(matches: Matches, voice: Voice): string {
+  const [first] = matches;
+  const share = first && matches.length === 1 ? shareOf(first) : null;
+  const foods = namesOf(matches, voice);
+  return share === null
+    ? voice.t('scan.result.drivers.small', { foods })
+    : voice.t('scan.result.drivers.smallShare', { foods, percent: voice.number(share) });
+}
+
+function wordDriver(assessment: Assessment, voice: Voice): string {
+  const { kind, matches } = verdictDriverOf(assessment);
+  switch (kind) {
+    case 'byThemselves':
+    case 'tolerated':
+      return wordWithLevel(matches, voice);
+    case 'addsUp':
+    case 'toleratedAddsUp':
+      return wordSum(kind, matches, voice);
+    case 'small':
+      return wordSmall(matches, voice);
+    case 'traces':
+      return voice.t('scan.result.drivers.traces', { foods: wordTokens(matches, voice) });
+    default:
+      return voice.t(`scan.result.drivers.${kind}`, { foods: namesOf(matches, voice) });
+  }
+}
+
+/** For a green that holds a potent food, unless the user said of that very food that it is fine. */
+function wordPotent({ verdict, matches }: Assessment, voice: Voice): string | null {
+  const potent = matches.filter((match) => match.potent && 'group' in match.decidedBy);
+  return verdict === 'suitable' && potent.length > 0
+    ? voice.t('scan.result.potent', { foods: namesOf(potent, voice) })
+    : null;
+}
+
+/** What brought a label's verdict about. */
+export function wordVerdict(assessment: Assessment, voice: Voice): WordedVerdict {
+  const doubt = wordUncertainty(assessment, voice);
+  return {
+    sentence: wordDriver(assessment, voice),
+    caveat: wordPotent(assessment, voice),
+    doubt,
+    banner: assessment.banner && doubt !== '',
+  };
 }

@@ -1,30 +1,13 @@
 import { dateOfDay } from '../../domain/diary/days';
 import { SYMPTOMS } from '../../domain/diary/entries';
-import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
-import type { Tolerance } from '../../domain/scoring/tolerances';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
+import type { ChosenTolerances } from '../../domain/tolerances/changes';
 import { wordChart } from '../insights/wordChart';
 import { type Voice, shortened } from '../voice';
 import { wordGroups, wordMoment } from './wordEntries';
 import { wordFindings } from './wordFindings';
-
-function wordTolerances(tolerances: readonly Tolerance[], { t, date }: Voice): Table {
-  return {
-    title: t('summary.tolerances.title'),
-    note: t('summary.tolerances.note'),
-    rows: FODMAP_GROUPS.map((group) => {
-      const chosen = tolerances.find((tolerance) => tolerance.group === group);
-      return {
-        cells: [
-          t(`common.groups.${group}`),
-          t(chosen ? `tolerances.levels.${chosen.level}` : 'summary.tolerances.unset'),
-        ],
-        detail: chosen && date(chosen.updatedAt),
-      };
-    }),
-  };
-}
+import { wordToleranceTable } from './wordToleranceTable';
 
 function wordSymptoms({ ratings, symptomMeans }: Summary, { t, number }: Voice): Table {
   return {
@@ -84,7 +67,7 @@ function wordNotes({ notes }: Summary, voice: Voice): Table {
 
 export function wordSummary(
   summary: Summary,
-  { tolerances, withNotes }: { tolerances: readonly Tolerance[]; withNotes: boolean },
+  { tolerances, withNotes }: { tolerances: ChosenTolerances; withNotes: boolean },
   voice: Voice,
 ): WordedSummary {
   const { t, date, language } = voice;
@@ -95,7 +78,7 @@ export function wordSummary(
     period: t('summary.period', { first: date(dateOfDay(first)), last: date(dateOfDay(last)) }),
     ...wordFindings(summary, voice),
     chart: wordChart(summary.dailyMeans, voice),
-    tolerances: wordTolerances(tolerances, voice),
+    tolerances: wordToleranceTable(tolerances, voice),
     symptoms: wordSymptoms(summary, voice),
     stoolForms: wordStoolForms(summary, voice),
     highestMeals: wordHighestMeals(summary, voice),

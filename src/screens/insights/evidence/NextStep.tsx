@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import type { PatternSubject } from '../../../domain/patterns/findings';
+import { groupSubject } from '../../../domain/tolerances/subjects';
 import { useTolerances } from '../../../stores/tolerances';
 import { ToleranceSheet } from '../../tolerances/ToleranceSheet';
 import { SummaryLink } from '../SummaryLink';
@@ -32,7 +33,9 @@ export function NextStep({ subject }: { subject: PatternSubject }): ReactElement
         )}
         <SummaryLink />
       </RowGroup>
-      {group && adjusting && <ToleranceSheet group={group} onClose={() => setAdjusting(false)} />}
+      {group && adjusting && (
+        <ToleranceSheet subject={groupSubject(group)} onClose={() => setAdjusting(false)} />
+      )}
     </Section>
   );
 }

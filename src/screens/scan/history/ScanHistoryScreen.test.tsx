@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as reader from '../../../domain/labels/readLabel';
-import { saveTolerance } from '../../../stores/tolerances';
+import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 
@@ -19,7 +19,7 @@ test('only the rows in view are scored, and they follow a change of tolerance', 
   expect(readLabel.mock.calls.length).toBeGreaterThan(0);
   expect(readLabel.mock.calls.length).toBeLessThan(40);
 
-  await act(() => saveTolerance('fructans', { group: 'fructans', level: 'tolerates', updatedAt: 1 }));
+  await act(() => setTolerance({ kind: 'group', key: 'fructans' }, 'tolerates'));
   expect(await row(/^Soup 0, Suitable/)).toBeTruthy();
 });
 

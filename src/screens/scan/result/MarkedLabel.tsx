@@ -55,7 +55,7 @@ export const MarkedLabel = memo(function MarkedLabel({
           ))}
           {text.slice(marks.at(-1)?.end ?? 0)}
         </AppText>
-        {kinds.length > 0 && (
+        {kinds.some((kind) => kind !== 'trigger') && (
           <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-divider pt-3">
             {kinds.map((kind) => (
               <AppText key={kind} variant="caption" style={MARK_STYLES[kind]}>

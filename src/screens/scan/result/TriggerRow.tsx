@@ -1,37 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Tag } from '../../../components/Tag';
 import { Tappable } from '../../../components/Tappable';
-import type { FodmapGroup } from '../../../domain/fodmapGroups';
-import { foodById } from '../../../domain/lexicon/foods';
 import type { TriggerMatch } from '../../../domain/scoring/assessment';
+import type { ToleranceSubject } from '../../../domain/tolerances/subjects';
 import { useVoice } from '../../../hooks/useVoice';
-import { useTolerances } from '../../../stores/tolerances';
-import { wordMatchFacts } from '../../../wording/scan/wordVerdict';
+import { wordMatchLevel, type WordedMatch } from '../../../wording/scan/wordMatch';
+import { wordGroupList, wordSubject } from '../../../wording/tolerances/wordTolerances';
 
 interface TriggerRowProps {
   match: TriggerMatch;
-  onAdjust: (group: FodmapGroup) => void;
+  worded: WordedMatch;
+  onAdjust: (subject: ToleranceSubject) => void;
 }
 
-export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
-  const { t } = useTranslation();
+export function TriggerRow({ match, worded, onAdjust }: TriggerRowProps): ReactElement {
   const voice = useVoice();
-  const { language, number, list } = voice;
-  const level = useTolerances((state) => state.levels[match.group]);
+  const { t, number } = voice;
   const [open, setOpen] = useState(false);
-  const { token, group, groups, doubt } = match;
-  const food = foodById(match.foodId);
+  const { group, groups, decidedBy } = match;
+  const { name, facts, reason, subject } = worded;
 
-  const name = doubt === 'guessedSpelling' && food ? `${token} → ${food.name[language]}` : token;
   const groupName = t(`common.groups.${group}`);
-  const tolerance = t(`scan.result.yourLevel.${level}`);
+  const tolerance = wordMatchLevel(match, voice);
   const contribution = number(match.contribution, 2);
-  const facts = wordMatchFacts(match, voice);
 
   return (
     <View>
@@ -58,25 +53,25 @@ export function TriggerRow({ match, onAdjust }: TriggerRowProps): ReactElement {
             {tolerance}
           </AppText>
         </View>
-        <AppText variant="caption" tone="hint">
-          {facts.join(' · ')}
-        </AppText>
+        {facts.length > 0 && (
+          <AppText variant="caption" tone="hint">
+            {facts.join(' · ')}
+          </AppText>
+        )}
       </Tappable>
       {open && (
         <View className="items-start gap-2 px-5 pb-4">
-          <AppText>{food?.reason[language]}</AppText>
-          {groups.length > 1 && (
+          <AppText>{reason}</AppText>
+          {groups.length > 1 && 'group' in decidedBy && (
             <AppText tone="muted">
-              {t('scan.result.alsoHolds', {
-                groups: list(groups.map((each) => t(`common.groupsInSentence.${each}`))),
-              })}
+              {t('scan.result.alsoHolds', { groups: wordGroupList(groups, voice) })}
             </AppText>
           )}
           <Button
             variant="tonal"
             icon="tune"
-            label={t('scan.result.adjustGroup', { group: t(`common.groupsInSentence.${group}`) })}
-            onPress={() => onAdjust(group)}
+            label={t('scan.result.adjustFood', { food: wordSubject(subject, voice) })}
+            onPress={() => onAdjust(subject)}
           />
         </View>
       )}

@@ -1,30 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Tag } from '../../../components/Tag';
 import { VerdictBadge } from '../../../components/VerdictBadge';
 import type { Assessment } from '../../../domain/scoring/assessment';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useVoice } from '../../../hooks/useVoice';
-import { useTolerances } from '../../../stores/tolerances';
-import { wordVerdict } from '../../../wording/scan/wordVerdict';
+import type { WordedVerdict } from '../../../wording/scan/wordVerdict';
 import { ScoreScale } from './ScoreScale';
 
-export function VerdictCard({ assessment }: { assessment: Assessment }): ReactElement {
-  const { t } = useTranslation();
-  const voice = useVoice();
-  const levels = useTolerances((state) => state.levels);
-  const { verdict, uncertain, score } = assessment;
-  useAnnouncement(t(`common.verdicts.${verdict}`));
+interface VerdictCardProps {
+  assessment: Assessment;
+  worded: WordedVerdict;
+}
 
-  const { sentence, caveat } = wordVerdict(assessment, levels, voice);
+/** Doubt is said once: in a banner above the card when it matters, else in a tag and small print. */
+export function VerdictCard({ assessment, worded }: VerdictCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { verdict, uncertain, score } = assessment;
+  const { sentence, caveat, doubt, banner } = worded;
+  useAnnouncement(t(`common.verdicts.${verdict}`));
+  const isQuiet = uncertain && !banner && verdict !== 'unknown';
 
   return (
-    <Card testID="verdict" aria-live="polite">
-      <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
-      <AppText variant="lead">{sentence}</AppText>
-      {caveat && <AppText tone="muted">{caveat}</AppText>}
-      {verdict !== 'unknown' && <ScoreScale score={score} verdict={verdict} />}
-    </Card>
+    <>
+      {banner && <Notice icon="help-outline" title={t('scan.result.uncertain.title')} text={doubt} />}
+      <Card testID="verdict" aria-live="polite">
+        <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
+        <AppText variant="lead">{sentence}</AppText>
+        {caveat && <AppText tone="muted">{caveat}</AppText>}
+        {isQuiet && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Tag label={t('scan.result.uncertain.tag')} />
+            <AppText variant="caption" tone="muted" className="min-w-40 flex-1">
+              {doubt}
+            </AppText>
+          </View>
+        )}
+        {verdict !== 'unknown' && <ScoreScale score={score} verdict={verdict} />}
+      </Card>
+    </>
   );
 }

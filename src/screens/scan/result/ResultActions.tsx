@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import type { Scorer, TriggerMatch } from '../../../domain/scoring/assessment';
+import { subjectsBehind, type SubjectChoice } from '../../../domain/tolerances/subjects';
+import { useTolerances } from '../../../stores/tolerances';
+import { ToleranceSheet } from '../../tolerances/ToleranceSheet';
+
+interface ResultActionsProps {
+  scorer: Scorer;
+  matches: readonly TriggerMatch[];
+  onLog: () => void;
+}
+
+/** The footer of a result. */
+export function ResultActions({ scorer, matches, onLog }: ResultActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const levels = useTolerances((state) => state.levels);
+  // Fixed when the sheet opens, so that its chips stay put while levels change.
+  const [adjusting, setAdjusting] = useState<SubjectChoice | null>(null);
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        variant="tonal"
+        label={t('scan.result.adjust')}
+        onPress={() => setAdjusting(subjectsBehind(matches, levels))}
+        className="shrink grow"
+      />
+      <Button label={t('scan.result.logAsEaten')} onPress={onLog} className="shrink grow" />
+      {adjusting && <ToleranceSheet {...adjusting} scorer={scorer} onClose={() => setAdjusting(null)} />}
+    </View>
+  );
+}

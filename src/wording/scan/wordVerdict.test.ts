@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readLabel } from '../../domain/labels/readLabel';
+import type { Language } from '../../domain/language';
+import { assess } from '../../domain/scoring/assess';
+import { levelsOf, type ToleranceLevels } from '../../domain/scoring/tolerances';
+import { FORMATS } from '../../i18n/formats';
+import { i18n } from '../../i18n/i18n';
+import { wordVerdict } from './wordVerdict';
+
+const worded = (text: string, levels: Partial<ToleranceLevels> = {}, language: Language = 'en') =>
+  wordVerdict(assess(readLabel(text), { ...levelsOf([]), ...levels }), {
+    t: i18n.getFixedT(language),
+    ...FORMATS[language],
+  });
+
+const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
+  ['milk, sugar', { lactose: 'avoid' }, 'Mostly milk, which you avoid.'],
+  ['milk, sugar', { lactose: 'limited' }, 'Mostly milk, of which you tolerate only a little.'],
+  ['milk, sugar', { lactose: 'tolerates' }, 'Mostly milk, which you tolerate.'],
+  ['milk, sugar', {}, 'Mostly milk (lactose).'],
+  ['water, milk, sugar', {}, 'Made mainly with milk (lactose).'],
+  ['honey 35%, sugar, rice', { fructose: 'avoid' }, 'Contains 35% honey, which you avoid.'],
+  ['wheat flour, onion, salt', { fructans: 'avoid' }, 'Mostly wheat, plus onion, which you avoid.'],
+  ['wheat flour, sugar, milk', {}, 'Mostly wheat, and with milk it adds up.'],
+  ['rice, sugar, honey 0.8%', { fructose: 'avoid' }, 'Only 0.8% honey.'],
+  ['rice, sugar, contains 2% or less of: honey, salt', {}, 'Only a small amount of honey.'],
+  ['rice, sugar (honey 1%, salt)', {}, 'Only a small amount of honey.'],
+  ['sugar, lactose', {}, 'Contains lactose.'],
+  ['sugar, wheat flour, durum wheat semolina', {}, 'Contains wheat in more than one form, and that adds up.'],
+  ['rice, cream, salt', {}, 'Contains cream. That counts only lightly.'],
+  ['potatoes, oil, spices', {}, 'No clear triggers. There may be a trace in “spices”.'],
+  ['rice, stock', { foods: { onion: 'avoid' } }, 'Contains “stock”, which may hide onion or garlic.'],
+  [
+    'rice, onion, sorbitol',
+    { fructans: 'tolerates', foods: { onion: 'avoid' } },
+    'Contains onion, which you avoid.',
+  ],
+];
+
+for (const [text, levels, sentence] of SENTENCES)
+  test(`"${text}" with ${JSON.stringify(levels)}: ${sentence}`, () =>
+    assert.equal(worded(text, levels).sentence, sentence));
+
+test('Dutch has its own sentences and a decimal comma', () => {
+  assert.equal(
+    worded('melk, suiker', { lactose: 'avoid' }, 'nl').sentence,
+    'Vooral melk, en dat vermijd je.',
+  );
+  assert.equal(worded('rijst, suiker, 0,8% honing', {}, 'nl').sentence, 'Maar 0,8% honing.');
+});
+
+test('a green names a potent food, unless that food was itself set as tolerated', () => {
+  assert.match(worded('rice, garlic', { fructans: 'tolerates' }).caveat!, /small amount of garlic/);
+  assert.equal(worded('rice, garlic', { foods: { garlic: 'tolerates' } }).caveat, null);
+});
+
+test('doubt that leaves a red as it is gets no banner, and says so', () => {
+  const { banner, doubt } = worded('tomato, onion, spices');
+  assert.equal(banner, false);
+  assert.match(doubt, /unsure about “spices”, but the verdict doesn't rest on that/);
+});
+
+test('a doubt is said once', () => {
+  assert.equal(worded('potatoes, oil, spices').doubt, '');
+  assert.equal(worded('blorf, zindle').doubt, 'No ingredient was recognised.');
+  assert.match(worded('rice, salt, water, blorf').doubt, /^The app can't place “blorf”\.$/);
+});
