@@ -11,7 +11,7 @@ const { data: rows, errors } = Papa.parse<Record<string, string>>(lexiconSheet()
 
 test('the sheet holds every name of the lexicon, and no cell is a formula', () => {
   assert.deepEqual(errors, []);
-  const names = rows.flatMap((row) => [row.English, row.Dutch, row['other languages']]);
+  const names = rows.flatMap((row) => [row.English, row.Dutch, row['other names']]);
   const keys = new Set(keysOf(names.join(',')));
   assert.deepEqual(
     [...termIndex().keys()].filter((key) => !keys.has(key)),

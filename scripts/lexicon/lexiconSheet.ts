@@ -3,6 +3,8 @@ import { canBeSmall, weightOf } from '../../src/domain/labels/amounts';
 import { familyOf, MAY_HIDE_ONION } from '../../src/domain/lexicon/families';
 import type { Food } from '../../src/domain/lexicon/food';
 import { FOODS } from '../../src/domain/lexicon/foods';
+import { MEAL_WORD_LISTS } from '../../src/domain/lexicon/meals/mealWordLists';
+import type { MealWordList } from '../../src/domain/lexicon/meals/mealWord';
 import { LOW_IN_SMALL_PORTIONS, LOW_IN_USUAL_PORTIONS } from '../../src/domain/lexicon/portions';
 import * as relations from '../../src/domain/lexicon/relations';
 import { SOURCES } from '../../src/domain/lexicon/sources';
@@ -14,7 +16,7 @@ const COLUMNS = [
   'id',
   'English',
   'Dutch',
-  'other languages',
+  'other names',
   'groups',
   'class',
   'weight',
@@ -29,7 +31,7 @@ const COLUMNS = [
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number>>;
 type Names = Partial<Record<TermLanguage, string>>;
 
-const NAME_COLUMNS = { en: 'English', nl: 'Dutch', foreign: 'other languages' } as const;
+const NAME_COLUMNS = { en: 'English', nl: 'Dutch', foreign: 'other names' } as const;
 
 const KINDS: Partial<Record<Role, string>> = {
   generic: 'wheat unless another source is named',
@@ -45,7 +47,7 @@ const namesIn = (names: string | undefined): string[] => names?.split(/,\s*/) ??
 const nameColumns = (names: Names): Row => ({
   English: listed(namesIn(names.en)),
   Dutch: listed(namesIn(names.nl)),
-  'other languages': listed(namesIn(names.foreign)),
+  'other names': listed(namesIn(names.foreign)),
 });
 
 function triggerRow(food: Food, names: Names): Row {
@@ -122,6 +124,15 @@ function clearedRows(): Row[] {
   ];
 }
 
+/** The words of typed meals, which are not kept by language. `@id` stands for the names of that row. */
+const mealRow = ({ word, names }: MealWordList): Row => ({
+  kind: `meal ${word.role}`,
+  'other names': listed(namesIn(names)),
+  note: listed(
+    Object.entries(word.holds).map(([content, chance]) => `${content} ${Math.round(chance * 100)}%`),
+  ),
+});
+
 /** The whole lexicon as CSV: the triggers, then what makes the greens, then every other word. */
 export function lexiconSheet(): string {
   const entries = new Map<Meaning, Names>();
@@ -136,7 +147,7 @@ export function lexiconSheet(): string {
     else if (meaning.role === 'plain') free.push(...freeRows(meaning.id, names));
     else words.push(wordRow(meaning, names));
   }
-  const rows = [...triggers, ...clearedRows(), ...free, ...words];
+  const rows = [...triggers, ...clearedRows(), ...free, ...words, ...MEAL_WORD_LISTS.map(mealRow)];
   // Without the byte order mark, Excel misreads the accents.
   return `\ufeff${Papa.unparse(rows, { columns: [...COLUMNS], escapeFormulae: true })}\r\n`;
 }

@@ -45,6 +45,7 @@ amounts('"2% or less of" holds to the end of its bracket or sentence', {
   'ham, milk, contains 2% or less of: salt, honey, acid: E330, apple': 'usual small small',
   'ham, contains less than 1% salt, honey': 'small',
   'ham, brine (water, 2% or less of honey), milk': 'small usual',
+  'ham (water, 2% or less of salt, milk': 'usual',
   'ham, less than 2% of salt. Milk, sugar': 'usual',
   'ham, less than 2% of salt, icing: sugar, milk': 'usual',
   'ham, less than 2% silicon dioxide, honey': 'usual',

@@ -9,8 +9,9 @@ import {
   WATER_NAMES,
 } from '../lexicon/portions';
 import { isNoun } from '../lexicon/terms';
-import { SMALL_UP_TO, type Ingredient } from './ingredients';
+import type { Ingredient } from './ingredients';
 import type { Amount } from './labelReading';
+import { SMALL_UP_TO } from './minorLists';
 import { hasWordOf, isUnknown, type Piece } from './piece';
 
 const MAIN_FROM = 30;

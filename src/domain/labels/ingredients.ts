@@ -1,6 +1,6 @@
-import { OPENS_MINOR_LIST, SHARES_ENDING } from '../lexicon/grammar';
-import { FAT_NAMES } from '../lexicon/portions';
-import type { Piece, Zone } from './piece';
+import { SHARES_ENDING } from '../lexicon/grammar';
+import { minorWords } from './minorLists';
+import { percentageOf, type Piece, type Zone } from './piece';
 
 /** The words between two separators: the spec's token. */
 export interface Ingredient {
@@ -21,8 +21,6 @@ export interface Ingredient {
   next: Ingredient | null;
 }
 
-export const SMALL_UP_TO = 2;
-
 /** Brackets that nest deeper than any real recipe are read as commas. */
 const MAX_DEPTH = 8;
 
@@ -42,28 +40,18 @@ function pairedBrackets(pieces: readonly Piece[]): Set<Piece> {
   return paired;
 }
 
-const percentageOf = ({ text }: Piece): number => parseFloat(text.replace(/^\D+/, '').replace(',', '.'));
-
-/** "Contains 2% or less of", but not "less than 2% silicon dioxide", which is about one thing. */
-function opensMinorList(pieces: readonly Piece[], at: number): boolean {
-  const piece = pieces[at] as Piece;
-  if (piece.type !== 'minorList' || piece.zone !== 'list' || percentageOf(piece) > SMALL_UP_TO) return false;
-  const next = pieces[at + 1];
-  if (next?.type === 'colon' || OPENS_MINOR_LIST.has(next?.text ?? '')) return true;
-  return pieces[at - 1]?.term?.id === 'contains' && !FAT_NAMES.has(next?.text ?? '');
-}
-
-/** A new sentence, or the heading of a further list: "Filling: milk". */
-function endsMinorList(pieces: readonly Piece[], at: number): boolean {
-  const { type, term } = pieces[at] as Piece;
-  if (type !== 'colon') return type === 'stop' || term?.role === 'heading';
-  const before = pieces[at - 1];
-  return before?.type === 'word' && before.term?.role !== 'glue' && before.term?.role !== 'plain';
+/** The figure of a percentage, unless it is impossible or a space broke it: "41, 2%". */
+function figureAt(pieces: readonly Piece[], at: number): number | null {
+  const gap = pieces[at - 1]?.type;
+  const isBroken = pieces[at - 2]?.type === 'number' && gap !== 'word' && gap !== 'open';
+  const percentage = percentageOf(pieces[at] as Piece);
+  return isBroken || percentage > 100 ? null : percentage;
 }
 
 /** Groups words into ingredients, each under the one whose sub-list it is in. Statements are skipped. */
 export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   const paired = pairedBrackets(pieces);
+  const minor = minorWords(pieces, paired);
   const all: Ingredient[] = [];
   const headings: (Ingredient | null)[] = [];
   const mainLists: Partial<Record<Zone, Ingredient[]>> = {};
@@ -73,8 +61,6 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   /** A colon or an unclosed bracket heads the next ingredient only, as nothing shows where its list ends. */
   let headsNext: Ingredient | null = null;
   let leadingPercentage: number | null = null;
-  /** How deep in brackets "2% or less of" stood, while its list lasts. */
-  let minorDepth: number | null = null;
 
   function begin(zone: Zone): Ingredient {
     const previous = all[all.length - 1];
@@ -92,7 +78,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       siblings,
       position,
       percentage,
-      isMinor: minorDepth !== null,
+      isMinor: false,
       tie: null,
       next: null,
     };
@@ -114,25 +100,11 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       current ??= begin(piece.zone);
       last = current;
       current.words.push(piece);
+      current.isMinor ||= minor.has(piece);
       continue;
     }
-    if (opensMinorList(pieces, at)) minorDepth ??= headings.length;
-    else if (piece.type === 'minorList' && !current && pieces[at + 1]?.type === 'close') {
-      // "honey (less than 2%)"
-      const heading = headings[headings.length - 1];
-      if (heading && percentageOf(piece) <= SMALL_UP_TO) heading.isMinor = true;
-    } else if (endsMinorList(pieces, at) || (piece.type === 'close' && minorDepth === headings.length))
-      minorDepth = null;
     if (piece.type === 'percentage' && piece.zone !== 'statement') {
-      const percentage = percentageOf(piece);
-      // In "41, 2%" a space broke the figure.
-      if (
-        percentage > 100 ||
-        (pieces[at - 2]?.type === 'number' &&
-          pieces[at - 1]?.type !== 'word' &&
-          pieces[at - 1]?.type !== 'open')
-      )
-        continue;
+      const percentage = figureAt(pieces, at);
       if (last) last.percentage ??= percentage;
       else leadingPercentage = percentage;
       continue;

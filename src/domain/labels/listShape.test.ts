@@ -16,6 +16,7 @@ test('a foreign list is no list, however many of its words are also ours', () =>
   holds('isList', true, [
     'Ingrediënten/Ingrédients: rijst, water, zout',
     'Ingrediénten: maïs',
+    'Ingrediënten: rijst. Le riz est un produit issu des sols du sud, avec un goût doux pour les salades',
     'cacao, vanille',
   ]);
 });

@@ -70,3 +70,6 @@ export function printedToken(text: string, words: readonly Piece[]): string {
 /** Whether one of the words is in the set, in the form in which the lexicon lists it. */
 export const hasWordOf = (set: ReadonlySet<string>, words: readonly Piece[]): boolean =>
   words.some(({ term }) => term !== null && set.has(term.key));
+
+export const percentageOf = ({ text }: Piece): number =>
+  parseFloat(text.replace(/^\D+/, '').replace(',', '.'));

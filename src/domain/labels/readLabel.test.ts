@@ -146,6 +146,7 @@ describe('words', () => {
     'rijst, u1, mclk, tarvvebloern': 'onion? milk? wheat?',
     'rice, 0n10n': 'onion?',
     'rijst, tarvebloem': 'wheat?',
+    'rice, driedonio': 'onion?',
     'rijst, tarwezetmeei, aarfappelzetmeel': '',
     'rijst, bietcnsap': 'beetroot?',
     'rice, coconut rnilk': 'coconut?',

@@ -62,8 +62,13 @@ function repairBetween(
     repairSlip(text) ??
     repairTwoSlips(text);
   // A short name fits too many stretches, unless the rest says what was made of it: "tarve|bloem".
+  // A potent food is worth the risk.
   const isMadeInto = tail[0]?.term?.role === 'form' || tail[0]?.term?.role === 'generic';
-  if (!term || (term.food && term.key.length <= MIN_REPAIR_LENGTH && !isMadeInto)) return undefined;
+  if (
+    !term ||
+    (term.food && term.food.class !== 'potent' && term.key.length <= MIN_REPAIR_LENGTH && !isMadeInto)
+  )
+    return undefined;
   return [...head, { text, term }, ...tail];
 }
 

@@ -153,7 +153,7 @@ function dropStumps(pieces: readonly Piece[]): void {
       followsAdditive = NUMBERED_KINDS.includes(term?.id ?? '');
     if (term?.role !== 'glue' || piece.end - piece.start > MAX_STUMP_LENGTH) return;
     const next = pieces[at + 1];
-    const endsIngredient = !next || next.text === ',' || next.type === 'open' || next.type === 'stop';
+    const endsIngredient = !next || next.text === ',' || ['open', 'stop', 'lineBreak'].includes(next.type);
     const isExplained = pieces[at - 1]?.type === 'number' || (followsAdditive && LETTER_NAMES.has(text));
     if (endsIngredient && !isExplained && pieces[at - 1]?.type !== 'minorList') piece.term = null;
   });

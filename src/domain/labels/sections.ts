@@ -15,7 +15,7 @@ interface Segment {
 
 /** One word of another language, such as a product name, does not make a section. */
 const MIN_VOTES = 2;
-/** A Dutch or English section much shorter than a foreign one is a fragment, and cannot stand for the pack. */
+/** A Dutch or English section much shorter than a foreign one is a fragment, unless it has its own heading. */
 const MIN_SHARE_OF_FOREIGN = 1 / 3;
 
 /** Under a foreign heading, a list is Dutch or English only when it has this many such words for each other one. */
@@ -87,7 +87,11 @@ function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
     else if (segment.language) size[segment.language] += segment.size;
   }
   const chosen = size.nl >= size.en ? 'nl' : 'en';
-  if (size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return false;
+  const isAnnounced = segments.some(
+    ({ language, pieces: words }) =>
+      language === chosen && words[0]?.term?.role === 'heading' && words.some(({ term }) => isNoun(term)),
+  );
+  if (!isAnnounced && size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return false;
 
   for (const segment of segments) {
     if (segment.language === null || segment.language === chosen) continue;

@@ -18,13 +18,16 @@ export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
     word: 'lactosevrij',
     pattern: `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`,
   },
-  { word: 'lactosevrij', pattern: '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) [a-z]+) lactose' },
+  {
+    word: 'lactosevrij',
+    pattern: '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) +[a-z]+) +lactose',
+  },
   // The fat content of American milk.
-  { word: 'lowfat', pattern: '[12] ?%(?= milk\\b(?! (?:pow|sol|pro)))' },
+  { word: 'lowfat', pattern: '[12] ?%(?= +milk\\b(?! +(?:pow|sol|pro)))' },
   // "El" is also Spanish, and the full stop ends no sentence.
-  { word: 'lepel', pattern: '(?:[etk]l|eetl|theel|koffiel|tbsp?|tsp)\\b(?<=[\\d½¼¾] ?[a-z]+)\\.?' },
+  { word: 'lepel', pattern: '(?:[etk]l|eetl|theel|koffiel|tbsp?|tsp)\\b(?<=[\\d½¼¾] {0,3}[a-z]+)\\.?' },
   // A jug, and no "may".
-  { word: 'beker', pattern: 'kan\\b(?<=\\b[1-9] kan)' },
+  { word: 'beker', pattern: 'kan\\b(?<=\\b[1-9] {1,3}kan)' },
   { word: 'without', pattern: 'w/o\\b' },
   { word: 'and', pattern: '&(?:amp;)?' },
 ];
@@ -33,7 +36,7 @@ export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
 export const AFTER_OPEN_HYPHEN = '\\s*[,/&]|\\s+(?:en|of|and|or)\\b';
 
 /** How a line of a recipe opens: with a bullet, or with a quantity that is no percentage. */
-export const RECIPE_LINE = /^\s*(?:[-*•] |[½¼¾]|\d+(?:[.,/]\d+)?(?: ?[½¼¾])? ?(?!percent|procent)[a-z])/;
+export const RECIPE_LINE = /^\s*(?:[-*•] |[½¼¾]|\d+(?:[.,/]\d+)?(?: *[½¼¾])? *(?!percent|procent)[a-z])/;
 
 /** The first line of a nutrition table. */
 export const TABLE_LINE = /nutrition|voedingswaarde|\d ?(?:kj|kcal)|\b(?:per|pour|pro|je) 100/;
