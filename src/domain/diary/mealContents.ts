@@ -1,6 +1,6 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
-import { combined, constituentOf, either } from '../meals/chances';
+import { combined, constituentOf, either, MOST_GUESS } from '../meals/chances';
 import {
   CONSTITUENTS,
   FODMAP_CONSTITUENTS,
@@ -48,7 +48,7 @@ function listedFructans(food: FoodFacts, named: Chances): Holds {
   const any = combined([holds]).fructans;
   for (const each of FRUCTAN_CONSTITUENTS) {
     const prior = holds[each] ?? 0;
-    holds[each] = prior === 1 ? chance : either(0, Math.min(0.99, (chance * prior) / any));
+    holds[each] = prior === 1 ? chance : either(0, Math.min(MOST_GUESS, (chance * prior) / any));
   }
   return holds;
 }

@@ -39,6 +39,7 @@ test('a name that is mended or added to keeps its answers, but a "no" hides noth
   for (const name of ['Chicken stews', 'chiken stew', 'Big chicken stew with rice']) {
     assert.deepEqual(factsOf(named(name, draftOfMeal(stew)), []).answers, stew.answers, name);
   }
+  assert.deepEqual(likely(named('Chicken stew, no onion', draftOfMeal(stew))), ['lactose']);
   const soup = answered(named('Soup'), [], 'onion-garlic', false);
   assert.deepEqual(likely(named('Soup with rice', soup)), []);
   assert.deepEqual(likely(named('Soup with garlic', soup)), ['onion-garlic']);

@@ -76,19 +76,22 @@ export function unlinked({ mealName, portion }: MealDraft, scanName: string | nu
   return { ...BLANK_MEAL, portion, mealName: mealName === scanName ? '' : mealName };
 }
 
+const wordsOf = (name: string): string => foldText(name.replace(/\p{P}/gu, ' '));
+
 /** Whether a name was only mended or added to, and so is still the dish that something was said of. */
 function isStillThatDish(before: string, after: string): boolean {
-  const [old, now] = [foldText(before), foldText(after)];
+  const [old, now] = [wordsOf(before), wordsOf(after)];
   return ` ${now} `.includes(` ${old} `) || distance(old, now) <= old.length / LETTERS_PER_SLIP;
 }
 
-/** A "no" to the old name must not hide what the new one adds. */
+/** An answer to the old name gives way to what the new one adds or rules out. */
 function carriedOver({ mealName: before, answers }: RememberedDish, after: string): Answers {
   const [old, now] = [readMealName(before).chances, readMealName(after).chances];
   const isAdded = (each: Constituent): boolean =>
     (now[each] === 1 && old[each] < 1) || (now[each] >= LIKELY && old[each] < LIKELY);
+  const isRuledOut = (each: Constituent): boolean => old[each] >= LIKELY && now[each] < LIKELY;
   return Object.fromEntries(
-    Object.entries(answers).filter(([each, holds]) => holds || !isAdded(each as Constituent)),
+    Object.entries(answers).filter(([each, holds]) => !(holds ? isRuledOut : isAdded)(each as Constituent)),
   );
 }
 

@@ -5,7 +5,7 @@ import { TRACE_WEIGHT } from '../lexicon/foods';
 import { CONSTITUENTS, FRUCTAN_CONSTITUENTS, type Chances, type Constituent, type Holds } from './contents';
 
 const LEAST_GUESS = 0.01;
-const MOST_GUESS = 0.99;
+export const MOST_GUESS = 0.99;
 /** A doubtful food matters in some portions only, and a trace hardly ever. */
 const DOUBTFUL_CHANCE = 0.35;
 const TRACE_CHANCE = 0.05;

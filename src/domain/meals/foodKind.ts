@@ -26,7 +26,7 @@ export function tasteOf({ role, kind, taste }: MealWord): Taste | undefined {
 }
 
 /** A dish says more of a meal than its bread does, that more than its drink, and that more than the rest. */
-function prominence({ role, kind }: Pick<MealWord, 'role' | 'kind'>): number {
+function prominence({ role, kind }: MealWord): number {
   if (!kind) return 0;
   if (kind === 'medicine') return 1;
   if (isDrink(kind)) return 3;
@@ -35,9 +35,12 @@ function prominence({ role, kind }: Pick<MealWord, 'role' | 'kind'>): number {
 }
 
 /** What the first words of a name are about. Of two dishes the last counts: a pasta salad is a salad. */
-export function kindOf(words: readonly Pick<MealWord, 'role' | 'kind'>[]): FoodKind {
-  let main: Pick<MealWord, 'role' | 'kind'> = { role: 'filler' };
+export function kindOf(words: readonly MealWord[]): FoodKind {
+  const hasMedicine = words.some(({ kind }) => kind === 'medicine');
+  let main: MealWord = { role: 'filler', holds: {} };
   for (const word of words) {
+    // The water that a tablet is taken with.
+    if (hasMedicine && isDrink(word.kind) && Object.keys(word.holds).length === 0) continue;
     if (word.role === 'with' && prominence(main) > 1) break;
     const lead = prominence(word) - prominence(main);
     if (lead > 0 || (lead === 0 && word.role === 'dish')) main = word;

@@ -17,6 +17,7 @@ const MAX_WORD_LENGTH = 32;
 const MIN_PART_LENGTH = 3;
 /** Shorter parts turn up by chance in words that are not wholly known. */
 const MIN_LONE_PART_LENGTH = 4;
+const SHORT_ROLES = ['dish', 'free'];
 const SHORT_PARTS = ['ui', 'ei'];
 
 /** A word, an emoji, or a sign that separates foods. */
@@ -59,7 +60,8 @@ function joinPhrases(words: readonly NameWord[]): NameWord[] {
 function partOf(key: string): NameWord | undefined {
   if (key.length < MIN_PART_LENGTH && !SHORT_PARTS.includes(key)) return undefined;
   const sense = senseOf(key);
-  if (!sense || (!sense.kind && key.length < MIN_LONE_PART_LENGTH && sense.role !== 'free')) return undefined;
+  if (!sense || (!sense.kind && key.length < MIN_LONE_PART_LENGTH && !SHORT_ROLES.includes(sense.role)))
+    return undefined;
   return { key, sense, isGuess: false };
 }
 

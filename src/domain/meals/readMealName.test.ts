@@ -86,6 +86,7 @@ test('what is left out or replaced is not there', () => {
     'free range eggs': '',
   });
   assert.ok(onion('curry zonder ui en knoflook') < onion('curry zonder ui'));
+  assert.ok(onion('Thai beef curry with noodles, no onion') <= 0.2);
 });
 
 test('a free-from word reaches its own food and every guess, but no other named food', () => {
@@ -110,6 +111,7 @@ test('another base takes the place of milk or wheat', () => {
   holds({
     'soya latte': 'coffee',
     'cappuccino haver': 'coffee',
+    'yoghurt haver': '',
     'porridge with almond milk': '',
     boekweitcrackers: '',
     'rice and bread': 'wheat',
@@ -120,7 +122,7 @@ test('another base takes the place of milk or wheat', () => {
 test('drink that is cooked in is hardly alcohol', () => {
   for (const name of ['kip in witte wijn', 'rum cake', 'biersaus'])
     assert.ok(chance(name, 'alcohol') < 0.2, name);
-  assert.equal(chance('kip en witte wijn', 'alcohol'), 1);
+  for (const name of ['kip en witte wijn', 'bier pizza']) assert.equal(chance(name, 'alcohol'), 1, name);
 });
 
 test('a name reads the same however it is typed', () => {
@@ -162,6 +164,7 @@ test('a meal has the kind of its main food', () => {
     appelsap: 'drink',
     blorf: 'meal',
     'Imodium blorf 2 mg': 'medicine',
+    'Movicol in water': 'medicine',
     'paracetamol met yoghurt': 'dairy',
     pilll: 'meal',
   });

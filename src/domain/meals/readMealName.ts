@@ -1,11 +1,11 @@
 import { cached } from '../cached';
 import type { MealWord } from '../lexicon/meals/mealWord';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
-import { combined } from './chances';
-import { CONSTITUENTS, type Holds, type MealContents } from './contents';
+import { combined, MOST_GUESS } from './chances';
+import { CONSTITUENTS, type Chances, type FoodKind, type Holds, type MealContents } from './contents';
 import { isDrink, kindOf, tasteOf } from './foodKind';
 import { nameWords, type NameWord } from './nameWords';
-import { ruledOut } from './ruledOut';
+import { ruledOut, type RuledOut } from './ruledOut';
 import { WRONG_LETTER_FROM } from './vocabulary';
 
 /** A meal of which the name tells nothing. */
@@ -51,9 +51,18 @@ const REPAIRED = 0.9;
 /** The share of the alcohol that is left in a wine sauce or a rum cake. */
 const LEFT_AFTER_COOKING = 0.1;
 
+const EATEN_WITH_DRINK: readonly (FoodKind | undefined)[] = ['snack', 'pizza', 'fastFood'];
+
 const SEASONINGS = ['onion-garlic', 'spicy'] as const;
 /** How much of the usual onion and heat is to be expected. */
-const SEASONED = { savoury: 1, vegetableInSweet: 0.5, onTheSide: 0.5, unknownWithFruit: 0.6, sweet: 0.04 };
+const SEASONED = {
+  savoury: 1,
+  vegetableInSweet: 0.5,
+  onTheSide: 0.5,
+  onBread: 0.7,
+  unknownWithFruit: 0.6,
+  sweet: 0.04,
+};
 
 const isFood = ({ role }: MealWord): boolean => role === 'dish' || role === 'ingredient';
 const onionOf = ({ sense }: NameWord): number => sense?.holds['onion-garlic'] ?? 0;
@@ -89,7 +98,7 @@ function seasoned(holds: Holds, share: number): Holds {
 /** "Mosselen in witte wijn", "rum cake". */
 function isCookedIn(words: readonly NameWord[], at: number): boolean {
   const next = words[at + 1]?.sense;
-  const isFlavour = next?.role === 'dish' && !isDrink(next.kind) && next.kind !== 'snack';
+  const isFlavour = next?.role === 'dish' && !isDrink(next.kind) && !EATEN_WITH_DRINK.includes(next.kind);
   return isFlavour || words[at - 1]?.key === 'in';
 }
 
@@ -111,6 +120,13 @@ function unnamedParts(senses: readonly MealWord[], hasUnknown: boolean): Holds[]
   if (recipes.includes('savoury')) parts.push(ANY_SAVOURY_RECIPE);
   if (recipes.includes('sweet')) parts.push(ANY_SWEET_RECIPE);
   return parts;
+}
+
+/** What "zonder ui" leaves of many guesses is no more than it leaves of one. */
+function capped(chances: Chances, lowered: RuledOut['lowered']): Chances {
+  const onion = chances['onion-garlic'];
+  const most = lowered({ 'onion-garlic': MOST_GUESS })['onion-garlic'] ?? MOST_GUESS;
+  return onion < 1 && onion > most ? combined([{ ...chances, 'onion-garlic': most }]) : chances;
 }
 
 export interface NameReading extends MealContents {
@@ -138,16 +154,22 @@ function read(name: string): NameReading {
   const foodIds = new Set<string>();
   const named = words.map((word, at) => {
     const { role, foodId } = word.sense ?? {};
-    // One onion serves the whole pan, and what goes on bread is seldom cooked with any.
-    const isOnTheSide = role === 'ingredient' && (kind === 'bread' || word !== leading);
-    const holds = seasoned(holdsOfWord(words, at), seasoning * (isOnTheSide ? SEASONED.onTheSide : 1));
+    // One onion serves the whole pan, and what goes on bread is less often cooked with any.
+    const leadingShare = kind === 'bread' ? SEASONED.onBread : 1;
+    const share = role !== 'ingredient' ? 1 : word === leading ? leadingShare : SEASONED.onTheSide;
+    const holds = seasoned(holdsOfWord(words, at), seasoning * share);
     const rest = lowered(holds, word);
     const isIntact = CONSTITUENTS.every((each) => holds[each] !== 1 || rest[each] === 1);
     if (foodId && isIntact && !word.isGuess) foodIds.add(foodId);
     return rest;
   });
   const unnamed = unnamedParts(senses, hasUnknown).map((holds) => lowered(seasoned(holds, seasoning)));
-  return { chances: combined([...named, ...unnamed]), foodIds: [...foodIds], kind, isUnderstood };
+  return {
+    chances: capped(combined([...named, ...unnamed]), lowered),
+    foodIds: [...foodIds],
+    kind,
+    isUnderstood,
+  };
 }
 
 /** More than the names in ten years of diary. */

@@ -70,14 +70,16 @@ function leftOutBy(words: readonly NameWord[], at: number): NameWord[] {
   return role === 'without' || role === 'insteadOf' ? listedFrom(words, at, 1) : [];
 }
 
-/** "Rice noodles" and "oat latte", but also "cappuccino haver". */
+/** "Rice noodles" and "oat latte", but also "cappuccino haver" and "yoghurt soja". */
 function replacedBy(words: readonly NameWord[], at: number): Exclusion[] {
   const [before, after] = [words[at - 1], words[at + 1]];
-  const isCoffee = before?.sense?.kind === 'coffee' || after?.sense?.kind === 'coffee';
+  const isDairy = before?.sense?.kind === 'dairy' && !after;
+  const isMilky = isDairy || before?.sense?.kind === 'coffee' || after?.sense?.kind === 'coffee';
   const constituents = (words[at]?.sense?.replaces ?? []).filter(
-    (constituent) => certainIn(after).includes(constituent) || (isCoffee && constituent === 'lactose'),
+    (constituent) => certainIn(after).includes(constituent) || (isMilky && constituent === 'lactose'),
   );
-  return constituents.length > 0 ? [{ constituents, left: LEFT, reaches: after ? [after] : [] }] : [];
+  const replaced = isDairy ? before : after;
+  return constituents.length > 0 ? [{ constituents, left: LEFT, reaches: replaced ? [replaced] : [] }] : [];
 }
 
 export interface RuledOut {

@@ -22,7 +22,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
       `rice cake, corn cake, rice cracker, corn thins, rijstwafel, rijstewafel, maïswafel, rijstcracker,
       corn tortilla, maïstortilla, maïswrap, Snack a Jacks`,
     ],
-    [{ GOS: 35, wheat: 25 }, 'oatcake, haverbrood'],
+    [{ GOS: 35, wheat: 25 }, 'oatcake, haverbrood, havermoutkoek, havermoutreep'],
   ]),
   ...dishes('bread', [
     [
@@ -31,7 +31,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     ],
     [
       { wheat: 97, onion: 5, fatty: 35 },
-      'toastie, toasty, grilled cheese, tosti, BLT, croque, club sandwich',
+      'toastie, toasty, grilled cheese, tosti, BLT, croque, club sandwich, tuna melt, melt, Reuben',
     ],
     [{ wheat: 97, onion: 10, lactose: 55, fatty: 60 }, 'croque monsieur, croque madame, rarebit'],
     [{ wheat: 97, onion: 15 }, 'broodje gezond, smos, smoske'],

@@ -18,8 +18,10 @@ export const FAST_FOOD: readonly MealWordList[] = [
     ],
     [
       { onion: 85, wheat: 96, fatty: 94 },
-      `Big Mac, Whopper, Quarter Pounder, McChicken, McKroket, McDonald’s, Maccies, Maccy D’s, McDo, Mac Donalds,
-      Burger King, Five Guys, Happy Meal, Bicky, KFC, fast food, junk food, snackbar, frietkot, mitraillette`,
+      `Big Mac, Whopper, Quarter Pounder, McChicken, McKroket, McDonald’s, Maccies, Maccy D’s, McDo,
+      Mac Donalds, Burger King, Five Guys, Happy Meal, Bicky, KFC, fast food, junk food, snackbar,
+      frietkot, mitraillette, Taco Bell, Wendy’s, Popeyes, Febo, Smullers, Kwalitaria, Zinger, McMuffin,
+      Filet-O-Fish`,
     ],
     [{ onion: 92, spicy: 75, fatty: 55, wheat: 40 }, 'Nando’s'],
     [
@@ -48,7 +50,9 @@ export const FAST_FOOD: readonly MealWordList[] = [
     ],
     [
       { onion: 65, wheat: 72, fatty: 94 },
-      'frikandel, frikadelle, curryworst, berenklauw, berehap, mexicano, viandel, sitostick, boulet speciaal',
+      `frikandel, frikadelle, curryworst, berenklauw, berehap, mexicano, viandel, sitostick,
+      boulet speciaal, smulrol, ribster, goulashkroket, satékroket, picanto, lucifer, kipknots, grizzly,
+      zigeunerstick`,
     ],
     [{ onion: 92, wheat: 96, fatty: 90, spicy: 40 }, 'bamischijf, nasischijf, bamihap, nasibal'],
     [{ onion: 10, wheat: 97, lactose: 40, fatty: 94 }, 'kaassoufflé, kaasstengel, mozzarella stick'],

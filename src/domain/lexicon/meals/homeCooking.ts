@@ -15,8 +15,8 @@ export const HOME_COOKING: readonly MealWordList[] = [
     ],
     [
       { onion: 78, lactose: 35, fatty: 35, wheat: 20 },
-      `ovenschotel, schotel, sheet pan, skillet, hash, plaatgerecht,
-      bakplaat, pannetje, ovengerecht, eenpansgerecht, filosoof, 🥘`,
+      `ovenschotel, schotel, sheet pan, skillet, hash, plaatgerecht, bakplaat, pannetje, ovengerecht,
+      eenpansgerecht, filosoof, 🥘, tian, strata, pan haggerty, boulangère, hasselback`,
     ],
     [
       { onion: 60, lactose: 82, fatty: 70 },
@@ -33,7 +33,8 @@ export const HOME_COOKING: readonly MealWordList[] = [
     [
       { onion: 90, wheat: 97, fatty: 85 },
       `pot pie, steak and ale pie, steak and kidney, pork pie, meat pie, pasty, pastie, pasties, steak bake,
-      wellington, empanada, börek, burek, spanakopita, pastilla, pastei`,
+      wellington, empanada, börek, burek, spanakopita, pastilla, pastei, croûte, nut roast, nut loaf,
+      homity pie, coulibiac, bridie, gözleme, pirog`,
     ],
     [{ onion: 72, wheat: 96, lactose: 65, fatty: 78 }, 'quiche, hartige taart, plaattaart, lorraine'],
     [{ onion: 55, wheat: 97, lactose: 90, fatty: 85 }, 'toad in the hole'],
@@ -62,12 +63,21 @@ export const HOME_COOKING: readonly MealWordList[] = [
     ],
     [
       { onion: 85, wheat: 40, fatty: 60, fructose: 20 },
-      'sweet and sour, zoetzuur, zoetzure, koe loe yuk, babi pangang, foe yong hai, fu yung, char siu, crispy duck',
+      `sweet and sour, zoetzuur, zoetzure, koe loe yuk, babi pangang, foe yong hai, fu yung, char siu,
+      crispy duck, orange chicken, lemon chicken, moo shu, pekingeend, tonkatsu`,
     ],
-    [{ onion: 92, spicy: 80, fatty: 45 }, 'kung pao, gong bao, mapo tofu, general tso, bang bang, larb'],
+    [
+      { onion: 92, spicy: 80, fatty: 45 },
+      `kung pao, gong bao, mapo tofu, general tso, bang bang, larb, salt and pepper squid,
+      salt and pepper chicken, salt and chilli, dan dan, tteokbokki, som tam`,
+    ],
     [{ onion: 88, fatty: 60, spicy: 35 }, 'saté, sateh, satay, gado gado'],
     [{ onion: 65, fatty: 20 }, 'brochette, sjasliek, papillote, rollade'],
-    [{ onion: 75, wheat: 70, fatty: 60 }, 'patty, rissole, latke, arancini'],
+    [
+      { onion: 75, wheat: 70, fatty: 60 },
+      `patty, rissole, latke, arancini, potato cake, aardappelkoekje, maïskoekje, groentekoekje,
+      groenteschijf, kaasschijf, okonomiyaki, tikki`,
+    ],
     [{ onion: 50, fatty: 65 }, 'rösti, hash brown, wedges, patatas bravas, aardappelpartjes'],
     [{ onion: 15, lactose: 10 }, 'jacket potato, jacket, baked potato, gepofte aardappel, kumpir'],
     [
@@ -91,8 +101,9 @@ export const HOME_COOKING: readonly MealWordList[] = [
   ...dishes('meat', [
     [
       { onion: 78, wheat: 65, fatty: 55 },
-      `meatball, meatloaf, gehaktbal, bal gehakt, balletje, gehaktbrood, boulet, boulette, vleesbrood, frikadel,
-      albondigas, kofta, köfte, kefta, cevapcici, keftedes, gehaktstaaf`,
+      `meatball, meatloaf, gehaktbal, bal gehakt, balletje, gehaktbrood, boulet, boulette, vleesbrood,
+      frikadel, albondigas, kofta, köfte, kefta, cevapcici, keftedes, gehaktstaaf, vleesballetje,
+      soepballetje, kipballetje, köttbullar, polpette, kibbeh, bifteki, tartaartje`,
     ],
     [
       { onion: 45, wheat: 45, fatty: 75 },

@@ -81,7 +81,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
       { onion: 35, mannitol: 22, GOS: 12, otherFructans: 12 },
       'veg, vegetable, veggies, greens, groente, groenten',
     ],
-    [{ onion: 50 }, '@beans'],
+    [{ onion: 50 }, '@beans, @split-pea'],
     [{ onion: 75, GOS: 100, otherFructans: 100 }, 'baked beans, refried beans, witte bonen in tomatensaus'],
     [{ onion: 16 }, 'tomato, tomaat, paprika, corn, maïs, olive, olijf, olijven, @avocado, 🍅, 🌽, 🫑'],
     [{ onion: 16, sorbitol: 35 }, 'avo, 🥑'],

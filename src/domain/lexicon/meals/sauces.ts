@@ -14,13 +14,13 @@ export const SAUCES: readonly MealWordList[] = [
       salsa, pico de gallo, salsa verde, sofrito, soffritto, zigeunersaus, romesco, ajvar, muhammara`,
     ],
     [{ onion: 42, fatty: 25 }, 'dressing, vinaigrette, dip'],
-    [{ onion: 70, wheat: 55 }, 'gravy, Bisto'],
+    [{ onion: 70, wheat: 55 }, 'gravy, Bisto, demi-glace, madeirasaus, jachtsaus, bread sauce'],
     [{ onion: 35, fatty: 35, wheat: 15 }, 'jus, vleesjus'],
     [
       { onion: 97, fatty: 55 },
       'aioli, allioli, kruidenboter, herb butter, looksaus, rouille, toum, chimichurri, gremolata, persillade, mojo',
     ],
-    [{ onion: 90, fatty: 45, GOS: 25 }, 'pesto, pistou, tapenade'],
+    [{ onion: 90, fatty: 45, GOS: 25 }, 'pesto, pistou, tapenade, rempah'],
     [{ onion: 90, GOS: 100 }, 'hummus, houmous, humous, hoemoes, humus'],
     [{ onion: 92 }, 'baba ganoush, baba ganouj, moutabal'],
     [{ onion: 80, sorbitol: 65, fatty: 35 }, 'guacamole, guac'],
@@ -77,6 +77,10 @@ export const SAUCES: readonly MealWordList[] = [
       mustard, tahini, balsamic, lemongrass, truffle, kruiden, peterselie, koriander, basilicum, tijm, rozemarijn,
       salie, dille, dragon, komijn, kappertje, mosterd, tahin, balsamico, citroengras, truffel`,
     ],
-    [{ onion: 12 }, 'chive, bieslook, pepper, peper, garlic infused oil, garlic oil, knoflookolie'],
+    [
+      { onion: 12 },
+      `chive, bieslook, pepper, peper, garlic infused oil, garlic oil, knoflookolie, saffron, saffraan,
+      turmeric, kurkuma, sumac`,
+    ],
   ]),
 ];

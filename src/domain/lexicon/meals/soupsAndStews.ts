@@ -4,7 +4,8 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
   ...dishes('soup', [
     [
       { onion: 88, lactose: 15, mannitol: 15, wheat: 15 },
-      'soup, soupe, soep, potage, broth, bouillon, consommé, velouté, maaltijdsoep, gazpacho, salmorejo, 🍲',
+      `soup, soupe, soep, potage, broth, bouillon, consommé, velouté, maaltijdsoep, gazpacho, salmorejo, 🍲,
+      ajo blanco, caldo, chorba, mercimek, avgolemono, brodo, zuppa, sopa, rasam`,
     ],
     [{ onion: 90, wheat: 55, lactose: 40 }, 'cup a soup, instant soup, Royco, drinkbouillon'],
     [
@@ -28,7 +29,9 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
       { onion: 93, wheat: 30, mannitol: 25, fatty: 25 },
       `stew, casserole, hotpot, pot roast, scouse, stoofpot, stoofschotel, stoofpotje, stoverij, stoofvlees,
       stoofkarbonade, carbonnade, zuurvlees, zoervleis, goulash, goelasj, stifado, osso buco, daube,
-      navarin, cacciatore, jachtschotel, hutsepot, pot au feu, kleftiko, stobá, adobo, sudderpot, potjie`,
+      navarin, cacciatore, jachtschotel, hutsepot, pot au feu, kleftiko, stobá, adobo, sudderpot, potjie,
+      kalops, bigos, paprikash, pörkölt, birria, ropa vieja, cocido, tafelspitz, hazenpeper, wildstoof,
+      güveç, khoresh, maafe, coddle`,
     ],
     [{ onion: 99, wheat: 35, fatty: 25 }, 'hachee, hutspot, peen en ui, wortelstamppot'],
     [{ onion: 75, fatty: 35 }, 'draadjesvlees, suddervlees, sudderlap, klapstuk, sucadelap, riblap, brisket'],
@@ -54,8 +57,9 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
     [{ onion: 95, spicy: 35 }, 'shakshuka, shakshouka, sjaksjoeka, menemen, huevos rancheros'],
     [
       { onion: 95, spicy: 68, fatty: 30 },
-      `curry, currie, balti, bhuna, dopiaza, rogan josh, karahi, pathia, keema, saag, aloo, massaman, panang,
-      masala, tandoori, tikka, thali, gulai, kerrieschotel, kip kerrie, 🍛`,
+      `curry, currie, balti, bhuna, dopiaza, rogan josh, karahi, pathia, keema, saag, aloo, massaman,
+      panang, masala, tandoori, tikka, thali, gulai, kerrieschotel, kip kerrie, 🍛, kadai, kuku, rezala,
+      xacuti, chettinad, moilee`,
     ],
     [
       { onion: 97, spicy: 96, fatty: 30 },
@@ -73,8 +77,9 @@ export const SOUPS_AND_STEWS: readonly MealWordList[] = [
     [{ onion: 92, spicy: 60, mannitol: 92 }, 'aloo gobi, gobi'],
     [
       { onion: 97, spicy: 70, fatty: 45 },
-      `rendang, rijsttafel, sambal goreng, smoor, semur, sajoer, sayur, lodeh, ajam, ayam, daging, babi ketjap,
-      opor, telor, oerap, rames, moksi, pom, bakkeljauw, boemboe, bumbu`,
+      `rendang, rijsttafel, sambal goreng, smoor, semur, sajoer, sayur, lodeh, ajam, ayam, daging,
+      babi ketjap, opor, telor, oerap, rames, moksi, pom, bakkeljauw, boemboe, bumbu, pangang, rica rica,
+      pepes, asem, tumis, toemis, tahu, sambal telor, petjil, besengek, serundeng`,
     ],
     [{ onion: 96, wheat: 92, GOS: 55, spicy: 60, fatty: 55 }, 'roti, bara'],
   ]),

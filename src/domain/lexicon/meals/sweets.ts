@@ -9,14 +9,15 @@ export const SWEETS: readonly MealWordList[] = [
       red velvet, Victoria sponge, gebak, tulband, cakeje, kek, petit four, 🍰, 🎂, 🧁`,
     ],
     [
-      { wheat: 94, lactose: 35, fatty: 62, onion: 60 },
+      { wheat: 94, lactose: 35, fatty: 62, onion: 90 },
       'tart, tartlet, tarte, tatin, galette, pastry, pastries, strudel, apfelstrudel, turnover, taart, vlaai, flap, crumble, cobbler',
     ],
     [
       { wheat: 94, lactose: 25, fatty: 55 },
-      `carrot cake, pumpkin pie, courgette cake, coffee cake, banana bread, brownie, blondie, rocky road, tiffin,
-      worteltaart, worteltjestaart, wortelcake, bananenbrood, boterkoek, arretjescake, spekkoek, suikerbrood,
- cornbread, maïsbrood`,
+      `carrot cake, pumpkin pie, courgette cake, coffee cake, banana bread, brownie, blondie, rocky road,
+      tiffin, worteltaart, worteltjestaart, wortelcake, bananenbrood, boterkoek, arretjescake, spekkoek,
+      suikerbrood, cornbread, maïsbrood, key lime pie, pecan pie, lemon pie, millionaire’s shortbread,
+      caramel slice, ginger cake, Dundee cake, kokoskoek, roze koek, mergpijp, schuimtaart`,
     ],
     [
       { wheat: 95, lactose: 15, fatty: 35, onion: 25 },
@@ -89,8 +90,9 @@ export const SWEETS: readonly MealWordList[] = [
     [{ lactose: 85, wheat: 80, fatty: 55 }, 'Twix, KitKat, Maltesers, Bueno, Ferrero Rocher, Penguin, Leo'],
     [
       { fructose: 30, sorbitol: 12 },
-      `sweets, sweetie, candy, Haribo, wine gum, gummy, jelly bean, jelly babies, Skittles, marshmallow, nougat,
-      Turkish delight, lolly, lollipop, snoep, spekkie, zuurtje, noga, Mentos, cuberdon, 🍬, 🍭`,
+      `sweets, sweetie, candy, Haribo, wine gum, gummy, jelly bean, jelly babies, Skittles, marshmallow,
+      nougat, Turkish delight, lolly, lollipop, snoep, spekkie, zuurtje, noga, Mentos, cuberdon, 🍬, 🍭,
+      Maoam, Starburst, Fruittella, Chewits, Percy Pig, Werther’s, Red Band, tumtum`,
     ],
     [{ wheat: 40, sorbitol: 15 }, 'liquorice, licorice, drop'],
     [
