@@ -94,11 +94,11 @@ test('a taught product answers offline after a restart, can be corrected, and ca
   await button(page, 'Correct name or list').click();
   await enterList(page, 'rice, garlic, salt');
   await expect(verdictBadge(page)).toHaveAccessibleName('Probably not suitable');
-  await expect(page.getByText('Your other scan of this product now has this list too.')).toBeVisible();
+  await expect(page.getByText('List replaced in 2 scans of this product')).toBeVisible();
 
   await button(page, /^Entered by you/).click();
   await button(page, /^Forget this product/).click();
-  await expect(button(page, /^Your list, no longer remembered/)).toBeVisible();
+  await expect(button(page, /^Your text, not remembered/)).toBeVisible();
   await goBack(page);
   await button(page, 'Scan history').click();
   await expect(button(page, /^Crackers, Probably not suitable/)).toHaveCount(2);

@@ -3,12 +3,18 @@ import { queryClient, refresh } from '../../stores/queryClient';
 
 export const HISTORY_KEY = ['scans', 'history'];
 
-export const scanKey = (id: string): string[] => ['scans', id];
+export const scanKey = (id: string | null): unknown[] => ['scans', id];
 export const taughtKey = (barcode: string | null): unknown[] => ['scans', 'taught', barcode];
 
 /** Lets Scan Result open on this scan without reading it. */
 export function cacheScan(scan: Scan): void {
   queryClient.setQueryData(scanKey(scan.id), scan);
+}
+
+/** Whether a scan that was just stored has no list, and no remembered one to ask about either. */
+export function needsItsList(id: string): boolean {
+  const scan = queryClient.getQueryData<Scan>(scanKey(id));
+  return scan !== undefined && scan.status !== 'ready' && !queryClient.getQueryData(taughtKey(scan.barcode));
 }
 
 export interface Written {

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { saveEnteredList } from '../../actions/scan/enterList';
+import { joinPhotos } from '../../domain/camera/joinPhotos';
 import { cutLabel } from '../../domain/labels/cutLabel';
-import { MAX_LABEL_LENGTH } from '../../domain/labels/labelReading';
+import { MAX_LABEL_LENGTH, type LabelReading } from '../../domain/labels/labelReading';
+import { readLabel } from '../../domain/labels/readLabel';
 import type { Scan } from '../../domain/scan/scan';
 import { teaches } from '../../domain/scan/teaching';
 import { useTaughtProduct } from './storedScans';
@@ -9,11 +11,18 @@ import { useTaughtProduct } from './storedScans';
 /** Corrections don't bring a lost ending back. Only replacing most of the text makes it a whole list again. */
 const STAYS_CUT_FROM = MAX_LABEL_LENGTH / 2;
 
-interface ListDraft {
+/** The text read from a photo. The rest of a list is joined to the text that is there. */
+export interface ListPhoto {
   text: string;
-  wasCut: boolean;
+  isRest?: boolean;
+}
+
+export interface ListDraft {
+  reading: LabelReading;
   productName: string;
   isUnsaved: boolean;
+  /** Whether the user has changed the text since the last photo. */
+  isCorrected: boolean;
   /** Whether saving makes this the list of the scan's barcode. */
   isRemembered: boolean;
   setText: (text: string) => void;
@@ -22,34 +31,39 @@ interface ListDraft {
   save: () => Promise<string | null>;
 }
 
-/** An ingredient list being edited. It starts from recognised text, or else from the scan's own. */
-export function useListDraft(scan: Scan | undefined, recognised: string | undefined): ListDraft {
+/** An ingredient list being edited. It starts from the scan's own, and takes each new photo as it arrives. */
+export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefined): ListDraft {
   // A lookup may complete the scan while the user types, which must change nothing here.
-  const [stored] = useState({
-    text: scan?.ingredientsText ?? '',
-    wasCut: scan?.textWasCut ?? false,
-    productName: scan?.productName ?? '',
-  });
-  const [list, setList] = useState(() =>
-    recognised === undefined ? { text: stored.text, wasCut: stored.wasCut } : cutLabel(recognised),
-  );
+  const [edited] = useState(scan);
+  const stored = { text: edited?.ingredientsText ?? '', productName: edited?.productName ?? '' };
+  const [list, setList] = useState({ text: stored.text, wasCut: edited?.textWasCut ?? false, isCorrected: false });
   const [productName, setProductName] = useState(stored.productName);
+
+  const [taken, setTaken] = useState<ListPhoto>();
+  if (photo && photo !== taken) {
+    setTaken(photo);
+    const { text, wasCut } = cutLabel(photo.isRest ? joinPhotos(list.text, photo.text) : photo.text);
+    setList(photo.isRest ? { ...list, text, wasCut: wasCut || list.wasCut } : { text, wasCut, isCorrected: false });
+  }
 
   const setText = (entered: string): void => {
     const { text, wasCut } = cutLabel(entered);
-    setList((before) => ({ text, wasCut: wasCut || (before.wasCut && text.length >= STAYS_CUT_FROM) }));
+    setList((before) => ({ text, wasCut: wasCut || (before.wasCut && text.length >= STAYS_CUT_FROM), isCorrected: true }));
   };
 
-  const source = recognised !== undefined || scan?.source === 'ocr' ? 'ocr' : 'manual';
-  const entered = { ingredientsText: list.text, textWasCut: list.wasCut, productName, source } as const;
+  const { text, wasCut, isCorrected } = list;
+  const reading = useMemo(() => readLabel(text, { wasCut, productName }), [text, wasCut, productName]);
+  const source = photo || scan?.source === 'ocr' ? 'ocr' : 'manual';
+  const entered = { ingredientsText: text, textWasCut: wasCut, productName, source } as const;
   const taught = useTaughtProduct(scan?.barcode ?? null).data ?? null;
   return {
-    ...list,
+    reading,
     productName,
-    isUnsaved: list.text !== stored.text || productName !== stored.productName,
-    isRemembered: scan !== undefined && (list.text === '' || teaches(scan, entered, taught)),
+    isUnsaved: text !== stored.text || productName !== stored.productName,
+    isCorrected,
+    isRemembered: scan !== undefined && (text === '' || teaches(scan, entered, taught)),
     setText,
     setProductName,
-    save: () => saveEnteredList({ ...list, productName, source, scan }),
+    save: () => saveEnteredList({ text, wasCut, productName, source, scan: edited }),
   };
 }

@@ -3,7 +3,6 @@ import type { Photo, Size } from '../../domain/camera/framing';
 import { deletePhoto } from '../../services/camera/deletePhoto';
 import { readPhoto } from '../../services/camera/readPhoto';
 import { prepareRecognition } from '../../services/textRecognition/recogniseText';
-import { useAppNavigation } from '../useAppNavigation';
 
 export type PhotoStatus = 'aiming' | 'reading' | 'noText' | 'noPhoto' | 'unreadable';
 
@@ -13,12 +12,11 @@ export interface LiveCamera {
   takePhoto: () => Promise<Photo>;
 }
 
-/** Photographs a list and opens its text in the editor. Unmounting abandons a photo that is being read. */
+/** Photographs a list and reads its text. Unmounting abandons a photo that is being read. */
 export function useListPhoto(
   { view, takePhoto }: LiveCamera,
-  scanId: string | undefined,
+  onText: (recognised: string) => void,
 ): { status: PhotoStatus; photograph: () => Promise<void> } {
-  const navigation = useAppNavigation();
   const [status, setStatus] = useState<PhotoStatus>('aiming');
   const isWanted = useRef(true);
 
@@ -39,7 +37,7 @@ export function useListPhoto(
     const recognised = await readPhoto(photo, view).catch(() => null);
     if (!recognised) return setStatus(recognised === null ? 'unreadable' : 'noText');
     setStatus('aiming');
-    if (isWanted.current) navigation.navigate('ListEditor', { scanId, recognised });
+    if (isWanted.current) onText(recognised);
   };
 
   return { status, photograph };

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { hasIngredients } from '../../domain/barcodes/barcode';
 import type { BarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
-import { useIsSlow } from '../../hooks/scan/useIsSlow';
-import { CameraHint } from './CameraHint';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { CameraHint, TIP_AFTER_MS } from './CameraHint';
 
 function AimingHint(): ReactElement {
   const { t } = useTranslation();
-  const isSlow = useIsSlow();
+  const isSlow = useHasElapsed(TIP_AFTER_MS);
   return <CameraHint text={t(isSlow ? 'scan.barcode.tip' : 'scan.barcode.aim')} />;
 }
 
@@ -32,13 +32,13 @@ export function BarcodeGuide({
   onSample: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { remark, open } = scanning;
+  const { remark, read } = scanning;
   return (
     <>
       <Hint remark={remark} />
       <View className="absolute bottom-4 left-4 right-20 items-start">
         {remark?.outcome === 'held' && hasIngredients(remark.barcode.kind) ? (
-          <Button icon="refresh" label={t('scan.barcode.again')} onPress={() => open(remark.barcode)} />
+          <Button icon="refresh" label={t('scan.barcode.again')} onPress={() => read(remark.barcode)} />
         ) : (
           <Button variant="tonal" label={t('scan.sample')} onPress={onSample} />
         )}

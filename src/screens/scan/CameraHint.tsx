@@ -4,12 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-export interface Hint {
+interface Hint {
   text: string;
   detail?: string;
   /** With an icon it is news, and stands out. */
   icon?: IconName;
 }
+
+/** Most cameras that have read nothing by then are too close to focus. */
+export const TIP_AFTER_MS = 6000;
 
 const LARGEST_TEXT = 1.5;
 

@@ -1,18 +1,38 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CameraScreen } from './CameraScreen';
 import { ListShutter } from './ListShutter';
 import { TypeListButton } from './TypeListButton';
 import { Viewfinder } from './Viewfinder';
 
-/** The ingredient camera for a scan that needs its list. */
-export function ListPhotoScreen({ route }: StaticScreenProps<{ scanId: string }>): ReactElement {
+type ListPhotoParams = {
+  /** The scan whose list is photographed. */
+  scanId?: string;
+  /** From the editor: whether the photo takes the place of its text, or shows the rest. */
+  shows?: 'whole' | 'rest';
+};
+
+/** The ingredient camera, away from the Scan tab. */
+export function ListPhotoScreen({ route }: StaticScreenProps<ListPhotoParams>): ReactElement {
   const { t } = useTranslation();
-  const { scanId } = route.params;
+  const navigation = useAppNavigation();
+  const { scanId, shows } = route.params;
+  const isRest = shows === 'rest';
+
+  // Takes this screen's place, or goes back to the editor that opened it.
+  const edit = (text: string): void => navigation.popTo('ListEditor', { scanId, photo: { text, isRest } });
+
   return (
-    <Screen title={t('scan.photo.title')} scroll={false} footer={<TypeListButton scanId={scanId} />}>
-      <Viewfinder target="list">{(camera) => <ListShutter camera={camera} scanId={scanId} />}</Viewfinder>
-    </Screen>
+    <CameraScreen
+      title={t(isRest ? 'scan.photo.restTitle' : 'scan.photo.title')}
+      controls={shows ? <View /> : <TypeListButton scanId={scanId} />}
+    >
+      <Viewfinder target="list">
+        {(camera) => <ListShutter camera={camera} aim={isRest ? t('scan.photo.aimAtRest') : undefined} onText={edit} />}
+      </Viewfinder>
+    </CameraScreen>
   );
 }

@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import type { ScanTarget } from '../../domain/camera/framing';
 import { useBarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
+import { useScanTarget } from '../../hooks/scan/useScanTarget';
 import { useWarmLexicon } from '../../hooks/scan/useWarmLexicon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AwaitedBarcode } from './AwaitedBarcode';
 import { BarcodeField } from './BarcodeField';
 import { BarcodeGuide } from './BarcodeGuide';
+import { CameraScreen } from './CameraScreen';
 import { ListShutter } from './ListShutter';
 import { SampleSheet } from './lookup/SampleSheet';
 import { TypeListButton } from './TypeListButton';
@@ -20,15 +22,15 @@ const TARGETS: readonly ScanTarget[] = ['barcode', 'list'];
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const scanning = useBarcodeScanning();
-  const [target, setTarget] = useState<ScanTarget>('barcode');
+  const { target, awaited, choose, letGo } = useScanTarget();
+  const scanning = useBarcodeScanning('Scan', target === 'list' ? awaited?.barcode : null);
   const [choosingSample, setChoosingSample] = useState(false);
   const wantsBarcode = target === 'barcode';
   const chooseSample = (): void => setChoosingSample(true);
   useWarmLexicon();
 
   const changeTarget = (chosen: ScanTarget): void => {
-    setTarget(chosen);
+    choose(chosen);
     scanning.resume();
   };
 
@@ -39,35 +41,37 @@ export function ScanScreen(): ReactElement {
       onPress={() => navigation.navigate('ScanHistory')}
     />
   );
-  const footer = (
+  const controls = (
     <>
+{awaited && !wantsBarcode && <AwaitedBarcode scan={awaited} onLetGo={letGo} />}
       <Segments
         label={t('scan.modes.label')}
         options={TARGETS.map((value) => ({ value, label: t(`scan.modes.${value}`) }))}
         value={target}
         onChange={changeTarget}
       />
-      {wantsBarcode ? <BarcodeField onBarcode={scanning.open} /> : <TypeListButton />}
+      {wantsBarcode ? <BarcodeField onBarcode={scanning.open} /> : <TypeListButton scanId={awaited?.id} />}
     </>
   );
 
   return (
-    <Screen title={t('common.tabs.Scan')} scroll={false} actions={history} footer={footer}>
+    <CameraScreen title={t('common.tabs.Scan')} actions={history} controls={controls}>
       <Viewfinder
         target={target}
         onStart={scanning.resume}
-        onSighting={wantsBarcode ? scanning.onSighting : undefined}
+        // Holding up another barcode moves on, so that its list can't go to this one.
+        onSighting={wantsBarcode || awaited ? scanning.onSighting : undefined}
         alternative={<Button variant="plain" label={t('scan.sample')} onPress={chooseSample} />}
       >
         {(camera) =>
           wantsBarcode ? (
             <BarcodeGuide scanning={scanning} onSample={chooseSample} />
           ) : (
-            <ListShutter camera={camera} />
+            <ListShutter key={awaited?.id} camera={camera} awaited={awaited} onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })} />
           )
         }
       </Viewfinder>
       {choosingSample && <SampleSheet onClose={() => setChoosingSample(false)} />}
-    </Screen>
+    </CameraScreen>
   );
 }

@@ -12,7 +12,7 @@ import { CameraNeeded } from './CameraNeeded';
 import { CameraFeed } from './feed/CameraFeed';
 import type { Feed } from './feed/feedProps';
 
-/** Under this height, as beside a keyboard, the controls would cover the frame. */
+/** Under this height, as beside a keyboard, the controls would cover the barcode's frame. The shutter always stays. */
 const ROOM_FOR_CONTROLS = 200;
 
 interface ViewfinderProps {
@@ -54,7 +54,7 @@ function RunningCamera({
       />
       <AimingFrame view={view} target={target} />
       <Pressable accessible={false} tabIndex={-1} onPress={Keyboard.dismiss} className="absolute inset-0" />
-      {feed && started && view.height >= ROOM_FOR_CONTROLS && (
+      {feed && started && (target === 'list' || view.height >= ROOM_FOR_CONTROLS) && (
         <>
           {children({ view, takePhoto: feed.takePhoto })}
           {started.hasTorch && (

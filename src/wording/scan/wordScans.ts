@@ -2,7 +2,11 @@ import { printedDigits } from '../../domain/barcodes/barcode';
 import { momentOn } from '../../domain/diary/clocks';
 import { dayOf, type Day } from '../../domain/diary/days';
 import { tidyName } from '../../domain/diary/mealDraft';
+import type { LabelReading } from '../../domain/labels/labelReading';
+import { readLabel } from '../../domain/labels/readLabel';
 import type { Scan } from '../../domain/scan/scan';
+import { firstIngredients, printedTitle, suggestedName } from '../../domain/scan/suggestedName';
+import { capitalised } from '../../i18n/formats';
 import { i18n } from '../../i18n/i18n';
 import { deviceClock } from '../../i18n/deviceClock';
 import { shortened, type Voice } from '../voice';
@@ -13,11 +17,17 @@ const LIST_IN_MEAL_NAME = 40;
 export const barcodeLabel = (barcode: string): string =>
   i18n.t('scan.lookup.barcode', { digits: printedDigits(barcode) });
 
-/** What a scan is recognised by: its name, else how its list starts, else its barcode. */
+export function nameFromList(reading: LabelReading): string | null {
+  const name = suggestedName(reading);
+  return name && capitalised(name);
+}
+
+/** What a scan is recognised by: its name, else one from its list, else how its text starts, else its barcode. */
 export function scanTitle({ productName, ingredientsText, barcode }: Scan): string {
   if (productName) return productName;
-  const list = tidyName(ingredientsText);
-  return list === '' && barcode ? barcodeLabel(barcode) : shortened(list);
+  const text = tidyName(ingredientsText);
+  if (text === '' && barcode) return barcodeLabel(barcode);
+  return nameFromList(readLabel(ingredientsText)) ?? shortened(text);
 }
 
 export function settledText(scans: readonly Scan[]): string {
@@ -33,12 +43,13 @@ export function settledText(scans: readonly Scan[]): string {
   });
 }
 
-/** A scan without a name goes by the start of its list: one name for all of them would count as one dish. */
+/** A scan without a name goes by its title or first ingredients: one name for all of them would count as one dish. */
 export function mealNameOfScan({ productName, ingredientsText }: Scan): string {
-  return (
-    productName ||
-    i18n.t('diary.meal.unnamedScan', { ingredients: shortened(tidyName(ingredientsText), LIST_IN_MEAL_NAME) })
-  );
+  if (productName) return productName;
+  const reading = readLabel(ingredientsText);
+  const title = printedTitle(reading);
+  const ingredients = shortened(firstIngredients(reading) ?? tidyName(ingredientsText), LIST_IN_MEAL_NAME);
+  return title ? capitalised(title) : i18n.t('diary.meal.unnamedScan', { ingredients });
 }
 
 export function wordScanTime(createdAt: number, today: Day, { t, time, date }: Voice): string {

@@ -3,42 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { lookUpAgain } from '../../../actions/scan/lookups';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
-import { kindOfKey } from '../../../domain/barcodes/barcode';
 import type { Scan } from '../../../domain/scan/scan';
-import { useIsLookingUp } from '../../../hooks/scan/storedScans';
-import { useIsOnline } from '../../../hooks/scan/useIsOnline';
+import { useListNeed, type ListNeed } from '../../../hooks/scan/useListNeed';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { Prompt } from './Prompt';
 
-const ICONS = {
+export const NEED_ICONS = {
   notFound: 'playlist-add',
   nameOnly: 'playlist-add',
   inShop: 'storefront',
   offline: 'cloud-off',
   lookingUp: 'hourglass-empty',
   noAnswer: 'schedule',
-} satisfies Record<string, IconName>;
-
-function useReason({ status, barcode, productName }: Scan): keyof typeof ICONS {
-  const online = useIsOnline();
-  const lookingUp = useIsLookingUp(barcode);
-  if (status === 'pending') {
-    if (!online) return 'offline';
-    return lookingUp ? 'lookingUp' : 'noAnswer';
-  }
-  if (barcode && kindOfKey(barcode) === 'inShop') return 'inShop';
-  return productName ? 'nameOnly' : 'notFound';
-}
+} satisfies Record<ListNeed, IconName>;
 
 export function AskForList({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reason = useReason(scan);
+  const reason = useListNeed(scan);
   const { id: scanId, barcode } = scan;
 
   return (
     <Prompt
-      icon={ICONS[reason]}
+      icon={NEED_ICONS[reason]}
       title={t(`scan.lookup.needed.${reason}.title`)}
       text={t(`scan.lookup.needed.${reason}.text`)}
       barcode={barcode}

@@ -9,14 +9,19 @@ import { ListNeeded } from '../lookup/ListNeeded';
 import { ResultEnd } from './ResultEnd';
 import { ScoredScan } from './ScoredScan';
 
-export function ScanResultScreen({ route }: StaticScreenProps<{ scanId: string }>): ReactElement {
+type ScanResultParams = {
+  scanId: string;
+  /** Whether the user came from the camera, and may have more products to scan. */
+  keepsScanning?: boolean;
+};
+
+export function ScanResultScreen({ route }: StaticScreenProps<ScanResultParams>): ReactElement {
   const { t } = useTranslation();
   const query = useScan(route.params.scanId);
-  const title = query.data?.productName ?? t('scan.result.title');
-  if (query.data?.status === 'ready') return <ScoredScan scan={query.data} title={title} />;
+  if (query.data?.status === 'ready') return <ScoredScan scan={query.data} />;
 
   return (
-    <Screen title={title}>
+    <Screen title={query.data?.productName ?? t('scan.result.title')}>
       <Loaded query={query}>
         {(scan) =>
           scan ? (

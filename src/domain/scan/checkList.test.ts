@@ -1,0 +1,19 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readLabel } from '../labels/readLabel';
+import { marksToCheck, mayGoOn } from './checkList';
+
+const goesOn = (text: string) => mayGoOn(readLabel(text));
+
+test('only unknown and repaired words are to be checked', () => {
+  const text = 'rice, 0nion, garlic, zorbex, salt. May contain nuts.';
+  const words = marksToCheck(readLabel(text)).map(({ start, end }) => text.slice(start, end));
+  assert.deepEqual(words, ['0nion', 'zorbex']);
+});
+
+test('a list may go on when it ends open, or when its lines end in broken words', () => {
+  assert.ok(goesOn('water, tomato, herbs (basil,'));
+  assert.ok(goesOn('water, tomato, rice, sunfl\nsugar, salt, carrot, pota\nbasil, pepper, egg, vin\nstarch, leek.'));
+  assert.ok(!goesOn('water, tomato, rice,\nsugar, salt, carrot,\nbasil, pepper.'));
+  assert.ok(!goesOn('water, xqz, tomato, qqv, rice, vvx\nsugar, zzk, salt, carrot, kkq\nbasil, xxj, pepper, egg.'));
+});

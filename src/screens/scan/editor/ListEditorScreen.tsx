@@ -1,0 +1,26 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../../components/Loaded';
+import { Screen } from '../../../components/Screen';
+import { useScan } from '../../../hooks/scan/storedScans';
+import type { ListPhoto } from '../../../hooks/scan/useListDraft';
+import { ListForm } from './ListForm';
+
+type ListEditorParams = {
+  /** The scan that the list completes or corrects. Without one, it becomes a new scan. */
+  scanId?: string;
+  photo?: ListPhoto;
+};
+
+export function ListEditorScreen({ route }: StaticScreenProps<ListEditorParams>): ReactElement {
+  const { t } = useTranslation();
+  const { scanId, photo } = route.params;
+  const query = useScan(scanId ?? null);
+  if (!scanId || query.data !== undefined) return <ListForm scan={query.data ?? undefined} photo={photo} />;
+  return (
+    <Screen title={t('scan.editor.title')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

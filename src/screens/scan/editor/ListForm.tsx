@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { TextField } from '../../../components/TextField';
+import { printedDigits } from '../../../domain/barcodes/barcode';
+import { MAX_LABEL_LENGTH } from '../../../domain/labels/labelReading';
+import { marksToCheck, mayGoOn } from '../../../domain/scan/checkList';
+import type { Scan } from '../../../domain/scan/scan';
+import { MAX_PRODUCT_NAME_LENGTH } from '../../../domain/scan/scanLists';
+import { useListDraft, type ListPhoto } from '../../../hooks/scan/useListDraft';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import { useVoice } from '../../../hooks/useVoice';
+import { askToConfirm } from '../../../stores/overlays';
+import { useScanSession } from '../../../stores/scanSession';
+import { nameFromList } from '../../../wording/scan/wordScans';
+import { MarkedField } from './MarkedField';
+import { PhotoAdvice } from './PhotoAdvice';
+
+export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): ReactElement {
+  const { t, number } = useVoice();
+  const navigation = useAppNavigation();
+  const draft = useListDraft(scan, photo);
+  const { reading } = draft;
+  const allowLeaving = useUnsavedGuard(draft.isUnsaved);
+  const isMidShop = useScanSession(({ awaitedId }) => awaitedId === scan?.id);
+  const [refusal, setRefusal] = useState<{ text: string; reason: 'empty' | 'notAList' }>();
+  const isEmpty = reading.text.trim() === '';
+  const limit = number(MAX_LABEL_LENGTH);
+  const cutNotice = reading.wasCut ? t('scan.editor.cut', { limit }) : undefined;
+  useAnnouncement(cutNotice);
+
+  const saveAndShow = async (): Promise<void> => {
+    const scanId = await draft.save();
+    if (scanId === null) return setRefusal({ text: reading.text, reason: 'notAList' });
+    allowLeaving();
+    if (scan) navigation.popTo('ScanResult', { scanId, keepsScanning: isMidShop });
+    else navigation.replace('ScanResult', { scanId });
+  };
+  const analyse = (): unknown => (isEmpty ? setRefusal({ text: reading.text, reason: 'empty' }) : saveAndShow());
+
+  const photograph = (shows: 'whole' | 'rest'): void => navigation.navigate('ListPhoto', { scanId: scan?.id, shows });
+  const retake = async (): Promise<void> => {
+    const question = {
+      title: t('scan.editor.retakeQuestion.title'),
+      body: t('scan.editor.retakeQuestion.body'),
+      confirmLabel: t('scan.editor.retake'),
+    };
+    if (!draft.isCorrected || (await askToConfirm(question))) photograph('whole');
+  };
+
+  return (
+    <Screen
+      title={t('scan.editor.title')}
+      actions={photo && <Button variant="plain" icon="replay" label={t('scan.editor.retake')} onPress={retake} />}
+      footer={<Button label={t('scan.editor.analyse')} onPress={analyse} />}
+    >
+      {photo && !reading.wasCut && <PhotoAdvice reading={reading} onRest={() => photograph('rest')} />}
+      {cutNotice ? <Notice icon="content-cut" text={cutNotice} /> : null}
+      <MarkedField
+        label={t('scan.editor.text')}
+        placeholder={t('scan.editor.placeholder')}
+        hint={t('common.counter', { used: number(reading.text.length), limit })}
+        error={refusal?.text === reading.text ? t(`scan.editor.${refusal.reason}`) : undefined}
+        text={reading.text}
+        // The word that is being typed is not unknown yet.
+        marks={marksToCheck(reading).filter(({ end }) => !draft.isCorrected || end < reading.text.length)}
+        onChangeText={draft.setText}
+        autoFocus={isEmpty && !photo}
+      />
+      {photo && !mayGoOn(reading) && (
+        <Button
+          variant="plain"
+          icon="add-a-photo"
+          label={t('scan.editor.photographRest')}
+          onPress={() => photograph('rest')}
+        />
+      )}
+      <TextField
+        label={t('scan.editor.name')}
+        placeholder={nameFromList(reading) ?? undefined}
+        value={draft.productName}
+        onChangeText={draft.setProductName}
+        maxLength={MAX_PRODUCT_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      {scan?.barcode && draft.isRemembered ? (
+        <Notice
+          icon="bookmark-border"
+          text={t('scan.editor.barcode', { digits: printedDigits(scan.barcode) })}
+        />
+      ) : null}
+    </Screen>
+  );
+}
