@@ -8,7 +8,8 @@ import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
 
 interface ScreenProps extends Omit<PageProps, 'header'> {
-  title: string;
+  /** Or a control that holds the heading. */
+  title: string | ReactElement;
   /** Icon buttons at the right of the title. */
   actions?: ReactNode;
 }
@@ -22,9 +23,9 @@ export function Screen({ title, actions, ...page }: ScreenProps): ReactElement {
   const header = (
     <View className="min-h-16 flex-row items-center gap-1 py-2">
       {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} className="-ml-3" />}
-      <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
+{typeof title === 'string' ? (<AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
         {title}
-      </AppText>
+      </AppText>) : title}
       {actions ? <View className="-mr-3 flex-row items-center">{actions}</View> : null}
     </View>
   );

@@ -1,10 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { productKeyOf } from '../domain/scan/productKey';
 import type { Scan } from '../domain/scan/scan';
-import { searchTermsOf } from '../domain/scan/search';
+import { searchesFor } from '../domain/scan/search';
 import { aScan } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
 import { selectHistoryPage, upsertScans, warmUpSearch } from './scans';
+import { setStar } from './stars';
+
+async function found(scans: Scan[], typed: string) {
+  const db = await migratedDatabase();
+  await upsertScans(db, scans);
+  await warmUpSearch(db);
+  const pages = searchesFor(typed).map((search) => selectHistoryPage(db, { ...search, after: null, size: 10 }));
+  return (await Promise.all(pages)).flat().map(({ id }) => id);
+}
 
 const SCANS = [
   aScan({ id: 'dessert', createdAt: 4, productName: 'Crème Brûlée', ingredientsText: 'Room (30%), suiker' }),
@@ -28,17 +38,14 @@ for (const [typed, ids] of Object.entries({
   '0 36000-29145 2': ['upc'],
   '0036000291452': ['upc'],
   '29145': ['upc'],
+  '0.36000.29145.2 >': ['upc'],
+  '０３６０００２９１４５２': ['upc'],
+  '36000 291': ['upc'],
+  'https://id.gs1.org/01/00036000291452/10/A1': ['upc'],
   null: [],
 })) {
   test(`a search for "${typed}" finds ${ids.join(', ') || 'nothing'}`, async () => {
-    const db = await migratedDatabase();
-    await upsertScans(db, SCANS);
-    await warmUpSearch(db);
-    const found = await selectHistoryPage(db, { terms: searchTermsOf(typed), after: null, size: 10 });
-    assert.deepEqual(
-      found.map((scan) => scan.id),
-      ids,
-    );
+    assert.deepEqual(await found(SCANS, typed), ids);
   });
 }
 
@@ -50,4 +57,46 @@ test('pages lose and repeat no scan, also among scans of one instant', async () 
   for (let page = 0; page < 5; page += 1)
     seen.push(...(await selectHistoryPage(db, { terms: [], after: seen.at(-1) ?? null, size: 3 })));
   assert.deepEqual(seen, scans.reverse());
+});
+
+const scansOf = (texts: string[]) =>
+  texts.map((ingredientsText, age) => aScan({ id: ingredientsText, createdAt: 100 - age, ingredientsText }));
+
+test('a whole word or its food comes before the start of a word, and that before a part', async () => {
+  const texts = ['suiker, kruiden', 'uitgelekte tomaat', 'uienpoeder', 'zout, _ui_.', 'suiker, zilverui', 'rijst'];
+  assert.deepEqual(await found(scansOf(texts), 'ui'), [texts[2], texts[3], texts[4], texts[1], texts[0]]);
+});
+
+test('a word is found where it broke over two lines', async () => {
+  const texts = ['knof-\nlook', 'ui, knof\r\nlookpoeder', 'knof - look', '_knof_- look', 'knof\u00adlook'];
+  assert.deepEqual((await found(scansOf(texts), 'knoflook')).sort(), [...texts].sort());
+});
+
+test('a UPC-E finds the scan of its UPC-A', async () => {
+  assert.deepEqual(await found([aScan({ id: 'can', barcode: '00042100005264' })], '0 425261 4'), ['can']);
+});
+
+test("each product has one row, whatever a shop's code says, and its star follows a correction", async () => {
+  const db = await migratedDatabase();
+  const salad = { productName: 'Salad', ingredientsText: 'potato' };
+  const typed = aScan({ id: 'typed', createdAt: 6 });
+  await upsertScans(db, [
+    aScan({ id: 'soup, old recipe', createdAt: 1, barcode: '09520001000027', ingredientsText: 'leek' }),
+    aScan({ id: 'soup', createdAt: 2, barcode: '09520001000027' }),
+    aScan({ id: 'small salad', createdAt: 3, barcode: '02112345001005', ...salad }),
+    aScan({ id: 'salad', createdAt: 4, barcode: '02112345002507', ...salad }),
+    aScan({ id: 'stew', createdAt: 5, barcode: '02112345002507', ingredientsText: 'beef' }),
+    typed,
+  ]);
+  const rows = async (starred: boolean) =>
+    (await selectHistoryPage(db, { terms: [], after: null, size: 9, starred, perProduct: true })).map(({ id }) => id);
+  assert.deepEqual(await rows(false), ['typed', 'stew', 'salad', 'soup']);
+
+  await setStar(db, productKeyOf(typed), true);
+  await upsertScans(db, [{ ...typed, productName: 'Crackers' }]);
+  assert.deepEqual(await rows(true), ['typed']);
+});
+
+test('the key under which a star is stored stays the same', () => {
+  assert.equal(productKeyOf(aScan({ productName: 'Crème', ingredientsText: 'room, suiker' })), '727833486b97539a');
 });

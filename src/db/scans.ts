@@ -1,7 +1,9 @@
 import type { Scan } from '../domain/scan/scan';
+import type { Search, Term } from '../domain/scan/search';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { relistMeals } from './entries';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
+import { carryStars } from './stars';
 
 const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
   selectRows(db, 'scans', clauses, params);
@@ -17,10 +19,13 @@ export function selectScansOfBarcode(db: Database, barcode: string): Promise<Sca
   return selectScans(db, 'WHERE barcode = ?', [barcode]);
 }
 
-/** The scan of this barcode that still has no list. Reading the code again reuses it. */
+export function selectScansOfProduct(db: Database, productKey: string): Promise<Scan[]> {
+  return selectScans(db, 'WHERE productKey = ?', [productKey]);
+}
+
+/** The scan of this barcode that still has no list. */
 export async function selectOpenScan(db: Database, barcode: string): Promise<Scan | null> {
-  const clauses = "WHERE barcode = ? AND status != 'ready' ORDER BY status = 'pending' DESC LIMIT 1";
-  const [scan] = await selectScans(db, clauses, [barcode]);
+  const [scan] = await selectScans(db, "WHERE barcode = ? AND status != 'ready' LIMIT 1", [barcode]);
   return scan ?? null;
 }
 
@@ -40,15 +45,38 @@ export function selectScansById(db: Database, ids: readonly string[]): Promise<S
 
 export type HistoryCursor = Pick<Scan, 'createdAt' | 'id'>;
 
-/** Newest first, from just after the cursor. `instr` has no wildcards, so `%` and `_` are text. */
+interface HistoryRequest extends Search {
+  after: HistoryCursor | null;
+  size: number;
+  starred?: boolean;
+  /** Only the newest scan of each product. */
+  perProduct?: boolean;
+}
+
+const IS_STARRED = 'productKey IN (SELECT productKey FROM stars)';
+const IS_NEWEST = `NOT EXISTS (SELECT 1 FROM scans AS newer
+  WHERE newer.productKey = scans.productKey AND (newer.createdAt, newer.id) > (scans.createdAt, scans.id))`;
+
+/** `instr` has no wildcards, so `%` and `_` are text. */
+const holdsAll = (terms: readonly Term[]): string =>
+  terms.map((term) => `(${[term].flat().map(() => 'instr(searchText, ?)').join(' OR ')})`).join(' AND ');
+
+/** Newest first, from just after the cursor. */
 export function selectHistoryPage(
   db: Database,
-  { terms, after, size }: { terms: readonly string[]; after: HistoryCursor | null; size: number },
+  { terms, except = [], after, size, starred, perProduct }: HistoryRequest,
 ): Promise<Scan[]> {
-  const conditions = [after ? '(createdAt, id) < (?, ?)' : '1', ...terms.map(() => 'instr(searchText, ?)')];
+  const conditions = [
+    after ? '(createdAt, id) < (?, ?)' : '1',
+    holdsAll(terms),
+    except.length > 0 && `NOT (${holdsAll(except)})`,
+    starred && IS_STARRED,
+    perProduct && IS_NEWEST,
+  ].filter(Boolean);
   return selectScans(db, `WHERE ${conditions.join(' AND ')} ORDER BY createdAt DESC, id DESC LIMIT ?`, [
     ...(after ? [after.createdAt, after.id] : []),
-    ...terms,
+    ...terms.flat(),
+    ...except.flat(),
     size,
   ]);
 }
@@ -61,7 +89,8 @@ export function warmUpSearch(db: Database): Promise<void> {
 /** A meal never claims a list that its scan no longer has. */
 export async function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
   await relistMeals(db, scans);
+  await carryStars(db, scans);
   await upsertRows(db, 'scans', scans);
 }
 
-export const deleteScan = (db: Database, id: string): Promise<void> => deleteRowsByKey(db, 'scans', [id]);
+export const deleteScans = (db: Database, ids: readonly string[]): Promise<void> => deleteRowsByKey(db, 'scans', ids);

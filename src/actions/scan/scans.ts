@@ -1,13 +1,16 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { write } from '../../db/connection';
-import { deleteScan, selectOpenScan, selectScan, upsertScans } from '../../db/scans';
+import type { Database } from '../../db/database';
+import { deleteScans, selectOpenScan, selectScan, selectScansById, selectScansOfProduct, upsertScans } from '../../db/scans';
 import { selectTaughtProduct } from '../../db/taughtProducts';
 import type { AiResult } from '../../domain/api/schemas';
+import { productKeyOf } from '../../domain/scan/productKey';
 import type { Scan } from '../../domain/scan/scan';
 import { scansFollowing } from '../../domain/scan/teaching';
 import { i18n } from '../../i18n/i18n';
 import { refresh, queryClient } from '../../stores/queryClient';
 import { offerUndoOfDeletion } from '../feedback';
+import type { HistoryPage } from './readHistory';
 import { showWritten, HISTORY_KEY } from './scanCache';
 
 /** Stores the result only if the scan still exists with the text that was analysed, and says whether it did. */
@@ -27,35 +30,43 @@ export async function saveAiResult(
 }
 
 /** Its barcode may have been read or taught since the scan was deleted. */
-async function restoreScan(scan: Scan): Promise<void> {
+async function asRestored(db: Database, scan: Scan): Promise<Scan[]> {
+  if (scan.barcode === null) return [scan];
+  if (scan.status !== 'ready' && (await selectOpenScan(db, scan.barcode))) return [];
+  const taught = await selectTaughtProduct(db, scan.barcode);
+  return [(taught && scansFollowing(taught, [scan])[0]) ?? scan];
+}
+
+async function restoreScans(deleted: readonly Scan[]): Promise<void> {
   const scans = await write(async (db) => {
-    const { barcode } = scan;
-    if (barcode && scan.status !== 'ready' && (await selectOpenScan(db, barcode))) return [];
-    const taught = barcode && (await selectTaughtProduct(db, barcode));
-    const restored = [(taught && scansFollowing(taught, [scan])[0]) || scan];
+    const restored: Scan[] = [];
+    for (const scan of deleted) restored.push(...(await asRestored(db, scan)));
     await upsertScans(db, restored);
     return restored;
   });
   showWritten({ scans });
 }
 
-/** Forgets nothing that the scan taught. */
-export async function removeScan({ id }: Scan): Promise<void> {
+/** Deletes a scan, or every scan of its product. Forgets nothing that they taught. */
+export async function removeScan(scan: Scan, extent: 'scan' | 'product' = 'scan'): Promise<void> {
   const deleted = await write(async (db) => {
     // A lookup or an AI analysis may have changed it since it was shown.
-    const stored = await selectScan(db, id);
-    await deleteScan(db, id);
+    const stored = await (extent === 'scan' ? selectScansById(db, [scan.id]) : selectScansOfProduct(db, productKeyOf(scan)));
+    await deleteScans(db, stored.map(({ id }) => id));
     return stored;
   });
-  if (deleted) offerUndoOfDeletion(i18n.t('scan.result.deleted'), () => restoreScan(deleted));
+  const total = deleted.length;
+  if (total > 0)
+    offerUndoOfDeletion(total > 1 ? i18n.t('scan.history.allDeleted', { total }) : i18n.t('scan.result.deleted'), () => restoreScans(deleted));
   void refresh('scans');
 }
 
 /** Takes the row away at once, so that it doesn't spring back while the list is read again. */
-export async function removeFromHistory(scan: Scan): Promise<void> {
-  await removeScan(scan);
-  queryClient.setQueriesData<InfiniteData<Scan[]>>(
+export async function removeFromHistory(scan: Scan, extent: 'scan' | 'product'): Promise<void> {
+  await removeScan(scan, extent);
+  const without = (page: HistoryPage): HistoryPage => ({ ...page, scans: page.scans.filter(({ id }) => id !== scan.id) });
+  queryClient.setQueriesData<InfiniteData<HistoryPage>>(
     { queryKey: HISTORY_KEY },
-    (data) => data && { ...data, pages: data.pages.map((page) => page.filter(({ id }) => id !== scan.id)) },
+    (data) => data && { ...data, pages: data.pages.map(without) },
   );
 }

@@ -37,3 +37,6 @@ export const taughtProductSchema = ingredientListSchema.extend({
 });
 
 export type TaughtProduct = z.infer<typeof taughtProductSchema>;
+
+/** A star belongs to a product, and outlives its scans. See `productKeyOf`. */
+export const starSchema = z.object({ productKey: z.string().regex(/^(\d{14}|[\da-f]{16})$/) });

@@ -42,7 +42,8 @@ export function printedTitle({ text, isList }: LabelReading): string | null {
 /** "tomatoes, onion, carrot": without sub-lists, shares, or what was not understood. */
 export function firstIngredients({ text, marks, isList }: LabelReading): string | null {
   if (!isList) return null;
-  let list = masked(text, marks, { leftOut: ',', unknown: '?' }).replace(HEADING, ',');
+  const legible = masked(text, marks, { leftOut: ',', unknown: '?' });
+  let list = legible.slice(Math.max(0, legible.search(HEADING))).replace(HEADING, ',');
   // Inner brackets first.
   for (let depth = 0; depth < 3; depth += 1) list = list.replace(/[([{][^()[\]{}]*[)\]}]/g, '');
   const parts = list.includes(',') ? [list] : list.split('\n');

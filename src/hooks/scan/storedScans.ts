@@ -3,7 +3,9 @@ import { lookupKey } from '../../actions/scan/lookups';
 import { scanKey, taughtKey } from '../../actions/scan/scanCache';
 import { read } from '../../db/connection';
 import { selectScan } from '../../db/scans';
+import { selectStarredKeys } from '../../db/stars';
 import { selectTaughtProduct } from '../../db/taughtProducts';
+import { productKeyOf } from '../../domain/scan/productKey';
 import type { Scan, TaughtProduct } from '../../domain/scan/scan';
 
 /** Null once the scan is deleted, and for no id. */
@@ -21,4 +23,13 @@ export function useTaughtProduct(barcode: string | null): UseQueryResult<TaughtP
 
 export function useIsLookingUp(barcode: string | null): boolean {
   return useIsFetching({ queryKey: lookupKey(barcode) }) > 0;
+}
+
+export function useIsStarred(scan: Scan): boolean {
+  const { data } = useQuery({
+    queryKey: ['scans', 'starred', 'keys'],
+    queryFn: () => read(selectStarredKeys),
+    select: (keys) => keys.includes(productKeyOf(scan)),
+  });
+  return data ?? false;
 }

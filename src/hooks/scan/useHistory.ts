@@ -4,36 +4,57 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { readHistoryPage, type HistoryPage, type HistoryPlace, type Narrowing } from '../../actions/scan/readHistory';
 import { HISTORY_KEY } from '../../actions/scan/scanCache';
 import { read } from '../../db/connection';
-import { selectHistoryPage, warmUpSearch, type HistoryCursor } from '../../db/scans';
+import { warmUpSearch } from '../../db/scans';
 import type { Scan } from '../../domain/scan/scan';
-import { searchTermsOf } from '../../domain/scan/search';
+import { searchesFor } from '../../domain/scan/search';
+import { useTolerances } from '../../stores/tolerances';
 
-const PAGE_SIZE = 40;
+/** More than a screen holds. */
+const ROWS_AHEAD = 20;
+/** After the first rows are drawn, and while the user is still reaching for the search box. */
+const WARM_UP_AFTER_MS = 250;
 
-const flatten = ({ pages }: InfiniteData<Scan[]>): Scan[] => pages.flat();
+const flatten = ({ pages }: InfiniteData<HistoryPage>): Scan[] => pages.flatMap(({ scans }) => scans);
 
-/** The scans that match the search, newest first, a page at a time. */
-export function useHistory(search: string): UseInfiniteQueryResult<Scan[]> {
-  const terms = searchTermsOf(search);
-  const history = useInfiniteQuery({
-    queryKey: [...HISTORY_KEY, terms],
-    queryFn: ({ pageParam }) =>
-      read((db) => selectHistoryPage(db, { terms, after: pageParam, size: PAGE_SIZE })),
-    initialPageParam: null as HistoryCursor | null,
-    getNextPageParam: (page): HistoryCursor | undefined => page[PAGE_SIZE - 1],
+interface History {
+  query: UseInfiniteQueryResult<Scan[]>;
+  /** Whether older scans are still being gone through. */
+  isLooking: boolean;
+  showMore: () => void;
+}
+
+/** The scans that match, the closest and then the newest first. It reads on until it has enough to show. */
+export function useHistory(typed: string, narrowing: Narrowing): History {
+  const searches = useMemo(() => searchesFor(typed), [typed]);
+  const levels = useTolerances((state) => state.levels);
+  const subject = JSON.stringify([searches, narrowing, narrowing.verdict && levels]);
+  const query = useInfiniteQuery({
+    queryKey: [...HISTORY_KEY, subject],
+    queryFn: ({ pageParam }) => readHistoryPage(searches, narrowing, levels, pageParam),
+    initialPageParam: { search: 0, after: null } as HistoryPlace,
+    getNextPageParam: ({ next }) => next,
     select: flatten,
     placeholderData: keepPreviousData,
     // A kept page would show old lists for a moment when History opens again.
     gcTime: 0,
   });
 
-  // After the first page, and while the user is still reaching for the search box.
-  const isShown = history.data !== undefined;
+  const [reached, setReached] = useState({ subject, rows: 0 });
+  const rows = query.data?.length ?? 0;
+  const wanted = (reached.subject === subject ? reached.rows : 0) + ROWS_AHEAD;
+  const isLooking = query.hasNextPage && rows < wanted && !query.isError;
+  const { isFetching, dataUpdatedAt, fetchNextPage } = query;
   useEffect(() => {
-    if (isShown) read(warmUpSearch).catch(() => undefined);
-  }, [isShown]);
-  return history;
+    if (isLooking && !isFetching) void fetchNextPage({ cancelRefetch: false });
+  }, [isLooking, isFetching, dataUpdatedAt, fetchNextPage]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => read(warmUpSearch).catch(() => undefined), WARM_UP_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return { query, isLooking, showMore: () => setReached({ subject, rows }) };
 }

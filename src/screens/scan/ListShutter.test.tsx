@@ -1,5 +1,5 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { read } from '../../db/connection';
 import { selectAllScans } from '../../db/scans';
 import { runningCamera, takePictureAsync } from '../../testing/cameraStandIn';
@@ -43,6 +43,8 @@ function gate() {
   return { opened, open: () => act(async () => open()) };
 }
 
+const field = () => screen.findByLabelText('Ingredients');
+
 async function takePhoto() {
   await renderApp();
   await runningCamera();
@@ -60,7 +62,7 @@ beforeEach(() => {
 test('the text of the crop opens in the editor, and both pictures are deleted', async () => {
   recognize.mockResolvedValue(found('onion, salt'));
   await takePhoto();
-  await screen.findByDisplayValue('onion, salt');
+  expect(await field()).toHaveTextContent('onion, salt');
   expect(recognize).toHaveBeenCalledWith('file:///crop.jpg');
   expect(mockCrop).toHaveBeenCalledWith({ originX: 88, originY: 620, width: 2824, height: 2760 });
   expect([...mockFiles]).toEqual([]);
@@ -100,7 +102,7 @@ test('leaving while the text is read opens nothing, and leaves no picture', asyn
   await tap('Profile', 'tab');
   await recognition.open();
   expect([...mockFiles]).toEqual([]);
-  expect(screen.queryByDisplayValue('onion')).toBeNull();
+  expect(screen.queryByLabelText('Ingredients')).toBeNull();
 });
 
 test('a photo that arrives after leaving is deleted unread', async () => {
@@ -111,4 +113,45 @@ test('a photo that arrives after leaving is deleted unread', async () => {
   await shutter.open();
   expect([...mockFiles]).toEqual([]);
   expect(recognize).not.toHaveBeenCalled();
+});
+
+async function photographAgain(way: string, text: string) {
+  recognize.mockResolvedValue(found(text));
+  await tap(way);
+  await runningCamera();
+  await tap('Take the photo');
+  await screen.findByText('Analyse');
+}
+
+test('the words that were not understood are marked, and counted', async () => {
+  recognize.mockResolvedValue(found('rice, 0nion, sugar, zorbex, salt, carrot'));
+  await takePhoto();
+  await screen.findByText('Compare the 2 marked words with the pack.');
+  expect(screen.getAllByTestId('mark').map(({ props }) => props.children)).toEqual(['0nion', 'zorbex']);
+});
+
+test('a list that looks cut offers a second photo, which is joined to it', async () => {
+  recognize.mockResolvedValue(found('water, tomato,\nsunflower oil, herbs (basil,'));
+  await takePhoto();
+  await screen.findByText('The list seems to go on outside the photo.');
+  await photographAgain('Photograph the rest', 'sunflower oil, herbs (basil,\nthyme), garlic.');
+  expect(screen.queryByText(/seems to go on/)).toBeNull();
+  await tap('Analyse');
+  expect(await read(selectAllScans)).toMatchObject([
+    { ingredientsText: 'water, tomato,\nsunflower oil, herbs (basil,\nthyme), garlic.' },
+  ]);
+});
+
+test('the wrong side of a pack is named, and Retake replaces it, asking first when there are corrections', async () => {
+  recognize.mockResolvedValue(found('Best before end: see lid'));
+  await takePhoto();
+  await screen.findByText(/another side of the pack/);
+  await photographAgain('Retake', 'rice, salt');
+  expect(await field()).toHaveTextContent('rice, salt');
+
+  fireEvent.changeText(await field(), 'rice, leek');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  await tap('Retake');
+  await tap('Cancel');
+  expect(await field()).toHaveTextContent('rice, leek');
 });

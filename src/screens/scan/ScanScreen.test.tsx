@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { read } from '../../db/connection';
 import { selectAllScans } from '../../db/scans';
 import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../testing/cameraStandIn';
+import { setOnline } from '../../testing/networkStandIn';
 import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
@@ -42,6 +43,7 @@ async function holdUp(data: string, { type = '', bounds = IN_FRAME, pictures = 5
 beforeEach(() => {
   jest.clearAllMocks();
   permissionIs('granted');
+  setOnline(true);
 });
 
 describe('permission', () => {
@@ -114,14 +116,13 @@ test('the camera and its torch stop in the background and off the tab', async ()
 
 test('a product held up gives one tick and one scan, also after coming back to it', async () => {
   await renderApp();
-  await holdUp('036000291452');
-  await screen.findByText('Barcode 036000291452');
-  expect(cameraIsOn()).toBe(false);
+  await holdUp('9520001000010');
+  await screen.findByTestId('verdict');
   await tap('Back');
-  await holdUp('036000291452');
+  await holdUp('9520001000010');
   await screen.findByText('You just scanned this product');
   expect(impactAsync).toHaveBeenCalledTimes(1);
-  expect(await storedCodes()).toEqual(['00036000291452']);
+  expect(await storedCodes()).toEqual(['09520001000010']);
 });
 
 test.each([
@@ -201,4 +202,76 @@ test('a typed code that cannot be stored stays in its field', async () => {
   await tap('Look up');
   await screen.findByText(/couldn't be saved/);
   expect(barcodeField().props.value).toBe('9 520001 000010');
+});
+
+describe('a new product', () => {
+  const NEW = '036000291452';
+  const KEY = `00${NEW}`;
+
+  async function typeList() {
+    await tap('Type or paste the ingredients');
+    fireEvent.changeText(await screen.findByLabelText('Ingredients'), 'rice, salt');
+    await tap('Analyse');
+    await screen.findByTestId('verdict');
+    return (await read(selectAllScans)).find(({ status }) => status === 'ready')?.barcode;
+  }
+
+  test('keeps the camera on and asks for its list, which stays attached through the toggle', async () => {
+    await renderApp();
+    await holdUp(NEW);
+    await screen.findByText('New to the app');
+    expect(screen.getByRole('button', { name: 'Take the photo' })).toBeTruthy();
+    await tap('Barcode', 'radio');
+    await tap('Ingredient list', 'radio');
+    expect(await typeList()).toBe(KEY);
+    await tap('Back');
+    expect(await screen.findByRole('radio', { name: 'Barcode', checked: true })).toBeTruthy();
+  });
+
+  test('acceptance 4: offline, it is saved as pending, and its list is asked for', async () => {
+    setOnline(false);
+    await renderApp();
+    await holdUp(NEW);
+    await screen.findByText('Lookup pending');
+    expect(screen.getByText(/For a verdict now, photograph the ingredient list/)).toBeTruthy();
+    expect(await read(selectAllScans)).toMatchObject([{ status: 'pending' }]);
+    expect(await typeList()).toBe(KEY);
+  });
+
+  test('that was typed is still attached after going back', async () => {
+    await renderApp();
+    fireEvent.changeText(barcodeField(), NEW);
+    await tap('Look up');
+    await tap('Back');
+    await tap('Ingredient list', 'radio');
+    expect(await typeList()).toBe(KEY);
+  });
+
+  test('gives way to the next barcode that is held up', async () => {
+    await renderApp();
+    await holdUp('9529999999993');
+    await screen.findByText('Barcode 9529999999993');
+    await holdUp(NEW, { pictures: 15 });
+    await screen.findByText(`Barcode ${NEW}`);
+    expect(await typeList()).toBe(KEY);
+  });
+
+  test('gets no list once it is skipped', async () => {
+    await renderApp();
+    await holdUp(NEW);
+    await tap('Skip this product');
+    await tap('Ingredient list', 'radio');
+    expect(await typeList()).toBeNull();
+  });
+
+  test('gets no list a quarter of an hour later', async () => {
+    await renderApp();
+    await holdUp(NEW);
+    await screen.findByText('New to the app');
+    await moveApp('background');
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15 * 60_000);
+    await moveApp('active');
+    expect(screen.queryByText(`Barcode ${NEW}`)).toBeNull();
+    later.mockRestore();
+  });
 });

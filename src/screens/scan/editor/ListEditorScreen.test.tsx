@@ -9,7 +9,7 @@ const CUT = /was cut at 3000 characters/;
 
 const type = async (text: string) => fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
 
-async function openEditor(params: { recognised?: string } = {}) {
+async function openEditor(params: { photo?: { text: string } } = {}) {
   await renderApp();
   openScreen('ListEditor', params);
 }
@@ -42,7 +42,7 @@ test('neither a failed write nor going back by mistake loses the text', async ()
   await screen.findByText(/couldn't be saved/);
   await tap('Back');
   await tap('Keep editing');
-  expect(screen.getByDisplayValue('leek')).toBeTruthy();
+  expect(screen.getByLabelText('Ingredients')).toHaveTextContent('leek');
 });
 
 test('pasted text is cut and says so, until it is replaced by a shorter list', async () => {
@@ -56,7 +56,7 @@ test('pasted text is cut and says so, until it is replaced by a shorter list', a
 });
 
 test('recognised text is cut, says so, and is stored as cut', async () => {
-  await openEditor({ recognised: LONG });
+  await openEditor({ photo: { text: LONG } });
   await screen.findByText(CUT);
   await tap('Analyse');
   expect(await read(selectAllScans)).toMatchObject([
@@ -69,7 +69,7 @@ test("a scan's list is prefilled with its barcode, and correcting it returns to 
   await renderApp({ data: { scans: [scan] } });
   openScreen('ScanResult', { scanId: scan.id });
   openScreen('ListEditor', { scanId: scan.id });
-  await screen.findByDisplayValue('rice, salt');
+  expect(await screen.findByLabelText('Ingredients')).toHaveTextContent('rice, salt');
   expect(screen.getByText(/^Barcode 036000291452\./)).toBeTruthy();
   await type('rice, garlic');
   await tap('Analyse');

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { VerdictBadge } from '../../../components/VerdictBadge';
 import type { Day } from '../../../domain/diary/days';
 import type { Scan } from '../../../domain/scan/scan';
+import { useIsStarred } from '../../../hooks/scan/storedScans';
 import { useAssessment } from '../../../hooks/scan/useAssessment';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
@@ -22,15 +23,18 @@ interface HistoryRowProps {
   today: Day;
   /** Adds a delete button, for anyone who can't swipe. */
   deleting: boolean;
+  /** What the row stands for, and so what deleting it deletes. */
+  extent: 'scan' | 'product';
 }
 
 /** Scores its own scan, so only the rows in view are scored, and never with yesterday's tolerances. */
-export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRow({ scan, today, deleting, extent }: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { verdict, uncertain } = useAssessment(scan).assessment;
   const when = wordScanTime(scan.createdAt, today, useVoice());
   const title = scanTitle(scan);
+  const isStarred = useIsStarred(scan);
   const { status } = scan;
   const state = t(status === 'ready' ? `common.verdicts.${verdict}` : `scan.history.${status}`);
   const doubt = status === 'ready' && uncertain && verdict !== 'unknown' ? t('scan.history.uncertain') : null;
@@ -44,14 +48,13 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: Hi
     <View className="flex-row items-center gap-2 pb-2">
       <View className="flex-1">
         <DeletableCard
-          label={[title, state, doubt, when].filter(Boolean).join(', ')}
+          label={[title, state, doubt, when, isStarred && t('scan.history.starred')].filter(Boolean).join(', ')}
           onPress={open}
-          onDelete={() => removeFromHistory(scan)}
+          onDelete={() => removeFromHistory(scan, extent)}
         >
           <View className="flex-1 gap-2">
-            <AppText variant="strong" numberOfLines={2}>
-              {title}
-            </AppText>
+            <View className="flex-row gap-2"><AppText variant="strong" numberOfLines={2} className="flex-1">{title}</AppText>
+{isStarred && <Icon name="star" size={18} tone="ink" />}</View>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               {status === 'ready' ? (
                 <VerdictBadge verdict={verdict} uncertain={uncertain} />
@@ -74,7 +77,7 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting }: Hi
         <IconButton
           icon="delete-outline"
           label={t('scan.history.delete', { name: title })}
-          onPress={() => removeFromHistory(scan)}
+          onPress={() => removeFromHistory(scan, extent)}
           className="bg-field"
         />
       )}

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { read } from '../../../db/connection';
+import { selectAllScans } from '../../../db/scans';
 import * as reader from '../../../domain/labels/readLabel';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { aScan } from '../../../testing/builders';
@@ -55,4 +57,42 @@ test('two rows deleted in a row both come back, also after a failed undo', async
   await tap('Try again');
   expect(await row(/^Soup/)).toBeTruthy();
   expect(await row(/^Rice/)).toBeTruthy();
+});
+
+const SOUP = { barcode: '09529999999993', productName: 'Soup', ingredientsText: 'water, garlic' };
+const rowNames = () =>
+  screen.queryAllByRole('button', { name: /, (Suitable|Probably)/ }).map(({ props }) => props.accessibilityLabel.split(',')[0]);
+
+test('a verdict narrows History to one row a product, however far back, and deleting that row takes all its scans', async () => {
+  const recent = Array.from({ length: 100 }, (_, index) => aScan({ productName: `Rice ${index}` }));
+  await renderApp({ data: { scans: [...recent, aScan({ ...SOUP, createdAt: 1 }), aScan({ ...SOUP, createdAt: 2 })] } });
+  openScreen('ScanHistory');
+  await tap('Probably not suitable', 'checkbox');
+  await waitFor(() => expect(rowNames()).toEqual(['Soup']));
+
+  await deleteByScreenReader(/^Soup/);
+  await screen.findByText('All 2 scans of this product deleted');
+  await screen.findByText('No products match');
+  await tap('Undo');
+  expect(await row(/^Soup/)).toBeTruthy();
+  expect(await read(selectAllScans)).toHaveLength(102);
+});
+
+test('a product goes by its first ingredients until a tap renames it, and its star keeps it on the shelf', async () => {
+  const scans = [1, 2].map((createdAt) => aScan({ createdAt, ingredientsText: 'Ingredients: rice (95%), salt' }));
+  await renderApp({ data: { scans: [...scans, aScan(SOUP)] } });
+  openScreen('ScanHistory');
+  await tap('Starred', 'checkbox');
+  await screen.findByText('No starred products yet');
+
+  openScreen('ScanResult', { scanId: scans[0]!.id });
+  await tap('Star this product', 'switch');
+  await tap('Rice, salt. Rename');
+  fireEvent.changeText(screen.getByLabelText('Product name'), ' Crackers ');
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Crackers. Rename' });
+  await tap('Back');
+  await waitFor(() => expect(rowNames()).toEqual(['Crackers']));
+  await tap('Undo');
+  expect(await row(/^Rice, salt, Suitable.*Starred$/)).toBeTruthy();
 });

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { isNarrowed, type Narrowing } from '../../../actions/scan/readHistory';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -14,6 +15,8 @@ import { MAX_SEARCH_LENGTH } from '../../../domain/scan/search';
 import { useHistory } from '../../../hooks/scan/useHistory';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentDay } from '../../../hooks/useClock';
+import { colors } from '../../../theme/tokens';
+import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
 
 /** Lets the last row scroll clear of the undo message. */
@@ -32,12 +35,20 @@ export function ScanHistoryScreen(): ReactElement {
   const list = useRef<FlashListRef<Scan>>(null);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
-  const history = useHistory(search);
-  const hasNoScans = search === '' && history.data?.length === 0 && !history.isPlaceholderData;
+  const [narrowing, setNarrowing] = useState<Narrowing>({ verdict: null, starred: false });
+  const { query, isLooking, showMore } = useHistory(search, narrowing);
+  const extent = isNarrowed(narrowing) ? 'product' : 'scan';
+  const hasNoScans = search === '' && extent === 'scan' && query.data?.length === 0 && !query.isPlaceholderData;
+  const nothing = search !== '' ? 'noMatch' : narrowing.verdict ? 'noVerdict' : 'noStars';
 
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   const searchFor = (typed: string): void => {
     setSearch(typed);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    toTop();
+  };
+  const narrow = (next: Narrowing): void => {
+    setNarrowing(next);
+    toTop();
   };
 
   if (hasNoScans) {
@@ -85,7 +96,8 @@ export function ScanHistoryScreen(): ReactElement {
           />
         )}
       </View>
-      <Loaded query={history}>
+      <HistoryFilters narrowing={narrowing} onChange={narrow} />
+      <Loaded query={query}>
         {(scans) => (
           <FlashList
             ref={list}
@@ -93,17 +105,21 @@ export function ScanHistoryScreen(): ReactElement {
             data={scans}
             CellRendererComponent={ListCell}
             keyExtractor={(scan) => scan.id}
-            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} />}
-            onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} extent={extent} />}
+            onEndReached={showMore}
             onEndReachedThreshold={2}
             ListEmptyComponent={
+              isLooking || query.isPlaceholderData ? null : (
               <View role="status">
                 <EmptyState
-                  icon="search-off"
-                  title={t('scan.history.noMatch')}
-                  text={t('scan.history.noMatchText')}
+                  icon={nothing === 'noStars' ? 'star-border' : 'search-off'}
+                  title={t(`scan.history.${nothing}`)}
+                  text={t(`scan.history.${nothing}Text`)}
                 />
-              </View>
+              </View>)
+            }
+            ListFooterComponent={
+              isLooking ? <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-6" /> : null
             }
             maintainVisibleContentPosition={NO_ANCHORING}
             overrideProps={FIRST_DRAW}

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { saveEnteredList } from '../../../actions/scan/enterList';
 import { scanBarcode } from '../../../actions/scan/scanBarcode';
 import { removeScan, saveAiResult } from '../../../actions/scan/scans';
+import { renameProduct } from '../../../actions/scan/shelf';
 import { read } from '../../../db/connection';
 import { selectAllScans, selectScan } from '../../../db/scans';
 import { selectAllTaughtProducts } from '../../../db/taughtProducts';
@@ -239,4 +240,12 @@ describe('nothing is lost or misreported', () => {
     await act(() => scanBarcode(parseBarcode('01234565') as Barcode));
     expect(await storedScans()).toMatchObject([{ ...LIST, barcode: '00000001234565' }]);
   });
+});
+
+test('a tap on the name renames the remembered product, and remembers no forgotten one', async () => {
+  const [known, forgotten] = [aTaughtScan({ createdAt: 1 }), aTaughtScan({ barcode: '00036000291452' })];
+  await renderApp({ data: { scans: [known, forgotten], taughtProducts: [taught()] } });
+  for (const scan of [known, forgotten]) await act(() => renameProduct(scan, 'Thins'));
+  expect(await storedScans()).toEqual([known, forgotten].map((scan) => ({ ...scan, productName: 'Thins' })));
+  expect(await storedProducts()).toEqual([taught({ productName: 'Thins' })]);
 });

@@ -5,6 +5,7 @@ import { starProduct } from '../../../actions/scan/shelf';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import type { Scan } from '../../../domain/scan/scan';
+import { useIsStarred } from '../../../hooks/scan/storedScans';
 import { useHasRoomForPictures } from '../../../hooks/screenRoom';
 import { scanTitle } from '../../../wording/scan/wordScans';
 import { NextProduct } from './NextProduct';
@@ -22,6 +23,7 @@ export function ProductScreen({ scan, footer, children }: ProductScreenProps): R
   const { keepsScanning } = useRoute('ScanResult').params;
   const hasRoom = useHasRoomForPictures();
   const [isRenaming, setRenaming] = useState(false);
+  const isStarred = useIsStarred(scan);
   const title = scanTitle(scan);
 
   const heading = isRenaming ? (
@@ -36,10 +38,10 @@ export function ProductScreen({ scan, footer, children }: ProductScreenProps): R
   const star = (
     <IconButton
       role="switch"
-      aria-checked={scan.starred}
-      icon={scan.starred ? 'star' : 'star-border'}
+      aria-checked={isStarred}
+      icon={isStarred ? 'star' : 'star-border'}
       label={t('scan.shelf.star')}
-      onPress={() => starProduct(scan, !scan.starred)}
+      onPress={() => starProduct(scan, !isStarred)}
     />
   );
   const controls = (

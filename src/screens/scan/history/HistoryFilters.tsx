@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Narrowing } from '../../../actions/scan/readHistory';
+import { Chip } from '../../../components/Chip';
+import { VERDICTS } from '../../../domain/scoring/assessment';
+
+interface HistoryFiltersProps {
+  narrowing: Narrowing;
+  onChange: (narrowing: Narrowing) => void;
+}
+
+export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t('scan.history.filters')} className="-mx-5 -my-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-5"
+      >
+        <Chip
+          icon="star-border"
+          label={t('scan.history.starred')}
+          checked={narrowing.starred}
+          onPress={() => onChange({ ...narrowing, starred: !narrowing.starred })}
+        />
+        {VERDICTS.map((verdict) => (
+          <Chip
+            key={verdict}
+            label={t(`common.verdicts.${verdict}`)}
+            checked={narrowing.verdict === verdict}
+            onPress={() => onChange({ ...narrowing, verdict: narrowing.verdict === verdict ? null : verdict })}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
