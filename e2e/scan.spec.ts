@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { stringsIn } from '../src/i18n/strings';
 import { button, openTab, startApp, verdictBadge } from './support/app';
-import { barcode, inverted, label, test, turned } from './support/camera';
+import { barcode, inverted, label, symbol, test, turned } from './support/camera';
 import { knownProduct, UNKNOWN_BARCODE } from './support/products';
 import { chooseMode, field } from './support/scanning';
 import { expect } from './support/test';
@@ -45,20 +45,32 @@ test('a barcode reaches its verdict with no tap, and is scanned once while it st
   await expect(heading(page, FIRST.name)).toBeVisible();
 
   await holdUp(barcode(SECOND.barcode));
-  await button(page, common.back).click();
   await expect(heading(page, SECOND.name)).toBeVisible();
 });
 
-for (const [symbol, digits] of [
-  ['EAN-8', '95200002'],
-  ['UPC-A', '042100005264'],
-] as const) {
-  test(`${symbol} is read as it is printed`, async ({ page, holdUp }) => {
-    await holdUp(barcode(digits));
-    await startApp(page);
+test('every kind of code on a pack is read, two of one product give one scan, and other QR codes none', async ({
+  page,
+  holdUp,
+}) => {
+  const link = (digits: string) => `https://id.gs1.org/01/0${digits}/10/A1`;
+  const codes = {
+    '95200002': () => [barcode('95200002')],
+    '036000291452': () => [barcode('036000291452')],
+    '042100005264': () => [symbol('upce', '04252614')],
+    '9521234567899': () => [symbol('qrcode', link('9521234567899'))],
+    '9520000000011': () => [symbol('gs1datamatrix', '(01)09520000000011(10)AB1(17)271231')],
+    [UNKNOWN_BARCODE]: () => [barcode(UNKNOWN_BARCODE, -130), symbol('qrcode', link(UNKNOWN_BARCODE), 170)],
+  };
+  await holdUp(symbol('qrcode', FIRST.barcode));
+  await startApp(page);
+  await expect(page.getByText(scan.barcode.tip)).toBeVisible({ timeout: 20_000 });
+  for (const [digits, items] of Object.entries(codes)) {
+    await holdUp(...items());
     await expect(page.getByText(`Barcode ${digits}`, { exact: true })).toBeVisible();
-  });
-}
+  }
+  await button(page, scan.history.title).click();
+  await expect(page.getByTestId('history').getByRole('button')).toHaveCount(Object.keys(codes).length);
+});
 
 test('of two codes in view, only the one in the frame is read', async ({ page, holdUp }) => {
   await holdUp(barcode(FIRST.barcode, -420));
@@ -85,7 +97,6 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
     label('Ingrediënten: water, tomaten 30%, ui, wortel, zonnebloemolie, knoflook, suiker, zout, rijst.'),
     label('Proef ook onze honing en appelsap', -670),
   );
-  await button(page, nl.scan.lookup.needed.photograph).click();
   await button(page, nl.scan.photo.take).click();
   const text = field(page, nl.scan.editor.text);
   await expect(text).toHaveValue(/^Ingrediënten: water,\stomaten\s30%,\sui,.*knoflook,.*rijst\.$/s, {
@@ -96,13 +107,10 @@ test('an unknown product is taught from a photo of its Dutch label, and then ans
   await expect(verdictBadge(page)).toHaveAccessibleName(nl.common.verdicts.unsuitable);
   await expect(button(page, /^knoflook, Fructanen/)).toBeVisible();
 
-  // Another product first: the one just scanned would wait for a tap.
   await context.setOffline(true);
   await holdUp(barcode(SECOND.barcode));
-  await button(page, nl.common.back).click();
-  await expect(page.getByText(nl.scan.lookup.needed.offline.text)).toBeVisible();
+  await expect(page.getByText(nl.scan.lookup.needed.offline.title)).toBeVisible();
   await holdUp(barcode(UNKNOWN_BARCODE));
-  await button(page, nl.common.back).click();
   await expect(heading(page, 'Tomatensaus')).toBeVisible();
   await expect(verdictBadge(page)).toHaveAccessibleName(nl.common.verdicts.unsuitable);
 });

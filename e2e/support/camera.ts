@@ -1,5 +1,5 @@
 import { toBuffer } from 'bwip-js/node';
-import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -17,10 +17,12 @@ export interface Item {
 
 const SYMBOLS: Record<number, string> = { 8: 'ean8', 12: 'upca', 13: 'ean13' };
 
-export async function barcode(digits: string, down = 0): Promise<Item> {
-  const options = { scale: 4, height: 18, includetext: true, padding: 12, backgroundcolor: 'FFFFFF' };
-  return { image: await toBuffer({ bcid: SYMBOLS[digits.length] ?? '', text: digits, ...options }), down };
+export async function symbol(bcid: string, text: string, down = 0): Promise<Item> {
+  const size = /^(ean|upc)/.test(bcid) ? { height: 18, includetext: true } : {};
+  return { image: await toBuffer({ bcid, text, scale: 4, padding: 12, backgroundcolor: 'FFFFFF', ...size }), down };
 }
+
+export const barcode = (digits: string, down = 0): Promise<Item> => symbol(SYMBOLS[digits.length] ?? '', digits, down);
 
 /** Printed text, wrapped to fit the list's frame. */
 export async function label(text: string, down = 0): Promise<Item> {
@@ -46,21 +48,24 @@ export async function turned(item: Promise<Item>, degrees: number): Promise<Item
   };
 }
 
-/** Off-white paper with a camera's grain, and the items on it. */
-async function pictureOf(items: readonly Item[]): Promise<Buffer> {
+/** A film of one grey picture: off-white paper with a camera's grain, and the items on it. */
+async function filmOf(items: readonly Item[]): Promise<Buffer> {
   const layers = items.map(async ({ image, down = 0 }) => {
     const { width, height } = await sharp(image).metadata();
     const [left, top] = [(PICTURE.width - width) / 2, (PICTURE.height - height) / 2 + down];
     return { input: image, left: Math.round(left), top: Math.round(top) };
   });
   const noise = { type: 'gaussian', mean: 215, sigma: 4 } as const;
-  return sharp({ create: { ...PICTURE, channels: 3, background: 'white', noise } })
+  const greys = await sharp({ create: { ...PICTURE, channels: 3, background: 'white', noise } })
     .composite(await Promise.all(layers))
-    .jpeg({ quality: 90 })
+    .extractChannel('green')
+    .raw()
     .toBuffer();
+  const header = `YUV4MPEG2 W${PICTURE.width} H${PICTURE.height} F10:1 Ip A1:1 C420\nFRAME\n`;
+  return Buffer.concat([Buffer.from(header), greys, Buffer.alloc(greys.length / 2, 128)]);
 }
 
-/** Takes effect when the camera next starts, as on coming back to Scan. With nothing, it shows a blank page. */
+/** Changes what the camera sees, also while it runs. With nothing, it shows a blank page. */
 export type HoldUp = (...items: (Item | Promise<Item>)[]) => Promise<void>;
 
 /** Chromium plays a file as its camera, and answers the permission prompt with yes, or else no. */
@@ -69,7 +74,8 @@ export const test = base.extend<{ holdUp: HoldUp }, { cameraFile: string; allowC
   cameraFile: [
     async ({}, use) => {
       const folder = await mkdtemp(join(tmpdir(), 'camera-'));
-      await use(join(folder, 'camera.mjpeg'));
+      await writeFile(join(folder, 'camera.y4m'), '');
+      await use(join(folder, 'camera.y4m'));
       await rm(folder, { recursive: true });
     },
     { scope: 'worker' },
@@ -89,11 +95,9 @@ export const test = base.extend<{ holdUp: HoldUp }, { cameraFile: string; allowC
   ],
   holdUp: [
     async ({ cameraFile }, use) => {
-      const holdUp: HoldUp = async (...items) => {
-        // A running camera keeps its own file.
-        await writeFile(`${cameraFile}.next`, await pictureOf(await Promise.all(items)));
-        await rename(`${cameraFile}.next`, cameraFile);
-      };
+      // In place, since Chromium reads the open file again for each picture.
+      const holdUp: HoldUp = async (...items) =>
+        writeFile(cameraFile, await filmOf(await Promise.all(items)), { flag: 'r+' });
       await holdUp();
       await use(holdUp);
     },
