@@ -21,7 +21,8 @@ test('a shop of 20 new products takes at most 45 taps and no typing', async ({ p
   await startApp(page);
   await page.evaluate(() => {
     const inputs: string[] = [];
-    for (const type of ['pointerdown', 'keydown', 'input']) addEventListener(type, () => inputs.push(type), true);
+    for (const type of ['pointerdown', 'keydown', 'input'])
+      addEventListener(type, () => inputs.push(type), true);
     Object.assign(window, { inputs });
   });
 
@@ -43,11 +44,17 @@ test('a shop of 20 new products takes at most 45 taps and no typing', async ({ p
   await holdUp();
   await button(page, common.back).click();
   expect((await exportedData(page)).taughtProducts).toMatchObject(
-    products.map(({ food, digits }) => ({ barcode: `0${digits}`, ingredientsText: expect.stringContaining(food) })),
+    products.map(({ food, digits }) => ({
+      barcode: `0${digits}`,
+      ingredientsText: expect.stringContaining(food),
+    })),
   );
 });
 
-test('a list that runs round a can takes a second photo, and is joined without repeats', async ({ page, holdUp }) => {
+test('a list that runs round a can takes a second photo, and is joined without repeats', async ({
+  page,
+  holdUp,
+}) => {
   const lines = [
     'Ingredients: water, tomatoes, sunflower oil, carrot,',
     'modified maize starch, sugar, potatoes, herbs (basil,',
@@ -66,7 +73,10 @@ test('a list that runs round a can takes a second photo, and is joined without r
   await expect(field(page, scan.editor.text)).toHaveValue(lines.join('\n'), READ);
 });
 
-test('on a very short screen the shutter is in sight, and the other controls in reach', async ({ page, holdUp }) => {
+test('on a very short screen the shutter is in sight, and the other controls in reach', async ({
+  page,
+  holdUp,
+}) => {
   await startApp(page, { language: 'nl' });
   const nl = stringsIn('nl').scan;
   await holdUp(barcode(UNKNOWN_BARCODE));

@@ -19,10 +19,14 @@ const SYMBOLS: Record<number, string> = { 8: 'ean8', 12: 'upca', 13: 'ean13' };
 
 export async function symbol(bcid: string, text: string, down = 0): Promise<Item> {
   const size = /^(ean|upc)/.test(bcid) ? { height: 18, includetext: true } : {};
-  return { image: await toBuffer({ bcid, text, scale: 4, padding: 12, backgroundcolor: 'FFFFFF', ...size }), down };
+  return {
+    image: await toBuffer({ bcid, text, scale: 4, padding: 12, backgroundcolor: 'FFFFFF', ...size }),
+    down,
+  };
 }
 
-export const barcode = (digits: string, down = 0): Promise<Item> => symbol(SYMBOLS[digits.length] ?? '', digits, down);
+export const barcode = (digits: string, down = 0): Promise<Item> =>
+  symbol(SYMBOLS[digits.length] ?? '', digits, down);
 
 /** Printed text, wrapped to fit the list's frame. */
 export async function label(text: string, down = 0): Promise<Item> {

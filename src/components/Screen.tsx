@@ -23,9 +23,13 @@ export function Screen({ title, actions, ...page }: ScreenProps): ReactElement {
   const header = (
     <View className="min-h-16 flex-row items-center gap-1 py-2">
       {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} className="-ml-3" />}
-{typeof title === 'string' ? (<AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
-        {title}
-      </AppText>) : title}
+      {typeof title === 'string' ? (
+        <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
+          {title}
+        </AppText>
+      ) : (
+        title
+      )}
       {actions ? <View className="-mr-3 flex-row items-center">{actions}</View> : null}
     </View>
   );

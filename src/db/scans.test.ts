@@ -12,7 +12,9 @@ async function found(scans: Scan[], typed: string) {
   const db = await migratedDatabase();
   await upsertScans(db, scans);
   await warmUpSearch(db);
-  const pages = searchesFor(typed).map((search) => selectHistoryPage(db, { ...search, after: null, size: 10 }));
+  const pages = searchesFor(typed).map((search) =>
+    selectHistoryPage(db, { ...search, after: null, size: 10 }),
+  );
   return (await Promise.all(pages)).flat().map(({ id }) => id);
 }
 
@@ -63,7 +65,14 @@ const scansOf = (texts: string[]) =>
   texts.map((ingredientsText, age) => aScan({ id: ingredientsText, createdAt: 100 - age, ingredientsText }));
 
 test('a whole word or its food comes before the start of a word, and that before a part', async () => {
-  const texts = ['suiker, kruiden', 'uitgelekte tomaat', 'uienpoeder', 'zout, _ui_.', 'suiker, zilverui', 'rijst'];
+  const texts = [
+    'suiker, kruiden',
+    'uitgelekte tomaat',
+    'uienpoeder',
+    'zout, _ui_.',
+    'suiker, zilverui',
+    'rijst',
+  ];
   assert.deepEqual(await found(scansOf(texts), 'ui'), [texts[2], texts[3], texts[4], texts[1], texts[0]]);
 });
 
@@ -89,7 +98,9 @@ test("each product has one row, whatever a shop's code says, and its star follow
     typed,
   ]);
   const rows = async (starred: boolean) =>
-    (await selectHistoryPage(db, { terms: [], after: null, size: 9, starred, perProduct: true })).map(({ id }) => id);
+    (await selectHistoryPage(db, { terms: [], after: null, size: 9, starred, perProduct: true })).map(
+      ({ id }) => id,
+    );
   assert.deepEqual(await rows(false), ['typed', 'stew', 'salad', 'soup']);
 
   await setStar(db, productKeyOf(typed), true);
@@ -98,5 +109,8 @@ test("each product has one row, whatever a shop's code says, and its star follow
 });
 
 test('the key under which a star is stored stays the same', () => {
-  assert.equal(productKeyOf(aScan({ productName: 'Crème', ingredientsText: 'room, suiker' })), '727833486b97539a');
+  assert.equal(
+    productKeyOf(aScan({ productName: 'Crème', ingredientsText: 'room, suiker' })),
+    '727833486b97539a',
+  );
 });

@@ -59,7 +59,15 @@ const IS_NEWEST = `NOT EXISTS (SELECT 1 FROM scans AS newer
 
 /** `instr` has no wildcards, so `%` and `_` are text. */
 const holdsAll = (terms: readonly Term[]): string =>
-  terms.map((term) => `(${[term].flat().map(() => 'instr(searchText, ?)').join(' OR ')})`).join(' AND ');
+  terms
+    .map(
+      (term) =>
+        `(${[term]
+          .flat()
+          .map(() => 'instr(searchText, ?)')
+          .join(' OR ')})`,
+    )
+    .join(' AND ');
 
 /** Newest first, from just after the cursor. */
 export function selectHistoryPage(
@@ -93,4 +101,5 @@ export async function upsertScans(db: Database, scans: readonly Scan[]): Promise
   await upsertRows(db, 'scans', scans);
 }
 
-export const deleteScans = (db: Database, ids: readonly string[]): Promise<void> => deleteRowsByKey(db, 'scans', ids);
+export const deleteScans = (db: Database, ids: readonly string[]): Promise<void> =>
+  deleteRowsByKey(db, 'scans', ids);

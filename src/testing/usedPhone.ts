@@ -66,6 +66,7 @@ export function aUsedPhone({
         confirmedAt: now,
       },
     ],
+    stars: [{ productKey: '09521234567899' }],
     entries: Array.from({ length: entries }, (_, index) => entryAt(index)),
     dishes: [{ mealName: 'Curry', answers: { 'onion-garlic': true, spicy: false } }],
   });

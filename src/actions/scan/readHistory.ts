@@ -30,7 +30,10 @@ export interface HistoryPage {
   next: HistoryPlace | null;
 }
 
-function verdictOf({ status, ingredientsText, textWasCut, productName }: Scan, levels: ToleranceLevels): Verdict | null {
+function verdictOf(
+  { status, ingredientsText, textWasCut, productName }: Scan,
+  levels: ToleranceLevels,
+): Verdict | null {
   if (status !== 'ready') return null;
   return assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
 }
@@ -47,7 +50,9 @@ export async function readHistoryPage(
   let next: HistoryPlace | null = null;
   for (let { search, after } = place; search < searches.length && !next; search += 1, after = null) {
     const page = { ...(searches[search] as Search), after, size: PAGE_SIZE - found.length };
-    found.push(...(await read((db) => selectHistoryPage(db, { ...page, starred, perProduct: isNarrowed(narrowing) }))));
+    found.push(
+      ...(await read((db) => selectHistoryPage(db, { ...page, starred, perProduct: isNarrowed(narrowing) }))),
+    );
     const last = found[PAGE_SIZE - 1];
     if (last) next = { search, after: { createdAt: last.createdAt, id: last.id } };
   }

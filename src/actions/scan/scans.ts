@@ -1,7 +1,14 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
-import { deleteScans, selectOpenScan, selectScan, selectScansById, selectScansOfProduct, upsertScans } from '../../db/scans';
+import {
+  deleteScans,
+  selectOpenScan,
+  selectScan,
+  selectScansById,
+  selectScansOfProduct,
+  upsertScans,
+} from '../../db/scans';
 import { selectTaughtProduct } from '../../db/taughtProducts';
 import type { AiResult } from '../../domain/api/schemas';
 import { productKeyOf } from '../../domain/scan/productKey';
@@ -51,20 +58,31 @@ async function restoreScans(deleted: readonly Scan[]): Promise<void> {
 export async function removeScan(scan: Scan, extent: 'scan' | 'product' = 'scan'): Promise<void> {
   const deleted = await write(async (db) => {
     // A lookup or an AI analysis may have changed it since it was shown.
-    const stored = await (extent === 'scan' ? selectScansById(db, [scan.id]) : selectScansOfProduct(db, productKeyOf(scan)));
-    await deleteScans(db, stored.map(({ id }) => id));
+    const stored = await (extent === 'scan'
+      ? selectScansById(db, [scan.id])
+      : selectScansOfProduct(db, productKeyOf(scan)));
+    await deleteScans(
+      db,
+      stored.map(({ id }) => id),
+    );
     return stored;
   });
   const total = deleted.length;
   if (total > 0)
-    offerUndoOfDeletion(total > 1 ? i18n.t('scan.history.allDeleted', { total }) : i18n.t('scan.result.deleted'), () => restoreScans(deleted));
+    offerUndoOfDeletion(
+      total > 1 ? i18n.t('scan.history.allDeleted', { total }) : i18n.t('scan.result.deleted'),
+      () => restoreScans(deleted),
+    );
   void refresh('scans');
 }
 
 /** Takes the row away at once, so that it doesn't spring back while the list is read again. */
 export async function removeFromHistory(scan: Scan, extent: 'scan' | 'product'): Promise<void> {
   await removeScan(scan, extent);
-  const without = (page: HistoryPage): HistoryPage => ({ ...page, scans: page.scans.filter(({ id }) => id !== scan.id) });
+  const without = (page: HistoryPage): HistoryPage => ({
+    ...page,
+    scans: page.scans.filter(({ id }) => id !== scan.id),
+  });
   queryClient.setQueriesData<InfiniteData<HistoryPage>>(
     { queryKey: HISTORY_KEY },
     (data) => data && { ...data, pages: data.pages.map(without) },

@@ -19,7 +19,10 @@ async function storeName(scanId: string, productName: string | null): Promise<vo
   const written = await write(async (db) => {
     const scan = await selectScan(db, scanId);
     if (!scan) return { scans: [] };
-    const scans = (await selectScansOfProduct(db, productKeyOf(scan))).map((each) => ({ ...each, productName }));
+    const scans = (await selectScansOfProduct(db, productKeyOf(scan))).map((each) => ({
+      ...each,
+      productName,
+    }));
     await upsertScans(db, scans);
     const taught = scan.barcode === null ? null : await selectTaughtProduct(db, scan.barcode);
     if (taught && hasSameText(taught, scan)) await upsertTaughtProducts(db, [{ ...taught, productName }]);

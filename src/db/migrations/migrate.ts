@@ -5,6 +5,7 @@ import { diary } from './003-diary';
 import { noteTags } from './004-note-tags';
 import { mealAnswers } from './005-meal-answers';
 import { foodTolerances } from './006-food-tolerances';
+import { shelf } from './007-shelf';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -17,6 +18,7 @@ const MIGRATIONS: readonly Migration[] = [
   noteTags,
   mealAnswers,
   foodTolerances,
+  shelf,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

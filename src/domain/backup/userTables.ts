@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { dayOf } from '../diary/days';
 import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
-import { scanSchema, taughtProductSchema } from '../scan/scan';
+import { productKeyOf } from '../scan/productKey';
+import { scanSchema, starSchema, taughtProductSchema } from '../scan/scan';
 import { searchTextOf } from '../scan/search';
 import { foodToleranceSchema, toleranceSchema } from '../scoring/tolerances';
 import { foldText } from '../text/foldText';
@@ -29,8 +30,13 @@ function table<Schema extends RowSchema>(
 export const USER_TABLES = {
   tolerances: table(toleranceSchema, { key: 'group' }),
   foodTolerances: table(foodToleranceSchema, { key: 'foodId' }),
-  scans: table(scanSchema, { key: 'id', order: ['createdAt', 'id'], derived: { searchText: searchTextOf } }),
+  scans: table(scanSchema, {
+    key: 'id',
+    order: ['createdAt', 'id'],
+    derived: { searchText: searchTextOf, productKey: productKeyOf },
+  }),
   taughtProducts: table(taughtProductSchema, { key: 'barcode' }),
+  stars: table(starSchema, { key: 'productKey' }),
   entries: table(diaryEntrySchema, {
     key: 'id',
     order: ['day', 'at', 'id'],

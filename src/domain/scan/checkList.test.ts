@@ -13,7 +13,11 @@ test('only unknown and repaired words are to be checked', () => {
 
 test('a list may go on when it ends open, or when its lines end in broken words', () => {
   assert.ok(goesOn('water, tomato, herbs (basil,'));
-  assert.ok(goesOn('water, tomato, rice, sunfl\nsugar, salt, carrot, pota\nbasil, pepper, egg, vin\nstarch, leek.'));
+  assert.ok(
+    goesOn('water, tomato, rice, sunfl\nsugar, salt, carrot, pota\nbasil, pepper, egg, vin\nstarch, leek.'),
+  );
   assert.ok(!goesOn('water, tomato, rice,\nsugar, salt, carrot,\nbasil, pepper.'));
-  assert.ok(!goesOn('water, xqz, tomato, qqv, rice, vvx\nsugar, zzk, salt, carrot, kkq\nbasil, xxj, pepper, egg.'));
+  assert.ok(
+    !goesOn('water, xqz, tomato, qqv, rice, vvx\nsugar, zzk, salt, carrot, kkq\nbasil, xxj, pepper, egg.'),
+  );
 });

@@ -27,7 +27,9 @@ export function searchTextOf({
   ingredientsText,
 }: Pick<Scan, 'productName' | 'barcode' | 'ingredientsText'>): string {
   const joined = ingredientsText.replace(WORD_BREAK, '');
-  const words = wordsOf([productName, barcode, ingredientsText, joined !== ingredientsText ? joined : ''].join(' '));
+  const words = wordsOf(
+    [productName, barcode, ingredientsText, joined !== ingredientsText ? joined : ''].join(' '),
+  );
   const bare = words.flatMap((word) => (/[^a-z\d]/.test(word) ? (word.match(/\p{L}{2,}/gu) ?? []) : []));
   return ` ${[...new Set([...words, ...bare])].join(' ')} `;
 }
@@ -68,7 +70,10 @@ export function searchesFor(typed: string): Search[] {
   if (barcode || words.length === 0) return [{ terms: barcode ? [barcode] : [] }];
 
   const whole = words.map(formsOf);
-  const starts = words.map((word, at) => [` ${word}`, ...(whole[at] ?? []).filter((form) => !form.startsWith(` ${word}`))]);
+  const starts = words.map((word, at) => [
+    ` ${word}`,
+    ...(whole[at] ?? []).filter((form) => !form.startsWith(` ${word}`)),
+  ]);
   // The plain words come first, because they rule most scans out at little cost.
   return [
     { terms: [...words, ...whole] },

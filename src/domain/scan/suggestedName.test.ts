@@ -8,7 +8,8 @@ for (const [text, name] of Object.entries({
   '400 g e\nNL: PINDAKAAS.\nINGREDIËNTEN: pinda, zout': 'pindakaas',
   'Organic\nIngredients: oats, raisins': 'oats, raisins',
   'Ingrediënten: water, _tomaten_ 30,5%, ui*, zout, wor-\ntel, prei.': 'tomaten, ui, wortel',
-  'lngredients: Chocolate (Sugar, Cocoa [Mass, Butter]), Xqzrt, Rice\nFlour, Egg (3%)': 'chocolate, rice flour, egg',
+  'lngredients: Chocolate (Sugar, Cocoa [Mass, Butter]), Xqzrt, Rice\nFlour, Egg (3%)':
+    'chocolate, rice flour, egg',
   'rice, salt': 'rice, salt',
   'rice\ncarrot\negg\nleek': 'rice, carrot, egg',
   '.': null,

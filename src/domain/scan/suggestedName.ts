@@ -15,7 +15,11 @@ const PLAIN_WORDS = /^\p{L}{2}[\p{L}\s'’&-]*$/u;
 const BLAND = /^(water|suiker|sugar|(zee)?zout|(sea )?salt)$/;
 
 /** The text with a sign in the place of each character that has one of these marks. */
-function masked(text: string, marks: readonly LabelMark[], signs: Partial<Record<LabelMark['kind'], string>>): string {
+function masked(
+  text: string,
+  marks: readonly LabelMark[],
+  signs: Partial<Record<LabelMark['kind'], string>>,
+): string {
   return marks.reduce((rest, { kind, start, end }) => {
     const sign = signs[kind];
     return sign ? rest.slice(0, start) + sign.repeat(end - start) + rest.slice(end) : rest;
@@ -47,8 +51,16 @@ export function firstIngredients({ text, marks, isList }: LabelReading): string 
   // Inner brackets first.
   for (let depth = 0; depth < 3; depth += 1) list = list.replace(/[([{][^()[\]{}]*[)\]}]/g, '');
   const parts = list.includes(',') ? [list] : list.split('\n');
-  const names = parts.flatMap((part) => tidied(part).toLowerCase().split(/[,;:.([]/)).map((name) => name.trim());
-  const plain = [...new Set(names.filter((name) => name.length <= LONGEST_INGREDIENT && PLAIN_WORDS.test(name)))];
+  const names = parts
+    .flatMap((part) =>
+      tidied(part)
+        .toLowerCase()
+        .split(/[,;:.([]/),
+    )
+    .map((name) => name.trim());
+  const plain = [
+    ...new Set(names.filter((name) => name.length <= LONGEST_INGREDIENT && PLAIN_WORDS.test(name))),
+  ];
   const telling = plain.filter((name) => !BLAND.test(foldText(name)));
   return (telling.length >= MOST_INGREDIENTS ? telling : plain).slice(0, MOST_INGREDIENTS).join(', ') || null;
 }

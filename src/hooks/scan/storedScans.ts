@@ -10,7 +10,10 @@ import type { Scan, TaughtProduct } from '../../domain/scan/scan';
 
 /** Null once the scan is deleted, and for no id. */
 export function useScan(id: string | null): UseQueryResult<Scan | null> {
-  return useQuery({ queryKey: scanKey(id), queryFn: () => (id === null ? null : read((db) => selectScan(db, id))) });
+  return useQuery({
+    queryKey: scanKey(id),
+    queryFn: () => (id === null ? null : read((db) => selectScan(db, id))),
+  });
 }
 
 /** Null when the user has entered no list for this barcode. */

@@ -5,7 +5,12 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { readHistoryPage, type HistoryPage, type HistoryPlace, type Narrowing } from '../../actions/scan/readHistory';
+import {
+  readHistoryPage,
+  type HistoryPage,
+  type HistoryPlace,
+  type Narrowing,
+} from '../../actions/scan/readHistory';
 import { HISTORY_KEY } from '../../actions/scan/scanCache';
 import { read } from '../../db/connection';
 import { warmUpSearch } from '../../db/scans';

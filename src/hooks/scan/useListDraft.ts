@@ -36,19 +36,29 @@ export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefine
   // A lookup may complete the scan while the user types, which must change nothing here.
   const [edited] = useState(scan);
   const stored = { text: edited?.ingredientsText ?? '', productName: edited?.productName ?? '' };
-  const [list, setList] = useState({ text: stored.text, wasCut: edited?.textWasCut ?? false, isCorrected: false });
+  const [list, setList] = useState({
+    text: stored.text,
+    wasCut: edited?.textWasCut ?? false,
+    isCorrected: false,
+  });
   const [productName, setProductName] = useState(stored.productName);
 
   const [taken, setTaken] = useState<ListPhoto>();
   if (photo && photo !== taken) {
     setTaken(photo);
     const { text, wasCut } = cutLabel(photo.isRest ? joinPhotos(list.text, photo.text) : photo.text);
-    setList(photo.isRest ? { ...list, text, wasCut: wasCut || list.wasCut } : { text, wasCut, isCorrected: false });
+    setList(
+      photo.isRest ? { ...list, text, wasCut: wasCut || list.wasCut } : { text, wasCut, isCorrected: false },
+    );
   }
 
   const setText = (entered: string): void => {
     const { text, wasCut } = cutLabel(entered);
-    setList((before) => ({ text, wasCut: wasCut || (before.wasCut && text.length >= STAYS_CUT_FROM), isCorrected: true }));
+    setList((before) => ({
+      text,
+      wasCut: wasCut || (before.wasCut && text.length >= STAYS_CUT_FROM),
+      isCorrected: true,
+    }));
   };
 
   const { text, wasCut, isCorrected } = list;

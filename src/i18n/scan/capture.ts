@@ -56,7 +56,12 @@ export const capture = defineStrings({
       length: 'A barcode has 8, 12 or 13 digits, and this has {{digitCount}}.',
       checkDigit: "The last digit, a check digit, doesn't fit the others. Compare them with the pack.",
     },
-    shelf: { name: 'Product name', rename: '{{name}}. Rename', renamed: 'Product renamed', star: 'Star this product' },
+    shelf: {
+      name: 'Product name',
+      rename: '{{name}}. Rename',
+      renamed: 'Product renamed',
+      star: 'Star this product',
+    },
     notFood: {
       book: 'This code belongs to a book or magazine, so it has no ingredients.',
       coupon: 'This code belongs to a coupon or receipt. Scan the code on the pack itself.',
@@ -72,10 +77,14 @@ export const capture = defineStrings({
       check_one: 'Compare the marked word with the pack.',
       check_other: 'Compare the {{count}} marked words with the pack.',
       mayGoOn: 'The list seems to go on outside the photo.',
-      wrongSide: "This doesn't read as a Dutch or English ingredient list. Is it on another side of the pack?",
+      wrongSide:
+        "This doesn't read as a Dutch or English ingredient list. Is it on another side of the pack?",
       photographRest: 'Photograph the rest',
       retake: 'Retake',
-      retakeQuestion: { title: 'Retake the photo?', body: 'The new text replaces this one, your corrections too.' },
+      retakeQuestion: {
+        title: 'Retake the photo?',
+        body: 'The new text replaces this one, your corrections too.',
+      },
       compare: 'Check that the whole list is here.',
       barcode: 'Barcode {{digits}}. The app remembers this list for your next scan.',
       cut: 'The text was cut at {{limit}} characters. What came after that is not analysed.',
@@ -138,7 +147,12 @@ export const capture = defineStrings({
       checkDigit:
         'Het laatste cijfer, een controlecijfer, past niet bij de rest. Vergelijk ze met de verpakking.',
     },
-    shelf: { name: 'Productnaam', rename: '{{name}}. Naam wijzigen', renamed: 'Naam gewijzigd', star: 'Dit product een ster geven' },
+    shelf: {
+      name: 'Productnaam',
+      rename: '{{name}}. Naam wijzigen',
+      renamed: 'Naam gewijzigd',
+      star: 'Dit product een ster geven',
+    },
     notFood: {
       book: 'Deze barcode hoort bij een boek of tijdschrift en heeft dus geen ingrediënten.',
       coupon: 'Deze barcode hoort bij een kortingsbon of kassabon. Scan de barcode op de verpakking zelf.',
@@ -154,10 +168,14 @@ export const capture = defineStrings({
       check_one: 'Vergelijk het gemarkeerde woord met de verpakking.',
       check_other: 'Vergelijk de {{count}} gemarkeerde woorden met de verpakking.',
       mayGoOn: 'De lijst lijkt buiten de foto door te lopen.',
-      wrongSide: 'Dit leest niet als een Nederlandse of Engelse ingrediëntenlijst. Staat die op een andere kant?',
+      wrongSide:
+        'Dit leest niet als een Nederlandse of Engelse ingrediëntenlijst. Staat die op een andere kant?',
       photographRest: 'De rest fotograferen',
       retake: 'Opnieuw',
-      retakeQuestion: { title: 'De foto opnieuw maken?', body: 'De nieuwe tekst vervangt deze, ook je verbeteringen.' },
+      retakeQuestion: {
+        title: 'De foto opnieuw maken?',
+        body: 'De nieuwe tekst vervangt deze, ook je verbeteringen.',
+      },
       compare: 'Kijk of de hele lijst er staat.',
       barcode: 'Barcode {{digits}}. De app onthoudt deze lijst voor je volgende scan.',
       cut: 'De tekst is afgekapt op {{limit}} tekens. Wat daarna kwam, wordt niet geanalyseerd.',

@@ -31,7 +31,9 @@ export function ListPhotoScreen({ route }: StaticScreenProps<ListPhotoParams>): 
       controls={shows ? <View /> : <TypeListButton scanId={scanId} />}
     >
       <Viewfinder target="list">
-        {(camera) => <ListShutter camera={camera} aim={isRest ? t('scan.photo.aimAtRest') : undefined} onText={edit} />}
+        {(camera) => (
+          <ListShutter camera={camera} aim={isRest ? t('scan.photo.aimAtRest') : undefined} onText={edit} />
+        )}
       </Viewfinder>
     </CameraScreen>
   );

@@ -22,7 +22,13 @@ function NewProductHint({ scan, tip }: { scan: Scan; tip?: string }): ReactEleme
   const { t } = useTranslation();
   const need = useListNeed(scan);
   const request = t(scan.status === 'pending' ? 'scan.photo.whilePending' : 'scan.photo.turnThePack');
-  return <CameraHint icon={NEED_ICONS[need]} text={t(`scan.lookup.needed.${need}.title`)} detail={tip ?? request} />;
+  return (
+    <CameraHint
+      icon={NEED_ICONS[need]}
+      text={t(`scan.lookup.needed.${need}.title`)}
+      detail={tip ?? request}
+    />
+  );
 }
 
 interface ListShutterProps {

@@ -43,7 +43,7 @@ export function ScanScreen(): ReactElement {
   );
   const controls = (
     <>
-{awaited && !wantsBarcode && <AwaitedBarcode scan={awaited} onLetGo={letGo} />}
+      {awaited && !wantsBarcode && <AwaitedBarcode scan={awaited} onLetGo={letGo} />}
       <Segments
         label={t('scan.modes.label')}
         options={TARGETS.map((value) => ({ value, label: t(`scan.modes.${value}`) }))}
@@ -67,7 +67,12 @@ export function ScanScreen(): ReactElement {
           wantsBarcode ? (
             <BarcodeGuide scanning={scanning} onSample={chooseSample} />
           ) : (
-            <ListShutter key={awaited?.id} camera={camera} awaited={awaited} onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })} />
+            <ListShutter
+              key={awaited?.id}
+              camera={camera}
+              awaited={awaited}
+              onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })}
+            />
           )
         }
       </Viewfinder>

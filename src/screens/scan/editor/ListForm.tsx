@@ -39,9 +39,11 @@ export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): R
     if (scan) navigation.popTo('ScanResult', { scanId, keepsScanning: isMidShop });
     else navigation.replace('ScanResult', { scanId });
   };
-  const analyse = (): unknown => (isEmpty ? setRefusal({ text: reading.text, reason: 'empty' }) : saveAndShow());
+  const analyse = (): unknown =>
+    isEmpty ? setRefusal({ text: reading.text, reason: 'empty' }) : saveAndShow();
 
-  const photograph = (shows: 'whole' | 'rest'): void => navigation.navigate('ListPhoto', { scanId: scan?.id, shows });
+  const photograph = (shows: 'whole' | 'rest'): void =>
+    navigation.navigate('ListPhoto', { scanId: scan?.id, shows });
   const retake = async (): Promise<void> => {
     const question = {
       title: t('scan.editor.retakeQuestion.title'),
@@ -54,7 +56,9 @@ export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): R
   return (
     <Screen
       title={t('scan.editor.title')}
-      actions={photo && <Button variant="plain" icon="replay" label={t('scan.editor.retake')} onPress={retake} />}
+      actions={
+        photo && <Button variant="plain" icon="replay" label={t('scan.editor.retake')} onPress={retake} />
+      }
       footer={<Button label={t('scan.editor.analyse')} onPress={analyse} />}
     >
       {photo && !reading.wasCut && <PhotoAdvice reading={reading} onRest={() => photograph('rest')} />}

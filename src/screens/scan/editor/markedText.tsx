@@ -10,7 +10,12 @@ export interface MarkedFieldProps extends Pick<TextInputProps, 'placeholder' | '
   marks: readonly LabelMark[];
 }
 
-export const AS_PRINTED = { multiline: true, autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+export const AS_PRINTED = {
+  multiline: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
 
 export const markedText = (text: string, marks: readonly LabelMark[], style: TextStyle): ReactNode[] => [
   ...marks.flatMap(({ start, end }, index) => [

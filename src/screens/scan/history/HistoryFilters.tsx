@@ -31,7 +31,9 @@ export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): Re
             key={verdict}
             label={t(`common.verdicts.${verdict}`)}
             checked={narrowing.verdict === verdict}
-            onPress={() => onChange({ ...narrowing, verdict: narrowing.verdict === verdict ? null : verdict })}
+            onPress={() =>
+              onChange({ ...narrowing, verdict: narrowing.verdict === verdict ? null : verdict })
+            }
           />
         ))}
       </ScrollView>

@@ -28,7 +28,12 @@ interface HistoryRowProps {
 }
 
 /** Scores its own scan, so only the rows in view are scored, and never with yesterday's tolerances. */
-export const HistoryRow = memo(function HistoryRow({ scan, today, deleting, extent }: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRow({
+  scan,
+  today,
+  deleting,
+  extent,
+}: HistoryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { verdict, uncertain } = useAssessment(scan).assessment;
@@ -48,13 +53,19 @@ export const HistoryRow = memo(function HistoryRow({ scan, today, deleting, exte
     <View className="flex-row items-center gap-2 pb-2">
       <View className="flex-1">
         <DeletableCard
-          label={[title, state, doubt, when, isStarred && t('scan.history.starred')].filter(Boolean).join(', ')}
+          label={[title, state, doubt, when, isStarred && t('scan.history.starred')]
+            .filter(Boolean)
+            .join(', ')}
           onPress={open}
           onDelete={() => removeFromHistory(scan, extent)}
         >
           <View className="flex-1 gap-2">
-            <View className="flex-row gap-2"><AppText variant="strong" numberOfLines={2} className="flex-1">{title}</AppText>
-{isStarred && <Icon name="star" size={18} tone="ink" />}</View>
+            <View className="flex-row gap-2">
+              <AppText variant="strong" numberOfLines={2} className="flex-1">
+                {title}
+              </AppText>
+              {isStarred && <Icon name="star" size={18} tone="ink" />}
+            </View>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               {status === 'ready' ? (
                 <VerdictBadge verdict={verdict} uncertain={uncertain} />

@@ -61,11 +61,15 @@ test('two rows deleted in a row both come back, also after a failed undo', async
 
 const SOUP = { barcode: '09529999999993', productName: 'Soup', ingredientsText: 'water, garlic' };
 const rowNames = () =>
-  screen.queryAllByRole('button', { name: /, (Suitable|Probably)/ }).map(({ props }) => props.accessibilityLabel.split(',')[0]);
+  screen
+    .queryAllByRole('button', { name: /, (Suitable|Probably)/ })
+    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
 
 test('a verdict narrows History to one row a product, however far back, and deleting that row takes all its scans', async () => {
   const recent = Array.from({ length: 100 }, (_, index) => aScan({ productName: `Rice ${index}` }));
-  await renderApp({ data: { scans: [...recent, aScan({ ...SOUP, createdAt: 1 }), aScan({ ...SOUP, createdAt: 2 })] } });
+  await renderApp({
+    data: { scans: [...recent, aScan({ ...SOUP, createdAt: 1 }), aScan({ ...SOUP, createdAt: 2 })] },
+  });
   openScreen('ScanHistory');
   await tap('Probably not suitable', 'checkbox');
   await waitFor(() => expect(rowNames()).toEqual(['Soup']));
@@ -79,7 +83,9 @@ test('a verdict narrows History to one row a product, however far back, and dele
 });
 
 test('a product goes by its first ingredients until a tap renames it, and its star keeps it on the shelf', async () => {
-  const scans = [1, 2].map((createdAt) => aScan({ createdAt, ingredientsText: 'Ingredients: rice (95%), salt' }));
+  const scans = [1, 2].map((createdAt) =>
+    aScan({ createdAt, ingredientsText: 'Ingredients: rice (95%), salt' }),
+  );
   await renderApp({ data: { scans: [...scans, aScan(SOUP)] } });
   openScreen('ScanHistory');
   await tap('Starred', 'checkbox');

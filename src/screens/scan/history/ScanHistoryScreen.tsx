@@ -38,7 +38,8 @@ export function ScanHistoryScreen(): ReactElement {
   const [narrowing, setNarrowing] = useState<Narrowing>({ verdict: null, starred: false });
   const { query, isLooking, showMore } = useHistory(search, narrowing);
   const extent = isNarrowed(narrowing) ? 'product' : 'scan';
-  const hasNoScans = search === '' && extent === 'scan' && query.data?.length === 0 && !query.isPlaceholderData;
+  const hasNoScans =
+    search === '' && extent === 'scan' && query.data?.length === 0 && !query.isPlaceholderData;
   const nothing = search !== '' ? 'noMatch' : narrowing.verdict ? 'noVerdict' : 'noStars';
 
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -105,21 +106,26 @@ export function ScanHistoryScreen(): ReactElement {
             data={scans}
             CellRendererComponent={ListCell}
             keyExtractor={(scan) => scan.id}
-            renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={deleting} extent={extent} />}
+            renderItem={({ item }) => (
+              <HistoryRow scan={item} today={today} deleting={deleting} extent={extent} />
+            )}
             onEndReached={showMore}
             onEndReachedThreshold={2}
             ListEmptyComponent={
               isLooking || query.isPlaceholderData ? null : (
-              <View role="status">
-                <EmptyState
-                  icon={nothing === 'noStars' ? 'star-border' : 'search-off'}
-                  title={t(`scan.history.${nothing}`)}
-                  text={t(`scan.history.${nothing}Text`)}
-                />
-              </View>)
+                <View role="status">
+                  <EmptyState
+                    icon={nothing === 'noStars' ? 'star-border' : 'search-off'}
+                    title={t(`scan.history.${nothing}`)}
+                    text={t(`scan.history.${nothing}Text`)}
+                  />
+                </View>
+              )
             }
             ListFooterComponent={
-              isLooking ? <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-6" /> : null
+              isLooking ? (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-6" />
+              ) : null
             }
             maintainVisibleContentPosition={NO_ANCHORING}
             overrideProps={FIRST_DRAW}

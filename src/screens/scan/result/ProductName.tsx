@@ -15,7 +15,11 @@ import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 export function ProductName({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tappable label={t('scan.shelf.rename', { name })} onPress={onPress} className="flex-1 flex-row items-center gap-2">
+    <Tappable
+      label={t('scan.shelf.rename', { name })}
+      onPress={onPress}
+      className="flex-1 flex-row items-center gap-2"
+    >
       <AppText role="heading" variant="title" numberOfLines={2} className="shrink">
         {name}
       </AppText>

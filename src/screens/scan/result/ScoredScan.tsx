@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../../components/Screen';
 import type { Scan } from '../../../domain/scan/scan';
 import { assess } from '../../../domain/scoring/assess';
 import type { Scorer } from '../../../domain/scoring/assessment';
@@ -11,6 +10,7 @@ import { wordVerdict } from '../../../wording/scan/wordVerdict';
 import { AiAnalysisPanel } from '../../premium/AiAnalysisPanel';
 import { ListOrigin } from '../lookup/ListOrigin';
 import { MarkedLabel } from './MarkedLabel';
+import { ProductScreen } from './ProductScreen';
 import { ResultActions } from './ResultActions';
 import { ResultEnd } from './ResultEnd';
 import { TriggerList } from './TriggerList';
@@ -18,7 +18,7 @@ import { UnmatchedIngredients } from './UnmatchedIngredients';
 import { UsedInstead } from './UsedInstead';
 import { VerdictCard } from './VerdictCard';
 
-export function ScoredScan({ scan, title }: { scan: Scan; title: string }): ReactElement {
+export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
   const voice = useVoice();
   const navigation = useAppNavigation();
   const { reading, assessment } = useAssessment(scan);
@@ -27,7 +27,7 @@ export function ScoredScan({ scan, title }: { scan: Scan; title: string }): Reac
   const log = (): void => navigation.navigate('Entry', { type: 'meal', scanId: scan.id });
 
   return (
-    <Screen title={title} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
+    <ProductScreen scan={scan} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
       <VerdictCard assessment={assessment} worded={wordVerdict(assessment, voice)} />
       <ListOrigin scan={scan} />
       <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
@@ -37,6 +37,6 @@ export function ScoredScan({ scan, title }: { scan: Scan; title: string }): Reac
       <MarkedLabel scanId={scan.id} reading={reading} />
       {!uncertain && <AiAnalysisPanel scan={scan} quiet />}
       <ResultEnd scan={scan} />
-    </Screen>
+    </ProductScreen>
   );
 }

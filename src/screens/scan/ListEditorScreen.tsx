@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../../components/Loaded';
-import { Screen } from '../../../components/Screen';
-import { useScan } from '../../../hooks/scan/storedScans';
-import type { ListPhoto } from '../../../hooks/scan/useListDraft';
-import { ListForm } from './ListForm';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useScan } from '../../hooks/scan/storedScans';
+import type { ListPhoto } from '../../hooks/scan/useListDraft';
+import { ListForm } from './editor/ListForm';
 
 type ListEditorParams = {
   /** The scan that the list completes or corrects. Without one, it becomes a new scan. */

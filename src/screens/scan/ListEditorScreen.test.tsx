@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { read } from '../../../db/connection';
-import { selectAllScans } from '../../../db/scans';
-import { aScan } from '../../../testing/builders';
-import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { read } from '../../db/connection';
+import { selectAllScans } from '../../db/scans';
+import { aScan } from '../../testing/builders';
+import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
 const LONG = 'rice, '.repeat(600);
 const CUT = /was cut at 3000 characters/;
