@@ -18,7 +18,18 @@ const ICONS = {
   unreadable: 'error-outline',
 } as const;
 
-function NewProductHint({ scan, tip }: { scan: Scan; tip?: string }): ReactElement {
+/** In a smaller picture, the request under the news would cover the list. */
+const ROOM_FOR_REQUEST = 300;
+
+function NewProductHint({
+  scan,
+  tip,
+  hasRoom,
+}: {
+  scan: Scan;
+  tip?: string;
+  hasRoom: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const need = useListNeed(scan);
   const request = t(scan.status === 'pending' ? 'scan.photo.whilePending' : 'scan.photo.turnThePack');
@@ -26,7 +37,7 @@ function NewProductHint({ scan, tip }: { scan: Scan; tip?: string }): ReactEleme
     <CameraHint
       icon={NEED_ICONS[need]}
       text={t(`scan.lookup.needed.${need}.title`)}
-      detail={tip ?? request}
+      detail={tip ?? (hasRoom ? request : undefined)}
     />
   );
 }
@@ -52,7 +63,7 @@ export function ListShutter({ camera, awaited, aim, onText }: ListShutterProps):
       {status !== 'aiming' ? (
         <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} detail={tip} />
       ) : awaited ? (
-        <NewProductHint scan={awaited} tip={tip} />
+        <NewProductHint scan={awaited} tip={tip} hasRoom={camera.view.height >= ROOM_FOR_REQUEST} />
       ) : (
         <CameraHint text={aim ?? t('scan.photo.aiming')} detail={tip} />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -14,13 +14,18 @@ const VIEW = { width: 96, height: 56 };
 const STARTS_AFTER_MS = 700;
 
 /** A small camera under a verdict, so that the next product takes no tap. */
-export function NextProduct({ barcode }: { barcode: string | null }): ReactElement | null {
+export function NextProduct({
+  barcode,
+  onClose,
+}: {
+  barcode: string | null;
+  onClose: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const camera = useCameraAccess();
   const scanning = useBarcodeScanning('ScanResult', barcode);
   const mayStart = useHasElapsed(STARTS_AFTER_MS);
-  const [isWanted, setWanted] = useState(true);
-  if (!isWanted || camera.obstacle) return null;
+  if (camera.obstacle) return null;
 
   return (
     <View className="flex-row items-center gap-3">
@@ -39,7 +44,7 @@ export function NextProduct({ barcode }: { barcode: string | null }): ReactEleme
       <AppText tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4} className="flex-1">
         {t('scan.barcode.next')}
       </AppText>
-      <IconButton icon="close" label={t('scan.barcode.stop')} onPress={() => setWanted(false)} />
+      <IconButton icon="close" label={t('scan.barcode.stop')} onPress={onClose} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { starProduct } from '../../../actions/scan/shelf';
@@ -11,6 +11,12 @@ import { scanTitle } from '../../../wording/scan/wordScans';
 import { NextProduct } from './NextProduct';
 import { ProductName, ProductNameField } from './ProductName';
 
+export type ScanResultParams = {
+  scanId: string;
+  /** Whether the user came from the camera, and may have more products to scan. */
+  keepsScanning?: boolean;
+};
+
 interface ProductScreenProps {
   scan: Scan;
   footer: ReactNode;
@@ -20,7 +26,8 @@ interface ProductScreenProps {
 /** What stands around a verdict: the product's name and star, and in a shop the camera for the next one. */
 export function ProductScreen({ scan, footer, children }: ProductScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { keepsScanning } = useRoute('ScanResult').params;
+  const { params } = useRoute<RouteProp<Record<'ScanResult', ScanResultParams>>>();
+  const [keepsScanning, setKeepsScanning] = useState(params.keepsScanning);
   const hasRoom = useHasRoomForPictures();
   const [isRenaming, setRenaming] = useState(false);
   const isStarred = useIsStarred(scan);
@@ -46,7 +53,9 @@ export function ProductScreen({ scan, footer, children }: ProductScreenProps): R
   );
   const controls = (
     <>
-      {keepsScanning && hasRoom && <NextProduct barcode={scan.barcode} />}
+      {keepsScanning && hasRoom && (
+        <NextProduct barcode={scan.barcode} onClose={() => setKeepsScanning(false)} />
+      )}
       {footer}
     </>
   );
