@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { NEVER_GUESSED, TELLING_ENDINGS, TELLING_HEADS, TELLING_SHORT_NAMES } from '../lexicon/spelling';
 import { findTerm, termIndex, type Term } from '../lexicon/terms';
 import {
@@ -133,15 +134,6 @@ function withoutOuterDigits(word: string): WordPart[] | undefined {
 }
 
 const CACHE_SIZE = 5000;
-const cache = new Map<string, WordReading | null>();
 
 /** Reads a word that is no name by itself, as a compound or a slip. Null if it stays unknown. */
-export function readWord(word: string): WordReading | null {
-  let reading = cache.get(word);
-  if (reading === undefined) {
-    if (cache.size >= CACHE_SIZE) cache.clear();
-    reading = readUncached(word);
-    cache.set(word, reading);
-  }
-  return reading;
-}
+export const readWord = cached(readUncached, CACHE_SIZE);

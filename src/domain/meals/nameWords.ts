@@ -124,7 +124,9 @@ const explained = cached((key: string): NameWord[] => {
 
 /** The words of a typed name: whole names and phrases first, then compounds and slips. */
 export function nameWords(name: string): NameWord[] {
-  const typed = joinPhrases(tokensOf(name).map((key) => ({ key, sense: senseOf(key), isGuess: false })));
+  const words = tokensOf(name).map((key) => ({ key, sense: senseOf(key), isGuess: false }));
+  // An emoji that is no food says nothing about the recipe.
+  const typed = joinPhrases(words.filter(({ key, sense }) => sense || /^[a-z]/.test(key)));
   if (typed.every(({ sense }) => sense)) return typed;
   // Parts and repairs can complete a phrase: "zoete aardappel|friet".
   return joinPhrases(

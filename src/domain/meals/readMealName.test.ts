@@ -133,7 +133,7 @@ test('a name reads the same however it is typed', () => {
     ['gehaktbal', 'gehaktballetjes', 'gehakt ballen'],
     ['kip soep', 'kippensoep', 'kippesoepje'],
     ['zoete aardappel friet', 'zoete aardappelfriet'],
-    ['pizza', '🍕', '🍕️'],
+    ['pizza', 'pizza 😋❤️', '🍕', '🍕️'],
   ];
   for (const [first = '', ...others] of same) {
     for (const other of others)

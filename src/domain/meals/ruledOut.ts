@@ -73,7 +73,7 @@ function leftOutBy(words: readonly NameWord[], at: number): NameWord[] {
 /** "Rice noodles" and "oat latte", but also "cappuccino haver" and "yoghurt soja". */
 function replacedBy(words: readonly NameWord[], at: number): Exclusion[] {
   const [before, after] = [words[at - 1], words[at + 1]];
-  const isDairy = before?.sense?.kind === 'dairy' && !after;
+  const isDairy = before?.sense?.kind === 'dairy' && (!after || isJoiner(after));
   const isMilky = isDairy || before?.sense?.kind === 'coffee' || after?.sense?.kind === 'coffee';
   const constituents = (words[at]?.sense?.replaces ?? []).filter(
     (constituent) => certainIn(after).includes(constituent) || (isMilky && constituent === 'lactose'),

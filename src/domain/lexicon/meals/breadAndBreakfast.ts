@@ -12,7 +12,7 @@ export const BREAD_AND_BREAKFAST: readonly MealWordList[] = [
     ],
     [{ wheat: 62 }, '@sourdough, sourdough bread, sourdough toast, zuurdesembrood, desembrood'],
     [{ wheat: 100, fatty: 75 }, 'croissant, puff pastry, bladerdeeg, kaasbroodje, 🥐'],
-    [{ wheat: 100, onion: 45 }, 'naan, focaccia, flatbread, platbrood, pita, pitta, paratha, chapati'],
+    [{ wheat: 100, onion: 45 }, 'naan, focaccia, flatbread, platbrood, pita, pitta, paratha, chapati, 🫓'],
     [
       { wheat: 98, otherFructans: 98 },
       'krentenbol, mueslibol, hot cross bun, teacake, malt loaf, Soreen, barmbrack, rozijnenbol, kramiek, stol',

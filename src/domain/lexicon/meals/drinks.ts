@@ -64,7 +64,7 @@ export const DRINKS: readonly MealWordList[] = [
       { alcohol: 100 },
       `gin, G&T, gin tonic, vodka, wodka, whisky, whiskey, bourbon, brandy, cognac, tequila, margarita,
       martini, negroni, Aperol, spritz, Campari, vermouth, liqueur, likeur, limoncello, amaretto, Licor,
-      Jägermeister, sambuca, ouzo, sake, jenever, Beerenburg, advocaat, hard seltzer, aperitief, apero, 🍸,
+      Jägermeister, sambuca, ouzo, sake, jenever, Beerenburg, advocaat, hard seltzer, aperitief, apero, 🍸, 🍶,
       🥃, Bloody Mary, Moscow mule, cosmopolitan, caipirinha, Jack Daniel’s, Smirnoff, Cointreau, Kahlúa,
       schnapps, grappa, pastis, Schrobbelèr, Flügel, bessenjenever, @spirit`,
     ],

@@ -55,7 +55,7 @@ export const HOME_COOKING: readonly MealWordList[] = [
       `gourmet, gourmetten, barbecue, BBQ, braai, mixed grill, steengrill, teppanyaki, tapas, mezze, meze,
       antipasti, pinchos`,
     ],
-    [{ onion: 55, wheat: 75, lactose: 15, fatty: 96 }, 'fondue, kaasfondue, raclette'],
+    [{ onion: 55, wheat: 75, lactose: 15, fatty: 96 }, 'fondue, kaasfondue, raclette, 🫕'],
     [
       { onion: 88, wheat: 25, mannitol: 30, spicy: 30 },
       `stir fry, stir fried, stirfries, roerbak, roerbakschotel, roergebakken, wok, wokken, gewokt, gewokte,

@@ -50,7 +50,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
     [
       { onion: 42 },
       `prawn, shrimp, seafood, crab, lobster, scallop, squid, octopus, clam, mussel, garnaal, garnalen, gamba,
-      scampi, krab, kreeft, coquille, inktvis, zeevruchten, kokkel, 🦐`,
+      scampi, krab, kreeft, coquille, inktvis, zeevruchten, kokkel, 🦐, 🦀, 🦞, 🦑, 🦪`,
     ],
     [{ onion: 15 }, 'smoked salmon, gerookte zalm, oyster, oester, surimi'],
   ]),
@@ -61,6 +61,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
   ...ingredients('vegetable', [
     [{}, '@onion, @shallot, @garlic, @leek, @spring-onion'],
     [{ onion: 100 }, '🧅, 🧄'],
+    [{ onion: 50, GOS: 100, otherFructans: 100 }, '🫘'],
     [
       { onion: 20 },
       `@vegetable, @potato, broccoli, brocolli, @asparagus, @artichoke, @jerusalem-artichoke, @beetroot, @brussels-sprouts, @pea,
@@ -72,7 +73,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
       { onion: 36 },
       `@mushroom, @cauliflower, @sweet-potato, @butternut-squash, @savoy-cabbage, pumpkin, squash, aubergine,
       eggplant, courgette, zucchini, spinach, kale, cabbage, peppers, bell pepper, red pepper, pompoen, spinazie,
-      kool, spitskool, paksoi, oyster mushroom, oesterzwam, 🍆`,
+      kool, spitskool, paksoi, oyster mushroom, oesterzwam, 🍆, 🍠`,
     ],
     [{ onion: 45, fructose: 50, sorbitol: 50 }, 'red cabbage, rode kool'],
     [{ onion: 25, mannitol: 75 }, 'sauerkraut, zuurkool'],
@@ -103,7 +104,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
       { fructose: 100, sorbitol: 100 },
       'Granny Smith, Pink Lady, Elstar, Jonagold, appelmoes, apple sauce, 🍎, 🍏, 🍐, 🍒',
     ],
-    [{ fructose: 100 }, '🥭'],
+    [{ fructose: 100 }, '🥭, 🍯'],
     [{ sorbitol: 100 }, '🍑'],
     [{ fructose: 100, mannitol: 100, otherFructans: 100 }, '🍉'],
     [{ fructose: 35 }, '🍓, 🍇'],
@@ -133,7 +134,7 @@ export const PLAIN_INGREDIENTS: readonly MealWordList[] = [
     [{ lactose: 55, fatty: 55 }, '@cream, clotted cream'],
     [{ lactose: 55, fatty: 25 }, '@fresh-cheese, Philadelphia, smeerkaas, zuivelspread, Dairylea'],
     [{ lactose: 55, fatty: 45, onion: 85 }, 'Boursin, kruidenkaas, kruidenroomkaas, Paturain, heksenkaas'],
-    [{ fatty: 15 }, '@butter, butter, boter'],
+    [{ fatty: 15 }, '@butter, butter, boter, 🧈'],
   ]),
   ...words('ingredient', { kind: 'dairy', taste: 'savoury' }, [
     [{ onion: 3, lactose: 4, fatty: 25 }, '@cheese, cheese, cheddar, kaas, Gouda, Babybel, 🧀'],

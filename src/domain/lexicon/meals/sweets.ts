@@ -110,7 +110,7 @@ export const SWEETS: readonly MealWordList[] = [
     ],
     [
       { fructose: 35, sorbitol: 20 },
-      'sorbet, sorbetijs, ice lolly, popsicle, granita, waterijs, raketje, Calippo',
+      'sorbet, sorbetijs, ice lolly, popsicle, granita, waterijs, raketje, Calippo, 🍧',
     ],
   ]),
   ...ingredients('iceCream', [[{ fatty: 45 }, '@ice-cream']]),
