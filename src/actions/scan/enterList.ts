@@ -2,7 +2,7 @@ import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
 import { selectScan, selectScansOfBarcode, upsertScans } from '../../db/scans';
 import { deleteTaughtProduct, selectTaughtProduct, upsertTaughtProducts } from '../../db/taughtProducts';
-import { cutLabel } from '../../domain/labels/cutLabel';
+import { cutLabel } from '../../domain/labels/labelReading';
 import type { Scan } from '../../domain/scan/scan';
 import { hasSameText, openScan, productNameOf, type IngredientList } from '../../domain/scan/scanLists';
 import { afterEntering, afterUndoing, wouldLoseList, type BarcodeRecord } from '../../domain/scan/teaching';

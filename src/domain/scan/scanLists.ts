@@ -1,5 +1,5 @@
 import { DAY } from '../diary/days';
-import { cutLabel } from '../labels/cutLabel';
+import { cutLabel } from '../labels/labelReading';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
 

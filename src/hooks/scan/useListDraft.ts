@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { saveEnteredList } from '../../actions/scan/enterList';
 import { joinPhotos } from '../../domain/camera/joinPhotos';
-import { cutLabel } from '../../domain/labels/cutLabel';
-import { MAX_LABEL_LENGTH, type LabelReading } from '../../domain/labels/labelReading';
+import { cutLabel, MAX_LABEL_LENGTH, type LabelReading } from '../../domain/labels/labelReading';
 import { readLabel } from '../../domain/labels/readLabel';
 import type { Scan } from '../../domain/scan/scan';
 import { teaches } from '../../domain/scan/teaching';
