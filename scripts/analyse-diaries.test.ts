@@ -32,6 +32,11 @@ test('reads a name where groups are missing, and puts entries on the right clock
     { id: 'utc', timeZone: 'UTC', entries: eveningsIn('Z') },
     { id: 'past midnight', timeZone: 'Europe/Amsterdam', entries: eveningsIn('Z') },
     { id: 'no offset', timeZone: 'Europe/Amsterdam', entries: eveningsIn('') },
+    {
+      id: 'spaces',
+      timeZone: 'Europe/Amsterdam',
+      entries: eveningsIn('').map((entry) => ({ ...entry, at: entry.at.replace('T', ' ') })),
+    },
     { id: 'travelling', timeZone: 'Europe/Amsterdam', entries: eveningsIn('-01:00') },
   )
     .stdout.trim()
@@ -39,8 +44,10 @@ test('reads a name where groups are missing, and puts entries on the right clock
     .map((line) => JSON.parse(line));
   assert.deepEqual(
     answers.map(({ enoughData }) => enoughData),
-    [true, false, true, true],
+    [true, false, true, true, true],
   );
+  assert.deepEqual(answers[3].patterns, answers[2].patterns);
+  assert.equal(answers[0].suspects[0], 'onion-garlic');
   assert.deepEqual(answers[0].patterns[0], {
     kind: 'group',
     key: 'fructans',
@@ -51,6 +58,19 @@ test('reads a name where groups are missing, and puts entries on the right clock
     possibleLink: true,
     standsOut: true,
   });
+});
+
+test('judges a food test, here by the stools alone', () => {
+  const entries = Array.from({ length: 10 }, (_, day) => {
+    const isTest = day >= 6 && day < 9;
+    return [
+      { type: 'meal', at: `2027-01-1${day}T12:00:00`, mealName: isTest ? 'milk' : 'rice', isTest },
+      { type: 'symptom', at: `2027-01-1${day}T09:00:00`, bloating: 1, stoolForm: 4 },
+      { type: 'symptom', at: `2027-01-1${day}T16:00:00`, bloating: 1, stoolForm: isTest ? 7 : 4 },
+    ];
+  }).flat();
+  const { stdout } = analyse({ entries, test: { key: 'lactose', from: '2027-01-12' } });
+  assert.deepEqual(JSON.parse(stdout).test, { result: 'reaction' });
 });
 
 test('names the line and the field of bad input', () => {

@@ -1,15 +1,28 @@
 import { tz, tzOffset } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { type DiaryEntry, type Moment, PORTIONS, tagsSchema } from '../src/domain/diary/entries';
+import { DAY } from '../src/domain/diary/days';
+import {
+  type DiaryEntry,
+  levelSchema,
+  type Moment,
+  PORTIONS,
+  stoolFormSchema,
+  tagsSchema,
+} from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
+import { foodTestResult } from '../src/domain/foodTests/result';
+import { CONTENTS } from '../src/domain/meals/contents';
 import { readMealName } from '../src/domain/meals/readMealName';
 import { findPatterns } from '../src/domain/patterns/findPatterns';
 import { answerRows } from './answerRows';
 
-const at = z.iso.datetime({ offset: true, local: true });
-const level = z.int().min(0).max(10);
-const symptom = level.nullable().default(null);
+/** Databases and spreadsheets write a space for the "T". */
+const at = z
+  .string()
+  .transform((time) => time.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true, local: true }));
+const symptom = levelSchema.nullable().default(null);
 
 const entrySchema = z.discriminatedUnion('type', [
   z.object({
@@ -18,6 +31,7 @@ const entrySchema = z.discriminatedUnion('type', [
     mealName: z.string().nullish(),
     portion: z.enum(PORTIONS).nullish(),
     groups: z.array(z.enum(FODMAP_GROUPS)).nullish(),
+    isTest: z.boolean().nullish(),
   }),
   z.object({
     type: z.literal('symptom'),
@@ -26,8 +40,9 @@ const entrySchema = z.discriminatedUnion('type', [
     pain: symptom,
     gas: symptom,
     urgency: symptom,
+    stoolForm: stoolFormSchema.nullable().default(null),
   }),
-  z.object({ type: z.literal('stress'), at, stressLevel: level }),
+  z.object({ type: z.literal('stress'), at, stressLevel: levelSchema }),
   z.object({ type: z.literal('note'), at, tags: tagsSchema.default([]) }),
 ]);
 
@@ -46,19 +61,20 @@ const rowSchema = z
       .refine((name) => !Number.isNaN(tzOffset(name, new Date(0))), 'Unknown time zone')
       .default('UTC'),
     entries: z.array(entrySchema),
+    test: z.object({ key: z.enum(CONTENTS), from: z.iso.date() }).nullish(),
   })
-  .transform(({ id, timeZone, entries }) => ({
+  .transform(({ id, timeZone, entries, test }) => ({
     id,
+    test,
     entries: entries.map((entry) => ({ ...entry, ...momentIn(timeZone, entry.at) })),
   }));
 
 // The lexicon is indexed on first use, which is start-up and no part of a row's time.
 readMealName('water');
 
-answerRows(rowSchema, ({ id, entries }) => {
+answerRows(rowSchema, ({ id, entries, test }) => {
   const diary = entries.map((entry, index): DiaryEntry => {
     const base = { id: String(index), text: '' };
-    if (entry.type === 'symptom') return { ...base, ...entry, stoolForm: null };
     if (entry.type !== 'meal') return { ...base, ...entry };
     return {
       ...base,
@@ -73,7 +89,17 @@ answerRows(rowSchema, ({ id, entries }) => {
       foodIds: [],
     };
   });
-  const { enoughData, patterns } = findPatterns(diary);
+  const { enoughData, patterns, suspects } = findPatterns(diary);
+  const result =
+    test &&
+    foodTestResult(diary, {
+      tested: { kind: 'content', key: test.key },
+      firstDay: Date.parse(test.from) / DAY,
+      portionIds: entries.flatMap((entry, index) =>
+        entry.type === 'meal' && entry.isTest ? String(index) : [],
+      ),
+      stoppedEarly: false,
+    });
   return {
     id,
     enoughData,
@@ -89,5 +115,7 @@ answerRows(rowSchema, ({ id, entries }) => {
         standsOut,
       }),
     ),
+    suspects: suspects.map(({ key }) => key),
+    test: result ? { result: result.result } : undefined,
   };
 });

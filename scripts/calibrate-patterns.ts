@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { calibrate, WORLDS } from '../src/testing/simulatedPeople';
+import { calibrate } from '../src/testing/calibratePatterns';
+import { WORLDS } from '../src/testing/simulatedPeople';
 
 // Prints, as Markdown rows, how often "stands out" is wrong and right on simulated diaries.
 const { values } = parseArgs({

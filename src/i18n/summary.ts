@@ -23,7 +23,6 @@ export const summary = defineStrings({
     period: '{{first}} to {{last}}',
     logged:
       'Entries on {{logged}} of {{days}} days, with both meals and symptoms on {{complete}}. Meals with a follow-up: {{followedUp}} of {{meals}}.',
-    unknownGroups: 'Meals with unknown ingredients: {{unknown}}.',
     inShort: {
       mean: 'The symptom score was {{mean}} out of 40 on average.',
       standsOut: 'After {{names}} there were more symptoms than chance would explain.',
@@ -99,7 +98,6 @@ export const summary = defineStrings({
     period: '{{first}} t/m {{last}}',
     logged:
       'Bijgehouden op {{logged}} van de {{days}} dagen, waarvan {{complete}} met maaltijden én klachtenscores. Maaltijden met een score erna: {{followedUp}} van de {{meals}}.',
-    unknownGroups: 'Maaltijden met onbekende ingrediënten: {{unknown}}.',
     inShort: {
       mean: 'De klachtenscore was gemiddeld {{mean}} van de 40.',
       standsOut: 'Na {{names}} waren er meer klachten dan toeval kan verklaren.',

@@ -1,31 +1,71 @@
 import type { DiaryEntry } from '../domain/diary/entries';
-import { FODMAP_GROUPS, type FodmapGroup } from '../domain/fodmapGroups';
-import { findPatterns } from '../domain/patterns/findPatterns';
+import type { Content } from '../domain/meals/contents';
 import { type SeededRandom, seededRandom } from '../domain/patterns/simulation/seededRandom';
-import { type Dish, type Person, simulateDiary } from '../domain/patterns/simulation/simulateDiary';
+import {
+  type MenuItem,
+  peakingAfter,
+  type Person,
+  simulateDiary,
+} from '../domain/patterns/simulation/simulateDiary';
+import { numberedMenu, typedMenu } from './simulatedMenus';
 
 /** A Monday. */
-const FIRST_DAY = 20_458;
+export const FIRST_SIMULATED_DAY = 20_458;
 
 /** How people differ from the ordinary one. */
-export type World = (random: SeededRandom) => Partial<Person>;
+export type World = (random: SeededRandom) => Partial<Person> & {
+  /** The range of a reaction's height. */
+  heights?: [number, number];
+  /** Beyond the one or two that a simulation asks for. */
+  moreTriggers?: number;
+};
 
 const around =
   (...hours: number[]): Person['checkInHours'] =>
   (random) =>
     hours.map((hour) => hour + random.between(-1, 1));
 
+const attacks =
+  (random: SeededRandom): Person['rhythm'] =>
+  () =>
+    random.chance(0.07) ? random.between(8, 25) : 0;
+
+/** Starts after a while, stays for a while and fades: not the curve that the judgement assumes. */
+const plateau =
+  (from: number, to: number): Person['course'] =>
+  (hours) =>
+    Math.max(0, Math.min(1, (2 * hours) / from - 1, 2 - hours / to));
+
+/** Typed names and no chips, patchy logging, poor nights, and some people who react with their bowels. */
+const everyday =
+  (more: World = () => ({})): World =>
+  (random) => {
+    const onset = random.between(2.5, 8);
+    return {
+      mealTimes: typedMenu(random),
+      chanceToAnswer: 0,
+      course: plateau(onset, 1.5 * onset),
+      reactsWithBowels: random.chance(0.25),
+      chanceToLogStool: random.oneOf([0, 0.4]),
+      poorSleep: { shareOfDays: 0.15, points: random.between(0, 5) },
+      checkInHours: random.oneOf([around(8.5, 15.5, 21.5), around(10, 17, 22), around(12, 22)]),
+      ...more(random),
+    };
+  };
+
+const NEW_DIET_FROM = 14;
+
 export const WORLDS = {
   ordinary: () => ({}),
   'long, strong spells': () => ({ spells: { size: 5, days: 8 } }),
-  'fast reactions': (random) => ({ peakHours: random.between(1.5, 3) }),
-  'slow reactions': (random) => ({ peakHours: random.between(12, 20) }),
+  'fast reactions': (random) => ({ course: peakingAfter(random.between(1.5, 3)) }),
+  'slow reactions': (random) => ({ course: peakingAfter(random.between(12, 20)) }),
   'much worse evenings': () => ({ rhythm: (_day, hour) => Math.max(0, hour - 10) }),
   'bad weekends': () => ({ rhythm: (day) => (day % 7 >= 5 ? 6 : 0) }),
   'getting better': () => ({ rhythm: (day) => 14 * Math.exp(-day / 20) }),
   'heavy noise': () => ({ noise: 6 }),
   'mostly zeros': () => ({ usualTotal: -3, noise: 4 }),
-  'sudden attacks': (random) => ({ rhythm: () => (random.chance(0.07) ? random.between(8, 25) : 0) }),
+  'sudden attacks': (random) => ({ rhythm: attacks(random) }),
   'leftovers and spells': () => ({ leftovers: 0.6, spells: { size: 4, days: 5 } }),
   'evenings only': () => ({ checkInHours: around(21) }),
   'irregular check-ins': () => ({
@@ -33,52 +73,69 @@ export const WORLDS = {
   }),
   'several entries an hour': () => ({ checkInHours: () => [10, 10.2, 10.5, 20, 20.1, 20.7] }),
   'only bad moments': () => ({ chanceToLogSymptoms: (total) => (total >= 6 ? 0.9 : 0.03) }),
-  'half the groups unknown': () => ({ chanceToKnowGroups: 0.5 }),
+  'half the contents unknown': () => ({ chanceToAnswer: 0.5 }),
   'half the meals not logged': () => ({ chanceToLogMeal: 0.5 }),
+  everyday: everyday(),
+  'everyday, sudden attacks': everyday((random) => ({ rhythm: attacks(random) })),
+  'everyday, much worse evenings': everyday(() => ({ rhythm: (_day, hour) => Math.max(0, hour - 14) })),
+  'everyday, weak reactions': everyday(() => ({ heights: [3, 6] })),
+  'everyday, late reactions': everyday(() => ({ course: plateau(14, 22) })),
+  'everyday, three or four triggers': everyday(() => ({ moreTriggers: 2 })),
+  'everyday, recipes that vary': everyday((random) => ({
+    eats: (plates) =>
+      plates.map((plate) => ({ ...plate, holds: plate.holds.filter(() => random.chance(0.75)) })),
+  })),
+  // They drop onion, wheat and milk, tell the diary nothing, and feel better for trying.
+  'everyday, a new diet after two weeks': everyday((random) => ({
+    eats: (plates, day) =>
+      plates.filter(
+        ({ holds }) =>
+          day < NEW_DIET_FROM ||
+          random.chance(0.15) ||
+          !holds.some((each) => ['onion-garlic', 'wheat', 'lactose'].includes(each)),
+      ),
+    rhythm: (day) => (day < NEW_DIET_FROM ? 5 : 0),
+  })),
 } satisfies Record<string, World>;
 
-/** Dishes of which each group is in at least two, and fructans and lactose are in most. */
-function drawMenu(random: SeededRandom, size: number): Dish[] {
-  const contents = Array.from({ length: size }, () => new Set<FodmapGroup>());
-  for (const group of FODMAP_GROUPS) {
-    const share = group === 'fructans' || group === 'lactose' ? 0.3 : 0.15;
-    const wanted = Math.max(2, Math.round(size * share * random.between(0.6, 1.4)));
-    while (contents.filter((held) => held.has(group)).length < wanted) random.oneOf(contents).add(group);
-  }
-  return contents.map((held, index) => ({ mealName: `Dish ${index + 1}`, groups: [...held], foodIds: [] }));
-}
-
-interface Simulation {
+export interface Simulation {
   seed: number;
   days: number;
-  triggers?: readonly FodmapGroup[];
+  /** Which contents, or how many to draw from the person's menu. */
+  triggers?: readonly Content[] | number;
   world?: World;
   menuSize?: number;
 }
 
-/** The diary of a made-up person who reacts to the given groups, and the menu they ate from. */
-export function simulatedDiary({
+export interface SimulatedPerson {
+  person: Person;
+  random: SeededRandom;
+  menu: MenuItem[];
+  triggers: readonly Content[];
+}
+
+export function simulatedPerson({
   seed,
-  days,
-  triggers = [],
+  triggers: wanted = [],
   world = WORLDS.ordinary,
   menuSize = 18,
-}: Simulation): {
-  entries: DiaryEntry[];
-  menu: Dish[];
-} {
+}: Omit<Simulation, 'days'>): SimulatedPerson {
   const random = seededRandom(seed);
-  const menu = drawMenu(random, menuSize);
-  const height = random.between(6, 12);
+  const {
+    heights = [6, 12],
+    moreTriggers = 0,
+    mealTimes = numberedMenu(random, menuSize),
+    ...traits
+  } = world(random);
+  const menu = mealTimes.flatMap(({ dishes }) => dishes);
+  const triggers =
+    typeof wanted === 'number' ? drawTriggers(random, menu, wanted && wanted + moreTriggers) : wanted;
+  const height = random.between(...heights);
   const person: Person = {
-    mealTimes: [
-      { hour: 7.5, dishes: menu.slice(0, menuSize / 4) },
-      { hour: 12.5, dishes: menu.slice(menuSize / 4, menuSize / 2) },
-      { hour: 18, dishes: menu.slice(menuSize / 2) },
-    ],
+    mealTimes,
     leftovers: 0.1,
-    reactionTo: ({ groups }) => height * triggers.filter((group) => groups?.includes(group)).length,
-    peakHours: random.between(3, 10),
+    reactionTo: ({ holds }) => height * triggers.filter((trigger) => holds.includes(trigger)).length,
+    course: peakingAfter(random.between(3, 10)),
     usualTotal: random.between(2, 6),
     spells: { size: 2, days: 2 },
     rhythm: (_day, hour) => (hour - 8) / 6,
@@ -87,44 +144,28 @@ export function simulatedDiary({
     checkInHours: around(8.5, 15.5, 21.5),
     chanceToLogSymptoms: () => 0.8,
     chanceToLogMeal: 0.9,
-    chanceToKnowGroups: 1,
-    ...world(random),
+    chanceToAnswer: 1,
+    ...traits,
   };
-  return { entries: simulateDiary(person, FIRST_DAY, days, random), menu };
+  return { person, random, menu, triggers };
 }
 
-export interface Calibration {
-  /** The share of diaries without a trigger in which anything stands out. */
-  falseAlarms: number;
-  /** The share of true triggers that stand out. */
-  found: number;
-  /** The share of true triggers in what stands out. Dishes that hold a trigger count for neither side. */
-  right: number;
+/** What is in more dishes is drawn more often. */
+function drawTriggers(random: SeededRandom, menu: readonly MenuItem[], count: number): Content[] {
+  const held = menu.flatMap(({ holds }) => holds.filter((each) => each !== 'other-fructans'));
+  const triggers = new Set<Content>();
+  while (triggers.size < Math.min(count, new Set(held).size)) triggers.add(random.oneOf(held));
+  return [...triggers];
 }
 
-/** Of `count` diaries, half have no trigger, a quarter one and a quarter two. */
-export function calibrate(world: World, days: number, count: number, seed: number): Calibration {
-  const tally = { quiet: 0, alarmed: 0, triggers: 0, found: 0, wrong: 0 };
-  for (let index = 0; index < count; index += 1) {
-    const first = Math.floor(index / 4);
-    const pair = [first, first + 1 + (first % 5)].map(
-      (place) => FODMAP_GROUPS[place % FODMAP_GROUPS.length]!,
-    );
-    const triggers = pair.slice(0, Math.max(0, (index % 4) - 1));
-    const { entries, menu } = simulatedDiary({ seed: seed * 1_000_000 + index, days, triggers, world });
-    const standing = findPatterns(entries).patterns.filter(({ standsOut }) => standsOut);
-    tally.triggers += triggers.length;
-    tally.quiet += Number(triggers.length === 0);
-    tally.alarmed += Number(triggers.length === 0 && standing.length > 0);
-    for (const { kind, key } of standing) {
-      const groups = kind === 'group' ? [key] : menu.find(({ mealName }) => mealName === key)?.groups;
-      if (!groups?.some((group) => triggers.includes(group))) tally.wrong += 1;
-      else if (kind === 'group') tally.found += 1;
-    }
-  }
+/** The diary of a made-up person, with what they ate from and what they react to. */
+export function simulatedDiary({
+  days,
+  ...simulation
+}: Simulation): SimulatedPerson & { entries: DiaryEntry[] } {
+  const simulated = simulatedPerson(simulation);
   return {
-    falseAlarms: tally.alarmed / tally.quiet,
-    found: tally.found / tally.triggers,
-    right: tally.found / Math.max(1, tally.found + tally.wrong),
+    ...simulated,
+    entries: simulateDiary(simulated.person, FIRST_SIMULATED_DAY, days, simulated.random),
   };
 }

@@ -1,3 +1,4 @@
+import { mean } from '../statistics';
 import { type Day, dayOf } from './days';
 import { type DiaryEntry, symptomTotal } from './entries';
 
@@ -9,9 +10,6 @@ export interface DailyMean {
   /** The mean stress level, 0 to 10. */
   stress: number | null;
 }
-
-const meanOf = (values: readonly number[]): number | null =>
-  values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null;
 
 /** One item for each day from `firstDay` to `lastDay`, both included. Entries outside them are ignored. */
 export function dailyMeans(entries: readonly DiaryEntry[], firstDay: Day, lastDay: Day): DailyMean[] {
@@ -28,7 +26,7 @@ export function dailyMeans(entries: readonly DiaryEntry[], firstDay: Day, lastDa
   }
   return days.map(({ totals, levels }, index) => ({
     day: firstDay + index,
-    symptoms: meanOf(totals),
-    stress: meanOf(levels),
+    symptoms: mean(totals),
+    stress: mean(levels),
   }));
 }

@@ -35,17 +35,18 @@ test('a lift below the threshold is not shown as reaching it', () => {
 
 test('what stands out leads whatever its lift', () => {
   const tier = (standsOut: boolean, possibleLink: boolean) =>
-    tierOf({ kind: 'group', standsOut, possibleLink } as Pattern, []);
+    tierOf({ kind: 'group', judged: true, standsOut, possibleLink } as Pattern, []);
   assert.equal(tier(true, false), 'standsOut');
   assert.equal(tier(false, true), 'couldBeChance');
   assert.equal(tier(false, false), 'noLink');
+  assert.equal(tierOf({ kind: 'group', judged: false, possibleLink: true } as Pattern, []), 'notJudged');
 });
 
 test('a dish is put down to chance only when no group in it stands out', () => {
   const soup = {
     kind: 'meal',
-    possibleLink: true,
-    evidence: { meals: [{ meal: aMeal(typedMeal('Onion soup')) }] },
+    judged: true, possibleLink: true,
+    evidence: { meals: [{ food: aMeal(typedMeal('Onion soup')) }] },
   } as unknown as Pattern;
   const standingOut = (key: string) => [{ kind: 'group', key, standsOut: true } as Pattern];
   assert.equal(tierOf(soup, standingOut('fructans')), 'throughGroup');
@@ -54,7 +55,7 @@ test('a dish is put down to chance only when no group in it stands out', () => {
 
 test('dishes with a higher lift never push a group out of view', () => {
   const link = (kind: string, key: string) =>
-    ({ kind, key, standsOut: false, possibleLink: true, evidence: {} }) as Pattern;
+    ({ kind, key, judged: true, standsOut: false, possibleLink: true, evidence: {} }) as Pattern;
   const patterns = [...'abcde'].map((key) => link('meal', key)).concat(link('group', 'GOS'));
   assert.deepEqual(
     firstIn(patterns, 'couldBeChance').map(({ key }) => key),

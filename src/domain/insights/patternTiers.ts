@@ -4,13 +4,13 @@ import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
 import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
 
-export const PATTERN_TIERS = ['standsOut', 'throughGroup', 'couldBeChance', 'noLink'] as const;
+export const PATTERN_TIERS = ['standsOut', 'throughGroup', 'couldBeChance', 'notJudged', 'noLink'] as const;
 
 /** How much weight a pattern is given. */
 export type PatternTier = (typeof PATTERN_TIERS)[number];
 
 /** The possible links that don't stand out themselves. */
-export const OTHER_LINKS = ['throughGroup', 'couldBeChance'] as const;
+export const OTHER_LINKS = ['throughGroup', 'couldBeChance', 'notJudged'] as const;
 
 /**
  * For a dish that is only a possible link: the groups that stand out and are in most of its meals. Onion soup
@@ -20,7 +20,7 @@ export function groupsThatMayExplain(pattern: Pattern, all: readonly Pattern[]):
   if (pattern.kind !== 'meal' || pattern.standsOut || !pattern.possibleLink) return [];
   const { meals } = pattern.evidence;
   const isInMost = (group: FodmapGroup): boolean =>
-    meals.filter(({ meal }) => likelyGroups(contentsOf(meal).chances).includes(group)).length >
+    meals.filter(({ food }) => likelyGroups(contentsOf(food).chances).includes(group)).length >
     meals.length / 2;
   return all.flatMap((other) =>
     other.kind === 'group' && other.standsOut && isInMost(other.key) ? other.key : [],
@@ -30,12 +30,13 @@ export function groupsThatMayExplain(pattern: Pattern, all: readonly Pattern[]):
 export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
   if (pattern.standsOut) return 'standsOut';
   if (!pattern.possibleLink) return 'noLink';
+  if (!pattern.judged) return 'notJudged';
   return groupsThatMayExplain(pattern, all).length > 0 ? 'throughGroup' : 'couldBeChance';
 }
 
-/** The patterns of these tiers, groups before dishes: there are only six, and many dishes must not bury them. */
+/** The patterns of these tiers, contents before dishes: there are few, and many dishes must not bury them. */
 export function patternsIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
-  const groups = all.filter(({ kind }) => kind === 'group');
+  const groups = all.filter(({ kind }) => kind !== 'meal');
   const dishes = all.filter(({ kind }) => kind === 'meal');
   return [...groups, ...dishes].filter((pattern) => tiers.includes(tierOf(pattern, groups)));
 }
@@ -46,7 +47,7 @@ const MOST_DISHES = 3;
 /** The part of these tiers that is shown unasked: all their groups, and the dishes with the highest lift. */
 export function firstIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
   const patterns = patternsIn(all, ...tiers);
-  return patterns.slice(0, patterns.filter(({ kind }) => kind === 'group').length + MOST_DISHES);
+  return patterns.slice(0, patterns.filter(({ kind }) => kind !== 'meal').length + MOST_DISHES);
 }
 
 /** To one decimal, but never rounded up to the threshold that it did not reach. */

@@ -1,46 +1,41 @@
-import { contentsOf, likelyGroups } from '../diary/mealContents';
-import type { MealEntry } from '../diary/entries';
-import { FODMAP_GROUPS } from '../fodmapGroups';
-import { foldText } from '../text/foldText';
-import { type MealOutcome, MIN_EXPOSURES, type PatternSubject } from './findings';
+import { LIKELY } from '../meals/contents';
+import type { PatternSubject } from './findings';
 import { forEachInSlices, type Sliced } from './slices';
+import { CONTENT_SUBJECTS } from './subjects';
+import { likeliestServing, type ReadMeal, type Serving } from './timeline';
 
-/** Gives all spellings of a meal's name the one that was typed last. */
-export type DishOf = (meal: MealEntry) => string;
+/** A meal that may hold a subject. */
+export interface Helping {
+  /** The meal's place among the meals. */
+  place: number;
+  serving: Serving;
+  chance: number;
+}
 
-/** A group or a dish with its meals that had a follow-up, oldest first. */
-export interface Exposures {
+export interface Eaten {
   subject: PatternSubject;
-  meals: MealOutcome[];
+  /** Oldest first, at most one a meal. */
+  helpings: Helping[];
 }
 
-export function* nameDishes(meals: readonly MealEntry[]): Sliced<DishOf> {
-  const folded = new Map<string, string>();
-  const lastTyped = new Map<string, string>();
-  yield* forEachInSlices(meals, ({ mealName }) => {
-    const key = folded.get(mealName) ?? foldText(mealName);
-    folded.set(mealName, key);
-    lastTyped.set(key, key === '' ? '' : mealName);
-  });
-  return ({ mealName }) => lastTyped.get(folded.get(mealName) ?? '') ?? '';
-}
-
-/** The groups and dishes that were eaten often enough to be a pattern. */
-export function* collectExposures(outcomes: readonly MealOutcome[], dishOf: DishOf): Sliced<Exposures[]> {
-  const groups = FODMAP_GROUPS.map((key) => ({
-    subject: { kind: 'group', key } as const,
-    meals: [] as MealOutcome[],
-  }));
-  const dishes = new Map<string, Exposures>();
-  yield* forEachInSlices(outcomes, (followed) => {
-    const held = likelyGroups(contentsOf(followed.meal).chances);
-    for (const { subject, meals } of groups) {
-      if (held.includes(subject.key)) meals.push(followed);
+/** Every content and every named dish, with the meals that hold it with at least this chance. */
+export function* listEaten(meals: readonly ReadMeal[], leastChance: number = LIKELY): Sliced<Eaten[]> {
+  const contents = CONTENT_SUBJECTS.map((subject) => ({ subject, helpings: [] as Helping[] }));
+  const dishes = new Map<Serving['dish'], Eaten>();
+  let place = 0;
+  yield* forEachInSlices(meals, (meal) => {
+    for (const { subject, helpings } of contents) {
+      const chance = meal.chances[subject.key];
+      if (chance >= leastChance)
+        helpings.push({ place, serving: likeliestServing(meal, subject.key), chance });
     }
-    const key = dishOf(followed.meal);
-    const dish = dishes.get(key);
-    if (dish) dish.meals.push(followed);
-    else if (key !== '') dishes.set(key, { subject: { kind: 'meal', key }, meals: [followed] });
+    for (const serving of meal.servings) {
+      const { dish } = serving;
+      if (!dishes.has(dish)) dishes.set(dish, { subject: { kind: 'meal', key: dish.name }, helpings: [] });
+      const { helpings } = dishes.get(dish)!;
+      if (helpings.at(-1)?.place !== place) helpings.push({ place, serving, chance: 1 });
+    }
+    place += 1;
   });
-  return [...groups, ...dishes.values()].filter(({ meals }) => meals.length >= MIN_EXPOSURES);
+  return [...contents, ...dishes.values()].filter(({ subject }) => subject.key !== '');
 }

@@ -25,15 +25,16 @@ const repeat = (count: number, meal: Partial<MealEntry>, total: number) =>
 
 const SOUP: Partial<MealEntry> = {
   mealName: 'Soup',
+  scanId: 'scan',
   groups: ['fructans', 'lactose'],
   foodIds: ['onion', 'milk'],
 };
-const RICE: Partial<MealEntry> = { mealName: 'Rice', groups: [] };
+const RICE: Partial<MealEntry> = { mealName: 'Rice' };
 const patternIn = (entries: DiaryEntry[], key: string) =>
   findPatterns(entries).patterns.find((one) => one.key === key);
 
 test('a week worked by hand', () => {
-  const bread: Partial<MealEntry> = { mealName: 'Bread', groups: ['fructans'], foodIds: ['wheat'] };
+  const bread: Partial<MealEntry> = { mealName: 'Bread', portion: 'large' };
   const entries = diaryOf([
     [SOUP, 12],
     [RICE, 2],
@@ -43,14 +44,19 @@ test('a week worked by hand', () => {
     [RICE, 1],
     [RICE, 3],
   ]);
-  const { patterns, ...overview } = findPatterns([...entries, aMeal({ ...on(6, '19:00'), ...SOUP })]);
+  const { patterns, suspects, ...overview } = findPatterns([
+    ...entries,
+    aMeal({ ...on(6, '19:00'), ...SOUP }),
+  ]);
   assert.deepEqual(overview, {
     enoughData: true,
     loggedDays: 7,
     baseline: 6,
     allMealsLift: 1,
-    mealCounts: { total: 8, followedUp: 7, unknownGroups: 1 },
-    stressGoesWithSymptoms: false,
+    mealCounts: { total: 8, followedUp: 7 },
+    checkInsPerDay: 1,
+    factors: [],
+    unknownOnion: [],
     tooFewGoodMoments: false,
     seldomEatenGroups: ['fructose', 'lactose', 'GOS', 'sorbitol', 'mannitol'],
   });
@@ -61,21 +67,33 @@ test('a week worked by hand', () => {
       ['Rice', 3, 2, 6, 1 / 3, false],
     ],
   );
+  assert.equal(suspects.length, 12);
   const { meals, ...evidence } = patterns[0]!.evidence;
   assert.deepEqual(
     meals.map(({ outcome }) => outcome),
     [15, 9, 12],
   );
   assert.deepEqual(evidence, {
+    guessedMeals: 0,
+    byPortion: {
+      small: { count: 0, meanAfter: null },
+      normal: { count: 2, meanAfter: 13.5 },
+      large: { count: 1, meanAfter: 9 },
+    },
     otherMeals: { count: 4, meanAfter: 1.5 },
+    rises: [
+      { sign: 'bloating', after: 14 / 3, otherwise: 1 },
+      { sign: 'gas', after: 4, otherwise: 0.5 },
+{ sign: 'pain', after: 7 / 3, otherwise: 0 },
+    ],
     usualDelayHours: 3,
     foods: [
       { foodId: 'onion', count: 2 },
       { foodId: 'wheat', count: 1 },
     ],
     dishes: [
-      { name: 'Soup', count: 2 },
-      { name: 'Bread', count: 1 },
+      { name: 'Soup', count: 2, guessed: 0 },
+      { name: 'Bread', count: 1, guessed: 0 },
     ],
   });
 });
@@ -98,7 +116,7 @@ test('patterns need seven days that have both a meal and a rated symptom', () =>
   ];
   const { enoughData, loggedDays, patterns } = findPatterns([...sixDays, ...halves]);
   assert.deepEqual([enoughData, loggedDays, patterns], [false, 6, []]);
-  assert.equal(findPatterns(diaryOf(repeat(7, SOUP, 9))).patterns.length, 3);
+  assert.equal(findPatterns(diaryOf(repeat(7, SOUP, 9))).patterns.length, 4);
 });
 
 test('a day ends at midnight on the clock it was logged on', () => {
@@ -154,15 +172,80 @@ test('no diary, however odd, gives a figure that is not a number', () => {
   assertFinite(simulatedDiary({ seed: 1, days: 200, menuSize: 400 }).entries);
 });
 
-test('in the example fructans alone stands out, and other links could be chance', () => {
+test('in the example onion and its group alone stand out, and other links could be chance', () => {
   for (let lastDay = 20_800; lastDay < 20_807; lastDay += 1) {
     const entries = exampleDiary(lastDay, LANGUAGES[lastDay % 2]!);
     const { patterns, loggedDays } = findPatterns(entries);
     assert.deepEqual([loggedDays, dayOf(entries.at(-1)!)], [28, lastDay]);
     assert.deepEqual(
-      patterns.filter(({ standsOut }) => standsOut).map(({ key }) => key),
-      ['fructans'],
+      patterns
+        .filter(({ standsOut }) => standsOut)
+        .map(({ key }) => key)
+        .sort(),
+      ['fructans', 'onion-garlic'],
     );
     assert.ok(patterns.some(({ standsOut, possibleLink }) => possibleLink && !standsOut));
   }
+});
+
+test('foods saved together are one exposure, with the portion of the food that holds the content', () => {
+  const entries = diaryOf(repeat(7, RICE, 3)).flatMap((entry) =>
+    entry.type === 'meal' && entry.at < on(3, '00:00').at
+      ? [
+          entry,
+          ...['Onion', 'Tuna salad', 'Rice'].map((mealName) => ({
+            ...entry,
+            id: entry.id + mealName,
+            mealName,
+            portion: mealName === 'Onion' ? ('small' as const) : entry.portion,
+          })),
+        ]
+      : entry,
+  );
+  const { exposures, evidence } = patternIn(entries, 'onion-garlic')!;
+  assert.deepEqual([exposures, evidence.byPortion.small.count, evidence.guessedMeals], [3, 3, 0]);
+  assert.equal(patternIn(entries, 'Rice')?.exposures, 7);
+});
+
+test('a meal is an exposure from a chance of a half, and is marked when that is a guess', () => {
+  const named = (mealName: string, count: number) => repeat(count, { mealName }, 5);
+  const entries = diaryOf([
+    ...named('Onion soup', 2),
+    ...named('Lasagne', 3),
+    ...named('Salmon with rice', 4),
+  ]);
+  const { exposures, evidence } = patternIn(entries, 'onion-garlic')!;
+  assert.deepEqual(
+    [exposures, evidence.guessedMeals, evidence.foods],
+    [5, 3, [{ foodId: 'onion', count: 2 }]],
+  );
+});
+
+test('the dishes whose onion is unknown are those eaten again, the most doubtful first', () => {
+  const names = [
+    'Lasagne',
+    'Lasagne',
+    'Tuna salad',
+    'Tuna salad',
+    'Paella',
+    'Onion soup',
+    'Onion soup',
+    '',
+    '',
+  ];
+  const answered = repeat(2, { mealName: 'Stew', answers: { 'onion-garlic': false } }, 5);
+  const { unknownOnion } = findPatterns(
+    diaryOf([...names.flatMap((mealName) => repeat(1, { mealName }, 5)), ...answered]),
+  );
+  assert.deepEqual(
+    unknownOnion.map(({ name, count }) => `${count} ${name}`),
+    ['2 Tuna salad', '2 Lasagne'],
+  );
+});
+
+test('check-ins a day are those of the last two weeks, and entries close together count once', () => {
+  const more = Array.from({ length: 14 }, (_, day) =>
+    ['15:30', '21:00'].map((time) => aSymptom(on(10 + day, time))),
+  );
+  assert.equal(findPatterns([...diaryOf(repeat(24, RICE, 3)), ...more.flat()]).checkInsPerDay, 2);
 });

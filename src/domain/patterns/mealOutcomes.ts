@@ -1,28 +1,53 @@
+import { HOUR } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
 import type { MealOutcome } from './findings';
 import { forEachInSlices, runToEnd, type Sliced } from './slices';
-import { HOUR } from '../diary/days';
-import { buildTimeline, type Rating, type Timeline } from './timeline';
+import { buildTimeline, type ReadMeal, type Timeline } from './timeline';
 
 /** A meal's outcome is read from this many hours after it, both ends included. */
 export const OUTCOME_WINDOW_HOURS = { from: 2, to: 24 } as const;
+const LEAST_LOOSE_FORM = 6;
 
-export function* outcomesOnTimeline({ meals, symptoms }: Timeline): Sliced<MealOutcome[]> {
-  const outcomes: MealOutcome[] = [];
-  // A sliding maximum: from `first` on, `peaks` holds the window's totals that no later one exceeds.
-  const peaks: Rating[] = [];
+export interface ReadOutcome extends MealOutcome {
+  meal: ReadMeal;
+}
+
+/** A sliding maximum. The function that it returns gives the highest item after each meal, oldest meal first. */
+function highestAfter<Item extends { at: number }>(
+  items: readonly Item[],
+  valueOf: (item: Item) => number,
+): (meal: ReadMeal) => Item | undefined {
+  // From `first` on, `peaks` holds the window's items that no later one exceeds.
+  const peaks: Item[] = [];
   let first = 0;
   let next = 0;
-  yield* forEachInSlices(meals, (meal) => {
-    const opens = meal.at + OUTCOME_WINDOW_HOURS.from * HOUR;
-    const closes = meal.at + OUTCOME_WINDOW_HOURS.to * HOUR;
-    for (let rating = symptoms[next]; rating && rating.at <= closes; rating = symptoms[++next]) {
-      while (peaks.length > first && peaks[peaks.length - 1]!.value < rating.value) peaks.pop();
-      peaks.push(rating);
+  return ({ at }) => {
+    const opens = at + OUTCOME_WINDOW_HOURS.from * HOUR;
+    const closes = at + OUTCOME_WINDOW_HOURS.to * HOUR;
+    for (let item = items[next]; item && item.at <= closes; item = items[++next]) {
+      while (peaks.length > first && valueOf(peaks[peaks.length - 1]!) < valueOf(item)) peaks.pop();
+      peaks.push(item);
     }
     while (first < peaks.length && peaks[first]!.at < opens) first += 1;
-    const peak = peaks[first];
-    if (peak) outcomes.push({ meal, outcome: peak.value, delayHours: (peak.at - meal.at) / HOUR });
+    return peaks[first];
+  };
+}
+
+export function* outcomesOnTimeline({ meals, ratings, stools }: Timeline): Sliced<ReadOutcome[]> {
+  const outcomes: ReadOutcome[] = [];
+  const worstAfter = highestAfter(ratings, ({ total }) => total);
+  const loosestAfter = highestAfter(stools, ({ form }) => form);
+  yield* forEachInSlices(meals, (meal) => {
+    const worst = worstAfter(meal);
+    if (!worst) return;
+    const loosest = loosestAfter(meal);
+    outcomes.push({
+      meal,
+      outcome: worst.total,
+      peak: worst.entry,
+      delayHours: (worst.at - meal.at) / HOUR,
+      looseStool: loosest ? loosest.form >= LEAST_LOOSE_FORM : null,
+    });
   });
   return outcomes;
 }

@@ -10,9 +10,23 @@ export function runToEnd<Result>(work: Sliced<Result>): Result {
   }
 }
 
-export function* forEachInSlices<Item>(items: readonly Item[], visit: (item: Item) => void): Sliced<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
-    items.slice(start, start + ITEMS_PER_SLICE).forEach(visit);
+export function* forEachInSlices<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => void,
+  perSlice: number = ITEMS_PER_SLICE,
+): Sliced<void> {
+  for (let start = 0; start < items.length; start += perSlice) {
+    items.slice(start, start + perSlice).forEach(visit);
     yield;
   }
+}
+
+/** Maps with a pause after every item, for items that each take long. */
+export function* mapInSlices<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item) => Result,
+): Sliced<Result[]> {
+  const results: Result[] = [];
+  yield* forEachInSlices(items, (item) => results.push(map(item)), 1);
+  return results;
 }

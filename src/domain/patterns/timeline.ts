@@ -1,58 +1,136 @@
 import { type Day, dayOf } from '../diary/days';
-import { type DiaryEntry, type MealEntry, type Moment, symptomTotal } from '../diary/entries';
+import {
+  type DiaryEntry,
+  type MealEntry,
+  type Moment,
+  type NoteTag,
+  type StressEntry,
+  type SymptomEntry,
+  symptomTotal,
+} from '../diary/entries';
+import { contentsOf } from '../diary/mealContents';
+import { contentsOfMeal, groupMeals, type Meal } from '../diary/meals';
+import { readMealName } from '../meals/readMealName';
+import type { Chances, MealContents } from '../meals/contents';
+import { foldText } from '../text/foldText';
 import { forEachInSlices, type Sliced } from './slices';
 
-/** A symptom total or a stress level, at its moment. */
+/** One food of a meal, read. */
+export interface Serving {
+  food: MealEntry;
+  contents: MealContents;
+  /** All spellings of a name share one, under the one that was typed last. */
+  dish: { name: string };
+}
+
+export interface ReadMeal extends Meal {
+  servings: Serving[];
+  chances: Chances;
+}
+
 export interface Rating extends Moment {
-  value: number;
+  total: number;
+  entry: SymptomEntry;
+}
+
+export interface Stool extends Moment {
+  form: number;
 }
 
 /** The entries that patterns rest on, each kind oldest first. */
 export interface Timeline {
-  meals: MealEntry[];
-  symptoms: Rating[];
-  stress: Rating[];
-  /** The day of the last entry of any kind. */
-  lastDay: Day;
+  meals: ReadMeal[];
+  ratings: Rating[];
+  stools: Stool[];
+  stress: StressEntry[];
+  tags: { day: Day; tag: NoteTag }[];
 }
 
 // Ties are broken, so that no result depends on the order in which the entries arrive.
-const byTimeAndValue = (a: Rating, b: Rating): number => a.at - b.at || a.value - b.value;
-const byTimeAndId = (a: MealEntry, b: MealEntry): number => a.at - b.at || (a.id < b.id ? -1 : 1);
+const byTimeAndId = (a: DiaryEntry, b: DiaryEntry): number => a.at - b.at || (a.id < b.id ? -1 : 1);
 
-export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
-  const meals: MealEntry[] = [];
-  const symptoms: Rating[] = [];
-  const stress: Rating[] = [];
-  let lastDay = -Infinity;
-  yield* forEachInSlices(entries, (entry) => {
-    lastDay = Math.max(lastDay, dayOf(entry));
-    const { at, utcOffsetMinutes } = entry;
-    if (entry.type === 'meal') meals.push(entry);
-    if (entry.type === 'stress') stress.push({ at, utcOffsetMinutes, value: entry.stressLevel });
-    const total = entry.type === 'symptom' ? symptomTotal(entry) : null;
-    if (total !== null) symptoms.push({ at, utcOffsetMinutes, value: total });
+function* readMeals(foods: MealEntry[]): Sliced<ReadMeal[]> {
+  const byFoldedName = new Map<string, Serving['dish']>();
+  const byName = new Map<string, Serving['dish']>();
+  function serve(food: MealEntry): Serving {
+    let dish = byName.get(food.mealName);
+    if (!dish) {
+      const folded = foldText(food.mealName);
+      dish = byFoldedName.get(folded) ?? { name: folded };
+      byFoldedName.set(folded, dish);
+      byName.set(food.mealName, dish);
+    }
+    if (dish.name !== '') dish.name = food.mealName;
+    return { food, contents: contentsOf(food), dish };
+  }
+
+  const meals: ReadMeal[] = [];
+  const grouped = groupMeals(foods);
+  yield;
+  yield* forEachInSlices(grouped, (meal) => {
+    const servings = meal.foods.map(serve);
+    const { chances } = servings.length === 1 ? servings[0]!.contents : contentsOfMeal(meal);
+    meals.push({ ...meal, servings, chances });
   });
-  meals.sort(byTimeAndId);
-  yield;
-  symptoms.sort(byTimeAndValue);
-  yield;
-  stress.sort(byTimeAndValue);
-  return { meals, symptoms, stress, lastDay };
+  return meals;
 }
 
-export function* lastDaysOf({ meals, symptoms, stress, lastDay }: Timeline, days: number): Sliced<Timeline> {
-  function* recent<Item extends Moment>(items: readonly Item[]): Sliced<Item[]> {
+/** Reading a name that is new takes far longer than the rest of an entry's handling. */
+const NAMES_PER_SLICE = 40;
+
+export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
+  const timeline: Omit<Timeline, 'meals'> = { ratings: [], stools: [], stress: [], tags: [] };
+  const foods: MealEntry[] = [];
+  const sorted = [...entries].sort(byTimeAndId);
+  yield;
+  yield* forEachInSlices(
+    sorted,
+    (entry) => {
+      const { at, utcOffsetMinutes } = entry;
+      if (entry.type === 'symptom') {
+        const total = symptomTotal(entry);
+        if (total !== null) timeline.ratings.push({ at, utcOffsetMinutes, total, entry });
+        if (entry.stoolForm !== null) timeline.stools.push({ at, utcOffsetMinutes, form: entry.stoolForm });
+      } else if (entry.type === 'stress') timeline.stress.push(entry);
+      else if (entry.type === 'note')
+        for (const tag of entry.tags) timeline.tags.push({ day: dayOf(entry), tag });
+      else if (readMealName(entry.mealName).kind === 'medicine')
+        timeline.tags.push({ day: dayOf(entry), tag: 'medication' });
+      else foods.push(entry);
+    },
+    NAMES_PER_SLICE,
+  );
+  return { ...timeline, meals: yield* readMeals(foods) };
+}
+
+/** A meal can bear on a rating this many days later. */
+const DAYS_OF_REACH = 2;
+
+/** The part that bears on the last `count` days that have a rating. */
+export function* lastRatedDays(
+  { meals, ratings, stools, stress, tags }: Timeline,
+  count: number,
+): Sliced<Timeline> {
+  const rated = new Set<Day>();
+  for (let place = ratings.length - 1; place >= 0 && rated.size < count; place -= 1)
+    rated.add(dayOf(ratings[place]!));
+  const reaching = new Set([...rated].flatMap((day) => [day - DAYS_OF_REACH, day - 1, day]));
+  function* on<Item extends Moment>(days: Set<Day>, items: readonly Item[]): Sliced<Item[]> {
     const kept: Item[] = [];
-    yield* forEachInSlices(items, (item) => {
-      if (dayOf(item) > lastDay - days) kept.push(item);
-    });
+    yield* forEachInSlices(items, (item) => days.has(dayOf(item)) && kept.push(item));
     return kept;
   }
   return {
-    meals: yield* recent(meals),
-    symptoms: yield* recent(symptoms),
-    stress: yield* recent(stress),
-    lastDay,
+    meals: yield* on(reaching, meals),
+    ratings: yield* on(rated, ratings),
+    stools: yield* on(reaching, stools),
+    stress: yield* on(reaching, stress),
+    tags,
   };
 }
+
+/** The food of the meal that is likeliest to hold a content. */
+export const likeliestServing = ({ servings }: ReadMeal, key: keyof Chances): Serving =>
+  servings.length === 1
+    ? servings[0]!
+    : servings.reduce((a, b) => (b.contents.chances[key] > a.contents.chances[key] ? b : a));

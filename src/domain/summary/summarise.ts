@@ -5,14 +5,16 @@ import {
   SYMPTOMS,
   symptomTotal,
   type DiaryEntry,
+  type MealEntry,
   type StoolForm,
   type Symptom,
 } from '../diary/entries';
 import { OTHER_LINKS, patternsIn } from '../insights/patternTiers';
 import { findPatternsInSlices } from '../patterns/findPatterns';
-import type { DiaryFindings, MealOutcome, Pattern } from '../patterns/findings';
+import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { mealOutcomes } from '../patterns/mealOutcomes';
 import type { Sliced } from '../patterns/slices';
+import { mean } from '../statistics';
 import type { DayRange } from './dayRange';
 
 /** As many as fit on the first page. */
@@ -35,7 +37,7 @@ export interface Summary {
   /** What stands out, then the other possible links. */
   topPatterns: Pattern[];
   /** By the symptom total that followed; among equals the newest first. */
-  highestMeals: MealOutcome[];
+  highestMeals: { meal: MealEntry; outcome: number }[];
   /** Entries of any type that hold text, oldest first. */
   notes: DiaryEntry[];
 }
@@ -53,7 +55,7 @@ export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): 
   const symptomEntries = entries.filter((entry) => entry.type === 'symptom');
   const symptomMean = (symptom: Symptom): number | null => {
     const levels = symptomEntries.flatMap((entry) => entry[symptom] ?? []);
-    return levels.length > 0 ? levels.reduce((sum, level) => sum + level, 0) / levels.length : null;
+    return mean(levels);
   };
 
   return {
@@ -75,6 +77,7 @@ export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): 
       ...patternsIn(findings.patterns, ...OTHER_LINKS),
     ].slice(0, MOST_PATTERNS),
     highestMeals: mealOutcomes(entries)
+      .flatMap(({ meal, outcome }) => meal.foods.map((food) => ({ meal: food, outcome })))
       .filter(({ outcome }) => outcome > 0)
       .sort((a, b) => b.outcome - a.outcome || b.meal.at - a.meal.at)
       .slice(0, MOST_MEALS),

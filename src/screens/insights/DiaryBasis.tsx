@@ -11,7 +11,7 @@ export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElem
   const { t } = useTranslation();
   const { list } = useVoice();
   const { mealCounts, seldomEatenGroups } = findings;
-  const { total, followedUp, unknownGroups } = mealCounts;
+  const { total, followedUp } = mealCounts;
 
   return (
     <Section title={t('insights.basis.title')}>
@@ -21,13 +21,6 @@ export function DiaryBasis({ findings }: { findings: DiaryFindings }): ReactElem
           title={t('insights.basis.followUps', { followedUp, total })}
           text={t('insights.basis.followUpsText')}
         />
-        {unknownGroups > 0 && (
-          <Fact
-            icon="help-outline"
-            title={t('insights.basis.unknownGroups', { unknown: unknownGroups, total })}
-            text={t('insights.basis.unknownGroupsText')}
-          />
-        )}
         {seldomEatenGroups.length > 0 && (
           <Fact
             icon="hourglass-empty"

@@ -20,7 +20,7 @@ export function LeadFindings({
 }): ReactElement {
   const { t } = useTranslation();
   const standingOut = firstIn(findings.patterns, 'standsOut');
-  const stress = findings.stressGoesWithSymptoms && (
+  const stress = findings.factors.some(({ factor }) => factor === 'stress') && (
     <Fact icon="bolt" tone="stress" title={t('insights.stress.title')} text={t('insights.stress.text')} />
   );
 

@@ -9,6 +9,7 @@ const NOTICEABLE_POINTS = 1;
 /** How a pattern is put into words, on Insights and in the summary alike. */
 export interface PatternWording {
   name: (subject: PatternSubject) => string;
+  nameInSentence: (subject: PatternSubject) => string;
   lift: (lift: number) => string;
   /** The name of its tier, such as "Stands out". */
   judgement: (pattern: Pattern, all: readonly Pattern[]) => string;
@@ -21,16 +22,21 @@ export interface PatternWording {
 
 export function patternWording(voice: Voice): PatternWording {
   const { t, language, number, list } = voice;
-  const nameInSentence = ({ kind, key }: PatternSubject): string =>
-    kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${key}”`;
+  const name = ({ kind, key }: PatternSubject): string =>
+    kind === 'meal' ? key : kind === 'group' ? t(`common.groups.${key}`) : t(`diary.meal.contents.${key}`);
+  const nameInSentence = (subject: PatternSubject): string => {
+    if (subject.kind === 'group') return t(`common.groupsInSentence.${subject.key}`);
+    return subject.kind === 'meal' ? `“${subject.key}”` : name(subject).toLowerCase();
+  };
 
   return {
-    name: ({ kind, key }) => (kind === 'group' ? t(`common.groups.${key}`) : key),
+    name,
+    nameInSentence,
     lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
     judgement: (pattern, all) => t(`insights.tiers.${tierOf(pattern, all)}`),
     sentence: (pattern, all) => {
       if (pattern.standsOut) {
-        return pattern.kind === 'group'
+        return pattern.kind !== 'meal'
           ? t('insights.pattern.groupStandsOut', { name: nameInSentence(pattern) })
           : t('insights.pattern.dishStandsOut');
       }

@@ -11,7 +11,9 @@ function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[]
   const { t, number, list } = voice;
   const names = topPatterns
     .filter(({ standsOut }) => standsOut)
-    .map(({ kind, key }) => (kind === 'group' ? t(`common.groupsInSentence.${key}`) : `“${shortened(key)}”`));
+    .map((pattern) =>
+      pattern.kind === 'meal' ? `“${shortened(pattern.key)}”` : patternWording(voice).nameInSentence(pattern),
+    );
   const aboutFood =
     names.length > 0
       ? t('summary.inShort.standsOut', { names: list(names) })
@@ -19,7 +21,7 @@ function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[]
   return sentences(
     findings.baseline !== null && t('summary.inShort.mean', { mean: number(findings.baseline, 1) }),
     findings.enoughData ? aboutFood : t('summary.inShort.tooFewDays'),
-    findings.stressGoesWithSymptoms && t('summary.inShort.stress'),
+    findings.factors.some(({ factor }) => factor === 'stress') && t('summary.inShort.stress'),
   );
 }
 
@@ -70,16 +72,13 @@ export function wordFindings(
   const { t } = voice;
   const { loggedDays, mealCounts, allMealsLift } = summary.findings;
   return {
-    logged: sentences(
-      t('summary.logged', {
-        logged: summary.daysWithEntries,
-        days: summary.diary.length,
-        complete: loggedDays,
-        followedUp: mealCounts.followedUp,
-        meals: mealCounts.total,
-      }),
-      mealCounts.unknownGroups > 0 && t('summary.unknownGroups', { unknown: mealCounts.unknownGroups }),
-    ).join(' '),
+    logged: t('summary.logged', {
+      logged: summary.daysWithEntries,
+      days: summary.diary.length,
+      complete: loggedDays,
+      followedUp: mealCounts.followedUp,
+      meals: mealCounts.total,
+    }),
     inShort: wordInShort(summary, voice),
     patterns: wordPatterns(summary, voice),
     method: sentences(

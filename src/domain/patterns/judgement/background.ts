@@ -1,68 +1,93 @@
-import { type Day, dayOf, minuteOfDay } from '../../diary/days';
-import type { Rating } from '../timeline';
-import type { Sitting } from './occasions';
-import { COURSES, type Dose, loadOf } from './reactions';
-import type { Candidate } from './search';
-import { centred, meanOf, type Series } from './series';
+import { type Day, dayOf, minuteOfDay, weekdayOf } from '../../diary/days';
+import type { Moment, NoteTag } from '../../diary/entries';
+import { mean } from '../../statistics';
+import type { Factor } from '../findings';
+import type { Timeline } from '../timeline';
+import type { Term } from './regression';
 
-/** The prior spread of each influence, in standard deviations of the noise. */
-const SIZES = { usualLevel: 100, timeOfDay: 1.3, weekend: 0.5, trend: 1, anyMeal: 0.35, stressLevel: 0.25 };
-/** Eating as such can bring on symptoms, soon or later. */
-const ANY_MEAL_COURSES = [0, 2];
-const RIVAL_ODDS = { weekday: 0.02, anyMeal: 0.1 };
-/** Many people log stress only when it is high, so a day without an entry counts as mild at most. */
-const MILD_STRESS = 4;
-
-const dosesOf = (sittings: readonly Sitting[]): Dose[] =>
-  sittings.map(({ reach, size }) => ({ reach, amount: size }));
-
-/** From 0 for Monday. */
-const weekdayOf = (rating: Rating): number => (((dayOf(rating) + 3) % 7) + 7) % 7;
-
-export function stressTerm(observations: readonly Rating[], stress: readonly Rating[]): Series {
-  const highest = new Map<Day, number>();
-  for (const rating of stress)
-    highest.set(dayOf(rating), Math.max(rating.value, highest.get(dayOf(rating)) ?? 0));
-  const unlogged = Math.min(meanOf([...highest.values()]), MILD_STRESS);
-  return centred(
-    observations.map((moment) => highest.get(dayOf(moment)) ?? unlogged),
-    SIZES.stressLevel,
-  );
+export interface Covariate extends Term {
+  factor?: Factor;
 }
 
-/** What moves symptoms whichever food was eaten. */
-export function backgroundTerms(observations: readonly Rating[], sittings: readonly Sitting[]): Series[] {
-  const term = (size: number, valueAt: (moment: Rating) => number): Series =>
-    centred(observations.map(valueAt), size);
-  const angleOf = (moment: Rating): number => (2 * Math.PI * minuteOfDay(moment)) / (24 * 60);
-  const start = observations[0]!.at;
-  const span = observations[observations.length - 1]!.at - start;
-  return [
-    observations.map(() => SIZES.usualLevel),
-    ...[1, 2].flatMap((cycles) => [
-      term(SIZES.timeOfDay / cycles, (moment) => Math.sin(cycles * angleOf(moment))),
-      term(SIZES.timeOfDay / cycles, (moment) => Math.cos(cycles * angleOf(moment))),
-    ]),
-    term(SIZES.weekend, (moment) => Number(weekdayOf(moment) >= 5)),
-    term(SIZES.trend, ({ at }) => (at - start) / span),
-    ...ANY_MEAL_COURSES.map((course) =>
-      centred(loadOf(dosesOf(sittings), course, observations.length), SIZES.anyMeal),
-    ),
-  ];
+const SATURDAY = 5;
+const MID_AFTERNOON = 15 * 60;
+/** A note within this many days of the one before tells of the same change of diet. */
+const DAYS_BETWEEN_DIETS = 7;
+const MOST_DIETS = 3;
+
+/** Each logged day's stress, less that of the usual day. */
+function stressByDay({ stress }: Timeline): Map<Day, number> {
+  const levels = new Map<Day, number[]>();
+  for (const entry of stress)
+    levels.set(dayOf(entry), [...(levels.get(dayOf(entry)) ?? []), entry.stressLevel]);
+  const usual = mean(stress.map(({ stressLevel }) => stressLevel)) ?? 0;
+  return new Map([...levels].map(([day, ofDay]) => [day, mean(ofDay)! - usual]));
 }
 
-/**
- * Explanations that compete with the foods and never stand out, so that a fixed weekly menu is not blamed
- * for bad Mondays, nor a group that is in every meal for what eating itself does.
- */
-export function rivalExplanations(
-  observations: readonly Rating[],
-  sittings: readonly Sitting[],
-): Candidate[] {
-  const weekdays = Array.from({ length: 7 }, () => ({ doses: [] as Dose[], priorOdds: RIVAL_ODDS.weekday }));
-  const byCourse = COURSES.map(() => [1]);
-  observations.forEach((moment, first) => {
-    weekdays[weekdayOf(moment)]!.doses.push({ reach: { first, byCourse }, amount: 1 });
+/** What moves symptoms besides food. The priors are in points of the belly's series, times `unit`. */
+export function backgroundOf(timeline: Timeline, moments: readonly Moment[], unit: number): Covariate[] {
+  const days = moments.map(dayOf);
+  const timesOfDay = moments.map((moment) => (minuteOfDay(moment) - MID_AFTERNOON) / (6 * 60));
+  const stress = stressByDay(timeline);
+  const daysWith = (wanted: NoteTag): Day[] =>
+    timeline.tags.filter(({ tag }) => tag === wanted).map(({ day }) => day);
+  const term = (values: number[], expected: number, sd: number, factor?: Factor): Covariate => ({
+    values: new Float64Array(values),
+    prior: { mean: expected * unit, sd: sd * unit },
+    factor,
   });
-  return [...weekdays, { doses: dosesOf(sittings), priorOdds: RIVAL_ODDS.anyMeal }];
+  const tagged = (tag: NoteTag, expected: number): Covariate => {
+    const on = new Set(daysWith(tag));
+    return term(
+      days.map((day) => Number(on.has(day))),
+      expected,
+      2.5,
+      tag,
+    );
+  };
+  const newDiets = daysWith('diet-change')
+    .filter((day, place, all) => place === 0 || day - all[place - 1]! >= DAYS_BETWEEN_DIETS)
+    .filter((day) => day > days[0]!)
+    .slice(-MOST_DIETS);
+
+  return [
+    term(
+      days.map(() => 1),
+      0,
+      30,
+    ),
+    term(timesOfDay, 0.7, 1),
+    term(
+      timesOfDay.map((time) => time * time),
+      0,
+      0.6,
+    ),
+    term(
+      days.map((day) => Number(weekdayOf(day) >= SATURDAY)),
+      0,
+      1.5,
+    ),
+    term(
+      days.map((_, place) => place / days.length),
+      0,
+      3,
+    ),
+    term(
+      days.map((day) => stress.get(day) ?? 0),
+      0.2,
+      0.4,
+      'stress',
+    ),
+    tagged('poor-sleep', 1.5),
+    tagged('period', 1.5),
+    tagged('medication', 0),
+    ...newDiets.map((since) =>
+      term(
+        days.map((day) => Number(day >= since)),
+        0,
+        5,
+        since === newDiets.at(-1) ? 'diet-change' : undefined,
+      ),
+    ),
+  ].filter(({ values }) => values.some((value) => value !== 0));
 }

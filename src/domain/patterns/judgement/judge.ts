@@ -1,55 +1,113 @@
-import { dayOf } from '../../diary/days';
-import type { DishOf } from '../exposures';
-import { MIN_LOGGED_DAYS, type PatternSubject } from '../findings';
-import type { Sliced } from '../slices';
-import type { Timeline } from '../timeline';
-import { accountFor } from './account';
-import { backgroundTerms, rivalExplanations, stressTerm } from './background';
-import { findCompanions } from './companions';
-import { listObservations, listSittings } from './occasions';
-import { searchExplanations } from './search';
-import { listSuspects } from './suspects';
-import { pickStandingOut } from './verdicts';
+import { dayOf, HOUR } from '../../diary/days';
+import { LIKELY } from '../../meals/contents';
+import type { Eaten } from '../exposures';
+import { type FactorLink, MIN_EXPOSURES, type PatternSubject, type Suspect } from '../findings';
+import { outcomesOnTimeline } from '../mealOutcomes';
+import { forEachInSlices, type Sliced } from '../slices';
+import { areKin, CONTENT_SUBJECTS, isFoodOf, subjectId } from '../subjects';
+import type { ReadMeal, Timeline } from '../timeline';
+import { type Candidate as AnyCandidate, listCandidates } from './candidates';
+import { posteriorOf } from './posterior';
 
-const LEAST_STRESS_BAYES_FACTOR = 5;
+const STANDS_OUT = 0.6;
+const WORTH_TESTING = 0.3;
+/** Two things are inseparable when each was eaten within these hours of the other at this share of its meals. */
+const TOGETHER = { hours: 1, share: 0.8 };
+/** Of inseparable things, those stand out that have this probability by themselves. */
+const LEAST_OF_SEVERAL = 0.25;
+/** A food explains its group when it has this share of the group's probability. */
+const EXPLAINS_GROUP = 0.75;
 
-export interface SubjectJudgement {
-  subject: PatternSubject;
+type Candidate = AnyCandidate & Eaten;
+
+export interface Verdict {
   standsOut: boolean;
-  companions: PatternSubject[];
+  inseparableFrom: PatternSubject[];
 }
 
 export interface Judgement {
-  subjects: SubjectJudgement[];
-  stressGoesWithSymptoms: boolean;
+  /** By subject id. What was eaten too seldom to be judged has none. */
+  verdicts: Map<string, Verdict>;
+  suspects: Suspect[];
+  factors: FactorLink[];
 }
 
-/** Tells what stands out from what could be chance. The method is described in docs/patterns.md. */
-export function* judge({ meals, symptoms, stress }: Timeline, dishOf: DishOf): Sliced<Judgement> {
-  const observations = yield* listObservations(symptoms);
-  if (new Set(observations.map(dayOf)).size < MIN_LOGGED_DAYS)
-    return { subjects: [], stressGoesWithSymptoms: false };
-  const sittings = yield* listSittings(meals, observations);
-  const suspects = yield* listSuspects(sittings, dishOf);
-  const companions = yield* findCompanions(suspects);
+/** The share of some meals that have one of the others close by. Both lists are oldest first. */
+function shareNear(some: readonly ReadMeal[], others: readonly ReadMeal[]): number {
+  const margin = TOGETHER.hours * HOUR;
+  let next = 0;
+  const near = some.filter(({ at }) => {
+    while (next < others.length - 1 && others[next]!.at < at - margin) next += 1;
+    return Math.abs(others[next]!.at - at) <= margin;
+  });
+  return near.length / some.length;
+}
 
-  const background = yield* accountFor(observations, backgroundTerms(observations, sittings));
-  const stressLevels = stressTerm(observations, stress);
-  const contests = yield* searchExplanations(
-    [...suspects, ...rivalExplanations(observations, sittings)],
-    companions,
-    yield* background.including([stressLevels]),
-    observations.length,
+const holds = (dish: Candidate, { subject }: Candidate): boolean =>
+  dish.subject.kind === 'meal' &&
+  subject.kind !== 'meal' &&
+  dish.helpings.some(({ serving }) => serving.contents.chances[subject.key] >= LIKELY);
+
+/** Tells what stands out from what could be chance. */
+export function* judge(timeline: Timeline): Sliced<Judgement> {
+  const candidates = yield* listCandidates(timeline.meals);
+  const { probabilityOf, factors } = yield* posteriorOf(timeline, candidates);
+  // Whoever reacts to onion reacts to a fructan, and whoever reacts to all fructans reacts to onion.
+  const withKin = (one: Candidate): Candidate[] => [
+    one,
+    ...candidates.filter(({ subject }) => areKin(one.subject, subject)),
+  ];
+
+  const followed = new Set((yield* outcomesOnTimeline(timeline)).map(({ meal }) => meal));
+  const judged = new Map<Candidate, ReadMeal[]>();
+  yield* forEachInSlices(
+    candidates,
+    (candidate) => {
+      const meals = candidate.helpings
+        .filter(({ chance }) => chance >= LIKELY)
+        .map(({ place }) => timeline.meals[place]!);
+      if (new Set(meals.filter((meal) => followed.has(meal)).map(dayOf)).size >= MIN_EXPOSURES)
+        judged.set(candidate, meals);
+    },
+    CONTENT_SUBJECTS.length,
   );
 
-  const standingOut = yield* pickStandingOut(contests, companions, sittings);
-  const withoutStress = yield* background.including(contests.map(({ leads }) => leads[0].term));
-  return {
-    subjects: suspects.map((suspect) => ({
-      subject: suspect.subject,
-      standsOut: standingOut.has(suspect),
-      companions: companions.get(suspect)!.map(({ subject }) => subject),
-    })),
-    stressGoesWithSymptoms: withoutStress.logGainFrom(stressLevels) >= Math.log(LEAST_STRESS_BAYES_FACTOR),
+  function verdictOf(one: Candidate, meals: readonly ReadMeal[]): Verdict {
+    const own = withKin(one);
+    if (probabilityOf(own) < LEAST_OF_SEVERAL) return { standsOut: false, inseparableFrom: [] };
+    const companions = [...judged]
+      .filter(
+        ([other, theirs]) =>
+          !own.includes(other) &&
+          Math.min(shareNear(theirs, meals), shareNear(meals, theirs)) >= TOGETHER.share,
+      )
+      .map(([other]) => other);
+    const standsOut = probabilityOf([...own, ...companions]) >= STANDS_OUT;
+    const named = companions.filter((other) => standsOut && !holds(one, other) && !holds(other, one));
+    return { standsOut, inseparableFrom: named.map(({ subject }) => subject) };
+  }
+  const verdicts = new Map<string, Verdict>();
+  yield* forEachInSlices(
+    [...judged],
+    ([one, meals]) => verdicts.set(subjectId(one.subject), verdictOf(one, meals)),
+    CONTENT_SUBJECTS.length,
+  );
+
+  const suspects = CONTENT_SUBJECTS.map((subject): Suspect => {
+    const candidate = candidates.find((one) => one.subject === subject);
+    const probability = candidate ? probabilityOf(withKin(candidate)) : 0;
+    return {
+      ...subject,
+      probability,
+      worthTesting: probability >= WORTH_TESTING && verdicts.has(subjectId(subject)),
+    };
+  });
+  const rankOf = (suspect: Suspect): number => {
+    const food = suspects.find(
+      (one) =>
+        isFoodOf(one, suspect) && one.worthTesting && one.probability >= EXPLAINS_GROUP * suspect.probability,
+    );
+    return food ? food.probability - Number.EPSILON : suspect.probability;
   };
+  return { verdicts, suspects: [...suspects].sort((a, b) => rankOf(b) - rankOf(a)), factors };
 }

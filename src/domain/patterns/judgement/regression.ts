@@ -1,124 +1,124 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
-import { memoised } from './memoised';
-import { dot, type Series } from './series';
-import type { SpellFilter } from './spells';
+import type { NoiseFilter } from './noise';
+import { addScaled, dot, logNormalCdf, type Vector } from './vectors';
 
-/** Totals are whole numbers given by feel, so even a diary without noise counts as having this much. */
-const LEAST_SQUARED_NOISE = 1;
+/** A normal prior on a coefficient. With `least` it is cut off below that. */
+export interface Prior {
+  mean: number;
+  sd: number;
+  least?: number;
+}
 
-/**
- * A Bayesian regression of the symptoms on some terms, for one kind of spell. A term is scaled so that the
- * prior of its coefficient is normal with the spread of the noise.
- */
+export interface Term {
+  values: Vector;
+  prior: Prior;
+}
+
+/** The prior on the size of the noise weighs as much as this many ratings. */
+const PRIOR_RATINGS = 4;
+
+/** A conjugate Bayesian linear regression, held as a matrix of cross products that is swept term by term. */
 export interface Regression {
-  /** The log of the marginal likelihood, up to a constant. */
-  logEvidence: number;
-  /** The log of the Bayes factor for one more term, which can only raise symptoms. */
-  logGainFrom(term: Series): number;
-  including(term: Series): Regression;
-  /** How much each observation speaks for a further term: the residuals, with the spells taken out. */
-  unexplained(): Series;
+  /** The terms that can be included. The matrix has a row for each, and a last one for the response. */
+  terms: readonly Term[];
+  matrix: readonly (readonly number[])[];
+  /** The size of the noise that the priors on the coefficients are measured against. */
+  scale: number;
+  degreesOfFreedom: number;
+  logDeterminant: number;
 }
 
-/** A series' surprises, and its row in the Cholesky factor of the terms' products. */
-interface Placement {
-  surprises: Series;
-  coordinates: number[];
+export interface Response {
+  values: Vector;
+  /** The size of the noise before any rating is seen. */
+  usualNoise: number;
 }
 
-interface Projection extends Placement {
-  /** The squared length of the part that the terms don't cover. */
-  remainder: number;
-  /** That part's product with the same part of the symptoms. */
-  agreement: number;
+/** A regression in which no term is included yet. */
+export function regress(
+  response: Response,
+  terms: readonly Term[],
+  noise: NoiseFilter,
+  scale: number,
+): Regression {
+  const columns = [...terms, response].map(({ values }) => noise.whiten(values));
+  const matrix = columns.map((): number[] => []);
+  columns.forEach((column, row) => {
+    for (let other = 0; other <= row; other += 1)
+      matrix[row]![other] = matrix[other]![row] = dot(column, columns[other]!);
+  });
+  matrix[terms.length]![terms.length]! += PRIOR_RATINGS * response.usualNoise ** 2;
+  return {
+    terms,
+    matrix,
+    scale,
+    degreesOfFreedom: response.values.length + PRIOR_RATINGS,
+    logDeterminant: noise.logDeterminant,
+  };
 }
 
-/** The standard normal distribution function, to within 0.01. */
-const logChanceAboveZero = (z: number): number => -Math.log1p(Math.exp(-1.7 * Math.max(z, -100)));
-
-const productOfRemainders = (a: Placement, b: Placement): number =>
-  dot(a.surprises, b.surprises) - dot(a.coordinates, b.coordinates);
-
-export function regress(symptoms: Series, background: readonly Series[], spells: SpellFilter): Regression {
-  const columns = background.map(spells.surprises);
-  const products = Matrix.eye(columns.length);
-  columns.forEach((a, row) => {
-    for (let column = 0; column <= row; column += 1) {
-      const product = products.get(row, column) + dot(a, columns[column]!);
-      products.set(row, column, product).set(column, row, product);
+/** Includes the terms from this place on, by the sweep operator. A prior enters as one more observation. */
+export function including(regression: Regression, from: number = 0): Regression {
+  const matrix = regression.matrix.map((row) => [...row]);
+  const last = regression.terms.length;
+  let { logDeterminant } = regression;
+  for (let place = from; place < last; place += 1) {
+    const { mean, sd } = regression.terms[place]!.prior;
+    const precision = (regression.scale / sd) ** 2;
+    const pivotRow = matrix[place]!;
+    const pivot = (pivotRow[place]! += precision);
+    matrix[last]![place] = pivotRow[last]! += precision * mean;
+    matrix[last]![last]! += precision * mean * mean;
+    logDeterminant += Math.log(pivot / precision);
+    for (const row of matrix) {
+      if (row === pivotRow) continue;
+      const factor = row[place]! / pivot;
+      for (let column = 0; column <= last; column += 1) row[column]! -= factor * pivotRow[column]!;
+      row[place] = factor;
     }
-  });
-  const factor = new CholeskyDecomposition(products).lowerTriangularMatrix.to2DArray();
-
-  function place(series: Series): Placement {
-    const surprises = spells.surprises(series);
-    const coordinates: number[] = [];
-    factor.forEach((row, index) => {
-      coordinates.push((dot(columns[index]!, surprises) - dot(coordinates, row)) / row[index]!);
-    });
-    return { surprises, coordinates };
+    for (let column = 0; column <= last; column += 1) pivotRow[column]! /= pivot;
+    pivotRow[place] = -1 / pivot;
   }
-  const placedSymptoms = place(symptoms);
-  const projectOnBackground = memoised((series: Series): Projection => {
-    const placed = series === symptoms ? placedSymptoms : place(series);
-    return {
-      ...placed,
-      remainder: productOfRemainders(placed, placed),
-      agreement: productOfRemainders(placed, placedSymptoms),
-    };
-  });
+  return { ...regression, matrix, logDeterminant };
+}
 
-  function fit(
-    terms: readonly Series[],
-    rows: readonly number[][],
-    project: (series: Series) => Projection,
-  ): Regression {
-    const target = project(symptoms);
-    const noise = target.remainder + LEAST_SQUARED_NOISE;
-    const count = symptoms.length;
-    const logDeterminant = rows.reduce(
-      (sum, row, index) => sum + 2 * Math.log(row[index]!),
-      spells.logDeterminant,
-    );
-    return {
-      logEvidence: -(logDeterminant + count * Math.log(noise)) / 2,
-      logGainFrom(term) {
-        const { remainder, agreement } = project(term);
-        const precision = remainder + 1;
-        const noiseLeft = noise - agreement ** 2 / precision;
-        const z = agreement / Math.sqrt((precision * noiseLeft) / count);
-        return (
-          (count * Math.log(noise / noiseLeft) - Math.log(precision)) / 2 + Math.LN2 + logChanceAboveZero(z)
-        );
-      },
-      including: memoised((term: Series) => {
-        const added = project(term);
-        const pivot = Math.sqrt(added.remainder + 1);
-        const projectFurther = memoised((series: Series): Projection => {
-          const before = project(series);
-          const coordinate = productOfRemainders(before, added) / pivot;
-          return {
-            surprises: before.surprises,
-            coordinates: [...before.coordinates, coordinate],
-            remainder: before.remainder - coordinate ** 2,
-            agreement: before.agreement - (coordinate * added.agreement) / pivot,
-          };
-        });
-        return fit([...terms, added.surprises], [...rows, [...added.coordinates, pivot]], projectFurther);
-      }),
-      unexplained() {
-        const coefficients = target.coordinates.slice();
-        const residuals = target.surprises.slice();
-        for (let last = terms.length - 1; last >= 0; last -= 1) {
-          const row = rows[last]!;
-          const values = terms[last]!;
-          const coefficient = coefficients[last]! / row[last]!;
-          for (let index = 0; index < last; index += 1) coefficients[index]! -= coefficient * row[index]!;
-          for (let index = 0; index < count; index += 1) residuals[index]! -= coefficient * values[index]!;
-        }
-        return spells.traceBack(residuals);
-      },
-    };
+/** Forgets all but the terms at these places, which makes further work cheap. What was included stays allowed for. */
+export function narrowed(regression: Regression, places: readonly number[]): Regression {
+  const kept = [...places, regression.terms.length];
+  return {
+    ...regression,
+    terms: places.map((place) => regression.terms[place]!),
+    matrix: kept.map((row) => kept.map((column) => regression.matrix[row]![column]!)),
+  };
+}
+
+const residualSquares = ({ matrix, terms }: Regression): number => matrix[terms.length]![terms.length]!;
+
+export const noiseScale = (regression: Regression): number =>
+  Math.sqrt(residualSquares(regression) / regression.degreesOfFreedom);
+
+/** The posterior of an included term's coefficient. */
+export function coefficient(regression: Regression, place: number): { mean: number; sd: number } {
+  const row = regression.matrix[place]!;
+  return { mean: row[regression.terms.length]!, sd: noiseScale(regression) * Math.sqrt(-row[place]!) };
+}
+
+/** The log marginal likelihood of a regression with all its terms included. */
+export function logEvidence(regression: Regression): number {
+  let log =
+    -(regression.logDeterminant + regression.degreesOfFreedom * Math.log(residualSquares(regression))) / 2;
+  for (const [place, { prior }] of regression.terms.entries()) {
+    if (prior.least === undefined) continue;
+    const { mean, sd } = coefficient(regression, place);
+    log += logNormalCdf((mean - prior.least) / sd) - logNormalCdf((prior.mean - prior.least) / prior.sd);
   }
-  return fit(columns, factor, projectOnBackground);
+  return log;
+}
+
+/** What a regression with all its terms included leaves unexplained. */
+export function residualsOf(response: Response, regression: Regression): Vector {
+  const residuals = response.values.slice();
+  regression.terms.forEach(({ values }, place) =>
+    addScaled(residuals, values, -coefficient(regression, place).mean),
+  );
+  return residuals;
 }

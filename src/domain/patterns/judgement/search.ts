@@ -1,119 +1,72 @@
+import { sum } from '../../statistics';
 import type { Sliced } from '../slices';
-import type { Account } from './account';
-import { memoised } from './memoised';
-import { COURSES, type Dose, loadOf, sumInReach } from './reactions';
-import { dot, logOfSum, type Series } from './series';
+import { areKin } from '../subjects';
+import { type Candidate, isDish } from './candidates';
+import { type Hypothesis, likeliestFirst } from './hypotheses';
 
-const MOST_EXPLANATIONS = 4;
-const SHORTLIST_LENGTH = 8;
-/** The prior spread of a reaction's height, in standard deviations of the noise. */
-const REACTION_SIZE = 2;
-/** A gut that clearly reacts to one thing is likelier to react to another. */
-const FURTHER_TRIGGER = { afterLogOdds: 1.5, boost: 2.5 };
+/** Occam's window: a set that is this many nats behind the best no longer matters. */
+const WINDOW = 6;
+const MOST_STEPS = 10;
+const MOST_CHALLENGERS = 2;
 
-/** Something that might explain symptoms. */
-export interface Candidate {
-  doses: readonly Dose[];
-  priorOdds: number;
+/** A food takes the place of its group, and the other way round. */
+const withTrigger = (set: readonly number[], place: number, candidates: readonly Candidate[]): number[] =>
+  [
+    ...set.filter(
+      (other) => other !== place && !areKin(candidates[place]!.subject, candidates[other]!.subject),
+    ),
+    place,
+  ].sort((a, b) => a - b);
+
+const without = (set: readonly number[], place: number): number[] => set.filter((other) => other !== place);
+
+/**
+ * A content that names often hide scores badly until its recipes are learnt, and the dishes that hold it take
+ * the blame. So it is always tried alone, beside the leading contents, and in the place of each.
+ */
+function challengersOf(leading: readonly number[], candidates: readonly Candidate[]): number[][] {
+  const contents = leading.filter((place) => !isDish(candidates[place]!));
+  const company = [[], contents, ...contents.map((place) => without(contents, place))];
+  return candidates
+    .map(({ subject, helpings }, place) => ({
+      subject,
+      place,
+      doubt: sum(helpings.map(({ chance }) => chance * (1 - chance))),
+    }))
+    .filter(({ subject, doubt }) => doubt > 0 && subject?.key !== 'fructans')
+    .sort((a, b) => b.doubt - a.doubt)
+    .slice(0, MOST_CHALLENGERS)
+    .flatMap(({ place }) => company.map((set) => withTrigger(set, place, candidates)));
 }
 
-/** A candidate weighed as one more explanation, beside those already taken. */
-export interface Lead {
-  candidate: Candidate;
-  /** The log of its posterior odds against no further explanation. */
-  logOdds: number;
-  /** The course of reaction that fits it best, and its load on that course. */
-  course: number;
-  term: Series;
-}
-
-/** The leads that compete for one place in the account, the best first. */
-export interface Contest {
-  leads: [Lead, ...Lead[]];
-  /** The account with every other place filled. */
-  account: Account;
-}
-
-/** A quick stand-in for a candidate's odds, which ignores its overlap with the other terms. */
-function roughLogOdds({ doses, priorOdds }: Candidate, unexplained: Series, variance: number): number {
-  let best = 0;
-  for (let course = 0; course < COURSES.length; course += 1) {
-    let agreement = 0;
-    let size = 1;
-    for (const { reach, amount } of doses) {
-      agreement += amount * sumInReach(reach, course, unexplained);
-      size += amount * amount * dot(reach.byCourse[course]!, reach.byCourse[course]!);
-    }
-    best = Math.max(best, agreement / Math.sqrt(size * variance));
+/** A best-first search for the sets that are worth the whole model: the empty one first, the best, and challengers. */
+export function* searchSets(
+  score: (set: number[]) => Hypothesis,
+  candidates: readonly Candidate[],
+  room: number,
+): Sliced<Hypothesis[]> {
+  const seen = new Map<string, Hypothesis>();
+  function visit(set: number[]): Hypothesis {
+    if (!seen.has(set.join())) seen.set(set.join(), score(set));
+    return seen.get(set.join())!;
   }
-  return best ** 2 / 2 + Math.log(priorOdds);
-}
+  const inWindow = (): Hypothesis[] =>
+    [...seen.values()]
+      .sort(likeliestFirst)
+      .filter(({ logPosterior }, _, [best]) => logPosterior > best!.logPosterior - WINDOW);
 
-function* shortlist(candidates: readonly Candidate[], unexplained: Series): Sliced<Candidate[]> {
-  const variance = dot(unexplained, unexplained) / unexplained.length + Number.EPSILON;
-  const promise = new Map<Candidate, number>();
-  for (const candidate of candidates) {
-    promise.set(candidate, roughLogOdds(candidate, unexplained, variance));
+  const none = visit([]);
+  const widened = new Set<Hypothesis>();
+  for (
+    let next: Hypothesis | undefined = none;
+    next && widened.size < MOST_STEPS;
+    next = inWindow().find((one) => !widened.has(one))
+  ) {
+    widened.add(next);
+    for (const place of candidates.keys())
+      visit(next.set.includes(place) ? without(next.set, place) : withTrigger(next.set, place, candidates));
     yield;
   }
-  return [...candidates].sort((a, b) => promise.get(b)! - promise.get(a)!).slice(0, SHORTLIST_LENGTH);
-}
-
-/** Adds the likeliest explanation to the account for as long as there is one, and says how each was won. */
-export function* searchExplanations(
-  candidates: readonly Candidate[],
-  companions: ReadonlyMap<Candidate, readonly Candidate[]>,
-  background: Account,
-  observationCount: number,
-): Sliced<Contest[]> {
-  const termsOf = memoised(({ doses }: Candidate) =>
-    COURSES.map((_, course) => loadOf(doses, course, observationCount).map((load) => load * REACTION_SIZE)),
-  );
-
-  function* contestBeside(others: readonly Contest[]): Sliced<Contest | null> {
-    const taken = others.map(({ leads }) => leads[0]);
-    const account = yield* background.including(taken.map(({ term }) => term));
-    // A companion would only split the evidence for what is already in.
-    const spokenFor = taken.flatMap(({ candidate }) => [candidate, ...(companions.get(candidate) ?? [])]);
-    const open = candidates.filter((candidate) => !spokenFor.includes(candidate));
-    const boost = taken.some(({ logOdds }) => logOdds > FURTHER_TRIGGER.afterLogOdds)
-      ? FURTHER_TRIGGER.boost
-      : 1;
-
-    const leads: Lead[] = [];
-    for (const candidate of yield* shortlist(open, account.unexplained())) {
-      const terms = termsOf(candidate);
-      const logs: number[] = [];
-      for (const { chance } of COURSES) {
-        logs.push(account.logGainFrom(terms[logs.length]!) + Math.log(chance));
-        yield;
-      }
-      const course = logs.indexOf(Math.max(...logs));
-      leads.push({
-        candidate,
-        logOdds: logOfSum(logs) + Math.log(candidate.priorOdds * boost),
-        course,
-        term: terms[course]!,
-      });
-    }
-    const [best, ...rest] = leads.sort((a, b) => b.logOdds - a.logOdds);
-    return best && best.logOdds > 0 ? { leads: [best, ...rest], account } : null;
-  }
-
-  const contests: Contest[] = [];
-  while (contests.length < MOST_EXPLANATIONS) {
-    const contest = yield* contestBeside(contests);
-    if (!contest) break;
-    contests.push(contest);
-  }
-  // An early pick may only have stood in for later ones, so each must win its place again. If one can't,
-  // the rest were judged beside it, and start over.
-  let unconfirmed = contests.length > 1 ? contests.length : 0;
-  while (unconfirmed > 0) {
-    contests.shift();
-    const contest = yield* contestBeside(contests);
-    if (contest) contests.push(contest);
-    unconfirmed = contest ? unconfirmed - 1 : contests.length;
-  }
-  return contests;
+  const best = inWindow().slice(0, room);
+  return [...new Set([none, ...best, ...challengersOf(best[0]!.set, candidates).map(visit)])];
 }

@@ -1,39 +1,88 @@
-/** One number for each observation, oldest first. */
-export type Series = number[];
+import { HOUR } from '../../diary/days';
+import type { Moment } from '../../diary/entries';
+import { mean } from '../../statistics';
+import type { Rating, Timeline } from '../timeline';
+import { backgroundOf, type Covariate } from './background';
+import type { Prior, Response } from './regression';
+import type { Vector } from './vectors';
 
-export const zeros = (count: number): Series => new Array<number>(count).fill(0);
+/** One thing that the user rates, with what is expected of it. */
+export interface Series extends Response {
+  times: Vector;
+  background: Covariate[];
+  /** What a normal portion of a trigger adds at the peak. */
+  reaction: Prior;
+  /** What eating as such adds. */
+  anyMeal: Prior;
+}
 
-export const meanOf = (values: readonly number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+/** A way of reacting. It shows in some or all of its series. */
+export interface Way {
+  series: Series[];
+  /** The odds of one trigger against none, before the diary is seen. */
+  odds: number;
+}
 
-export function dot(a: Series, b: Series): number {
-  let sum = 0;
-  let index = 0;
-  // Four at a time: a phone interprets this loop, and spends most of the analysis in it.
-  for (const end = a.length - 3; index < end; index += 4) {
-    sum +=
-      a[index]! * b[index]! +
-      a[index + 1]! * b[index + 1]! +
-      a[index + 2]! * b[index + 2]! +
-      a[index + 3]! * b[index + 3]!;
+const CHECK_IN_HOURS = 2;
+
+/** Entries that follow each other closely tell of one moment, and must not count as several. */
+export function checkInsOf<Item extends Moment>(items: readonly Item[]): Item[][] {
+  const checkIns: Item[][] = [];
+  for (const item of items) {
+    const last = checkIns.at(-1);
+    if (last && item.at - last[0]!.at < CHECK_IN_HOURS * HOUR) last.push(item);
+    else checkIns.push([item]);
   }
-  for (; index < a.length; index += 1) sum += a[index]! * b[index]!;
-  return sum;
+  return checkIns;
 }
 
-export function centred(series: Series, scale: number = 1): Series {
-  const mean = meanOf(series);
-  return series.map((value) => scale * (value - mean));
+/** In the series' own points. `unit` is what one point of the belly's series is worth in it. */
+const SCALES = {
+  belly: { reaction: 7, usualNoise: 2, unit: 1 },
+  urgency: { reaction: 3, usualNoise: 0.8, unit: 0.3 },
+  stool: { reaction: 2, usualNoise: 0.8, unit: 0.2 },
+};
+/** As shares of the usual reaction: how much people differ, and the least that counts as one. */
+const REACTION = { sd: 0.45, least: 0.35 };
+const ANY_MEAL_SD = 1;
+
+function seriesOf<Item extends Moment>(
+  timeline: Timeline,
+  items: readonly Item[],
+  valueOf: (item: Item) => number,
+  { reaction, usualNoise, unit }: typeof SCALES.belly,
+): Series {
+  const checkIns = checkInsOf(items);
+  const moments = checkIns.map((together) => ({
+    at: mean(together.map(({ at }) => at))!,
+    utcOffsetMinutes: together[0]!.utcOffsetMinutes,
+  }));
+  const values = checkIns.map((together) => mean(together.map(valueOf))!);
+  const spread = Math.sqrt(mean(values.map((value) => value ** 2))! - mean(values)! ** 2) || 0;
+  // Whoever uses more of the scale may have larger reactions. Else one strong trigger would be split over two suspects.
+  const sd = Math.max(REACTION.sd * reaction, spread);
+  return {
+    times: new Float64Array(moments.map(({ at }) => at)),
+    values: new Float64Array(values),
+    usualNoise,
+    background: backgroundOf(timeline, moments, unit),
+    reaction: { mean: reaction, sd, least: REACTION.least * reaction },
+    anyMeal: { mean: 0, sd: ANY_MEAL_SD * unit },
+  };
 }
 
-/** The logarithm of a sum of numbers that are given as logarithms. */
-export function logOfSum(logs: readonly number[]): number {
-  const largest = Math.max(...logs);
-  return largest + Math.log(logs.reduce((sum, value) => sum + Math.exp(value - largest), 0));
-}
+const urgencyOf = ({ entry }: Rating): number => entry.urgency ?? 0;
 
-/** The skewness of values around zero: positive when the largest are the high ones. */
-export function skewOf(series: Series): number {
-  const variance = dot(series, series) / series.length;
-  return variance > 0 ? meanOf(series.map((value) => value ** 3)) / variance ** 1.5 : 0;
+/** People react with their belly (bloating, pain and gas), or with their bowels (urgency and loose stools). */
+export function waysOf(timeline: Timeline): Way[] {
+  const { ratings, stools } = timeline;
+  const belly = seriesOf(timeline, ratings, (rating) => rating.total - urgencyOf(rating), SCALES.belly);
+  const urgency = seriesOf(timeline, ratings, urgencyOf, SCALES.urgency);
+  // Urgency that merely comes with a bad belly is no second piece of evidence.
+  urgency.background.push({ values: belly.values, prior: { mean: 0.15, sd: 0.2 } });
+  const stool = stools.length > 0 ? [seriesOf(timeline, stools, ({ form }) => form, SCALES.stool)] : [];
+  return [
+    { series: [belly], odds: 0.6 },
+    { series: [urgency, ...stool], odds: 0.25 },
+  ];
 }

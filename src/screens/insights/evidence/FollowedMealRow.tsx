@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { clockText, dayOf, minuteOfDay } from '../../../domain/diary/days';
+import { nameOfMeal } from '../../../domain/diary/meals';
 import type { MealOutcome } from '../../../domain/patterns/findings';
 import { useDayName } from '../../../hooks/diary/useDayName';
 import type { DiarySource } from '../../../hooks/insights/useInsights';
@@ -26,13 +27,13 @@ export function FollowedMealRow({
   const navigation = useAppNavigation();
   const { meal, outcome } = followed;
   const when = `${dayName(dayOf(meal), 'EEE d MMM')}, ${clockText(minuteOfDay(meal))}`;
-  const label = [meal.mealName, when, t('insights.evidence.mealScore', { score: outcome })].join('. ');
+  const label = [nameOfMeal(meal), when, t('insights.evidence.mealScore', { score: outcome })].join('. ');
 
   const content = (
     <>
       <View className="flex-1 gap-0.5">
         <AppText variant="strong" numberOfLines={2}>
-          {meal.mealName}
+          {nameOfMeal(meal)}
         </AppText>
         <AppText variant="caption" tone="hint" tabular>
           {when}

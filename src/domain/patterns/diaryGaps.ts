@@ -1,0 +1,30 @@
+import { dayOf } from '../diary/days';
+import { isRecipeOpen } from '../diary/mealContents';
+import type { DiaryFindings } from './findings';
+import { checkInsOf } from './judgement/series';
+import type { Timeline } from './timeline';
+
+/** A good moment has a symptom total of at most this, and a diary needs this share of them. */
+const GOOD_MOMENTS = { highestTotal: 4, leastShare: 0.1 };
+
+export const lacksGoodMoments = ({ ratings }: Timeline): boolean =>
+  ratings.filter(({ total }) => total <= GOOD_MOMENTS.highestTotal).length <
+  GOOD_MOMENTS.leastShare * ratings.length;
+
+export const checkInsPerDay = ({ ratings }: Timeline): number | null =>
+  ratings.length === 0 ? null : checkInsOf(ratings).length / new Set(ratings.map(dayOf)).size;
+
+export function dishesWithUnknownOnion({ meals }: Timeline): DiaryFindings['unknownOnion'] {
+  const dishes = new Map<string, { name: string; count: number; chance: number }>();
+  for (const {
+    dish: { name },
+    contents,
+  } of meals.flatMap(({ servings }) => servings)) {
+    const chance = contents.chances['onion-garlic'];
+    if (name !== '' && isRecipeOpen(contents.chances))
+      dishes.set(name, { name, count: (dishes.get(name)?.count ?? 0) + 1, chance });
+  }
+  const doubt = ({ count, chance }: { count: number; chance: number }): number =>
+    count * chance * (1 - chance);
+  return [...dishes.values()].filter(({ count }) => count > 1).sort((a, b) => doubt(b) - doubt(a));
+}

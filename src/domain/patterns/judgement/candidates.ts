@@ -1,0 +1,55 @@
+import { type Eaten, type Helping, listEaten } from '../exposures';
+import { MIN_EXPOSURES, type PatternSubject } from '../findings';
+import type { Sliced } from '../slices';
+import { CONTENT_SUBJECTS } from '../subjects';
+import type { ReadMeal } from '../timeline';
+import type { Baseline } from './baseline';
+import { leanAfter } from './loads';
+
+/** Something that might be a trigger. */
+export interface Candidate {
+  /** Null for the food of a food test. */
+  subject: PatternSubject | null;
+  helpings: Helping[];
+  /** Its share of the prior odds of a trigger. */
+  share: number;
+}
+
+/** A smaller chance would cost time and change nothing. */
+const LEAST_CHANCE = 0.04;
+const CONTENT_SHARE = 1 / CONTENT_SUBJECTS.length;
+/** Onion and garlic are the triggers that patients report most. */
+const ONION_SHARE = 2 * CONTENT_SHARE;
+const MOST_DISHES = 5;
+
+export const isDish = ({ subject }: Pick<Candidate, 'subject'>): boolean => subject?.kind === 'meal';
+
+/** All dishes together weigh as much as one content, so that a longer menu gives no more false alarms. */
+export function* listCandidates(meals: readonly ReadMeal[]): Sliced<(Candidate & Eaten)[]> {
+  const eaten = (yield* listEaten(meals, LEAST_CHANCE)).filter(
+    (one) => one.helpings.length >= (isDish(one) ? MIN_EXPOSURES : 1),
+  );
+  const dishShare = CONTENT_SHARE / Math.max(CONTENT_SUBJECTS.length, eaten.filter(isDish).length);
+  return eaten.map((one) => ({
+    ...one,
+    share: isDish(one) ? dishShare : one.subject.key === 'onion-garlic' ? ONION_SHARE : CONTENT_SHARE,
+  }));
+}
+
+/** Every content, and the dishes after which the ratings lean highest. */
+export function shortlist(candidates: readonly Candidate[], baselines: readonly Baseline[]): Candidate[] {
+  const leanOf = ({ helpings }: Candidate): number =>
+    Math.max(
+      ...baselines.flatMap(({ delays, residuals, scale }) =>
+        delays.map(({ lags }) => leanAfter(helpings, lags, residuals) / scale),
+      ),
+    );
+  const dishes = candidates
+    .filter(isDish)
+    .map((dish) => ({ dish, lean: leanOf(dish) }))
+    .sort((a, b) => b.lean - a.lean);
+  return [
+    ...candidates.filter((one) => !isDish(one)),
+    ...dishes.slice(0, MOST_DISHES).map(({ dish }) => dish),
+  ];
+}

@@ -1,0 +1,24 @@
+/** One number for each observation. */
+export type Vector = Float64Array;
+
+export function dot(a: Vector, b: Vector): number {
+  let total = 0;
+  for (let index = 0, end = a.length; index < end; index += 1) total += a[index]! * b[index]!;
+  return total;
+}
+
+/** Adds `factor` times `source` to `target`, in place. */
+export function addScaled(target: Vector, source: Vector, factor: number): void {
+  for (let index = 0, end = target.length; index < end; index += 1) target[index]! += factor * source[index]!;
+}
+
+export function logSumExp(logs: readonly number[]): number {
+  const top = Math.max(...logs);
+  return top + Math.log(logs.reduce((total, log) => total + Math.exp(log - top), 0));
+}
+
+/** The log of the standard normal distribution function, by Page's logistic approximation. */
+export function logNormalCdf(z: number): number {
+  const logit = Math.abs(z) < 3 ? 1.5976 * z + 0.070566 * z ** 3 : Math.sign(z) * ((z * z) / 2 + 2.2);
+  return Math.min(logit, 0) - Math.log1p(Math.exp(-Math.abs(logit)));
+}
