@@ -45,7 +45,8 @@ test('what stands out leads whatever its lift', () => {
 test('a dish is put down to chance only when no group in it stands out', () => {
   const soup = {
     kind: 'meal',
-    judged: true, possibleLink: true,
+    judged: true,
+    possibleLink: true,
     evidence: { meals: [{ food: aMeal(typedMeal('Onion soup')) }] },
   } as unknown as Pattern;
   const standingOut = (key: string) => [{ kind: 'group', key, standsOut: true } as Pattern];

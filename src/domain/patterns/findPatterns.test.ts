@@ -84,7 +84,7 @@ test('a week worked by hand', () => {
     rises: [
       { sign: 'bloating', after: 14 / 3, otherwise: 1 },
       { sign: 'gas', after: 4, otherwise: 0.5 },
-{ sign: 'pain', after: 7 / 3, otherwise: 0 },
+      { sign: 'pain', after: 7 / 3, otherwise: 0 },
     ],
     usualDelayHours: 3,
     foods: [

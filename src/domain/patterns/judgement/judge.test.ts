@@ -131,7 +131,7 @@ test('nothing stands out without a contrast, or for fewer symptoms', () => {
   assert.deepEqual(standingOut(onionDays({ plan: 'oooooooooo', noise: 3 })), []);
   const plan = 'o..o.oo...o.'.repeat(10);
   assert.equal(patternIn(onionDays({ plan, totals: [12, 8], noise: 1 }), 'onion-garlic')?.standsOut, false);
-  });
+});
 
 test('one terrible day is not enough, however often it is logged', () => {
   const entries = onionDays({ plan: 'o....o....o....o....o', totals: [1, 1] });

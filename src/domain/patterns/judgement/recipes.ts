@@ -36,7 +36,13 @@ const softplus = (x: number): number => Math.max(x, 0) + Math.log1p(Math.exp(-Ma
  * A mean-field update of one trigger's recipes, and with them of its load and the whitened residuals, all in
  * place. `effect` and the residuals are in units of the noise. Returns what the recipes cost in evidence.
  */
-export function learnRecipes(recipes: readonly Recipe[], load: Vector, effect: number, residuals: Vector, noise: NoiseFilter): number {
+export function learnRecipes(
+  recipes: readonly Recipe[],
+  load: Vector,
+  effect: number,
+  residuals: Vector,
+  noise: NoiseFilter,
+): number {
   let cost = 0;
   for (const recipe of recipes) {
     const whitened = noise.whiten(recipe.load);

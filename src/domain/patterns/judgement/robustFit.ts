@@ -5,7 +5,15 @@ import type { Baseline } from './baseline';
 import { loadOf } from './loads';
 import { noiseFilter } from './noise';
 import { learnRecipes, openRecipes } from './recipes';
-import { coefficient, including, logEvidence, noiseScale, regress, type Regression, residualsOf } from './regression';
+import {
+  coefficient,
+  including,
+  logEvidence,
+  noiseScale,
+  regress,
+  type Regression,
+  residualsOf,
+} from './regression';
 
 const ROUNDS = 2;
 /** Of the noise's Student t: a sudden attack then counts as an outlier. */
@@ -22,18 +30,28 @@ export interface RobustFit {
 const factorsIn = (regression: Regression, background: readonly Covariate[]): FactorLink[] =>
   background.flatMap(({ factor }, place) => {
     const { mean, sd } = coefficient(regression, place);
-    return factor && Math.abs(mean) >= CLEAR_FACTOR * sd ? { factor, symptoms: mean > 0 ? 'more' : 'fewer' } : [];
+    return factor && Math.abs(mean) >= CLEAR_FACTOR * sd
+      ? { factor, symptoms: mean > 0 ? 'more' : 'fewer' }
+      : [];
   });
 
 /**
  * Fits the whole model for one set of triggers by variational EM. Each round learns which dishes hold them and
  * which ratings are outliers, and pays for that in the evidence.
  */
-export function robustFit({ series, spells, delays }: Baseline, delay: number, set: readonly (readonly Helping[])[]): RobustFit {
+export function robustFit(
+  { series, spells, delays }: Baseline,
+  delay: number,
+  set: readonly (readonly Helping[])[],
+): RobustFit {
   const { lags, anyMeal } = delays[delay]!;
   const { reaction } = series;
   const known = [...series.background, anyMeal];
-  const triggers = set.map((helpings) => ({ values: loadOf(helpings, lags), prior: reaction, recipes: openRecipes(helpings, lags) }));
+  const triggers = set.map((helpings) => ({
+    values: loadOf(helpings, lags),
+    prior: reaction,
+    recipes: openRecipes(helpings, lags),
+  }));
   let noise = noiseFilter(series.times, spells);
   let regression = including(regress(series, [...known, ...triggers], noise, series.usualNoise));
   let cost = 0;
@@ -44,11 +62,22 @@ export function robustFit({ series, spells, delays }: Baseline, delay: number, s
     cost = 0;
     for (const [place, trigger] of triggers.entries()) {
       const { mean } = coefficient(regression, known.length + place);
-      cost += learnRecipes(trigger.recipes, trigger.values, Math.max(mean, reaction.least!) / scale, residuals, noise);
+      cost += learnRecipes(
+        trigger.recipes,
+        trigger.values,
+        Math.max(mean, reaction.least!) / scale,
+        residuals,
+        noise,
+      );
     }
     // Student's t is a normal whose variance is stretched for each rating.
-    const stretches = noise.expectedSquares(residualsOf(series, regression), scale).map((square) => (DEGREES + square) / (DEGREES + 1));
-    cost += stretches.reduce((total, stretch) => total + (DEGREES / 2) * (Math.log(stretch) + 1 / stretch - 1), 0);
+    const stretches = noise
+      .expectedSquares(residualsOf(series, regression), scale)
+      .map((square) => (DEGREES + square) / (DEGREES + 1));
+    cost += stretches.reduce(
+      (total, stretch) => total + (DEGREES / 2) * (Math.log(stretch) + 1 / stretch - 1),
+      0,
+    );
     noise = noiseFilter(series.times, spells, stretches);
     regression = including(regress(series, [...known, ...triggers], noise, scale));
   }
