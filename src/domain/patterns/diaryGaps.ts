@@ -14,14 +14,16 @@ export const lacksGoodMoments = ({ ratings }: Timeline): boolean =>
 export const checkInsPerDay = ({ ratings }: Timeline): number | null =>
   ratings.length === 0 ? null : checkInsOf(ratings).length / new Set(ratings.map(dayOf)).size;
 
+/** A scanned food is left out: its list decides, not its name. */
 export function dishesWithUnknownOnion({ meals }: Timeline): DiaryFindings['unknownOnion'] {
   const dishes = new Map<string, { name: string; count: number; chance: number }>();
   for (const {
+    food,
     dish: { name },
     contents,
   } of meals.flatMap(({ servings }) => servings)) {
     const chance = contents.chances['onion-garlic'];
-    if (name !== '' && isRecipeOpen(contents.chances))
+    if (name !== '' && food.scanId === null && isRecipeOpen(contents.chances))
       dishes.set(name, { name, count: (dishes.get(name)?.count ?? 0) + 1, chance });
   }
   const doubt = ({ count, chance }: { count: number; chance: number }): number =>

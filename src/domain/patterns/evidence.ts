@@ -1,4 +1,4 @@
-import { PORTIONS, SYMPTOMS } from '../diary/entries';
+import { PORTIONS, type Symptom, SYMPTOMS } from '../diary/entries';
 import { foodById } from '../lexicon/foods';
 import { constituentOf } from '../meals/chances';
 import { isGuess } from '../meals/contents';
@@ -12,7 +12,9 @@ const LEAST_RISE = { points: 0.5, shareOfClearest: 0.6 };
 const LEAST_LOOSE_RISE = 0.15;
 
 /** Whole numbers, from which a mean or a lift is one division. */
-const emptyTally = () => ({
+export type Tally = Record<'count' | 'sum' | Symptom | 'stools' | 'loose', number>;
+
+const emptyTally = (): Tally => ({
   count: 0,
   sum: 0,
   bloating: 0,
@@ -22,7 +24,6 @@ const emptyTally = () => ({
   stools: 0,
   loose: 0,
 });
-export type Tally = ReturnType<typeof emptyTally>;
 
 function addTo(tally: Tally, { outcome, peak, looseStool }: MealOutcome): void {
   tally.count += 1;

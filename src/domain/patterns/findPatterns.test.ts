@@ -233,7 +233,10 @@ test('the dishes whose onion is unknown are those eaten again, the most doubtful
     '',
     '',
   ];
-  const answered = repeat(2, { mealName: 'Stew', answers: { 'onion-garlic': false } }, 5);
+  const answered = [
+    ...repeat(2, { mealName: 'Stew', answers: { 'onion-garlic': false } }, 5),
+    ...repeat(2, { mealName: 'Curry', scanId: 'scan', groups: ['fructans'], foodIds: ['stock'] }, 5),
+  ];
   const { unknownOnion } = findPatterns(
     diaryOf([...names.flatMap((mealName) => repeat(1, { mealName }, 5)), ...answered]),
   );
