@@ -156,7 +156,7 @@ const shopping: Tour = async (page, language, visit) => {
 };
 
 const logging: Tour = async (page, language, visit) => {
-  const { common, diary, ...go } = guide(page, language);
+  const { common, dayReview, diary, ...go } = guide(page, language);
   await startApp(page, { language, data: savedDiary(language) });
   await openTab(page, common.tabs.Diary);
   await visit('follow-up', go.control(diary.followUp.symptoms));
@@ -164,7 +164,13 @@ const logging: Tour = async (page, language, visit) => {
   await visit('timeline', rows(page).first());
   await go.tap(common.tabs.add);
   await visit('add', go.sheet);
-  await go.close();
+  await go.tap(dayReview.title);
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox', { name: dayReview.symptoms }).first().click();
+  await button(page, diary.row.stool).first().click();
+  await visit('day review', page.getByRole('slider').first());
+  await go.back();
+  await go.tap(common.discard.confirm);
   await add(page, diary.types.meal, language);
   await field(page, diary.meal.name).fill(SOUP[language]);
   await visit('meal form', go.control(common.save));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { entitlementSchema, sessionSchema } from './api/schemas';
+import { tagsSchema } from './diary/entries';
 import { instantSchema } from './instant';
 import { LANGUAGES } from './language';
 import { remindersSchema } from './reminders/reminders';
@@ -18,6 +19,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   aiAgreedAt: instantSchema.nullable(),
   summaryOmitsNotes: z.boolean().nullable(),
   followUpDismissedDay: z.int().nullable(),
+  reviewDismissedDay: z.int().nullable(),
+  hiddenTags: tagsSchema.nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */
   reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),

@@ -1,5 +1,6 @@
 import type { Language } from '../domain/language';
 import { common } from './common';
+import { dayReview } from './dayReview';
 import { diary } from './diary';
 import { insights } from './insights';
 import { onboarding } from './onboarding';
@@ -28,6 +29,7 @@ const scanIn = (
 
 const flows = {
   common,
+  dayReview,
   diary,
   insights,
   onboarding,

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { EntryScreen } from '../screens/diary/EntryScreen';
+import { DayReviewScreen } from '../screens/diary/review/DayReviewScreen';
 import { AllPatternsScreen } from '../screens/insights/AllPatternsScreen';
 import { EvidenceScreen } from '../screens/insights/evidence/EvidenceScreen';
 import { ExampleInsightsScreen } from '../screens/insights/ExampleInsightsScreen';
@@ -44,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
         ListEditor: ListEditorScreen,
         ListPhoto: ListPhotoScreen,
         Entry: EntryScreen,
+        DayReview: DayReviewScreen,
         AllPatterns: AllPatternsScreen,
         Evidence: EvidenceScreen,
         ExampleInsights: ExampleInsightsScreen,

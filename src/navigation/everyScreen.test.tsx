@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { ActivityIndicator } from 'react-native';
 import { Sheet } from '../components/Sheet';
+import { dayOf } from '../domain/diary/days';
 import { LANGUAGES } from '../domain/language';
 import { i18n } from '../i18n/i18n';
 import { switchLocalBilling } from '../services/billing/localBilling';
@@ -45,6 +46,7 @@ const ROUTES: Record<string, Params[]> = {
   ListEditor: [{}, { scanId: taught.id }],
   ListPhoto: [{ scanId: notFound.id }],
   Entry: [{ scanId: taught.id }, ...[0, 1, 6, 7].map((index) => ({ entryId: used.entries[index]!.id }))],
+  DayReview: [{}, { day: dayOf(used.entries[0]!) }],
   AllPatterns: [{ source: 'own' }],
   Evidence: [FRUCTANS, { ...FRUCTANS, source: 'example' }],
   ExampleInsights: [undefined],

@@ -6,7 +6,15 @@ import type { StoredSettings } from '../domain/settings';
 /** The settings that screens follow. The others are read where they are used. */
 export type Settings = Pick<
   StoredSettings,
-  'language' | 'disclaimerAcceptedAt' | 'onboardedAt' | 'lastExportAt' | 'summaryOmitsNotes' | 'reminders'
+  | 'language'
+  | 'disclaimerAcceptedAt'
+  | 'onboardedAt'
+  | 'lastExportAt'
+  | 'summaryOmitsNotes'
+  | 'reminders'
+  | 'followUpDismissedDay'
+  | 'reviewDismissedDay'
+  | 'hiddenTags'
 >;
 
 export const useSettings = create<Settings>(() => ({
@@ -16,6 +24,9 @@ export const useSettings = create<Settings>(() => ({
   lastExportAt: null,
   summaryOmitsNotes: null,
   reminders: null,
+  followUpDismissedDay: null,
+  reviewDismissedDay: null,
+  hiddenTags: null,
 }));
 
 export async function loadSettings(): Promise<void> {

@@ -3,17 +3,31 @@ import type { Database } from '../../db/database';
 import { deleteDishesNamed, selectDishesNamed, upsertDishes } from '../../db/dishes';
 import {
   deleteEntries,
+  selectEntriesBetween,
   selectEntriesById,
   selectEntriesSavedWith,
   selectMealsNamed,
   upsertEntries,
 } from '../../db/entries';
-import { upsertSettings } from '../../db/settings';
 import { dayOf, type Day } from '../../domain/diary/days';
 import { dishTaught, mealsAnswered, type DishAnswer } from '../../domain/diary/dishAnswers';
-import { feelingFine, type DiaryEntry, type RememberedDish, type Moment } from '../../domain/diary/entries';
-import { dishAnswersOf, eatenAgain, entriesOfDraft, type EntryDraft } from '../../domain/diary/entryDraft';
+import {
+  feelingFine,
+  type DiaryEntry,
+  type RememberedDish,
+  type Moment,
+  type NoteTag,
+  type StoolForm,
+} from '../../domain/diary/entries';
+import {
+  dishAnswersOf,
+  eatenAgain,
+  entriesOfDraft,
+  newDraft,
+  type EntryDraft,
+} from '../../domain/diary/entryDraft';
 import { nameOfMeal, type Meal } from '../../domain/diary/meals';
+import { toggledTag } from '../../domain/diary/tags';
 import type { Answers } from '../../domain/meals/contents';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
@@ -132,7 +146,7 @@ export async function repeatMeal(meal: Meal, moment: Moment): Promise<void> {
     );
     return storing(eatenAgain(meal, moment, idsFor(meal.foods), dishes));
   });
-  offerUndo(i18n.t('diary.messages.repeated', { name: nameOfMeal(meal) }), undo);
+  offerUndo(i18n.t('diary.messages.logged', { name: nameOfMeal(meal) }), undo);
 }
 
 /** Remembers what a dish holds, and gives that to its logged meals that have no answer or scan of their own. */
@@ -141,7 +155,42 @@ export async function answerForDish(mealName: string, answers: Answers): Promise
   offerUndo(i18n.t('diary.meal.remembered', { name: mealName }), undo);
 }
 
-export async function dismissFollowUp(today: Day): Promise<void> {
-  await write((db) => upsertSettings(db, { followUpDismissedDay: today }));
-  void refresh('diary');
+/** Stores the drafts that `plan` gives, in its transaction. */
+export async function addDrafts(
+  plan: (db: Database) => EntryDraft[] | Promise<EntryDraft[]>,
+): Promise<{ count: number; undo: () => Promise<unknown> }> {
+  let drafts: EntryDraft[] = [];
+  const undo = await apply(async (db) => {
+    drafts = await plan(db);
+    const dishes = await selectDishesNamed(
+      db,
+      drafts.flatMap(({ meals }) => meals).map(({ mealName }) => mealName),
+    );
+    return storing(drafts.flatMap((draft) => entriesOfDraft(draft, idsFor(draft.meals), dishes)));
+  });
+  return { count: drafts.length, undo };
+}
+
+export async function logStool(stoolForm: StoolForm, moment: Moment): Promise<void> {
+  const { undo } = await addDrafts(() => [{ ...newDraft('symptom', moment), stoolForm }]);
+  const form = i18n.t(`diary.stoolForms.${stoolForm}`).toLowerCase();
+  offerUndo(i18n.t('diary.messages.stool', { form }), undo);
+}
+
+export async function logTag(tag: NoteTag, moment: Moment): Promise<void> {
+  const { undo } = await addDrafts(() => [{ ...newDraft('note', moment), tags: [tag] }]);
+  offerUndo(i18n.t('diary.messages.logged', { name: i18n.t(`diary.tags.${tag}`).toLowerCase() }), undo);
+}
+
+/** A note that said nothing else goes with its tag. */
+export async function removeTag(tag: NoteTag, day: Day): Promise<void> {
+  const undo = await apply(async (db) => {
+    const notes = (await selectEntriesBetween(db, day, day))
+      .filter((entry) => entry.type === 'note')
+      .filter(({ tags }) => tags.includes(tag))
+      .map((note) => ({ ...note, tags: toggledTag(note.tags, tag) }));
+    const kept = notes.filter(({ text, tags }) => text !== '' || tags.length > 0);
+    return { ...storing(kept), ids: notes.map(({ id }) => id) };
+  });
+  offerUndo(i18n.t('diary.messages.untagged', { name: i18n.t(`diary.tags.${tag}`).toLowerCase() }), undo);
 }

@@ -1,15 +1,26 @@
 import { read } from '../../db/connection';
-import { selectEntriesBetween } from '../../db/entries';
+import type { Database } from '../../db/database';
+import { selectEntriesBetween, selectLatestMeals } from '../../db/entries';
 import { momentAmong, type DayContext } from '../../domain/diary/clocks';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { DiaryEntry, Moment } from '../../domain/diary/entries';
+import { groupMeals, type Meal } from '../../domain/diary/meals';
 import { deviceClock } from '../../i18n/deviceClock';
 import { momentNow } from '../../stores/clock';
 
 const DAYS_AROUND = 2;
+/** About a month of meals. */
+const FOODS_WEIGHED = 200;
+
+export const selectEntriesAround = (db: Database, day: Day): Promise<DiaryEntry[]> =>
+  selectEntriesBetween(db, day - DAYS_AROUND, day + DAYS_AROUND);
 
 export const readEntriesAround = (day: Day): Promise<DiaryEntry[]> =>
-  read((db) => selectEntriesBetween(db, day - DAYS_AROUND, day + DAYS_AROUND));
+  read((db) => selectEntriesAround(db, day));
+
+/** Newest first. */
+export const readLatestMeals = async (): Promise<Meal[]> =>
+  groupMeals(await read((db) => selectLatestMeals(db, FOODS_WEIGHED)));
 
 export const contextOf = (entries: readonly DiaryEntry[]): DayContext => ({
   entries,

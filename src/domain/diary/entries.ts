@@ -105,6 +105,12 @@ export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 export const NO_SYMPTOMS = { bloating: 0, pain: 0, gas: 0, urgency: 0 } as const;
 export const UNRATED = { bloating: null, pain: null, gas: null, urgency: null } as const;
 
+/** Whether all that an entry or a draft says of the belly is a stool form. */
+export const isStoolOnly = (said: Ratings & { stoolForm: number | null }): boolean =>
+  said.stoolForm !== null && symptomTotal(said) === null;
+
+export const isNormalStool = (form: number | null): boolean => form !== null && form >= 3 && form <= 5;
+
 export function feelingFine(id: string, moment: Moment): SymptomEntry {
   return { id, ...moment, type: 'symptom', ...NO_SYMPTOMS, stoolForm: null, text: '' };
 }

@@ -38,7 +38,8 @@ export function contentsOfMeal({ foods }: Meal): MealContents {
   };
 }
 
-export const nameOfMeal = ({ foods }: Meal): string => foods.map(({ mealName }) => mealName).join(', ');
+export const nameOfMeal = ({ foods }: { foods: readonly MealEntry[] }): string =>
+  foods.map(({ mealName }) => mealName).join(', ');
 
 export const noteOfMeal = ({ foods }: Meal): string =>
   foods

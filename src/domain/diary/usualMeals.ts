@@ -2,7 +2,7 @@ import { foldText } from '../text/foldText';
 import { minuteOfDay } from './days';
 import type { Meal } from './meals';
 
-const SAME_TIME_WITHIN_MINUTES = 150;
+export const SAME_TIME_WITHIN_MINUTES = 150;
 const SAME_TIME_WEIGHT = 6;
 /** A meal counts half as much as the one that was logged this many meals later. */
 const HALVING_MEALS = 30;

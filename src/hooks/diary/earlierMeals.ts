@@ -1,33 +1,24 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { readLatestMeals } from '../../actions/diary/dayContext';
 import { read } from '../../db/connection';
 import { selectDishesNamed } from '../../db/dishes';
-import { selectLatestMeals, selectMealsNamed, selectMealsNamedLike } from '../../db/entries';
+import { selectMealsNamed, selectMealsNamedLike } from '../../db/entries';
 import { mealsAnswered } from '../../domain/diary/dishAnswers';
 import type { RememberedDish } from '../../domain/diary/entries';
 import { answersGiven, draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
-import { groupMeals, type Meal } from '../../domain/diary/meals';
+import type { Meal } from '../../domain/diary/meals';
 import { usualMeals } from '../../domain/diary/usualMeals';
 import { foldText } from '../../domain/text/foldText';
 
-/** About a month of meals. */
-const FOODS_WEIGHED = 200;
-const USUAL_MEALS = 5;
 const COMPLETIONS = 3;
 
 // These queries keep nothing once closed: an outdated list would reorder under the user's finger.
 
-/** The latest meals, newest first. */
-export function useLatestMeals(): Meal[] {
-  const { data } = useQuery({
-    queryKey: ['diary', 'latestMeals'],
-    queryFn: async () => groupMeals(await read((db) => selectLatestMeals(db, FOODS_WEIGHED))),
-    gcTime: 0,
-  });
-  return data ?? [];
-}
-
 /** The meals to offer again at this minute of the day. */
-export const useUsualMeals = (minute: number): Meal[] => usualMeals(useLatestMeals(), minute, USUAL_MEALS);
+export function useUsualMeals(minute: number, count: number): Meal[] {
+  const { data } = useQuery({ queryKey: ['diary', 'latestMeals'], queryFn: readLatestMeals, gcTime: 0 });
+  return usualMeals(data ?? [], minute, count);
+}
 
 /** Earlier foods whose name holds what was typed, ready to be eaten again. Before any typing, the latest ones. */
 export function useCompletions(typed: string): MealDraft[] {

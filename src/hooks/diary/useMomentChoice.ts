@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { contextOf, readEntriesAround } from '../../actions/diary/dayContext';
+import { contextOf } from '../../actions/diary/dayContext';
 import { movedTo, readingsOf } from '../../domain/diary/clocks';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { Moment } from '../../domain/diary/entries';
 import { deviceClock } from '../../i18n/deviceClock';
+import { useEntriesAround } from './useEntriesAround';
 
 export interface MomentField {
   moment: Moment;
@@ -25,10 +25,7 @@ interface MomentChoice {
 export function useMomentChoice({ moment, opening, isStored, onChange }: MomentField): MomentChoice {
   const [isSwitched, setIsSwitched] = useState(false);
   const [shownDay, shownMinute] = [dayOf(moment), minuteOfDay(moment)];
-  const { data: entries = [] } = useQuery({
-    queryKey: ['diary', 'around', shownDay],
-    queryFn: () => readEntriesAround(shownDay),
-  });
+  const entries = useEntriesAround(shownDay) ?? [];
   const around = { ...contextOf(entries), entries: [opening, ...entries] };
 
   const likeliest = (day: Day, minute: number): Moment => {

@@ -32,8 +32,7 @@ export function useWeek(day: Day): UseQueryResult<Week> {
   return query;
 }
 
-/** The last day to step to: today, or a later one that was logged on a clock further east. */
-export function useLastDay(today: Day): Day {
-  const { data: lastDay } = useQuery({ queryKey: ['diary', 'lastDay'], queryFn: () => read(selectLastDay) });
-  return Math.max(today, lastDay ?? today);
+/** Null in an empty diary, and undefined until it is read. */
+export function useLastLoggedDay(): Day | null | undefined {
+  return useQuery({ queryKey: ['diary', 'lastDay'], queryFn: () => read(selectLastDay) }).data;
 }

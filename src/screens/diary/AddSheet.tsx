@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { logFeelingFine, repeatMeal } from '../../actions/diary/changeDiary';
+import { logFeelingFine, logStool, logTag, removeTag, repeatMeal } from '../../actions/diary/changeDiary';
 import { momentToAddOn } from '../../actions/diary/dayContext';
 import { AppText } from '../../components/AppText';
 import { FieldLabel } from '../../components/FieldLabel';
@@ -9,25 +9,33 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { clockText, dateOfDay, minuteOfDay } from '../../domain/diary/days';
-import { ENTRY_TYPES, type EntryType } from '../../domain/diary/entries';
+import { ENTRY_TYPES, type EntryType, type NoteTag } from '../../domain/diary/entries';
 import { nameOfMeal, type Meal } from '../../domain/diary/meals';
+import { tagsOn } from '../../domain/diary/tags';
 import { useUsualMeals } from '../../hooks/diary/earlierMeals';
+import { useEntriesAround } from '../../hooks/diary/useEntriesAround';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
 import { useDiaryDay } from '../../stores/diaryDay';
 import type { ColorName } from '../../theme/tokens';
-import { ENTRY_LOOKS, FINE_ICON } from './entryLooks';
+import { useHasRoomForPictures } from '../../hooks/screenRoom';
+import { StoolScale } from './controls/StoolScale';
+import { TagChips } from './controls/TagChips';
+import { ENTRY_LOOKS, FINE_ICON, mealIcon, REVIEW_ICON } from './entryLooks';
+
+const USUAL_MEALS = { roomy: 4, cramped: 2 };
 
 interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {
   icon: IconName;
   tone: ColorName;
   title: string;
-  aside: string;
+  aside?: string;
+  /** Opens a screen. Any other row logs at once. */
+  opens?: boolean;
 }
 
-/** Logs at once, with no form. */
-function QuickRow({ icon, tone, title, aside, ...control }: QuickRowProps): ReactElement {
+function QuickRow({ icon, tone, title, aside, opens, ...control }: QuickRowProps): ReactElement {
   return (
     <Tappable className="flex-row items-center gap-3 px-4 py-2" {...control}>
       <Icon name={icon} tone={tone} />
@@ -41,7 +49,7 @@ function QuickRow({ icon, tone, title, aside, ...control }: QuickRowProps): Reac
           </AppText>
         ) : null}
       </View>
-      <Icon name="add" />
+      <Icon name={opens ? 'chevron-right' : 'add'} />
     </Tappable>
   );
 }
@@ -61,12 +69,24 @@ export function AddSheet({
   const minute = useClock(minuteOfDay);
   const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
   const isEarlier = day < today;
-  const meals = useUsualMeals(minute);
+  const meals = useUsualMeals(minute, USUAL_MEALS[useHasRoomForPictures() ? 'roomy' : 'cramped']);
+  const tags = tagsOn(useEntriesAround(day) ?? [], day);
+  const timeIfEarlier = isEarlier ? clockText(minute) : '';
 
   const openForm = async (type: EntryType): Promise<void> => {
     const moment = await momentToAddOn(day);
     onClose();
     navigation.navigate('Entry', { type, moment });
+  };
+
+  const openReview = (): void => {
+    onClose();
+    navigation.navigate('DayReview', { day });
+  };
+
+  const toggleTag = async (tag: NoteTag): Promise<void> => {
+    await (tags.includes(tag) ? removeTag(tag, day) : logTag(tag, await momentToAddOn(day)));
+    onClose();
   };
 
   const mealRow = (meal: Meal): ReactElement => {
@@ -76,7 +96,7 @@ export function AddSheet({
     return (
       <QuickRow
         key={meal.id}
-        icon="history"
+        icon={mealIcon(meal)}
         tone="muted"
         title={words.name}
         aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
@@ -104,18 +124,31 @@ export function AddSheet({
           icon={FINE_ICON}
           tone="symptom"
           title={t('diary.row.fine')}
-          aside={isEarlier ? clockText(minute) : ''}
+          aside={timeIfEarlier}
           label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
           onPress={async () => logFeelingFine(await momentToAddOn(day)).then(onClose)}
         />
+        <QuickRow
+          opens
+          icon={REVIEW_ICON}
+          tone="muted"
+          title={t('dayReview.title')}
+          label={t('dayReview.title')}
+          onPress={openReview}
+        />
       </View>
+      <View className="gap-1.5">
+        <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
+        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(day)).then(onClose)} />
+      </View>
+      <TagChips chosen={tags} onToggle={toggleTag} />
       <View className="flex-row flex-wrap gap-2">
         {ENTRY_TYPES.map((type) => (
           <Tappable
             key={type}
             label={t(`diary.types.${type}`)}
             onPress={() => openForm(type)}
-            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-4"
+            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-3"
           >
             <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
             <AppText variant="label">{t(`diary.types.${type}`)}</AppText>

@@ -6,7 +6,7 @@ import { ClockPicker } from '../../components/clock/ClockPicker';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { weekStartOf } from '../../domain/diary/days';
-import { useLastDay, useWeek } from '../../hooks/diary/useWeek';
+import { useLastLoggedDay, useWeek } from '../../hooks/diary/useWeek';
 import { useCurrentDay } from '../../hooks/useClock';
 import { showDiaryDay, showToday, useDiaryDay } from '../../stores/diaryDay';
 import { DayStepper } from './timeline/DayStepper';
@@ -16,7 +16,8 @@ import { WeekDays } from './timeline/WeekDays';
 export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useCurrentDay();
-  const lastDay = useLastDay(today);
+  // A later day than today can have been logged on a clock further east.
+  const lastDay = Math.max(today, useLastLoggedDay() ?? today);
   const day = useDiaryDay((state) => state.pinnedDay) ?? today;
   const week = useWeek(day);
 

@@ -1,5 +1,15 @@
 import type { IconName } from '../../components/Icon';
-import type { EntryType } from '../../domain/diary/entries';
+import {
+  isNormalStool,
+  isStoolOnly,
+  symptomTotal,
+  type DiaryEntry,
+  type EntryType,
+  type NoteTag,
+} from '../../domain/diary/entries';
+import { contentsOfMeal, type Meal } from '../../domain/diary/meals';
+import type { TimelineItem } from '../../domain/diary/timeline';
+import type { FoodKind } from '../../domain/meals/contents';
 import type { ColorName } from '../../theme/tokens';
 
 export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: ColorName }> = {
@@ -10,3 +20,56 @@ export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: ColorName }>
 };
 
 export const FINE_ICON: IconName = 'sentiment-satisfied-alt';
+export const REVIEW_ICON: IconName = 'checklist';
+
+const TAG_ICONS: Record<NoteTag, IconName> = {
+  'poor-sleep': 'bed',
+  period: 'water-drop',
+  medication: 'medication',
+  'diet-change': 'swap-horiz',
+};
+
+const FOOD_ICONS: Record<FoodKind, IconName> = {
+  meal: 'restaurant',
+  soup: 'soup-kitchen',
+  pasta: 'dinner-dining',
+  noodles: 'ramen-dining',
+  rice: 'rice-bowl',
+  pizza: 'local-pizza',
+  fastFood: 'lunch-dining',
+  salad: 'spa',
+  bread: 'breakfast-dining',
+  cereal: 'rice-bowl',
+  egg: 'egg-alt',
+  meat: 'kebab-dining',
+  fish: 'set-meal',
+  vegetable: 'grass',
+  fruit: 'eco',
+  dairy: 'local-drink',
+  cake: 'cake',
+  sweet: 'cookie',
+  iceCream: 'icecream',
+  snack: 'tapas',
+  coffee: 'coffee',
+  tea: 'emoji-food-beverage',
+  beer: 'sports-bar',
+  wine: 'wine-bar',
+  drink: 'local-drink',
+  medicine: 'medication',
+};
+
+export const mealIcon = (meal: Meal): IconName => FOOD_ICONS[contentsOfMeal(meal).kind];
+
+export function iconOf(item: TimelineItem): IconName {
+  if (item.type === 'meal') return mealIcon(item);
+  if (item.type === 'note' && item.tags[0]) return TAG_ICONS[item.tags[0]];
+  if (item.type === 'symptom' && isStoolOnly(item)) return 'wc';
+  if (item.type === 'symptom' && symptomTotal(item) === 0) return FINE_ICON;
+  return ENTRY_LOOKS[item.type].icon;
+}
+
+/** A normal stool is no complaint, so it has the colour of a note. */
+export function toneOf(entry: DiaryEntry): ColorName {
+  const isNoComplaint = entry.type === 'symptom' && isStoolOnly(entry) && isNormalStool(entry.stoolForm);
+  return ENTRY_LOOKS[isNoComplaint ? 'note' : entry.type].tone;
+}

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { Segments } from '../../../components/Segments';
 import { TextField } from '../../../components/TextField';
-import { ENTRY_TYPES, MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary/entries';
+import { ENTRY_TYPES, isStoolOnly, MAX_ENTRY_TEXT_LENGTH } from '../../../domain/diary/entries';
 import type { EntryDraft } from '../../../domain/diary/entryDraft';
+import { toggledTag } from '../../../domain/diary/tags';
 import { useEntryForm } from '../../../hooks/diary/useEntryForm';
 import { LevelSlider } from '../controls/LevelSlider';
+import { SaveFooter } from '../controls/SaveFooter';
+import { TagChips } from '../controls/TagChips';
 import { MealList } from './MealList';
 import { MomentFields } from './MomentFields';
 import { SymptomFields } from './SymptomFields';
@@ -26,24 +28,13 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
   const form = useEntryForm(opening, entryId);
   const { draft, set, problemAt, refused, save, remove } = form;
   const { type } = draft;
-
-  // The field with the problem may have scrolled out of view.
-  const footer = (
-    <>
-      {refused && (
-        <AppText variant="caption" tone="muted" className="text-center">
-          {t('diary.form.refused')}
-        </AppText>
-      )}
-      <Button label={t('common.save')} onPress={save} />
-    </>
-  );
+  const isStool = isStoolOnly({ ...opening.ratings, stoolForm: opening.stoolForm });
 
   return (
     <Screen
-      title={entryId ? t(`diary.form.edit.${type}`) : t('diary.form.add')}
+      title={entryId ? t(`diary.form.edit.${isStool ? 'stool' : type}`) : t('diary.form.add')}
       actions={remove && <IconButton icon="delete-outline" label={t('common.delete')} onPress={remove} />}
-      footer={footer}
+      footer={<SaveFooter refused={refused} onSave={save} />}
     >
       {!entryId && (
         <Segments
@@ -61,7 +52,10 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
         onChange={(moment) => set('moment', moment)}
       />
       {type === 'meal' && <MealList form={form} />}
-      {type === 'symptom' && <SymptomFields form={form} />}
+      {type === 'symptom' && <SymptomFields form={form} stoolFirst={isStool} />}
+      {type === 'note' && (
+        <TagChips chosen={draft.tags} onToggle={(tag) => set('tags', toggledTag(draft.tags, tag))} />
+      )}
       {type === 'stress' && (
         <Card>
           <LevelSlider

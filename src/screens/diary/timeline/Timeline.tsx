@@ -1,49 +1,43 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { momentToAddOn } from '../../../actions/diary/dayContext';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
-import { type Day } from '../../../domain/diary/days';
-import type { DiaryEntry, EntryType } from '../../../domain/diary/entries';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { Day } from '../../../domain/diary/days';
+import type { DiaryEntry } from '../../../domain/diary/entries';
+import { partOfDay } from '../../../domain/diary/partsOfDay';
+import { entryOf, timelineOf, type TimelineItem } from '../../../domain/diary/timeline';
 import { useClock } from '../../../hooks/useClock';
 import { useDiaryDay } from '../../../stores/diaryDay';
-import { ENTRY_LOOKS } from '../entryLooks';
-import { EntryRow } from './EntryRow';
-import { FollowUpCard } from './FollowUpCard';
+import { PartHeading } from '../PartHeading';
+import { DiaryPrompt } from './DiaryPrompt';
+import { EmptyDay } from './EmptyDay';
+import { TimelineCard } from './TimelineCard';
 
 /** Lets the last entry scroll clear of the snackbar. */
 const CONTENT = { paddingBottom: 80 };
 const NO_ANCHOR = { disabled: true };
 
-const renderEntry = ({ item }: { item: DiaryEntry }): ReactElement => (
+interface Row {
+  item: TimelineItem;
+  startsPart: boolean;
+}
+
+function rowsOf(entries: readonly DiaryEntry[]): Row[] {
+  const items = timelineOf(entries);
+  const parts = items.map(partOfDay);
+  return items.map((item, index) => ({ item, startsPart: parts[index] !== parts[index - 1] }));
+}
+
+const renderRow = ({ item: { item, startsPart } }: { item: Row }): ReactElement => (
   <View className="pb-2">
-    <EntryRow entry={item} />
+    {startsPart && (
+      <View className="py-2">
+        <PartHeading part={partOfDay(item)} />
+      </View>
+    )}
+    <TimelineCard item={item} />
   </View>
 );
-
-function EmptyDay({ day }: { day: Day }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const add = async (type: EntryType): Promise<void> =>
-    navigation.navigate('Entry', { type, moment: await momentToAddOn(day) });
-  return (
-    <EmptyState icon="menu-book" title={t('diary.empty.title')} text={t('diary.empty.text')}>
-      {(['meal', 'symptom'] as const).map((type) => (
-        <Button
-          key={type}
-          variant="tonal"
-          icon={ENTRY_LOOKS[type].icon}
-          label={t(`diary.empty.${type}`)}
-          onPress={() => add(type)}
-        />
-      ))}
-    </EmptyState>
-  );
-}
 
 interface TimelineProps {
   day: Day;
@@ -52,11 +46,12 @@ interface TimelineProps {
 }
 
 export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement {
-  const list = useRef<FlashListRef<DiaryEntry>>(null);
-  const soughtId = useDiaryDay((state) => state.soughtEntryId);
+  const list = useRef<FlashListRef<Row>>(null);
+  const rows = useMemo(() => rowsOf(entries), [entries]);
   // Which entries are on another clock changes with the time zone.
   const offsetHere = useClock((now) => now.utcOffsetMinutes);
-  const soughtIndex = entries.findIndex(({ id }) => id === soughtId);
+  const soughtId = useDiaryDay((state) => state.soughtEntryId);
+  const soughtIndex = rows.findIndex(({ item }) => entryOf(item).id === soughtId);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [day]);
   useEffect(() => {
@@ -69,16 +64,16 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
     <FlashList
       ref={list}
       testID="timeline"
-      data={entries}
+      data={rows}
       extraData={offsetHere}
-      renderItem={renderEntry}
+      renderItem={renderRow}
       CellRendererComponent={ListCell}
-      keyExtractor={({ id }) => id}
+      keyExtractor={({ item }) => entryOf(item).id}
       maintainVisibleContentPosition={NO_ANCHOR}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={CONTENT}
-      ListHeaderComponent={isToday ? <FollowUpCard /> : null}
-      ListEmptyComponent={<EmptyDay day={day} />}
+      ListHeaderComponent={isToday ? <DiaryPrompt /> : null}
+      ListEmptyComponent={<EmptyDay day={day} isToday={isToday} />}
     />
   );
 }

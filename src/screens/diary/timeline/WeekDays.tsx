@@ -5,15 +5,17 @@ import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
 import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
+import { timelineOf } from '../../../domain/diary/timeline';
 import type { Week } from '../../../hooks/diary/useWeek';
 import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
 import { colors, TOUCH_TARGET } from '../../../theme/tokens';
-import { ENTRY_LOOKS } from '../entryLooks';
+import { ENTRY_LOOKS, toneOf } from '../entryLooks';
 
 /** What the Diary leaves free on both sides of the strip together. */
 const MARGINS = 16;
 const MOST_TEXT_SCALE = 1.3;
+const TONES = ENTRY_TYPES.map((type) => ENTRY_LOOKS[type].tone);
 
 interface WeekDayProps {
   day: Day;
@@ -40,7 +42,7 @@ const WeekDay = memo(function WeekDay({
       aria-checked={isShown}
       label={t('diary.days.entries', {
         date: voice.date(date, 'EEEE d MMMM'),
-        count: entries.length,
+        count: timelineOf(entries).length,
       })}
       disabled={isAhead}
       onPress={() => showDiaryDay(day)}
@@ -62,12 +64,8 @@ const WeekDay = memo(function WeekDay({
         </AppText>
       </View>
       <View className="h-1.5 flex-row gap-0.5">
-        {ENTRY_TYPES.filter((type) => entries.some((entry) => entry.type === type)).map((type) => (
-          <View
-            key={type}
-            className="h-1.5 w-1.5 rounded-full"
-            style={{ backgroundColor: colors[ENTRY_LOOKS[type].tone] }}
-          />
+        {TONES.filter((tone) => entries.some((entry) => toneOf(entry) === tone)).map((tone) => (
+          <View key={tone} className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor: colors[tone] }} />
         ))}
       </View>
     </Tappable>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { removeEntry } from '../../../actions/diary/changeDiary';
 import { AppText } from '../../../components/AppText';
@@ -8,18 +7,20 @@ import { IconDisc } from '../../../components/IconDisc';
 import { Tag } from '../../../components/Tag';
 import { isOn } from '../../../domain/diary/clocks';
 import { clockText, minuteOfDay, offsetText } from '../../../domain/diary/days';
-import { type DiaryEntry, symptomTotal } from '../../../domain/diary/entries';
+import { entryOf, type TimelineItem } from '../../../domain/diary/timeline';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useVoice } from '../../../hooks/useVoice';
 import { deviceClock } from '../../../i18n/deviceClock';
-import { describeEntry } from '../../../wording/diary/describeEntry';
-import { ENTRY_LOOKS, FINE_ICON } from '../entryLooks';
+import { describeItem } from '../../../wording/diary/describeItem';
+import { iconOf, toneOf } from '../entryLooks';
 
-export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
-  const { t } = useTranslation();
+export function TimelineCard({ item }: { item: TimelineItem }): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
   const navigation = useAppNavigation();
-  const { title, details, tags, figure } = describeEntry(t, entry);
-  const { icon, tone } = ENTRY_LOOKS[entry.type];
-  const isFine = entry.type === 'symptom' && symptomTotal(entry) === 0;
+  const { title, details, tags, figure, note } = describeItem(item, voice);
+  const entry = entryOf(item);
+  const tone = toneOf(entry);
   const time = clockText(minuteOfDay(entry));
   const offset = isOn(deviceClock, entry) ? null : offsetText(entry);
   const spoken = [
@@ -28,8 +29,8 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
     title,
     figure && t('diary.row.outOf', figure),
     ...details,
-    ...tags,
-    entry.text,
+    ...tags.map((tag) => tag.spoken),
+    note,
   ];
 
   return (
@@ -39,7 +40,7 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
       onDelete={() => removeEntry(entry.id)}
     >
       <View className="self-start">
-        <IconDisc name={isFine ? FINE_ICON : icon} tone={tone} />
+        <IconDisc name={iconOf(item)} tone={tone} />
       </View>
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
@@ -62,13 +63,13 @@ export function EntryRow({ entry }: { entry: DiaryEntry }): ReactElement {
         {tags.length > 0 && (
           <View className="flex-row flex-wrap gap-1 pt-1">
             {tags.map((tag, index) => (
-              <Tag key={index} label={tag} />
+              <Tag key={index} label={tag.label} outlined={tag.isGuess} />
             ))}
           </View>
         )}
-        {entry.text ? (
+        {note ? (
           <AppText tone="muted" numberOfLines={3}>
-            {entry.text}
+            {note}
           </AppText>
         ) : null}
       </View>

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { aMeal, aNote, aSymptom } from '../../testing/builders';
+import { clockIn, dayOn, momentAt } from '../../testing/moments';
+import { blankAnswers, draftsOfAnswers, problemsOf, type PartAnswers } from './dayAnswers';
+import { questionsOfDay } from './dayQuestions';
+import { clockText, dayOf, minuteOfDay } from './days';
+import { symptomTotal, UNRATED, type DiaryEntry, type NoteTag } from './entries';
+import { groupMeals, nameOfMeal } from './meals';
+
+const DAY = dayOn('2027-01-13');
+const on = (dayAndTime: string) => momentAt(`2027-01-${dayAndTime}`);
+const food = (when: string, mealName: string) => aMeal({ ...on(when), mealName, mealId: when });
+
+const history = ['10', '11', '12'].flatMap((day) => [
+  food(`${day}T07:20`, 'Porridge'),
+  food(`${day}T10:35`, 'Coffee'),
+  food(`${day}T12:30`, 'Bread'),
+  food(`${day}T12:30`, 'Cheese'),
+  food(`${day}T19:00`, 'Curry'),
+]);
+
+function open(now: string, logged: DiaryEntry[] = [], earlier = history) {
+  const context = { entries: logged, now: on(now), deviceClock: clockIn('Europe/Amsterdam') };
+  const questions = questionsOfDay(context, groupMeals(earlier).reverse(), DAY);
+  const answersWith = (given: Partial<PartAnswers>[], tags: NoteTag[] = []) => ({
+    parts: blankAnswers(questions).parts.map((part, index) => ({ ...part, ...given[index] })),
+    tags,
+  });
+  return {
+    questions,
+    offered: questions.parts.map(({ usual }) => usual.map(nameOfMeal)),
+    everything: questions.parts.map(({ usual }) => ({ picked: usual.map(({ id }) => id) })),
+    problems: (index: number, given: Partial<PartAnswers>) =>
+      problemsOf(context, DAY, questions.parts[index]!, { ...answersWith([]).parts[index]!, ...given }),
+    /** What is saved, with `loggedSince` added to the diary while the screen was open. */
+    saved: (given: Partial<PartAnswers>[], tags?: NoteTag[], loggedSince: DiaryEntry[] = []) =>
+      draftsOfAnswers(
+        { ...context, entries: [...logged, ...loggedSince] },
+        questions,
+        answersWith(given, tags),
+        [],
+      ).map(({ moment, type, meals, ratings, stoolForm, tags }) => {
+        const symptom = stoolForm ? `stool ${stoolForm}` : `total ${symptomTotal(ratings)}`;
+        const what = { meal: meals.map(({ mealName }) => mealName), symptom, note: tags, stress: '' }[type];
+        return `${dayOf(moment) > DAY ? 'next day ' : ''}${clockText(minuteOfDay(moment))} ${what}`;
+      }),
+  };
+}
+
+test('each usual meal gets its usual time, and the morning coffee keeps its own', () => {
+  const { everything, saved } = open('13T22:53');
+  assert.deepEqual(saved(everything), [
+    '07:15 Porridge',
+    '10:30 Coffee',
+    '12:30 Bread,Cheese',
+    '19:00 Curry',
+  ]);
+  assert.equal(saved([{ ...everything[0], mealMinute: 8 * 60 }]).join(), '08:00 Porridge,10:30 Coffee');
+});
+
+test('only what was answered is saved, and a stool is no rating', () => {
+  const ratings = { bloating: 4, pain: 2, gas: 0, urgency: 0 };
+  assert.deepEqual(
+    open('13T22:53').saved(
+      [{ belly: 'fine', ratings }, { stools: [6, 6] }, { belly: 'symptoms', ratings }],
+      ['period'],
+    ),
+    ['11:00 total 0', '16:00 stool 6', '16:00 stool 6', '22:00 total 6', '22:00 period'],
+  );
+});
+
+test('a first day takes typed meals at common times', () => {
+  const { offered, saved } = open('13T21:00', [], []);
+  assert.deepEqual(offered, [[], [], []]);
+  assert.deepEqual(saved([{ typed: 'Toast' }, { typed: '  ' }, { typed: 'Soup' }]), [
+    '08:00 Toast',
+    '18:30 Soup',
+  ]);
+});
+
+test('what is logged is not offered: in its part, just across the edge, or after midnight', () => {
+  const logged = [food('13T05:10', 'COFFEE'), food('13T11:40', 'bread'), food('14T00:10', 'Curry')];
+  assert.deepEqual(open('14T00:40', logged).offered, [['Porridge'], ['Cheese'], []]);
+  assert.deepEqual(open('13T22:00', [food('13T15:00', 'Coffee')]).offered[0], ['Porridge', 'Coffee']);
+});
+
+test('nothing is doubled, not even what was logged while the screen was open', () => {
+  const { everything, saved } = open('13T22:53');
+  const since = [
+    food('13T07:00', 'Porridge'),
+    aSymptom(on('13T09:00')),
+    aNote({ ...on('13T08:00'), tags: ['period'] }),
+  ];
+  assert.deepEqual(
+    saved(
+      [
+        { ...everything[0], belly: 'fine' },
+        { ...everything[1], typed: 'cheese' },
+      ],
+      ['period'],
+      since,
+    ),
+    ['10:30 Coffee', '12:30 Bread,Cheese'],
+  );
+  const stool = aSymptom({ ...on('13T09:00'), ...UNRATED, stoolForm: 4 });
+  assert.deepEqual(saved([{ belly: 'fine' }], [], [stool]), ['11:00 total 0']);
+});
+
+test('nothing is offered or saved at a time that is still to come', () => {
+  const { questions, offered, saved } = open('13T07:40');
+  assert.deepEqual(offered, [['Porridge']]);
+  assert.deepEqual(questions.parts[0]?.mealMinutes.map(clockText), ['06:15', '07:15', '07:40']);
+  assert.deepEqual(saved([{ belly: 'fine' }]), ['07:40 total 0']);
+});
+
+test('a dinner after midnight is on the next date', () => {
+  const late = { typed: 'Pizza', mealMinute: 15 };
+  assert.deepEqual(open('14T00:40').saved([{}, {}, late]), ['next day 00:15 Pizza']);
+  assert.deepEqual(open('13T23:00').problems(2, late), ['future']);
+});
+
+test('a name that is logged or too long, and symptoms without a rating, are refused', () => {
+  const { problems } = open('13T22:00', [food('13T08:00', 'Toast')]);
+  assert.deepEqual(problems(0, {}), []);
+  assert.deepEqual(problems(0, { typed: ' toast' }), ['alreadyLogged']);
+  assert.deepEqual(problems(1, { typed: 'a'.repeat(201), belly: 'symptoms' }), [
+    'nameTooLong',
+    'sliderUnmoved',
+  ]);
+});

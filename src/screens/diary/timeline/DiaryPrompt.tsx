@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { usePrompt } from '../../../hooks/diary/usePrompt';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { saveSettings } from '../../../stores/settings';
+import { FollowUpCard } from './FollowUpCard';
+import { PromptCard } from './PromptCard';
+
+/** What stands above today's entries: never more than one card. */
+export function DiaryPrompt(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const prompt = usePrompt();
+  if (!prompt) return null;
+
+  const { day } = prompt;
+  if (prompt.kind === 'followUp') {
+    return <FollowUpCard followUp={prompt} onDismiss={() => saveSettings({ followUpDismissedDay: day })} />;
+  }
+  return (
+    <PromptCard
+      title={t('dayReview.title')}
+      text={t('dayReview.prompt')}
+      onDismiss={() => saveSettings({ reviewDismissedDay: day })}
+    >
+      <Button
+        variant="tonal"
+        label={t('dayReview.open')}
+        onPress={() => navigation.navigate('DayReview', { day })}
+      />
+    </PromptCard>
+  );
+}

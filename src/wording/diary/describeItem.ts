@@ -1,0 +1,82 @@
+import type { TFunction } from 'i18next';
+import {
+  MAX_LEVEL,
+  SYMPTOMS,
+  symptomTotal,
+  type StoolForm,
+  type SymptomEntry,
+} from '../../domain/diary/entries';
+import { isSameDish } from '../../domain/diary/dishAnswers';
+import { isRecipeOpen, likelyConstituents } from '../../domain/diary/mealContents';
+import { contentsOfMeal, nameOfMeal, noteOfMeal, type Meal } from '../../domain/diary/meals';
+import type { TimelineItem } from '../../domain/diary/timeline';
+import { isGuess } from '../../domain/meals/contents';
+import type { Voice } from '../voice';
+import { wordContent } from './wordContents';
+
+interface ItemDescription {
+  title: string;
+  details: string[];
+  /** What a meal likely holds, unless that is just its name. */
+  tags: { label: string; spoken: string; isGuess: boolean }[];
+  figure: { value: number; most: number } | null;
+  note: string;
+}
+
+function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<ItemDescription> {
+  const total = symptomTotal(entry);
+  const form = entry.stoolForm && t(`diary.stoolForms.${entry.stoolForm as StoolForm}`);
+  if (total === null) return form ? { title: t('diary.row.stool'), details: [form] } : {};
+
+  const stool = form ? [t('diary.row.stoolForm', { form: form.toLowerCase() })] : [];
+  if (total === 0) return { title: t('diary.row.fine'), details: stool };
+  const felt = SYMPTOMS.filter((symptom) => entry[symptom]).map(
+    (symptom) => `${t(`diary.symptoms.${symptom}`)}\u00a0${entry[symptom]}`,
+  );
+  return {
+    title: t('diary.row.symptoms'),
+    details: [felt.join(' · '), ...stool],
+    figure: { value: total, most: MAX_LEVEL * SYMPTOMS.length },
+  };
+}
+
+function describeMeal(t: TFunction, meal: Meal): Partial<ItemDescription> {
+  const { chances } = contentsOfMeal(meal);
+  const tags = likelyConstituents(chances).map((each) => {
+    const isGuessed = isGuess(chances[each]);
+    const content = wordContent(t, each, false);
+    const spoken = isGuessed ? t('diary.meal.spokenGuess', { content }) : content;
+    return { label: wordContent(t, each, isGuessed), spoken, isGuess: isGuessed };
+  });
+  const portions = meal.foods.flatMap(({ mealName, portion }) => {
+    if (portion === 'normal') return [];
+    const size = t(`diary.row.${portion}`);
+    return meal.foods.length === 1 ? size : `${mealName}: ${size.toLowerCase()}`;
+  });
+  const facts = [
+    ...portions,
+    ...(tags.length === 0 && isRecipeOpen(chances) ? [t('diary.row.unknown')] : []),
+  ];
+  const title = nameOfMeal(meal);
+  return {
+    title,
+    details: facts.length > 0 ? [facts.join(' · ')] : [],
+    tags: tags.filter(({ label }) => !isSameDish(label, title)),
+  };
+}
+
+/** What the timeline says of an item, its time aside. */
+export function describeItem(item: TimelineItem, { t }: Voice): ItemDescription {
+  const note = item.type === 'meal' ? noteOfMeal(item) : item.text;
+  const plain = { title: t(`diary.types.${item.type}`), details: [], tags: [], figure: null, note };
+  switch (item.type) {
+    case 'meal':
+      return { ...plain, ...describeMeal(t, item) };
+    case 'symptom':
+      return { ...plain, ...describeSymptoms(t, item) };
+    case 'stress':
+      return { ...plain, figure: { value: item.stressLevel, most: MAX_LEVEL } };
+    case 'note':
+      return { ...plain, title: item.tags.map((tag) => t(`diary.tags.${tag}`)).join(' · ') || plain.title };
+  }
+}
