@@ -17,6 +17,7 @@ export const settingsSchema = exportedSettingsSchema.extend({
   onboardedAt: instantSchema.nullable(),
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
+  warnedAboutTests: z.boolean().nullable(),
   summaryOmitsNotes: z.boolean().nullable(),
   followUpDismissedDay: z.int().nullable(),
   reviewDismissedDay: z.int().nullable(),

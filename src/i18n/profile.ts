@@ -37,6 +37,7 @@ export const profile = defineStrings({
         scans: 'Scans',
         taughtProducts: 'Products you entered',
         tolerances: 'Tolerances',
+        foodTests: 'Food tests',
       },
       notRestored: 'Premium and your sign-in are not part of the file.',
       replaces: 'Replaces {{onPhone}} on this phone',
@@ -62,7 +63,8 @@ export const profile = defineStrings({
     delete: {
       title: 'Delete all data',
       detail: 'From this phone, and your account if you have one',
-      intro: 'This deletes your diary, scans, the products you entered, your tolerances and settings.',
+      intro:
+        'This deletes your diary, food tests, scans, the products you entered, your tolerances and settings.',
       accountGoes: 'Your account {{email}} is deleted too.',
       premiumEnds: 'Your premium ends.',
       accountsLeft_one: 'If the account {{emails}} still exists, it stays on the server.',
@@ -160,6 +162,7 @@ export const profile = defineStrings({
         scans: 'Scans',
         taughtProducts: 'Zelf ingevoerde producten',
         tolerances: 'Toleranties',
+        foodTests: 'Voedingstests',
       },
       notRestored: 'Premium en je inloggegevens zitten niet in het bestand.',
       replaces: 'Vervangt er {{onPhone}} op deze telefoon',
@@ -187,7 +190,7 @@ export const profile = defineStrings({
       title: 'Alle gegevens verwijderen',
       detail: 'Van deze telefoon, en je account als je dat hebt',
       intro:
-        'Hiermee verwijder je je dagboek, scans, zelf ingevoerde producten, toleranties en instellingen.',
+        'Hiermee verwijder je je dagboek, voedingstests, scans, zelf ingevoerde producten, toleranties en instellingen.',
       accountGoes: 'Ook je account {{email}} wordt verwijderd.',
       premiumEnds: 'Je premium stopt.',
       accountsLeft_one: 'Als het account {{emails}} nog bestaat, blijft het op de server staan.',

@@ -1,5 +1,6 @@
 import type { Backup } from '../domain/backup/backupFile';
 import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from './builders';
+import { aFoodTest } from './foodTests';
 
 const HOUR = 3_600_000;
 const AWKWARD_TEXT = `Crème "brûlée", 100% <b>bold</b>'); DROP TABLE entries; -- \\ \n 🧅 _%`;
@@ -68,6 +69,15 @@ export function aUsedPhone({
     ],
     stars: [{ productKey: '09521234567899' }],
     entries: Array.from({ length: entries }, (_, index) => entryAt(index)),
+    foodTests: [
+      aFoodTest({
+        firstDay: 20_000,
+        daysKept: [20_000, 20_002],
+        portionMealIds: ['deleted'],
+        passedOver: ['travel'],
+        ending: 'symptoms',
+      }),
+    ],
     dishes: [{ mealName: 'Curry', answers: { 'onion-garlic': true, spicy: false } }],
   });
 }

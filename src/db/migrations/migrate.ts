@@ -6,6 +6,7 @@ import { noteTags } from './004-note-tags';
 import { mealAnswers } from './005-meal-answers';
 import { foodTolerances } from './006-food-tolerances';
 import { shelf } from './007-shelf';
+import { foodTests } from './008-food-tests';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -19,6 +20,7 @@ const MIGRATIONS: readonly Migration[] = [
   mealAnswers,
   foodTolerances,
   shelf,
+  foodTests,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { dayOf } from '../diary/days';
 import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
 import { productKeyOf } from '../scan/productKey';
+import { foodTestSchema } from '../foodTests/foodTest';
 import { scanSchema, starSchema, taughtProductSchema } from '../scan/scan';
 import { searchTextOf } from '../scan/search';
 import { foodToleranceSchema, toleranceSchema } from '../scoring/tolerances';
@@ -46,6 +47,7 @@ export const USER_TABLES = {
     key: 'mealKey',
     derived: { mealKey: (dish) => foldText(dish.mealName) },
   }),
+  foodTests: table(foodTestSchema, { key: 'id', order: ['startedAt', 'id'] }),
 };
 
 export type TableName = keyof typeof USER_TABLES;

@@ -14,6 +14,8 @@ export const tolerances = [
 
 export const foodTolerances = [];
 
+export const foodTests = [];
+
 export const scans = [
   {
     id: 'scan-looked-up',

@@ -7,6 +7,7 @@ const LINES = {
   scans: ['scans'],
   taughtProducts: ['taughtProducts'],
   tolerances: ['tolerances', 'foodTolerances'],
+  foodTests: ['foodTests'],
 } satisfies Record<string, TableName[]>;
 
 export interface RestoreCount {

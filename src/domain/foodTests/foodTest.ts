@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { DAY } from '../diary/days';
+import { PORTIONS } from '../diary/entries';
+import { idSchema } from '../id';
+import { instantSchema } from '../instant';
+import { foodToleranceSchema } from '../scoring/tolerances';
+
+export const DAYS_WITHOUT = 4;
+/** A test that has not ended this many days after its first can only start over or stop. */
+export const LONGEST_TEST_DAYS = 42;
+
+/** `symptoms` is a result; `stopped` is for any other reason. */
+export const ENDINGS = ['finished', 'symptoms', 'stopped'] as const;
+
+export type Ending = (typeof ENDINGS)[number];
+
+/** A `Day` in the app, a date in a file. */
+const daySchema = z.codec(z.iso.date(), z.int(), {
+  decode: (text) => Date.parse(text) / DAY,
+  encode: (day) => new Date(day * DAY).toISOString().slice(0, 10),
+});
+
+/** What the user chose. A test stores neither its step nor its result: both follow from the diary. */
+export const foodTestSchema = z.object({
+  id: idSchema,
+  foodId: foodToleranceSchema.shape.foodId,
+  startedAt: instantSchema,
+  /** Of the place where it started, to notice travel. */
+  utcOffsetMinutes: z.int().min(-1440).max(1440),
+  /** The first day without the food. */
+  firstDay: daySchema,
+  /** Days that the user said were without it. That overrules what is only guessed of their meals. */
+  daysKept: z.array(daySchema).readonly(),
+  /** The diary's meals that are its portions. One may since have been deleted. */
+  portionMealIds: z.array(idSchema).readonly(),
+  /** The keys of the interruptions after which the user chose to go on. */
+  passedOver: z.array(z.string().max(100)).readonly(),
+  /** Null while it has its card in the Diary. */
+  ending: z.enum(ENDINGS).nullable(),
+});
+
+export type FoodTest = z.infer<typeof foodTestSchema>;
+
+export const PORTIONS_IN_TEST = PORTIONS.length;

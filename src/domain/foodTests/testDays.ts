@@ -1,0 +1,89 @@
+import { dayOf, type Day } from '../diary/days';
+import { PORTIONS, type DiaryEntry, type MealEntry, type Portion } from '../diary/entries';
+import { groupMeals, type Meal } from '../diary/meals';
+import { LIKELY } from '../meals/contents';
+import { DAYS_WITHOUT, LONGEST_TEST_DAYS, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
+import { chanceOfLeftOut } from './testFoods';
+
+/** A day shows that it was without a food once it has this many meals, none of which may well hold it. */
+const MEALS_THAT_SHOW_A_DAY = 2;
+const MAY_WELL_HOLD = 0.3;
+
+/** The food of a meal that is likeliest to hold what a test leaves out. */
+export interface Helping {
+  food: MealEntry;
+  chance: number;
+}
+
+function helpingIn({ foods }: Meal, foodId: string): Helping {
+  return foods
+    .map((food) => ({ food, chance: chanceOfLeftOut(foodId, food) }))
+    .reduce((best, next) => (next.chance > best.chance ? next : best));
+}
+
+/** The last day that can be part of the test. */
+export const lastPossibleDay = ({ firstDay }: FoodTest): Day => firstDay + LONGEST_TEST_DAYS;
+
+const mealsDuring = (test: FoodTest, entries: readonly DiaryEntry[]): Meal[] =>
+  groupMeals(
+    entries.filter((entry) => dayOf(entry) >= test.firstDay && dayOf(entry) <= lastPossibleDay(test)),
+  ).sort((a, b) => a.at - b.at);
+
+/** The portions that are still in the diary, oldest first. */
+export function portionsOf(test: FoodTest, entries: readonly DiaryEntry[]): MealEntry[] {
+  return mealsDuring(test, entries)
+    .filter(({ id }) => test.portionMealIds.includes(id))
+    .map((meal) => helpingIn(meal, test.foodId).food);
+}
+
+/** The other meals that probably held the food, oldest first. */
+export function otherHelpingsOf(test: FoodTest, entries: readonly DiaryEntry[]): Helping[] {
+  return mealsDuring(test, entries)
+    .filter(({ id }) => !test.portionMealIds.includes(id))
+    .map((meal) => helpingIn(meal, test.foodId))
+    .filter(({ food, chance }) => chance >= (test.daysKept.includes(dayOf(food)) ? 1 : LIKELY));
+}
+
+/** Where a test that starts today begins: earlier when the diary shows days without, tomorrow after a helping today. */
+export function firstDayFor(foodId: string, entries: readonly DiaryEntry[], today: Day): Day {
+  const chancesOn = (day: Day): number[] =>
+    groupMeals(entries.filter((entry) => dayOf(entry) === day)).map((meal) => helpingIn(meal, foodId).chance);
+  const wasWithout = (chances: readonly number[]): boolean =>
+    chances.length >= MEALS_THAT_SHOW_A_DAY && chances.every((chance) => chance < MAY_WELL_HOLD);
+
+  if (chancesOn(today).some((chance) => chance >= LIKELY)) return today + 1;
+  let firstDay = today;
+  while (today - firstDay < DAYS_WITHOUT && wasWithout(chancesOn(firstDay - 1))) firstDay -= 1;
+  return firstDay;
+}
+
+/** What a day asks. `number` counts from 1; a day before the first is 0. */
+export type Step =
+  | { kind: 'without'; number: number }
+  | { kind: 'portion'; number: number; portion: Portion; dueSince: Day }
+  | { kind: 'eaten'; number: number; food: MealEntry }
+  | { kind: 'after' }
+  | { kind: 'over' };
+
+/** A portion that was not eaten stays due, so a test never skips one. */
+export function stepOn(test: FoodTest, portions: readonly MealEntry[], today: Day): Step {
+  if (test.ending !== null) return { kind: 'over' };
+  const last = portions.at(-1);
+  const dueSince = last ? dayOf(last) + 1 : test.firstDay + DAYS_WITHOUT;
+  if (today < dueSince) {
+    return last
+      ? { kind: 'eaten', number: Math.min(portions.length, PORTIONS_IN_TEST), food: last }
+      : { kind: 'without', number: Math.max(0, today - test.firstDay + 1) };
+  }
+  const portion = PORTIONS[portions.length];
+  if (portion) return { kind: 'portion', number: portions.length + 1, portion, dueSince };
+  return { kind: today === dueSince ? 'after' : 'over' };
+}
+
+export const DAYS_IN_TEST = DAYS_WITHOUT + PORTIONS_IN_TEST + 1;
+
+/** From 1 to `DAYS_IN_TEST`, whatever pauses there were; 0 before the first day. */
+export function placeOf(step: Step): number {
+  if (step.kind === 'without') return step.number;
+  return step.kind === 'portion' || step.kind === 'eaten' ? DAYS_WITHOUT + step.number : DAYS_IN_TEST;
+}
