@@ -14,7 +14,7 @@ import {
   POSSIBLE_LINK_LIFT,
 } from './findings';
 import { judge } from './judgement/judge';
-import { outcomesOnTimeline } from './mealOutcomes';
+import { outcomesOnTimeline, withFollowUps } from './mealOutcomes';
 import { forEachInSlices, runToEnd, type Sliced } from './slices';
 import { subjectId } from './subjects';
 import { buildTimeline, lastRatedDays, type Timeline } from './timeline';
@@ -35,12 +35,18 @@ function* countLoggedDays({ meals, ratings }: Timeline): Sliced<number> {
   return loggedDays;
 }
 
-/** `findPatterns` in short steps, for a caller that must keep the screen responsive. */
-export function* findPatternsInSlices(entries: readonly DiaryEntry[]): Sliced<DiaryFindings> {
+/**
+ * `findPatterns` in short steps, for a caller that must keep the screen responsive. For a part of a diary, `later`
+ * is what follows it. That gives the last meals their outcome, and counts for nothing else.
+ */
+export function* findPatternsInSlices(
+  entries: readonly DiaryEntry[],
+  later: readonly DiaryEntry[] = [],
+): Sliced<DiaryFindings> {
   const timeline = yield* buildTimeline(entries);
   const { meals, ratings } = timeline;
   const loggedDays = yield* countLoggedDays(timeline);
-  const outcomes = yield* outcomesOnTimeline(timeline);
+  const outcomes = yield* outcomesOnTimeline(yield* withFollowUps(timeline, later));
   const afterAll = yield* tallyOutcomes(outcomes);
   const recent = yield* lastRatedDays(timeline, JUDGED_DAYS);
   const allPoints = sum(ratings.map(({ total }) => total));

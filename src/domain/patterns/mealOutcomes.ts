@@ -6,7 +6,7 @@ import { buildTimeline, type ReadMeal, type Timeline } from './timeline';
 
 /** A meal's outcome is read from this many hours after it, both ends included. */
 export const OUTCOME_WINDOW_HOURS = { from: 2, to: 24 } as const;
-const LEAST_LOOSE_FORM = 6;
+export const LEAST_LOOSE_FORM = 6;
 
 export interface ReadOutcome extends MealOutcome {
   meal: ReadMeal;
@@ -31,6 +31,16 @@ function highestAfter<Item extends { at: number }>(
     while (first < peaks.length && peaks[first]!.at < opens) first += 1;
     return peaks[first];
   };
+}
+
+/** Adds the ratings and stools of later entries, and none of their meals. */
+export function* withFollowUps(timeline: Timeline, later: readonly DiaryEntry[]): Sliced<Timeline> {
+  if (later.length === 0) return timeline;
+  const { ratings, stools } = yield* buildTimeline(later);
+  // After a flight, a later day can begin before an earlier one has ended.
+  const joined = <Item extends { at: number }>(items: Item[], more: Item[]): Item[] =>
+    [...items, ...more].sort((a, b) => a.at - b.at);
+  return { ...timeline, ratings: joined(timeline.ratings, ratings), stools: joined(timeline.stools, stools) };
 }
 
 export function* outcomesOnTimeline({ meals, ratings, stools }: Timeline): Sliced<ReadOutcome[]> {
