@@ -135,6 +135,11 @@ const shopping: Tour = async (page, language, visit) => {
   await typeBarcode(page, SHOP_CODE, { language });
   await visit('still the same', go.control(scan.lookup.stillSame.yes));
   await go.back();
+  await field(page, scan.typed.label).fill('lasagn');
+  await visit('food suggestions', go.control('Lasagne'));
+  await go.tap('Lasagne');
+  await visit('food result', go.heading(scan.result.usedInstead));
+  await go.back();
   await chooseMode(page, 'list', language);
   await visit('list camera', go.control(scan.photo.take));
   await go.tap(scan.history.title);

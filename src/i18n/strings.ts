@@ -8,6 +8,7 @@ import { premium } from './premium';
 import { profile } from './profile';
 import { reminders } from './reminders';
 import { capture } from './scan/capture';
+import { food } from './scan/food';
 import { history } from './scan/history';
 import { lookup } from './scan/lookup';
 import { result } from './scan/result';
@@ -20,11 +21,13 @@ const scanIn = (
   lookup: typeof lookup.en;
   result: typeof result.en;
   history: typeof history.en;
+  food: typeof food.en;
 } => ({
   ...capture[language],
   lookup: lookup[language],
   result: result[language],
   history: history[language],
+  food: food[language],
 });
 
 const flows = {

@@ -13,6 +13,7 @@ import { MedicalScreen } from '../screens/profile/MedicalScreen';
 import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { RestoreScreen } from '../screens/profile/RestoreScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { FoodResultScreen } from '../screens/scan/food/FoodResultScreen';
 import { ScanHistoryScreen } from '../screens/scan/history/ScanHistoryScreen';
 import { ListEditorScreen } from '../screens/scan/ListEditorScreen';
 import { ListPhotoScreen } from '../screens/scan/ListPhotoScreen';
@@ -41,6 +42,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ScanResult: ScanResultScreen,
+        FoodResult: FoodResultScreen,
         ScanHistory: ScanHistoryScreen,
         ListEditor: ListEditorScreen,
         ListPhoto: ListPhotoScreen,

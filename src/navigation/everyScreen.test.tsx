@@ -42,6 +42,7 @@ type Params = object | undefined;
 const ROUTES: Record<string, Params[]> = {
   Tabs: TABS.map((tab) => ({ screen: tab })),
   ScanResult: [...used.scans.slice(0, 4), taught, notFound].map(({ id }) => ({ scanId: id })),
+  FoodResult: ['cauliflower', 'lasagne', 'brocoli zorbex'].map((name) => ({ name })),
   ScanHistory: [undefined],
   ListEditor: [{}, { scanId: taught.id }],
   ListPhoto: [{ scanId: notFound.id }],

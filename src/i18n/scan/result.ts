@@ -54,6 +54,11 @@ export const result = defineStrings({
       beforeHeading: 'Found before the word “Ingredients”, so perhaps not on the list: {{tokens}}.',
       doubtfulFood: 'For {{tokens}}, it depends on the kind or the amount.',
     },
+    diary: {
+      alone: 'Eaten {{times}} times. Your symptoms afterwards scored {{after}} out of 40 on average.',
+      compared:
+        'Eaten {{times}} times. Your symptoms afterwards scored {{after}} on average, and {{others}} after other meals.',
+    },
     triggers: 'Possible triggers',
     yourLevel: {
       tolerates: 'You tolerate this',
@@ -138,6 +143,11 @@ export const result = defineStrings({
       guessedSpelling: 'Bij {{tokens}} is de spelling geraden.',
       beforeHeading: 'Gevonden vóór het woord “Ingrediënten”, dus misschien geen ingrediënt: {{tokens}}.',
       doubtfulFood: 'Bij {{tokens}} hangt het af van de soort of de hoeveelheid.',
+    },
+    diary: {
+      alone: '{{times}} keer gegeten. Je klachten scoorden daarna gemiddeld {{after}} van de 40.',
+      compared:
+        '{{times}} keer gegeten. Je klachten scoorden daarna gemiddeld {{after}}, en na andere maaltijden {{others}}.',
     },
     triggers: 'Mogelijke triggers',
     yourLevel: {

@@ -23,7 +23,7 @@ test('a double tap stores one scan, whose result takes the place of the editor',
   await screen.findByTestId('verdict');
   expect(await read(selectAllScans)).toMatchObject([{ productName: 'Custard', source: 'manual' }]);
   await tap('Back');
-  expect(await screen.findByLabelText('Type the barcode')).toBeTruthy();
+  expect(await screen.findByLabelText('Type a barcode or a food')).toBeTruthy();
 });
 
 test('an empty list is asked for, and not stored', async () => {
@@ -76,5 +76,5 @@ test("a scan's list is prefilled with its barcode, and correcting it returns to 
   expect(await screen.findByRole('button', { name: /^garlic, Fructans/ })).toBeTruthy();
   expect(await read(selectAllScans)).toMatchObject([{ id: scan.id, productName: 'Crackers' }]);
   await tap('Back');
-  expect(await screen.findByLabelText('Type the barcode')).toBeTruthy();
+  expect(await screen.findByLabelText('Type a barcode or a food')).toBeTruthy();
 });

@@ -20,7 +20,7 @@ const userAnswers = (state: Permission) =>
   });
 
 const storedCodes = async () => (await read(selectAllScans)).map((scan) => scan.barcode);
-const barcodeField = () => screen.getByLabelText('Type the barcode');
+const barcodeField = () => screen.getByLabelText('Type a barcode or a food');
 
 const isAndroid = Platform.OS === 'android';
 const IN_FRAME = { origin: { x: 100, y: 240 }, size: { width: 150, height: 20 } };
@@ -181,10 +181,10 @@ test('a reading that cannot be stored says so, and can be tried again', async ()
 test('what is wrong with a typed code is named, and nothing is stored', async () => {
   await renderApp();
   const faults = {
-    '': /Type the digits/,
+    '': /or the digits under/,
     '952 000': /8, 12 or 13 digits, and this has 6/,
     '9520001000011': /check digit/,
-    onion: /only digits/,
+    '952OOO1000010': /only digits/,
     '978-0-306-40615-7': /belongs to a book/,
   };
   for (const [typed, message] of Object.entries(faults)) {

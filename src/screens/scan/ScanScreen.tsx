@@ -6,14 +6,16 @@ import { Segments } from '../../components/Segments';
 import type { ScanTarget } from '../../domain/camera/framing';
 import { useBarcodeScanning } from '../../hooks/scan/useBarcodeScanning';
 import { useScanTarget } from '../../hooks/scan/useScanTarget';
+import { useTypedLookup } from '../../hooks/scan/useTypedLookup';
 import { useWarmLexicon } from '../../hooks/scan/useWarmLexicon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AwaitedBarcode } from './AwaitedBarcode';
-import { BarcodeField } from './BarcodeField';
 import { BarcodeGuide } from './BarcodeGuide';
 import { CameraScreen } from './CameraScreen';
+import { Suggestions } from './food/Suggestions';
 import { ListShutter } from './ListShutter';
 import { SampleSheet } from './lookup/SampleSheet';
+import { LookupField } from './LookupField';
 import { TypeListButton } from './TypeListButton';
 import { Viewfinder } from './Viewfinder';
 
@@ -24,6 +26,7 @@ export function ScanScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { target, awaited, choose, letGo } = useScanTarget();
   const scanning = useBarcodeScanning('Scan', target === 'list' ? awaited?.barcode : null);
+  const lookup = useTypedLookup(scanning.open);
   const [choosingSample, setChoosingSample] = useState(false);
   const wantsBarcode = target === 'barcode';
   const chooseSample = (): void => setChoosingSample(true);
@@ -50,32 +53,36 @@ export function ScanScreen(): ReactElement {
         value={target}
         onChange={changeTarget}
       />
-      {wantsBarcode ? <BarcodeField onBarcode={scanning.open} /> : <TypeListButton scanId={awaited?.id} />}
+      {wantsBarcode ? <LookupField lookup={lookup} /> : <TypeListButton scanId={awaited?.id} />}
     </>
   );
 
   return (
     <CameraScreen title={t('common.tabs.Scan')} actions={history} controls={controls}>
-      <Viewfinder
-        target={target}
-        onStart={scanning.resume}
-        // Holding up another barcode moves on, so that its list can't go to this one.
-        onSighting={wantsBarcode || awaited ? scanning.onSighting : undefined}
-        alternative={<Button variant="plain" label={t('scan.sample')} onPress={chooseSample} />}
-      >
-        {(camera) =>
-          wantsBarcode ? (
-            <BarcodeGuide scanning={scanning} onSample={chooseSample} />
-          ) : (
-            <ListShutter
-              key={awaited?.id}
-              camera={camera}
-              awaited={awaited}
-              onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })}
-            />
-          )
-        }
-      </Viewfinder>
+      {wantsBarcode && lookup.suggestions ? (
+        <Suggestions lookup={lookup} />
+      ) : (
+        <Viewfinder
+          target={target}
+          onStart={scanning.resume}
+          // Holding up another barcode moves on, so that its list can't go to this one.
+          onSighting={wantsBarcode || awaited ? scanning.onSighting : undefined}
+          alternative={<Button variant="plain" label={t('scan.sample')} onPress={chooseSample} />}
+        >
+          {(camera) =>
+            wantsBarcode ? (
+              <BarcodeGuide scanning={scanning} onSample={chooseSample} />
+            ) : (
+              <ListShutter
+                key={awaited?.id}
+                camera={camera}
+                awaited={awaited}
+                onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })}
+              />
+            )
+          }
+        </Viewfinder>
+      )}
       {choosingSample && <SampleSheet onClose={() => setChoosingSample(false)} />}
     </CameraScreen>
   );

@@ -3,8 +3,11 @@ import type { UserData } from '../../../db/allData';
 import { read } from '../../../db/connection';
 import { selectAllScans } from '../../../db/scans';
 import { selectChosenTolerances } from '../../../db/tolerances';
+import { HOUR } from '../../../domain/diary/days';
+import { productRecordOf } from '../../../domain/patterns/productRecord';
+import { runToEnd } from '../../../domain/patterns/slices';
 import type { Scan } from '../../../domain/scan/scan';
-import { aScan } from '../../../testing/builders';
+import { aMeal, aScan, aSymptom } from '../../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 
 const AVOIDS_LACTOSE = [{ group: 'lactose', level: 'avoid', updatedAt: 1000 }] as const;
@@ -100,6 +103,35 @@ test('the uncertain banner names each cause', async () => {
   await openResult({ ingredientsText: 'onion, blorf, zindle, quoob', textWasCut: true });
   expect(screen.getByText(/cut at 3000 characters.*Only 25% of the ingredients/)).toBeTruthy();
   expect(screen.getByText('blorf, zindle, quoob')).toBeTruthy();
+});
+
+test('the diary speaks of a product once three of its meals have a follow-up', async () => {
+  const [scan, earlier, namesake] = ['09520001000010', '09520001000010', '09520001000027'].map((barcode) =>
+    aScan({ barcode, productName: 'Crunchy bar', ingredientsText: 'rice, sugar' }),
+  );
+  const eaten = (daysAgo: number, meal: Parameters<typeof aMeal>[0], bloating?: number) => {
+    const at = Date.now() - daysAgo * 48 * HOUR;
+    const followUp = aSymptom({ at: at + 3 * HOUR, bloating, pain: 0, gas: 0, urgency: 0 });
+    return [aMeal({ at, mealName: 'crunchy bar', ...meal }), ...(bloating === undefined ? [] : [followUp])];
+  };
+  const twoFollowed = [
+    ...eaten(1, { scanId: scan!.id }, 8),
+    ...eaten(2, { scanId: earlier!.id }, 6),
+    ...eaten(3, { scanId: scan!.id }),
+    ...eaten(4, { scanId: namesake!.id }, 1),
+    ...eaten(5, { mealName: 'Rice' }, 2),
+  ];
+  await renderApp({
+    data: { scans: [scan!, earlier!, namesake!], entries: [...twoFollowed, ...eaten(6, {}, 4)] },
+  });
+  openScreen('ScanResult', { scanId: scan!.id });
+  await screen.findByText(
+    'Eaten 4 times. Your symptoms afterwards scored 6.0 on average, and 1.5 after other meals.',
+  );
+  await verdictShown('Suitable');
+
+  const mealIds = twoFollowed.flatMap((entry) => (entry.type === 'meal' ? entry.mealId : []));
+  expect(runToEnd(productRecordOf(new Set(mealIds.slice(0, 3)), twoFollowed))).toBeNull();
 });
 
 test('deleting a scan can be undone', async () => {

@@ -9,6 +9,7 @@ import { wordMatch } from '../../../wording/scan/wordMatch';
 import { wordVerdict } from '../../../wording/scan/wordVerdict';
 import { AiAnalysisPanel } from '../../premium/AiAnalysisPanel';
 import { ListOrigin } from '../lookup/ListOrigin';
+import { DiaryLine } from './DiaryLine';
 import { MarkedLabel } from './MarkedLabel';
 import { ProductScreen } from './ProductScreen';
 import { ResultActions } from './ResultActions';
@@ -29,6 +30,7 @@ export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
   return (
     <ProductScreen scan={scan} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
       <VerdictCard assessment={assessment} worded={wordVerdict(assessment, voice)} />
+      <DiaryLine scan={scan} />
       <ListOrigin scan={scan} />
       <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
       <UsedInstead assessment={assessment} />

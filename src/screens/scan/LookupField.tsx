@@ -1,38 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
-import { hasIngredients, parseBarcode, type Barcode } from '../../domain/barcodes/barcode';
+import type { TypedLookup } from '../../hooks/scan/useTypedLookup';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 
-export function BarcodeField({
-  onBarcode,
-}: {
-  onBarcode: (barcode: Barcode) => Promise<void>;
-}): ReactElement {
+export function LookupField({ lookup }: { lookup: TypedLookup }): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
-
-  const change = (text: string): void => {
-    setTyped(text);
-    setError(undefined);
-  };
-
-  const lookUp = (): unknown => {
-    if (typed.trim() === '') return setError(t('scan.typed.empty'));
-    const code = parseBarcode(typed);
-    if ('fault' in code) {
-      const digitCount = code.fault === 'length' ? code.digitCount : 0;
-      return setError(t(`scan.typed.${code.fault}`, { digitCount }));
-    }
-    if (!hasIngredients(code.kind)) return setError(t(`scan.notFood.${code.kind}`));
-    Keyboard.dismiss();
-    return onBarcode(code).then(() => change(''));
-  };
-  const { run } = useGuardedAction(lookUp);
+  const { typed, change, prepare, error, submit, suggestions } = lookup;
+  const { run } = useGuardedAction(submit);
 
   return (
     <View className="gap-2">
@@ -44,13 +22,16 @@ export function BarcodeField({
             placeholder={t('scan.typed.label')}
             value={typed}
             onChangeText={change}
+            onFocus={prepare}
             onSubmitEditing={run}
-            inputMode="numeric"
             returnKeyType="search"
             submitBehavior="submit"
             autoComplete="off"
+            autoCapitalize="none"
+            autoCorrect={false}
           />
         </View>
+        {suggestions && <IconButton icon="close" label={t('scan.food.clear')} onPress={() => change('')} />}
         <IconButton
           icon="arrow-forward"
           label={t('scan.typed.lookUp')}

@@ -1,0 +1,98 @@
+import { foldText } from '../text/foldText';
+
+/** Something that typing can complete to. */
+export interface Completion {
+  name: string;
+  /** Among equally close names, the lowest comes first. */
+  rank: number;
+}
+
+export interface Indexed<Item extends Completion> {
+  item: Item;
+  /** The name without case, accents, spaces or signs, and the same from each later word on. */
+  starts: readonly string[];
+  letters: number;
+}
+
+export interface Completed<Item extends Completion> {
+  item: Item;
+  key: string;
+  closeness: number;
+}
+
+const CLOSENESS = { whole: 0, start: 1, laterWord: 2, inside: 3, slip: 4 };
+const MIN_LENGTH = 2;
+/** Fewer letters are inside, or one slip from, too many names. */
+const MIN_LOOSE_LENGTH = 4;
+
+const wordsOf = (text: string): string[] =>
+  foldText(text)
+    .replace(/['’]/g, '')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
+/** A bit for each letter in the text, by which most names are ruled out without a comparison. */
+function letterBits(text: string): number {
+  let bits = 0;
+  for (let at = 0; at < text.length; at++) bits |= 1 << (text.charCodeAt(at) % 32);
+  return bits;
+}
+
+export function indexed<Item extends Completion>(item: Item): Indexed<Item> {
+  const starts = wordsOf(item.name).map((_, at, words) => words.slice(at).join(''));
+  return { item, starts, letters: letterBits(starts[0] ?? '') };
+}
+
+/** With one letter wrong, extra, missing, or swapped with its neighbour. */
+function startsThroughSlip(key: string, typed: string): boolean {
+  let at = 0;
+  while (at < typed.length && typed[at] === key[at]) at++;
+  if (at === 0 && typed[1] !== key[1] && typed[1] !== key[0] && typed[0] !== key[1]) return false;
+  const rest = typed.slice(at + 1);
+  return (
+    key.startsWith(rest, at + 1) ||
+    key.startsWith(rest, at) ||
+    key.startsWith(typed.slice(at), at + 1) ||
+    (typed[at] === key[at + 1] && typed[at + 1] === key[at] && key.startsWith(rest.slice(1), at + 2))
+  );
+}
+
+function closenessOf(starts: readonly string[], typed: string): number | null {
+  const key = starts[0] ?? '';
+  const at = key.indexOf(typed);
+  if (at === 0) return key === typed ? CLOSENESS.whole : CLOSENESS.start;
+  if (at > 0 && starts.some((start) => start.startsWith(typed))) return CLOSENESS.laterWord;
+  if (typed.length < MIN_LOOSE_LENGTH) return null;
+  if (at > 0) return CLOSENESS.inside;
+  for (const start of starts) if (startsThroughSlip(start, typed)) return CLOSENESS.slip;
+  return null;
+}
+
+export const byCloseness = (a: Completed<Completion>, b: Completed<Completion>): number =>
+  a.closeness - b.closeness || a.item.rank - b.item.rank || a.key.length - b.key.length;
+
+export const isSlip = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.slip;
+
+/** The `most` names closest to what is typed so far. Equal ones keep their order. */
+export function complete<Item extends Completion>(
+  text: string,
+  names: readonly Indexed<Item>[],
+  most: number,
+): Completed<Item>[] {
+  const typed = wordsOf(text).join('');
+  const best: Completed<Item>[] = [];
+  if (typed.length < MIN_LENGTH) return best;
+  const typedLetters = letterBits(typed);
+  for (const { item, starts, letters } of names) {
+    const lacking = typedLetters & ~letters;
+    // One slip explains one letter that the name lacks, and no second.
+    if (lacking & (lacking - 1)) continue;
+    const closeness = closenessOf(starts, typed);
+    if (closeness === null) continue;
+    const found = { item, key: starts[0] ?? '', closeness };
+    const worst = best[most - 1];
+    if (worst && byCloseness(found, worst) >= 0) continue;
+    best.splice(best.findLastIndex((each) => byCloseness(each, found) <= 0) + 1, 0, found);
+    best.length = Math.min(best.length, most);
+  }
+  return best;
+}

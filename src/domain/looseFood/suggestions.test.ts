@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { runToEnd } from '../patterns/slices';
+import { indexProducts, isFoodText, suggestionsFor } from './suggestions';
+
+function suggested(typed: string, products: string[] = []) {
+  const own = products.map((name) => ({ name, scanId: name, barcode: null }));
+  return suggestionsFor(typed, runToEnd(indexProducts(own)), 'nl').map(({ name }) => name);
+}
+
+test('completes foods and dishes in both languages, whatever the case, accents and spaces', () => {
+  assert.equal(suggested('bloemk')[0], 'bloemkool');
+  assert.equal(suggested(' CAULI')[0], 'cauliflower');
+  assert.equal(suggested('nasigor')[0], 'nasi goreng');
+  assert.equal(suggested('creme fr')[0], 'crème fraîche');
+  assert.ok(suggested('goreng').includes('nasi goreng'));
+});
+
+test('completes through a wrong, missing, extra or swapped letter', () => {
+  for (const typed of [
+    'bloenkool',
+    'blomko',
+    'bloeemkool',
+    'lboemkool',
+    'bloemkolo',
+    'vloemkool',
+    'loemkool',
+  ])
+    assert.equal(suggested(typed)[0], 'bloemkool', typed);
+});
+
+test('assumes no slip in a few letters, or in what fits as typed', () => {
+  assert.deepEqual(suggested('xui'), []);
+  assert.ok(suggested('melk').every((name) => name.includes('melk')));
+});
+
+test('offers a food once, not beside its plural', () => {
+  assert.equal(suggested('champig').filter((name) => /^champignons?$/.test(name)).length, 1);
+});
+
+test('the user’s products come first, newest first, and leave room for foods', () => {
+  const products = ['Appel A', 'Appel B', 'Appel C', 'Appel D', 'Bio appelsap'];
+  assert.deepEqual(suggested('app', products).slice(0, 4), ['Appel A', 'Appel B', 'Appel C', 'appel']);
+  assert.deepEqual(suggested('zorbx', ['AH Zorbex light']), ['AH Zorbex light']);
+});
+
+test('letters make a food, but not a slip in a barcode or a link', () => {
+  for (const text of ['ui', '7up', 'E420', 'kaas 48+']) assert.ok(isFoodText(text), text);
+  for (const text of ['', 'u', '8712 3456', '87I23456789O6', 'https://example.org/01/1'])
+    assert.ok(!isFoodText(text), text);
+});

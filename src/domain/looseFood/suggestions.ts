@@ -1,0 +1,107 @@
+import { withoutFiller } from '../barcodes/barcode';
+import { LANGUAGES, type Language } from '../language';
+import { FOODS } from '../lexicon/foods';
+import { MEAL_WORD_LISTS } from '../lexicon/meals/mealWordLists';
+import { GENERIC_WORDS } from '../lexicon/words/genericWords';
+import { LOOK_ALIKES } from '../lexicon/words/lookAlikes';
+import { PLAIN_FOODS } from '../lexicon/words/plainFoods';
+import { forEachInSlices, type Sliced } from '../patterns/slices';
+import {
+  byCloseness,
+  complete,
+  indexed,
+  isSlip,
+  type Completed,
+  type Completion,
+  type Indexed,
+} from './completion';
+
+/** Without a scan it is opened by its barcode. */
+export interface OwnProduct {
+  name: string;
+  scanId: string | null;
+  barcode: string | null;
+}
+
+export type Suggestion = Completion & ({ kind: 'food' | 'dish' } | ({ kind: 'product' } & OwnProduct));
+
+export type SuggestionIndex = readonly Indexed<Suggestion>[];
+
+const MOST_SUGGESTIONS = 6;
+/** However many products a user has, some room stays for foods. */
+const MOST_PRODUCTS_BESIDE_FOODS = 3;
+
+const RANK = { product: 0, trigger: 1, ownLanguage: 2, dish: 3, otherLanguage: 3 };
+/** The lexicon's names for a class of ingredients, which nobody eats as such. */
+const CLASS_NAME = / or | of |colouring|kleurstof/;
+const PLURAL_ENDING = /^(?:e?s|.?en|t?jes?)$/;
+
+const namesIn = (names: string): string[] =>
+  names
+    .split(',')
+    .map((name) => name.trim())
+    .filter((name) => /^\p{L}/u.test(name) && !CLASS_NAME.test(name));
+
+function indexFoods(language: Language): SuggestionIndex {
+  const byKey = new Map<string | undefined, Indexed<Suggestion>>();
+  const add = (name: string, kind: 'food' | 'dish', rank: number): void => {
+    const entry = indexed<Suggestion>({ name, kind, rank });
+    if (!byKey.has(entry.starts[0])) byKey.set(entry.starts[0], entry);
+  };
+  const addFoods = (from: Language, rank: number): void => {
+    for (const { names } of [...FOODS, ...GENERIC_WORDS, ...LOOK_ALIKES, ...PLAIN_FOODS])
+      for (const name of namesIn(names[from])) add(name, 'food', rank);
+  };
+
+  for (const food of FOODS) for (const name of namesIn(food.name[language])) add(name, 'food', RANK.trigger);
+  addFoods(language, RANK.ownLanguage);
+  for (const other of LANGUAGES) if (other !== language) addFoods(other, RANK.otherLanguage);
+  for (const { word, names } of MEAL_WORD_LISTS) {
+    if (word.kind === 'medicine' || (word.role !== 'dish' && word.role !== 'ingredient')) continue;
+    for (const name of namesIn(names)) add(name, word.role === 'dish' ? 'dish' : 'food', RANK.dish);
+  }
+  return [...byKey.values()];
+}
+
+const foodIndexes: Partial<Record<Language, SuggestionIndex>> = {};
+
+/** Every food and dish that the app knows by name. Built on first use. */
+export const foodIndex = (language: Language): SuggestionIndex =>
+  (foodIndexes[language] ??= indexFoods(language));
+
+/** Among equally close names, the earlier product comes first. */
+export function* indexProducts(products: readonly OwnProduct[]): Sliced<SuggestionIndex> {
+  const index: Indexed<Suggestion>[] = [];
+  yield* forEachInSlices(products, (product) => {
+    index.push(indexed({ ...product, kind: 'product', rank: RANK.product }));
+  });
+  return index;
+}
+
+/** Letters make a food, unless they are a slip in a barcode or part of a link. */
+export const isFoodText = (typed: string): boolean =>
+  typed.trim().length > 1 && /\p{L}/u.test(typed) && !/\d{6}|:\/\//.test(withoutFiller(typed));
+
+const isPluralOf = (plural: string, singular: string): boolean =>
+  plural.startsWith(singular) && PLURAL_ENDING.test(plural.slice(singular.length));
+
+function withoutPlurals(foods: readonly Completed<Suggestion>[]): Completed<Suggestion>[] {
+  return foods.filter(
+    ({ key }, at) =>
+      !foods.slice(0, at).some((earlier) => isPluralOf(key, earlier.key) || isPluralOf(earlier.key, key)),
+  );
+}
+
+/** Foods, dishes and the user's own products for what is typed. A slip is assumed only when nothing fits as typed. */
+export function suggestionsFor(typed: string, products: SuggestionIndex, language: Language): Suggestion[] {
+  const foods = withoutPlurals(complete(typed, foodIndex(language), 2 * MOST_SUGGESTIONS));
+  const own = complete(typed, products, MOST_SUGGESTIONS);
+  const fitsAsTyped = ![...foods, ...own].every(isSlip);
+  const isOffered = (each: Completed<Suggestion>): boolean => !fitsAsTyped || !isSlip(each);
+  const offeredFoods = foods.filter(isOffered);
+  const room = Math.max(MOST_PRODUCTS_BESIDE_FOODS, MOST_SUGGESTIONS - offeredFoods.length);
+  const offeredOwn = own.filter(isOffered).slice(0, room);
+  return [...offeredOwn, ...offeredFoods.slice(0, MOST_SUGGESTIONS - offeredOwn.length)]
+    .sort(byCloseness)
+    .map(({ item }) => item);
+}

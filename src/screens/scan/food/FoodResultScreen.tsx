@@ -1,0 +1,62 @@
+import { StackActions, type StaticScreenProps } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Disclaimer } from '../../../components/Disclaimer';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { assessLooseFood, readLooseFood } from '../../../domain/looseFood/readLooseFood';
+import { suggestionsFor } from '../../../domain/looseFood/suggestions';
+import type { Scorer } from '../../../domain/scoring/assessment';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useVoice } from '../../../hooks/useVoice';
+import { capitalised } from '../../../i18n/formats';
+import { useTolerances } from '../../../stores/tolerances';
+import { wordLooseFood, wordLooseMatch } from '../../../wording/scan/wordLooseFood';
+import { ResultActions } from '../result/ResultActions';
+import { TriggerList } from '../result/TriggerList';
+import { UsedInstead } from '../result/UsedInstead';
+import { VerdictCard } from '../result/VerdictCard';
+import { SuggestionRows } from './SuggestionRows';
+
+/** The verdict on a food or dish without a label. Nothing is stored until it is logged. */
+export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>): ReactElement {
+  const { name } = route.params;
+  const voice = useVoice();
+  const { t, language } = voice;
+  const navigation = useAppNavigation();
+  const levels = useTolerances((state) => state.levels);
+  const food = useMemo(() => readLooseFood(name), [name]);
+  const scorer: Scorer = (each) => assessLooseFood(food, each);
+  const assessment = scorer(levels);
+  const { matches } = assessment;
+  const alike = food.unknownWords.length > 0 ? suggestionsFor(name, [], language) : [];
+  const title = capitalised(name);
+  const log = (): void => navigation.navigate('Entry', { type: 'meal', mealName: title });
+
+  return (
+    <Screen title={title} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
+      <VerdictCard assessment={assessment} worded={wordLooseFood(food, assessment, voice)} />
+      {alike.length > 0 && (
+        <Section title={t('scan.food.didYouMean')}>
+          <SuggestionRows
+            suggestions={alike}
+            onChoose={(chosen) =>
+              navigation.dispatch(StackActions.replace('FoodResult', { name: chosen.name }))
+            }
+          />
+        </Section>
+      )}
+      <TriggerList scorer={scorer} matches={matches} word={(match) => wordLooseMatch(food, match, voice)} />
+      <UsedInstead assessment={assessment} />
+      {(food.varies || !food.reading.isList) && (
+        <Button
+          variant="plain"
+          icon="keyboard"
+          label={t('scan.food.typeList')}
+          onPress={() => navigation.navigate('ListEditor', {})}
+        />
+      )}
+      <Disclaimer />
+    </Screen>
+  );
+}

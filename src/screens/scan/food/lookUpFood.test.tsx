@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { read } from '../../../db/connection';
+import { selectAllScans } from '../../../db/scans';
+import { aScan } from '../../../testing/builders';
+import { openScreen, renderApp, tap } from '../../../testing/renderApp';
+
+const type = async (text: string) =>
+  fireEvent.changeText(await screen.findByLabelText('Type a barcode or a food'), text);
+
+test('a completed food gives its reason and tolerance, stores no scan, and is logged by its name', async () => {
+  await renderApp({ data: { tolerances: [{ group: 'mannitol', level: 'avoid', updatedAt: 1 }] } });
+  await type('caulif');
+  await tap('Cauliflower');
+  expect(await screen.findByText('Probably not suitable')).toBeTruthy();
+  expect(screen.getByText('Naturally contains mannitol.')).toBeTruthy();
+  expect(screen.getByText('You avoid mannitol.')).toBeTruthy();
+  expect(screen.queryByText(/first ingredient/i)).toBeNull();
+  expect(await read(selectAllScans)).toEqual([]);
+  await tap('Log as eaten');
+  expect(await screen.findByDisplayValue('Cauliflower')).toBeTruthy();
+});
+
+test('the user’s products complete by their name, by the name of their list, and after their scans are deleted', async () => {
+  const scans = [
+    aScan({ productName: 'Zorbex bar', ingredientsText: 'dates, cashews' }),
+    aScan({ productName: null, ingredientsText: 'quinoa, millet, teff' }),
+  ];
+  const taught = { barcode: '09521234567899', productName: 'Zorbex drink', ingredientsText: 'milk' };
+  await renderApp({
+    data: {
+      scans,
+      taughtProducts: [{ ...taught, textWasCut: false, source: 'manual', confirmedAt: Date.now() }],
+    },
+  });
+  await type('millet');
+  await screen.findByRole('button', { name: 'Quinoa, millet, teff. Your product' });
+  await type('zorbx');
+  await screen.findByRole('button', { name: 'Zorbex bar. Your product' });
+  await tap('Zorbex drink. Your product');
+  expect(await screen.findByText('Mostly milk (lactose).')).toBeTruthy();
+});
+
+test('a mistyped food is not judged, and offers what was meant', async () => {
+  await renderApp();
+  openScreen('FoodResult', { name: 'carrto' });
+  expect(await screen.findByText("Can't tell")).toBeTruthy();
+  await tap('Carrot');
+  expect(await screen.findByText('Suitable')).toBeTruthy();
+});
+
+test('a pasted list is sent to the other mode, and stays in the field', async () => {
+  await renderApp();
+  await type('water, sugar, '.repeat(30));
+  await tap('Look up');
+  expect(screen.getByText(/too long for a name/)).toBeTruthy();
+});
