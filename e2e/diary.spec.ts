@@ -60,13 +60,13 @@ test('feeling fine and eating again take two taps, save once, and survive a rest
 test('"Log as eaten" takes two taps without a name too, and the meal outlives its scan', async ({ page }) => {
   await startDiary(page, { data: { scans: [aScan({ ingredientsText: 'milk, sugar' })] } });
   await button(page, 'Previous day').click();
-  await openFirstScan(page, /milk, sugar/);
+  await openFirstScan(page, /milk, sugar/i);
   await button(page, 'Log as eaten').click();
   await save(page);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await expectRows(page, /Product with milk, sugar, Lactose$/);
 
-  await openFirstScan(page, /milk, sugar/);
+  await openFirstScan(page, /milk, sugar/i);
   await button(page, 'Delete scan').click();
   await expect(page.getByText('No scans yet')).toBeVisible();
   await button(page, 'Back').click();
