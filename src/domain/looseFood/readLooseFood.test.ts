@@ -28,6 +28,7 @@ test('a plain food is not given what a cook or a diary would add to it', () => {
 
 test('a dish holds its named foods and its usual recipe, each once', () => {
   assert.deepEqual(recipe('nasi goreng'), ['onion-garlic']);
+  assert.ok(recipe('chinese takeaway').includes('onion-garlic'));
   assert.deepEqual(recipe('appeltaart'), ['wheat']);
   assert.deepEqual(
     judged('uiensoep').matches.map(({ foodId }) => foodId),
@@ -46,8 +47,8 @@ test('a recipe’s onion or garlic counts once, as the one that is tolerated lea
 });
 
 test('what is made from a recipe is never a sure green', () => {
-  assert.equal(judged('rijst').uncertain, false);
-  for (const name of ['sushi', 'glutenvrij brood', 'drop'])
+  for (const name of ['rijst', 'walnuts']) assert.equal(judged(name).uncertain, false, name);
+  for (const name of ['sushi', 'glutenvrij brood', 'drop', 'chicken and rice', 'crisps'])
     assert.deepEqual([judged(name).verdict, judged(name).uncertain], ['suitable', true], name);
 });
 

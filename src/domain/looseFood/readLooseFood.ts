@@ -2,7 +2,7 @@ import type { FoundFood, LabelReading } from '../labels/labelReading';
 import { readLabel } from '../labels/readLabel';
 import { foodById, TRACE_WEIGHT } from '../lexicon/foods';
 import { findTerm, keysOf } from '../lexicon/terms';
-import { LIKELY } from '../meals/contents';
+import { LIKELY, type FoodKind } from '../meals/contents';
 import { isDrink } from '../meals/foodKind';
 import { nameWords, type NameWord } from '../meals/nameWords';
 import { readMealName } from '../meals/readMealName';
@@ -14,6 +14,12 @@ import { foundInDish, RECIPE_PARTS, recipeOf, type RecipePart } from './recipe';
 
 /** What a label makes of a dish that it knows no recipe for. */
 const UNNAMED_SAUCE = 'savoury-preparation';
+
+/** Foods of these kinds come from a recipe, however plain their name. */
+const MADE_KINDS: readonly FoodKind[] = ['bread', 'cake', 'sweet', 'snack'];
+
+/** The word list whose snacks are eaten as they grow. */
+const NUTS_AND_SEEDS = 'seed';
 
 /** A typed food or dish, before any tolerance is applied. */
 export interface LooseFood {
@@ -32,6 +38,10 @@ const likeliestIn = ({ sense }: NameWord): number =>
 
 const isRecipeWord = (word: NameWord): boolean =>
   word.sense?.role === 'dish' || (word.sense?.role === 'style' && likeliestIn(word) >= LIKELY);
+
+/** "Chicken and rice" and "crispy potatoes" are cooked, perhaps with more than they say. */
+const isPrepared = (words: readonly NameWord[]): boolean =>
+  words.filter(({ sense }) => sense?.role === 'ingredient' || sense?.role === 'style').length > 1;
 
 const lettersOf = (text: string): string => foldText(text).replace(/\P{L}/gu, '');
 
@@ -55,7 +65,8 @@ const leavesRecipeOpen = ({ isList, unmatchedTokens, gaps, foods }: LabelReading
 export function readLooseFood(name: string): LooseFood {
   const label = readLabel(name);
   const words = nameWords(name);
-  const role = label.isList ? findTerm(keysOf(name).join(''))?.role : undefined;
+  const term = label.isList ? findTerm(keysOf(name).join('')) : undefined;
+  const role = term?.role;
   // Coffee and kale are dishes in a diary, which counts what may come with them. By name they are foods.
   const isOneFood =
     role === 'food' || (role === 'plain' && words.every((word) => likeliestIn(word) <= LIKELY));
@@ -63,13 +74,16 @@ export function readLooseFood(name: string): LooseFood {
   // A diary guesses at what an unknown word hides. Here it must show nothing.
   const known = words.filter(({ sense }) => sense).map(({ key }) => key);
   const meal = readMealName(unknownWords.length > 0 ? known.join(' ') : name);
-  const namesFood = isOneFood || (meal.isUnderstood && meal.kind !== 'medicine');
+  const hasRecipe = words.some(isRecipeWord);
+  const namesFood = isOneFood || hasRecipe || (meal.isUnderstood && meal.kind !== 'medicine');
   const understood = { isList: namesFood && unknownWords.length === 0, looksCut: false };
 
-  const hasRecipe = words.some(isRecipeWord);
   const isDish = namesFood && !isOneFood && (hasRecipe || (understood.isList && leavesRecipeOpen(label)));
   if (!isDish) {
-    const varies = meal.kind === 'bread' || (hasRecipe && !isDrink(meal.kind));
+    const varies =
+      (MADE_KINDS.includes(meal.kind) && term?.id !== NUTS_AND_SEEDS) ||
+      (hasRecipe && !isDrink(meal.kind)) ||
+      isPrepared(words);
     return { isDish, varies, reading: { ...label, ...understood }, recipe: [], unknownWords };
   }
 
