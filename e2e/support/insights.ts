@@ -16,6 +16,7 @@ export function fullDiary(days: number, language: Language = 'en'): DiaryEntry[]
     weeks.map((entry, index) => ({
       ...entry,
       id: `${round}-${index}`,
+      ...(entry.type === 'meal' && { mealId: `${round}-${index}` }),
       at: entry.at - round * EXAMPLE_DAYS * DAY,
       text: index % 17 === 0 ? `Note ${round}-${index}: slept badly, and ate in a hurry on the train.` : '',
       ...(entry.type === 'symptom' && index % 3 === 0 && { stoolForm: 2 + (index % 5) }),

@@ -1,32 +1,46 @@
 import { mean } from '../statistics';
 import { type Day, dayOf } from './days';
-import { type DiaryEntry, symptomTotal } from './entries';
+import { type DiaryEntry, type Ratings, type Symptom, type SymptomEntry, symptomTotal } from './entries';
 
 /** A mean is null on a day without such an entry, which is not the same as a day at zero. */
-export interface DailyMean {
+export interface DailyMean extends Ratings {
   day: Day;
   /** The mean symptom total, 0 to 40. */
   symptoms: number | null;
   /** The mean stress level, 0 to 10. */
   stress: number | null;
+  /** The least usual stool form: the mean of a hard and a watery stool would look normal. */
+  stools: number | null;
 }
+
+const USUAL_FORM = 4;
+
+/** Of two that are equally unusual, the looser. */
+const leastUsualFirst = (a: number, b: number): number =>
+  Math.abs(b - USUAL_FORM) - Math.abs(a - USUAL_FORM) || b - a;
 
 /** One item for each day from `firstDay` to `lastDay`, both included. Entries outside them are ignored. */
 export function dailyMeans(entries: readonly DiaryEntry[], firstDay: Day, lastDay: Day): DailyMean[] {
   const days = Array.from({ length: lastDay - firstDay + 1 }, () => ({
-    totals: [] as number[],
+    checkIns: [] as SymptomEntry[],
     levels: [] as number[],
   }));
   for (const entry of entries) {
-    const day = days[dayOf(entry) - firstDay];
-    if (!day) continue;
-    if (entry.type === 'stress') day.levels.push(entry.stressLevel);
-    const total = entry.type === 'symptom' ? symptomTotal(entry) : null;
-    if (total !== null) day.totals.push(total);
+    if (entry.type === 'stress') days[dayOf(entry) - firstDay]?.levels.push(entry.stressLevel);
+    if (entry.type === 'symptom') days[dayOf(entry) - firstDay]?.checkIns.push(entry);
   }
-  return days.map(({ totals, levels }, index) => ({
-    day: firstDay + index,
-    symptoms: mean(totals),
-    stress: mean(levels),
-  }));
+  return days.map(({ checkIns, levels }, index) => {
+    const meanOf = (symptom: Symptom): number | null =>
+      mean(checkIns.flatMap((entry) => entry[symptom] ?? []));
+    return {
+      day: firstDay + index,
+      symptoms: mean(checkIns.flatMap((entry) => symptomTotal(entry) ?? [])),
+      bloating: meanOf('bloating'),
+      pain: meanOf('pain'),
+      gas: meanOf('gas'),
+      urgency: meanOf('urgency'),
+      stress: mean(levels),
+      stools: checkIns.flatMap(({ stoolForm }) => stoolForm ?? []).sort(leastUsualFirst)[0] ?? null,
+    };
+  });
 }

@@ -1,22 +1,28 @@
 import type { DailyMean } from '../diary/dailyMeans';
 import type { Day } from '../diary/days';
-import { MAX_LEVEL, SYMPTOMS } from '../diary/entries';
+import { MAX_LEVEL, STOOL_FORMS, SYMPTOMS } from '../diary/entries';
+import { sum } from '../statistics';
 
-export const MEASURES = ['symptoms', 'stress'] as const;
+/** What the chart's upper panel can show. Stress is always under it. */
+export const GUT_MEASURES = ['symptoms', ...SYMPTOMS, 'stools'] as const;
 
-export type Measure = (typeof MEASURES)[number];
+export type GutMeasure = (typeof GUT_MEASURES)[number];
+export type Measure = GutMeasure | 'stress';
 
-export const HIGHEST_POSSIBLE: Record<Measure, number> = {
-  symptoms: SYMPTOMS.length * MAX_LEVEL,
-  stress: MAX_LEVEL,
-};
+export const HIGHEST_SCORE = SYMPTOMS.length * MAX_LEVEL;
+
+export function scaleOf(measure: Measure): { bottom: number; top: number } {
+  if (measure === 'stools') return { bottom: 1, top: STOOL_FORMS.length };
+  return { bottom: 0, top: measure === 'symptoms' ? HIGHEST_SCORE : MAX_LEVEL };
+}
 
 /** One measure over the chart's days. */
 export interface DailySeries {
   measure: Measure;
   /** Null on a day without such an entry. */
   values: (number | null)[];
-  /** The top of the axis. Most daily symptom means stay in the lower half of their scale. */
+  axisBottom: number;
+  /** Most daily symptom means stay in the lower half of their scale. */
   axisTop: number;
   /** Null when no day has a value. */
   overview: { loggedDays: number; mean: number; highest: number; highestDay: Day } | null;
@@ -25,15 +31,16 @@ export interface DailySeries {
 export function dailySeries(days: readonly DailyMean[], measure: Measure): DailySeries {
   const logged = days.flatMap(({ day, [measure]: value }) => (value === null ? [] : [{ day, value }]));
   const [peak] = [...logged].sort((a, b) => b.value - a.value);
-  const full = HIGHEST_POSSIBLE[measure];
+  const { bottom, top } = scaleOf(measure);
   return {
     measure,
     values: days.map((day) => day[measure]),
-    axisTop: measure === 'symptoms' && peak && peak.value <= full / 2 ? full / 2 : full,
+    axisBottom: bottom,
+    axisTop: measure === 'symptoms' && peak && peak.value <= top / 2 ? top / 2 : top,
     overview: peak
       ? {
           loggedDays: logged.length,
-          mean: logged.reduce((sum, { value }) => sum + value, 0) / logged.length,
+          mean: sum(logged.map(({ value }) => value)) / logged.length,
           highest: peak.value,
           highestDay: peak.day,
         }

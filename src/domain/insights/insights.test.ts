@@ -2,74 +2,82 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { BAD, daysAgo, onionDiary, typedMeal } from '../../testing/onionDiary';
-import type { Pattern } from '../patterns/findings';
+import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { findPatterns } from '../patterns/findPatterns';
-import { dailySeries } from './dailySeries';
-import { foodsBehind, firstIn, roundedLift, tierOf } from './patternTiers';
+import { subjectId } from '../tolerances/subjects';
+import { nextStep } from './nextStep';
+import { leadFindings, otherLinks, roundedLift, tierOf, unjudgedGroups } from './patternTiers';
+import { toleranceLinks } from './toleranceLinks';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
-import { datedIndexes } from './wordedChart';
 
-const days = (...values: (number | null)[]) =>
-  values.map((symptoms, day) => ({ day, symptoms, stress: null }));
-
-test('a day at zero counts towards the mean, and a missing day does not', () => {
-  const series = dailySeries(days(0, null, 12, 6), 'symptoms');
-  assert.deepEqual(series.values, [0, null, 12, 6]);
-  assert.deepEqual(series.overview, { loggedDays: 3, mean: 6, highest: 12, highestDay: 2 });
-  assert.equal(dailySeries(days(0, 3), 'stress').overview, null);
-});
-
-test('the axis holds the highest day', () => {
-  assert.equal(dailySeries(days(20), 'symptoms').axisTop, 20);
-  assert.equal(dailySeries(days(20.5), 'symptoms').axisTop, 40);
-});
-
-test('the last day always gets a date', () => {
-  assert.deepEqual(datedIndexes(14, 4), [1, 5, 9, 13]);
-  assert.deepEqual(datedIndexes(7, 14), [0, 1, 2, 3, 4, 5, 6]);
-});
+const aPattern = (kind: string, key: string, fields: object = {}) =>
+  ({
+    kind,
+    key,
+    meanAfter: 10,
+    possibleLink: true,
+    judged: true,
+    standsOut: false,
+    evidence: {
+      meals: [{ food: aMeal(typedMeal(key)) }],
+      otherMeals: { count: 5, meanAfter: 8 },
+    },
+    ...fields,
+  }) as unknown as Pattern;
+const standingOut = (kind: string, key: string) => aPattern(kind, key, { standsOut: true });
+const keysOf = (patterns: Pattern[]) => patterns.map(({ key }) => key);
 
 test('a lift below the threshold is not shown as reaching it', () => {
   assert.deepEqual([1.24, 1.29, 1.3, 1.36].map(roundedLift), [1.2, 1.2, 1.3, 1.4]);
 });
 
-test('what stands out leads whatever its lift', () => {
-  const tier = (standsOut: boolean, possibleLink: boolean) =>
-    tierOf({ kind: 'group', judged: true, standsOut, possibleLink } as Pattern, []);
-  assert.equal(tier(true, false), 'standsOut');
-  assert.equal(tier(false, true), 'couldBeChance');
-  assert.equal(tier(false, false), 'noLink');
-  assert.equal(tierOf({ kind: 'group', judged: false, possibleLink: true } as Pattern, []), 'notJudged');
+test('what was not judged is neither chance nor cleared, and what stands out leads whatever its lift', () => {
+  const tier = (fields: object) => tierOf(aPattern('group', 'GOS', fields), []);
+  assert.equal(tier({ standsOut: true, possibleLink: false }), 'standsOut');
+  assert.equal(tier({}), 'couldBeChance');
+  assert.equal(tier({ meanAfter: 7 }), 'milder');
+  assert.equal(tier({ possibleLink: false }), 'noLink');
+  assert.equal(tier({ judged: false }), 'notJudged');
+  assert.equal(tier({ judged: false, possibleLink: false }), 'notJudged');
+
+  const patterns = [aPattern('group', 'GOS', { judged: false }), aPattern('group', 'lactose')];
+  const unjudged = unjudgedGroups({ patterns } as unknown as DiaryFindings);
+  assert.deepEqual(unjudged, ['fructose', 'fructans', 'GOS', 'sorbitol', 'mannitol']);
 });
 
-test('a dish is put down to chance only when no group in it stands out', () => {
-  const soup = {
-    kind: 'meal',
-    judged: true,
-    possibleLink: true,
-    evidence: { meals: [{ food: aMeal(typedMeal('Onion soup')) }] },
-  } as unknown as Pattern;
-  const standingOut = (key: string) => [{ kind: 'group', key, standsOut: true } as Pattern];
-  assert.equal(tierOf(soup, standingOut('fructans')), 'throughGroup');
-  assert.equal(tierOf(soup, standingOut('lactose')), 'couldBeChance');
+test('a dish is explained by the food that stands out, and not by the rest of its group', () => {
+  const onion = [standingOut('food', 'onion-garlic'), standingOut('group', 'fructans')];
+  assert.equal(tierOf(aPattern('meal', 'Onion soup'), onion), 'explained');
+  assert.equal(tierOf(aPattern('meal', 'Bread'), onion), 'couldBeChance');
+  assert.equal(tierOf(aPattern('meal', 'Bread'), [standingOut('group', 'fructans')]), 'explained');
 });
 
-test('dishes with a higher lift never push a group out of view', () => {
-  const link = (kind: string, key: string) =>
-    ({ kind, key, judged: true, standsOut: false, possibleLink: true, evidence: {} }) as Pattern;
-  const patterns = [...'abcde'].map((key) => link('meal', key)).concat(link('group', 'GOS'));
+test('a food leads, with its group and its dishes behind it', () => {
+  const found = leadFindings([
+    standingOut('meal', 'Onion soup'),
+    standingOut('meal', 'Rice'),
+    standingOut('group', 'fructans'),
+    standingOut('food', 'onion-garlic'),
+  ]);
   assert.deepEqual(
-    firstIn(patterns, 'couldBeChance').map(({ key }) => key),
-    ['GOS', 'a', 'b', 'c'],
+    found.map(({ lead, followers }) => keysOf([lead, ...followers])),
+    [['onion-garlic', 'fructans', 'Onion soup'], ['Rice']],
   );
 });
 
-test("a group's foods are its own, and a dish's are all that it holds", () => {
+test('dishes never push a group out of view, and what is milder than other meals is not put forward', () => {
+  const dishes = [...'abcde'].map((key) => aPattern('meal', key));
+  const groups = [aPattern('group', 'GOS'), aPattern('group', 'lactose', { meanAfter: 7 })];
+  assert.deepEqual(keysOf(otherLinks([...dishes, ...groups])), ['GOS', 'a', 'b', 'c']);
+});
+
+test('every group and food leads to its tolerance, and a dish to those of its foods', () => {
   const { patterns } = findPatterns(onionDiary({ onionMeal: () => typedMeal('Onion and milk') }));
-  const foodsOf = (wanted: string) =>
-    foodsBehind(patterns.find(({ key }) => key === wanted)!).map(({ food }) => food.name.en);
-  assert.deepEqual(foodsOf('fructans'), ['onion']);
-  assert.deepEqual(foodsOf('Onion and milk').sort(), ['milk', 'onion']);
+  const linksOf = (wanted: string) =>
+    toleranceLinks(patterns.find(({ key }) => key === wanted)!).map(subjectId);
+  assert.deepEqual(linksOf('onion-garlic'), ['family:onion-garlic', 'group:fructans']);
+  assert.deepEqual(linksOf('fructans'), ['group:fructans', 'food:onion']);
+  assert.deepEqual(linksOf('Onion and milk').sort(), ['food:milk', 'food:onion']);
 });
 
 test('a diary that could not have shown a pattern gets its reason, not reassurance', () => {
@@ -99,4 +107,42 @@ test('a diary that could not have shown a pattern gets its reason, not reassuran
     reasonFor(17, mixed, (day) => `Dish ${day}`),
     'nothingToCompare',
   );
+  assert.equal(
+    whyNothingStandsOut(findingsWith({ patterns: [aPattern('group', 'GOS', { judged: false })] })),
+    'nothingToCompare',
+  );
+});
+
+function findingsWith(fields: object) {
+  return {
+    baseline: 5,
+    mealCounts: { total: 40, followedUp: 40 },
+    checkInsPerDay: 2,
+    suspects: [],
+    unknownOnion: [],
+    patterns: [aPattern('group', 'lactose'), aPattern('food', 'onion-garlic')],
+    ...fields,
+  } as unknown as DiaryFindings;
+}
+
+test('the next step is the one that would help most', () => {
+  const step = (fields: object, passed?: string[]) => nextStep(findingsWith(fields), passed).step;
+  const unknownOnion = [
+    { name: 'Curry', count: 4 },
+    { name: 'Soup', count: 2 },
+  ];
+  const suspect = (kind: string, key: string, worthTesting = true) => [{ kind, key, worthTesting }];
+
+  assert.equal(step({}), 'keepLogging');
+  assert.equal(step({ tooFewGoodMoments: true, unknownOnion }), 'goodMoments');
+  assert.equal(step({ checkInsPerDay: 1.1 }), 'secondCheckIn');
+  assert.equal(step({ checkInsPerDay: 1.1, unknownOnion }), 'onion');
+  assert.equal(step({ checkInsPerDay: 1.1, unknownOnion }, ['Curry']), 'secondCheckIn');
+  assert.equal(step({ unknownOnion, suspects: suspect('group', 'lactose') }), 'suspect');
+  assert.equal(step({ unknownOnion, suspects: suspect('food', 'onion-garlic') }), 'onion');
+  assert.equal(step({ suspects: suspect('food', 'onion-garlic') }), 'suspect');
+  assert.equal(step({ suspects: suspect('group', 'lactose', false) }), 'keepLogging');
+  assert.equal(step({ unknownOnion, mealCounts: { total: 40, followedUp: 2 } }), 'followUps');
+  assert.equal(step({ unknownOnion, baseline: 0 }), 'keepLogging');
+  assert.equal(step({ unknownOnion, patterns: [standingOut('group', 'GOS')] }), 'dietitian');
 });

@@ -1,54 +1,98 @@
-import { contentsOf, likelyGroups } from '../diary/mealContents';
-import type { FodmapGroup } from '../fodmapGroups';
+import { contentsOf } from '../diary/mealContents';
+import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
-import { POSSIBLE_LINK_LIFT, type Pattern } from '../patterns/findings';
+import { LIKELY } from '../meals/contents';
+import { POSSIBLE_LINK_LIFT, type DiaryFindings, type Pattern } from '../patterns/findings';
+import { isFoodOf } from '../patterns/subjects';
 
-export const PATTERN_TIERS = ['standsOut', 'throughGroup', 'couldBeChance', 'notJudged', 'noLink'] as const;
+export const PATTERN_TIERS = [
+  'standsOut',
+  'explained',
+  'couldBeChance',
+  'milder',
+  'notJudged',
+  'noLink',
+] as const;
 
 /** How much weight a pattern is given. */
 export type PatternTier = (typeof PATTERN_TIERS)[number];
 
-/** The possible links that don't stand out themselves. */
-export const OTHER_LINKS = ['throughGroup', 'couldBeChance', 'notJudged'] as const;
+const isDish = ({ kind }: Pattern): boolean => kind === 'meal';
+
+/** The foods that stand out and are part of this group. */
+export const foodsThatExplain = (group: Pattern, all: readonly Pattern[]): Pattern[] =>
+  all.filter((food) => food.standsOut && isFoodOf(food, group));
 
 /**
- * For a dish that is only a possible link: the groups that stand out and are in most of its meals. Onion soup
- * must not be put down to chance on the page that points to fructans.
+ * What stands out and is in most of a dish's meals. Onion soup must not be put down to chance on the page that
+ * points to onion, nor bread to fructans when only onion stands out.
  */
-export function groupsThatMayExplain(pattern: Pattern, all: readonly Pattern[]): FodmapGroup[] {
-  if (pattern.kind !== 'meal' || pattern.standsOut || !pattern.possibleLink) return [];
-  const { meals } = pattern.evidence;
-  const isInMost = (group: FodmapGroup): boolean =>
-    meals.filter(({ food }) => likelyGroups(contentsOf(food).chances).includes(group)).length >
-    meals.length / 2;
-  return all.flatMap((other) =>
-    other.kind === 'group' && other.standsOut && isInMost(other.key) ? other.key : [],
+export function contentsThatExplain(dish: Pattern, all: readonly Pattern[]): Pattern[] {
+  if (!isDish(dish)) return [];
+  const { meals } = dish.evidence;
+  return all.filter(
+    (content) =>
+      content.standsOut &&
+      content.kind !== 'meal' &&
+      foodsThatExplain(content, all).length === 0 &&
+      meals.filter(({ food }) => contentsOf(food).chances[content.key] >= LIKELY).length > meals.length / 2,
   );
 }
 
 export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
   if (pattern.standsOut) return 'standsOut';
-  if (!pattern.possibleLink) return 'noLink';
+  if (contentsThatExplain(pattern, all).length > 0) return 'explained';
   if (!pattern.judged) return 'notJudged';
-  return groupsThatMayExplain(pattern, all).length > 0 ? 'throughGroup' : 'couldBeChance';
+  if (!pattern.possibleLink) return 'noLink';
+  return isMilder(pattern) ? 'milder' : 'couldBeChance';
 }
 
-/** The patterns of these tiers, contents before dishes: there are few, and many dishes must not bury them. */
-export function patternsIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
-  const groups = all.filter(({ kind }) => kind !== 'meal');
-  const dishes = all.filter(({ kind }) => kind === 'meal');
-  return [...groups, ...dishes].filter((pattern) => tiers.includes(tierOf(pattern, groups)));
+/** Most meals reach the lift of a possible link, even some after which the user feels better than usual. */
+const isMilder = ({ meanAfter, evidence }: Pattern): boolean =>
+  meanAfter < (evidence.otherMeals.meanAfter ?? 0);
+
+const contentsFirst = (patterns: readonly Pattern[]): Pattern[] => [
+  ...patterns.filter((pattern) => !isDish(pattern)),
+  ...patterns.filter(isDish),
+];
+
+/** Contents come before dishes: there are few, and many dishes must not bury them. */
+export function patternsIn(all: readonly Pattern[], tier: PatternTier): Pattern[] {
+  const standingOut = all.filter(({ standsOut }) => standsOut);
+  return contentsFirst(all).filter((pattern) => tierOf(pattern, standingOut) === tier);
+}
+
+export interface Finding {
+  lead: Pattern;
+  /** What stands out through it: its group, and dishes that hold it. */
+  followers: Pattern[];
+}
+
+/** What stands out, each thing once and by its plainest name. */
+export function leadFindings(all: readonly Pattern[]): Finding[] {
+  const standingOut = patternsIn(all, 'standsOut');
+  const leadOf = (pattern: Pattern): Pattern | undefined =>
+    foodsThatExplain(pattern, standingOut).at(-1) ?? contentsThatExplain(pattern, standingOut)[0];
+  return standingOut
+    .filter((pattern) => !leadOf(pattern))
+    .map((lead) => ({ lead, followers: standingOut.filter((pattern) => leadOf(pattern) === lead) }));
 }
 
 /** A page full of dishes would read as a list of foods to fear. */
 const MOST_DISHES = 3;
 
-/** The part of these tiers that is shown unasked: all their groups, and the dishes with the highest lift. */
-export function firstIn(all: readonly Pattern[], ...tiers: PatternTier[]): Pattern[] {
-  const patterns = patternsIn(all, ...tiers);
-  return patterns.slice(0, patterns.filter(({ kind }) => kind !== 'meal').length + MOST_DISHES);
+/** The possible links that are shown unasked: every content, and the dishes with the highest lift. */
+export function otherLinks(all: readonly Pattern[]): Pattern[] {
+  const links = all.filter((pattern) => pattern.possibleLink && !pattern.standsOut && !isMilder(pattern));
+  return [...links.filter((link) => !isDish(link)), ...links.filter(isDish).slice(0, MOST_DISHES)];
 }
+
+/** The groups of which the diary says nothing either way. */
+export const unjudgedGroups = ({ patterns }: DiaryFindings): FodmapGroup[] =>
+  FODMAP_GROUPS.filter(
+    (group) => !patterns.some(({ kind, key, judged }) => kind === 'group' && key === group && judged),
+  );
 
 /** To one decimal, but never rounded up to the threshold that it did not reach. */
 export function roundedLift(lift: number): number {

@@ -7,6 +7,8 @@ export function whyNothingStandsOut(findings: DiaryFindings): NothingReason {
   if (findings.baseline === 0) return 'noSymptoms';
   if (findings.mealCounts.followedUp < MIN_EXPOSURES) return 'fewFollowUps';
   if (findings.tooFewGoodMoments) return 'fewGoodMoments';
-  const comparable = findings.patterns.some(({ evidence }) => evidence.otherMeals.count > 0);
+  const comparable = findings.patterns.some(
+    ({ judged, evidence }) => judged && evidence.otherMeals.count > 0,
+  );
   return comparable ? 'chance' : 'nothingToCompare';
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../diary/days';
 import type { DailySeries } from './dailySeries';
 
 export interface ChartPanel extends DailySeries {
@@ -7,11 +8,28 @@ export interface ChartPanel extends DailySeries {
   description: string;
 }
 
+/** A day or a span of days to point out, such as a change of diet. */
+export interface ChartMark {
+  first: Day;
+  last: Day;
+  label: string;
+}
+
+/** A mark on the chart's days. Its letter stands above it, and its text in a legend. */
+export interface PlacedMark {
+  /** Indexes of `dates`, both included. */
+  from: number;
+  to: number;
+  letter: string;
+  text: string;
+}
+
 /** The daily chart in the user's language, ready to be drawn on a screen or on paper. */
 export interface WordedChart {
   panels: ChartPanel[];
   /** One for each value of a panel. */
   dates: string[];
+  marks: PlacedMark[];
   explanation: string;
 }
 

@@ -9,7 +9,7 @@ import {
   type StoolForm,
   type Symptom,
 } from '../diary/entries';
-import { OTHER_LINKS, patternsIn } from '../insights/patternTiers';
+import { otherLinks, patternsIn } from '../insights/patternTiers';
 import { findPatternsInSlices } from '../patterns/findPatterns';
 import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { mealOutcomes } from '../patterns/mealOutcomes';
@@ -72,10 +72,10 @@ export function* summarise(allEntries: readonly DiaryEntry[], range: DayRange): 
       count: symptomEntries.filter(({ stoolForm }) => stoolForm === form).length,
     })),
     findings,
-    topPatterns: [
-      ...patternsIn(findings.patterns, 'standsOut'),
-      ...patternsIn(findings.patterns, ...OTHER_LINKS),
-    ].slice(0, MOST_PATTERNS),
+    topPatterns: [...patternsIn(findings.patterns, 'standsOut'), ...otherLinks(findings.patterns)].slice(
+      0,
+      MOST_PATTERNS,
+    ),
     highestMeals: mealOutcomes(entries)
       .flatMap(({ meal, outcome }) => meal.foods.map((food) => ({ meal: food, outcome })))
       .filter(({ outcome }) => outcome > 0)

@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
 import { readWholeDiary } from '../../actions/insights/readWholeDiary';
 import { runInSlices } from '../../actions/runInSlices';
 import { dailyMeans, type DailyMean } from '../../domain/diary/dailyMeans';
 import type { Day } from '../../domain/diary/days';
-import type { DiaryEntry } from '../../domain/diary/entries';
+import { dietChanges, type Progress, progressOf } from '../../domain/insights/progress';
 import { exampleDiary } from '../../domain/patterns/exampleDiary';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
@@ -26,6 +25,13 @@ export interface Insights {
   findings: DiaryFindings;
   /** The longest chart's days, oldest first. */
   days: DailyMean[];
+  progress: Progress | null;
+  dietChanges: Day[];
+}
+
+export interface FindingsProps {
+  findings: DiaryFindings;
+  source: DiarySource;
 }
 
 export function useInsights(source: DiarySource): QueryInView<Insights> {
@@ -33,25 +39,22 @@ export function useInsights(source: DiarySource): QueryInView<Insights> {
   const { language } = useVoice();
   // The example's days are whole, so it ends yesterday.
   const lastDay = source === 'own' ? today : today - 1;
-  const { data, ...query } = useQueryInView<{ today: Day; entries: DiaryEntry[]; findings: DiaryFindings }>({
+  return useQueryInView<Insights & { today: Day }>({
     queryKey: source === 'own' ? ['diary', 'insights'] : ['exampleInsights', lastDay, language],
     queryFn: async ({ signal }) => {
       const entries =
         source === 'own'
           ? await readWholeDiary(today + MOST_DAYS_AHEAD, signal)
           : exampleDiary(lastDay, language);
-      return { today, entries, findings: await runInSlices(findPatternsInSlices(entries), signal) };
+      return {
+        today,
+        days: dailyMeans(entries, lastDay - Math.max(...CHART_LENGTHS) + 1, lastDay),
+        progress: progressOf(entries, lastDay),
+        dietChanges: dietChanges(entries),
+        findings: await runInSlices(findPatternsInSlices(entries), signal),
+      };
     },
     staleTime: ({ state }) => (state.data?.today === today ? Infinity : 0),
     gcTime: Infinity,
   });
-  const insights = useMemo(
-    () =>
-      data && {
-        findings: data.findings,
-        days: dailyMeans(data.entries, lastDay - Math.max(...CHART_LENGTHS) + 1, lastDay),
-      },
-    [data, lastDay],
-  );
-  return { ...query, data: insights };
 }

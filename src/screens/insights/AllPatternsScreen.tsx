@@ -12,7 +12,7 @@ import { PATTERN_TIERS, patternsIn, type PatternTier } from '../../domain/insigh
 import type { Pattern } from '../../domain/patterns/findings';
 import { useInsights, type DiarySource } from '../../hooks/insights/useInsights';
 import { ExampleNotice } from './ExampleNotice';
-import { PatternRow } from './PatternRow';
+import { PatternLine } from './PatternRows';
 
 function underHeadings(patterns: readonly Pattern[]): (PatternTier | Pattern)[] {
   return PATTERN_TIERS.flatMap((tier) => {
@@ -39,14 +39,16 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
             getItemType={(item) => typeof item}
             ListHeaderComponent={source === 'example' ? ExampleNotice : null}
             renderItem={({ item }) => (
-              <View className="pb-2">
+              <View className="pb-1">
                 {typeof item === 'string' ? (
                   <Section title={t(`insights.tiers.${item}`)}>
-                    <AppText tone="muted">{t(`insights.tierNotes.${item}`)}</AppText>
+                    <AppText tone="muted" className="-mt-1 pb-1">
+                      {t(`insights.tierNotes.${item}`)}
+                    </AppText>
                   </Section>
                 ) : (
                   <View className="rounded-entry bg-card">
-                    <PatternRow pattern={item} all={findings.patterns} source={source} />
+                    <PatternLine pattern={item} all={findings.patterns} source={source} />
                   </View>
                 )}
               </View>

@@ -2,37 +2,50 @@ import { memo, startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from '../../components/AppText';
-import { datedIndexes, type ChartPanel, type WordedChart } from '../../domain/insights/wordedChart';
+import {
+  datedIndexes,
+  type ChartPanel,
+  type PlacedMark,
+  type WordedChart,
+} from '../../domain/insights/wordedChart';
 import { colors, fonts } from '../../theme/tokens';
 
-const LOOKS = {
-  symptoms: { tone: 'symptom', height: 104 },
-  stress: { tone: 'stress', height: 64 },
-} as const;
+const GUT_LOOK = { tone: 'symptom', height: 88 } as const;
+const STRESS_LOOK = { tone: 'stress', height: 40 } as const;
 
 const AXIS_WIDTH = 24;
 /** Room for the first and the last dot. */
 const INSET = 8;
+/** What the library adds above and below a plot. */
+const MARGIN = 10;
 const DATE_WIDTH = 56;
+const LETTER_WIDTH = 16;
 const AXIS_TEXT = { color: colors.hint, fontFamily: fonts.regular, fontSize: 12 };
 /** Past this many days, dots of the usual size would touch. */
 const ROOMY_DAYS = 30;
 
+const lookOf = ({ measure }: ChartPanel): typeof GUT_LOOK | typeof STRESS_LOOK =>
+  measure === 'stress' ? STRESS_LOOK : GUT_LOOK;
+
 const spacingOf = (width: number, dayCount: number): number =>
   (width - AXIS_WIDTH - 2 * INSET) / (dayCount - 1);
 
+const xOf = (index: number, spacing: number): number => AXIS_WIDTH + INSET + index * spacing;
+
 function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElement {
-  const { tone, height } = LOOKS[panel.measure];
-  const roomy = panel.values.length <= ROOMY_DAYS;
+  const { values, axisBottom, axisTop } = panel;
+  const { tone, height } = lookOf(panel);
+  const roomy = values.length <= ROOMY_DAYS;
   return (
     <LineChart
-      data={panel.values.map((value) => ({ value: value ?? undefined }))}
+      data={values.map((value) => ({ value: value === null ? undefined : value - axisBottom }))}
       interpolateMissingValues={false}
-      maxValue={panel.axisTop}
+      maxValue={axisTop - axisBottom}
       noOfSections={2}
+      yAxisLabelTexts={[axisBottom, (axisBottom + axisTop) / 2, axisTop].map(String)}
       height={height}
       width={width - AXIS_WIDTH}
-      spacing={spacingOf(width, panel.values.length)}
+      spacing={spacingOf(width, values.length)}
       initialSpacing={INSET}
       endSpacing={0}
       disableScroll
@@ -53,6 +66,25 @@ function Line({ panel, width }: { panel: ChartPanel; width: number }): ReactElem
   );
 }
 
+/** A line for a day, a band for a span, under its letter. */
+function Mark({ mark: { from, to, letter }, spacing }: { mark: PlacedMark; spacing: number }): ReactElement {
+  const width = (to - from) * spacing + LETTER_WIDTH;
+  return (
+    <View
+      className="absolute -top-2 items-center"
+      style={{ left: xOf(from, spacing) - LETTER_WIDTH / 2, width, bottom: MARGIN }}
+    >
+      <AppText variant="label" maxFontSizeMultiplier={1.1}>
+        {letter}
+      </AppText>
+      <View
+        className={`grow ${from === to ? 'bg-outline' : 'bg-selected'}`}
+        style={{ width: width - LETTER_WIDTH + 1 }}
+      />
+    </View>
+  );
+}
+
 function DateAxis({ dates, width }: { dates: readonly string[]; width: number }): ReactElement {
   const spacing = spacingOf(width, dates.length);
   return (
@@ -65,7 +97,7 @@ function DateAxis({ dates, width }: { dates: readonly string[]; width: number })
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
           className="absolute text-center"
-          style={{ width: DATE_WIDTH, left: AXIS_WIDTH + INSET + index * spacing - DATE_WIDTH / 2 }}
+          style={{ width: DATE_WIDTH, left: xOf(index, spacing) - DATE_WIDTH / 2 }}
         >
           {dates[index]}
         </AppText>
@@ -74,43 +106,47 @@ function DateAxis({ dates, width }: { dates: readonly string[]; width: number })
   );
 }
 
-/** Symptoms above stress, each on its own scale, over the same dates. */
+/** The gut above stress, each on its own scale, over the same dates. */
 export const DailyChart = memo(function DailyChart({ chart }: { chart: WordedChart }): ReactElement {
   const [width, setWidth] = useState(0);
-  const lastDrawn = chart.panels.filter(({ overview }) => overview).at(-1);
+  const drawn = chart.panels.filter(({ overview }) => overview);
+  const marks = drawn.length > 0 ? chart.marks : [];
 
   return (
     <View
-      className="gap-3"
+      className="gap-2"
       onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
     >
       {chart.panels.map((panel) => (
         <View key={panel.measure} className="gap-2">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <AppText variant="strong" tone={LOOKS[panel.measure].tone}>
+            <AppText variant="strong" tone={lookOf(panel).tone}>
               {panel.title}
             </AppText>
-            <AppText variant="caption" tone="muted">
-              {panel.scale}
+            <AppText variant="caption" tone="hint">
+              {panel.overview ? panel.scale : panel.description}
             </AppText>
           </View>
-          {panel.overview ? (
+          {panel.overview && (
             <View accessible role="img" aria-label={panel.description}>
-              <View aria-hidden pointerEvents="none" style={{ height: LOOKS[panel.measure].height + 20 }}>
+              <View aria-hidden pointerEvents="none" style={{ height: lookOf(panel).height + 2 * MARGIN }}>
+                {width > 0 &&
+                  panel === drawn[0] &&
+                  marks.map((mark) => (
+                    <Mark key={mark.letter} mark={mark} spacing={spacingOf(width, chart.dates.length)} />
+                  ))}
                 {width > 0 && <Line key={`${width} ${panel.values}`} panel={panel} width={width} />}
               </View>
-              {panel === lastDrawn && <DateAxis dates={chart.dates} width={width} />}
+              {panel === drawn.at(-1) && <DateAxis dates={chart.dates} width={width} />}
             </View>
-          ) : (
-            <AppText tone="hint">{panel.description}</AppText>
           )}
         </View>
       ))}
-      {lastDrawn && (
-        <AppText variant="caption" tone="hint">
-          {chart.explanation}
+      {marks.map(({ letter, text }) => (
+        <AppText key={letter} variant="caption" tone="muted">
+          <AppText variant="label">{letter}</AppText> {text}
         </AppText>
-      )}
+      ))}
     </View>
   );
 });

@@ -1,39 +1,42 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { DailyMean } from '../../domain/diary/dailyMeans';
 import { dateOfDay } from '../../domain/diary/days';
-import { MEASURES } from '../../domain/insights/dailySeries';
+import type { WordedChart } from '../../domain/insights/wordedChart';
 import { useVoice } from '../../hooks/useVoice';
 
 /** The chart's values as text, newest first. */
-export function DailyFigures({ days }: { days: readonly DailyMean[] }): ReactElement {
-  const { t } = useTranslation();
-  const { date, number } = useVoice();
+export function DailyFigures({
+  days,
+  chart,
+}: {
+  days: readonly DailyMean[];
+  chart: WordedChart;
+}): ReactElement {
+  const { t, date, number } = useVoice();
 
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pb-2">
       <View aria-hidden className="flex-row">
         <AppText variant="label" tone="muted" className="flex-1">
           {t('insights.chart.day')}
         </AppText>
-        {MEASURES.map((measure) => (
+        {chart.panels.map(({ measure, title }) => (
           <AppText key={measure} variant="label" tone="muted" className="w-[30%] text-right">
-            {t(`insights.chart.measures.${measure}`)}
+            {title}
           </AppText>
         ))}
       </View>
       <View role="list" className="gap-1.5">
         {[...days].reverse().map((means) => {
           const day = date(dateOfDay(means.day), 'EEE d MMM');
-          const cells = MEASURES.map((measure) => {
+          const cells = chart.panels.map(({ measure, title }) => {
             const value = means[measure];
-            return { measure, figure: value === null ? null : number(value, 1) };
+            return { title, figure: value === null ? null : number(value, measure === 'stools' ? 0 : 1) };
           });
           const spoken = cells.map(
-            ({ measure, figure }) =>
-              `${t(`insights.chart.measures.${measure}`)} ${figure ?? t('insights.chart.notLogged')}`,
+            ({ title, figure }) => `${title} ${figure ?? t('insights.chart.notLogged')}`,
           );
           return (
             <View
@@ -46,8 +49,8 @@ export function DailyFigures({ days }: { days: readonly DailyMean[] }): ReactEle
               <AppText tone="muted" className="flex-1">
                 {day}
               </AppText>
-              {cells.map(({ measure, figure }) => (
-                <AppText key={measure} tabular tone={figure ? 'ink' : 'hint'} className="w-[30%] text-right">
+              {cells.map(({ title, figure }) => (
+                <AppText key={title} tabular tone={figure ? 'ink' : 'hint'} className="w-[30%] text-right">
                   {figure ?? '–'}
                 </AppText>
               ))}
@@ -55,6 +58,9 @@ export function DailyFigures({ days }: { days: readonly DailyMean[] }): ReactEle
           );
         })}
       </View>
+      <AppText variant="caption" tone="hint">
+        {chart.explanation}
+      </AppText>
     </View>
   );
 }

@@ -1,28 +1,39 @@
 import { memo, type ReactElement } from 'react';
+import { RowGroup } from '../../components/RowGroup';
 import type { DiarySource, Insights } from '../../hooks/insights/useInsights';
-import { ChartSection } from './ChartSection';
-import { DiaryBasis } from './DiaryBasis';
 import { LeadFindings } from './LeadFindings';
 import { NeedMoreData } from './NeedMoreData';
 import { OtherLinks } from './OtherLinks';
+import { ProgressSection } from './ProgressSection';
+import { SummaryLink } from './SummaryLink';
+import { WhatNow } from './WhatNow';
 
-/** The same for the user's diary and the example. */
+/** The same for the user's diary and the example, which only has nothing to act on. */
 export const InsightsBody = memo(function InsightsBody({
   findings,
-  days,
   source,
+  ...course
 }: Insights & { source: DiarySource }): ReactElement {
-  const hasRatings = days.some(({ symptoms, stress }) => symptoms !== null || stress !== null);
+  if (!findings.enoughData) {
+    const hasRatings = course.days.some(
+      ({ symptoms, stools, stress }) => (symptoms ?? stools ?? stress) !== null,
+    );
+    return (
+      <>
+        <NeedMoreData loggedDays={findings.loggedDays} />
+        {hasRatings && <ProgressSection {...course} />}
+        <RowGroup>
+          <SummaryLink />
+        </RowGroup>
+      </>
+    );
+  }
   return (
     <>
-      {findings.enoughData ? (
-        <LeadFindings findings={findings} source={source} />
-      ) : (
-        <NeedMoreData loggedDays={findings.loggedDays} />
-      )}
-      {(findings.enoughData || hasRatings) && <ChartSection days={days} />}
-      {findings.patterns.length > 0 && <OtherLinks findings={findings} source={source} />}
-      {findings.enoughData && <DiaryBasis findings={findings} />}
+      <ProgressSection {...course} />
+      <LeadFindings findings={findings} source={source} />
+      {source === 'own' && <WhatNow findings={findings} />}
+      <OtherLinks findings={findings} source={source} />
     </>
   );
 });

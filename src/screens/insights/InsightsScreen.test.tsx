@@ -3,7 +3,7 @@ import { write } from '../../db/connection';
 import { upsertEntries } from '../../db/entries';
 import * as finder from '../../domain/patterns/findPatterns';
 import { refresh } from '../../stores/queryClient';
-import { aMeal } from '../../testing/builders';
+import { aMeal, aSymptom } from '../../testing/builders';
 import { daysAgo, onionDiary } from '../../testing/onionDiary';
 import { renderApp, tap } from '../../testing/renderApp';
 
@@ -21,7 +21,7 @@ test('draws the chart, and opens a pattern to its meals', async () => {
   await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
   expect(screen.UNSAFE_queryAllByType('RNSVGCircle' as never)).toHaveLength(10);
 
-  await tap(/^Fructans, Stands out, Possible link, 5 meals/);
+  await tap(/^Onion and garlic, Stands out, Possible link, 5 meals/);
   fireEvent(await screen.findByText('The meals'), 'layout');
   expect(await screen.findAllByRole('button', { name: /^Onion soup\..*Symptom score 24/ })).toHaveLength(5);
 });
@@ -30,7 +30,7 @@ test('looks for patterns only while in view, and only after a change', async () 
   const searches = jest.mocked(finder.findPatternsInSlices).mockClear();
   await renderApp({ data: { entries: onionDiary() } });
   await tap('Insights', 'tab');
-  await screen.findByText('Meals with a follow-up: 10 of 10');
+  await screen.findByText(/ 10 of 10 meals/);
   await tap('Profile', 'tab');
   await tap('Insights', 'tab');
   await settle();
@@ -43,5 +43,17 @@ test('looks for patterns only while in view, and only after a change', async () 
   expect(searches).toHaveBeenCalledTimes(1);
 
   await tap('Insights', 'tab');
-  expect(await screen.findByText('Meals with a follow-up: 10 of 11')).toBeTruthy();
+  expect(await screen.findByText(/ 10 of 11 meals/)).toBeTruthy();
+});
+
+test('one check-in a day leads to the reminders', async () => {
+  const entries = Array.from({ length: 10 }, (_, day) => [
+    aMeal({ ...daysAgo(day + 1, 12), mealName: 'Rice' }),
+    aSymptom({ ...daysAgo(day + 1, 21), pain: day % 4 }),
+  ]).flat();
+  await renderApp({ data: { entries } });
+  await tap('Insights', 'tab');
+  await screen.findByText('Add a second check-in a day');
+  await tap('Set reminders');
+  expect(await screen.findByRole('heading', { name: 'Reminders' })).toBeTruthy();
 });

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/Disclaimer';
 import { Loaded } from '../../components/Loaded';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useInsights } from '../../hooks/insights/useInsights';
 import { InsightsBody } from './InsightsBody';
-import { SummaryLink } from './SummaryLink';
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,9 +16,6 @@ export function InsightsScreen(): ReactElement {
         {(insights) => (
           <>
             <InsightsBody {...insights} source="own" />
-            <RowGroup>
-              <SummaryLink />
-            </RowGroup>
             <Disclaimer />
           </>
         )}

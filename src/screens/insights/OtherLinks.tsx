@@ -1,53 +1,55 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { firstIn, OTHER_LINKS } from '../../domain/insights/patternTiers';
-import type { DiaryFindings } from '../../domain/patterns/findings';
-import type { DiarySource } from '../../hooks/insights/useInsights';
+import { otherLinks } from '../../domain/insights/patternTiers';
+import { JUDGED_DAYS } from '../../domain/patterns/findings';
+import type { FindingsProps } from '../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { patternWording } from '../../wording/insights/patternWording';
-import { PatternRow } from './PatternRow';
+import { PatternLine } from './PatternRows';
 
-export function OtherLinks({
-  findings,
-  source,
-}: {
-  findings: DiaryFindings;
-  source: DiarySource;
-}): ReactElement {
-  const { t } = useTranslation();
+/** The possible links that don't stand out, the way to all patterns, and what it all rests on. */
+export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
   const { navigate } = useAppNavigation();
-  const wording = patternWording(useVoice());
-  const { patterns, allMealsLift } = findings;
-  const shown = firstIn(patterns, ...OTHER_LINKS);
+  const { patterns, allMealsLift, mealCounts, loggedDays } = findings;
+  const shown = otherLinks(patterns);
   const follows = patterns.some(({ standsOut }) => standsOut);
 
   return (
     <>
-      {shown.length > 0 && (
-        <Section title={t(follows ? 'insights.otherLinks' : 'insights.onlyLinks')}>
-          <AppText tone="muted">{t('insights.linksNote')}</AppText>
+      {shown.length > 0 && allMealsLift !== null && (
+        <Section title={t(follows ? 'insights.links.other' : 'insights.links.only')}>
+          <AppText variant="caption" tone="muted">
+            {t('insights.links.note', { lift: patternWording(voice).lift(allMealsLift) })}
+          </AppText>
           <RowGroup>
             {shown.map((pattern) => (
-              <PatternRow key={pattern.kind + pattern.key} pattern={pattern} all={patterns} source={source} />
+              <PatternLine
+                key={pattern.kind + pattern.key}
+                pattern={pattern}
+                all={patterns}
+                source={source}
+              />
             ))}
           </RowGroup>
         </Section>
       )}
-      {allMealsLift !== null && (follows || shown.length > 0) && (
-        <AppText variant="caption" tone="hint">
-          {t('insights.liftNote', { lift: wording.lift(allMealsLift) })}
-        </AppText>
+      {patterns.length > 0 && (
+        <Button
+          variant="tonal"
+          label={t('insights.all.open', { total: patterns.length })}
+          onPress={() => navigate('AllPatterns', { source })}
+        />
       )}
-      <Button
-        variant="tonal"
-        label={t('insights.all.open', { total: patterns.length })}
-        onPress={() => navigate('AllPatterns', { source })}
-      />
+      <AppText variant="caption" tone="hint">
+        {t('insights.basis', mealCounts)}
+        {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
+      </AppText>
     </>
   );
 }

@@ -7,14 +7,14 @@ const RIGHT = 14;
 const TOP = 6;
 const DATES_HEIGHT = 16;
 const MOST_DATES = 14;
-const HEIGHTS = { symptoms: 72, stress: 36 };
+const HEIGHTS = { gut: 72, stress: 36 };
 
 const centreOf = (index: number, dayCount: number): number =>
   LEFT + ((index + 0.5) * (WIDTH - LEFT - RIGHT)) / dayCount;
 
 /** A bar for each logged day. It hangs a little below the axis, so that a day at 0 differs from a gap. */
 function panelSvg({ measure, values, axisTop, description }: ChartPanel, dates: readonly string[]): Markup {
-  const height = HEIGHTS[measure];
+  const height = HEIGHTS[measure === 'stress' ? 'stress' : 'gut'];
   const yOf = (value: number): number => TOP + height * (1 - value / axisTop);
   const barWidth = (0.66 * (WIDTH - LEFT - RIGHT)) / values.length;
 

@@ -3,31 +3,39 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { Tag } from '../../../components/Tag';
 import { Tappable } from '../../../components/Tappable';
 import { clockText, dayOf, minuteOfDay } from '../../../domain/diary/days';
 import { nameOfMeal } from '../../../domain/diary/meals';
-import type { MealOutcome } from '../../../domain/patterns/findings';
+import type { Exposure } from '../../../domain/patterns/findings';
 import { useDayName } from '../../../hooks/diary/useDayName';
 import type { DiarySource } from '../../../hooks/insights/useInsights';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { showDiaryDay } from '../../../stores/diaryDay';
 
 const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 
-/** Leads to its day in the diary, unless it is only an example. */
+/** Opens the meal on top of the pattern, unless it is only an example. */
 export function FollowedMealRow({
-  followed,
+  exposure,
   source,
 }: {
-  followed: MealOutcome;
+  exposure: Exposure;
   source: DiarySource;
 }): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName();
-  const navigation = useAppNavigation();
-  const { meal, outcome } = followed;
-  const when = `${dayName(dayOf(meal), 'EEE d MMM')}, ${clockText(minuteOfDay(meal))}`;
-  const label = [nameOfMeal(meal), when, t('insights.evidence.mealScore', { score: outcome })].join('. ');
+  const { navigate } = useAppNavigation();
+  const { meal, food, outcome, guessed } = exposure;
+  const details = [
+    `${dayName(dayOf(meal), 'EEE d MMM')}, ${clockText(minuteOfDay(meal))}`,
+    ...(food.portion === 'normal' ? [] : [t(`diary.row.${food.portion}`)]),
+  ];
+  const label = [
+    nameOfMeal(meal),
+    ...(guessed ? [t('insights.evidence.guess')] : []),
+    ...details,
+    t('insights.evidence.mealScore', { score: outcome }),
+  ].join('. ');
 
   const content = (
     <>
@@ -36,10 +44,11 @@ export function FollowedMealRow({
           {nameOfMeal(meal)}
         </AppText>
         <AppText variant="caption" tone="hint" tabular>
-          {when}
+          {details.join(' · ')}
         </AppText>
       </View>
-      <AppText variant="title" tone="symptom" tabular>
+      {guessed && <Tag label={t('insights.evidence.guess')} />}
+      <AppText variant="title" tone="symptom" tabular className="min-w-6 text-right">
         {outcome}
       </AppText>
     </>
@@ -51,13 +60,8 @@ export function FollowedMealRow({
       </View>
     );
   }
-
-  const openDay = (): void => {
-    showDiaryDay(dayOf(meal));
-    navigation.popTo('Tabs', { screen: 'Diary' });
-  };
   return (
-    <Tappable label={label} onPress={openDay} className={ROW}>
+    <Tappable label={label} onPress={() => navigate('Entry', { entryId: food.id })} className={ROW}>
       {content}
       <Icon name="chevron-right" />
     </Tappable>

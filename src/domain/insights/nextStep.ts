@@ -1,0 +1,39 @@
+import type { DiaryFindings, Pattern } from '../patterns/findings';
+import { sum } from '../statistics';
+import { whyNothingStandsOut } from './whyNothingStandsOut';
+
+/** Answers that settle fewer meals than this would hardly move the judgement. */
+const LEAST_OPEN_MEALS = 5;
+/** Below this, most days have one check-in, which can't tell lunch from dinner. */
+const LEAST_CHECK_INS = 1.5;
+
+export type NextStep =
+  | { step: 'onion'; dish: DiaryFindings['unknownOnion'][number] }
+  | { step: 'suspect'; pattern: Pattern }
+  | { step: 'dietitian' | 'followUps' | 'goodMoments' | 'secondCheckIn' | 'keepLogging' };
+
+/** When nothing stands out: the one thing that is likely enough to be put as a question. */
+export function likeliestSuspect({ suspects, patterns }: DiaryFindings): Pattern | undefined {
+  if (patterns.some(({ standsOut }) => standsOut)) return undefined;
+  const suspect = suspects.find(({ worthTesting }) => worthTesting);
+  return patterns.find(({ kind, key }) => kind === suspect?.kind && key === suspect.key);
+}
+
+/** The one step that would help most. `passedDishes` are those that the user couldn't answer for. */
+export function nextStep(findings: DiaryFindings, passedDishes: readonly string[] = []): NextStep {
+  if (findings.patterns.some(({ standsOut }) => standsOut)) return { step: 'dietitian' };
+  const reason = whyNothingStandsOut(findings);
+  if (reason === 'noSymptoms') return { step: 'keepLogging' };
+  if (reason === 'fewFollowUps') return { step: 'followUps' };
+
+  const pattern = likeliestSuspect(findings);
+  const open = findings.unknownOnion.filter(({ name }) => !passedDishes.includes(name));
+  const dish = sum(open.map(({ count }) => count)) >= LEAST_OPEN_MEALS ? open[0] : undefined;
+  // A minute of answers may settle a suspicion of onion, where a test takes a week.
+  const restsOnRecipes = pattern?.key === 'onion-garlic' || pattern?.key === 'fructans';
+  if (pattern && !(dish && restsOnRecipes)) return { step: 'suspect', pattern };
+  if (reason === 'fewGoodMoments') return { step: 'goodMoments' };
+  // Answers come before new habits, since they improve the days that are already logged.
+  if (dish) return { step: 'onion', dish };
+  return { step: (findings.checkInsPerDay ?? 0) < LEAST_CHECK_INS ? 'secondCheckIn' : 'keepLogging' };
+}

@@ -1,0 +1,47 @@
+import { dailyMeans } from '../diary/dailyMeans';
+import { type Day, dayOf } from '../diary/days';
+import type { DiaryEntry } from '../diary/entries';
+import { mean } from '../statistics';
+
+export const WEEK = 7;
+/** Fewer rated days than this make no week to compare. */
+const LEAST_DAYS = 3;
+/** A new diet is judged for some weeks, against the last weeks of the old one. */
+const DIET = { newFor: 8 * WEEK, daysBefore: 2 * WEEK };
+
+/** How the last seven days went. A score is the mean of the days' means, so that each day counts once. */
+export interface Progress {
+  score: number;
+  /** Null when either side has too few rated days. */
+  earlier: { score: number; when: 'weekBefore' | 'beforeDiet' } | null;
+}
+
+/** The days on which the diet changed, oldest first. Tagging the days after it too makes no new change. */
+export function dietChanges(entries: readonly DiaryEntry[]): Day[] {
+  return entries
+    .filter((entry) => entry.type === 'note' && entry.tags.includes('diet-change'))
+    .map(dayOf)
+    .sort((a, b) => a - b)
+    .filter((day, index, days) => day - (days[index - 1] ?? -Infinity) >= WEEK);
+}
+
+/** Null when the last seven days have no rating. */
+export function progressOf(entries: readonly DiaryEntry[], today: Day): Progress | null {
+  const days = dailyMeans(entries, today - DIET.newFor - DIET.daysBefore, today);
+  const scoresIn = (first: Day, length: number): number[] =>
+    days.flatMap(({ day, symptoms }) => (day >= first && day < first + length ? (symptoms ?? []) : []));
+
+  const weekStart = today - WEEK + 1;
+  const week = scoresIn(weekStart, WEEK);
+  const score = mean(week);
+  if (score === null) return null;
+
+  const change = dietChanges(entries)
+    .filter((day) => day <= weekStart && day >= today - DIET.newFor)
+    .at(-1);
+  const beforeDiet = change === undefined ? [] : scoresIn(change - DIET.daysBefore, DIET.daysBefore);
+  const when = beforeDiet.length >= LEAST_DAYS ? 'beforeDiet' : 'weekBefore';
+  const before = when === 'beforeDiet' ? beforeDiet : scoresIn(weekStart - WEEK, WEEK);
+  const isComparable = Math.min(week.length, before.length) >= LEAST_DAYS;
+  return { score, earlier: isComparable ? { score: mean(before)!, when } : null };
+}

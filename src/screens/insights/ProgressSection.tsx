@@ -1,0 +1,111 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Section } from '../../components/Section';
+import { Segments } from '../../components/Segments';
+import { GUT_MEASURES, type GutMeasure } from '../../domain/insights/dailySeries';
+import type { Progress } from '../../domain/insights/progress';
+import { CHART_LENGTHS, type Insights } from '../../hooks/insights/useInsights';
+import { useVoice } from '../../hooks/useVoice';
+import { dietMarks, wordChart, wordMeasure } from '../../wording/insights/wordChart';
+import { wordProgress } from '../../wording/insights/wordProgress';
+import { DailyChart } from './DailyChart';
+import { DailyFigures } from './DailyFigures';
+
+const ARROWS = { lower: 'south-east', same: 'east', higher: 'north-east' } as const;
+
+function LeadFigure({ progress }: { progress: Progress }): ReactElement {
+  const { figure, unit, change } = wordProgress(progress, useVoice());
+  return (
+    <View accessible className="gap-0.5">
+      <View className="flex-row items-center gap-3">
+        <AppText variant="display" tabular>
+          {figure}
+        </AppText>
+        <AppText variant="caption" tone="muted" className="shrink">
+          {unit}
+        </AppText>
+      </View>
+      {change && (
+        <View className="flex-row items-center gap-1">
+          <Icon name={ARROWS[change.direction]} size={16} tone="ink" />
+          <AppText variant="strong" className="flex-1">
+            {change.text}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** How am I doing: the last week in one figure, then the days. */
+export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 'findings'>): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
+  const [view, setView] = useState<{ length: number; measure: GutMeasure }>({
+    length: CHART_LENGTHS[0],
+    measure: 'symptoms',
+  });
+  const [listed, setListed] = useState(false);
+  const { length, measure } = useDeferredValue(view);
+  const chart = useMemo(
+    () => wordChart(days.slice(-length), voice, { measure, marks: dietMarks(dietChanges, voice) }),
+    [days, dietChanges, length, measure, voice],
+  );
+  const measures = GUT_MEASURES.filter(
+    (each) => each === 'symptoms' || days.some((day) => day[each] !== null),
+  );
+
+  return (
+    <Section title={t('insights.progress.title')}>
+      <Card className="pb-3">
+        {progress ? (
+          <LeadFigure progress={progress} />
+        ) : (
+          <AppText variant="strong">{t('insights.progress.none')}</AppText>
+        )}
+        <View role="radiogroup" aria-label={t('insights.chart.measure')} className="-mx-5 -my-1">
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerClassName="gap-2 px-5"
+          >
+            {measures.map((each) => (
+              <Chip
+                key={each}
+                role="radio"
+                label={each === 'symptoms' ? t('insights.chart.all') : wordMeasure(each, voice)}
+                checked={each === view.measure}
+                onPress={() => setView({ ...view, measure: each })}
+              />
+            ))}
+          </ScrollView>
+        </View>
+        <DailyChart chart={chart} />
+        <View className="-mr-3 flex-row items-center gap-2">
+          <View className="flex-1">
+            <Segments
+              label={t('insights.chart.period')}
+              options={CHART_LENGTHS.map((count) => ({
+                value: count,
+                label: t('insights.chart.days', { count }),
+              }))}
+              value={view.length}
+              onChange={(chosen) => setView({ ...view, length: chosen })}
+            />
+          </View>
+          <IconButton
+            icon={listed ? 'expand-less' : 'format-list-bulleted'}
+            label={t(listed ? 'insights.chart.hideFigures' : 'insights.chart.showFigures')}
+            onPress={() => setListed(!listed)}
+          />
+        </View>
+        {listed && <DailyFigures days={days.slice(-length)} chart={chart} />}
+      </Card>
+    </Section>
+  );
+}

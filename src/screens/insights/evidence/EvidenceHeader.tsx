@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { Tag } from '../../../components/Tag';
+import type { Pattern } from '../../../domain/patterns/findings';
+import type { FindingsProps } from '../../../hooks/insights/useInsights';
+import { useVoice } from '../../../hooks/useVoice';
+import { patternWording } from '../../../wording/insights/patternWording';
+import { wordEvidence } from '../../../wording/insights/wordEvidence';
+import { ExampleNotice } from '../ExampleNotice';
+import { Comparison } from './Comparison';
+import { FigureList } from './FigureList';
+import { ToleranceLinks } from './ToleranceLinks';
+
+/** All of a pattern's evidence but its meals. */
+export function EvidenceHeader({
+  pattern,
+  findings,
+  source,
+}: FindingsProps & { pattern: Pattern }): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
+  const worded = wordEvidence(pattern, findings, voice);
+  const inseparable = patternWording(voice).inseparable(pattern);
+  const isCorrectable = source === 'own' && pattern.evidence.guessedMeals > 0;
+
+  return (
+    <>
+      {source === 'example' && <ExampleNotice />}
+      <Card>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <AppText role="heading" aria-level={2} variant="headline" className="shrink">
+            {worded.heading}
+          </AppText>
+          {pattern.possibleLink && <Tag label={t('insights.possibleLink')} />}
+        </View>
+        <AppText>{worded.text}</AppText>
+        {inseparable && <Notice icon="link" text={inseparable} />}
+      </Card>
+      <FigureList title={t('insights.evidence.rises')} rows={worded.rises} />
+      <Comparison {...worded} />
+      <FigureList title={t('insights.evidence.dishes')} rows={worded.dishes} />
+      {source === 'own' && <ToleranceLinks pattern={pattern} />}
+      <Section title={t('insights.evidence.meals')}>
+        <AppText tone="muted">
+          {t('insights.evidence.mealsNote')}
+          {isCorrectable && ` ${t('insights.evidence.guessNote')}`}
+        </AppText>
+      </Section>
+    </>
+  );
+}
