@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { logFeelingFine, logStool, logTag, removeTag, repeatMeal } from '../../actions/diary/changeDiary';
 import { momentToAddOn } from '../../actions/diary/dayContext';
 import { AppText } from '../../components/AppText';
@@ -18,13 +18,19 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
 import { useDiaryDay } from '../../stores/diaryDay';
-import type { ColorName } from '../../theme/tokens';
-import { useHasRoomForPictures } from '../../hooks/screenRoom';
+import { TOUCH_TARGET, type ColorName } from '../../theme/tokens';
 import { StoolScale } from './controls/StoolScale';
 import { TagChips } from './controls/TagChips';
 import { ENTRY_LOOKS, FINE_ICON, mealIcon, REVIEW_ICON } from './entryLooks';
 
-const USUAL_MEALS = { roomy: 4, cramped: 2 };
+/** Of the sheet without its meals, and the system bars. */
+const OTHER_HEIGHT = 630;
+
+/** From two to four, so that the four types below them stay in view. */
+function useMealsThatFit(): number {
+  const { height, fontScale } = useWindowDimensions();
+  return Math.max(2, Math.min(4, Math.floor((height / fontScale - OTHER_HEIGHT) / TOUCH_TARGET)));
+}
 
 interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {
   icon: IconName;
@@ -69,7 +75,7 @@ export function AddSheet({
   const minute = useClock(minuteOfDay);
   const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
   const isEarlier = day < today;
-  const meals = useUsualMeals(minute, USUAL_MEALS[useHasRoomForPictures() ? 'roomy' : 'cramped']);
+  const meals = useUsualMeals(minute, useMealsThatFit());
   const tags = tagsOn(useEntriesAround(day) ?? [], day);
   const timeIfEarlier = isEarlier ? clockText(minute) : '';
 
