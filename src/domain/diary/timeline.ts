@@ -12,5 +12,6 @@ export function timelineOf(entries: readonly DiaryEntry[]): TimelineItem[] {
   });
 }
 
-/** The stored entry by which an item is opened or deleted. */
-export const entryOf = (item: TimelineItem): DiaryEntry => (item.type === 'meal' ? item.foods[0] : item);
+/** An item is opened and deleted by its first entry. */
+export const entriesOf = (item: TimelineItem): [DiaryEntry, ...DiaryEntry[]] =>
+  item.type === 'meal' ? item.foods : [item];

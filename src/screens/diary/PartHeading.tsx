@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,7 +12,7 @@ const ICONS: Record<PartOfDay, IconName> = {
   evening: 'nights-stay',
 };
 
-export function PartHeading({ part }: { part: PartOfDay }): ReactElement {
+export const PartHeading = memo(function PartHeading({ part }: { part: PartOfDay }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
@@ -23,4 +23,4 @@ export function PartHeading({ part }: { part: PartOfDay }): ReactElement {
       <View className="ml-1 h-px flex-1 bg-divider" />
     </View>
   );
-}
+});

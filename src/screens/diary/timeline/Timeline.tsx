@@ -2,11 +2,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
+import { isOn } from '../../../domain/diary/clocks';
 import type { Day } from '../../../domain/diary/days';
 import type { DiaryEntry } from '../../../domain/diary/entries';
 import { partOfDay } from '../../../domain/diary/partsOfDay';
-import { entryOf, timelineOf, type TimelineItem } from '../../../domain/diary/timeline';
+import { entriesOf, timelineOf, type TimelineItem } from '../../../domain/diary/timeline';
 import { useClock } from '../../../hooks/useClock';
+import { deviceClock } from '../../../i18n/deviceClock';
 import { useDiaryDay } from '../../../stores/diaryDay';
 import { PartHeading } from '../PartHeading';
 import { DiaryPrompt } from './DiaryPrompt';
@@ -35,7 +37,7 @@ const renderRow = ({ item: { item, startsPart } }: { item: Row }): ReactElement 
         <PartHeading part={partOfDay(item)} />
       </View>
     )}
-    <TimelineCard item={item} />
+    <TimelineCard item={item} isOnDeviceClock={isOn(deviceClock, item)} />
   </View>
 );
 
@@ -51,7 +53,7 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
   // Which entries are on another clock changes with the time zone.
   const offsetHere = useClock((now) => now.utcOffsetMinutes);
   const soughtId = useDiaryDay((state) => state.soughtEntryId);
-  const soughtIndex = rows.findIndex(({ item }) => entryOf(item).id === soughtId);
+  const soughtIndex = rows.findIndex(({ item }) => entriesOf(item)[0].id === soughtId);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [day]);
   useEffect(() => {
@@ -68,7 +70,7 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
       extraData={offsetHere}
       renderItem={renderRow}
       CellRendererComponent={ListCell}
-      keyExtractor={({ item }) => entryOf(item).id}
+      keyExtractor={({ item }) => entriesOf(item)[0].id}
       maintainVisibleContentPosition={NO_ANCHOR}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={CONTENT}

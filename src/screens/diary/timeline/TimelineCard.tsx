@@ -1,28 +1,44 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { removeEntry } from '../../../actions/diary/changeDiary';
 import { AppText } from '../../../components/AppText';
 import { DeletableCard } from '../../../components/DeletableCard';
 import { IconDisc } from '../../../components/IconDisc';
 import { Tag } from '../../../components/Tag';
-import { isOn } from '../../../domain/diary/clocks';
 import { clockText, minuteOfDay, offsetText } from '../../../domain/diary/days';
-import { entryOf, type TimelineItem } from '../../../domain/diary/timeline';
+import { entriesOf, type TimelineItem } from '../../../domain/diary/timeline';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
-import { deviceClock } from '../../../i18n/deviceClock';
 import { describeItem } from '../../../wording/diary/describeItem';
 import { iconOf, toneOf } from '../entryLooks';
 
-export function TimelineCard({ item }: { item: TimelineItem }): ReactElement {
+interface TimelineCardProps {
+  item: TimelineItem;
+  isOnDeviceClock: boolean;
+}
+
+/** A save groups the day's meals anew, but the entries that it left alone are the same objects. */
+function isUnchanged(a: TimelineCardProps, b: TimelineCardProps): boolean {
+  const [before, after] = [entriesOf(a.item), entriesOf(b.item)];
+  return (
+    a.isOnDeviceClock === b.isOnDeviceClock &&
+    before.length === after.length &&
+    before.every((entry, index) => entry === after[index])
+  );
+}
+
+export const TimelineCard = memo(function TimelineCard({
+  item,
+  isOnDeviceClock,
+}: TimelineCardProps): ReactElement {
   const voice = useVoice();
   const { t } = voice;
   const navigation = useAppNavigation();
   const { title, details, tags, figure, note } = describeItem(item, voice);
-  const entry = entryOf(item);
+  const [entry] = entriesOf(item);
   const tone = toneOf(entry);
   const time = clockText(minuteOfDay(entry));
-  const offset = isOn(deviceClock, entry) ? null : offsetText(entry);
+  const offset = isOnDeviceClock ? null : offsetText(entry);
   const spoken = [
     time,
     offset,
@@ -75,4 +91,4 @@ export function TimelineCard({ item }: { item: TimelineItem }): ReactElement {
       </View>
     </DeletableCard>
   );
-}
+}, isUnchanged);
