@@ -89,3 +89,30 @@ test('an unpaired bracket or an open end shows that a list is cut', () => {
     '100 g rice\n1 egg, beaten',
   ]);
 });
+
+test('so does a last word that breaks off, whatever its sign and whatever follows it', () => {
+  const hyphens = ['-', '‐', '–', '—', '\u00ad', '¬', '~', '*-'];
+  const others = ['...', '…', ' . . .', ' (...)', ' […]', ':', '/', ' -', ' &', ';'];
+  const list = 'Tomaten, zout, basilicum, zuurteregelaar: citroen';
+  for (const sign of [...hyphens, ...others])
+    holds(
+      'looksCut',
+      true,
+      ['', ' ', '\r\n', '.', '"'].map((after) => list + sign + after),
+    );
+  holds('looksCut', true, [`${list}-\nKoel bewaren.`, `${list}… Kan noten bevatten.`]);
+  holds('looksCut', false, [
+    list,
+    `${list}.`,
+    `${list}..`,
+    `${list}*`,
+    `${list}+.`,
+    `${list} - kan noten bevatten`,
+  ]);
+  holds('looksCut', false, [`${list}-\nzuur`, 'rice, salt, vitamin B-12', 'rice, salt. Keep cool and dr-']);
+});
+
+test('so does an ellipsis in the list, but not one in the text around it', () => {
+  holds('looksCut', true, ['… rice, salt', 'rice, ..., salt']);
+  holds('looksCut', false, ['So tasty... Ingredients: rice, salt', 'rice, salt. May contain nuts...']);
+});

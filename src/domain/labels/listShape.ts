@@ -54,9 +54,12 @@ const FILLERS: readonly PieceType[] = ['word', 'number', 'percentage'];
 
 /** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all wait for more. In a recipe, "1 egg, beaten" does not. */
 function endsOpen(pieces: readonly Piece[]): boolean {
+  const last = pieces.findLast(({ type }) => type !== 'lineBreak' && type !== 'stop');
   const end = pieces.findLast(({ type }) => type !== 'lineBreak');
-  if (end?.zone !== 'list') return false;
-  if (OPEN_ENDS.includes(end.type) || end.term?.role === 'and') return true;
+  if (last?.zone !== 'list' || !end) return false;
+  // "vanilla+." ends in a footnote's mark.
+  if (last.text === '+' && last !== end) return false;
+  if (OPEN_ENDS.includes(last.type) || last.term?.role === 'and') return true;
   const beforeRest = pieces.findLast(
     (piece) => isUnknown(piece) || isNoun(piece.term) || !FILLERS.includes(piece.type),
   );
@@ -66,5 +69,24 @@ function endsOpen(pieces: readonly Piece[]): boolean {
   return beforeRest?.type === 'comma' && !isRecipe && !isName;
 }
 
+const ELLIPSIS = /[…⋯]|\. ?\. ?\./;
+/** Text recognition prints the hyphen at a line's end as ¬ or ~ too. */
+const HYPHEN_AFTER_WORD = /^\**[-‐-―−\u00ad¬~](?!\s*\d)/;
+
+/** A hyphen after its last word, as in "citroen-", or an ellipsis anywhere in it. */
+function breaksOff(text: string, pieces: readonly Piece[]): boolean {
+  const words = pieces.filter(({ type }) => type === 'word');
+  const first = words.findIndex(({ zone }) => zone === 'list');
+  const last = words.findLastIndex(({ zone }) => zone === 'list');
+  const upToNextWord = text.slice(0, words[last + 1]?.start);
+  // A soft hyphen is invisible, so it ended up inside the word.
+  const wordEnd = text.slice(0, words[last]?.end).replace(/\u00ad$/, '').length;
+  return (
+    HYPHEN_AFTER_WORD.test(upToNextWord.slice(wordEnd)) ||
+    ELLIPSIS.test(upToNextWord.slice(first > 0 ? words[first]?.start : 0))
+  );
+}
+
 /** Whether the signs of a list show that a part of it is missing. */
-export const looksCut = (pieces: readonly Piece[]): boolean => hasUnpairedBracket(pieces) || endsOpen(pieces);
+export const looksCut = (text: string, pieces: readonly Piece[]): boolean =>
+  hasUnpairedBracket(pieces) || endsOpen(pieces) || breaksOff(text, pieces);

@@ -73,7 +73,7 @@ export function readLabel(
     text,
     wasCut: wasCut || isCutNow,
     isList,
-    looksCut: isList && looksCut(pieces),
+    looksCut: isList && looksCut(text, pieces),
     foods: shown.map((mention) => foundFood(text, mention, isList)),
     gaps: isList ? gapsOf(text, list, mentions, coverage.unmatchedIngredients) : [],
     unmatchedTokens: coverage.unmatchedTokens,

@@ -13,10 +13,10 @@ const RELEASED_IDS = `
   jerusalem-artichoke kamut lactitol lactose leek lentil lupin lychee malt-extract malted-barley maltitol
   mango mannitol milk milk-chocolate milk-powder milk-protein molasses mushroom nectarine oats
   oligofructose onion pea pea-protein peach pear persimmon pistachio plum polydextrose polyglycitol
-  polyols prune quark raisin rye savoury-preparation savoy-cabbage shallot snow-pea sorbitol sourdough soy
-  soy-drink soy-flour soybean spelt spices split-pea spring-onion stock strawberry sugar-snap sweet-potato
-  sweet-potato-colouring sweetcorn table-sauce tomato-paste watermelon wheat whey whey-protein xylitol
-  yoghurt
+  polyols pomegranate prune quark raisin rye sauerkraut savoury-preparation savoy-cabbage shallot snow-pea
+  sorbitol sourdough soy soy-drink soy-flour soybean spelt spices split-pea spring-onion stock strawberry
+  sugar-snap sweet-potato sweet-potato-colouring sweetcorn table-sauce tomato-paste watermelon wheat whey
+  whey-protein xylitol yoghurt
 `
   .trim()
   .split(/\s+/);
