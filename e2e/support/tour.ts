@@ -5,6 +5,7 @@ import type { Language } from '../../src/domain/language';
 import { exampleDiary } from '../../src/domain/patterns/exampleDiary';
 import { stringsIn } from '../../src/i18n/strings';
 import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from '../../src/testing/builders';
+import { aTestedFood } from '../../src/testing/foodTests';
 import { button, chooseFile, openTab, startApp } from './app';
 import { add, NOW, rows } from './diary';
 import { knownProduct, UNKNOWN_BARCODE } from './products';
@@ -210,6 +211,31 @@ const reading: Tour = async (page, language, visit) => {
   await visit('summary', go.heading(summary.preview));
 };
 
+const testing: Tour = async (page, language, visit) => {
+  const { common, foodTests, tolerances, ...go } = guide(page, language);
+  const { test, entries } = aTestedFood({ firstDay: today - 6, foodId: 'milk', reacts: true, portions: 1 });
+  const scans = [aScan({ productName: SOUP[language], ingredientsText: 'yoghurt, sugar' })];
+  const lactose = { group: 'lactose', level: 'tolerates', updatedAt: now } as const;
+  await startApp(page, { language, data: { foodTests: [test], entries, scans, tolerances: [lactose] } });
+  await openTab(page, common.tabs.Diary);
+  await visit('interrupted test', go.control(foodTests.choices.goOn));
+  await go.tap(foodTests.choices.goOn);
+  await visit('test card', go.control(foodTests.card.fine));
+  await go.tap(foodTests.card.options);
+  await visit('stop a test', go.sheet);
+  await go.tap(foodTests.choices.stopForSymptoms);
+  await go.tap(foodTests.offer.accept);
+  await visit('test result', go.control(SOUP[language]));
+  await go.tap(foodTests.result.again);
+  await visit('start a test', go.heading(foodTests.testOf));
+  await go.back();
+  await go.back();
+  await openTab(page, common.tabs.Profile);
+  await go.tap(tolerances.title);
+  await go.tap(foodTests.title);
+  await visit('food tests', page.getByText(foodTests.result.brief.reaction.split('{{')[0]!));
+};
+
 const settings: Tour = async (page, language, visit) => {
   const { common, profile, tolerances, premium, reminders, ...go } = guide(page, language);
   await startApp(page, { language });
@@ -248,4 +274,4 @@ const settings: Tour = async (page, language, visit) => {
 };
 
 /** They expect the clock at `NOW`, and a camera that is allowed. */
-export const TOURS = { firstLaunch, shopping, logging, reading, settings };
+export const TOURS = { firstLaunch, shopping, logging, reading, testing, settings };

@@ -2,6 +2,7 @@ import type { Language } from '../domain/language';
 import { common } from './common';
 import { dayReview } from './dayReview';
 import { diary } from './diary';
+import { foodTests } from './foodTests';
 import { insights } from './insights';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
@@ -34,6 +35,7 @@ const flows = {
   common,
   dayReview,
   diary,
+  foodTests,
   insights,
   onboarding,
   premium,

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { EntryScreen } from '../screens/diary/EntryScreen';
 import { DayReviewScreen } from '../screens/diary/review/DayReviewScreen';
+import { FoodTestsScreen } from '../screens/foodTests/FoodTestsScreen';
+import { FoodTestResultScreen } from '../screens/foodTests/result/FoodTestResultScreen';
+import { StartFoodTestScreen } from '../screens/foodTests/StartFoodTestScreen';
 import { AllPatternsScreen } from '../screens/insights/AllPatternsScreen';
 import { EvidenceScreen } from '../screens/insights/evidence/EvidenceScreen';
 import { ExampleInsightsScreen } from '../screens/insights/ExampleInsightsScreen';
@@ -51,6 +54,9 @@ export const RootStack = createNativeStackNavigator({
         AllPatterns: AllPatternsScreen,
         Evidence: EvidenceScreen,
         ExampleInsights: ExampleInsightsScreen,
+        FoodTests: FoodTestsScreen,
+        StartFoodTest: StartFoodTestScreen,
+        FoodTestResult: FoodTestResultScreen,
         Summary: SummaryScreen,
         Tolerances: TolerancesScreen,
         Reminders: RemindersScreen,

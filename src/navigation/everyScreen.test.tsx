@@ -9,7 +9,8 @@ import { i18n } from '../i18n/i18n';
 import { switchLocalBilling } from '../services/billing/localBilling';
 import { askToConfirm, showMessage } from '../stores/overlays';
 import { aScan } from '../testing/builders';
-import { onionDiary } from '../testing/onionDiary';
+import { aFoodTest, aTestedFood } from '../testing/foodTests';
+import { daysAgo, onionDiary } from '../testing/onionDiary';
 import { phoneFaults } from '../testing/phoneFaults';
 import { loadPhoneStyles } from '../testing/phoneStyles';
 import { openScreen, renderApp, tap } from '../testing/renderApp';
@@ -28,11 +29,15 @@ const notFound = aScan({
   barcode: '09529999999993',
   ingredientsText: '',
 });
+const today = dayOf(daysAgo(0, 0));
+const tested = aTestedFood({ firstDay: today - 60, foodId: 'milk', reacts: true });
 const data = {
   ...used,
   scans: [...used.scans, taught, notFound],
-  entries: [...onionDiary({ days: 20 }), ...used.entries],
+  entries: [...tested.entries, ...onionDiary({ days: 20 }), ...used.entries],
+  foodTests: [...used.foodTests, tested.test],
 };
+const duringTest = { ...data, foodTests: [aFoodTest({ firstDay: today - 1, foodId: 'mango' })] };
 const FRUCTANS = { source: 'own', subject: { kind: 'group', key: 'fructans' } } as const;
 const TABS = ['Scan', 'Diary', 'Insights', 'Profile'];
 
@@ -51,6 +56,9 @@ const ROUTES: Record<string, Params[]> = {
   AllPatterns: [{ source: 'own' }],
   Evidence: [FRUCTANS, { ...FRUCTANS, source: 'example' }],
   ExampleInsights: [undefined],
+  FoodTests: [undefined],
+  StartFoodTest: [{}, { foodIds: ['onion', 'garlic'] }],
+  FoodTestResult: data.foodTests.map(({ id }) => ({ testId: id })),
   Summary: [undefined],
   Paywall: [undefined],
   Account: [undefined],
@@ -69,6 +77,7 @@ const startingWith = (text: string) => new RegExp(`^${text.replace(/[()]/g, '.')
 /** Each file that has a sheet, with the way to it. */
 const SHEETS: Record<string, [route: string, params: Params, control: () => string | RegExp]> = {
   AddSheet: ['Tabs', { screen: 'Diary' }, () => t('common.tabs.add')],
+  StopSheet: ['Tabs', { screen: 'Diary' }, () => t('foodTests.card.options')],
   SampleSheet: ['Tabs', { screen: 'Scan' }, () => t('scan.sample')],
   ExportRow: ['Tabs', { screen: 'Profile' }, () => startingWith(t('profile.export.title'))],
   ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('scan.result.adjust')],
@@ -156,8 +165,8 @@ describe.each(LANGUAGES)('in %s', (language) => {
     for (const params of visits) await visit(route, params);
   });
 
-  test.each(Object.entries(SHEETS))('the sheet of %s', async (_file, [route, params, control]) => {
-    await renderApp({ data, language });
+  test.each(Object.entries(SHEETS))('the sheet of %s', async (file, [route, params, control]) => {
+    await renderApp({ data: file === 'StopSheet' ? duringTest : data, language });
     await visit(route, params);
     await tap(control());
     await expectSound();

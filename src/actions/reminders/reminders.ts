@@ -4,13 +4,15 @@ import { reminders } from '../../services/reminders/reminders';
 import { useReminderProblem, type ReminderProblem } from '../../stores/reminders';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { wordReminder } from '../../wording/reminders/wordReminders';
+import { isTestUnderWay } from '../foodTests/readFoodTests';
 
 const chosen = (): Reminders => useSettings.getState().reminders ?? DEFAULT_REMINDERS;
 
 async function applyChoice(): Promise<ReminderProblem | null> {
   const { isOn, minutes } = chosen();
   if (!isOn) return reminders.cancel().then(() => null);
-  return (await reminders.schedule(minutes, wordReminder(i18n.t))) === 'blocked' ? 'blocked' : null;
+  const text = wordReminder(i18n.t, await isTestUnderWay());
+  return (await reminders.schedule(minutes, text)) === 'blocked' ? 'blocked' : null;
 }
 
 let lastSync = Promise.resolve();

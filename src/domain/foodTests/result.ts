@@ -11,7 +11,7 @@ import { buildTimeline, type Serving, type Timeline } from '../patterns/timeline
 import { mean } from '../statistics';
 
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
-const DAYS_BEFORE = 28;
+export const DAYS_BEFORE = 28;
 const FULL_TEST_PORTIONS = 3;
 /** The probabilities at which a result is clear. Stopping because of symptoms is evidence too. */
 const CLEAR = { reaction: 0.8, reactionOnStopping: 0.6, noReaction: 0.2 };

@@ -4,8 +4,8 @@ import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { familyOf } from '../lexicon/families';
 import { foodById, TRACE_WEIGHT } from '../lexicon/foods';
 import { constituentOf } from '../meals/chances';
-import type { Content } from '../meals/contents';
 import type { TriggerMatch } from '../scoring/assessment';
+import { chanceOfTested, type Tested } from './result';
 
 /** Foods that dietitians test a group with, because they hold no other. */
 export const USUAL_TEST_FOODS: Record<FodmapGroup, readonly string[]> = {
@@ -23,19 +23,15 @@ export function groupTestedBy(foodId: string): Exclude<FodmapGroup, 'fructans'> 
   return group && group !== 'fructans' ? group : null;
 }
 
-export type LeftOut = { kind: 'content'; key: Content } | { kind: 'food'; key: string };
-
 /** What the days without go without. A meal's name can't tell onion from garlic, so they go together. */
-export function leftOutFor(foodId: string): LeftOut {
+export function leftOutFor(foodId: string): Tested {
   const content = groupTestedBy(foodId) ?? familyOf(foodId);
   return content ? { kind: 'content', key: content } : { kind: 'food', key: foodId };
 }
 
 /** The chance that a food in the diary holds what a test of `foodId` leaves out. */
 export function chanceOfLeftOut(foodId: string, food: MealEntry): number {
-  const { kind, key } = leftOutFor(foodId);
-  const { chances, foodIds } = contentsOf(food);
-  return kind === 'content' ? chances[key] : Number(foodIds.includes(key));
+  return chanceOfTested(leftOutFor(foodId), contentsOf(food));
 }
 
 /** The foods to test a pattern's or a tolerance's subject with. None for a dish, coffee and the like. */

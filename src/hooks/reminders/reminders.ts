@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isTestUnderWay } from '../../actions/foodTests/readFoodTests';
 import { syncReminders } from '../../actions/reminders/reminders';
 import { DEFAULT_REMINDERS, type Reminders } from '../../domain/reminders/reminders';
 import { watchAppState } from '../../services/device/appState';
 import { reminders } from '../../services/reminders/reminders';
+import { showToday } from '../../stores/diaryDay';
 import { useSettings } from '../../stores/settings';
 import { useAppNavigation } from '../useAppNavigation';
 
@@ -25,16 +27,23 @@ export function useReminderSchedule(): void {
   }, [chosen, language]);
 }
 
-/** A tapped reminder opens the check-in on top of whatever is open, so no half-filled form is lost. */
+/**
+ * A tapped reminder leads to the card of a running test, or else to the check-in. That opens on top of
+ * whatever is open, also during a test, so no half-filled form is lost.
+ */
 export function useReminderTaps(): void {
   const navigation = useAppNavigation();
-  useEffect(
-    () =>
-      reminders.watchTaps(() => {
-        const top = navigation.getState().routes.at(-1);
-        const isOpen = top?.name === 'Entry' && (top.params as { type?: string }).type === 'symptom';
-        if (!isOpen) navigation.push('Entry', { type: 'symptom' });
-      }),
-    [navigation],
-  );
+  useEffect(() => {
+    const follow = async (): Promise<void> => {
+      const isTesting = await isTestUnderWay().catch(() => false);
+      const top = navigation.getState().routes.at(-1);
+      if (isTesting && top?.name === 'Tabs') {
+        showToday();
+        return navigation.popTo('Tabs', { screen: 'Diary' });
+      }
+      const isOpen = top?.name === 'Entry' && (top.params as { type?: string }).type === 'symptom';
+      if (!isOpen) navigation.push('Entry', { type: 'symptom' });
+    };
+    return reminders.watchTaps(() => void follow());
+  }, [navigation]);
 }

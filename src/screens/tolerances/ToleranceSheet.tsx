@@ -21,6 +21,7 @@ import {
   wordReach,
   wordSubjectTitle,
 } from '../../wording/tolerances/wordTolerances';
+import { TestBehindTolerance } from '../foodTests/TestBehindTolerance';
 
 const LEVELS_IN_ORDER = ['tolerates', 'limited', 'avoid', 'unknown'] as const;
 
@@ -96,6 +97,7 @@ export function ToleranceSheet({
         })}
       </View>
       {held && <AppText aria-live="polite">{held}</AppText>}
+      <TestBehindTolerance subject={subject} onLeave={onClose} />
       <View className="flex-row gap-2">
         <Button
           variant="tonal"

@@ -6,10 +6,10 @@ import type { ReminderProblem } from '../../stores/reminders';
 import type { Voice } from '../voice';
 
 /** What every reminder says. It shows on the lock screen, so it names no food and no symptom. */
-export const wordReminder = (t: TFunction): ReminderText => ({
+export const wordReminder = (t: TFunction, isTesting: boolean = false): ReminderText => ({
   kind: t('reminders.title'),
   title: t('reminders.notification.title'),
-  body: t('reminders.notification.body'),
+  body: t(isTesting ? 'foodTests.reminder' : 'reminders.notification.body'),
 });
 
 /** The state of the reminders in a few words. */

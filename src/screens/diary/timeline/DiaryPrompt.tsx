@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { usePrompt } from '../../../hooks/diary/usePrompt';
+import { useStanding } from '../../../hooks/foodTests/foodTests';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { saveSettings } from '../../../stores/settings';
+import { TestCard } from '../../foodTests/card/TestCard';
 import { FollowUpCard } from './FollowUpCard';
 import { PromptCard } from './PromptCard';
 
@@ -12,7 +14,9 @@ export function DiaryPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const prompt = usePrompt();
-  if (!prompt) return null;
+  const standing = useStanding();
+  if (standing) return <TestCard standing={standing} />;
+  if (!prompt || standing === undefined) return null;
 
   const { day } = prompt;
   if (prompt.kind === 'followUp') {

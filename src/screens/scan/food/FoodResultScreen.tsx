@@ -12,6 +12,7 @@ import { useVoice } from '../../../hooks/useVoice';
 import { capitalised } from '../../../i18n/formats';
 import { useTolerances } from '../../../stores/tolerances';
 import { wordLooseFood, wordLooseMatch } from '../../../wording/scan/wordLooseFood';
+import { LeftOutLine } from '../../foodTests/LeftOutLine';
 import { ResultActions } from '../result/ResultActions';
 import { TriggerList } from '../result/TriggerList';
 import { UsedInstead } from '../result/UsedInstead';
@@ -36,6 +37,7 @@ export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>)
   return (
     <Screen title={title} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
       <VerdictCard assessment={assessment} worded={wordLooseFood(food, assessment, voice)} />
+      <LeftOutLine matches={matches} />
       {alike.length > 0 && (
         <Section title={t('scan.food.didYouMean')}>
           <SuggestionRows

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
 import { wordMatch } from '../../../wording/scan/wordMatch';
 import { wordVerdict } from '../../../wording/scan/wordVerdict';
+import { LeftOutLine } from '../../foodTests/LeftOutLine';
 import { AiAnalysisPanel } from '../../premium/AiAnalysisPanel';
 import { ListOrigin } from '../lookup/ListOrigin';
 import { DiaryLine } from './DiaryLine';
@@ -30,6 +31,7 @@ export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
   return (
     <ProductScreen scan={scan} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
       <VerdictCard assessment={assessment} worded={wordVerdict(assessment, voice)} />
+      <LeftOutLine matches={matches} />
       <DiaryLine scan={scan} />
       <ListOrigin scan={scan} />
       <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />

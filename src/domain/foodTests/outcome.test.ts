@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { aMeal, aScan } from '../../testing/builders';
+import { aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
+import { readLabel } from '../labels/readLabel';
+import { LANGUAGES } from '../language';
+import { FOODS, foodById } from '../lexicon/foods';
+import { runToEnd } from '../patterns/slices';
+import { assess } from '../scoring/assess';
+import { levelsOf } from '../scoring/tolerances';
+import { foodSubject, groupSubject, subjectId } from '../tolerances/subjects';
+import { foodsNamedLike } from './foodsNamedLike';
+import type { Ending, FoodTest } from './foodTest';
+import { changedVerdicts, levelOffered, speaksFor, subjectsOffered } from './offer';
+import { daysToChart, outcomeOf } from './outcome';
+import { withDayKept } from './standing';
+import { leftOutAmong, testFoodsFor, USUAL_TEST_FOODS } from './testFoods';
+
+const FIRST = 20_500;
+const outcome = ({ test: foodTest, entries }: ReturnType<typeof aTestedFood>) =>
+  runToEnd(outcomeOf(foodTest, entries));
+
+describe('the outcome', () => {
+  test('follows from the diary, for a group and for any other food', () => {
+    for (const foodId of ['onion', 'milk', 'apple']) {
+      const results = [true, false].map(
+        (reacts) => outcome(aTestedFood({ firstDay: FIRST, foodId, reacts })).result.result,
+      );
+      assert.deepEqual(results, ['reaction', 'noReaction'], foodId);
+    }
+  });
+
+  test('stopping because of symptoms is a result, and stopping otherwise without any is unclear', () => {
+    const stopped = (ending: Ending, reacts: boolean) => {
+      const { test: foodTest, entries } = aTestedFood({ firstDay: FIRST, reacts, portions: 1 });
+      const { days: _days, ...result } = outcome({ test: { ...foodTest, ending }, entries }).result;
+      return result;
+    };
+    assert.deepEqual(stopped('symptoms', true), { result: 'reaction', fromPortion: 'small' });
+    assert.deepEqual(stopped('stopped', false), { result: 'unclear', reason: 'fewPortions' });
+  });
+
+  test('a dish that may hold the food is no slip on a day that the user said was without', () => {
+    const { test: foodTest, entries } = aTestedFood({ firstDay: FIRST });
+    entries.push(aMeal({ ...onDay(FIRST, 19), mealName: 'Curry' }));
+    const slipped = (each: FoodTest) => outcome({ test: each, entries }).result.days[0]?.slipped;
+    assert.deepEqual([slipped(foodTest), slipped(withDayKept(foodTest, FIRST))], [true, false]);
+  });
+
+  test('the chart leaves out the days of a pause', () => {
+    const { test: foodTest, entries } = aTestedFood({ firstDay: FIRST, portions: 1 });
+    const late = aMeal({ ...onDay(FIRST + 20, 12), mealName: 'Onion' });
+    const paused = {
+      ...foodTest,
+      firstDay: FIRST - 3,
+      portionMealIds: [...foodTest.portionMealIds, late.mealId],
+    };
+    const days = daysToChart(
+      outcome({ test: paused, entries: [...entries, late, ...aPlainDay(FIRST + 20)] }),
+    );
+    assert.deepEqual(
+      days.map(({ day }) => day - FIRST),
+      [0, 1, 2, 3, 4, 5, 20, 21],
+    );
+  });
+});
+
+describe('the offer', () => {
+  test('fits the portion at which a reaction began', () => {
+    const levels = (
+      [
+        { result: 'reaction', fromPortion: 'small' },
+        { result: 'reaction', fromPortion: 'normal' },
+        { result: 'reaction', fromPortion: 'large' },
+        { result: 'noReaction' },
+        { result: 'unclear', reason: 'slips' },
+      ] as const
+    ).map((result) => levelOffered({ ...result, days: [] }));
+    assert.deepEqual(levels, ['avoid', 'limited', 'limited', 'tolerates', null]);
+  });
+
+  test('onion, garlic, wheat and unusual foods speak only for themselves', () => {
+    const offered = (foodId: string, levels = levelsOf([])) => subjectsOffered(foodId, levels).map(subjectId);
+    for (const foodId of ['onion', 'garlic', 'wheat', 'apple'])
+      assert.deepEqual(offered(foodId), [`food:${foodId}`]);
+    assert.deepEqual(offered('milk'), ['group:lactose', 'food:milk']);
+    assert.deepEqual(offered('milk', levelsOf([], [{ foodId: 'milk', level: 'tolerates' }])), ['food:milk']);
+    assert.deepEqual(
+      [
+        speaksFor('onion', groupSubject('fructans')),
+        speaksFor('onion', foodSubject('garlic')),
+        speaksFor('milk', groupSubject('lactose')),
+      ],
+      [false, false, true],
+    );
+  });
+
+  test('names the products whose verdict changed, and no others', () => {
+    const scans = ['tomato, onion', 'wheat flour, water', 'rice'].map((ingredientsText) =>
+      aScan({ ingredientsText }),
+    );
+    const fructans = [{ group: 'fructans', level: 'tolerates' }] as const;
+    const changed = runToEnd(
+      changedVerdicts(scans, levelsOf(fructans), levelsOf(fructans, [{ foodId: 'onion', level: 'avoid' }])),
+    );
+    assert.deepEqual(
+      changed.map(({ scan, was, now }) => [scan, was, now.verdict]),
+      [[scans[0], 'suitable', 'unsuitable']],
+    );
+  });
+});
+
+describe('test foods', () => {
+  test('a usual one holds its group and no other', () => {
+    for (const [group, foodIds] of Object.entries(USUAL_TEST_FOODS))
+      for (const foodId of foodIds) assert.deepEqual(foodById(foodId)?.groups, [group]);
+  });
+
+  test('a pattern or a tolerance leads to its foods, and a dish or coffee to none', () => {
+    const foods = (kind: string, key: string) => testFoodsFor({ kind, key });
+    assert.deepEqual(foods('food', 'onion-garlic'), ['onion', 'garlic']);
+    assert.deepEqual(foods('family', 'wheat'), ['wheat']);
+    assert.deepEqual(foods('group', 'lactose'), ['milk', 'yoghurt']);
+    assert.deepEqual(
+      [foods('meal', 'apple'), foods('other', 'coffee'), foods('allGroups', 'all')],
+      [[], [], []],
+    );
+  });
+
+  test('every food of the lexicon is found by its name, in both languages', () => {
+    for (const language of LANGUAGES)
+      for (const { id, name } of FOODS)
+        assert.ok(foodsNamedLike(name[language].toUpperCase(), language).includes(id), name[language]);
+  });
+
+  test('a product shows what it holds of what is left out, or else what may hide it', () => {
+    const found = (foodId: string, text: string) =>
+      leftOutAmong(foodId, assess(readLabel(text), levelsOf([])).matches).map((match) => match.foodId);
+    assert.deepEqual(found('onion', 'wheat flour, garlic, stock'), ['garlic']);
+    assert.deepEqual(found('onion', 'rice, stock'), ['stock']);
+    assert.deepEqual(found('onion', 'rice, spices, milk'), []);
+    assert.deepEqual(found('milk', 'sugar, whey powder'), ['whey']);
+    assert.deepEqual(found('apple', 'pear, apple'), ['apple']);
+  });
+});

@@ -1,0 +1,11 @@
+import { showToday } from '../../stores/diaryDay';
+import { useAppNavigation } from '../useAppNavigation';
+
+/** Goes to today in the Diary, where a running test has its card. */
+export function useOpenCard(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    showToday();
+    navigation.popTo('Tabs', { screen: 'Diary' });
+  };
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { logFeelingFine } from '../../../actions/diary/changeDiary';
+import { keepDay, logPortion } from '../../../actions/foodTests/changeFoodTest';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { dayOf } from '../../../domain/diary/days';
+import type { Standing } from '../../../domain/foodTests/standing';
+import { placeOf } from '../../../domain/foodTests/testDays';
+import { useEndTest } from '../../../hooks/foodTests/useEndTest';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useVoice } from '../../../hooks/useVoice';
+import { momentNow } from '../../../stores/clock';
+import { wordTestName } from '../../../wording/foodTests/wordResult';
+import { wordNextCheckIn, wordSize, wordStep } from '../../../wording/foodTests/wordTest';
+
+interface StepProps {
+  standing: Standing;
+}
+
+function StepButton({ standing }: StepProps): ReactElement | null {
+  const voice = useVoice();
+  const { t } = voice;
+  const end = useEndTest(standing);
+  const { test, step, now } = standing;
+
+  if (step.kind === 'over') return <Button label={t('foodTests.card.see')} onPress={() => end('finished')} />;
+  if (step.kind === 'portion') {
+    const label = t('foodTests.card.eat', { size: wordSize(step.portion, voice) });
+    return (
+      <Button
+        variant="tonal"
+        icon="restaurant"
+        label={label}
+        onPress={() => logPortion(wordTestName(test, voice))}
+      />
+    );
+  }
+  if (step.kind === 'eaten' || placeOf(step) === 0) return null;
+  if (!test.daysKept.includes(dayOf(now))) {
+    return (
+      <Button
+        variant="tonal"
+        icon="check"
+        label={t('foodTests.card.keep')}
+        onPress={() => keepDay(dayOf(now))}
+      />
+    );
+  }
+  return (
+    <View className="flex-row items-center gap-1 pl-1">
+      <Icon name="check" size={16} />
+      <AppText tone="muted" className="shrink">
+        {t('foodTests.card.kept')}
+      </AppText>
+    </View>
+  );
+}
+
+function CheckIn({ standing }: StepProps): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <AppText tone="muted" className="pl-1">
+        {wordNextCheckIn(standing, voice)}
+      </AppText>
+      {!standing.nextCheckIn && (
+        <View className="flex-row gap-2">
+          <Button
+            variant="tonal"
+            label={t('foodTests.card.fine')}
+            onPress={() => logFeelingFine(momentNow())}
+            className="shrink grow"
+          />
+          <Button
+            variant="tonal"
+            label={t('foodTests.card.symptoms')}
+            onPress={() => navigation.navigate('Entry', { type: 'symptom' })}
+            className="shrink grow"
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function TodaysStep({ standing }: StepProps): ReactElement {
+  const voice = useVoice();
+  const { step } = standing;
+  return (
+    <>
+      <AppText className="pl-1">{wordStep(standing, voice)}</AppText>
+      <StepButton standing={standing} />
+      {step.kind !== 'over' && placeOf(step) > 0 && <CheckIn standing={standing} />}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { dateOfDay } from '../../../domain/diary/days';
+import type { TestDay } from '../../../domain/foodTests/result';
+import { useVoice } from '../../../hooks/useVoice';
+import { wordTestDay } from '../../../wording/foodTests/wordResult';
+
+const HEIGHT = 72;
+/** The scale reaches at least this total, so that a small difference looks small. */
+const LEAST_TOP = 12;
+/** The dots under a bar say how large that day's portion was. */
+const DOTS = { small: 6, normal: 10, large: 14 };
+/** Ten columns can't grow with the text size. A screen reader gets each day in full. */
+const FIXED = { maxFontSizeMultiplier: 1.2 };
+
+function Bar({ testDay, top }: { testDay: TestDay; top: number }): ReactElement {
+  const voice = useVoice();
+  const { day, portion, slipped, symptoms } = testDay;
+  const dot = portion ? DOTS[portion] : 0;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={wordTestDay(testDay, voice)}
+      className="flex-1 items-center gap-1"
+    >
+      <View
+        className="items-center justify-end self-stretch border-b border-outline"
+        style={{ height: HEIGHT + 22 }}
+      >
+        <AppText variant="label" tone="muted" tabular {...FIXED}>
+          {symptoms === null ? '–' : voice.number(symptoms, 0)}
+        </AppText>
+        <View
+          className={`w-3/5 max-w-8 rounded-t border-symptom ${portion ? 'bg-symptom' : 'bg-transparent'}`}
+          style={{
+            height: ((symptoms ?? 0) / top) * HEIGHT,
+            borderWidth: symptoms ? 1 : 0,
+            borderBottomWidth: 0,
+          }}
+        />
+      </View>
+      <AppText variant="caption" tone="hint" {...FIXED}>
+        {voice.date(dateOfDay(day), 'EEEEEE')}
+        {slipped ? '*' : ''}
+      </AppText>
+      <View className="h-4 justify-center">
+        <View className="rounded-full bg-ink" style={{ width: dot, height: dot }} />
+      </View>
+    </View>
+  );
+}
+
+/** The days without the food as outlined bars, and those with it as filled ones. */
+export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement {
+  const { t } = useVoice();
+  const top = Math.max(LEAST_TOP, ...days.map(({ symptoms }) => symptoms ?? 0));
+  const key = (mark: string, label: string): ReactElement => (
+    <View className="flex-row items-center gap-1.5">
+      <View className={`h-3 w-3 ${mark}`} />
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <View testID="test-chart" className="gap-1">
+      <AppText variant="label" tone="muted">
+        {t('foodTests.chart.title')}
+      </AppText>
+      <View className="flex-row">
+        {days.map((testDay) => (
+          <Bar key={testDay.day} testDay={testDay} top={top} />
+        ))}
+      </View>
+      <View aria-hidden className="flex-row flex-wrap gap-x-4">
+        {key('rounded-sm border border-symptom', t('foodTests.chart.phases.without'))}
+        {key('rounded-sm bg-symptom', t('foodTests.chart.phases.with'))}
+        {key('rounded-full bg-ink', t('foodTests.chart.size'))}
+      </View>
+      {days.some(({ slipped }) => slipped) && (
+        <AppText variant="caption" tone="hint">
+          {t('foodTests.chart.slipped')}
+        </AppText>
+      )}
+    </View>
+  );
+}
