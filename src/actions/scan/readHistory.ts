@@ -9,6 +9,8 @@ import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 
 /** Few enough to score between two frames, when they are narrowed to a verdict. */
 const PAGE_SIZE = 40;
+/** An empty page is handed over only now and then: each costs a render, and lets an abandoned search end. */
+const LOOK_ON_FOR_MS = 60;
 
 /** With either of these, History has one row for each product. */
 export interface Narrowing {
@@ -30,12 +32,36 @@ export interface HistoryPage {
   next: HistoryPlace | null;
 }
 
-function verdictOf(
-  { status, ingredientsText, textWasCut, productName }: Scan,
-  levels: ToleranceLevels,
-): Verdict | null {
+/** Going through every product takes seconds in a very long history, so it is done once for one set of tolerances. */
+const knownVerdicts = new WeakMap<ToleranceLevels, Map<string, Verdict>>();
+
+function verdictOf(scan: Scan, levels: ToleranceLevels): Verdict | null {
+  const { status, ingredientsText, textWasCut, productName } = scan;
   if (status !== 'ready') return null;
-  return assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
+  const known = knownVerdicts.get(levels) ?? new Map<string, Verdict>();
+  const list = `${textWasCut}\n${productName}\n${ingredientsText}`;
+  const verdict = known.get(list) ?? assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
+  knownVerdicts.set(levels, known.set(list, verdict));
+  return verdict;
+}
+
+async function readScans(searches: readonly Search[], narrowing: Narrowing, place: HistoryPlace): Promise<HistoryPage> {
+  const select = (search: Search, after: HistoryCursor | null, size: number): Promise<Scan[]> =>
+    read((db) => selectHistoryPage(db, { ...search, after, size, starred: narrowing.starred, perProduct: isNarrowed(narrowing) }));
+
+  // Each search for a rare word reads every scan, and one result or none needs no ranking.
+  if (searches.length > 1 && !place.after) {
+    const any = await select({ terms: searches.at(-1)?.terms ?? [] }, null, 2);
+    if (any.length < 2) return { scans: any, next: null };
+  }
+
+  const scans: Scan[] = [];
+  for (const [search, each] of [...searches.entries()].slice(place.search)) {
+    scans.push(...(await select(each, search === place.search ? place.after : null, PAGE_SIZE - scans.length)));
+    const last = scans[PAGE_SIZE - 1];
+    if (last) return { scans, next: { search, after: { createdAt: last.createdAt, id: last.id } } };
+  }
+  return { scans, next: null };
 }
 
 /** No verdict is stored, so narrowing to one scores each product that it passes. */
@@ -45,16 +71,13 @@ export async function readHistoryPage(
   levels: ToleranceLevels,
   place: HistoryPlace,
 ): Promise<HistoryPage> {
-  const { verdict, starred } = narrowing;
-  const found: Scan[] = [];
-  let next: HistoryPlace | null = null;
-  for (let { search, after } = place; search < searches.length && !next; search += 1, after = null) {
-    const page = { ...(searches[search] as Search), after, size: PAGE_SIZE - found.length };
-    found.push(
-      ...(await read((db) => selectHistoryPage(db, { ...page, starred, perProduct: isNarrowed(narrowing) }))),
-    );
-    const last = found[PAGE_SIZE - 1];
-    if (last) next = { search, after: { createdAt: last.createdAt, id: last.id } };
+  const { verdict } = narrowing;
+  const until = performance.now() + LOOK_ON_FOR_MS;
+  let page: HistoryPage = { scans: [], next: place };
+  while (page.next) {
+    const { scans, next } = await readScans(searches, narrowing, page.next);
+    page = { scans: verdict ? scans.filter((scan) => verdictOf(scan, levels) === verdict) : scans, next };
+    if (page.scans.length > 0 || performance.now() > until) break;
   }
-  return { scans: verdict ? found.filter((scan) => verdictOf(scan, levels) === verdict) : found, next };
+  return page;
 }

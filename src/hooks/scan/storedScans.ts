@@ -32,6 +32,7 @@ export function useIsStarred(scan: Scan): boolean {
   const { data } = useQuery({
     queryKey: ['scans', 'starred', 'keys'],
     queryFn: () => read(selectStarredKeys),
+    placeholderData: [],
     select: (keys) => keys.includes(productKeyOf(scan)),
   });
   return data ?? false;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { ScanTarget } from '../../domain/camera/framing';
 import type { Scan } from '../../domain/scan/scan';
 import { awaitList, endScanSession, useScanSession } from '../../stores/scanSession';
+import { useAppNavigation } from '../useAppNavigation';
 import { useClock } from '../useClock';
 import { useScan } from './storedScans';
 
@@ -25,6 +26,16 @@ export function useScanTarget(): TargetChoice {
   const isRecent = useClock(({ at }) => Number(Math.abs(at - (scan?.createdAt ?? 0)) < AWAITED_FOR_MS));
   const awaited = scan && scan.status !== 'ready' && isRecent ? scan : undefined;
   useEffect(() => endScanSession, []);
+
+  const navigation = useAppNavigation();
+  const answeredId = scan?.status === 'ready' ? scan.id : null;
+  useEffect(() => {
+    if (answeredId === null) return;
+    // A slow lookup has answered while the camera was asking for the list.
+    if (useScanSession.getState().asksForList && navigation.isFocused())
+      navigation.navigate('ScanResult', { scanId: answeredId, keepsScanning: true });
+    awaitList(null, false);
+  }, [answeredId, navigation]);
 
   return {
     target: awaited ? (asksForList ? 'list' : 'barcode') : chosen,
