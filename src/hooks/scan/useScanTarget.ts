@@ -28,7 +28,7 @@ export function useScanTarget(): TargetChoice {
   useEffect(() => endScanSession, []);
 
   const navigation = useAppNavigation();
-  const answeredId = scan?.status === 'ready' ? scan.id : null;
+  const answeredId = scan?.status === 'ready' && scan.source === 'barcode' ? scan.id : null;
   useEffect(() => {
     if (answeredId === null) return;
     // A slow lookup has answered while the camera was asking for the list.

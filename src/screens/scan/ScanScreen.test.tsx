@@ -238,6 +238,15 @@ describe('a new product', () => {
     expect(await typeList()).toBe(KEY);
   });
 
+  test('opens its verdict when the lookup answers after all', async () => {
+    setOnline(false);
+    await renderApp();
+    await holdUp('9520001000010');
+    await screen.findByText('Lookup pending');
+    act(() => setOnline(true));
+    expect(await screen.findByTestId('verdict')).toBeTruthy();
+  });
+
   test('that was typed is still attached after going back', async () => {
     await renderApp();
     fireEvent.changeText(barcodeField(), NEW);

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readHistoryPage, type HistoryPage, type HistoryPlace } from '../../../actions/scan/readHistory';
 import { read } from '../../../db/connection';
 import { selectAllScans } from '../../../db/scans';
 import * as reader from '../../../domain/labels/readLabel';
+import type { Scan } from '../../../domain/scan/scan';
+import { searchesFor } from '../../../domain/scan/search';
+import { levelsOf } from '../../../domain/scoring/tolerances';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
@@ -80,6 +84,19 @@ test('a verdict narrows History to one row a product, however far back, and dele
   await tap('Undo');
   expect(await row(/^Soup/)).toBeTruthy();
   expect(await read(selectAllScans)).toHaveLength(102);
+});
+
+test('a search lists whole words first, across pages, and each scan once', async () => {
+  const sweets = Array.from({ length: 45 }, () => aScan({ ingredientsText: 'suiker' }));
+  const soups = Array.from({ length: 45 }, () => aScan({ createdAt: 1, ingredientsText: 'ui, suiker' }));
+  await renderApp({ data: { scans: [...sweets, ...soups] } });
+  const found: Scan[] = [];
+  for (let place: HistoryPlace | null = { search: 0, after: null }; place; ) {
+    const page: HistoryPage = await readHistoryPage(searchesFor('ui'), { verdict: null, starred: false }, levelsOf([]), place);
+    found.push(...page.scans);
+    place = page.next;
+  }
+  expect(found).toEqual([...sweets, ...soups].reverse());
 });
 
 test('a product goes by its first ingredients until a tap renames it, and its star keeps it on the shelf', async () => {
