@@ -86,3 +86,11 @@ test('on a very short screen the shutter is in sight, and the other controls in 
   await button(page, nl.typed.list).click();
   await expect(page.getByText(`Barcode ${UNKNOWN_BARCODE}. `)).toBeAttached();
 });
+
+test('a keyboard that shrinks the window leaves the cursor in the field', async ({ page }) => {
+  await startApp(page);
+  await field(page, scan.typed.label).click();
+  await page.setViewportSize({ width: 390, height: 440 });
+  await expect(button(page, scan.sample)).toBeHidden();
+  await expect(field(page, scan.typed.label)).toBeFocused();
+});

@@ -40,14 +40,28 @@ function verdictOf(scan: Scan, levels: ToleranceLevels): Verdict | null {
   if (status !== 'ready') return null;
   const known = knownVerdicts.get(levels) ?? new Map<string, Verdict>();
   const list = `${textWasCut}\n${productName}\n${ingredientsText}`;
-  const verdict = known.get(list) ?? assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
+  const verdict =
+    known.get(list) ??
+    assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
   knownVerdicts.set(levels, known.set(list, verdict));
   return verdict;
 }
 
-async function readScans(searches: readonly Search[], narrowing: Narrowing, place: HistoryPlace): Promise<HistoryPage> {
+async function readScans(
+  searches: readonly Search[],
+  narrowing: Narrowing,
+  place: HistoryPlace,
+): Promise<HistoryPage> {
   const select = (search: Search, after: HistoryCursor | null, size: number): Promise<Scan[]> =>
-    read((db) => selectHistoryPage(db, { ...search, after, size, starred: narrowing.starred, perProduct: isNarrowed(narrowing) }));
+    read((db) =>
+      selectHistoryPage(db, {
+        ...search,
+        after,
+        size,
+        starred: narrowing.starred,
+        perProduct: isNarrowed(narrowing),
+      }),
+    );
 
   // Each search for a rare word reads every scan, and one result or none needs no ranking.
   if (searches.length > 1 && !place.after) {
@@ -57,7 +71,9 @@ async function readScans(searches: readonly Search[], narrowing: Narrowing, plac
 
   const scans: Scan[] = [];
   for (const [search, each] of [...searches.entries()].slice(place.search)) {
-    scans.push(...(await select(each, search === place.search ? place.after : null, PAGE_SIZE - scans.length)));
+    scans.push(
+      ...(await select(each, search === place.search ? place.after : null, PAGE_SIZE - scans.length)),
+    );
     const last = scans[PAGE_SIZE - 1];
     if (last) return { scans, next: { search, after: { createdAt: last.createdAt, id: last.id } } };
   }

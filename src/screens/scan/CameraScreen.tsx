@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 
@@ -6,6 +6,14 @@ import { Screen } from '../../components/Screen';
 const FIXED_CONTROLS_FROM = 600;
 /** The picture's share of a shorter screen. With the title and the tabs, that leaves the next control in sight. */
 const PICTURE_SHARE = 0.52;
+
+/** A keyboard shrinks a browser's window, and changing the layout then would take the field away. */
+function useHeightWithoutKeyboard(): number {
+  const { width, height } = useWindowDimensions();
+  const [tallest, setTallest] = useState({ width, height });
+  if (width !== tallest.width || height > tallest.height) setTallest({ width, height });
+  return tallest.height;
+}
 
 interface CameraScreenProps {
   title: string;
@@ -17,7 +25,8 @@ interface CameraScreenProps {
 
 /** The camera above its controls. On a short screen, or with large text, they scroll and the camera keeps its size. */
 export function CameraScreen({ controls, children, ...screen }: CameraScreenProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const height = useHeightWithoutKeyboard();
+  const { fontScale } = useWindowDimensions();
   if (height / fontScale >= FIXED_CONTROLS_FROM) {
     return (
       <Screen {...screen} scroll={false} footer={controls}>

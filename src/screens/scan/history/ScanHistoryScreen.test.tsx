@@ -91,8 +91,13 @@ test('a search lists whole words first, across pages, and each scan once', async
   const soups = Array.from({ length: 45 }, () => aScan({ createdAt: 1, ingredientsText: 'ui, suiker' }));
   await renderApp({ data: { scans: [...sweets, ...soups] } });
   const found: Scan[] = [];
-  for (let place: HistoryPlace | null = { search: 0, after: null }; place; ) {
-    const page: HistoryPage = await readHistoryPage(searchesFor('ui'), { verdict: null, starred: false }, levelsOf([]), place);
+  for (let place: HistoryPlace | null = { search: 0, after: null }; place;) {
+    const page: HistoryPage = await readHistoryPage(
+      searchesFor('ui'),
+      { verdict: null, starred: false },
+      levelsOf([]),
+      place,
+    );
     found.push(...page.scans);
     place = page.next;
   }
