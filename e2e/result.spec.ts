@@ -32,6 +32,8 @@ test('acceptance 3: changing lactose to tolerates on that result updates the ver
   await button(page, 'Adjust tolerance').click();
   await level(page, 'I tolerate it').click();
   await expect(page.getByTestId('verdict')).toContainText('Suitable');
+  // Undo is offered once the choice is stored.
+  await expect(button(page, 'Undo')).toBeEnabled();
   await button(page, 'Done').click();
   await expect(verdictBadge(page)).toHaveAccessibleName('Suitable');
 

@@ -48,6 +48,7 @@ for (const language of LANGUAGES) {
     await button(page, /^(Adjust wheat|Tolerantie voor tarwe aanpassen)$/).click();
     await choose(words.family);
     await choose(tolerances.levels.tolerates);
+    await expect(button(page, common.undo)).toBeEnabled();
     await button(page, common.done).click();
     await expect(verdictBadge(page)).toHaveAccessibleName(common.verdicts.suitable);
 

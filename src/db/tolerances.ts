@@ -1,3 +1,4 @@
+import type { RowOf, TableName } from '../domain/backup/userTables';
 import type { ChosenTolerances, ToleranceChange } from '../domain/tolerances/changes';
 import { membersOf } from '../domain/tolerances/subjects';
 import type { Database } from './database';
@@ -10,10 +11,19 @@ export async function selectChosenTolerances(db: Database): Promise<ChosenTolera
   };
 }
 
+/** The screen shows a change before it is stored, so no statement is run that has nothing to do. */
+async function replaceRows<Name extends TableName>(
+  db: Database,
+  name: Name,
+  keys: readonly string[],
+  rows: readonly RowOf<Name>[],
+): Promise<void> {
+  if (rows.length < keys.length) await deleteRowsByKey(db, name, keys);
+  if (rows.length > 0) await upsertRows(db, name, rows);
+}
+
 export async function storeToleranceChange(db: Database, change: ToleranceChange): Promise<void> {
   const { groups, foodIds } = membersOf(change.subject);
-  await deleteRowsByKey(db, 'tolerances', groups);
-  await deleteRowsByKey(db, 'foodTolerances', foodIds);
-  await upsertRows(db, 'tolerances', change.tolerances);
-  await upsertRows(db, 'foodTolerances', change.foodTolerances);
+  await replaceRows(db, 'tolerances', groups, change.tolerances);
+  await replaceRows(db, 'foodTolerances', foodIds, change.foodTolerances);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -55,7 +55,8 @@ export function ToleranceSheet({
   };
   const now = scorer?.(levels);
   const stayed = now && last && scorer?.(last.levelsBefore).verdict === now.verdict;
-  const holders = stayed ? verdictHolders(now, last.subject) : [];
+  const holders =
+    stayed && subjectId(last.subject) === subjectId(subject) ? verdictHolders(now, subject) : [];
   const held = holders.length > 0 ? wordHolders(holders, voice) : undefined;
   useAnnouncement(held);
 
@@ -82,21 +83,27 @@ export function ToleranceSheet({
       <View role="radiogroup" aria-label={name} className="gap-1.5">
         {LEVELS_IN_ORDER.map((level) => {
           const outcome = outcomeOf(level);
+          const checked = levelOf(subject, levels) === level;
           return (
-            <ChoiceRow
-              key={level}
-              {...wordLevelChoice(subject, level, voice)}
-              spokenExtra={
-                outcome && t('tolerances.wouldGive', { verdict: t(`common.verdicts.${outcome.verdict}`) })
-              }
-              checked={levelOf(subject, levels) === level}
-              onPress={() => choose(subject, level)}
-              extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
-            />
+            <Fragment key={level}>
+              <ChoiceRow
+                {...wordLevelChoice(subject, level, voice)}
+                spokenExtra={
+                  outcome && t('tolerances.wouldGive', { verdict: t(`common.verdicts.${outcome.verdict}`) })
+                }
+                checked={checked}
+                onPress={() => choose(subject, level)}
+                extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
+              />
+              {checked && held && (
+                <AppText aria-live="polite" className="px-4 pb-1">
+                  {held}
+                </AppText>
+              )}
+            </Fragment>
           );
         })}
       </View>
-      {held && <AppText aria-live="polite">{held}</AppText>}
       <TestBehindTolerance subject={subject} onLeave={onClose} />
       <View className="flex-row gap-2">
         <Button
