@@ -46,6 +46,17 @@ test('a recipe’s onion or garlic counts once, as the one that is tolerated lea
   assert.equal(judged('nasi goreng', { fructans: 'avoid', foods: tolerated }).verdict, 'suitable');
 });
 
+test('a food that the user singled out keeps a dish that may hold it from being green', () => {
+  const tolerant = levelsOf(FODMAP_GROUPS.map((group) => ({ group, level: 'tolerates' })));
+  const avoiding = (foodId: string) => judged('fruitsalade', { ...tolerant, foods: { [foodId]: 'avoid' } });
+  assert.equal(avoiding('chickpea').verdict, 'suitable');
+  assert.equal(avoiding('apple').verdict, 'caution');
+  assert.deepEqual(
+    avoiding('apple').matches.map(({ foodId }) => foodId),
+    ['apple', 'recipe:sorbitol'],
+  );
+});
+
 test('what is made from a recipe is never a sure green', () => {
   for (const name of ['rijst', 'walnuts']) assert.equal(judged(name).uncertain, false, name);
   for (const name of ['sushi', 'glutenvrij brood', 'drop', 'chicken and rice', 'crisps'])

@@ -2,6 +2,7 @@ import type { FodmapGroup } from '../fodmapGroups';
 import type { FoundFood } from '../labels/labelReading';
 import { ONION_AND_GARLIC } from '../lexicon/families';
 import type { Food } from '../lexicon/food';
+import { FOODS } from '../lexicon/foods';
 import { constituentOf } from '../meals/chances';
 import { LIKELY, type Chances } from '../meals/contents';
 
@@ -63,9 +64,19 @@ export function recipeOf(dish: string, chances: Chances, named: readonly Food[])
     const isUsual = chance >= LIKELY;
     if (chance < IN_SOME_RECIPES || (isUsual ? shownForSure : contentsOf(named)).includes(content)) return [];
     const weight = weights[chance >= IN_NEARLY_ALL ? 'always' : isUsual ? 'usual' : 'some'];
-    const candidates = (foodIds.length > 0 ? foodIds : [`recipe:${content}`]).map((id) =>
-      foundInDish({ id, groups: [group], weight }, dish, false),
-    );
+    const asPart = (id: string, weight: number): FoundFood =>
+      foundInDish({ id, groups: [group], weight }, dish, false);
+    if (foodIds.length > 0)
+      return [{ content, group, isUsual, candidates: foodIds.map((id) => asPart(id, weight)) }];
+
+    // Which food it is varies, so one that the user singled out counts as being in some recipes.
+    const sources = isUsual
+      ? FOODS.filter((food) => food.class !== 'doubtful' && contentsOf([food])[0] === content)
+      : [];
+    const candidates = [
+      asPart(`recipe:${content}`, weight),
+      ...sources.map(({ id }) => asPart(id, weights.some)),
+    ];
     return [{ content, group, isUsual, candidates }];
   });
 }

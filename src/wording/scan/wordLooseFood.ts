@@ -78,10 +78,14 @@ export function wordLooseMatch(food: LooseFood, match: TriggerMatch, voice: Voic
   const part = recipePartOf(food, match.foodId);
   if (!part)
     return { ...worded, name: wordFood(match.foodId, voice), facts: [t('scan.food.recipe.isNamed')] };
+  const subject = subjectOf(part);
+  const isSingledOut = subject.kind === 'group' && 'foodId' in match.decidedBy;
+  if (isSingledOut)
+    return { ...worded, name: wordFood(match.foodId, voice), facts: [t('scan.food.recipe.isSome')] };
   return {
     name: wordPart(part, voice),
     facts: [t(part.isUsual ? 'scan.food.recipe.isUsual' : 'scan.food.recipe.isSome')],
     reason: worded.reason || `${t(`tolerances.foods.${part.group}`)}.`,
-    subject: subjectOf(part),
+    subject,
   };
 }
