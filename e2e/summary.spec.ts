@@ -5,7 +5,8 @@ import { stringsIn } from '../src/i18n/strings';
 import { aMeal, aNote, aStress, aSymptom } from '../src/testing/builders';
 import { daysAgo, onionDiary } from '../src/testing/onionDiary';
 import { button, openTab, startApp } from './support/app';
-import { fullDiary, openOnPaper, printedPage } from './support/insights';
+import { crowdedDiary } from './support/crowdedDiary';
+import { openOnPaper, printedPage } from './support/insights';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'UTC' });
@@ -30,7 +31,7 @@ test('acceptance 11: the PDF of 14 days holds the tolerances and the chart', asy
   const paper = await openOnPaper(page, await printedPage(page));
   await expect(paper.getByRole('row', { name: /^Lactose/ })).toHaveText(/4 Mar 2026.*I avoid it/);
   await expect(
-    paper.getByRole('row', { name: /^Fructans · onion\b.* Stands out 5 24\.0 1\.0 3\.8×$/ }),
+    paper.getByRole('row', { name: /^Fructans onion\b.* Stands out 5 0 24\.0 1\.0 3\.8×$/ }),
   ).toBeVisible();
   const chart = paper.getByRole('img', { name: /^Symptoms.*Logged on 10 of 14 days/ });
   await expect(chart.locator('rect')).toHaveCount(10);
@@ -81,17 +82,18 @@ test('an empty range says so, and another can be picked within 7 to 90 days', as
 });
 
 for (const language of LANGUAGES) {
-  test(`90 full days with long names fit page one, in ${language}`, async ({ page }) => {
-    const entries = fullDiary(89, language).map((entry) =>
-      entry.type === 'meal' ? { ...entry, mealName: `${entry.mealName} `.repeat(3).slice(0, 80) } : entry,
-    );
-    await openSummary(page, { entries }, language);
+  test(`90 full days with long names, many tests and many exceptions fit page one, in ${language}`, async ({ page }) => {
+    await openSummary(page, crowdedDiary(language), language);
     await page.getByRole('radio', { name: '90', exact: true }).click();
     await page.getByRole('img', { name: /90 da/ }).first().waitFor();
 
     const paper = await openOnPaper(page, await printedPage(page, stringsIn(language).summary.share));
     const { width, height } = paper.viewportSize()!;
     expect((await paper.locator('.later').boundingBox())!.y).toBeLessThan(height);
+    // What has no room there follows behind it.
+    await expect(paper.locator('.tests tbody tr')).toHaveCount(10);
+    await expect(paper.locator('.mark')).toHaveCount(20);
+    expect(await paper.locator('.later .across tr').count()).toBeGreaterThan(15);
     expect(await paper.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
   });
 }

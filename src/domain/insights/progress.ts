@@ -5,7 +5,7 @@ import { mean } from '../statistics';
 
 export const WEEK = 7;
 /** Fewer rated days than this make no week to compare. */
-const LEAST_DAYS = 3;
+export const LEAST_DAYS = 3;
 /** A new diet is judged for some weeks, against the last weeks of the old one. */
 const DIET = { newFor: 8 * WEEK, daysBefore: 2 * WEEK };
 

@@ -11,6 +11,8 @@ export interface DayRange {
 
 export const lengthOf = ({ first, last }: DayRange): number => last - first + 1;
 
+export const isWithin = ({ first, last }: DayRange, day: Day): boolean => day >= first && day <= last;
+
 export const rangeEnding = (last: Day, length: number): DayRange => ({ first: last - length + 1, last });
 
 const clamp = (value: number, lowest: number, highest: number): number =>

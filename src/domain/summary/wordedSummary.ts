@@ -3,7 +3,7 @@ import type { Language } from '../language';
 
 export interface Row {
   cells: string[];
-  /** A second line under the first cell. */
+  /** Small print that goes with the first cell. */
   detail?: string;
   emphasised?: boolean;
 }
@@ -15,6 +15,8 @@ export interface Table {
   /** Left out for a plain list of names and values. */
   columns?: { title: string; figures?: boolean }[];
   rows: Row[];
+  /** When the first page has no room for all rows: how many it shows, and what it says of the rest. */
+  overflow?: { shown: number; note: string };
 }
 
 /** The summary in the user's language. The preview and the PDF only lay this out. All of it is plain text. */
@@ -22,15 +24,22 @@ export interface WordedSummary {
   language: Language;
   title: string;
   period: string;
+  /** Before the line to write it on. The app knows no name. */
+  name: string;
   logged: string;
-  /** The findings in a few sentences. */
+  /** How the symptoms changed; null when none was rated. */
+  lead: string | null;
+  /** The other findings, a line for each subject. */
   inShort: string[];
+  parts: Table;
+  /** Null when the range has none. */
+  tests: Table | null;
   chart: WordedChart;
+  /** Stands in for a legend that is too long for the first page. */
+  legendBehind: string;
   patterns: Table;
+  peaks: Table;
   tolerances: Table;
-  symptoms: Table;
-  stoolForms: Table;
-  highestMeals: Table;
   method: string;
   disclaimer: string;
   /** Null when there are none, or the user leaves them out. Their text is nowhere else. */

@@ -1,11 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { runInSlices } from '../../actions/runInSlices';
+import { readSummary } from '../../actions/summary/readSummary';
 import { shareSummary } from '../../actions/summary/shareSummary';
-import { read } from '../../db/connection';
-import { selectEntriesBetween } from '../../db/entries';
 import type { DayRange } from '../../domain/summary/dayRange';
-import { summarise, type Summary } from '../../domain/summary/summarise';
+import type { Summary } from '../../domain/summary/summarise';
 import type { WordedSummary } from '../../domain/summary/wordedSummary';
 import { useTolerances } from '../../stores/tolerances';
 import { wordSummary } from '../../wording/summary/wordSummary';
@@ -24,11 +22,7 @@ export function useSummary({ first, last }: DayRange, withNotes: boolean): Consu
   const tolerances = useTolerances((state) => state.chosen);
   const query = useQueryInView<Summary>({
     queryKey: ['diary', 'summary', first, last],
-    queryFn: async ({ signal }) =>
-      runInSlices(
-        summarise(await read((db) => selectEntriesBetween(db, first, last)), { first, last }),
-        signal,
-      ),
+    queryFn: ({ signal }) => readSummary({ first, last }, signal),
     placeholderData: keepPreviousData,
   });
   const summary = query.data;
@@ -42,6 +36,6 @@ export function useSummary({ first, last }: DayRange, withNotes: boolean): Consu
 
   return {
     query: { ...query, data: worded },
-    share: isCurrent && worded ? () => shareSummary(summary, worded, voice) : null,
+    share: isCurrent && worded ? () => shareSummary(summary, worded, withNotes, voice) : null,
   };
 }

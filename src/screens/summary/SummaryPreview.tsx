@@ -6,9 +6,10 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
 import { DailyChart } from '../insights/DailyChart';
+import { PreviewGrid } from './PreviewGrid';
 import { PreviewTable } from './PreviewTable';
 
-const TABLES = ['patterns', 'tolerances', 'symptoms', 'stoolForms', 'highestMeals'] as const;
+const TABLES = ['patterns', 'peaks', 'tolerances'] as const;
 const NOTES_AT_A_TIME = 15;
 
 function Notes({ notes }: { notes: Table }): ReactElement {
@@ -39,11 +40,15 @@ export const SummaryPreview = memo(function SummaryPreview({
     <>
       <Section title={t('summary.preview')}>
         <Card>
-          <AppText variant="strong">{summary.period}</AppText>
-          <AppText>{summary.inShort.join(' ')}</AppText>
-          <AppText tone="muted">{summary.logged}</AppText>
+          {summary.lead && <AppText variant="strong">{summary.lead}</AppText>}
+          {summary.inShort.map((line) => (
+            <AppText key={line}>{line}</AppText>
+          ))}
+          <AppText variant="caption" tone="muted">{`${summary.period}. ${summary.logged}`}</AppText>
         </Card>
       </Section>
+      <PreviewGrid {...summary.parts} />
+      {summary.tests && <PreviewTable {...summary.tests} />}
       <Card>
         <DailyChart chart={summary.chart} />
       </Card>

@@ -38,6 +38,7 @@ export function SummaryScreen(): ReactElement {
       <ChoiceRow
         role="checkbox"
         title={t('summary.includeNotes')}
+        detail={t(withNotes ? 'summary.notesIncluded' : 'summary.notesLeftOut')}
         checked={withNotes}
         onPress={toggleNotes}
       />

@@ -2,57 +2,59 @@ import { clockText, dateOfDay, minuteOfDay } from '../../domain/diary/days';
 import {
   SYMPTOMS,
   symptomTotal,
-  type DiaryEntry,
   type MealEntry,
+  type Moment,
   type SymptomEntry,
 } from '../../domain/diary/entries';
+import { contentsOf, isRecipeOpen } from '../../domain/diary/mealContents';
+import { groupMeals } from '../../domain/diary/meals';
+import { tagsOn } from '../../domain/diary/tags';
 import type { Sliced } from '../../domain/patterns/slices';
+import { isShared } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
 import type { Voice } from '../voice';
-import { contentsOf, isRecipeOpen } from '../../domain/diary/mealContents';
-import { wordGroups } from './wordEntries';
+import { sentences, wordHeld } from './phrases';
 
-const COLUMN_TYPES = ['meal', 'symptom', 'stress'] as const;
+const timed = (moment: Moment, words: string): string[] =>
+  words ? [`${clockText(minuteOfDay(moment))} · ${words}`] : [];
 
-function wordMeal(meal: MealEntry, voice: Voice): string {
-  const portion = meal.portion === 'normal' ? '' : `, ${voice.t(`diary.row.${meal.portion}`).toLowerCase()}`;
-  const isOpen = isRecipeOpen(contentsOf(meal).chances);
-  return `${meal.mealName}${portion} (${wordGroups(meal, voice) || (isOpen ? '?' : '–')})`;
+function wordFood(food: MealEntry, voice: Voice): string {
+  const portion = food.portion === 'normal' ? '' : `, ${voice.t(`diary.row.${food.portion}`).toLowerCase()}`;
+  const { chances } = contentsOf(food);
+  const held = wordHeld(chances, voice) || (isRecipeOpen(chances) ? '?' : '');
+  return `${food.mealName}${portion}${held && ` (${held})`}`;
 }
 
 function wordRating(entry: SymptomEntry, { t }: Voice): string {
   const total = symptomTotal(entry);
-  return [
+  return sentences(
     total !== null && `${total} (${SYMPTOMS.map((symptom) => entry[symptom] ?? 0).join('/')})`,
     entry.stoolForm !== null && t('summary.diary.stoolForm', { form: entry.stoolForm }),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ).join(', ');
 }
 
-function wordEntry(entry: DiaryEntry, voice: Voice): string {
-  if (entry.type === 'meal') return wordMeal(entry, voice);
-  if (entry.type === 'symptom') return wordRating(entry, voice);
-  return entry.type === 'stress' ? String(entry.stressLevel) : '';
+function wordCells({ day, entries }: Summary['diary'][number], withNotes: boolean, voice: Voice): string[] {
+  const { t } = voice;
+  if (entries.length === 0) return [t('summary.diary.nothing'), '', ''];
+  return [
+    groupMeals(entries).flatMap((meal) => timed(meal, meal.foods.map((food) => wordFood(food, voice)).join(' + '))),
+    entries.flatMap((entry) => (entry.type === 'symptom' ? timed(entry, wordRating(entry, voice)) : [])),
+    [
+      ...entries.flatMap((entry) =>
+        entry.type === 'stress' ? timed(entry, t('summary.diary.stress', { level: entry.stressLevel })) : [],
+      ),
+      ...tagsOn(entries, day).filter((tag) => isShared(tag, withNotes)).map((tag) => t(`diary.tags.${tag}`)),
+    ],
+  ].map((lines) => lines.join('\n'));
 }
 
 /** The table that ends the PDF. It holds no note text: notes have their own section, or are left out. */
-export function* wordDiary({ diary }: Summary, voice: Voice): Sliced<Table> {
+export function* wordDiary({ diary }: Summary, withNotes: boolean, voice: Voice): Sliced<Table> {
   const { t, date } = voice;
   const rows: Row[] = [];
-  for (const { day, entries } of diary) {
-    const cells = COLUMN_TYPES.map((type) =>
-      entries
-        .filter((entry) => entry.type === type)
-        .flatMap((entry) => {
-          const words = wordEntry(entry, voice);
-          return words ? `${clockText(minuteOfDay(entry))} · ${words}` : [];
-        })
-        .join('\n'),
-    );
-    if (entries.length === 0) cells[0] = t('summary.diary.nothing');
-    rows.push({ cells: [date(dateOfDay(day), 'EEE d MMM'), ...cells] });
+  for (const logged of diary) {
+    rows.push({ cells: [date(dateOfDay(logged.day), 'EEE d MMM'), ...wordCells(logged, withNotes, voice)] });
     yield;
   }
   return {
@@ -62,7 +64,7 @@ export function* wordDiary({ diary }: Summary, voice: Voice): Sliced<Table> {
       t('insights.chart.day'),
       t('summary.diary.meals'),
       t('summary.diary.symptoms'),
-      t('insights.chart.measures.stress'),
+      t('summary.diary.other'),
     ].map((title) => ({ title })),
     rows,
   };

@@ -1,37 +1,64 @@
+import { leadFindings, unjudgedGroups } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
+import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
+import { isShared } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
-import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
+import type { Table } from '../../domain/summary/wordedSummary';
 import { patternWording } from '../insights/patternWording';
-import { type Voice, shortened } from '../voice';
+import { wordGroupList } from '../tolerances/wordTolerances';
+import { nameList, shortened, type Voice } from '../voice';
+import { sentences, wordFigure } from './phrases';
 
-const sentences = (...parts: (string | false | null)[]): string[] =>
-  parts.filter((part): part is string => Boolean(part));
+const MOST_SIGNS = 2;
 
-function wordInShort({ findings, topPatterns }: Summary, voice: Voice): string[] {
-  const { t, number, list } = voice;
-  const names = topPatterns
-    .filter(({ standsOut }) => standsOut)
-    .map((pattern) =>
-      pattern.kind === 'meal' ? `“${shortened(pattern.key)}”` : patternWording(voice).nameInSentence(pattern),
-    );
-  const aboutFood =
-    names.length > 0
-      ? t('summary.inShort.standsOut', { names: list(names) })
-      : t(`summary.inShort.nothing.${whyNothingStandsOut(findings)}`);
+function wordFoods(findings: DiaryFindings, voice: Voice): string {
+  const { t } = voice;
+  if (!findings.enoughData) return t('summary.inShort.tooFewDays');
+  const { nameInSentence } = patternWording(voice);
+  const leads = leadFindings(findings.patterns).map(({ lead }) => lead);
+  if (leads.length === 0) return t(`summary.inShort.nothing.${whyNothingStandsOut(findings)}`);
   return sentences(
-    findings.baseline !== null && t('summary.inShort.mean', { mean: number(findings.baseline, 1) }),
-    findings.enoughData ? aboutFood : t('summary.inShort.tooFewDays'),
-    findings.factors.some(({ factor }) => factor === 'stress') && t('summary.inShort.stress'),
-  );
+    t('summary.inShort.standsOut', { names: nameList(leads.map(nameInSentence), voice) }),
+    leads.some(({ inseparableFrom }) => inseparableFrom.length > 0) && t('summary.inShort.inseparable'),
+  ).join(' ');
 }
 
-function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
-  const { t, number, list } = voice;
+/** What stands out among the foods, and what else goes with symptoms. */
+export function wordFindings(findings: DiaryFindings, withNotes: boolean, voice: Voice): string {
+  const { t, list } = voice;
+  const linked = (['more', 'fewer'] as const).map((direction) => {
+    const factors = findings.factors
+      .filter(({ factor, symptoms }) => symptoms === direction && isShared(factor, withNotes))
+      // The lead says what a change of diet did.
+      .flatMap(({ factor }) => (factor === 'diet-change' ? [] : t(`summary.inShort.factors.${factor}`)));
+    return factors.length > 0 && t(`summary.inShort.${direction}`, { factors: list(factors) });
+  });
+  return sentences(wordFoods(findings, voice), ...linked).join(' ');
+}
+
+/** What it was eaten with or in, and for what stands out, which signs rose. */
+function wordDetail(pattern: Pattern, voice: Voice): string {
+  const { t, list } = voice;
+  const { foods, nameInSentence } = patternWording(voice);
+  const signs = pattern.evidence.rises.slice(0, MOST_SIGNS).map(({ sign }) => t(`insights.signs.${sign}`));
+  const companions = pattern.inseparableFrom.map(nameInSentence);
+  return sentences(
+    companions.length > 0 && t('summary.patterns.eatenWith', { names: nameList(companions, voice) }),
+    pattern.kind === 'group' && foods(pattern),
+    pattern.standsOut && signs.length > 0 && t('summary.patterns.signs', { signs: list(signs) }),
+  ).join('; ');
+}
+
+export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
+  const { t } = voice;
   const wording = patternWording(voice);
-  const seldom = findings.seldomEatenGroups.map((group) => t(`common.groupsInSentence.${group}`));
+  // A dish called "coffee" says nothing more than coffee does.
+  const names = topPatterns.map((pattern) => wording.name(pattern).toLowerCase());
+  const distinct = topPatterns.filter((_, index) => names.indexOf(names[index]!) === index);
+  const seldom = findings.patterns.length > 0 ? unjudgedGroups(findings) : [];
   const notes = sentences(
     topPatterns.length === 0 && t(findings.enoughData ? 'summary.patterns.none' : 'insights.needMore.title'),
-    seldom.length > 0 && t('summary.patterns.seldom', { groups: list(seldom) }),
+    seldom.length > 0 && t('insights.seldom', { groups: wordGroupList(seldom, voice) }),
   );
   return {
     title: t('summary.patterns.title'),
@@ -39,51 +66,29 @@ function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
     columns: [
       { title: t('summary.patterns.name') },
       { title: t('summary.patterns.judgement') },
-      ...(['meals', 'after', 'other', 'lift'] as const).map((column) => ({
+      ...(['meals', 'guessed', 'after', 'other', 'lift'] as const).map((column) => ({
         title: t(`summary.patterns.${column}`),
         figures: true,
       })),
     ],
-    rows: topPatterns.map((pattern) => {
-      const other = pattern.evidence.otherMeals.meanAfter;
-      return {
-        cells: [
-          shortened(wording.name(pattern)),
-          wording.judgement(pattern, findings.patterns),
-          String(pattern.exposures),
-          number(pattern.meanAfter, 1),
-          other === null ? '–' : number(other, 1),
-          wording.lift(pattern.lift),
-        ],
-        detail: sentences(wording.foods(pattern), pattern.standsOut && wording.inseparable(pattern)).join(
-          '. ',
-        ),
-        emphasised: pattern.standsOut,
-      };
-    }),
+    rows: distinct.map((pattern) => ({
+      cells: [
+        shortened(wording.name(pattern), 40),
+        wording.judgement(pattern, findings.patterns),
+        String(pattern.exposures),
+        String(pattern.evidence.guessedMeals),
+        wordFigure(pattern.meanAfter, voice),
+        wordFigure(pattern.evidence.otherMeals.meanAfter, voice),
+        wording.lift(pattern.lift),
+      ],
+      detail: wordDetail(pattern, voice),
+      emphasised: pattern.standsOut,
+    })),
   };
 }
 
-/** The parts of the summary that come from the pattern finder. */
-export function wordFindings(
-  summary: Summary,
-  voice: Voice,
-): Pick<WordedSummary, 'logged' | 'inShort' | 'patterns' | 'method'> {
-  const { t } = voice;
-  const { loggedDays, mealCounts, allMealsLift } = summary.findings;
-  return {
-    logged: t('summary.logged', {
-      logged: summary.daysWithEntries,
-      days: summary.diary.length,
-      complete: loggedDays,
-      followedUp: mealCounts.followedUp,
-      meals: mealCounts.total,
-    }),
-    inShort: wordInShort(summary, voice),
-    patterns: wordPatterns(summary, voice),
-    method: sentences(
-      t('summary.method'),
-      allMealsLift !== null && t('summary.allMealsLift', { lift: patternWording(voice).lift(allMealsLift) }),
-    ).join(' '),
-  };
-}
+export const wordMethod = ({ allMealsLift }: DiaryFindings, voice: Voice): string =>
+  sentences(
+    voice.t('summary.method'),
+    allMealsLift !== null && voice.t('summary.allMealsLift', { lift: patternWording(voice).lift(allMealsLift) }),
+  ).join(' ');

@@ -1,52 +1,15 @@
 import { dateOfDay } from '../../domain/diary/days';
-import { SYMPTOMS } from '../../domain/diary/entries';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
 import type { ChosenTolerances } from '../../domain/tolerances/changes';
-import { wordChart } from '../insights/wordChart';
+import { dietMarks, wordChart } from '../insights/wordChart';
 import { type Voice, shortened } from '../voice';
-import { wordGroups, wordMoment } from './wordEntries';
-import { wordFindings } from './wordFindings';
+import { sentences, wordMoment } from './phrases';
+import { wordHabits, wordLead, wordParts } from './wordChange';
+import { wordFindings, wordMethod, wordPatterns } from './wordFindings';
+import { wordPeaks } from './wordPeaks';
+import { testMarks, wordReactions, wordTests } from './wordTests';
 import { wordToleranceTable } from './wordToleranceTable';
-
-function wordSymptoms({ ratings, symptomMeans }: Summary, { t, number }: Voice): Table {
-  return {
-    title: t('summary.symptoms.title'),
-    note: ratings > 0 ? t('summary.symptoms.note', { count: ratings }) : t('summary.symptoms.none'),
-    rows: SYMPTOMS.flatMap((symptom) => {
-      const mean = symptomMeans[symptom];
-      return mean === null ? [] : [{ cells: [t(`diary.symptoms.${symptom}`), number(mean, 1)] }];
-    }),
-  };
-}
-
-function wordStoolForms({ stoolForms }: Summary, { t }: Voice): Table {
-  const logged = stoolForms.some(({ count }) => count > 0);
-  return {
-    title: t('summary.stoolForms.title'),
-    note: t(logged ? 'summary.stoolForms.note' : 'summary.stoolForms.none'),
-    rows: (logged ? stoolForms : []).map(({ form, count }) => ({
-      cells: [`${form} · ${t(`diary.stoolForms.${form}`)}`, String(count)],
-    })),
-  };
-}
-
-function wordHighestMeals({ highestMeals }: Summary, voice: Voice): Table {
-  const { t } = voice;
-  return {
-    title: t('summary.highestMeals.title'),
-    note: t(highestMeals.length > 0 ? 'summary.highestMeals.note' : 'summary.highestMeals.none'),
-    columns: [
-      { title: t('diary.types.meal') },
-      { title: t('summary.highestMeals.when') },
-      { title: t('summary.highestMeals.score'), figures: true },
-    ],
-    rows: highestMeals.map(({ meal, outcome }) => ({
-      cells: [shortened(meal.mealName), wordMoment(meal, voice), String(outcome)],
-      detail: wordGroups(meal, voice),
-    })),
-  };
-}
 
 function wordNotes({ notes }: Summary, voice: Voice): Table {
   const { t } = voice;
@@ -59,7 +22,7 @@ function wordNotes({ notes }: Summary, voice: Voice): Table {
         entry.type === 'meal'
           ? shortened(entry.mealName)
           : entry.type === 'note'
-            ? ''
+            ? entry.tags.map((tag) => t(`diary.tags.${tag}`)).join(', ')
             : t(`diary.types.${entry.type}`),
     })),
   };
@@ -71,17 +34,29 @@ export function wordSummary(
   voice: Voice,
 ): WordedSummary {
   const { t, date, language } = voice;
-  const { first, last } = summary.range;
+  const { range, findings, tests } = summary;
+  const marks = [...dietMarks(summary.dietChanges, voice), ...testMarks(tests, voice)];
   return {
     language,
     title: t('summary.title'),
-    period: t('summary.period', { first: date(dateOfDay(first)), last: date(dateOfDay(last)) }),
-    ...wordFindings(summary, voice),
-    chart: wordChart(summary.dailyMeans, voice),
+    period: t('summary.period', { first: date(dateOfDay(range.first)), last: date(dateOfDay(range.last)) }),
+    name: t('summary.name'),
+    logged: t('summary.logged', {
+      logged: summary.daysWithEntries,
+      days: summary.diary.length,
+      followedUp: findings.mealCounts.followedUp,
+      meals: findings.mealCounts.total,
+    }),
+    lead: wordLead(summary, voice),
+    inShort: sentences(wordReactions(tests, voice), wordFindings(findings, withNotes, voice), wordHabits(summary.whole, withNotes, voice)),
+    parts: wordParts(summary, withNotes, voice),
+    tests: wordTests(tests, voice),
+    chart: wordChart(summary.dailyMeans, voice, { marks }),
+    legendBehind: t('summary.legendBehind'),
+    patterns: wordPatterns(summary, voice),
+    peaks: wordPeaks(summary, voice),
     tolerances: wordToleranceTable(tolerances, voice),
-    symptoms: wordSymptoms(summary, voice),
-    stoolForms: wordStoolForms(summary, voice),
-    highestMeals: wordHighestMeals(summary, voice),
+    method: wordMethod(findings, voice),
     disclaimer: t('common.disclaimer'),
     notes: withNotes && summary.notes.length > 0 ? wordNotes(summary, voice) : null,
   };

@@ -1,33 +1,36 @@
 import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
 import { levelsOf } from '../../domain/scoring/tolerances';
-import type { Table } from '../../domain/summary/wordedSummary';
+import type { Row, Table } from '../../domain/summary/wordedSummary';
 import { changeBack, type ChosenTolerances } from '../../domain/tolerances/changes';
-import { exceptionsIn, groupSubject, type ToleranceSubject } from '../../domain/tolerances/subjects';
-import { wordSubject, wordSubjectTitle } from '../tolerances/wordTolerances';
+import { exceptionsIn, groupSubject, subjectId, type ToleranceSubject } from '../../domain/tolerances/subjects';
+import { wordSubjectTitle } from '../tolerances/wordTolerances';
 import type { Voice } from '../voice';
+import { withRoomFor } from './phrases';
 
-/** Each group's level and when it was chosen, with the foods that are an exception to it. */
+const FOODS_ON_FIRST_PAGE = 3;
+
+/** Each group's level and when it was chosen, then the foods with a level of their own, the latest first. */
 export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice): Table {
   const { t, date } = voice;
   const levels = levelsOf(chosen.tolerances, chosen.foodTolerances);
-
-  const rowOf = (subject: ToleranceSubject, name: string): Table['rows'][number] => {
+  const choiceOf = (subject: ToleranceSubject): ChosenTolerances[keyof ChosenTolerances][number] | undefined => {
     const { tolerances, foodTolerances } = changeBack(subject, chosen);
-    const [latest] = [...tolerances, ...foodTolerances].sort((a, b) => b.updatedAt - a.updatedAt);
-    return {
-      cells: [name, t(latest ? `tolerances.levels.${latest.level}` : 'summary.tolerances.unset')],
-      detail: latest && date(latest.updatedAt),
-    };
+    return [...tolerances, ...foodTolerances].sort((a, b) => b.updatedAt - a.updatedAt)[0];
+  };
+  const rowOf = (subject: ToleranceSubject): Row => {
+    const choice = choiceOf(subject);
+    const level = t(choice ? `tolerances.levels.${choice.level}` : 'summary.tolerances.unset');
+    return { cells: [wordSubjectTitle(subject, voice), level], detail: choice && date(choice.updatedAt) };
   };
 
-  return {
+  const exceptions = FODMAP_GROUPS.flatMap((group) => exceptionsIn(group, levels));
+  const foods = [...new Map(exceptions.map((food) => [subjectId(food), food])).values()].sort(
+    (a, b) => (choiceOf(b)?.updatedAt ?? 0) - (choiceOf(a)?.updatedAt ?? 0),
+  );
+  const table = {
     title: t('summary.tolerances.title'),
-    note: t('summary.tolerances.note'),
-    rows: FODMAP_GROUPS.flatMap((group) => [
-      rowOf(groupSubject(group), wordSubjectTitle(groupSubject(group), voice)),
-      ...exceptionsIn(group, levels).map((exception) =>
-        rowOf(exception, t('tolerances.except', { foods: wordSubject(exception, voice) })),
-      ),
-    ]),
+    note: t(foods.length > 0 ? 'summary.tolerances.noteWithFoods' : 'summary.tolerances.note'),
+    rows: [...FODMAP_GROUPS.map(groupSubject), ...foods].map(rowOf),
   };
+  return withRoomFor(FODMAP_GROUPS.length + FOODS_ON_FIRST_PAGE, table, voice);
 }

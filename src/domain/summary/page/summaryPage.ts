@@ -1,73 +1,103 @@
 import type { Row, Table, WordedSummary } from '../wordedSummary';
-import { chartMarkup } from './chartMarkup';
+import { chartMarkup, legendMarkup } from './chartMarkup';
 import { markup, type Markup } from './markup';
+
+const MOST_IN_LEGEND = 7;
 
 // Black and greys only, and no backgrounds: printers leave those out.
 const STYLE = markup`<style>
   * { box-sizing: border-box; margin: 0; }
-  body { padding: 0 1px; font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
-  header { display: flex; justify-content: space-between; align-items: baseline; border-bottom: 1.5pt solid #000; margin-bottom: 3pt; }
-  h1 { font-size: 15pt; }
-  h2, header p { font-size: 10pt; font-weight: bold; }
+  body { padding: 0 1px; font: 9pt/1.2 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
+  header, .byline { display: flex; justify-content: space-between; align-items: baseline; }
+  header { border-bottom: 1.5pt solid #000; }
+  h1 { font-size: 14pt; }
+  h2, header p { font-size: 9.5pt; font-weight: bold; }
   h2 { break-after: avoid; }
-  section { margin-top: 9pt; }
-  svg { display: block; width: 100%; margin-bottom: 3pt; }
-  table { width: 100%; border-collapse: collapse; margin-top: 1pt; }
+  section { margin-top: 7pt; }
+  svg { display: block; width: 100%; }
+  table { width: 100%; border-collapse: collapse; font-size: 8pt; }
   th, td { padding: 1pt 6pt 1pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #ccc; }
   th { border-bottom-color: #000; vertical-align: bottom; }
   td { white-space: pre-line; }
   td:last-child, th:last-child { padding-right: 0; }
   tr, .whole { break-inside: avoid; }
-  .short { font-size: 10pt; padding: 4pt 7pt; border: 0.75pt solid #000; overflow-wrap: anywhere; }
+  .byline { margin-top: 9pt; }
+  .name { width: 38%; border-bottom: 0.5pt solid #000; }
+  .short { padding: 4pt 7pt; border: 0.75pt solid #000; overflow-wrap: anywhere; }
+  .short .emphasised { font-size: 10pt; }
   .aside, th { font-size: 7.5pt; font-weight: normal; color: #333; }
-  .figures { text-align: right; white-space: nowrap; }
+  .mark { white-space: nowrap; margin-right: 5pt; }
+  .figures { text-align: right; }
+  td.figures { white-space: nowrap; }
   .emphasised { font-weight: bold; }
   .beside { display: flex; justify-content: space-between; }
-  .beside section { width: 27%; }
-  .beside section:first-child { width: 40%; }
-  .named td:first-child, .notes td:last-child, .diary td { overflow-wrap: anywhere; }
-  .named td:first-child { width: 56%; }
-  .named td + td { white-space: nowrap; }
+  .beside section { width: 53%; }
+  .beside .parts { width: 44%; }
+  .parts td:first-child, .patterns td, .patterns th { white-space: nowrap; }
+  .tests td:first-child { width: 46%; }
+  td .aside { margin-left: 3pt; }
+  .tests td .aside, .across td .aside { white-space: nowrap; }
+  .patterns td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
+  .peaks td:first-child { width: 1%; white-space: nowrap; }
+  .peaks td:last-child, .notes td, .diary td { overflow-wrap: anywhere; }
+  .peaks td:nth-child(2) { width: 1%; }
+  .across tbody { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); column-gap: 10pt; }
+  .across tr { display: flex; }
+  .across td:first-child { flex: 1; }
   .later { break-before: page; }
-  .notes td:first-child { width: 34%; overflow-wrap: anywhere; }
+  .notes td:first-child { width: 34%; }
   .diary table { table-layout: fixed; }
-  .diary th:first-child { width: 11%; }
-  .diary th:nth-child(3) { width: 27%; }
-  .diary th:last-child { width: 10%; }
-  .diary td { font-size: 8pt; padding-top: 2pt; padding-bottom: 2pt; }
+  .diary th:first-child { width: 10%; }
+  .diary th:nth-child(3) { width: 23%; }
+  .diary th:last-child { width: 13%; }
+  .diary td { padding-top: 2pt; padding-bottom: 2pt; }
 </style>`;
 
-function tableMarkup({ title, note, columns, rows }: Table, kind: string = ''): Markup {
+function tableMarkup({ title, note, columns, rows }: Table, kind: string): Markup {
   const alignOf = (index: number): string =>
     (columns ? columns[index]?.figures : index > 0) ? 'figures' : '';
   const rowMarkup = ({ cells, detail, emphasised }: Row): Markup =>
     markup`<tr class="${emphasised && 'emphasised'}">${cells.map(
       (cell, index) =>
-        markup`<td class="${alignOf(index)}">${cell}${index === 0 && detail && markup` <span class="aside">· ${detail}</span>`}</td>`,
+        markup`<td class="${alignOf(index)}">${cell}${index === 0 && detail && markup` <span class="aside">${detail}</span>`}</td>`,
     )}</tr>`;
   const head = columns?.map((column, index) => markup`<th class="${alignOf(index)}">${column.title}</th>`);
 
-  return markup`<section class="${kind}"><h2>${title}</h2>${note && markup`<p class="aside">${note}</p>`}${
+  return markup`<section class="${kind}"><h2>${title} <span class="aside">${note}</span></h2>${
     rows.length > 0 &&
     markup`<table>${head && markup`<thead><tr>${head}</tr></thead>`}<tbody>${rows.map(rowMarkup)}</tbody></table>`
   }</section>`;
 }
 
+function startOf(table: Table): Table {
+  const { note, rows, overflow } = table;
+  return overflow ? { ...table, note: `${note} ${overflow.note}`, rows: rows.slice(0, overflow.shown) } : table;
+}
+
+const restOf = (table: Table | null, kind: string): Markup | undefined =>
+  table?.overflow && tableMarkup({ ...table, rows: table.rows.slice(table.overflow.shown) }, kind);
+
 /** One page that gives the picture, then the notes and the diary. It needs no script, font or file. */
 export function summaryPage(summary: WordedSummary, diary: Table): string {
+  const { tests, tolerances, peaks, chart } = summary;
+  const legend = legendMarkup(chart);
+  const legendFits = chart.marks.length <= MOST_IN_LEGEND;
+  // The tolerances stand beside the change, unless there are tests to put there.
+  const besideChange = tests ? tableMarkup(startOf(tests), 'tests') : tableMarkup(startOf(tolerances), '');
   return markup`<!doctype html>
 <html lang="${summary.language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${summary.title}, ${summary.period}</title>${STYLE}</head>
 <body>
 <header><h1>${summary.title}</h1><p>${summary.period}</p></header>
-<p>${summary.logged}</p>
-<section class="short">${summary.inShort.join(' ')}</section>
-${chartMarkup(summary.chart)}
-${tableMarkup(summary.patterns, 'named')}
-<div class="beside whole">${[summary.tolerances, summary.symptoms, summary.stoolForms].map((table) => tableMarkup(table))}</div>
-${tableMarkup(summary.highestMeals, 'named whole')}
-<section class="aside whole"><p>${summary.method}</p><p>${summary.disclaimer}</p></section>
-<div class="later">${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
+<div class="byline"><p class="name">${summary.name}:</p><p class="aside">${summary.logged}</p></div>
+<section class="short"><p class="emphasised">${summary.lead}</p>${summary.inShort.map((line) => markup`<p>${line}</p>`)}</section>
+<div class="beside whole">${tableMarkup(summary.parts, 'parts')}${besideChange}</div>
+${chartMarkup(chart, legendFits ? legend : markup`<p class="aside">${summary.legendBehind}</p>`)}
+${tableMarkup(summary.patterns, 'patterns')}
+${tableMarkup(startOf(peaks), 'peaks whole')}
+${tests && tableMarkup(startOf(tolerances), 'across whole')}
+<section class="aside whole">${summary.method} ${summary.disclaimer}</section>
+<div class="later">${!legendFits && legend}${restOf(tests, 'tests')}${restOf(peaks, 'peaks')}${restOf(tolerances, 'across')}${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
 </body>
 </html>`.html;
 }

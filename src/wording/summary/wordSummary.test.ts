@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dayOf } from '../../domain/diary/days';
+import { NOTE_TAGS, UNRATED, type DiaryEntry } from '../../domain/diary/entries';
+import { runToEnd } from '../../domain/patterns/slices';
+import { rangeEnding } from '../../domain/summary/dayRange';
+import { summaryPage } from '../../domain/summary/page/summaryPage';
+import { summarise } from '../../domain/summary/summarise';
+import { FORMATS } from '../../i18n/formats';
+import { i18n } from '../../i18n/i18n';
+import { aMeal, aNote, aSymptom } from '../../testing/builders';
+import { daysAgo, onionDiary } from '../../testing/onionDiary';
+import { wordDiary } from './wordDiary';
+import { wordSummary } from './wordSummary';
+
+const voice = { t: i18n.getFixedT('en'), ...FORMATS.en };
+const tolerances = { tolerances: [], foodTolerances: [] };
+
+function worded(entries: DiaryEntry[], withNotes = true) {
+  const summary = runToEnd(summarise(entries, [], rangeEnding(dayOf(daysAgo(0, 12)), 90)));
+  const words = wordSummary(summary, { tolerances, withNotes }, voice);
+  return { ...words, page: summaryPage(words, runToEnd(wordDiary(summary, withNotes, voice))) };
+}
+
+test('a diary that falls from 9.2 to 3.4 after a change of diet leads with that', () => {
+  const entries = Array.from({ length: 90 }, (_, back) =>
+    aSymptom({ ...daysAgo(back, 20), pain: back >= 75 ? 9 + Number(back % 5 === 1) : 3 + Number(back % 5 < 2) }),
+  );
+  const { lead, chart } = worded([...entries, aNote({ ...daysAgo(74, 8), tags: ['diet-change'] })]);
+  assert.match(lead!, /averaged 9\.2 before the change of diet on \d+ \w+, and 3\.4 after it\.$/);
+  assert.equal(chart.marks[0]?.from, 15);
+  assert.match(worded(entries).lead!, /9\.2 on the first 14 rated days, and 3\.4 on the last 14/);
+});
+
+test('says what stands out, and how the stools were', () => {
+  const stools = [1, 4, 6, 7].map((stoolForm, index) =>
+    aSymptom({ ...daysAgo(2 + 2 * index, 7), ...UNRATED, stoolForm }),
+  );
+  const [foods, habits] = worded([...onionDiary(), ...stools]).inShort;
+  assert.match(foods!, /^Stands out in the diary: onion and garlic\./);
+  assert.equal(habits, 'Stools: 2.8 a week (4 logged), 25% hard and 50% loose. No medication logged.');
+});
+
+test('a crowded peak keeps the meal that stands out, and shows a guess as one', () => {
+  const snacks = Array.from({ length: 12 }, (_, index) =>
+    aMeal({ ...daysAgo(1, 13 + index / 10), mealName: `Lasagne ${index} from the shop on the corner` }),
+  );
+  const [, , meals] = worded([...onionDiary({ days: 20 }), ...snacks]).peaks.rows[0]!.cells;
+  assert.match(meals!, /^12:00\sOnion soup \(onion or garlic\) · .*Lasagne 11 .*\?.* · \d+ more in the diary$/);
+});
+
+test('without notes, only a change of diet is left of the tags', () => {
+  const nights = Array.from({ length: 40 }, (_, back) => [
+    aMeal({ ...daysAgo(back, 12), mealName: 'Rice' }),
+    aSymptom({ ...daysAgo(back, 18), pain: back % 4 === 0 ? 9 : back % 2 }),
+    ...(back % 4 === 0 ? [aNote({ ...daysAgo(back, 8), text: '', tags: ['poor-sleep'] })] : []),
+  ]).flat();
+  const entries = [...nights, aNote({ ...daysAgo(21, 8), text: 'secret', tags: NOTE_TAGS })];
+
+  const { page } = worded(entries);
+  assert.match(page, /More symptoms with poor sleep.*Medication on 1 day/s);
+  assert.match(page, /Poor sleep\nPeriod\nMedication\nChange of diet/);
+  const without = worded(entries, false).page;
+  assert.doesNotMatch(without, /secret|sleep|period|medication/i);
+  assert.match(without, /before the change of diet/);
+});
