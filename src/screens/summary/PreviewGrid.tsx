@@ -5,13 +5,13 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import type { Table } from '../../domain/summary/wordedSummary';
 
-const NAME = 'min-w-0 flex-[3]';
-const FIGURE = 'min-w-0 flex-1 basis-6 text-right';
+const NAME = 'min-w-0 flex-1';
+const FIGURE = 'w-[17%] text-right';
 
 /** A table of figures that are read across, so it keeps its columns on a phone. */
 export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactElement {
-  const spoken = (cells: readonly string[]): string =>
-    cells.map((cell, index) => (index === 0 ? cell : `${columns[index]?.title}: ${cell}`)).join(', ');
+  const spoken = (cells: readonly string[], detail: string = ''): string =>
+    cells.map((cell, index) => (index === 0 ? `${cell} ${detail}`.trim() : `${columns[index]?.title}: ${cell}`)).join(', ');
   return (
     <Section title={title}>
       {note ? <AppText tone="muted">{note}</AppText> : null}
@@ -19,14 +19,18 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
         <View aria-hidden className="flex-row items-end gap-1">
           {columns.map((column, index) => (
             <AppText key={index} variant="caption" tone="hint" className={index === 0 ? NAME : FIGURE}>
-              {column.title}
+              {column.title.replace(' – ', '–\n')}
             </AppText>
           ))}
         </View>
-        {rows.map(({ cells, emphasised }) => (
-          <View key={cells[0]} accessible role="group" aria-label={spoken(cells)} className="flex-row gap-1">
-            {cells.map((cell, index) => (
-              <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={index === 0 ? NAME : FIGURE}>
+        {rows.map(({ cells, detail, emphasised }) => (
+          <View key={cells[0]} accessible role="group" aria-label={spoken(cells, detail)} className="flex-row gap-1">
+            <View className={`${NAME} flex-row flex-wrap items-baseline gap-x-1.5`}>
+              <AppText variant={emphasised ? 'strong' : 'body'} className="shrink">{cells[0]}</AppText>
+              {detail ? <AppText variant="caption" tone="hint">{detail}</AppText> : null}
+            </View>
+            {cells.slice(1).map((cell, index) => (
+              <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={FIGURE}>
                 {cell}
               </AppText>
             ))}

@@ -49,9 +49,9 @@ test('a PDF that cannot be made is reported, and nothing is shared', async () =>
 });
 
 test('notes that were left out stay out after a restart', async () => {
-  await tap('Include my notes', 'checkbox');
+  await tap(/^Include my notes/, 'checkbox');
   screen.unmount();
   await launchApp();
   await openScreen('Summary');
-  expect(await screen.findByRole('checkbox', { name: 'Include my notes' })).not.toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: /^Include my notes.*left out/ })).not.toBeChecked();
 });

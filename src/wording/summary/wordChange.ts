@@ -1,4 +1,5 @@
 import { SYMPTOMS } from '../../domain/diary/entries';
+import { scaleOf } from '../../domain/insights/dailySeries';
 import type { Comparison, Part, Stools } from '../../domain/summary/parts';
 import { isShared } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
@@ -50,19 +51,21 @@ export function wordParts({ comparison, whole, tests }: Summary, withNotes: bool
   const { t } = voice;
   const parts = comparison?.parts ?? [whole];
   const row = (name: string, cellOf: (part: Part) => string): Row => ({ cells: [name, ...parts.map(cellOf)] });
-  const meanRow = (name: string, measure: keyof Part['means']): Row =>
-    row(name, ({ means }) => wordFigure(means[measure], voice));
+  const meanRow = (name: string, measure: keyof Part['means']): Row => ({
+    ...row(name, ({ means }) => wordFigure(means[measure], voice)),
+    detail: `0–${scaleOf(measure).top}`,
+  });
   const stoolRow = (name: string, cellOf: (stools: Stools) => string): Row =>
     row(name, ({ stools }) => (stools ? cellOf(stools) : NO_FIGURE));
 
   const rows = [
     { ...meanRow(t('summary.parts.score'), 'symptoms'), emphasised: true },
     ...[...SYMPTOMS, 'stress' as const].map((measure) =>
-      meanRow(t('summary.parts.level', { name: wordMeasure(measure, voice) }), measure),
+      meanRow(wordMeasure(measure, voice), measure),
     ),
     stoolRow(t('summary.parts.stools'), ({ perWeek }) => wordFigure(perWeek, voice)),
-    stoolRow(t('summary.parts.hard'), ({ hard }) => percentage(hard)),
-    stoolRow(t('summary.parts.loose'), ({ loose }) => percentage(loose)),
+    { ...stoolRow(t('summary.parts.hard'), ({ hard }) => percentage(hard)), detail: t('summary.diary.stoolForm', { form: '1–2' }) },
+    { ...stoolRow(t('summary.parts.loose'), ({ loose }) => percentage(loose)), detail: t('summary.diary.stoolForm', { form: '6–7' }) },
     ...(isShared('medication', withNotes) && whole.medicationDays > 0
       ? [row(t('summary.parts.medication'), ({ medicationDays }) => String(medicationDays))]
       : []),
