@@ -82,7 +82,9 @@ test('an empty range says so, and another can be picked within 7 to 90 days', as
 });
 
 for (const language of LANGUAGES) {
-  test(`90 full days with long names, many tests and many exceptions fit page one, in ${language}`, async ({ page }) => {
+  test(`90 full days with long names, many tests and many exceptions fit page one, in ${language}`, async ({
+    page,
+  }) => {
     await openSummary(page, crowdedDiary(language), language);
     await page.getByRole('radio', { name: '90', exact: true }).click();
     await page.getByRole('img', { name: /90 da/ }).first().waitFor();

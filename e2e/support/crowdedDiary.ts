@@ -31,7 +31,9 @@ export function crowdedDiary(
   return {
     entries: [
       ...[...fullDiary(89, language), ...extras.flat()].map((entry) =>
-        entry.type === 'meal' ? { ...entry, mealName: `${entry.mealName} `.repeat(12).slice(0, 80).trim() } : entry,
+        entry.type === 'meal'
+          ? { ...entry, mealName: `${entry.mealName} `.repeat(12).slice(0, 80).trim() }
+          : entry,
       ),
       ...tested.flatMap(({ entries }) => entries),
     ],

@@ -89,7 +89,7 @@ export const summary = defineStrings({
     tolerances: {
       title: 'Tolerances',
       note: 'Self-set, with the date of the last change.',
-      noteWithFoods: "Self-set, with the date of the last change. A food overrules its group.",
+      noteWithFoods: 'Self-set, with the date of the last change. A food overrules its group.',
       unset: 'Not set',
     },
     peaks: {
@@ -100,7 +100,7 @@ export const summary = defineStrings({
       score: 'Score',
       meals: 'Eaten 2 to 24 hours before',
       more: '{{left}} more in the diary',
-      afterRange: "later meals fall outside this period",
+      afterRange: 'later meals fall outside this period',
     },
     method:
       'Method: self-reported. The symptom score adds up bloating, pain, gas and urgency. “Score after” is the average highest score 2 to 24 hours after a meal, and lift is that divided by the average of all scores; from 1.3 it is called a possible link. “Stands out” is a stricter test that allows for other foods, stress and chance. Neither shows a cause.',
@@ -137,7 +137,8 @@ export const summary = defineStrings({
     },
     preview: 'Voorbeeld',
     moreNotes: 'Meer notities tonen (nog {{left}})',
-    endsWithDiary: 'De pdf heeft een regel om je naam op te schrijven, en eindigt met je dagboek van deze dagen.',
+    endsWithDiary:
+      'De pdf heeft een regel om je naam op te schrijven, en eindigt met je dagboek van deze dagen.',
     fileName: 'eetdagboek',
     title: 'Eet- en klachtendagboek',
     period: '{{first}} t/m {{last}}',
@@ -167,8 +168,14 @@ export const summary = defineStrings({
       tooFewDays: 'Er zijn te weinig dagen om patronen te zoeken.',
       more: 'Meer klachten bij {{factors}}.',
       fewer: 'Minder klachten bij {{factors}}.',
-      factors: { stress: 'stress', 'poor-sleep': 'slecht slapen', period: 'menstruatie', medication: 'medicijnen' },
-      stools: 'Ontlasting: {{perWeek}} keer per week ({{logged}} keer genoteerd), {{hard}} hard en {{loose}} dun.',
+      factors: {
+        stress: 'stress',
+        'poor-sleep': 'slecht slapen',
+        period: 'menstruatie',
+        medication: 'medicijnen',
+      },
+      stools:
+        'Ontlasting: {{perWeek}} keer per week ({{logged}} keer genoteerd), {{hard}} hard en {{loose}} dun.',
       noStools: 'Geen ontlasting genoteerd.',
       medication_one: 'Medicijnen op {{count}} dag.',
       medication_other: 'Medicijnen op {{count}} dagen.',

@@ -29,7 +29,6 @@ export const tolerances = defineStrings({
     set: '{{groups}} of 6 groups set',
     setWithExceptions_one: '{{groups}} of 6 groups set, and 1 exception',
     setWithExceptions_other: '{{groups}} of 6 groups set, and {{count}} exceptions',
-    except: '– except {{foods}}',
     added: 'Added {{food}}',
     allGroups: {
       name: 'all six groups',
@@ -75,7 +74,6 @@ export const tolerances = defineStrings({
     set: '{{groups}} van de 6 groepen ingesteld',
     setWithExceptions_one: '{{groups}} van de 6 groepen ingesteld, en 1 uitzondering',
     setWithExceptions_other: '{{groups}} van de 6 groepen ingesteld, en {{count}} uitzonderingen',
-    except: '– behalve {{foods}}',
     added: 'Toegevoegde {{food}}',
     allGroups: {
       name: 'alle zes groepen',

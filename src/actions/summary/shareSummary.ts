@@ -8,7 +8,12 @@ import { wordDiary } from '../../wording/summary/wordDiary';
 import type { Voice } from '../../wording/voice';
 import { runInSlices } from '../runInSlices';
 
-export async function shareSummary(summary: Summary, worded: WordedSummary, withNotes: boolean, voice: Voice): Promise<void> {
+export async function shareSummary(
+  summary: Summary,
+  worded: WordedSummary,
+  withNotes: boolean,
+  voice: Voice,
+): Promise<void> {
   const { t, date } = voice;
   const dates = [summary.range.first, summary.range.last].map((day) => date(dateOfDay(day), 'yyyy-MM-dd'));
   try {

@@ -89,7 +89,10 @@ export function comparisonOf(
 
   const dietChanges = changesToCompare(changes, rated);
   const starts = [rated[0]!, ...(dietChanges.length > 0 ? dietChanges : [rated.at(-size)!])];
-  const ends = [...(dietChanges.length > 0 ? dietChanges.map((day) => day - 1) : [rated[size - 1]!]), rated.at(-1)!];
+  const ends = [
+    ...(dietChanges.length > 0 ? dietChanges.map((day) => day - 1) : [rated[size - 1]!]),
+    rated.at(-1)!,
+  ];
   return {
     dietChanges,
     parts: starts.map((first, index) => partOf({ first, last: ends[index]! }, loggedDays, timeline)),

@@ -11,7 +11,9 @@ const FIGURE = 'w-[17%] text-right';
 /** A table of figures that are read across, so it keeps its columns on a phone. */
 export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactElement {
   const spoken = (cells: readonly string[], detail: string = ''): string =>
-    cells.map((cell, index) => (index === 0 ? `${cell} ${detail}`.trim() : `${columns[index]?.title}: ${cell}`)).join(', ');
+    cells
+      .map((cell, index) => (index === 0 ? `${cell} ${detail}`.trim() : `${columns[index]?.title}: ${cell}`))
+      .join(', ');
   return (
     <Section title={title}>
       {note ? <AppText tone="muted">{note}</AppText> : null}
@@ -24,10 +26,22 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
           ))}
         </View>
         {rows.map(({ cells, detail, emphasised }) => (
-          <View key={cells[0]} accessible role="group" aria-label={spoken(cells, detail)} className="flex-row gap-1">
+          <View
+            key={cells[0]}
+            accessible
+            role="group"
+            aria-label={spoken(cells, detail)}
+            className="flex-row gap-1"
+          >
             <View className={`${NAME} flex-row flex-wrap items-baseline gap-x-1.5`}>
-              <AppText variant={emphasised ? 'strong' : 'body'} className="shrink">{cells[0]}</AppText>
-              {detail ? <AppText variant="caption" tone="hint">{detail}</AppText> : null}
+              <AppText variant={emphasised ? 'strong' : 'body'} className="shrink">
+                {cells[0]}
+              </AppText>
+              {detail ? (
+                <AppText variant="caption" tone="hint">
+                  {detail}
+                </AppText>
+              ) : null}
             </View>
             {cells.slice(1).map((cell, index) => (
               <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={FIGURE}>

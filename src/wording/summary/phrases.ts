@@ -33,7 +33,12 @@ export const wordHeld = (chances: Chances, { t }: Voice): string =>
     .join(', ');
 
 /** Keeps on the first page the rows that fit in so many lines. `linesOf` estimates a row's height. */
-export function withRoomFor(lines: number, table: Table, { t }: Voice, linesOf: (row: Row) => number = () => 1): Table {
+export function withRoomFor(
+  lines: number,
+  table: Table,
+  { t }: Voice,
+  linesOf: (row: Row) => number = () => 1,
+): Table {
   const heights = table.rows.map(linesOf);
   const shown = heights.filter((_, index) => sum(heights.slice(0, index + 1)) <= lines).length;
   const left = heights.length - shown;

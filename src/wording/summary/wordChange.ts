@@ -50,7 +50,9 @@ export function wordHabits({ stools, medicationDays }: Part, withNotes: boolean,
 export function wordParts({ comparison, whole, tests }: Summary, withNotes: boolean, voice: Voice): Table {
   const { t } = voice;
   const parts = comparison?.parts ?? [whole];
-  const row = (name: string, cellOf: (part: Part) => string): Row => ({ cells: [name, ...parts.map(cellOf)] });
+  const row = (name: string, cellOf: (part: Part) => string): Row => ({
+    cells: [name, ...parts.map(cellOf)],
+  });
   const meanRow = (name: string, measure: keyof Part['means']): Row => ({
     ...row(name, ({ means }) => wordFigure(means[measure], voice)),
     detail: `0–${scaleOf(measure).top}`,
@@ -60,12 +62,16 @@ export function wordParts({ comparison, whole, tests }: Summary, withNotes: bool
 
   const rows = [
     { ...meanRow(t('summary.parts.score'), 'symptoms'), emphasised: true },
-    ...[...SYMPTOMS, 'stress' as const].map((measure) =>
-      meanRow(wordMeasure(measure, voice), measure),
-    ),
+    ...[...SYMPTOMS, 'stress' as const].map((measure) => meanRow(wordMeasure(measure, voice), measure)),
     stoolRow(t('summary.parts.stools'), ({ perWeek }) => wordFigure(perWeek, voice)),
-    { ...stoolRow(t('summary.parts.hard'), ({ hard }) => percentage(hard)), detail: t('summary.diary.stoolForm', { form: '1–2' }) },
-    { ...stoolRow(t('summary.parts.loose'), ({ loose }) => percentage(loose)), detail: t('summary.diary.stoolForm', { form: '6–7' }) },
+    {
+      ...stoolRow(t('summary.parts.hard'), ({ hard }) => percentage(hard)),
+      detail: t('summary.diary.stoolForm', { form: '1–2' }),
+    },
+    {
+      ...stoolRow(t('summary.parts.loose'), ({ loose }) => percentage(loose)),
+      detail: t('summary.diary.stoolForm', { form: '6–7' }),
+    },
     ...(isShared('medication', withNotes) && whole.medicationDays > 0
       ? [row(t('summary.parts.medication'), ({ medicationDays }) => String(medicationDays))]
       : []),

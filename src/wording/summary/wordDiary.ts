@@ -38,13 +38,17 @@ function wordCells({ day, entries }: Summary['diary'][number], withNotes: boolea
   const { t } = voice;
   if (entries.length === 0) return [t('summary.diary.nothing'), '', ''];
   return [
-    groupMeals(entries).flatMap((meal) => timed(meal, meal.foods.map((food) => wordFood(food, voice)).join(' + '))),
+    groupMeals(entries).flatMap((meal) =>
+      timed(meal, meal.foods.map((food) => wordFood(food, voice)).join(' + ')),
+    ),
     entries.flatMap((entry) => (entry.type === 'symptom' ? timed(entry, wordRating(entry, voice)) : [])),
     [
       ...entries.flatMap((entry) =>
         entry.type === 'stress' ? timed(entry, t('summary.diary.stress', { level: entry.stressLevel })) : [],
       ),
-      ...tagsOn(entries, day).filter((tag) => isShared(tag, withNotes)).map((tag) => t(`diary.tags.${tag}`)),
+      ...tagsOn(entries, day)
+        .filter((tag) => isShared(tag, withNotes))
+        .map((tag) => t(`diary.tags.${tag}`)),
     ],
   ].map((lines) => lines.join('\n'));
 }

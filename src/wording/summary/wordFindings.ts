@@ -90,5 +90,6 @@ export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): 
 export const wordMethod = ({ allMealsLift }: DiaryFindings, voice: Voice): string =>
   sentences(
     voice.t('summary.method'),
-    allMealsLift !== null && voice.t('summary.allMealsLift', { lift: patternWording(voice).lift(allMealsLift) }),
+    allMealsLift !== null &&
+      voice.t('summary.allMealsLift', { lift: patternWording(voice).lift(allMealsLift) }),
   ).join(' ');

@@ -62,7 +62,10 @@ export function wordPeaks({ peaks, topPatterns, range, tests }: Summary, voice: 
       cells: [
         wordMoment(peak.rating, voice),
         String(peak.total),
-        sentences(wordMeals(peak, standingOut, voice), dayOf(peak.rating) > range.last && t('summary.peaks.afterRange')).join(' · '),
+        sentences(
+          wordMeals(peak, standingOut, voice),
+          dayOf(peak.rating) > range.last && t('summary.peaks.afterRange'),
+        ).join(' · '),
       ],
     })),
   };

@@ -24,7 +24,10 @@ function worded(entries: DiaryEntry[], withNotes = true) {
 
 test('a diary that falls from 9.2 to 3.4 after a change of diet leads with that', () => {
   const entries = Array.from({ length: 90 }, (_, back) =>
-    aSymptom({ ...daysAgo(back, 20), pain: back >= 75 ? 9 + Number(back % 5 === 1) : 3 + Number(back % 5 < 2) }),
+    aSymptom({
+      ...daysAgo(back, 20),
+      pain: back >= 75 ? 9 + Number(back % 5 === 1) : 3 + Number(back % 5 < 2),
+    }),
   );
   const { lead, chart } = worded([...entries, aNote({ ...daysAgo(74, 8), tags: ['diet-change'] })]);
   assert.match(lead!, /averaged 9\.2 before the change of diet on \d+ \w+, and 3\.4 after it\.$/);
@@ -46,7 +49,10 @@ test('a crowded peak keeps the meal that stands out, and shows a guess as one', 
     aMeal({ ...daysAgo(1, 13 + index / 10), mealName: `Lasagne ${index} from the shop on the corner` }),
   );
   const [, , meals] = worded([...onionDiary({ days: 20 }), ...snacks]).peaks.rows[0]!.cells;
-  assert.match(meals!, /^12:00\sOnion soup \(onion or garlic\) · .*Lasagne 11 .*\?.* · \d+ more in the diary$/);
+  assert.match(
+    meals!,
+    /^12:00\sOnion soup \(onion or garlic\) · .*Lasagne 11 .*\?.* · \d+ more in the diary$/,
+  );
 });
 
 test('without notes, only a change of diet is left of the tags', () => {

@@ -48,7 +48,11 @@ export function wordSummary(
       meals: findings.mealCounts.total,
     }),
     lead: wordLead(summary, voice),
-    inShort: sentences(wordReactions(tests, voice), wordFindings(findings, withNotes, voice), wordHabits(summary.whole, withNotes, voice)),
+    inShort: sentences(
+      wordReactions(tests, voice),
+      wordFindings(findings, withNotes, voice),
+      wordHabits(summary.whole, withNotes, voice),
+    ),
     parts: wordParts(summary, withNotes, voice),
     tests: wordTests(tests, voice),
     chart: wordChart(summary.dailyMeans, voice, { marks }),

@@ -33,18 +33,14 @@ export function wordTests(tests: readonly TestOutcome[], voice: Voice): Table | 
   const table: Table = {
     title: t('summary.tests.title'),
     note: t('summary.tests.note'),
-    columns: [
-      { title: t('summary.tests.food') },
-      { title: t('summary.tests.result') },
-    ],
+    columns: [{ title: t('summary.tests.food') }, { title: t('summary.tests.result') }],
     rows: tests.map((outcome) => ({
-      cells: [
-        shortened(wordTestName(outcome.test, voice), 28),
-        wordResultBriefly(outcome.result, voice),
-      ],
+      cells: [shortened(wordTestName(outcome.test, voice), 28), wordResultBriefly(outcome.result, voice)],
       detail: wordDays(daysWithFood(outcome), voice),
       emphasised: outcome.result.result === 'reaction',
     })),
   };
-  return withRoomFor(ROOM.lines, table, voice, ({ cells }) => Math.max(2, Math.ceil(cells[1]!.length / ROOM.characters)));
+  return withRoomFor(ROOM.lines, table, voice, ({ cells }) =>
+    Math.max(2, Math.ceil(cells[1]!.length / ROOM.characters)),
+  );
 }

@@ -2,7 +2,12 @@ import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
 import { levelsOf } from '../../domain/scoring/tolerances';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
 import { changeBack, type ChosenTolerances } from '../../domain/tolerances/changes';
-import { exceptionsIn, groupSubject, subjectId, type ToleranceSubject } from '../../domain/tolerances/subjects';
+import {
+  exceptionsIn,
+  groupSubject,
+  subjectId,
+  type ToleranceSubject,
+} from '../../domain/tolerances/subjects';
 import { wordSubjectTitle } from '../tolerances/wordTolerances';
 import type { Voice } from '../voice';
 import { withRoomFor } from './phrases';
@@ -13,7 +18,9 @@ const FOODS_ON_FIRST_PAGE = 3;
 export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice): Table {
   const { t, date } = voice;
   const levels = levelsOf(chosen.tolerances, chosen.foodTolerances);
-  const choiceOf = (subject: ToleranceSubject): ChosenTolerances[keyof ChosenTolerances][number] | undefined => {
+  const choiceOf = (
+    subject: ToleranceSubject,
+  ): ChosenTolerances[keyof ChosenTolerances][number] | undefined => {
     const { tolerances, foodTolerances } = changeBack(subject, chosen);
     return [...tolerances, ...foodTolerances].sort((a, b) => b.updatedAt - a.updatedAt)[0];
   };

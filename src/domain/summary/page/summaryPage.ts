@@ -71,7 +71,9 @@ function tableMarkup({ title, note, columns, rows }: Table, kind: string): Marku
 
 function startOf(table: Table): Table {
   const { note, rows, overflow } = table;
-  return overflow ? { ...table, note: `${note} ${overflow.note}`, rows: rows.slice(0, overflow.shown) } : table;
+  return overflow
+    ? { ...table, note: `${note} ${overflow.note}`, rows: rows.slice(0, overflow.shown) }
+    : table;
 }
 
 const restOf = (table: Table | null, kind: string): Markup | undefined =>
