@@ -114,7 +114,7 @@ export const insights = defineStrings({
     links: {
       only: 'Possible links',
       other: 'Other possible links',
-      note: "These don't stand out, so on their own they are no reason to leave out a food. The figure is the lift: the worst moment after a meal over your average. For all your meals it is {{lift}}.",
+      note: 'The figure is the lift: your worst moment after a meal, divided by your average. It is {{lift}} for all your meals together, and by itself no reason to leave out a food.',
     },
     basis: 'Based on {{followedUp}} of {{total}} meals: those with a rating 2 to 24 hours later.',
     recent: 'What stands out is about your last {{days}} rated days.',
@@ -249,7 +249,7 @@ export const insights = defineStrings({
     links: {
       only: 'Mogelijke verbanden',
       other: 'Andere mogelijke verbanden',
-      note: 'Deze vallen niet op, en zijn op zichzelf dus geen reden om iets te laten staan. Het getal is de factor: het slechtste moment na een maaltijd gedeeld door je gemiddelde. Voor al je maaltijden is dat {{lift}}.',
+      note: 'Het getal is de factor: je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Die is {{lift}} voor al je maaltijden samen, en op zichzelf geen reden om iets te laten staan.',
     },
     basis: 'Op basis van {{followedUp}} van de {{total}} maaltijden: die met 2 tot 24 uur later een score.',
     recent: 'Wat opvalt, gaat over je laatste {{days}} dagen met een score.',

@@ -4,7 +4,7 @@ import { MAX_LEVEL, STOOL_FORMS, SYMPTOMS } from '../diary/entries';
 import { sum } from '../statistics';
 
 /** What the chart's upper panel can show. Stress is always under it. */
-export const GUT_MEASURES = ['symptoms', ...SYMPTOMS, 'stools'] as const;
+export const GUT_MEASURES = ['symptoms', 'stools', ...SYMPTOMS] as const;
 
 export type GutMeasure = (typeof GUT_MEASURES)[number];
 export type Measure = GutMeasure | 'stress';
@@ -15,6 +15,9 @@ export function scaleOf(measure: Measure): { bottom: number; top: number } {
   if (measure === 'stools') return { bottom: 1, top: STOOL_FORMS.length };
   return { bottom: 0, top: measure === 'symptoms' ? HIGHEST_SCORE : MAX_LEVEL };
 }
+
+export const hasValues = (days: readonly DailyMean[]): boolean =>
+  days.some(({ symptoms, stools, stress }) => (symptoms ?? stools ?? stress) !== null);
 
 /** One measure over the chart's days. */
 export interface DailySeries {

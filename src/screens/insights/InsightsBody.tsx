@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { RowGroup } from '../../components/RowGroup';
+import { hasValues } from '../../domain/insights/dailySeries';
 import type { DiarySource, Insights } from '../../hooks/insights/useInsights';
 import { LeadFindings } from './LeadFindings';
 import { NeedMoreData } from './NeedMoreData';
@@ -15,13 +16,10 @@ export const InsightsBody = memo(function InsightsBody({
   ...course
 }: Insights & { source: DiarySource }): ReactElement {
   if (!findings.enoughData) {
-    const hasRatings = course.days.some(
-      ({ symptoms, stools, stress }) => (symptoms ?? stools ?? stress) !== null,
-    );
     return (
       <>
         <NeedMoreData loggedDays={findings.loggedDays} />
-        {hasRatings && <ProgressSection {...course} />}
+        {hasValues(course.days) && <ProgressSection {...course} />}
         <RowGroup>
           <SummaryLink />
         </RowGroup>

@@ -52,18 +52,20 @@ export function PatternLine({ pattern, all, source }: PatternRowProps): ReactEle
       onPress={() => openEvidence(pattern)}
       className="flex-row items-center gap-2 py-2 pl-5 pr-3"
     >
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="min-w-[55%] flex-1">
-          <AppText numberOfLines={2}>{name}</AppText>
-          {aside !== '' && (
-            <AppText variant="caption" tone="hint">
-              {aside}
-            </AppText>
-          )}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText numberOfLines={3} className="min-w-[45%] flex-1">
+            {name}
+          </AppText>
+          <AppText variant="caption" tone="hint" tabular>
+            {meals}
+          </AppText>
         </View>
-        <AppText variant="caption" tone="hint" tabular>
-          {meals}
-        </AppText>
+        {aside !== '' && (
+          <AppText variant="caption" tone="hint">
+            {aside}
+          </AppText>
+        )}
       </View>
       <AppText tone="muted" tabular>
         {lift}

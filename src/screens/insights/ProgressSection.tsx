@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { GUT_MEASURES, type GutMeasure } from '../../domain/insights/dailySeries';
+import { GUT_MEASURES, hasValues, type GutMeasure } from '../../domain/insights/dailySeries';
 import type { Progress } from '../../domain/insights/progress';
 import { CHART_LENGTHS, type Insights } from '../../hooks/insights/useInsights';
 import { useVoice } from '../../hooks/useVoice';
@@ -42,8 +42,7 @@ function LeadFigure({ progress }: { progress: Progress }): ReactElement {
   );
 }
 
-/** How am I doing: the last week in one figure, then the days. */
-export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 'findings'>): ReactElement {
+function ChartWithControls({ days, dietChanges }: Pick<Insights, 'days' | 'dietChanges'>): ReactElement {
   const voice = useVoice();
   const { t } = voice;
   const [view, setView] = useState<{ length: number; measure: GutMeasure }>({
@@ -61,50 +60,56 @@ export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 
   );
 
   return (
+    <View className="-mb-2 gap-3">
+      <View role="radiogroup" aria-label={t('insights.chart.measure')} className="-mx-5 -my-1">
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-5">
+          {measures.map((each) => (
+            <Chip
+              key={each}
+              role="radio"
+              label={each === 'symptoms' ? t('insights.chart.all') : wordMeasure(each, voice)}
+              checked={each === view.measure}
+              onPress={() => setView({ ...view, measure: each })}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <DailyChart chart={chart} />
+      <View className="-mr-3 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Segments
+            label={t('insights.chart.period')}
+            options={CHART_LENGTHS.map((count) => ({
+              value: count,
+              label: t('insights.chart.days', { count }),
+            }))}
+            value={view.length}
+            onChange={(chosen) => setView({ ...view, length: chosen })}
+          />
+        </View>
+        <IconButton
+          icon={listed ? 'expand-less' : 'format-list-bulleted'}
+          label={t(listed ? 'insights.chart.hideFigures' : 'insights.chart.showFigures')}
+          onPress={() => setListed(!listed)}
+        />
+      </View>
+      {listed && <DailyFigures days={days.slice(-length)} chart={chart} />}
+    </View>
+  );
+}
+
+/** How am I doing: the last week in one figure, then the days. */
+export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 'findings'>): ReactElement {
+  const { t } = useVoice();
+  return (
     <Section title={t('insights.progress.title')}>
-      <Card className="pb-3">
+      <Card>
         {progress ? (
           <LeadFigure progress={progress} />
         ) : (
           <AppText variant="strong">{t('insights.progress.none')}</AppText>
         )}
-        <View role="radiogroup" aria-label={t('insights.chart.measure')} className="-mx-5 -my-1">
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerClassName="gap-2 px-5"
-          >
-            {measures.map((each) => (
-              <Chip
-                key={each}
-                role="radio"
-                label={each === 'symptoms' ? t('insights.chart.all') : wordMeasure(each, voice)}
-                checked={each === view.measure}
-                onPress={() => setView({ ...view, measure: each })}
-              />
-            ))}
-          </ScrollView>
-        </View>
-        <DailyChart chart={chart} />
-        <View className="-mr-3 flex-row items-center gap-2">
-          <View className="flex-1">
-            <Segments
-              label={t('insights.chart.period')}
-              options={CHART_LENGTHS.map((count) => ({
-                value: count,
-                label: t('insights.chart.days', { count }),
-              }))}
-              value={view.length}
-              onChange={(chosen) => setView({ ...view, length: chosen })}
-            />
-          </View>
-          <IconButton
-            icon={listed ? 'expand-less' : 'format-list-bulleted'}
-            label={t(listed ? 'insights.chart.hideFigures' : 'insights.chart.showFigures')}
-            onPress={() => setListed(!listed)}
-          />
-        </View>
-        {listed && <DailyFigures days={days.slice(-length)} chart={chart} />}
+        {hasValues(days) && <ChartWithControls days={days} dietChanges={dietChanges} />}
       </Card>
     </Section>
   );

@@ -17,7 +17,7 @@ export function FigureList({ title, rows }: FigureListProps): ReactElement | nul
       <Card>
         {rows.map(({ name, figure }) => (
           <View key={name} accessible className="flex-row flex-wrap justify-between gap-x-2">
-            <AppText numberOfLines={2} className="shrink">
+            <AppText numberOfLines={2} className="min-w-[40%] flex-1">
               {name}
             </AppText>
             <AppText tone="muted" tabular>
