@@ -6,14 +6,7 @@ import { LIKELY } from '../meals/contents';
 import { POSSIBLE_LINK_LIFT, type DiaryFindings, type Pattern } from '../patterns/findings';
 import { isFoodOf } from '../patterns/subjects';
 
-export const PATTERN_TIERS = [
-  'standsOut',
-  'explained',
-  'couldBeChance',
-  'milder',
-  'notJudged',
-  'noLink',
-] as const;
+const PATTERN_TIERS = ['standsOut', 'explained', 'couldBeChance', 'milder', 'notJudged', 'noLink'] as const;
 
 /** How much weight a pattern is given. */
 export type PatternTier = (typeof PATTERN_TIERS)[number];
@@ -63,6 +56,16 @@ export function patternsIn(all: readonly Pattern[], tier: PatternTier): Pattern[
   return contentsFirst(all).filter((pattern) => tierOf(pattern, standingOut) === tier);
 }
 
+/** Every tier that has patterns, in order. */
+export function inTiers(all: readonly Pattern[]): { tier: PatternTier; patterns: Pattern[] }[] {
+  const standingOut = all.filter(({ standsOut }) => standsOut);
+  const tiered = contentsFirst(all).map((pattern) => ({ pattern, tier: tierOf(pattern, standingOut) }));
+  return PATTERN_TIERS.map((tier) => ({
+    tier,
+    patterns: tiered.flatMap((each) => (each.tier === tier ? each.pattern : [])),
+  })).filter(({ patterns }) => patterns.length > 0);
+}
+
 export interface Finding {
   lead: Pattern;
   /** What stands out through it: its group, and dishes that hold it. */
@@ -71,7 +74,7 @@ export interface Finding {
 
 /** What stands out, each thing once and by its plainest name. */
 export function leadFindings(all: readonly Pattern[]): Finding[] {
-  const standingOut = patternsIn(all, 'standsOut');
+  const standingOut = contentsFirst(all.filter(({ standsOut }) => standsOut));
   const leadOf = (pattern: Pattern): Pattern | undefined =>
     foodsThatExplain(pattern, standingOut).at(-1) ?? contentsThatExplain(pattern, standingOut)[0];
   return standingOut

@@ -8,25 +8,21 @@ import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { PATTERN_TIERS, patternsIn, type PatternTier } from '../../domain/insights/patternTiers';
-import type { Pattern } from '../../domain/patterns/findings';
+import { inTiers } from '../../domain/insights/patternTiers';
+
 import { useInsights, type DiarySource } from '../../hooks/insights/useInsights';
 import { ExampleNotice } from './ExampleNotice';
 import { PatternLine } from './PatternRows';
-
-function underHeadings(patterns: readonly Pattern[]): (PatternTier | Pattern)[] {
-  return PATTERN_TIERS.flatMap((tier) => {
-    const inTier = patternsIn(patterns, tier);
-    return inTier.length > 0 ? [tier, ...inTier] : [];
-  });
-}
 
 export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySource }>): ReactElement {
   const { t } = useTranslation();
   const { source } = route.params;
   const query = useInsights(source);
   const patterns = query.data?.findings.patterns;
-  const items = useMemo(() => underHeadings(patterns ?? []), [patterns]);
+  const items = useMemo(
+    () => inTiers(patterns ?? []).flatMap((each) => [each.tier, ...each.patterns]),
+    [patterns],
+  );
 
   return (
     <Screen title={t('insights.all.title')} scroll={false}>
