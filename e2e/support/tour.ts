@@ -106,7 +106,7 @@ const firstLaunch: Tour = async (page, language, visit) => {
   await openTab(page, common.tabs.Insights);
   await visit('empty insights', go.heading(insights.needMore.title));
   await go.tap(insights.example.open);
-  await visit('example insights', go.heading(insights.tiers.standsOut));
+  await visit('example insights', go.heading(insights.standsOut));
   await go.back();
   await go.tap(profile.summary);
   await visit('empty summary', go.heading(summary.empty.title));
@@ -207,6 +207,8 @@ const reading: Tour = async (page, language, visit) => {
   await visit('all patterns', go.control(common.groups.fructans));
   await go.tap(common.groups.fructans);
   await visit('evidence', go.heading(insights.evidence.comparison));
+  await go.back();
+  await go.back();
   await go.tap(profile.summary);
   await visit('summary', go.heading(summary.preview));
 };

@@ -1,7 +1,7 @@
 import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
 import { deleteEntries, selectEntriesById, upsertEntries } from '../../db/entries';
-import { deleteFoodTests, selectFoodTest, upsertFoodTests } from '../../db/foodTests';
+import { deleteFoodTests, selectFoodTest, selectFoodTests, upsertFoodTests } from '../../db/foodTests';
 import { upsertSettings } from '../../db/settings';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { MealEntry, Moment } from '../../domain/diary/entries';
@@ -21,11 +21,11 @@ import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { momentNow } from '../../stores/clock';
 import { dismissMessage } from '../../stores/overlays';
-import { refresh } from '../../stores/queryClient';
+import { queryClient, refresh } from '../../stores/queryClient';
 import { momentToAddOn } from '../diary/dayContext';
 import { offerUndo, offerUndoOfDeletion } from '../feedback';
 import { syncReminders } from '../reminders/reminders';
-import { selectDaysBeforeTest, selectOpenTest } from './readFoodTests';
+import { FOOD_TESTS_KEY, OPEN_TEST_KEY, selectDaysBeforeTest, selectOpenTest } from './readFoodTests';
 
 type Undo = () => Promise<unknown>;
 
@@ -36,11 +36,15 @@ interface Change {
   portion?: MealEntry;
 }
 
-/** The control stays busy until the card shows the change, so that a second tap can't repeat it. */
+/** The card and the list show the change at once, and don't wait for the diary's other readers. */
 async function save<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
-  const result = await write(job);
+  const [result, open, tests] = await write(
+    async (db) => [await job(db), await selectOpenTest(db), await selectFoodTests(db)] as const,
+  );
+  queryClient.setQueryData(OPEN_TEST_KEY, open);
+  queryClient.setQueryData(FOOD_TESTS_KEY, tests);
+  void refresh('diary');
   void syncReminders();
-  await refresh('diary');
   return result;
 }
 

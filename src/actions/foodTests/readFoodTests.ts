@@ -5,12 +5,17 @@ import { selectFoodTests, selectOpenFoodTest } from '../../db/foodTests';
 import { dayOf, type Day } from '../../domain/diary/days';
 import type { DiaryEntry } from '../../domain/diary/entries';
 import { DAYS_WITHOUT, type FoodTest } from '../../domain/foodTests/foodTest';
+import { speaksFor } from '../../domain/foodTests/offer';
 import { outcomeOf, type TestOutcome } from '../../domain/foodTests/outcome';
 import { DAYS_BEFORE } from '../../domain/foodTests/result';
 import { isUnderWay, standingOf } from '../../domain/foodTests/standing';
 import { lastPossibleDay, portionsOf, stepOn } from '../../domain/foodTests/testDays';
+import type { ToleranceSubject } from '../../domain/tolerances/subjects';
 import { momentNow } from '../../stores/clock';
 import { runInSlices } from '../runInSlices';
+
+export const FOOD_TESTS_KEY = ['diary', 'foodTests'];
+export const OPEN_TEST_KEY = ['diary', 'openTest'];
 
 export interface OpenTest {
   test: FoodTest;
@@ -46,4 +51,18 @@ export async function readTestOutcomes(signal?: AbortSignal): Promise<TestOutcom
   const outcomes: (TestOutcome | null)[] = [];
   for (const test of await read(selectFoodTests)) outcomes.push(await readTestOutcome(test, signal));
   return outcomes.filter((outcome) => outcome !== null);
+}
+
+/** The latest clear test of a food or group, or else its latest: an unclear retest hides no earlier result. */
+export async function readTestBehind(
+  subject: ToleranceSubject,
+  signal?: AbortSignal,
+): Promise<TestOutcome | null> {
+  let latest: TestOutcome | null = null;
+  for (const test of await read(selectFoodTests)) {
+    const outcome = speaksFor(test.foodId, subject) ? await readTestOutcome(test, signal) : null;
+    if (outcome && outcome.result.result !== 'unclear') return outcome;
+    latest ??= outcome;
+  }
+  return latest;
 }

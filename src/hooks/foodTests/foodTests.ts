@@ -1,6 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readChangedVerdicts } from '../../actions/foodTests/readChangedVerdicts';
 import {
+  FOOD_TESTS_KEY,
+  OPEN_TEST_KEY,
+  readTestBehind,
   readTestOutcome,
   selectDaysBeforeTest,
   selectOpenTest,
@@ -16,17 +19,18 @@ import type { ChangedVerdict } from '../../domain/foodTests/offer';
 import type { TestOutcome } from '../../domain/foodTests/outcome';
 import { standingOf, type Standing } from '../../domain/foodTests/standing';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
+import type { ToleranceSubject } from '../../domain/tolerances/subjects';
 import { momentNow } from '../../stores/clock';
 import { useClock, useCurrentDay } from '../useClock';
 
 /** Newest first. */
 export const useFoodTests = (): UseQueryResult<FoodTest[]> =>
-  useQuery({ queryKey: ['diary', 'foodTests'], queryFn: () => read(selectFoodTests) });
+  useQuery({ queryKey: FOOD_TESTS_KEY, queryFn: () => read(selectFoodTests) });
 
 /** The test that has its card in the Diary: null without one, undefined while that is being read. */
 export function useStanding(): Standing | null | undefined {
   const { data: open, isError } = useQuery<OpenTest | null>({
-    queryKey: ['diary', 'openTest'],
+    queryKey: OPEN_TEST_KEY,
     queryFn: () => read(selectOpenTest),
   });
   // What a test asks changes as the day goes on.
@@ -41,6 +45,14 @@ export function useTestOutcome(test: FoodTest): UseQueryResult<TestOutcome | nul
     queryKey: ['diary', 'testOutcome', test, today],
     queryFn: ({ signal }) => readTestOutcome(test, signal),
     placeholderData: (previous) => previous,
+  });
+}
+
+export function useTestBehind(subject: ToleranceSubject): UseQueryResult<TestOutcome | null> {
+  const today = useCurrentDay();
+  return useQuery({
+    queryKey: ['diary', 'testBehind', subject, today],
+    queryFn: ({ signal }) => readTestBehind(subject, signal),
   });
 }
 

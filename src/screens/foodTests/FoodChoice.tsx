@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { FieldLabel } from '../../components/FieldLabel';
 import { TextField } from '../../components/TextField';
 import { foodsNamedLike } from '../../domain/foodTests/foodsNamedLike';
 import { groupTestedBy, USUAL_TEST_FOODS } from '../../domain/foodTests/testFoods';
@@ -13,6 +11,7 @@ import { wordGroupList } from '../../wording/tolerances/wordTolerances';
 const USUAL = Object.values(USUAL_TEST_FOODS).flat();
 /** Fewer letters find nothing yet, which is no reason to say so. */
 const SHORTEST_MISS = 3;
+const LONGEST_NAME = 60;
 
 interface FoodChoiceProps {
   offered?: readonly string[];
@@ -25,52 +24,44 @@ export function FoodChoice({ offered = USUAL, chosen, onChoose }: FoodChoiceProp
   const { t } = voice;
   const [typed, setTyped] = useState('');
   const found = foodsNamedLike(typed, voice.language);
+  const isMiss = found.length === 0 && typed.trim().length >= SHORTEST_MISS;
+  const shown = found.length > 0 ? found : [...new Set([...offered, ...(chosen ? [chosen] : [])])];
 
   const choose = (foodId: string): void => {
     Keyboard.dismiss();
     setTyped('');
     onChoose(foodId);
   };
-  const chips = (label: string, foodIds: readonly string[]): ReactElement => (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
-      {foodIds.map((foodId) => {
-        const group = groupTestedBy(foodId);
-        const name = wordTestName({ foodId }, voice);
-        return (
-          <Chip
-            key={foodId}
-            role="radio"
-            label={group ? `${name} (${wordGroupList([group], voice)})` : name}
-            checked={foodId === chosen}
-            onPress={() => choose(foodId)}
-          />
-        );
-      })}
-    </View>
-  );
 
   return (
-    <>
-      <View>
-        <FieldLabel text={t('foodTests.start.food')} />
-        {chips(t('foodTests.start.food'), [...new Set([...offered, ...(chosen ? [chosen] : [])])])}
-      </View>
+    <View className="gap-2">
       <TextField
-        label={t('foodTests.start.search')}
+        label={t('foodTests.start.food')}
+        placeholder={t('foodTests.start.search')}
+        error={isMiss ? t('foodTests.start.notFound') : undefined}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => found[0] && choose(found[0])}
-        maxLength={60}
+        maxLength={LONGEST_NAME}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
       />
-      {found.length > 0 && chips(t('foodTests.start.search'), found)}
-      {found.length === 0 && typed.trim().length >= SHORTEST_MISS && (
-        <AppText tone="muted" aria-live="polite">
-          {t('foodTests.start.notFound')}
-        </AppText>
-      )}
-    </>
+      <View role="radiogroup" aria-label={t('foodTests.start.foods')} className="flex-row flex-wrap gap-x-2">
+        {shown.map((foodId) => {
+          const group = groupTestedBy(foodId);
+          const name = wordTestName({ foodId }, voice);
+          return (
+            <Chip
+              key={foodId}
+              role="radio"
+              label={group ? `${name} (${wordGroupList([group], voice)})` : name}
+              checked={foodId === chosen}
+              onPress={() => choose(foodId)}
+            />
+          );
+        })}
+      </View>
+    </View>
   );
 }

@@ -8,7 +8,7 @@ import { useVoice } from '../../hooks/useVoice';
 
 interface StartTestButtonProps {
   subject: PatternSubject | ToleranceSubject;
-  variant?: 'main' | 'tonal' | 'plain';
+  variant?: 'tonal' | 'plain';
   /** Lets a sheet close first. */
   onLeave?: () => void;
 }

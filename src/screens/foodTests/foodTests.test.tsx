@@ -49,7 +49,7 @@ describe('starting', () => {
     await renderApp({ data: { entries: [...aPlainDay(TODAY - 2), ...aPlainDay(TODAY - 1)] } });
     await openScreen('StartFoodTest', {});
     await screen.findByText(/^Plan tests with a dietitian/);
-    fireEvent.changeText(screen.getByLabelText('Another food'), ' APPEL ');
+    fireEvent.changeText(screen.getByLabelText('Food to test'), ' APPEL ');
     await tap('Apple', 'radio');
     screen.getByText('Four days without apple. Your diary already shows 2 of them.');
     await tap('Start the test');
@@ -153,7 +153,8 @@ describe('the result', () => {
       aScan({ productName: 'Custard', ingredientsText: 'milk, sugar' }),
       aScan({ productName: 'Rice' }),
     ];
-    await renderApp({ data: { foodTests: [done], entries, scans } });
+    const unclearRetest = aFoodTest({ firstDay: TODAY - 5, foodId: 'yoghurt', ending: 'stopped' });
+    await renderApp({ data: { foodTests: [done, unclearRetest], entries, scans } });
     await openScreen('FoodTestResult', { testId: done.id });
     await screen.findByText('“I tolerate it” fits this result for lactose.');
     expect(useTolerances.getState().levels.lactose).toBe('unknown');

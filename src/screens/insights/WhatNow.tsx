@@ -14,6 +14,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { patternWording } from '../../wording/insights/patternWording';
 import { quoted } from '../../wording/voice';
+import { FoodTestsRow } from '../foodTests/FoodTestsRow';
+import { StartTestButton } from '../foodTests/StartTestButton';
 import { SummaryLink } from './SummaryLink';
 
 function Step({
@@ -79,6 +81,7 @@ function SuspectQuestion({ pattern }: { pattern: Pattern }): ReactElement {
       text={`${t('insights.next.suspect.text')} ${wording.sources(pattern)}`.trim()}
     >
       <Button variant="tonal" label={t('insights.next.suspect.open')} onPress={() => openEvidence(pattern)} />
+      <StartTestButton subject={pattern} />
     </Step>
   );
 }
@@ -117,6 +120,7 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
     <Section title={t('insights.next.title')}>
       {content()}
       <RowGroup>
+        <FoodTestsRow />
         <SummaryLink />
       </RowGroup>
     </Section>

@@ -7,6 +7,7 @@ import { useVoice } from '../../../hooks/useVoice';
 import { wordTestDay } from '../../../wording/foodTests/wordResult';
 
 const HEIGHT = 72;
+const ROOM_FOR_FIGURE = 24;
 /** The scale reaches at least this total, so that a small difference looks small. */
 const LEAST_TOP = 12;
 /** The dots under a bar say how large that day's portion was. */
@@ -14,9 +15,10 @@ const DOTS = { small: 6, normal: 10, large: 14 };
 /** Ten columns can't grow with the text size. A screen reader gets each day in full. */
 const FIXED = { maxFontSizeMultiplier: 1.2 };
 
-function Bar({ testDay, top }: { testDay: TestDay; top: number }): ReactElement {
+function Bar({ testDay, highest }: { testDay: TestDay; highest: number }): ReactElement {
   const voice = useVoice();
   const { day, portion, slipped, symptoms } = testDay;
+  const heightOf = (total: number): number => (total / Math.max(LEAST_TOP, highest)) * HEIGHT;
   const dot = portion ? DOTS[portion] : 0;
   return (
     <View
@@ -27,7 +29,7 @@ function Bar({ testDay, top }: { testDay: TestDay; top: number }): ReactElement 
     >
       <View
         className="items-center justify-end self-stretch border-b border-outline"
-        style={{ height: HEIGHT + 22 }}
+        style={{ height: heightOf(highest) + ROOM_FOR_FIGURE }}
       >
         <AppText variant="label" tone="muted" tabular {...FIXED}>
           {symptoms === null ? '–' : voice.number(symptoms, 0)}
@@ -35,7 +37,7 @@ function Bar({ testDay, top }: { testDay: TestDay; top: number }): ReactElement 
         <View
           className={`w-3/5 max-w-8 rounded-t border-symptom ${portion ? 'bg-symptom' : 'bg-transparent'}`}
           style={{
-            height: ((symptoms ?? 0) / top) * HEIGHT,
+            height: heightOf(symptoms ?? 0),
             borderWidth: symptoms ? 1 : 0,
             borderBottomWidth: 0,
           }}
@@ -55,7 +57,7 @@ function Bar({ testDay, top }: { testDay: TestDay; top: number }): ReactElement 
 /** The days without the food as outlined bars, and those with it as filled ones. */
 export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement {
   const { t } = useVoice();
-  const top = Math.max(LEAST_TOP, ...days.map(({ symptoms }) => symptoms ?? 0));
+  const highest = Math.max(...days.map(({ symptoms }) => symptoms ?? 0));
   const key = (mark: string, label: string): ReactElement => (
     <View className="flex-row items-center gap-1.5">
       <View className={`h-3 w-3 ${mark}`} />
@@ -72,7 +74,7 @@ export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement 
       </AppText>
       <View className="flex-row">
         {days.map((testDay) => (
-          <Bar key={testDay.day} testDay={testDay} top={top} />
+          <Bar key={testDay.day} testDay={testDay} highest={highest} />
         ))}
       </View>
       <View aria-hidden className="flex-row flex-wrap gap-x-4">

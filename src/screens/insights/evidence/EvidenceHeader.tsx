@@ -10,6 +10,7 @@ import type { FindingsProps } from '../../../hooks/insights/useInsights';
 import { useVoice } from '../../../hooks/useVoice';
 import { patternWording } from '../../../wording/insights/patternWording';
 import { wordEvidence } from '../../../wording/insights/wordEvidence';
+import { StartTestButton } from '../../foodTests/StartTestButton';
 import { ExampleNotice } from '../ExampleNotice';
 import { Comparison } from './Comparison';
 import { FigureList } from './FigureList';
@@ -39,6 +40,7 @@ export function EvidenceHeader({
         </View>
         <AppText>{worded.text}</AppText>
         {inseparable && <Notice icon="link" text={inseparable} />}
+        {source === 'own' && <StartTestButton subject={pattern} />}
       </Card>
       <FigureList title={t('insights.evidence.rises')} rows={worded.rises} />
       <Comparison {...worded} />
