@@ -8,7 +8,7 @@ import { readSamples } from './readSamples';
 const FOLDER = 'docs/sample-barcodes';
 const PER_LANGUAGE = 3;
 
-/** Draws the pictures of docs/sample-barcodes.md. The white margin lets them be read on a dark page too. */
+/** Draws the samples of docs/scanning.md. The white margin lets them be read on a dark page too. */
 async function drawSamples(): Promise<void> {
   const { products } = readSamples();
   const shown = LANGUAGES.flatMap((language) => samplesAmong(products, language).slice(0, PER_LANGUAGE));
