@@ -1,6 +1,6 @@
 import { memo, startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { AppText } from '../../components/AppText';
 import {
   datedIndexes,
