@@ -8,7 +8,6 @@ import {
   FAT_NAMES,
   WATER_NAMES,
 } from '../lexicon/portions';
-import { isNoun } from '../lexicon/terms';
 import type { Ingredient } from './ingredients';
 import type { Amount } from './labelReading';
 import { SMALL_UP_TO } from './minorLists';
@@ -27,7 +26,7 @@ const isDairy = (food: Food | null | undefined): boolean => food?.groups[0] === 
 
 /** Anything but water, a mere description, or "mineral" before water. */
 const takesPlace = (word: Piece, at: number, words: readonly Piece[]): boolean =>
-  (isUnknown(word) || isNoun(word.term)) &&
+  (word.term?.isNoun || isUnknown(word)) &&
   !WATER_NAMES.has(word.term?.key ?? '') &&
   !(word.term?.role === 'plain' && at === words.length - 2 && WATER_NAMES.has(words[at + 1]?.text ?? ''));
 
@@ -36,7 +35,8 @@ const isMoreThanWater = ({ words, children }: Ingredient): boolean =>
 
 /** The first of its list, water aside, in a list that is itself first. */
 function isFirst(ingredient: Ingredient): boolean {
-  const { siblings, parent, percentage } = ingredient;
+  const { siblings, parent, percentage, position } = ingredient;
+  if (position > MAX_FIRST_PLACE) return false;
   if (siblings.slice(0, MAX_FIRST_PLACE).find(isMoreThanWater) !== ingredient) return false;
   return !parent || ((percentage ?? MAIN_FROM) >= MAIN_FROM && isFirst(parent));
 }

@@ -9,7 +9,7 @@ import {
   SHARED_ENDINGS,
   YIELDS_TO,
 } from '../lexicon/relations';
-import { isNoun, type Term } from '../lexicon/terms';
+import type { Term } from '../lexicon/terms';
 import type { Ingredient } from './ingredients';
 import type { Piece } from './piece';
 
@@ -51,11 +51,11 @@ function sharedEnding(ingredient: Ingredient): Piece | undefined {
 
 /** "wheat starch", "sojaolie". An English plural is a food of its own that lost its comma: "almonds oil". */
 function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean {
-  const { text } = ingredient.words[at] as Piece;
-  if (term.language === 'en' && text.endsWith('s')) return false;
-  const after = BEFORE_PRODUCT.has(ingredient.words[at + 1]?.text ?? '') ? at + 2 : at + 1;
-  const next = ingredient.words[after] ?? sharedEnding(ingredient);
-  return CLEARINGS[idOf(next)]?.inName?.includes(term.id) ?? false;
+  const { words } = ingredient;
+  if (term.language === 'en' && words[at]?.text.endsWith('s')) return false;
+  const after = words[at + 1];
+  const next = (after && BEFORE_PRODUCT.has(after.text) ? words[at + 2] : after) ?? sharedEnding(ingredient);
+  return !!next && !!CLEARINGS[idOf(next)]?.inName?.includes(term.id);
 }
 
 function clearsNote(head: Term | null, term: Term, isBare: boolean): boolean {
@@ -82,6 +82,7 @@ function standsInNote({ words, siblings }: Ingredient, at: number): boolean {
 /** "dextrose (wheat)", "boter van melk", "soy sauce (soybeans, wheat)". */
 function isSourceInNote(ingredient: Ingredient, at: number, term: Term): boolean {
   const { words, parent } = ingredient;
+  if (at === 0 && !parent) return false;
   const isBare = !words.slice(at, at + 2).some(isForm);
   const before = neighbour(words, at, -1);
   if (before && isLink(before) && clearsNote(headOf(words, words.lastIndexOf(before, at)), term, isBare))
@@ -104,14 +105,14 @@ function yieldsToSource(ingredient: Ingredient, at: number, term: Term): boolean
   if (!sources) return false;
   const { words, children } = ingredient;
   const after = neighbour(words, at, 1);
-  const firstChild = children.find((child) => child.words.some((word) => isNoun(word.term)));
+  const firstChild = children.find((child) => child.words.some((word) => word.term?.isNoun));
   const before = neighbour(words, at, -1);
   const named = [
     before,
     // "sesamzaadpasta", "rice flour noodles"
     before === words[at - 1] && before && isForm(before) ? words[at - 2] : undefined,
     isLink(after) ? neighbour(words, words.indexOf(after as Piece, at), 1) : undefined,
-    !after || isForm(after) ? firstChild?.words.find((word) => isNoun(word.term)) : undefined,
+    !after || isForm(after) ? firstChild?.words.find((word) => word.term?.isNoun) : undefined,
   ];
   return named.some((word) => sources.includes(idOf(word)));
 }

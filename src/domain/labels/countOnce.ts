@@ -19,9 +19,10 @@ function isShownBy({ food }: Mention, others: readonly Mention[]): boolean {
 
 /** "Organic onions" is the same token as "onion", and "onion powder" another. A trace counts once in any form. */
 function tokenKey({ food, words }: Mention): string {
-  if (food.weight <= TRACE_WEIGHT) return food.id;
-  const forms = words.filter(({ term }) => term?.role === 'form' || term?.role === 'generic');
-  return [food.id, ...forms.map(({ term }) => term?.key)].join();
+  let key = food.id;
+  if (food.weight <= TRACE_WEIGHT) return key;
+  for (const { term } of words) if (term?.role === 'form' || term?.role === 'generic') key += `,${term.key}`;
+  return key;
 }
 
 const isSure = ({ doubt }: Mention): boolean => doubt !== 'guessedSpelling';
@@ -30,7 +31,7 @@ const isSure = ({ doubt }: Mention): boolean => doubt !== 'guessedSpelling';
 function subListOf(mentions: readonly Mention[], at: number): Mention[] {
   const heading = (mentions[at] as Mention).ingredient;
   const below: Mention[] = [];
-  for (let next = at + 1; heading.children.length > 0 && next < mentions.length; next++) {
+  for (let next = at + 1; next < mentions.length; next++) {
     const mention = mentions[next] as Mention;
     if (isWithin(mention.ingredient.parent, heading)) below.push(mention);
     else if (mention.ingredient !== heading && mention.ingredient.zone === heading.zone) break;
@@ -48,6 +49,7 @@ const isMoreThan = (one: Mention, other: Mention): boolean =>
 /** A heading gives way to a sub-list that shows the same, unless only the heading is known to be more. */
 const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
   mentions.filter((mention, at) => {
+    if (mention.ingredient.children.length === 0) return true;
     const subList = subListOf(mentions, at).filter(
       (below) =>
         (isSure(below) || !isSure(mention)) && !(below.food === mention.food && isMoreThan(mention, below)),
@@ -66,18 +68,19 @@ function isWorthKeeping({ food, name }: Mention): boolean {
     : food.class === 'amount' && !FALSE_FRIENDS.includes(name.term?.id ?? '');
 }
 
+const isFirm = ({ name, doubt }: Mention): boolean => name.zone === 'list' && doubt !== 'guessedSpelling';
+
+function count(counted: Map<string, Mention>, mention: Mention): void {
+  const key = tokenKey(mention);
+  const earlier = counted.get(key);
+  if (!earlier || isMoreThan(mention, earlier)) counted.set(key, mention);
+}
+
 /** The mentions that are scored, in the label's order: no token twice, and no heading beside its own sub-list. */
 export function countOnce(mentions: readonly Mention[]): Mention[] {
-  const isFirm = ({ name, doubt }: Mention): boolean => name.zone === 'list' && doubt !== 'guessedSpelling';
   const candidates = withoutShownHeadings(mentions);
   const counted = new Map<string, Mention>();
-  const count = (mention: Mention): void => {
-    const key = tokenKey(mention);
-    const earlier = counted.get(key);
-    if (!earlier || isMoreThan(mention, earlier)) counted.set(key, mention);
-  };
-
-  candidates.filter(isFirm).forEach(count);
+  for (const mention of candidates) if (isFirm(mention)) count(counted, mention);
   // A guess adds nothing to a food that is sure, unless that is only a small amount of it.
   const foods = new Set(
     [...counted.values()].filter(({ amount }) => amount !== 'small').map(({ food }) => food),
@@ -85,12 +88,12 @@ export function countOnce(mentions: readonly Mention[]): Mention[] {
   for (const mention of candidates) {
     if (mention.name.zone !== 'list' || isFirm(mention) || foods.has(mention.food)) continue;
     foods.add(mention.food);
-    count(mention);
+    count(counted, mention);
   }
   for (const mention of candidates) {
     if (mention.name.zone === 'list' || foods.has(mention.food) || !isWorthKeeping(mention)) continue;
     foods.add(mention.food);
-    if (!isShownBy(mention, [...counted.values()])) count(mention);
+    if (!isShownBy(mention, [...counted.values()])) count(counted, mention);
   }
   return [...counted.values()].sort((a, b) => a.name.start - b.name.start);
 }

@@ -1,7 +1,6 @@
-import { isNoun } from '../lexicon/terms';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
-import { isENumber, isUnknown, printedToken, type Piece } from './piece';
+import { isENumber, printedToken, type Piece } from './piece';
 
 /** How much of the list was understood. */
 export interface Coverage {
@@ -10,29 +9,48 @@ export interface Coverage {
   /** The words that made a token unmatched. */
   unexplained: Set<Piece>;
   unmatchedIngredients: Set<Ingredient>;
+  /** The words that belong to a trigger's token. */
+  matchedWords: Set<Piece>;
   /** Whether, E-numbers aside, more words are known than unknown. */
   isMostlyKnown: boolean;
 }
 
-/** Unknown words, and dishes or mere "sauce" whose recipe the label does not give. */
-function unexplainedWords({ words, children }: Ingredient): Piece[] {
-  const hasSubList = children.length > 0;
-  const isNamed = words.some(({ term }) => isNoun(term) && term?.role !== 'vague' && term?.role !== 'form');
-  return words.filter((word) => {
-    const role = word.term?.role;
-    return isUnknown(word) || (!hasSubList && (role === 'dish' || (role === 'vague' && !isNamed)));
-  });
-}
-
 const MAX_CHANCE_LENGTH = 3;
 
-const keyOf = (words: readonly Piece[]): string => words.map((word) => word.term?.key ?? word.text).join();
+const isExactName = ({ term }: Piece): boolean => !!term?.isNoun && term.role !== 'vague' && term.role !== 'form';
 
-export function coverageOf(
-  text: string,
-  list: readonly Ingredient[],
-  mentions: readonly Mention[],
-): Coverage {
+/** Unknown words, and dishes or mere "sauce" whose recipe the label does not give. */
+function isUnexplained({ term }: Piece, { words, children }: Ingredient): boolean {
+  if (!term || term.role === 'other') return true;
+  return children.length === 0 && (term.role === 'dish' || (term.role === 'vague' && !words.some(isExactName)));
+}
+
+function keyOf(words: readonly Piece[]): string {
+  return words.reduce((key, { term, text }) => (key && `${key},`) + (term?.key ?? text), '');
+}
+
+function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingredient>): boolean {
+  let known = 0;
+  let unknown = 0;
+  let namesIngredient = false;
+  for (const ingredient of list) {
+    let previousStart = -1;
+    for (const word of ingredient.words) {
+      const { term, start, end } = word;
+      const opensWord = start !== previousStart;
+      previousStart = start;
+      if (!term || term.role === 'other') unknown++;
+      // Among unknown words, a short known one is chance.
+      else if (term.role !== 'glue' && !(end - start <= MAX_CHANCE_LENGTH && unmatched.has(ingredient))) {
+        namesIngredient ||= term.role === 'plain' || !!term.food;
+        if (opensWord && !isENumber(word)) known++;
+      }
+    }
+  }
+  return namesIngredient && (unknown === 0 || known > unknown);
+}
+
+export function coverageOf(text: string, list: readonly Ingredient[], mentions: readonly Mention[]): Coverage {
   const known = new Set<string>();
   const unmatched = new Map<string, string>();
   const unexplained = new Set<Piece>();
@@ -46,30 +64,18 @@ export function coverageOf(
     for (const word of words) matchedWords.add(word);
   }
 
-  let knownWords = 0;
-  let unknownWords = 0;
-  let namesIngredient = false;
   for (const ingredient of list) {
     const { words } = ingredient;
-    const open = unexplainedWords(ingredient).filter((word) => !matchedWords.has(word));
+    const open = words.filter((word) => isUnexplained(word, ingredient) && !matchedWords.has(word));
+    if (open.length === 0) {
+      if (!matched.has(ingredient) && words.some((word) => word.term?.isNoun)) known.add(keyOf(words));
+      continue;
+    }
     for (const word of open) unexplained.add(word);
-    if (open.length > 0) {
-      unmatchedIngredients.add(ingredient);
-      // Beside a trigger, the unknown words are a token of their own.
-      const token = matched.has(ingredient)
-        ? open.map((word) => printedToken(text, [word])).join(' ')
-        : printedToken(text, words);
-      unmatched.set(keyOf(matched.has(ingredient) ? open : words), token);
-    } else if (!matched.has(ingredient) && words.some((word) => isNoun(word.term))) known.add(keyOf(words));
-
-    words.forEach((word, at) => {
-      if (isUnknown(word)) unknownWords++;
-      if (isUnknown(word) || word.term?.role === 'glue') return;
-      // Among unknown words, a short known one is chance.
-      if (open.length > 0 && word.end - word.start <= MAX_CHANCE_LENGTH) return;
-      namesIngredient ||= word.term?.role === 'plain' || !!word.term?.food;
-      if (word.start !== words[at - 1]?.start && !isENumber(word)) knownWords++;
-    });
+    unmatchedIngredients.add(ingredient);
+    // Beside a trigger, the unknown words are a token of their own.
+    if (matched.has(ingredient)) unmatched.set(keyOf(open), open.map((word) => printedToken(text, [word])).join(' '));
+    else unmatched.set(keyOf(words), printedToken(text, words));
   }
 
   const total = known.size + unmatched.size;
@@ -78,6 +84,7 @@ export function coverageOf(
     unmatchedTokens: [...new Set(unmatched.values())],
     unexplained,
     unmatchedIngredients,
-    isMostlyKnown: namesIngredient && (unknownWords === 0 || knownWords > unknownWords),
+    matchedWords,
+    isMostlyKnown: isMostlyKnown(list, unmatchedIngredients),
   };
 }

@@ -2,7 +2,7 @@ import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
 import { COLOUR_NAME } from '../lexicon/grammar';
 import { CLEARINGS, COLOURINGS, DISH_WITH_ONION, SAVOURY, SWEET } from '../lexicon/relations';
-import { isNoun, type Term } from '../lexicon/terms';
+import type { Term } from '../lexicon/terms';
 import { amountOf, canBeSmall } from './amounts';
 import { clearedWords, isSaidToBe } from './clearedWords';
 import { treatedMilk } from './treatedMilk';
@@ -68,7 +68,7 @@ function dishFoodIds(name: Piece, ingredient: Ingredient, at: number): readonly 
   // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste.
   if ([...words, ...(parent?.words.slice(-1) ?? [])].some(({ term }) => term?.id.startsWith('flavour')))
     return [];
-  const isAlone = words.every((word) => word === name || word.term?.role === 'form' || !isNoun(word.term));
+  const isAlone = words.every((word) => word === name || word.term?.role === 'form' || !word.term?.isNoun);
   const isFreeFrom = isSaidToBe('gluten-free', ingredient, at) || isSaidToBe('lactose-free', ingredient, at);
   return isAlone && !isFreeFrom ? holds : [];
 }
@@ -86,27 +86,22 @@ function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {
   return food.class === 'doubtful' || term?.dish ? 'doubtfulFood' : null;
 }
 
+const isSameWord = (word: Piece, name: Piece): boolean => word.start === name.start && !word.term?.food;
+const leads = (word: Piece, name: Piece): boolean => isSameWord(word, name) || word.term?.role === 'descriptor';
+const trails = (word: Piece, name: Piece, cleared: ReadonlySet<Piece>): boolean =>
+  isSameWord(word, name) ||
+  word.term?.role === 'form' ||
+  (!!word.term?.food && word.term.food === name.term?.food) ||
+  (word.term?.role === 'generic' && cleared.has(word));
+
 /** The stretch around a name that belongs to it, so that a lost comma still gives each food its own token. */
-function wordsAround(
-  words: readonly Piece[],
-  at: number,
-  from: number,
-  cleared: Set<Piece>,
-): [number, number] {
-  if (words.length === 1) return [0, 1];
-  const { term, start: nameStart } = words[at] as Piece;
+function wordsAround(words: readonly Piece[], at: number, from: number, cleared: ReadonlySet<Piece>): { start: number; end: number } {
+  const name = words[at] as Piece;
   let start = at;
   let end = at + 1;
-  const isSameWord = (word: Piece): boolean => word.start === nameStart && !word.term?.food;
-  const leads = (word: Piece): boolean => isSameWord(word) || word.term?.role === 'descriptor';
-  const trails = (word: Piece): boolean =>
-    isSameWord(word) ||
-    word.term?.role === 'form' ||
-    (!!word.term?.food && word.term.food === term?.food) ||
-    (word.term?.role === 'generic' && cleared.has(word));
-  while (start > from && leads(words[start - 1] as Piece)) start--;
-  while (end < words.length && trails(words[end] as Piece)) end++;
-  return [start, end];
+  while (start > from && leads(words[start - 1] as Piece, name)) start--;
+  while (end < words.length && trails(words[end] as Piece, name, cleared)) end++;
+  return { start, end };
 }
 
 function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: readonly Piece[]): Mention {
@@ -115,31 +110,33 @@ function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: reado
   return { food, ingredient, name, words, amount, doubt: doubtOf(name, food) };
 }
 
+const namesFood = ({ term }: Piece): boolean => !!(term?.food ?? term?.dish);
+
 /** Every trigger food that the ingredients name and nothing clears. `product` is what its name says it is. */
 export function findFoods(ingredients: readonly Ingredient[], product: Term | null = null): Mention[] {
+  const naming = ingredients.filter(({ words }) => words.some(namesFood));
+  if (naming.length === 0) return [];
   const treated = treatedMilk(ingredients, product);
-  const cleared = clearedWords(ingredients);
+  const cleared = clearedWords(naming);
   for (const word of sourcesOfProduct(product, ingredients)) cleared.add(word);
-  const countsFlavouring = isSavoury(ingredients);
-
-  const foodsAt = (ingredient: Ingredient, at: number): Food[] => {
-    const name = ingredient.words[at] as Piece;
-    if (cleared.has(name) || (name.term?.id === 'flavouring' && !countsFlavouring)) return [];
-    return (treated.get(name) ?? foodsOf(name, ingredient, at)).map((food) => asNamedBy(product, food));
-  };
+  let countsFlavouring: boolean | undefined;
 
   const mentions: Mention[] = [];
-  for (const ingredient of ingredients) {
+  for (const ingredient of naming) {
     const { words } = ingredient;
     const named: { food: Food; name: Piece; start: number; end: number }[] = [];
+    let taken = 0;
     for (let at = 0; at < words.length; at++) {
       const name = words[at] as Piece;
-      const taken = named[named.length - 1]?.end ?? 0;
-      if (at < taken || (!name.term?.food && !name.term?.dish)) continue;
-      const [start, end] = wordsAround(words, at, taken, cleared);
-      for (const food of foodsAt(ingredient, at)) named.push({ food, name, start, end });
+      if (at < taken || !namesFood(name) || cleared.has(name)) continue;
+      if (name.term?.id === 'flavouring' && !(countsFlavouring ??= isSavoury(ingredients))) continue;
+      const { start, end } = wordsAround(words, at, taken, cleared);
+      for (const food of treated.get(name) ?? foodsOf(name, ingredient, at)) {
+        named.push({ food: product ? asNamedBy(product, food) : food, name, start, end });
+        taken = end;
+      }
     }
-    const isWhole = named.length === 1 && readsAsOneName(words);
+    const isWhole = named.length === 1 && (words.length === 1 || readsAsOneName(words));
     for (const { food, name, start, end } of named)
       mentions.push(mentionOf(food, ingredient, name, isWhole ? words : words.slice(start, end)));
   }

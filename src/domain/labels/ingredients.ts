@@ -100,7 +100,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       current ??= begin(piece.zone);
       last = current;
       current.words.push(piece);
-      current.isMinor ||= minor.has(piece);
+      current.isMinor ||= minor.size > 0 && minor.has(piece);
       continue;
     }
     if (piece.type === 'percentage' && piece.zone !== 'statement') {
@@ -111,7 +111,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     }
 
     if (current && piece.type === 'openHyphen') current.tie = 'hyphen';
-    else if (current && SHARES_ENDING.has(piece.text)) current.tie = 'and';
+    else if (current && piece.type === 'word' && SHARES_ENDING.has(piece.text)) current.tie = 'and';
     current = null;
     // A stray comma does not part a note from its food: "flavouring, (contains milk)".
     if (piece.type === 'comma' && pieces[at + 1]?.type === 'open' && pieces[at + 2]?.term?.id === 'contains')

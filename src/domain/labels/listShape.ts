@@ -1,5 +1,4 @@
 import { LETTER_NAMES } from '../lexicon/grammar';
-import { isNoun } from '../lexicon/terms';
 import { TABLE_ROW_NAMES } from '../lexicon/words/tableWords';
 import { isUnknown, type Piece, type PieceType } from './piece';
 import { isRunningText } from './prose';
@@ -15,7 +14,7 @@ function sentencesOf(pieces: readonly Piece[]): Piece[][] {
 }
 
 const isListed = ({ zone, term, text, isGuess }: Piece): boolean =>
-  zone === 'list' && isNoun(term) && !isGuess && !TABLE_ROW_NAMES.has(text);
+  zone === 'list' && !!term?.isNoun && !isGuess && !TABLE_ROW_NAMES.has(text);
 
 const SEPARATORS: readonly PieceType[] = ['comma', 'open', 'dash', 'lineBreak'];
 
@@ -61,30 +60,32 @@ function endsOpen(pieces: readonly Piece[]): boolean {
   if (last.text === '+' && last !== end) return false;
   if (OPEN_ENDS.includes(last.type) || last.term?.role === 'and') return true;
   const beforeRest = pieces.findLast(
-    (piece) => isUnknown(piece) || isNoun(piece.term) || !FILLERS.includes(piece.type),
+    (piece) => piece.term?.isNoun || isUnknown(piece) || !FILLERS.includes(piece.type),
   );
+  if (beforeRest?.type !== 'comma') return false;
   const isRecipe = pieces.some(({ type }) => type === 'lineBreak');
   // "Yellow 5" and the last of "vitamin A, C" are names.
   const isName = end.type === 'number' ? pieces.at(-2)?.type === 'word' : LETTER_NAMES.has(end.text);
-  return beforeRest?.type === 'comma' && !isRecipe && !isName;
+  return !isRecipe && !isName;
 }
 
 const ELLIPSIS = /[…⋯]|\. ?\. ?\./;
 /** Text recognition prints the hyphen at a line's end as ¬ or ~ too. */
 const HYPHEN_AFTER_WORD = /^\**[-‐-―−\u00ad¬~](?!\s*\d)/;
 
+const isWord = ({ type }: Piece): boolean => type === 'word';
+const isListWord = ({ type, zone }: Piece): boolean => type === 'word' && zone === 'list';
+
 /** A hyphen after its last word, as in "citroen-", or an ellipsis anywhere in it. */
 function breaksOff(text: string, pieces: readonly Piece[]): boolean {
-  const words = pieces.filter(({ type }) => type === 'word');
-  const first = words.findIndex(({ zone }) => zone === 'list');
-  const last = words.findLastIndex(({ zone }) => zone === 'list');
-  const upToNextWord = text.slice(0, words[last + 1]?.start);
+  const first = pieces.findIndex(isListWord);
+  const last = pieces.findLastIndex(isListWord);
+  const from = pieces.slice(0, first).some(isWord) ? pieces[first]?.start : 0;
+  const to = pieces.slice(last + 1).find(isWord)?.start;
+  const end = pieces[last]?.end ?? 0;
   // A soft hyphen is invisible, so it ended up inside the word.
-  const wordEnd = text.slice(0, words[last]?.end).replace(/\u00ad$/, '').length;
-  return (
-    HYPHEN_AFTER_WORD.test(upToNextWord.slice(wordEnd)) ||
-    ELLIPSIS.test(upToNextWord.slice(first > 0 ? words[first]?.start : 0))
-  );
+  const after = text.slice(text[end - 1] === '\u00ad' ? end - 1 : end, to);
+  return HYPHEN_AFTER_WORD.test(after) || ELLIPSIS.test(text.slice(from, to));
 }
 
 /** Whether the signs of a list show that a part of it is missing. */

@@ -7,52 +7,36 @@ type MarkKind = LabelMark['kind'];
 /** The parts of a compound word share one mark: the last of these that any of them has. */
 const PRECEDENCE: readonly MarkKind[] = ['leftOut', 'unknown', 'trigger', 'guess'];
 
-type Stretch = Omit<LabelMark, 'kind'> & { kind: MarkKind | undefined };
-
-const rankOf = (kind: MarkKind | undefined): number => (kind ? PRECEDENCE.indexOf(kind) : -1);
-
-/** The words and signs as printed: pieces that overlap are one. */
-function printedStretches(
-  pieces: readonly Piece[],
-  kindOf: (piece: Piece) => MarkKind | undefined,
-): Stretch[] {
-  const stretches: Stretch[] = [];
-  for (const piece of pieces) {
-    const kind = kindOf(piece);
-    const last = stretches[stretches.length - 1];
-    if (last && piece.start < last.end) {
-      last.end = Math.max(last.end, piece.end);
-      if (rankOf(kind) > rankOf(last.kind)) last.kind = kind;
-    } else stretches.push({ start: piece.start, end: piece.end, kind });
-  }
-  return stretches;
+function kindOf(piece: Piece, unexplained: ReadonlySet<Piece>): MarkKind | undefined {
+  if (piece.zone !== 'list') return 'leftOut';
+  if (piece.type === 'word' && unexplained.has(piece)) return 'unknown';
+  return piece.isGuess ? 'guess' : undefined;
 }
 
 /** The stretches of a label to highlight. */
-export function markLabel(
-  pieces: readonly Piece[],
-  mentions: readonly Mention[],
-  unexplained: ReadonlySet<Piece>,
-): LabelMark[] {
+export function markLabel(pieces: readonly Piece[], mentions: readonly Mention[], unexplained: ReadonlySet<Piece>): LabelMark[] {
   const triggers = new Map<Piece, MarkKind>();
   for (const { words, doubt } of mentions) {
     for (const word of words) triggers.set(word, doubt === 'guessedSpelling' ? 'guess' : 'trigger');
   }
-  const kindOf = (piece: Piece): MarkKind | undefined => {
-    const trigger = triggers.get(piece);
-    if (trigger) return trigger;
-    if (piece.zone !== 'list') return 'leftOut';
-    if (unexplained.has(piece)) return 'unknown';
-    return piece.isGuess ? 'guess' : undefined;
-  };
 
   const marks: LabelMark[] = [];
-  let previous: MarkKind | undefined;
-  for (const { start, end, kind } of printedStretches(pieces, kindOf)) {
-    const last = marks[marks.length - 1];
-    if (kind && last && kind === previous) last.end = end;
-    else if (kind) marks.push({ kind, start, end });
-    previous = kind;
+  let previous: LabelMark | undefined;
+  for (let at = 0; at < pieces.length; ) {
+    const { start } = pieces[at] as Piece;
+    let end = start;
+    let kind: MarkKind | undefined;
+    // Pieces that overlap are one printed word.
+    do {
+      const piece = pieces[at++] as Piece;
+      const own = triggers.get(piece) ?? kindOf(piece, unexplained);
+      if (own && (!kind || PRECEDENCE.indexOf(own) > PRECEDENCE.indexOf(kind))) kind = own;
+      end = Math.max(end, piece.end);
+    } while (at < pieces.length && (pieces[at] as Piece).start < end);
+
+    if (!kind) previous = undefined;
+    else if (kind === previous?.kind) previous.end = end;
+    else marks.push((previous = { kind, start, end }));
   }
   return marks;
 }

@@ -52,7 +52,7 @@ export function createPiece(
 export const isUnknown = ({ type, term }: Piece): boolean =>
   type === 'word' && (term === null || term.role === 'other');
 
-export const isENumber = ({ text }: Piece): boolean => /^e\d/.test(text);
+export const isENumber = ({ text }: Piece): boolean => text[0] === 'e' && /^e\d/.test(text);
 
 /** The words as printed, in lower case, without percentage, allergen marks or an E-number before a name. */
 export function printedToken(text: string, words: readonly Piece[]): string {

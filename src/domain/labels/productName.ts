@@ -1,14 +1,14 @@
 import { foodById } from '../lexicon/foods';
 import { UNDRAINED } from '../lexicon/grammar';
 import { CLEARINGS, LOW_BY_NAME, NAMED_MORE_EXACTLY, RECIPE_STAPLES } from '../lexicon/relations';
-import { isNoun, type Term } from '../lexicon/terms';
+import type { Term } from '../lexicon/terms';
 import type { Food } from '../lexicon/food';
 import type { Ingredient } from './ingredients';
 import type { Piece } from './piece';
 
 /** What the product is, if its name or title names one food and no other: "tofu naturel", but not "tofu burger". */
 export function productOf(name: readonly Piece[]): Term | null {
-  const nouns = name.filter(({ term, isGuess }) => !isGuess && isNoun(term) && term?.role !== 'form');
+  const nouns = name.filter(({ term, isGuess }) => !isGuess && term?.isNoun && term?.role !== 'form');
   const product = nouns[0]?.term ?? null;
   const isOneFood = nouns.every(({ term }) => term?.id === product?.id);
   return isOneFood && !name.some(({ text }) => UNDRAINED.has(text)) ? product : null;
@@ -28,12 +28,12 @@ export function sourcesOfProduct(product: Term | null, ingredients: readonly Ing
   if (!product || !sources) return [];
   const words = ingredients.flatMap((ingredient) => (ingredient.zone === 'list' ? ingredient.words : []));
   const first = words.find(
-    ({ term }) => isNoun(term) && ![product.id, ...RECIPE_STAPLES].includes(term?.id ?? ''),
+    ({ term }) => term?.isNoun && ![product.id, ...RECIPE_STAPLES].includes(term?.id ?? ''),
   );
   const isSource = (word: Piece | undefined): boolean => sources.includes(word?.term?.id ?? '');
   return isSource(first) ? words.filter(isSource) : [];
 }
 
 /** The food that the product's name makes of an ingredient: the cranberries of "dried cranberries". */
-export const asNamedBy = (product: Term | null, food: Food): Food =>
-  (product && NAMED_MORE_EXACTLY[food.id] === product.id && foodById(product.id)) || food;
+export const asNamedBy = (product: Term, food: Food): Food =>
+  (NAMED_MORE_EXACTLY[food.id] === product.id && foodById(product.id)) || food;

@@ -1,5 +1,5 @@
 import { UNITS, VERB_PARTICLES } from '../lexicon/grammar';
-import { isNoun, keysOf } from '../lexicon/terms';
+import { keysOf } from '../lexicon/terms';
 import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
 import { isUnknown, type Piece } from './piece';
 
@@ -47,7 +47,7 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
       count++;
     } else if (signalOf(piece) === 'talk' || (isAdvice && (type === 'number' || term?.role === 'and')))
       count++;
-    else if (isNoun(term)) nouns++;
+    else if (term?.isNoun) nouns++;
   }
   if (count < MIN_SIGNALS || nouns > count + 1) return null;
   if (isAdvice) return 'advice';
@@ -57,6 +57,7 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
 
 /** Whether a sentence has the verbs and articles of directions or sales talk, and too few foods to hold a list too. */
 export function isRunningText(sentence: readonly Piece[]): boolean {
+  if (!sentence.some((piece) => piece.type === 'word' && signalOf(piece))) return false;
   const first = sentence.findIndex(({ type }) => type === 'word');
   let count = 0;
   let nouns = 0;
@@ -64,7 +65,7 @@ export function isRunningText(sentence: readonly Piece[]): boolean {
     if (givesAdvice(sentence, at)) count += at === first ? OPENING_ADVICE : MIN_SIGNALS;
     else if (piece.zone !== 'list') return;
     else if (signalOf(piece) === 'talk' && !UNITS.has(piece.text)) count++;
-    else if (isNoun(piece.term)) nouns++;
+    else if (piece.term?.isNoun) nouns++;
   });
   return count >= MIN_SIGNALS && count >= nouns;
 }
@@ -85,7 +86,7 @@ export function leaveOutProse(pieces: readonly Piece[]): void {
     if (clause.length > 0) {
       before = hasList ? kindOf(clause, before) : null;
       if (before) for (const word of clause) word.zone = 'statement';
-      else hasList ||= clause.some(({ term }) => isNoun(term));
+      else hasList ||= clause.some(({ term }) => term?.isNoun);
       opensSentence = false;
       clause = [];
     }

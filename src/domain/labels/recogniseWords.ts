@@ -1,38 +1,43 @@
-import { ENGLISH_HOMONYMS, LETTER_NAMES, NO_LANGUAGE, UNITS } from '../lexicon/grammar';
-import { NUMBERED_KINDS } from '../lexicon/relations';
 import { LIKE_AN_ENDING, PAIRED_NAME } from '../lexicon/spelling';
-import { findTerm, longestNameLike, NAME_START_LENGTH, type Term } from '../lexicon/terms';
+import { findTerm, longestNameLike, type Term } from '../lexicon/terms';
 import { createPiece, type Piece } from './piece';
+import { readInContext } from './readInContext';
 import { knownParts, readWord } from './readWord';
 import { MIN_REPAIR_LENGTH } from './repairSpelling';
 
 const MAX_PLURAL_LENGTH = 2;
 const MAX_BROKEN_WORD_LENGTH = 30;
-const MAX_STUMP_LENGTH = 2;
 const MAX_SHARING_PIECES = 12;
 const MIN_ENDING_LENGTH = 4;
 const MAX_ENDING_LENGTH = 10;
 
 const isSmallWord = (piece?: Piece): boolean => findTerm(piece?.text ?? '')?.role === 'glue';
 
-/** The longest name that starts at a piece and spans several words, with the index of its last one. */
-function longestPhrase(pieces: readonly Piece[], from: number): { term: Term; last: number } | undefined {
-  let found: { term: Term; last: number } | undefined;
-  let key = pieces[from]?.text ?? '';
-  let limit = key.length < NAME_START_LENGTH ? undefined : longestNameLike(key);
+interface Phrase {
+  key: string;
+  term: Term;
+  /** The index of its last word. */
+  last: number;
+}
+
+/** The longest name that starts at a piece and spans several words. */
+function longestPhrase(pieces: readonly Piece[], from: number): Phrase | undefined {
+  let found: Phrase | undefined;
+  let key = (pieces[from] as Piece).text;
+  let limit = longestNameLike(key);
   for (let at = from + 1; key.length < (limit ?? Infinity); at++) {
     if (pieces[at]?.type === 'hyphen') at++;
     const piece = pieces[at];
     if (piece?.type !== 'word' || (at === from + 1 && LIKE_AN_ENDING.has(piece.text))) break;
     key += piece.text;
-    // Shorter names put together from fragments are chance.
-    if (key.length < NAME_START_LENGTH) continue;
     limit ??= longestNameLike(key);
-    const term = key.length > limit + MAX_PLURAL_LENGTH ? undefined : findTerm(key);
+    // Shorter names put together from fragments are chance.
+    if (limit === undefined || key.length > limit + MAX_PLURAL_LENGTH) continue;
+    const term = findTerm(key);
+    if (!term) continue;
     // Small words can make a food by chance, but not letter by letter: "G A R L I C".
-    const isChance =
-      !!term?.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
-    if (term && !isChance) found = { term, last: at };
+    const isChance = !!term.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
+    if (!isChance) found = { key, term, last: at };
   }
   return found;
 }
@@ -42,17 +47,17 @@ function joinPhrases(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const phrase = piece.type === 'word' ? longestPhrase(pieces, at) : undefined;
+    const next = pieces[at + 1]?.type;
+    const mayGoOn = piece.type === 'word' && (next === 'word' || next === 'hyphen');
+    const phrase = mayGoOn ? longestPhrase(pieces, at) : undefined;
     if (!phrase) {
       joined.push(piece);
       continue;
     }
-    const words = pieces.slice(at, phrase.last + 1).filter((word) => word.type === 'word');
-    const text = words.map((word) => word.text).join('');
-    const end = words[words.length - 1]?.end ?? piece.end;
-    const isGuess = words.some((word) => word.isGuess);
-    joined.push(createPiece('word', text, piece.start, end, phrase.term, isGuess));
-    at = phrase.last;
+    const { key, term, last } = phrase;
+    const isGuess = pieces.slice(at, last + 1).some((word) => word.isGuess);
+    joined.push(createPiece('word', key, piece.start, (pieces[last] as Piece).end, term, isGuess));
+    at = last;
   }
   return joined;
 }
@@ -67,7 +72,7 @@ function isAsSpelled(word: string): boolean {
 function missingLetters(before: Piece, gap: Piece, after: Piece): string | undefined {
   if (gap.type === 'dash' || gap.type === 'hyphen') return '';
   const isInsideWord = before.end === gap.start && gap.end === after.start;
-  return isInsideWord && (gap.text === '/' || gap.text === '\\') ? 'l' : undefined;
+  return isInsideWord ? 'l' : undefined;
 }
 
 function isPairedName(before: Piece, gap: Piece, after: Piece): boolean {
@@ -97,8 +102,8 @@ function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const mended =
-      piece.type === 'word' ? undefined : mendedWord(joined[joined.length - 1], piece, pieces[at + 1]);
+    const mayBreakWord = piece.type === 'dash' || piece.type === 'hyphen' || piece.text === '/' || piece.text === '\\';
+    const mended = mayBreakWord ? mendedWord(joined[joined.length - 1], piece, pieces[at + 1]) : undefined;
     if (mended) {
       joined[joined.length - 1] = mended;
       at++;
@@ -118,45 +123,6 @@ function withSharedEnding(pieces: readonly Piece[], at: number): Term | undefine
     if (term) return term;
   }
   return undefined;
-}
-
-/** Turns the numbers of "humectant (420)" and "sweeteners (965, 967)" into E-numbers. */
-function nameBareNumbers(pieces: readonly Piece[]): void {
-  let followsAdditive = false;
-  pieces.forEach((piece, at) => {
-    if (piece.type === 'number' && followsAdditive && !UNITS.has(pieces[at + 1]?.text ?? '')) {
-      const term = /^\d{3,4}$/.test(piece.text) ? knownParts(`e${piece.text}`)?.[0]?.term : null;
-      if (term) Object.assign(piece, { type: 'word', text: term.key, term });
-    } else if (piece.type === 'stop') followsAdditive = false;
-    else if (piece.type === 'word' && piece.term?.role !== 'and') {
-      followsAdditive = NUMBERED_KINDS.includes(piece.term?.id ?? '') || piece.term?.food?.class === 'potent';
-    }
-  });
-}
-
-/** "Look for the logo" names no Flemish garlic. */
-function dropEnglishHomonyms(pieces: readonly Piece[]): void {
-  const isEnglishSmallWord = (piece?: Piece): boolean =>
-    piece?.term?.role === 'glue' && piece.term.language === 'en' && !NO_LANGUAGE.has(piece.text);
-  pieces.forEach((piece, at) => {
-    if (!ENGLISH_HOMONYMS.has(piece.text)) return;
-    if (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) piece.term = null;
-  });
-}
-
-/** A small word that ends an ingredient is the stump of a longer one ("cheese & on"), but for "vitamin A, C" or "5 g". */
-function dropStumps(pieces: readonly Piece[]): void {
-  let followsAdditive = false;
-  pieces.forEach((piece, at) => {
-    const { type, term, text } = piece;
-    if (type === 'word' && term?.role !== 'glue' && term?.role !== 'and')
-      followsAdditive = NUMBERED_KINDS.includes(term?.id ?? '');
-    if (term?.role !== 'glue' || piece.end - piece.start > MAX_STUMP_LENGTH) return;
-    const next = pieces[at + 1];
-    const endsIngredient = !next || next.text === ',' || ['open', 'stop', 'lineBreak'].includes(next.type);
-    const isExplained = pieces[at - 1]?.type === 'number' || (followsAdditive && LETTER_NAMES.has(text));
-    if (endsIngredient && !isExplained && pieces[at - 1]?.type !== 'minorList') piece.term = null;
-  });
 }
 
 /** The "mle" of "350mle" is no misread "mie". */
@@ -191,8 +157,6 @@ export function recogniseWords(scanned: readonly Piece[]): Piece[] {
   }
   // Parts and repairs can complete a phrase: "zoete aardappel|puree", "coconut rnilk".
   const words = (hasNewWords ? joinPhrases(pieces) : pieces).filter((piece) => piece.type !== 'hyphen');
-  nameBareNumbers(words);
-  dropEnglishHomonyms(words);
-  dropStumps(words);
+  readInContext(words);
   return words;
 }

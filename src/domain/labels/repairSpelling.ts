@@ -12,8 +12,10 @@ export const MIN_REPAIR_LENGTH = 5;
 const TWO_SLIPS_FROM = 10;
 const MAX_EDGE_LENGTH = 4;
 
-const MISREADINGS = Object.entries(LOOK_ALIKE_LETTERS);
-const SHORT_MISREADINGS = Object.entries(SHORT_LOOK_ALIKE_LETTERS);
+const misreadingsOf = (letters: Record<string, string>): { printed: string; meant: string }[] =>
+  Object.entries(letters).map(([printed, meant]) => ({ printed, meant }));
+const MISREADINGS = misreadingsOf(LOOK_ALIKE_LETTERS);
+const SHORT_MISREADINGS = misreadingsOf(SHORT_LOOK_ALIKE_LETTERS);
 
 /** The word with its digits and signs read as letters: one spelling, or two where a stroke can be l or i. */
 export function withLettersForSigns(word: string): string[] {
@@ -67,17 +69,30 @@ function isOneSlipApart(word: string, key: string): boolean {
 
 const isTwoSlipsApart = (word: string, key: string): boolean => distance(word, key) <= 2;
 
+function addNear(near: Term[], word: string, slips: 1 | 2, terms: readonly Term[]): void {
+  const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
+  for (let at = 0; at < terms.length; at++) {
+    const term = terms[at] as Term;
+    if (isNear(word, term.key)) near.push(term);
+  }
+}
+
 function termsWithin(word: string, slips: 1 | 2): Term[] {
   namesByLength ??= indexEdges();
-  const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
   const near: Term[] = [];
+  let start = '';
+  let end = '';
   for (let length = word.length - slips; length <= word.length + slips; length++) {
     const names = namesByLength[length];
     if (!names) continue;
-    const sameStart = names.byStart.get(word.slice(0, names.edgeLength));
-    const sameEnd = names.byEnd.get(word.slice(-names.edgeLength));
-    if (sameStart) for (const term of sameStart) if (isNear(word, term.key)) near.push(term);
-    if (sameEnd) for (const term of sameEnd) if (isNear(word, term.key)) near.push(term);
+    if (start.length !== names.edgeLength) {
+      start = word.slice(0, names.edgeLength);
+      end = word.slice(-names.edgeLength);
+    }
+    const sameStart = names.byStart.get(start);
+    const sameEnd = names.byEnd.get(end);
+    if (sameStart) addNear(near, word, slips, sameStart);
+    if (sameEnd) addNear(near, word, slips, sameEnd);
   }
   return near;
 }
@@ -85,14 +100,14 @@ function termsWithin(word: string, slips: 1 | 2): Term[] {
 /** The one reading that the terms agree on. Which of several plain words it was makes no difference. */
 function agreedTerm(terms: readonly Term[]): Term | undefined {
   const first = terms[0];
-  return terms.every((term) => term.food === first?.food) ? first : undefined;
+  return first && terms.every((term) => term.food === first.food) ? first : undefined;
 }
 
 /** The term that a word gives with one look-alike character put right. */
 export function repairLookAlike(word: string): Term | undefined {
   const terms: Term[] = [];
   const letters = word.length < MIN_REPAIR_LENGTH ? SHORT_MISREADINGS : MISREADINGS;
-  for (const [printed, meant] of letters) {
+  for (const { printed, meant } of letters) {
     for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
       const term = findTerm(word.slice(0, at) + meant + word.slice(at + printed.length));
       if (term && term.language !== 'foreign') terms.push(term);

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import {
   AFTER_OPEN_HYPHEN,
   FILLER,
@@ -21,11 +22,17 @@ const E_NUMBER = `(?:e|ins|[€£])\\s{0,3}-?\\s{0,3}(?:\\d|l ?(?=\\d))(?:${BREA
 /** A pattern gives a piece of its type, or the word that it spells. */
 type Reading = PieceType | 'eNumber' | 'skip' | { word: string };
 
-const PATTERNS: readonly (readonly [Reading, string])[] = [
+type Pattern = readonly [Reading, string];
+
+const PHRASES: readonly Pattern[] = [
   ['skip', `&(?:quot|lt|gt|nbsp|#\\d+);|${FILLER}`],
   ['eNumber', E_NUMBER],
   ...SPELLED_OUT.map(({ word, pattern }) => [{ word }, pattern] as const),
   ['minorList', MINOR_LIST],
+];
+
+const PATTERNS: readonly Pattern[] = [
+  ...PHRASES,
   // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
   [
     'word',
@@ -33,17 +40,23 @@ const PATTERNS: readonly (readonly [Reading, string])[] = [
   ],
   ['percentage', PERCENTAGE],
   ['number', '\\d+(?:[.,]\\d+)?'],
+  ['openHyphen', `-(?=${AFTER_OPEN_HYPHEN})`],
   ['comma', '[,;/\\\\|•+=]'],
   ['open', '[([{]'],
   ['close', '[)\\]}]'],
   // Text recognition prints the flag before a language as @.
   ['stop', '[.!?@]'],
   ['colon', ':'],
-  ['openHyphen', `-(?=${AFTER_OPEN_HYPHEN})`],
   ['dash', '-'],
   ['lineBreak', '[\\n\\r\\t]'],
 ];
 const PIECE = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
+
+/** Most pieces are bare words, which are cut out far faster without the groups of `PIECE`. */
+const BARE_WORD = new RegExp(
+  `(?!${PHRASES.map(([, pattern]) => pattern).join('|')})[a-z]+(?=[ ,.:;)\\n]|$)`,
+  'y',
+);
 
 function foldCharacter(character: string): string {
   if (/[\p{M}\p{Cf}]/u.test(character)) return SKIP;
@@ -57,26 +70,21 @@ function foldCharacter(character: string): string {
   return folded.length === 1 ? folded : character;
 }
 
-/** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
-function foldInPlace(text: string): string {
-  const folded = new Map<string, string>();
-  return text
-    .replace(/[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g, (character) => {
-      if (!folded.has(character))
-        folded.set(character, foldCharacter(character).padEnd(character.length, SKIP));
-      return folded.get(character) ?? character;
-    })
-    .toLowerCase();
-}
+const CACHE_SIZE = 1000;
+const foldToSameLength = cached((character) => foldCharacter(character).padEnd(character.length, SKIP), CACHE_SIZE);
 
-const cleanWord = (word: string): string =>
-  /[^a-z]/.test(word) ? foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss') : word;
+/** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
+const foldInPlace = (text: string): string =>
+  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g, foldToSameLength).toLowerCase();
+
+const cleanWord = cached((word) => foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss'), CACHE_SIZE);
 
 const LIST_COMMA = /\D,|,\D/;
 const MIN_RECIPE_LINES = 3;
 
 /** A printed list has commas on most lines. A recipe has quantities or bullets before them, or few commas. */
 function isRecipe(text: string): boolean {
+  if (!/[\r\n]/.test(text)) return false;
   const all = text.split(/[\r\n]+/).filter((line) => line.trim() !== '');
   const table = all.findIndex((line) => TABLE_LINE.test(line));
   const lines = table < 0 ? all : all.slice(0, table);
@@ -97,12 +105,25 @@ export function scanPieces(text: string): Piece[] {
   const folded = hasCommas ? printedText : printedText.replace(/\|/g, '/');
   const pieces: Piece[] = [];
 
-  PIECE.lastIndex = 0;
-  for (let match = PIECE.exec(folded); match; match = PIECE.exec(folded)) {
+  for (let end = 0; end < folded.length; ) {
+    const from = folded[end] === ' ' ? end + 1 : end;
+    BARE_WORD.lastIndex = PIECE.lastIndex = from;
+    if (folded[from] === ',') {
+      end = from + 1;
+      pieces.push(createPiece('comma', ',', from, end));
+      continue;
+    }
+    if (BARE_WORD.test(folded)) {
+      end = BARE_WORD.lastIndex;
+      pieces.push(createPiece('word', folded.slice(from, end), from, end));
+      continue;
+    }
+    const match = PIECE.exec(folded);
+    if (!match) break;
     const { 0: printed, index: start } = match;
     // The one group that took part holds the whole match.
     const type = PATTERNS[match.indexOf(printed, 1) - 1]?.[0] ?? 'skip';
-    const end = PIECE.lastIndex;
+    end = PIECE.lastIndex;
 
     if (type === 'word') pieces.push(createPiece(type, cleanWord(printed), start, end));
     else if (typeof type === 'object') pieces.push(createPiece('word', type.word, start, end));

@@ -1,6 +1,6 @@
 import type { Language } from '../language';
 import { ACCENTED_HEADINGS, FOREIGN_LETTERS, INTERNATIONAL_WORDS, LANGUAGE_CODES } from '../lexicon/grammar';
-import { isNoun, type TermLanguage } from '../lexicon/terms';
+import type { TermLanguage } from '../lexicon/terms';
 import type { Piece } from './piece';
 
 type SectionLanguage = Language | 'foreign';
@@ -25,7 +25,7 @@ function languageOfWord(text: string, piece: Piece): TermLanguage | null {
   const { term, isGuess, start, end } = piece;
   if (term?.role === 'heading' && !ACCENTED_HEADINGS.has(term.key)) return term.language;
   if (term && term.role !== 'heading' && !isGuess)
-    return INTERNATIONAL_WORDS.has(piece.text) ? 'shared' : term.language;
+    return term.language === 'shared' || INTERNATIONAL_WORDS.has(piece.text) ? 'shared' : term.language;
   if (FOREIGN_LETTERS.test(text.slice(start, end).normalize('NFC'))) return 'foreign';
   return term?.role === 'heading' || term?.language === 'foreign' ? term.language : null;
 }
@@ -54,7 +54,7 @@ function languageOf(text: string, pieces: readonly Piece[]): SectionLanguage | n
 
 /** "FR:", "(NL)" */
 const isLanguageCode = ({ text }: Piece, next?: Piece): boolean =>
-  LANGUAGE_CODES.has(text) && (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash');
+  (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash') && LANGUAGE_CODES.has(text);
 
 function segmentsOf(text: string, pieces: readonly Piece[]): Segment[] {
   const segments: Segment[] = [];
@@ -89,7 +89,7 @@ function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
   const chosen = size.nl >= size.en ? 'nl' : 'en';
   const isAnnounced = segments.some(
     ({ language, pieces: words }) =>
-      language === chosen && words[0]?.term?.role === 'heading' && words.some(({ term }) => isNoun(term)),
+      language === chosen && words[0]?.term?.role === 'heading' && words.some(({ term }) => term?.isNoun),
   );
   if (!isAnnounced && size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return false;
 
@@ -101,9 +101,11 @@ function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
   return true;
 }
 
+const isIngredient = ({ zone, term }: Piece): boolean => zone === 'list' && !!term?.isNoun;
+
 /** The word "ingredients" that opens the list, not one inside brackets or in a footnote after it. */
 function headingIndex(pieces: readonly Piece[]): number {
-  const isIngredient = ({ zone, term }: Piece): boolean => zone === 'list' && isNoun(term);
+  if (!pieces.some(({ term }) => term?.role === 'heading')) return -1;
   let after = pieces.filter(isIngredient).length;
   let before = 0;
   let depth = 0;

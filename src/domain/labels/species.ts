@@ -16,7 +16,7 @@ const namesSpecies = (note: readonly Piece[]): boolean =>
 /** Moves the Latin name of a plain food out of the list, where it would count as unknown: "squid (Loligo vulgaris)". */
 export function leaveOutSpecies(pieces: readonly Piece[]): void {
   pieces.forEach(({ type }, at) => {
-    if (type !== 'open') return;
+    if (type !== 'open' || pieces[at + 2]?.type !== 'word') return;
     const before = pieces.slice(Math.max(0, at - 3), at);
     const food = before.findLast((piece) => piece.type !== 'percentage' && piece.term?.role !== 'form');
     if (!HAS_SPECIES.includes(food?.term?.id ?? '')) return;

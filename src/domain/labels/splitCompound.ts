@@ -1,5 +1,5 @@
 import { COMPOUND_LINKS, SHORT_PARTS } from '../lexicon/spelling';
-import { groupTerms, isNoun, termIndex, type Term } from '../lexicon/terms';
+import { groupTerms, termIndex, type Term } from '../lexicon/terms';
 
 /** A stretch of a word, with its term or, for letters that no term explains, null. */
 export interface WordPart {
@@ -23,7 +23,7 @@ function canBePart(term: Term): boolean {
   if (key.length <= HEAD_LENGTH && SHORT_PARTS.has(key)) return true;
   if (language === 'foreign') return role === 'food' && key.length >= MIN_FOREIGN_LENGTH;
   if (key.length < (language === 'en' ? 4 : HEAD_LENGTH)) return false;
-  return isNoun(term) || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
+  return term.isNoun || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
 }
 
 let partsByHead: Map<string, Term[]> | undefined;
@@ -38,17 +38,24 @@ interface Step {
   cost: number;
 }
 
+function offerPart(steps: Step[], word: string, from: number, cost: number, term: Term): void {
+  const end = from + term.key.length;
+  const links = term.key.length < HEAD_LENGTH ? undefined : COMPOUND_LINKS[word.charAt(end)];
+  for (const link of links ?? NO_LINK) {
+    const total = cost + PART_COST + (link ? LINK_COST : 0);
+    const to = end + link.length;
+    if (word.startsWith(link, end) && total <= (steps[to]?.cost ?? Infinity)) steps[to] = { from, term, cost: total };
+  }
+}
+
 function offerParts(steps: Step[], word: string, from: number, cost: number, terms: readonly Term[]): void {
-  for (const term of terms) {
-    if (!word.startsWith(term.key, from)) continue;
-    const end = from + term.key.length;
-    const links = term.key.length < HEAD_LENGTH ? undefined : COMPOUND_LINKS[word.charAt(end)];
-    for (const link of links ?? NO_LINK) {
-      const total = cost + PART_COST + (link ? LINK_COST : 0);
-      const to = end + link.length;
-      if (word.startsWith(link, end) && total <= (steps[to]?.cost ?? Infinity))
-        steps[to] = { from, term, cost: total };
-    }
+  const nextLetter = word[from + HEAD_LENGTH];
+  for (let at = 0; at < terms.length; at++) {
+    const term = terms[at] as Term;
+    const { key } = term;
+    // The first letter after the shared head rules out most names.
+    if (key.length <= HEAD_LENGTH || (key[HEAD_LENGTH] === nextLetter && word.startsWith(key, from)))
+      offerPart(steps, word, from, cost, term);
   }
 }
 

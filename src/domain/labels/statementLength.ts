@@ -1,7 +1,7 @@
 import { TRACE_WEIGHT } from '../lexicon/foods';
 import { AND_OR, CLOSING_VERBS, EVERYDAY_NAMES, OR, SERVING_UNITS, WITH } from '../lexicon/grammar';
 import { ALLERGEN_FOODS, ALLERGEN_WORDS, LIST_STAPLES, SERVED_WITH, TABLE_ROWS } from '../lexicon/relations';
-import { isNoun, keysOf } from '../lexicon/terms';
+import { keysOf } from '../lexicon/terms';
 import type { Piece } from './piece';
 import { MIN_REPAIR_LENGTH } from './repairSpelling';
 
@@ -18,7 +18,7 @@ interface Sentence {
 let allergenKeys: Set<string> | undefined;
 
 export function isOtherThanAllergen({ term, isGuess }: Piece): boolean {
-  if (!term || !isNoun(term) || (isGuess && !term.food)) return false;
+  if (!term?.isNoun || (isGuess && !term.food)) return false;
   allergenKeys ??= new Set(keysOf(ALLERGEN_WORDS));
   return !ALLERGEN_FOODS.includes(term.id) && !allergenKeys.has(term.key);
 }
@@ -34,7 +34,7 @@ function firstBreak(pieces: readonly Piece[]): number {
 /** Where the ingredient begins that the piece at `at` is part of: "wheat" for the "flour" of "wheat flour". */
 function ingredientStart(pieces: readonly Piece[], at: number): number {
   const isNameStart = pieces[at]?.term?.role !== 'form' && pieces[at]?.term?.role !== 'generic';
-  let start = isNameStart || !isNoun(pieces[at - 1]?.term) ? at : at - 1;
+  let start = isNameStart || !pieces[at - 1]?.term?.isNoun ? at : at - 1;
   while (start > 1 && pieces[start - 1]?.start === pieces[start]?.start) start--;
   while (start > 1 && pieces[start - 1]?.term?.role === 'descriptor') start--;
   return start;
@@ -73,7 +73,7 @@ function freeFromLength(sentence: Sentence): number {
   const hasWith = pieces.some((piece) => WITH.has(piece.text));
   if (namesOnlyTriggers(sentence) && !hasWith) return pieces.length;
   // In a list, "olijven zonder pit en knoflook" has garlic in it.
-  const first = pieces.find(({ term }) => isNoun(term) || term?.role === 'and');
+  const first = pieces.find(({ term }) => term?.isNoun || term?.role === 'and');
   const tying = sentence.standsAlone || first?.term?.food || first?.term?.id === 'gluten' ? AND_OR : OR;
   let awaitsFood = true;
   const length = pieces.findIndex((piece, at) => {

@@ -1,5 +1,4 @@
 import { CLOSING_CUES, CLOSING_VERBS, FREE_BEFORE_NOUN, FREE_FROM_ENDING } from '../lexicon/grammar';
-import { isNoun } from '../lexicon/terms';
 import { isUnknown, type Piece } from './piece';
 import { isOtherThanAllergen, STATEMENT_LENGTH } from './statementLength';
 
@@ -11,7 +10,7 @@ const SENTENCE_GOES_ON = ['cue', 'and'];
 /** The full stop in "may contain egg. wheat and milk": the allergens before it are not closed, and only more follow. */
 function isStrayStop(pieces: readonly Piece[], cue: number, stop: number): boolean {
   if (pieces[cue]?.term?.id !== 'traces' || stop - cue > MAX_BROKEN_LENGTH) return false;
-  if (!pieces.slice(0, cue).some(({ term }) => isNoun(term))) return false;
+  if (!pieces.slice(0, cue).some(({ term }) => term?.isNoun)) return false;
   if (pieces[stop + 1]?.type !== 'word' || CLOSING_VERBS.has(pieces[stop - 1]?.text ?? '')) return false;
   if (pieces.slice(cue, stop).some(({ term }) => term?.role === 'and')) return false;
   const after = pieces.slice(stop + 1, stop + MAX_BROKEN_LENGTH);
@@ -44,7 +43,7 @@ function sentenceStart(pieces: readonly Piece[], cue: number): number | undefine
     const piece = pieces[at] as Piece;
     if (piece.type === 'stop' || piece.type === 'lineBreak' || piece.zone === 'statement') return at + 1;
     if (piece.type === 'comma' || piece.type === 'open' || piece.term?.role === 'heading') return undefined;
-    if (piece.term?.role === 'cue' || (isNoun(piece.term) && piece.term?.role !== 'form')) return undefined;
+    if (piece.term?.role === 'cue' || (piece.term?.isNoun && piece.term?.role !== 'form')) return undefined;
   }
   return 0;
 }
@@ -53,7 +52,7 @@ function sentenceStart(pieces: readonly Piece[], cue: number): number | undefine
 function opensNote(pieces: readonly Piece[], at: number, isInBrackets: boolean): boolean {
   return (
     pieces[at]?.term?.id === 'contains' &&
-    (isInBrackets || (isNoun(pieces[at - 1]?.term) && pieces[at - 1]?.term?.role !== 'form'))
+    (isInBrackets || (!!pieces[at - 1]?.term?.isNoun && pieces[at - 1]?.term?.role !== 'form'))
   );
 }
 
@@ -83,7 +82,7 @@ function claimedFoodsStart(pieces: readonly Piece[], claim: number): number | un
 function freeStart(pieces: readonly Piece[], free: number): number {
   const before = pieces[free - 1];
   const isOwnWord = FREE_BEFORE_NOUN.has(pieces[free]?.text ?? '') && before?.start !== pieces[free]?.start;
-  return isNoun(before?.term) && !isOwnWord ? free - 1 : free;
+  return before?.term?.isNoun && !isOwnWord ? free - 1 : free;
 }
 
 /** Dutch ends a statement with its verb, so a stray full stop in "kan melk. soja bevatten" did not end it. */
@@ -96,21 +95,22 @@ function brokenStatementStart(pieces: readonly Piece[], verb: number): number {
   return verb;
 }
 
+function leaveOut(pieces: readonly Piece[], from: number, to: number): void {
+  for (const piece of pieces.slice(from, to)) piece.zone = 'statement';
+}
+
 /** Moves allergen lines, free-from claims, advice and nutrition tables out of the list. */
 export function leaveOutStatements(pieces: readonly Piece[]): void {
-  const leaveOut = (from: number, to: number): void => {
-    for (const piece of pieces.slice(from, to)) piece.zone = 'statement';
-  };
   let isInBrackets = false;
   let standsAlone = false;
   for (let at = 0; at < pieces.length; at++) {
     const { type, term, isGuess } = pieces[at] as Piece;
     if (type === 'open' || type === 'close' || type === 'stop') isInBrackets = type === 'open';
-    if (!term || term.food) continue;
-    if (CLOSING_VERBS.has(term.key)) leaveOut(brokenStatementStart(pieces, at), at + 1);
+    if (!term || term.isNoun) continue;
+    if (CLOSING_VERBS.has(term.key)) leaveOut(pieces, brokenStatementStart(pieces, at), at + 1);
     if (isClaim(pieces[at] as Piece)) {
       const start = claimedFoodsStart(pieces, at) ?? (term.id === 'free' ? freeStart(pieces, at) : undefined);
-      if (start !== undefined) leaveOut(start, at + 1);
+      if (start !== undefined) leaveOut(pieces, start, at + 1);
     }
     if (term.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
     // These two hide any food, which a guess may not.
@@ -124,6 +124,6 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
     }
     const sentence = { pieces: pieces.slice(at, sentenceEnd(pieces, at)), standsAlone };
     const length = STATEMENT_LENGTH[term.id]?.(sentence) ?? 0;
-    if (length > 0) leaveOut(start ?? at, at + length);
+    if (length > 0) leaveOut(pieces, start ?? at, at + length);
   }
 }

@@ -1,4 +1,3 @@
-import { isNoun } from '../lexicon/terms';
 import { TABLE_ROW_NAMES, TABLE_SIGNS, TABLE_UNITS } from '../lexicon/words/tableWords';
 import type { Piece } from './piece';
 import { namesIngredient } from './statementLength';
@@ -12,10 +11,10 @@ const isFigure = (pieces: readonly Piece[], at: number): boolean =>
 
 /** "Fat 20 g" and "vetten: 3 g", but not "palm fat 20 g". */
 function opensTable(pieces: readonly Piece[], at: number): boolean {
-  if (!TABLE_ROW_NAMES.has((pieces[at] as Piece).text)) return false;
+  if (!isFigure(pieces, pieces[at + 1]?.type === 'colon' ? at + 2 : at + 1)) return false;
   const before = pieces[at - 1];
-  if (before && isNoun(before.term) && !TABLE_ROW_NAMES.has(before.text)) return false;
-  return isFigure(pieces, pieces[at + 1]?.type === 'colon' ? at + 2 : at + 1);
+  if (before?.term?.isNoun && !TABLE_ROW_NAMES.has(before.text)) return false;
+  return TABLE_ROW_NAMES.has((pieces[at] as Piece).text);
 }
 
 /** The table's heading is the rest of its first sentence, unless an ingredient stands there. */
@@ -24,7 +23,7 @@ function tableStart(pieces: readonly Piece[], row: number): number {
     const { type, term, text, isGuess } = pieces[at] as Piece;
     if (type === 'stop') return at + 1;
     if (term?.role === 'heading' || term?.food) return row;
-    if (isNoun(term) && !isGuess && !TABLE_ROW_NAMES.has(text)) return row;
+    if (term?.isNoun && !isGuess && !TABLE_ROW_NAMES.has(text)) return row;
   }
   return 0;
 }
@@ -52,6 +51,7 @@ export const hasTable = (pieces: readonly Piece[]): boolean =>
 
 /** Moves nutrition tables out of the list, whatever their language and punctuation. */
 export function leaveOutTables(pieces: readonly Piece[]): void {
+  if (!pieces.some(({ type }) => type === 'number')) return;
   for (let at = 0; at < pieces.length; at++) {
     const end = opensTable(pieces, at) ? tableEnd(pieces, at) : undefined;
     if (end === undefined) continue;

@@ -2,7 +2,7 @@ import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
 import { SALT_NAME } from '../lexicon/grammar';
 import { CHEESE_MAKING, CURDLED, FRESH_CURD, PROCESSING_AIDS, SPLIT_BY_LACTASE } from '../lexicon/relations';
-import { isNoun, type Term } from '../lexicon/terms';
+import type { Term } from '../lexicon/terms';
 import { headOf } from './clearedWords';
 import type { Ingredient } from './ingredients';
 import type { Piece } from './piece';
@@ -32,7 +32,7 @@ function cheeseRecipe(list: readonly Ingredient[]): readonly Ingredient[] {
   const end = list.findIndex(({ words }, at) =>
     words.some(
       ({ term }) =>
-        isNoun(term) &&
+        term?.isNoun &&
         term?.role !== 'form' &&
         !CHEESE_MAKING.includes(term?.id ?? '') &&
         !(at === 0 && (term?.id === 'cheese' || FRESH_CURD.includes(term?.id ?? ''))),
@@ -51,9 +51,13 @@ function curdOf(recipe: readonly Ingredient[], product: Term | null): Food[] | u
   return isSalted ? [] : FRESH_CURD.slice(0, 1).flatMap((id) => foodById(id) ?? []);
 }
 
+const namesEnzyme = ({ words }: Ingredient): boolean =>
+  words.some(({ term }) => term?.id === 'lactase' || term?.id === 'rennet' || term?.id === 'enzyme');
+
 /** The foods that lactase or rennet in the same list turns each word for milk into. */
 export function treatedMilk(ingredients: readonly Ingredient[], product: Term | null): Map<Piece, Food[]> {
   const treated = new Map<Piece, Food[]>();
+  if (product?.id !== 'cheese' && !ingredients.some(namesEnzyme)) return treated;
   const withMilk = ingredients.filter(({ words }) =>
     words.some(({ term }) => term?.food?.groups[0] === 'lactose'),
   );

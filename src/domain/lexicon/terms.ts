@@ -30,6 +30,8 @@ export interface Term extends Meaning {
   /** The name without case, accents, spaces or hyphens, so that "melk poeder" is "melkpoeder". */
   key: string;
   language: TermLanguage;
+  /** Whether it names an ingredient or a part of one, and does not just describe or link them. */
+  isNoun: boolean;
 }
 
 export function keysOf(names: string): string[] {
@@ -73,7 +75,9 @@ export function visitNames(visit: (meaning: Meaning, names: string, language: Te
     visit({ id, role, food: null, dish: null }, names, 'foreign');
 }
 
-export const NAME_START_LENGTH = 4;
+const NAME_START_LENGTH = 4;
+
+const NOUN_ROLES: ReadonlySet<Role> = new Set(['food', 'generic', 'plain', 'form', 'vague', 'dish']);
 
 let index: Map<string, Term> | undefined;
 const longestByStart = new Map<string, number>();
@@ -83,9 +87,10 @@ export function termIndex(): ReadonlyMap<string, Term> {
   if (index) return index;
   const terms = new Map<string, Term>();
   visitNames(({ id, role, food, dish }, names, language) => {
+    const isNoun = NOUN_ROLES.has(role);
     for (const key of keysOf(names)) {
       const known = terms.get(key);
-      if (!known) terms.set(key, { id, role, food, dish, key, language });
+      if (!known) terms.set(key, { id, role, food, dish, key, language, isNoun });
       else if (known.language !== language) known.language = 'shared';
       const start = key.slice(0, NAME_START_LENGTH);
       if (key.length > (longestByStart.get(start) ?? 0)) longestByStart.set(start, key.length);
@@ -106,15 +111,15 @@ export function groupTerms<Part>(terms: readonly Term[], partOf: (key: string) =
   return groups;
 }
 
-/** The length of the longest name that starts as this key does, so that a search for phrases can stop early. */
-export function longestNameLike(key: string): number {
+/**
+ * The length of the longest name that starts as this key does, so that a search for phrases can stop early.
+ * Undefined for a key that is too short to tell.
+ */
+export function longestNameLike(key: string): number | undefined {
+  if (key.length < NAME_START_LENGTH) return undefined;
   if (!index) termIndex();
   return longestByStart.get(key.slice(0, NAME_START_LENGTH)) ?? 0;
 }
-
-const NOUN_ROLES: ReadonlySet<Role> = new Set(['food', 'generic', 'plain', 'form', 'vague', 'dish']);
-
-export const isNoun = (term: Term | null | undefined): boolean => !!term && NOUN_ROLES.has(term.role);
 
 /** Plurals, Dutch diminutives and inflections by their last letter, each with what it stands in for. */
 const ENDINGS: Readonly<Record<string, readonly { ending: string; stem: string }[]>> = {
@@ -144,7 +149,7 @@ export function findTerm(key: string): Term | undefined {
     if (!key.endsWith(ending) || key.length - ending.length < 3) continue;
     const term = terms.get(key.slice(0, -ending.length) + stem);
     if (!term || (ending === 'en' && term.language === 'en')) continue;
-    if (ending === 'e' ? term.role === 'descriptor' : isNoun(term) || term.role === 'other') return term;
+    if (ending === 'e' ? term.role === 'descriptor' : term.isNoun || term.role === 'other') return term;
   }
   return undefined;
 }
