@@ -17,12 +17,15 @@ export interface Coverage {
 
 const MAX_CHANCE_LENGTH = 3;
 
-const isExactName = ({ term }: Piece): boolean => !!term?.isNoun && term.role !== 'vague' && term.role !== 'form';
+const isExactName = ({ term }: Piece): boolean =>
+  !!term?.isNoun && term.role !== 'vague' && term.role !== 'form';
 
 /** Unknown words, and dishes or mere "sauce" whose recipe the label does not give. */
 function isUnexplained({ term }: Piece, { words, children }: Ingredient): boolean {
   if (!term || term.role === 'other') return true;
-  return children.length === 0 && (term.role === 'dish' || (term.role === 'vague' && !words.some(isExactName)));
+  return (
+    children.length === 0 && (term.role === 'dish' || (term.role === 'vague' && !words.some(isExactName)))
+  );
 }
 
 function keyOf(words: readonly Piece[]): string {
@@ -50,7 +53,11 @@ function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingre
   return namesIngredient && (unknown === 0 || known > unknown);
 }
 
-export function coverageOf(text: string, list: readonly Ingredient[], mentions: readonly Mention[]): Coverage {
+export function coverageOf(
+  text: string,
+  list: readonly Ingredient[],
+  mentions: readonly Mention[],
+): Coverage {
   const known = new Set<string>();
   const unmatched = new Map<string, string>();
   const unexplained = new Set<Piece>();
@@ -74,7 +81,8 @@ export function coverageOf(text: string, list: readonly Ingredient[], mentions: 
     for (const word of open) unexplained.add(word);
     unmatchedIngredients.add(ingredient);
     // Beside a trigger, the unknown words are a token of their own.
-    if (matched.has(ingredient)) unmatched.set(keyOf(open), open.map((word) => printedToken(text, [word])).join(' '));
+    if (matched.has(ingredient))
+      unmatched.set(keyOf(open), open.map((word) => printedToken(text, [word])).join(' '));
     else unmatched.set(keyOf(words), printedToken(text, words));
   }
 

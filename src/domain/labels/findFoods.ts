@@ -87,7 +87,8 @@ function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {
 }
 
 const isSameWord = (word: Piece, name: Piece): boolean => word.start === name.start && !word.term?.food;
-const leads = (word: Piece, name: Piece): boolean => isSameWord(word, name) || word.term?.role === 'descriptor';
+const leads = (word: Piece, name: Piece): boolean =>
+  isSameWord(word, name) || word.term?.role === 'descriptor';
 const trails = (word: Piece, name: Piece, cleared: ReadonlySet<Piece>): boolean =>
   isSameWord(word, name) ||
   word.term?.role === 'form' ||
@@ -95,7 +96,12 @@ const trails = (word: Piece, name: Piece, cleared: ReadonlySet<Piece>): boolean 
   (word.term?.role === 'generic' && cleared.has(word));
 
 /** The stretch around a name that belongs to it, so that a lost comma still gives each food its own token. */
-function wordsAround(words: readonly Piece[], at: number, from: number, cleared: ReadonlySet<Piece>): { start: number; end: number } {
+function wordsAround(
+  words: readonly Piece[],
+  at: number,
+  from: number,
+  cleared: ReadonlySet<Piece>,
+): { start: number; end: number } {
   const name = words[at] as Piece;
   let start = at;
   let end = at + 1;

@@ -21,7 +21,9 @@ function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before
   const head = words.findLast(({ term }) => term?.isNoun && term.role !== 'form')?.term;
   if (!head) {
     const isTied = tie !== null || !!before?.tie;
-    return hasWordOf(MADE_OF_ANYTHING, nounsOf(words)) && !isTied && (!parent || hasWordOf(UNNAMED_SOURCES, words));
+    return (
+      hasWordOf(MADE_OF_ANYTHING, nounsOf(words)) && !isTied && (!parent || hasWordOf(UNNAMED_SOURCES, words))
+    );
   }
   if (head.role === 'vague') return !CLASS_NAMES.has(head.key);
   // In "aspartame (sweetener)" and "sweetener aspartame" it is named.
@@ -68,7 +70,12 @@ function kindOf(
 }
 
 /** The ingredients that give no match and may still hold a trigger. */
-export function gapsOf(text: string, list: readonly Ingredient[], mentions: readonly Mention[], coverage: Coverage): Gap[] {
+export function gapsOf(
+  text: string,
+  list: readonly Ingredient[],
+  mentions: readonly Mention[],
+  coverage: Coverage,
+): Gap[] {
   const hasLines = /[\r\n]/.test(text);
   const gaps = new Map<string, Gap>();
   let before: Ingredient | undefined;

@@ -14,7 +14,11 @@ function kindOf(piece: Piece, unexplained: ReadonlySet<Piece>): MarkKind | undef
 }
 
 /** The stretches of a label to highlight. */
-export function markLabel(pieces: readonly Piece[], mentions: readonly Mention[], unexplained: ReadonlySet<Piece>): LabelMark[] {
+export function markLabel(
+  pieces: readonly Piece[],
+  mentions: readonly Mention[],
+  unexplained: ReadonlySet<Piece>,
+): LabelMark[] {
   const triggers = new Map<Piece, MarkKind>();
   for (const { words, doubt } of mentions) {
     for (const word of words) triggers.set(word, doubt === 'guessedSpelling' ? 'guess' : 'trigger');
@@ -22,7 +26,7 @@ export function markLabel(pieces: readonly Piece[], mentions: readonly Mention[]
 
   const marks: LabelMark[] = [];
   let previous: LabelMark | undefined;
-  for (let at = 0; at < pieces.length; ) {
+  for (let at = 0; at < pieces.length;) {
     const { start } = pieces[at] as Piece;
     let end = start;
     let kind: MarkKind | undefined;

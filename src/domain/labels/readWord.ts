@@ -33,7 +33,15 @@ function eNumberTerm(word: string): Term | undefined {
   if (word.length > 5 || !/^e(?:[1-9]\d\d|1[0-5]\d\d)$/.test(word)) return undefined;
   const id = word.length === 4 && word < 'e200' ? 'colour' : 'additive';
   return (
-    termIndex().get(word) ?? { id, role: 'plain', food: null, dish: null, key: word, language: 'shared', isNoun: true }
+    termIndex().get(word) ?? {
+      id,
+      role: 'plain',
+      food: null,
+      dish: null,
+      key: word,
+      language: 'shared',
+      isNoun: true,
+    }
   );
 }
 
@@ -94,7 +102,11 @@ function repairCompound(word: string, parts: readonly WordPart[]): WordPart[] | 
 function isTelling({ term, text }: WordPart, word: string): boolean {
   if (term?.role === 'generic') return TELLING_HEADS.has(term.key) && word.endsWith(text);
   if (term?.role !== 'food' || NEVER_GUESSED.has(term.key)) return false;
-  return term.key.length >= MIN_REPAIR_LENGTH || TELLING_SHORT_NAMES.has(term.key) || !!TELLING_ENDINGS.get(text)?.test(word);
+  return (
+    term.key.length >= MIN_REPAIR_LENGTH ||
+    TELLING_SHORT_NAMES.has(term.key) ||
+    !!TELLING_ENDINGS.get(text)?.test(word)
+  );
 }
 
 /** An unknown compound still shows the triggers in it, where their names are long enough to mean them. */

@@ -36,7 +36,8 @@ function longestPhrase(pieces: readonly Piece[], from: number): Phrase | undefin
     const term = findTerm(key);
     if (!term) continue;
     // Small words can make a food by chance, but not letter by letter: "G A R L I C".
-    const isChance = !!term.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
+    const isChance =
+      !!term.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
     if (!isChance) found = { key, term, last: at };
   }
   return found;
@@ -102,7 +103,8 @@ function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const mayBreakWord = piece.type === 'dash' || piece.type === 'hyphen' || piece.text === '/' || piece.text === '\\';
+    const mayBreakWord =
+      piece.type === 'dash' || piece.type === 'hyphen' || piece.text === '/' || piece.text === '\\';
     const mended = mayBreakWord ? mendedWord(joined[joined.length - 1], piece, pieces[at + 1]) : undefined;
     if (mended) {
       joined[joined.length - 1] = mended;

@@ -71,7 +71,10 @@ function foldCharacter(character: string): string {
 }
 
 const CACHE_SIZE = 1000;
-const foldToSameLength = cached((character) => foldCharacter(character).padEnd(character.length, SKIP), CACHE_SIZE);
+const foldToSameLength = cached(
+  (character) => foldCharacter(character).padEnd(character.length, SKIP),
+  CACHE_SIZE,
+);
 
 /** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
 const foldInPlace = (text: string): string =>
@@ -105,7 +108,7 @@ export function scanPieces(text: string): Piece[] {
   const folded = hasCommas ? printedText : printedText.replace(/\|/g, '/');
   const pieces: Piece[] = [];
 
-  for (let end = 0; end < folded.length; ) {
+  for (let end = 0; end < folded.length;) {
     const from = folded[end] === ' ' ? end + 1 : end;
     BARE_WORD.lastIndex = PIECE.lastIndex = from;
     if (folded[from] === ',') {

@@ -44,7 +44,8 @@ function offerPart(steps: Step[], word: string, from: number, cost: number, term
   for (const link of links ?? NO_LINK) {
     const total = cost + PART_COST + (link ? LINK_COST : 0);
     const to = end + link.length;
-    if (word.startsWith(link, end) && total <= (steps[to]?.cost ?? Infinity)) steps[to] = { from, term, cost: total };
+    if (word.startsWith(link, end) && total <= (steps[to]?.cost ?? Infinity))
+      steps[to] = { from, term, cost: total };
   }
 }
 
