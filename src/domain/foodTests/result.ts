@@ -3,18 +3,17 @@ import { type Day, dayOf } from '../diary/days';
 import type { DiaryEntry, Portion } from '../diary/entries';
 import { type Content, LIKELY } from '../meals/contents';
 import type { Helping } from '../patterns/exposures';
-import { type Candidate, listCandidates } from '../patterns/judgement/candidates';
-import { posteriorOf } from '../patterns/judgement/posterior';
 import { outcomesOnTimeline, type ReadOutcome } from '../patterns/mealOutcomes';
 import { runToEnd, type Sliced } from '../patterns/slices';
 import { buildTimeline, type Serving, type Timeline } from '../patterns/timeline';
 import { mean } from '../statistics';
+import { type TestMeals, testProbabilities } from './resultProbability';
 
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
 const FULL_TEST_PORTIONS = 3;
-/** The probabilities at which a result is clear. Stopping because of symptoms is evidence too. */
-const CLEAR = { reaction: 0.8, reactionOnStopping: 0.6, noReaction: 0.2 };
+/** The probabilities at which a result is clear. */
+const CLEAR = { reaction: 0.6, noReaction: 0.15 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
 const NOTICEABLE_RISE = 4;
 /** What an unclear result is put down to. */
@@ -70,32 +69,21 @@ export type FoodTestResult = Verdict & { days: TestDay[] };
 export const chanceOfTested = (tested: Tested, { chances, foodIds }: Serving['contents']): number =>
   tested.kind === 'content' ? chances[tested.key] : Number(foodIds.includes(tested.key));
 
-/** The test's portions, and the other meals since its first day that may hold the food. */
-function helpingsOf(
+function testMealsOf(
   { meals }: Timeline,
   { tested, firstDay, portionIds }: TestFacts,
-): { portions: Helping[]; slips: Helping[] } {
+): TestMeals {
   const portions: Helping[] = [];
-  const slips: Helping[] = [];
+  const others: Helping[] = [];
   meals.forEach((meal, place) => {
     const portion = meal.servings.find(({ food }) => portionIds.includes(food.id));
     const chances = meal.servings.map(({ contents }) => chanceOfTested(tested, contents));
     const chance = Math.max(...chances);
     if (portion) portions.push({ place, serving: portion, chance: 1 });
-    else if (chance > 0 && dayOf(meal) >= firstDay)
-      slips.push({ place, serving: meal.servings[chances.indexOf(chance)]!, chance });
+    else if (chance > 0)
+      others.push({ place, serving: meal.servings[chances.indexOf(chance)]!, chance });
   });
-  return { portions, slips };
-}
-
-/** What the diary showed of the food before is a candidate of its own, so a test can overturn a suspicion. */
-function* rivalsOf(timeline: Timeline, { tested, firstDay, portionIds }: TestFacts): Sliced<Candidate[]> {
-  return (yield* listCandidates(timeline.meals)).map((candidate) => {
-    const isTested = tested.kind === 'content' && candidate.subject.key === tested.key;
-    const isOutsideTest = ({ serving: { food } }: Helping): boolean =>
-      !portionIds.includes(food.id) && !(isTested && dayOf(food) >= firstDay);
-    return { ...candidate, helpings: candidate.helpings.filter(isOutsideTest) };
-  });
+  return { firstDay, content: tested.kind === 'content' ? tested.key : null, portions, others };
 }
 
 /** The first portion that was followed by a noticeable rise or a loose stool, or else by the largest rise. */
@@ -139,34 +127,30 @@ export function* foodTestResultInSlices(
   const lastDay = Math.max(firstDay, ...portionDays) + 1;
   const entries = diary.filter((entry) => dayOf(entry) >= firstDay - DAYS_BEFORE && dayOf(entry) <= lastDay);
   const timeline = yield* buildTimeline(entries);
-  const { portions, slips } = helpingsOf(timeline, facts);
+  const meals = testMealsOf(timeline, facts);
+const { portions, others } = meals;
   const on = (day: Day, helpings: readonly Helping[]): Helping | undefined =>
     helpings.find(({ serving, chance }) => chance >= LIKELY && dayOf(serving.food) === day);
   const days = dailyMeans(entries, firstDay, lastDay).map(({ day, symptoms }): TestDay => {
     const portion = on(day, portions)?.serving.food.portion ?? null;
     const phase = day < Math.min(...portionDays) ? 'without' : portion ? 'with' : 'after';
-    return { day, phase, portion, slipped: on(day, slips) !== undefined, symptoms };
+    return { day, phase, portion, slipped: on(day, others) !== undefined, symptoms };
   });
   const outcomes = yield* outcomesOnTimeline(timeline);
   const isFollowed = ({ serving }: Helping): boolean =>
     outcomes.some(({ meal }) => meal.servings.includes(serving));
   if (!portions.some(isFollowed)) return { result: 'unclear', reason: 'fewCheckIns', days };
 
-  // Before the test it is as likely a trigger as not.
-  const food: Candidate = { subject: null, helpings: [...portions, ...slips], share: 1 };
-  const rivals = yield* rivalsOf(timeline, facts);
-  const { probabilityOf } = yield* posteriorOf(timeline, [food, ...rivals]);
-  const probability = probabilityOf([food]);
-  if (probability >= (stoppedEarly ? CLEAR.reactionOnStopping : CLEAR.reaction))
+  const { food: probability, alongside } = yield* testProbabilities(timeline, meals);
+  if (probability >= CLEAR.reaction)
     return { result: 'reaction', fromPortion: firstReaction(portions, outcomes), days };
   if (portions.length < FULL_TEST_PORTIONS && !stoppedEarly)
     return { result: 'unclear', reason: 'fewPortions', days };
   if (probability <= CLEAR.noReaction && !stoppedEarly && isFollowed(portions.at(-1)!))
     return { result: 'noReaction', days };
-  const eatenAlongside = rivals.filter(({ helpings }) => portionDays.some((day) => on(day, helpings)));
   return {
     result: 'unclear',
-    reason: whyUnclear(timeline, days, probabilityOf(eatenAlongside) >= LIKELY),
+    reason: whyUnclear(timeline, days, alongside >= LIKELY),
     days,
   };
 }

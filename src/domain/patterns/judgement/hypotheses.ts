@@ -64,11 +64,10 @@ export function hypothesisOf(
       ofDelay.map(({ logEvidenceOfNone }) => logEvidenceOfNone),
     ),
   );
-  const logPrior = sum(
-    set.map((place, rank) =>
-      Math.log(candidates[place]!.share * (rank === 0 ? odds : ODDS_OF_ANOTHER * (rank + 1))),
-    ),
-  );
+  // The food of a test has its odds whatever else is a trigger.
+  const triggers = set.filter((place) => candidates[place]!.subject !== null).length;
+  let logPrior = sum(set.map((place) => Math.log(candidates[place]!.share * odds)));
+  for (let count = 2; count <= triggers; count += 1) logPrior += Math.log((count * ODDS_OF_ANOTHER) / odds);
   const logAtDelay = Math.max(...byDelay);
   return { set, delay: byDelay.indexOf(logAtDelay), logAtDelay, logPosterior: logPrior + logSumExp(byDelay) };
 }

@@ -1,0 +1,68 @@
+import { type Day, dayOf } from '../diary/days';
+import { LIKELY } from '../meals/contents';
+import type { Helping } from '../patterns/exposures';
+import { type Candidate, listCandidates } from '../patterns/judgement/candidates';
+import { posteriorOf } from '../patterns/judgement/posterior';
+import type { Sliced } from '../patterns/slices';
+import type { Timeline } from '../patterns/timeline';
+
+/** Even a trigger does not bring a reaction every time. */
+const CHANCE_OF_REACTING = 0.8;
+/** Someone who is leaving a food out seldom cooks with it: the odds of a guess are multiplied by this. */
+const WHILE_AVOIDING = 0.1;
+/**
+ * The week before shows what leaving the food out changed. It is also why the food is suspected, so it may move
+ * the odds by this factor at most, and the test can overturn it.
+ */
+const WEEK_BEFORE = { days: 7, mostFactor: 5 };
+const CERTAINTY = 1e-6;
+
+/** The meals that bear on a test. */
+export interface TestMeals {
+  firstDay: Day;
+  /** The content that is tested, if it is one. */
+  content: string | null;
+  portions: Helping[];
+  /** Every other meal that may hold the food, also before the test. */
+  others: Helping[];
+}
+
+export interface TestProbabilities {
+  /** That the food is a trigger. */
+  food: number;
+  /** That something else which was eaten on the days of the portions is one. */
+  alongside: number;
+}
+
+const oddsOf = (probability: number): number => (probability + CERTAINTY) / (1 - probability + CERTAINTY);
+const dayEaten = ({ serving }: Helping): Day => dayOf(serving.food);
+
+/** The food's meals from the day `since` on are one candidate, as likely a trigger as not. */
+function* judgeFrom(since: Day, timeline: Timeline, { firstDay, content, portions, others }: TestMeals): Sliced<TestProbabilities> {
+  const discounted = ({ chance }: Helping): number => (WHILE_AVOIDING * chance) / (WHILE_AVOIDING * chance + 1 - chance);
+  const helpings = [
+    // As a dish of its own, each portion is free to have brought a reaction or not.
+    ...portions.map(({ place, serving }) => ({ place, serving: { ...serving, dish: { name: serving.food.id } }, chance: CHANCE_OF_REACTING })),
+    ...others.filter((one) => dayEaten(one) >= since).map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: discounted(one) })),
+  ];
+  const food: Candidate = { subject: null, helpings, share: 1 };
+  const rivals = (yield* listCandidates(timeline.meals)).map((rival) => ({
+    ...rival,
+    helpings: rival.helpings.filter(
+      (one) => !portions.some(({ serving }) => serving === one.serving) && (rival.subject.key !== content || dayEaten(one) < since),
+    ),
+  }));
+  const { probabilityOf } = yield* posteriorOf(timeline, [food, ...rivals]);
+  const portionDays = portions.map(dayEaten);
+  const alongside = rivals.filter((rival) => rival.helpings.some((one) => one.chance >= LIKELY && portionDays.includes(dayEaten(one))));
+  return { food: probabilityOf([food]), alongside: probabilityOf(alongside) };
+}
+
+/** By the model that judges the patterns, so that stress, the tags and other triggers are allowed for. */
+export function* testProbabilities(timeline: Timeline, meals: TestMeals): Sliced<TestProbabilities> {
+  const alone = yield* judgeFrom(meals.firstDay, timeline, meals);
+  const withWeek = yield* judgeFrom(meals.firstDay - WEEK_BEFORE.days, timeline, meals);
+  const factor = oddsOf(withWeek.food) / oddsOf(alone.food);
+  const odds = oddsOf(alone.food) * Math.min(WEEK_BEFORE.mostFactor, Math.max(1 / WEEK_BEFORE.mostFactor, factor));
+  return { food: odds / (1 + odds), alongside: alone.alongside };
+}
