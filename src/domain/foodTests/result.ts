@@ -69,10 +69,7 @@ export type FoodTestResult = Verdict & { days: TestDay[] };
 export const chanceOfTested = (tested: Tested, { chances, foodIds }: Serving['contents']): number =>
   tested.kind === 'content' ? chances[tested.key] : Number(foodIds.includes(tested.key));
 
-function testMealsOf(
-  { meals }: Timeline,
-  { tested, firstDay, portionIds }: TestFacts,
-): TestMeals {
+function testMealsOf({ meals }: Timeline, { tested, firstDay, portionIds }: TestFacts): TestMeals {
   const portions: Helping[] = [];
   const others: Helping[] = [];
   meals.forEach((meal, place) => {
@@ -80,8 +77,7 @@ function testMealsOf(
     const chances = meal.servings.map(({ contents }) => chanceOfTested(tested, contents));
     const chance = Math.max(...chances);
     if (portion) portions.push({ place, serving: portion, chance: 1 });
-    else if (chance > 0)
-      others.push({ place, serving: meal.servings[chances.indexOf(chance)]!, chance });
+    else if (chance > 0) others.push({ place, serving: meal.servings[chances.indexOf(chance)]!, chance });
   });
   return { firstDay, content: tested.kind === 'content' ? tested.key : null, portions, others };
 }
@@ -128,7 +124,7 @@ export function* foodTestResultInSlices(
   const entries = diary.filter((entry) => dayOf(entry) >= firstDay - DAYS_BEFORE && dayOf(entry) <= lastDay);
   const timeline = yield* buildTimeline(entries);
   const meals = testMealsOf(timeline, facts);
-const { portions, others } = meals;
+  const { portions, others } = meals;
   const on = (day: Day, helpings: readonly Helping[]): Helping | undefined =>
     helpings.find(({ serving, chance }) => chance >= LIKELY && dayOf(serving.food) === day);
   const days = dailyMeans(entries, firstDay, lastDay).map(({ day, symptoms }): TestDay => {

@@ -38,23 +38,38 @@ const oddsOf = (probability: number): number => (probability + CERTAINTY) / (1 -
 const dayEaten = ({ serving }: Helping): Day => dayOf(serving.food);
 
 /** The food's meals from the day `since` on are one candidate, as likely a trigger as not. */
-function* judgeFrom(since: Day, timeline: Timeline, { firstDay, content, portions, others }: TestMeals): Sliced<TestProbabilities> {
-  const discounted = ({ chance }: Helping): number => (WHILE_AVOIDING * chance) / (WHILE_AVOIDING * chance + 1 - chance);
+function* judgeFrom(
+  since: Day,
+  timeline: Timeline,
+  { firstDay, content, portions, others }: TestMeals,
+): Sliced<TestProbabilities> {
+  const discounted = ({ chance }: Helping): number =>
+    (WHILE_AVOIDING * chance) / (WHILE_AVOIDING * chance + 1 - chance);
   const helpings = [
     // As a dish of its own, each portion is free to have brought a reaction or not.
-    ...portions.map(({ place, serving }) => ({ place, serving: { ...serving, dish: { name: serving.food.id } }, chance: CHANCE_OF_REACTING })),
-    ...others.filter((one) => dayEaten(one) >= since).map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: discounted(one) })),
+    ...portions.map(({ place, serving }) => ({
+      place,
+      serving: { ...serving, dish: { name: serving.food.id } },
+      chance: CHANCE_OF_REACTING,
+    })),
+    ...others
+      .filter((one) => dayEaten(one) >= since)
+      .map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: discounted(one) })),
   ];
   const food: Candidate = { subject: null, helpings, share: 1 };
   const rivals = (yield* listCandidates(timeline.meals)).map((rival) => ({
     ...rival,
     helpings: rival.helpings.filter(
-      (one) => !portions.some(({ serving }) => serving === one.serving) && (rival.subject.key !== content || dayEaten(one) < since),
+      (one) =>
+        !portions.some(({ serving }) => serving === one.serving) &&
+        (rival.subject.key !== content || dayEaten(one) < since),
     ),
   }));
   const { probabilityOf } = yield* posteriorOf(timeline, [food, ...rivals]);
   const portionDays = portions.map(dayEaten);
-  const alongside = rivals.filter((rival) => rival.helpings.some((one) => one.chance >= LIKELY && portionDays.includes(dayEaten(one))));
+  const alongside = rivals.filter((rival) =>
+    rival.helpings.some((one) => one.chance >= LIKELY && portionDays.includes(dayEaten(one))),
+  );
   return { food: probabilityOf([food]), alongside: probabilityOf(alongside) };
 }
 
@@ -63,6 +78,7 @@ export function* testProbabilities(timeline: Timeline, meals: TestMeals): Sliced
   const alone = yield* judgeFrom(meals.firstDay, timeline, meals);
   const withWeek = yield* judgeFrom(meals.firstDay - WEEK_BEFORE.days, timeline, meals);
   const factor = oddsOf(withWeek.food) / oddsOf(alone.food);
-  const odds = oddsOf(alone.food) * Math.min(WEEK_BEFORE.mostFactor, Math.max(1 / WEEK_BEFORE.mostFactor, factor));
+  const odds =
+    oddsOf(alone.food) * Math.min(WEEK_BEFORE.mostFactor, Math.max(1 / WEEK_BEFORE.mostFactor, factor));
   return { food: odds / (1 + odds), alongside: alone.alongside };
 }

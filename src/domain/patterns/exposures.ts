@@ -39,3 +39,7 @@ export function* listEaten(meals: readonly ReadMeal[], leastChance: number = LIK
   });
   return [...contents, ...dishes.values()].filter(({ subject }) => subject.key !== '');
 }
+
+/** The variance of the number of these meals that hold the subject. */
+export const doubtIn = (helpings: readonly Pick<Helping, 'chance'>[]): number =>
+  helpings.reduce((total, { chance }) => total + chance * (1 - chance), 0);

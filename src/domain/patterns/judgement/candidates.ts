@@ -4,7 +4,7 @@ import type { Sliced } from '../slices';
 import { CONTENT_SUBJECTS } from '../subjects';
 import type { ReadMeal } from '../timeline';
 import type { Baseline } from './baseline';
-import { leanAfter } from './loads';
+import { DELAYS } from './loads';
 
 /** Something that might be a trigger. */
 export interface Candidate {
@@ -36,20 +36,24 @@ export function* listCandidates(meals: readonly ReadMeal[]): Sliced<(Candidate &
   }));
 }
 
-/** Every content, and the dishes after which the ratings lean highest. */
-export function shortlist(candidates: readonly Candidate[], baselines: readonly Baseline[]): Candidate[] {
-  const leanOf = ({ helpings }: Candidate): number =>
-    Math.max(
-      ...baselines.flatMap(({ delays, residuals, scale }) =>
-        delays.map(({ lags }) => leanAfter(helpings, lags, residuals) / scale),
-      ),
-    );
-  const dishes = candidates
-    .filter(isDish)
-    .map((dish) => ({ dish, lean: leanOf(dish) }))
-    .sort((a, b) => b.lean - a.lean);
-  return [
-    ...candidates.filter((one) => !isDish(one)),
-    ...dishes.slice(0, MOST_DISHES).map(({ dish }) => dish),
-  ];
+/** Every content, and the dishes and the places of the delays with which the ratings lean highest. */
+export function shortlist(
+  all: readonly Candidate[],
+  baselines: readonly Baseline[],
+  mostDelays: number,
+): { candidates: Candidate[]; delays: number[] } {
+  const leans = all.map(({ helpings }) =>
+    DELAYS.map((_, delay) => Math.max(...baselines.map(({ delays }) => delays[delay]!.leanAfter(helpings)))),
+  );
+  const highest = (scores: number[]): number[] => [...scores.keys()].sort((a, b) => scores[b]! - scores[a]!);
+  const dishes = highest(leans.map((byDelay) => Math.max(...byDelay)))
+    .map((place) => all[place]!)
+    .filter(isDish);
+  return {
+    candidates: [...all.filter((one) => !isDish(one)), ...dishes.slice(0, MOST_DISHES)],
+    delays: highest(DELAYS.map((_, delay) => Math.max(0, ...leans.map((one) => one[delay]!)))).slice(
+      0,
+      mostDelays,
+    ),
+  };
 }

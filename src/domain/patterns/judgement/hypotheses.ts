@@ -2,33 +2,37 @@ import { sum } from '../../statistics';
 import type { Baseline } from './baseline';
 import type { Candidate } from './candidates';
 import { loadOf } from './loads';
-import { noiseFilter } from './noise';
 import { including, logEvidence, narrowed, regress, type Regression } from './regression';
 import { logSumExp } from './vectors';
 
 /** Someone with one trigger is likelier to have another: a beta-binomial prior on their number. */
 const ODDS_OF_ANOTHER = 0.6;
 
-/** One series at one delay, under normal noise and the guessed recipes. Any candidate can be included at little cost. */
-export interface Table {
-  regression: Regression;
-  logEvidenceOfNone: number;
+interface Fit {
+  logEvidence: number;
 }
 
-/** A set of triggers, as rising places among the candidates. */
+/** A series without triggers, under normal noise and the guessed recipes. Including any is quick. */
+export interface Table extends Fit {
+  delay: number;
+  regression: Regression;
+}
+
 export interface Hypothesis {
+  /** The triggers, as rising places among the candidates. */
   set: number[];
+  logPosterior: number;
   /** The place of its likeliest delay, and the log evidence at that delay. */
   delay: number;
   logAtDelay: number;
-  logPosterior: number;
 }
 
-const quickEvidence = (regression: Regression, set: readonly number[]): number =>
-  logEvidence(including(narrowed(regression, set)));
+const quickFit = (regression: Regression, set: readonly number[]): Fit => ({
+  logEvidence: logEvidence(including(narrowed(regression, set))),
+});
 
 export function tableOf(
-  { series, spells, delays }: Baseline,
+  { series, noise, delays }: Baseline,
   delay: number,
   candidates: readonly Candidate[],
 ): Table {
@@ -37,18 +41,18 @@ export function tableOf(
     values: loadOf(helpings, lags),
     prior: series.reaction,
   }));
-  const terms = [...loads, ...series.background, anyMeal];
   const regression = including(
-    regress(series, terms, noiseFilter(series.times, spells), series.usualNoise),
+    regress(series, [...loads, ...series.background, anyMeal], noise),
     loads.length,
   );
-  return { regression, logEvidenceOfNone: quickEvidence(regression, []) };
+  return { delay, regression, ...quickFit(regression, []) };
 }
 
 /** A reaction shows in all of a way's series or, as likely, in just one. */
-export function logEvidenceOfWay(withSet: readonly number[], without: readonly number[]): number {
-  const gains = withSet.map((log, place) => log - without[place]!);
-  return sum(without) + logSumExp([sum(gains), logSumExp(gains) - Math.log(gains.length)]) - Math.LN2;
+function logEvidenceOfWay(withSet: readonly Fit[], without: readonly Fit[]): number {
+  const gains = withSet.map((fit, place) => fit.logEvidence - without[place]!.logEvidence);
+  const inOne = logSumExp(gains) - Math.log(gains.length);
+  return sum(without.map((fit) => fit.logEvidence)) + logSumExp([sum(gains), inOne]) - Math.LN2;
 }
 
 /** `tables` holds a way's series for each delay, and `odds` are that way's. */
@@ -58,18 +62,21 @@ export function hypothesisOf(
   tables: readonly Table[][],
   odds: number,
 ): Hypothesis {
-  const byDelay = tables.map((ofDelay) =>
+  const byDelay = tables.map((all) =>
     logEvidenceOfWay(
-      ofDelay.map(({ regression }) => quickEvidence(regression, set)),
-      ofDelay.map(({ logEvidenceOfNone }) => logEvidenceOfNone),
+      all.map(({ regression }) => quickFit(regression, set)),
+      all,
     ),
   );
-  // The food of a test has its odds whatever else is a trigger.
-  const triggers = set.filter((place) => candidates[place]!.subject !== null).length;
   let logPrior = sum(set.map((place) => Math.log(candidates[place]!.share * odds)));
+  // The food of a test keeps its odds whatever else is a trigger.
+  const triggers = set.filter((place) => candidates[place]!.subject !== null).length;
   for (let count = 2; count <= triggers; count += 1) logPrior += Math.log((count * ODDS_OF_ANOTHER) / odds);
   const logAtDelay = Math.max(...byDelay);
-  return { set, delay: byDelay.indexOf(logAtDelay), logAtDelay, logPosterior: logPrior + logSumExp(byDelay) };
+  const { delay } = tables[byDelay.indexOf(logAtDelay)]![0]!;
+  return { set, delay, logAtDelay, logPosterior: logPrior + logSumExp(byDelay) };
 }
 
-export const likeliestFirst = (a: Hypothesis, b: Hypothesis): number => b.logPosterior - a.logPosterior;
+/** The log posterior, corrected by what the whole model finds at the likeliest delay. */
+export const correctedLog = (quick: Hypothesis, fits: readonly Fit[], fitsOfNone: readonly Fit[]): number =>
+  quick.logPosterior - quick.logAtDelay + logEvidenceOfWay(fits, fitsOfNone);

@@ -1,7 +1,7 @@
 import { HOUR } from '../../diary/days';
 import type { Portion } from '../../diary/entries';
 import type { Helping } from '../exposures';
-import type { Vector } from './vectors';
+import { dot, type Vector } from './vectors';
 
 /** The hours after a meal at which someone's reactions may peak. */
 export const DELAYS: readonly number[] = [2.5, 4, 6, 9, 13, 20];
@@ -35,26 +35,27 @@ export function lagsOf(meals: readonly { at: number }[], times: Vector, delayHou
 }
 
 /** The reaction to expect at each observation, in normal portions at their peak: a distributed lag. */
-export function loadOf(helpings: readonly Helping[], lags: Lags): Vector {
+export function loadOf(helpings: readonly Helping[], lags: Lags, times: number = 1): Vector {
   const load = new Float64Array(lags.observations);
   for (const { place, serving, chance } of helpings) {
     const { first, heights } = lags.meals[place]!;
-    const amount = chance * PORTION_SIZES[serving.food.portion];
+    const amount = times * chance * PORTION_SIZES[serving.food.portion];
     for (let step = 0, end = heights.length; step < end; step += 1)
       load[first + step]! += amount * heights[step]!;
   }
   return load;
 }
 
-/** How far the residuals lean above zero after these helpings: a score statistic, cheap enough for every dish. */
-export function leanAfter(helpings: readonly Helping[], lags: Lags, residuals: Vector): number {
-  let [product, squares] = [0, 1];
-  for (const { place } of helpings) {
-    const { first, heights } = lags.meals[place]!;
-    for (let step = 0, end = heights.length; step < end; step += 1) {
-      product += heights[step]! * residuals[first + step]!;
-      squares += heights[step]! * heights[step]!;
+/** Gives for any helpings how far the residuals lean above zero after them: a score statistic, and cheap. */
+export function leanIn(residuals: Vector, lags: Lags): (helpings: readonly Helping[]) => number {
+  const products = lags.meals.map(({ first, heights }) => dot(heights, residuals.subarray(first)));
+  const squares = lags.meals.map(({ heights }) => dot(heights, heights));
+  return (helpings) => {
+    let [product, square] = [0, 1];
+    for (const { place, chance } of helpings) {
+      product += chance * products[place]!;
+      square += chance * chance * squares[place]!;
     }
-  }
-  return product / Math.sqrt(squares);
+    return product / Math.sqrt(square);
+  };
 }

@@ -4,22 +4,18 @@ import { mapInSlices, type Sliced } from '../slices';
 import type { Timeline } from '../timeline';
 import { baselineOf } from './baseline';
 import { type Candidate, shortlist } from './candidates';
-import {
-  type Hypothesis,
-  hypothesisOf,
-  likeliestFirst,
-  logEvidenceOfWay,
-  type Table,
-  tableOf,
-} from './hypotheses';
-import { DELAYS } from './loads';
+import { correctedLog, hypothesisOf, type Table, tableOf } from './hypotheses';
 import { type RobustFit, robustFit } from './robustFit';
 import { searchSets } from './search';
 import { type Way, waysOf } from './series';
 import { logSumExp } from './vectors';
 
-/** How many sets get the whole model. In a long diary each costs more, and fewer are in doubt. */
-const FINALISTS = { most: 12, least: 3, observations: 2000 };
+/** In a long diary every step costs more, and less is in doubt. */
+const LONG_DIARY_CHECK_INS = 160;
+const EFFORT = {
+  short: { delays: Infinity, finalists: 12, rounds: 2 },
+  long: { delays: 2, finalists: 3, rounds: 1 },
+};
 
 interface Explanation {
   triggers: Candidate[];
@@ -28,46 +24,32 @@ interface Explanation {
 }
 
 /** The explanations that are left of one way of reacting, the likeliest first. */
-function* explain(
-  { series, odds }: Way,
-  { meals }: Timeline,
-  everyCandidate: readonly Candidate[],
-): Sliced<Explanation[]> {
-  const baselines = yield* mapInSlices(series, (one) => baselineOf(one, meals));
-  const candidates = shortlist(everyCandidate, baselines);
+function* explain(way: Way, { meals }: Timeline, all: readonly Candidate[]): Sliced<Explanation[]> {
+  const effort = way.series[0]!.times.length > LONG_DIARY_CHECK_INS ? EFFORT.long : EFFORT.short;
+  const baselines = yield* mapInSlices(way.series, (series) => baselineOf(series, meals));
+  const { candidates, delays } = shortlist(all, baselines, effort.delays);
   const tables: Table[][] = [];
-  for (const delay of DELAYS.keys())
-    tables.push(yield* mapInSlices(baselines, (baseline) => tableOf(baseline, delay, candidates)));
-  const room = Math.min(
-    FINALISTS.most,
-    Math.max(FINALISTS.least, FINALISTS.observations / series[0]!.times.length),
+  for (const delay of delays)
+    tables.push(yield* mapInSlices(baselines, (one) => tableOf(one, delay, candidates)));
+  const finalists = yield* searchSets(
+    (set) => hypothesisOf(set, candidates, tables, way.odds),
+    candidates,
+    effort.finalists,
   );
-  const finalists = yield* searchSets((set) => hypothesisOf(set, candidates, tables, odds), candidates, room);
 
+  const triggers = finalists.map(({ set }) => set.map((place) => candidates[place]!));
   const fits: RobustFit[][] = [];
-  for (const { set, delay } of finalists) {
-    const triggers = set.map((place) => candidates[place]!.helpings);
-    fits.push(yield* mapInSlices(baselines, (baseline) => robustFit(baseline, delay, triggers)));
+  for (const [place, { delay }] of finalists.entries()) {
+    fits.push(yield* mapInSlices(baselines, (one) => robustFit(one, delay, triggers[place]!, effort.rounds)));
   }
-  const [ofNone] = fits.map((ofSet) => ofSet.map(({ logEvidence }) => logEvidence));
-  // The whole model corrects each set's quick evidence by what it finds at the likeliest delay.
-  const corrected = finalists.map((hypothesis, place): Hypothesis & { factors: FactorLink[] } => ({
-    ...hypothesis,
-    logPosterior:
-      hypothesis.logPosterior -
-      hypothesis.logAtDelay +
-      logEvidenceOfWay(
-        fits[place]!.map(({ logEvidence }) => logEvidence),
-        ofNone!,
-      ),
-    factors: fits[place]!.flatMap(({ factors }) => factors),
-  }));
-  const total = logSumExp(corrected.map(({ logPosterior }) => logPosterior));
-  return corrected.sort(likeliestFirst).map(({ set, factors, logPosterior }) => ({
-    triggers: set.map((place) => candidates[place]!),
-    probability: Math.exp(logPosterior - total),
-    factors,
-  }));
+  const logs = finalists.map((hypothesis, place) => correctedLog(hypothesis, fits[place]!, fits[0]!));
+  return logs
+    .map((log, place) => ({
+      triggers: triggers[place]!,
+      probability: Math.exp(log - logSumExp(logs)),
+      factors: fits[place]!.flatMap(({ factors }) => factors),
+    }))
+    .sort((a, b) => b.probability - a.probability);
 }
 
 export interface Posterior {
@@ -79,20 +61,17 @@ export interface Posterior {
 /** Bayesian model averaging over sets of triggers. The model is stated in docs/patterns.md. */
 export function* posteriorOf(timeline: Timeline, candidates: readonly Candidate[]): Sliced<Posterior> {
   const ways: Explanation[][] = [];
-  for (const way of waysOf(timeline)) {
-    yield;
-    ways.push(yield* explain(way, timeline, candidates));
-  }
+  for (const way of waysOf(timeline)) ways.push(yield* explain(way, timeline, candidates));
   const links = ways.flatMap(([likeliest]) => likeliest!.factors);
-  const probabilityIn = (way: readonly Explanation[], wanted: readonly Candidate[]): number =>
+  const chanceOfNone = (way: readonly Explanation[], wanted: readonly Candidate[]): number =>
     sum(
-      way
-        .filter(({ triggers }) => triggers.some((one) => wanted.includes(one)))
-        .map(({ probability }) => probability),
+      way.map(({ triggers, probability }) =>
+        triggers.some((one) => wanted.includes(one)) ? 0 : probability,
+      ),
     );
   return {
     probabilityOf: (wanted) =>
-      Math.min(1, 1 - ways.reduce((neither, way) => neither * (1 - probabilityIn(way, wanted)), 1)),
+      Math.max(0, 1 - ways.reduce((both, way) => both * chanceOfNone(way, wanted), 1)),
     factors: links.filter((link) => links.find(({ factor }) => factor === link.factor) === link),
   };
 }

@@ -1,4 +1,4 @@
-import type { Helping } from '../exposures';
+import { doubtIn, type Helping } from '../exposures';
 import { type Lags, loadOf } from './loads';
 import type { NoiseFilter } from './noise';
 import { addScaled, dot, type Vector } from './vectors';
@@ -16,18 +16,17 @@ export interface Recipe {
 
 /** The dishes whose guess matters most. */
 export function openRecipes(helpings: readonly Helping[], lags: Lags): Recipe[] {
-  const dishes = new Map<string, { guess: number; served: Helping[] }>();
-  for (const { place, serving, chance } of helpings) {
-    if (chance === 1) continue;
-    const key = chance + serving.dish.name;
-    if (!dishes.has(key)) dishes.set(key, { guess: chance, served: [] });
-    dishes.get(key)!.served.push({ place, serving, chance: 1 });
+  const dishes = new Map<string, Helping[]>();
+  for (const helping of helpings.filter(({ chance }) => chance < 1)) {
+    const key = helping.chance + helping.serving.dish.name;
+    if (!dishes.has(key)) dishes.set(key, []);
+    dishes.get(key)!.push(helping);
   }
   return [...dishes.values()]
-    .map(({ guess, served }) => ({ guess, served, doubt: served.length * guess * (1 - guess) }))
+    .map((served) => ({ served, guess: served[0]!.chance, doubt: doubtIn(served) }))
     .sort((a, b) => b.doubt - a.doubt)
     .slice(0, MOST_RECIPES)
-    .map(({ guess, served }) => ({ load: loadOf(served, lags), guess, chance: guess }));
+    .map(({ served, guess }) => ({ load: loadOf(served, lags, 1 / guess), guess, chance: guess }));
 }
 
 const softplus = (x: number): number => Math.max(x, 0) + Math.log1p(Math.exp(-Math.abs(x)));

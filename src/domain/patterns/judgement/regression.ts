@@ -38,7 +38,7 @@ export function regress(
   response: Response,
   terms: readonly Term[],
   noise: NoiseFilter,
-  scale: number,
+  scale: number = response.usualNoise,
 ): Regression {
   const columns = [...terms, response].map(({ values }) => noise.whiten(values));
   const matrix = columns.map((): number[] => []);

@@ -1,7 +1,7 @@
-import type { Helping } from '../exposures';
 import type { FactorLink } from '../findings';
 import type { Covariate } from './background';
 import type { Baseline } from './baseline';
+import type { Candidate } from './candidates';
 import { loadOf } from './loads';
 import { noiseFilter } from './noise';
 import { learnRecipes, openRecipes } from './recipes';
@@ -15,7 +15,6 @@ import {
   residualsOf,
 } from './regression';
 
-const ROUNDS = 2;
 /** Of the noise's Student t: a sudden attack then counts as an outlier. */
 const DEGREES = 5;
 /** A factor goes with symptoms when its effect is this many standard deviations from zero. */
@@ -40,23 +39,23 @@ const factorsIn = (regression: Regression, background: readonly Covariate[]): Fa
  * which ratings are outliers, and pays for that in the evidence.
  */
 export function robustFit(
-  { series, spells, delays }: Baseline,
+  { series, spells, noise, delays }: Baseline,
   delay: number,
-  set: readonly (readonly Helping[])[],
+  set: readonly Candidate[],
+  rounds: number,
 ): RobustFit {
   const { lags, anyMeal } = delays[delay]!;
   const { reaction } = series;
   const known = [...series.background, anyMeal];
-  const triggers = set.map((helpings) => ({
+  const triggers = set.map(({ helpings }) => ({
     values: loadOf(helpings, lags),
     prior: reaction,
     recipes: openRecipes(helpings, lags),
   }));
-  let noise = noiseFilter(series.times, spells);
-  let regression = including(regress(series, [...known, ...triggers], noise, series.usualNoise));
+  let regression = including(regress(series, [...known, ...triggers], noise));
   let cost = 0;
 
-  for (let round = 0; round < ROUNDS; round += 1) {
+  for (let round = 0; round < rounds; round += 1) {
     const scale = noiseScale(regression);
     const residuals = noise.whiten(residualsOf(series, regression)).map((residual) => residual / scale);
     cost = 0;

@@ -1,9 +1,12 @@
 /** One number for each observation. */
 export type Vector = Float64Array;
 
-export function dot(a: Vector, b: Vector): number {
+/** Four terms a step, because phones interpret this loop and it is most of the judgement's time. */
+export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
   let total = 0;
-  for (let index = 0, end = a.length; index < end; index += 1) total += a[index]! * b[index]!;
+  let at = a.length;
+  while (at >= 4) total += a[--at]! * b[at]! + a[--at]! * b[at]! + a[--at]! * b[at]! + a[--at]! * b[at]!;
+  while (at > 0) total += a[--at]! * b[at]!;
   return total;
 }
 
