@@ -10,7 +10,7 @@ export function numberedMenu(random: SeededRandom, size: number): Person['mealTi
     const wanted = Math.max(2, Math.round(size * share * random.between(0.6, 1.4)));
     while (contents.filter((held) => held.has(content)).length < wanted) random.oneOf(contents).add(content);
   }
-  const menu = contents.map((held, index) => ({ mealName: `Dish ${index + 1}`, holds: [...held] }));
+  const menu = contents.map((held, index) => ({ mealName: `Zorbex ${index + 1}`, holds: [...held] }));
   return [
     { hour: 7.5, dishes: menu.slice(0, size / 4) },
     { hour: 12.5, dishes: menu.slice(size / 4, size / 2) },

@@ -16,7 +16,7 @@ const USUAL_SPELLS: Spells = { variance: 1, days: 2 };
 
 export function baselineOf(series: Series, meals: readonly ReadMeal[]): Baseline {
   const regression = including(regress(series, series.background, noiseFilter(series.times, USUAL_SPELLS)));
-  const residuals = residualsOf(series, regression);
+  const residuals = residualsOf(regression);
   const spells = likeliestSpells(series.times, residuals);
   const noise = noiseFilter(series.times, spells);
   const scale = noiseScale(regression);

@@ -5,6 +5,7 @@ import { CONTENT_SUBJECTS } from '../subjects';
 import type { ReadMeal } from '../timeline';
 import type { Baseline } from './baseline';
 import { DELAYS } from './loads';
+import { highestFirst } from './vectors';
 
 /** Something that might be a trigger. */
 export interface Candidate {
@@ -36,24 +37,15 @@ export function* listCandidates(meals: readonly ReadMeal[]): Sliced<(Candidate &
   }));
 }
 
-/** Every content, and the dishes and the places of the delays with which the ratings lean highest. */
-export function shortlist(
-  all: readonly Candidate[],
-  baselines: readonly Baseline[],
-  mostDelays: number,
-): { candidates: Candidate[]; delays: number[] } {
+/** Every content, and the dishes with which the ratings lean highest. The delays are ranked in that way too. */
+export function shortlist(all: readonly Candidate[], baselines: Baseline[]): [Candidate[], delays: number[]] {
   const leans = all.map(({ helpings }) =>
     DELAYS.map((_, delay) => Math.max(...baselines.map(({ delays }) => delays[delay]!.leanAfter(helpings)))),
   );
-  const highest = (scores: number[]): number[] => [...scores.keys()].sort((a, b) => scores[b]! - scores[a]!);
-  const dishes = highest(leans.map((byDelay) => Math.max(...byDelay)))
-    .map((place) => all[place]!)
-    .filter(isDish);
-  return {
-    candidates: [...all.filter((one) => !isDish(one)), ...dishes.slice(0, MOST_DISHES)],
-    delays: highest(DELAYS.map((_, delay) => Math.max(0, ...leans.map((one) => one[delay]!)))).slice(
-      0,
-      mostDelays,
-    ),
-  };
+  const ranked = highestFirst(leans.map((byDelay) => Math.max(...byDelay))).map((place) => all[place]!);
+  const candidates = [...all.filter((one) => !isDish(one)), ...ranked.filter(isDish).slice(0, MOST_DISHES)];
+  return [
+    candidates,
+    highestFirst(DELAYS.map((_, delay) => Math.max(0, ...leans.map((one) => one[delay]!)))),
+  ];
 }

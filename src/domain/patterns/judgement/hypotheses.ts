@@ -8,9 +8,7 @@ import { logSumExp } from './vectors';
 /** Someone with one trigger is likelier to have another: a beta-binomial prior on their number. */
 const ODDS_OF_ANOTHER = 0.6;
 
-interface Fit {
-  logEvidence: number;
-}
+type Fit = { logEvidence: number };
 
 /** A series without triggers, under normal noise and the guessed recipes. Including any is quick. */
 export interface Table extends Fit {
@@ -31,20 +29,14 @@ const quickFit = (regression: Regression, set: readonly number[]): Fit => ({
   logEvidence: logEvidence(including(narrowed(regression, set))),
 });
 
-export function tableOf(
-  { series, noise, delays }: Baseline,
-  delay: number,
-  candidates: readonly Candidate[],
-): Table {
+export function tableOf({ series, noise, delays }: Baseline, delay: number, candidates: Candidate[]): Table {
   const { lags, anyMeal } = delays[delay]!;
   const loads = candidates.map(({ helpings }) => ({
     values: loadOf(helpings, lags),
     prior: series.reaction,
   }));
-  const regression = including(
-    regress(series, [...loads, ...series.background, anyMeal], noise),
-    loads.length,
-  );
+  const terms = [...loads, ...series.background, anyMeal];
+  const regression = including(regress(series, terms, noise), loads.length);
   return { delay, regression, ...quickFit(regression, []) };
 }
 
@@ -56,21 +48,12 @@ function logEvidenceOfWay(withSet: readonly Fit[], without: readonly Fit[]): num
 }
 
 /** `tables` holds a way's series for each delay, and `odds` are that way's. */
-export function hypothesisOf(
-  set: number[],
-  candidates: readonly Candidate[],
-  tables: readonly Table[][],
-  odds: number,
-): Hypothesis {
-  const byDelay = tables.map((all) =>
-    logEvidenceOfWay(
-      all.map(({ regression }) => quickFit(regression, set)),
-      all,
-    ),
-  );
-  let logPrior = sum(set.map((place) => Math.log(candidates[place]!.share * odds)));
+export function hypothesisOf(set: number[], all: Candidate[], tables: Table[][], odds: number): Hypothesis {
+  const withSet = ({ regression }: Table): Fit => quickFit(regression, set);
+  const byDelay = tables.map((ofDelay) => logEvidenceOfWay(ofDelay.map(withSet), ofDelay));
+  let logPrior = sum(set.map((place) => Math.log(all[place]!.share * odds)));
   // The food of a test keeps its odds whatever else is a trigger.
-  const triggers = set.filter((place) => candidates[place]!.subject !== null).length;
+  const triggers = set.filter((place) => all[place]!.subject !== null).length;
   for (let count = 2; count <= triggers; count += 1) logPrior += Math.log((count * ODDS_OF_ANOTHER) / odds);
   const logAtDelay = Math.max(...byDelay);
   const { delay } = tables[byDelay.indexOf(logAtDelay)]![0]!;

@@ -1,12 +1,13 @@
 import { dayOf, HOUR } from '../../diary/days';
+import type { Moment } from '../../diary/entries';
 import { LIKELY } from '../../meals/contents';
 import type { Eaten } from '../exposures';
-import { type FactorLink, MIN_EXPOSURES, type PatternSubject, type Suspect } from '../findings';
+import { type DiaryFindings, MIN_EXPOSURES, type Pattern, type Suspect } from '../findings';
 import { outcomesOnTimeline } from '../mealOutcomes';
-import { forEachInSlices, type Sliced } from '../slices';
+import { type Sliced } from '../slices';
 import { areKin, CONTENT_SUBJECTS, isFoodOf, subjectId } from '../subjects';
-import type { ReadMeal, Timeline } from '../timeline';
-import { type Candidate as AnyCandidate, listCandidates } from './candidates';
+import type { Timeline } from '../timeline';
+import { listCandidates } from './candidates';
 import { posteriorOf } from './posterior';
 
 const STANDS_OUT = 0.6;
@@ -18,96 +19,65 @@ const LEAST_OF_SEVERAL = 0.25;
 /** A food explains its group when it has this share of the group's probability. */
 const EXPLAINS_GROUP = 0.75;
 
-type Candidate = AnyCandidate & Eaten;
-
-export interface Verdict {
-  standsOut: boolean;
-  inseparableFrom: PatternSubject[];
-}
-
-export interface Judgement {
+export interface Judgement extends Pick<DiaryFindings, 'suspects' | 'factors'> {
   /** By subject id. What was eaten too seldom to be judged has none. */
-  verdicts: Map<string, Verdict>;
-  suspects: Suspect[];
-  factors: FactorLink[];
+  verdicts: Map<string, Pick<Pattern, 'standsOut' | 'inseparableFrom'>>;
 }
 
-/** The share of some meals that have one of the others close by. Both lists are oldest first. */
-function shareNear(some: readonly ReadMeal[], others: readonly ReadMeal[]): number {
-  const margin = TOGETHER.hours * HOUR;
+/** Whether most of some meals have one of the others close by. Both lists are oldest first. */
+function comeWith(some: readonly Moment[], others: readonly Moment[]): boolean {
   let next = 0;
   const near = some.filter(({ at }) => {
-    while (next < others.length - 1 && others[next]!.at < at - margin) next += 1;
-    return Math.abs(others[next]!.at - at) <= margin;
+    while (next < others.length - 1 && others[next]!.at < at - TOGETHER.hours * HOUR) next += 1;
+    return Math.abs(others[next]!.at - at) <= TOGETHER.hours * HOUR;
   });
-  return near.length / some.length;
+  return near.length >= TOGETHER.share * some.length;
 }
 
-const holds = (dish: Candidate, { subject }: Candidate): boolean =>
+const holds = (dish: Eaten, { subject }: Eaten): boolean =>
   dish.subject.kind === 'meal' &&
   subject.kind !== 'meal' &&
   dish.helpings.some(({ serving }) => serving.contents.chances[subject.key] >= LIKELY);
+
+function rankOf(suspect: Suspect, all: readonly Suspect[]): number {
+  const least = EXPLAINS_GROUP * suspect.probability;
+  const food = all.find((one) => isFoodOf(one, suspect) && one.worthTesting && one.probability >= least);
+  return food ? food.probability - Number.EPSILON : suspect.probability;
+}
 
 /** Tells what stands out from what could be chance. */
 export function* judge(timeline: Timeline): Sliced<Judgement> {
   const candidates = yield* listCandidates(timeline.meals);
   const { probabilityOf, factors } = yield* posteriorOf(timeline, candidates);
   // Whoever reacts to onion reacts to a fructan, and whoever reacts to all fructans reacts to onion.
-  const withKin = (one: Candidate): Candidate[] => [
-    one,
-    ...candidates.filter(({ subject }) => areKin(one.subject, subject)),
-  ];
+  const withKin = (subject: Eaten['subject']): typeof candidates =>
+    candidates.filter((one) => one.subject === subject || areKin(one.subject, subject));
 
   const followed = new Set((yield* outcomesOnTimeline(timeline)).map(({ meal }) => meal));
-  const judged = new Map<Candidate, ReadMeal[]>();
-  yield* forEachInSlices(
-    candidates,
-    (candidate) => {
-      const meals = candidate.helpings
-        .filter(({ chance }) => chance >= LIKELY)
-        .map(({ place }) => timeline.meals[place]!);
-      if (new Set(meals.filter((meal) => followed.has(meal)).map(dayOf)).size >= MIN_EXPOSURES)
-        judged.set(candidate, meals);
-    },
-    CONTENT_SUBJECTS.length,
-  );
-
-  function verdictOf(one: Candidate, meals: readonly ReadMeal[]): Verdict {
-    const own = withKin(one);
-    if (probabilityOf(own) < LEAST_OF_SEVERAL) return { standsOut: false, inseparableFrom: [] };
-    const companions = [...judged]
-      .filter(
-        ([other, theirs]) =>
-          !own.includes(other) &&
-          Math.min(shareNear(theirs, meals), shareNear(meals, theirs)) >= TOGETHER.share,
-      )
-      .map(([other]) => other);
+  const judged = candidates.flatMap((one) => {
+    const likely = one.helpings.filter(({ chance }) => chance >= LIKELY);
+    const meals = likely.map(({ place }) => timeline.meals[place]!).filter((meal) => followed.has(meal));
+    return new Set(meals.map(dayOf)).size >= MIN_EXPOSURES ? { one, meals } : [];
+  });
+  const verdicts: Judgement['verdicts'] = new Map();
+  for (const { one, meals } of judged) {
+    const own = withKin(one.subject);
+    const isInQuestion = probabilityOf(own) >= LEAST_OF_SEVERAL;
+    const companions = (isInQuestion ? judged.filter((other) => !own.includes(other.one)) : [])
+      .filter((other) => comeWith(other.meals, meals) && comeWith(meals, other.meals))
+      .map((other) => other.one);
     const standsOut = probabilityOf([...own, ...companions]) >= STANDS_OUT;
     const named = companions.filter((other) => standsOut && !holds(one, other) && !holds(other, one));
-    return { standsOut, inseparableFrom: named.map(({ subject }) => subject) };
+    verdicts.set(subjectId(one.subject), { standsOut, inseparableFrom: named.map(({ subject }) => subject) });
+    yield;
   }
-  const verdicts = new Map<string, Verdict>();
-  yield* forEachInSlices(
-    [...judged],
-    ([one, meals]) => verdicts.set(subjectId(one.subject), verdictOf(one, meals)),
-    CONTENT_SUBJECTS.length,
-  );
 
   const suspects = CONTENT_SUBJECTS.map((subject): Suspect => {
-    const candidate = candidates.find((one) => one.subject === subject);
-    const probability = candidate ? probabilityOf(withKin(candidate)) : 0;
-    return {
-      ...subject,
-      probability,
-      worthTesting: probability >= WORTH_TESTING && verdicts.has(subjectId(subject)),
-    };
+    const isEaten = candidates.some((one) => one.subject === subject);
+    const probability = isEaten ? probabilityOf(withKin(subject)) : 0;
+    const worthTesting = probability >= WORTH_TESTING && verdicts.has(subjectId(subject));
+    return { ...subject, probability, worthTesting };
   });
-  const rankOf = (suspect: Suspect): number => {
-    const food = suspects.find(
-      (one) =>
-        isFoodOf(one, suspect) && one.worthTesting && one.probability >= EXPLAINS_GROUP * suspect.probability,
-    );
-    return food ? food.probability - Number.EPSILON : suspect.probability;
-  };
-  return { verdicts, suspects: [...suspects].sort((a, b) => rankOf(b) - rankOf(a)), factors };
+  const ranked = [...suspects].sort((a, b) => rankOf(b, suspects) - rankOf(a, suspects));
+  return { verdicts, suspects: ranked, factors };
 }

@@ -14,18 +14,16 @@ export interface NoiseFilter {
   /** Turns correlated noise into independent noise of one size. */
   whiten(values: Vector): Vector;
   logDeterminant: number;
-  /** The expected square of each rating's own noise, spells taken out, given the residuals. */
-  expectedSquares(residuals: Vector, scale: number): Vector;
+  /** The expected square of each rating's own noise, spells taken out, from whitened residuals. */
+  expectedSquares(whitened: Vector): Vector;
 }
 
 /** `variances` holds each rating's own variance, where that differs from 1. */
 export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): NoiseFilter {
   const count = times.length;
-  const [decays, gains, precisions] = [
-    new Float64Array(count),
-    new Float64Array(count),
-    new Float64Array(count),
-  ];
+  const decays = new Float64Array(count);
+  const gains = new Float64Array(count);
+  const precisions = new Float64Array(count);
   let logDeterminant = 0;
   for (let index = 0, unknown = spells.variance; index < count; index += 1) {
     const decay = index === 0 ? 0 : Math.exp((times[index - 1]! - times[index]!) / DAY / spells.days);
@@ -50,15 +48,15 @@ export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): 
   }
 
   // Durbin and Koopman's disturbance smoother.
-  function expectedSquares(residuals: Vector, scale: number): Vector {
-    const squares = whiten(residuals);
+  function expectedSquares(whitened: Vector): Vector {
+    const squares = new Float64Array(count);
     for (let index = count - 1, score = 0, information = 0; index >= 0; index -= 1) {
       const gain = gains[index]!;
       const precision = precisions[index]!;
       const own = variances?.[index] ?? 1;
-      const error = squares[index]! * precision - gain * score;
+      const error = whitened[index]! * precision - gain * score;
       const certainty = precision * precision + gain * gain * information;
-      squares[index] = ((own * error) / scale) ** 2 + own - own * own * certainty;
+      squares[index] = (own * error) ** 2 + own - own * own * certainty;
       score = decays[index]! * (error + score);
       information = decays[index]! ** 2 * (certainty + information * (1 - 2 * gain));
     }
@@ -67,9 +65,7 @@ export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): 
   return { whiten, logDeterminant, expectedSquares };
 }
 
-const SPELLS: readonly Spells[] = [0.25, 1, 4].flatMap((variance) =>
-  [1, 3, 12].map((days) => ({ variance, days })),
-);
+const SPELLS = [0.25, 1, 4].flatMap((variance) => [1, 3, 12].map((days) => ({ variance, days })));
 
 /** The spells under which the residuals are likeliest. */
 export function likeliestSpells(times: Vector, residuals: Vector): Spells {

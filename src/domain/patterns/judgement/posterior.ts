@@ -27,14 +27,12 @@ interface Explanation {
 function* explain(way: Way, { meals }: Timeline, all: readonly Candidate[]): Sliced<Explanation[]> {
   const effort = way.series[0]!.times.length > LONG_DIARY_CHECK_INS ? EFFORT.long : EFFORT.short;
   const baselines = yield* mapInSlices(way.series, (series) => baselineOf(series, meals));
-  const { candidates, delays } = shortlist(all, baselines, effort.delays);
+  const [candidates, delays] = shortlist(all, baselines);
   const tables: Table[][] = [];
-  for (const delay of delays)
+  for (const delay of delays.slice(0, effort.delays))
     tables.push(yield* mapInSlices(baselines, (one) => tableOf(one, delay, candidates)));
-  const finalists = yield* searchSets(
-    (set) => hypothesisOf(set, candidates, tables, way.odds),
-    candidates,
-    effort.finalists,
+  const finalists = yield* searchSets(candidates, effort.finalists, (set) =>
+    hypothesisOf(set, candidates, tables, way.odds),
   );
 
   const triggers = finalists.map(({ set }) => set.map((place) => candidates[place]!));

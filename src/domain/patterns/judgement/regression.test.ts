@@ -71,12 +71,9 @@ test('the filter and the sweeps equal the textbook formulas on the full covarian
 
 test('the smoother gives each rating its own expected squared noise', () => {
   const { inverse } = invert(covariance);
-  noise.expectedSquares(vector(symptoms), 2).forEach((square, at) => {
+  noise.expectedSquares(noise.whiten(vector(symptoms))).forEach((square, at) => {
     const own = variances[at]!;
-    assertClose(
-      square,
-      ((own * product(inverse[at]!, symptoms)) / 2) ** 2 + own - own * own * inverse[at]![at]!,
-    );
+    assertClose(square, (own * product(inverse[at]!, symptoms)) ** 2 + own - own * own * inverse[at]![at]!);
   });
 });
 

@@ -23,7 +23,7 @@ export interface Regression {
   matrix: readonly (readonly number[])[];
   /** The size of the noise that the priors on the coefficients are measured against. */
   scale: number;
-  degreesOfFreedom: number;
+  response: Response;
   logDeterminant: number;
 }
 
@@ -47,13 +47,7 @@ export function regress(
       matrix[row]![other] = matrix[other]![row] = dot(column, columns[other]!);
   });
   matrix[terms.length]![terms.length]! += PRIOR_RATINGS * response.usualNoise ** 2;
-  return {
-    terms,
-    matrix,
-    scale,
-    degreesOfFreedom: response.values.length + PRIOR_RATINGS,
-    logDeterminant: noise.logDeterminant,
-  };
+  return { terms, matrix, scale, response, logDeterminant: noise.logDeterminant };
 }
 
 /** Includes the terms from this place on, by the sweep operator. A prior enters as one more observation. */
@@ -81,20 +75,18 @@ export function including(regression: Regression, from: number = 0): Regression 
   return { ...regression, matrix, logDeterminant };
 }
 
-/** Forgets all but the terms at these places, which makes further work cheap. What was included stays allowed for. */
+/** Keeps only the terms at these places, for speed. What was included stays allowed for. */
 export function narrowed(regression: Regression, places: readonly number[]): Regression {
   const kept = [...places, regression.terms.length];
-  return {
-    ...regression,
-    terms: places.map((place) => regression.terms[place]!),
-    matrix: kept.map((row) => kept.map((column) => regression.matrix[row]![column]!)),
-  };
+  const matrix = kept.map((row) => kept.map((column) => regression.matrix[row]![column]!));
+  return { ...regression, matrix, terms: places.map((place) => regression.terms[place]!) };
 }
 
+const degreesOf = ({ response }: Regression): number => response.values.length + PRIOR_RATINGS;
 const residualSquares = ({ matrix, terms }: Regression): number => matrix[terms.length]![terms.length]!;
 
 export const noiseScale = (regression: Regression): number =>
-  Math.sqrt(residualSquares(regression) / regression.degreesOfFreedom);
+  Math.sqrt(residualSquares(regression) / degreesOf(regression));
 
 /** The posterior of an included term's coefficient. */
 export function coefficient(regression: Regression, place: number): { mean: number; sd: number } {
@@ -104,8 +96,7 @@ export function coefficient(regression: Regression, place: number): { mean: numb
 
 /** The log marginal likelihood of a regression with all its terms included. */
 export function logEvidence(regression: Regression): number {
-  let log =
-    -(regression.logDeterminant + regression.degreesOfFreedom * Math.log(residualSquares(regression))) / 2;
+  let log = -(regression.logDeterminant + degreesOf(regression) * Math.log(residualSquares(regression))) / 2;
   for (const [place, { prior }] of regression.terms.entries()) {
     if (prior.least === undefined) continue;
     const { mean, sd } = coefficient(regression, place);
@@ -115,8 +106,8 @@ export function logEvidence(regression: Regression): number {
 }
 
 /** What a regression with all its terms included leaves unexplained. */
-export function residualsOf(response: Response, regression: Regression): Vector {
-  const residuals = response.values.slice();
+export function residualsOf(regression: Regression): Vector {
+  const residuals = regression.response.values.slice();
   regression.terms.forEach(({ values }, place) =>
     addScaled(residuals, values, -coefficient(regression, place).mean),
   );

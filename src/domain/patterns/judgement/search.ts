@@ -3,6 +3,7 @@ import type { Sliced } from '../slices';
 import { areKin } from '../subjects';
 import { type Candidate, isDish } from './candidates';
 import type { Hypothesis } from './hypotheses';
+import { highestFirst } from './vectors';
 
 /** Occam's window: a set that is this many nats behind the best no longer matters. */
 const WINDOW = 6;
@@ -11,59 +12,23 @@ const MOST_CHALLENGERS = 2;
 /** A challenger that costs its set this many nats is beyond help. */
 const RULED_OUT = 9;
 
-type Score = (set: number[]) => Hypothesis;
-
-/** A food takes the place of its group, and the other way round. */
-const withTrigger = (set: readonly number[], place: number, candidates: readonly Candidate[]): number[] =>
-  [
-    ...set.filter(
-      (other) => other !== place && !areKin(candidates[place]!.subject, candidates[other]!.subject),
-    ),
-    place,
-  ].sort((a, b) => a - b);
-
-const without = (set: readonly number[], place: number): number[] => set.filter((other) => other !== place);
-
-/**
- * A content that names often hide scores badly until its recipes are learnt, and the dishes that hold it take
- * the blame. So it is tried alone, beside the leading contents, and in the place of each.
- */
-function challengersOf(
-  leading: readonly number[],
-  candidates: readonly Candidate[],
-  visit: Score,
-): Hypothesis[] {
-  const contents = leading.filter((place) => !isDish(candidates[place]!));
-  const company = [[], contents, ...contents.map((place) => without(contents, place))];
-  return candidates
-    .map((candidate, place) => ({
-      place,
-      doubt: candidate.subject?.key === 'fructans' ? 0 : doubtIn(candidate.helpings),
-    }))
-    .filter(({ doubt }) => doubt > 0)
-    .sort((a, b) => b.doubt - a.doubt)
-    .slice(0, MOST_CHALLENGERS)
-    .flatMap(({ place }) =>
-      company.flatMap((set) => {
-        const challenger = visit(withTrigger(set, place, candidates));
-        return challenger.logPosterior > visit(without(set, place)).logPosterior - RULED_OUT
-          ? challenger
-          : [];
-      }),
-    );
-}
-
-/** A best-first search for the sets that are worth the whole model: the empty one first, the best, and challengers. */
+/** A best-first search for the sets that are worth the whole model. The empty one comes first. */
 export function* searchSets(
-  score: Score,
   candidates: readonly Candidate[],
   room: number,
+  score: (set: number[]) => Hypothesis,
 ): Sliced<Hypothesis[]> {
   const seen = new Map<string, Hypothesis>();
   function visit(set: number[]): Hypothesis {
     if (!seen.has(set.join())) seen.set(set.join(), score(set));
     return seen.get(set.join())!;
   }
+  const without = (set: number[], place: number): number[] => set.filter((other) => other !== place);
+  // A food takes the place of its group, and the other way round.
+  const withTrigger = (set: number[], place: number): number[] =>
+    [...without(set, place), place]
+      .filter((other) => !areKin(candidates[place]!.subject, candidates[other]!.subject))
+      .sort((a, b) => a - b);
   const inWindow = (): Hypothesis[] =>
     [...seen.values()]
       .sort((a, b) => b.logPosterior - a.logPosterior)
@@ -76,9 +41,21 @@ export function* searchSets(
     if (!next) break;
     widened.add(next);
     for (const place of candidates.keys())
-      visit(next.set.includes(place) ? without(next.set, place) : withTrigger(next.set, place, candidates));
+      visit((next.set.includes(place) ? without : withTrigger)(next.set, place));
     yield;
   }
-  const best = inWindow().slice(0, room);
-  return [...new Set([none, ...best, ...challengersOf(best[0]!.set, candidates, visit)])];
+  const finalists = inWindow().slice(0, room);
+
+  // A content that names often hide scores badly until its recipes are learnt, and the dishes that hold it take
+  // the blame. So it challenges: alone, beside the leading contents, and in the place of each.
+  const leading = finalists[0]!.set.filter((place) => !isDish(candidates[place]!));
+  const doubts = candidates.map((one) => (one.subject?.key === 'fructans' ? 0 : doubtIn(one.helpings)));
+  for (const place of highestFirst(doubts).slice(0, MOST_CHALLENGERS)) {
+    for (const set of [[], leading, ...leading.map((other) => without(leading, other))]) {
+      const challenger = visit(withTrigger(set, place));
+      const setback = visit(without(set, place)).logPosterior - challenger.logPosterior;
+      if (doubts[place]! > 0 && setback < RULED_OUT) finalists.push(challenger);
+    }
+  }
+  return [...new Set([none, ...finalists])];
 }

@@ -59,7 +59,7 @@ function seriesOf<Item extends Moment>(
   }));
   const values = checkIns.map((together) => mean(together.map(valueOf))!);
   const spread = Math.sqrt(mean(values.map((value) => value ** 2))! - mean(values)! ** 2) || 0;
-  // Whoever uses more of the scale may have larger reactions. Else one strong trigger would be split over two suspects.
+  // Wider for whoever uses more of the scale, or one strong trigger would be split over two suspects.
   const sd = Math.max(REACTION.sd * reaction, spread);
   return {
     times: new Float64Array(moments.map(({ at }) => at)),

@@ -20,8 +20,14 @@ export function logSumExp(logs: readonly number[]): number {
   return top + Math.log(logs.reduce((total, log) => total + Math.exp(log - top), 0));
 }
 
+export const softplus = (x: number): number => Math.max(x, 0) + Math.log1p(Math.exp(-Math.abs(x)));
+
 /** The log of the standard normal distribution function, by Page's logistic approximation. */
 export function logNormalCdf(z: number): number {
   const logit = Math.abs(z) < 3 ? 1.5976 * z + 0.070566 * z ** 3 : Math.sign(z) * ((z * z) / 2 + 2.2);
-  return Math.min(logit, 0) - Math.log1p(Math.exp(-Math.abs(logit)));
+  return -softplus(-logit);
 }
+
+/** The places of the scores. */
+export const highestFirst = (scores: number[]): number[] =>
+  [...scores.keys()].sort((a, b) => scores[b]! - scores[a]!);
