@@ -1,3 +1,4 @@
+import { sum } from '../statistics';
 import type { Point } from './framing';
 
 export interface RecognisedLine {
@@ -21,7 +22,6 @@ type Paragraph = Extent & { lines: Line[] };
 /** In line heights: wider than a space, narrower than the gutter between columns. */
 const WIDEST_SPACE = 0.7;
 
-const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 const heightOf = ({ top, bottom }: Extent): number => bottom - top;
 const middleOf = ({ top, bottom }: Extent): number => (top + bottom) / 2;
 const overlapAcross = (a: Extent, b: Extent): number => Math.min(a.right, b.right) - Math.max(a.left, b.left);

@@ -3,6 +3,7 @@ import { LIKELY } from '../meals/contents';
 import type { Helping } from '../patterns/exposures';
 import { type Candidate, listCandidates } from '../patterns/judgement/candidates';
 import { posteriorOf } from '../patterns/judgement/posterior';
+import { PRIOR_ODDS } from '../patterns/judgement/series';
 import type { Sliced } from '../patterns/slices';
 import type { Timeline } from '../patterns/timeline';
 
@@ -15,6 +16,8 @@ const WHILE_AVOIDING = 0.1;
  * the odds by this factor at most, and the test can overturn it.
  */
 const WEEK_BEFORE = { days: 7, mostFactor: 5 };
+/** The share of the prior odds at which a food is a trigger, in one way or the other, as likely as not. */
+const EVEN_SHARE = 0.83 / (PRIOR_ODDS.belly + PRIOR_ODDS.bowels);
 const CERTAINTY = 1e-6;
 
 /** The meals that bear on a test. */
@@ -56,7 +59,7 @@ function* judgeFrom(
       .filter((one) => dayEaten(one) >= since)
       .map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: discounted(one) })),
   ];
-  const food: Candidate = { subject: null, helpings, share: 1 };
+  const food: Candidate = { subject: null, helpings, share: EVEN_SHARE };
   const rivals = (yield* listCandidates(timeline.meals)).map((rival) => ({
     ...rival,
     helpings: rival.helpings.filter(

@@ -21,16 +21,17 @@ const LEAST_CHANCE = 0.04;
 const CONTENT_SHARE = 1 / CONTENT_SUBJECTS.length;
 /** Onion and garlic are the triggers that patients report most. */
 const ONION_SHARE = 2 * CONTENT_SHARE;
+const DISHES_SHARE = 0.6 * CONTENT_SHARE;
 const MOST_DISHES = 5;
 
 export const isDish = ({ subject }: Pick<Candidate, 'subject'>): boolean => subject?.kind === 'meal';
 
-/** All dishes together weigh as much as one content, so that a longer menu gives no more false alarms. */
+/** The dishes divide one share, so that a longer menu gives no more false alarms. */
 export function* listCandidates(meals: readonly ReadMeal[]): Sliced<(Candidate & Eaten)[]> {
   const eaten = (yield* listEaten(meals, LEAST_CHANCE)).filter(
     (one) => one.helpings.length >= (isDish(one) ? MIN_EXPOSURES : 1),
   );
-  const dishShare = CONTENT_SHARE / Math.max(CONTENT_SUBJECTS.length, eaten.filter(isDish).length);
+  const dishShare = DISHES_SHARE / Math.max(CONTENT_SUBJECTS.length, eaten.filter(isDish).length);
   return eaten.map((one) => ({
     ...one,
     share: isDish(one) ? dishShare : one.subject.key === 'onion-garlic' ? ONION_SHARE : CONTENT_SHARE,

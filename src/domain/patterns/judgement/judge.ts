@@ -10,8 +10,8 @@ import type { Timeline } from '../timeline';
 import { listCandidates } from './candidates';
 import { posteriorOf } from './posterior';
 
-const STANDS_OUT = 0.6;
-const WORTH_TESTING = 0.3;
+const STANDS_OUT = 0.5;
+const WORTH_TESTING = 0.2;
 /** Two things are inseparable when each was eaten within these hours of the other at this share of its meals. */
 const TOGETHER = { hours: 1, share: 0.8 };
 /** Of inseparable things, those stand out that have this probability by themselves. */

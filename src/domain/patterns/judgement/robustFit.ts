@@ -8,7 +8,7 @@ import { coefficient, including, logEvidence, noiseScale, regress, residualsOf }
 import { addScaled, dot, softplus, type Vector } from './vectors';
 
 /** Of the noise's Student t: a sudden attack then counts as an outlier. */
-const DEGREES = 5;
+const DEGREES = 4;
 /** A factor goes with symptoms when its effect is this many standard deviations from zero. */
 const CLEAR_FACTOR = 2.6;
 const MOST_RECIPES = 20;

@@ -19,7 +19,6 @@ export interface Series extends Response {
 /** A way of reacting. It shows in some or all of its series. */
 export interface Way {
   series: Series[];
-  /** The odds of one trigger against none, before the diary is seen. */
   odds: number;
 }
 
@@ -44,7 +43,9 @@ const SCALES = {
 };
 /** As shares of the usual reaction: how much people differ, and the least that counts as one. */
 const REACTION = { sd: 0.45, least: 0.35 };
-const ANY_MEAL_SD = 1;
+const ANY_MEAL_SD = 0.6;
+/** Of one trigger against none. Set low, by simulation, so that noisy diaries give few false alarms. */
+export const PRIOR_ODDS = { belly: 0.15, bowels: 0.1 };
 
 function seriesOf<Item extends Moment>(
   timeline: Timeline,
@@ -82,7 +83,7 @@ export function waysOf(timeline: Timeline): Way[] {
   urgency.background.push({ values: belly.values, prior: { mean: 0.15, sd: 0.2 } });
   const stool = stools.length > 0 ? [seriesOf(timeline, stools, ({ form }) => form, SCALES.stool)] : [];
   return [
-    { series: [belly], odds: 0.6 },
-    { series: [urgency, ...stool], odds: 0.25 },
+    { series: [belly], odds: PRIOR_ODDS.belly },
+    { series: [urgency, ...stool], odds: PRIOR_ODDS.bowels },
   ];
 }
