@@ -16,6 +16,7 @@ const FULL_TEST_PORTIONS = 3;
 const CLEAR = { reaction: 0.58, noReaction: 0.15 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
 const NOTICEABLE_RISE = 4;
+const MEALS_FOR_USUAL = 12;
 /** What an unclear result is put down to. */
 const FEW_CHECK_INS = { perPortion: 1.5, daysWithout: 2 };
 const UNSETTLED_TOTAL = 10;
@@ -85,8 +86,9 @@ function testMealsOf({ meals }: Timeline, { tested, firstDay, portionIds }: Test
 /** The first portion that was followed by a noticeable rise or a loose stool, or else by the largest rise. */
 function firstReaction(portions: readonly Helping[], outcomes: readonly ReadOutcome[]): Portion {
   const first = portions[0]!.serving.food;
-  const before = outcomes.filter(({ meal }) => dayOf(meal) < dayOf(first) - 1).slice(-12);
-  const usual = mean(before.map(({ outcome }) => outcome)) ?? 0;
+  const before = outcomes.filter(({ meal }) => dayOf(meal) < dayOf(first) - 1).slice(-MEALS_FOR_USUAL);
+  // The median, which a slip does not move.
+  const usual = before.map(({ outcome }) => outcome).sort((a, b) => a - b)[(before.length - 1) >> 1] ?? 0;
   const wasLoose = before.some(({ looseStool }) => looseStool);
   const rises = portions.map(({ serving }) => {
     const after = outcomes.find(({ meal }) => meal.servings.includes(serving));

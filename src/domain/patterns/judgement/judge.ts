@@ -63,11 +63,13 @@ export function* judge(timeline: Timeline): Sliced<Judgement> {
   for (const { one, meals } of judged) {
     const own = withKin(one.subject);
     const isInQuestion = probabilityOf(own) >= LEAST_OF_SEVERAL;
-    const companions = (isInQuestion ? judged.filter((other) => !own.includes(other.one)) : [])
+    const companions = (
+      isInQuestion ? judged.filter((other) => !own.includes(other.one) && !holds(one, other.one)) : []
+    )
       .filter((other) => comeWith(other.meals, meals) && comeWith(meals, other.meals))
       .map((other) => other.one);
     const standsOut = probabilityOf([...own, ...companions]) >= STANDS_OUT;
-    const named = companions.filter((other) => standsOut && !holds(one, other) && !holds(other, one));
+    const named = companions.filter((other) => standsOut && !holds(other, one));
     verdicts.set(subjectId(one.subject), { standsOut, inseparableFrom: named.map(({ subject }) => subject) });
     yield;
   }
