@@ -6,10 +6,10 @@ import { Section } from '../../components/Section';
 import type { Table } from '../../domain/summary/wordedSummary';
 
 const NAME = 'min-w-0 flex-1';
-const FIGURE = 'w-[17%] text-right';
 
 /** A table of figures that are read across, so it keeps its columns on a phone. */
 export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactElement {
+  const figure = `text-right ${columns.length > 3 ? 'w-[17%]' : 'w-[23%]'}`;
   const spoken = (cells: readonly string[], detail: string = ''): string =>
     cells
       .map((cell, index) => (index === 0 ? `${cell} ${detail}`.trim() : `${columns[index]?.title}: ${cell}`))
@@ -20,7 +20,7 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
       <Card>
         <View aria-hidden className="flex-row items-end gap-1">
           {columns.map((column, index) => (
-            <AppText key={index} variant="caption" tone="hint" className={index === 0 ? NAME : FIGURE}>
+            <AppText key={index} variant="caption" tone="hint" className={index === 0 ? NAME : figure}>
               {column.title.replace(' – ', '–\n')}
             </AppText>
           ))}
@@ -44,7 +44,7 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
               ) : null}
             </View>
             {cells.slice(1).map((cell, index) => (
-              <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={FIGURE}>
+              <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={figure}>
                 {cell}
               </AppText>
             ))}
