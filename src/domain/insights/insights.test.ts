@@ -6,7 +6,7 @@ import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { findPatterns } from '../patterns/findPatterns';
 import { subjectId } from '../tolerances/subjects';
 import { nextStep } from './nextStep';
-import { leadFindings, otherLinks, roundedLift, tierOf, unjudgedGroups } from './patternTiers';
+import { inTiers, leadFindings, otherLinks, roundedLift, tierOf, unjudgedGroups } from './patternTiers';
 import { toleranceLinks } from './toleranceLinks';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
 
@@ -69,6 +69,13 @@ test('dishes never push a group out of view, and what is milder than other meals
   const dishes = [...'abcde'].map((key) => aPattern('meal', key));
   const groups = [aPattern('group', 'GOS'), aPattern('group', 'lactose', { meanAfter: 7 })];
   assert.deepEqual(keysOf(otherLinks([...dishes, ...groups])), ['GOS', 'a', 'b', 'c']);
+  assert.deepEqual(
+    inTiers([...dishes, ...groups]).map(({ tier, patterns }) => [tier, ...keysOf(patterns)]),
+    [
+      ['couldBeChance', 'GOS', ...'abcde'],
+      ['milder', 'lactose'],
+    ],
+  );
 });
 
 test('every group and food leads to its tolerance, and a dish to those of its foods', () => {

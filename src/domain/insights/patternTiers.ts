@@ -45,16 +45,11 @@ export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
 const isMilder = ({ meanAfter, evidence }: Pattern): boolean =>
   meanAfter < (evidence.otherMeals.meanAfter ?? 0);
 
+/** There are few contents, and many dishes must not bury them. */
 const contentsFirst = (patterns: readonly Pattern[]): Pattern[] => [
   ...patterns.filter((pattern) => !isDish(pattern)),
   ...patterns.filter(isDish),
 ];
-
-/** Contents come before dishes: there are few, and many dishes must not bury them. */
-export function patternsIn(all: readonly Pattern[], tier: PatternTier): Pattern[] {
-  const standingOut = all.filter(({ standsOut }) => standsOut);
-  return contentsFirst(all).filter((pattern) => tierOf(pattern, standingOut) === tier);
-}
 
 /** Every tier that has patterns, in order. */
 export function inTiers(all: readonly Pattern[]): { tier: PatternTier; patterns: Pattern[] }[] {
