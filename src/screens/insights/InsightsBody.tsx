@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { RowGroup } from '../../components/RowGroup';
 import { hasValues } from '../../domain/insights/dailySeries';
 import type { DiarySource, Insights } from '../../hooks/insights/useInsights';
+import { FoodTestsRow } from '../foodTests/FoodTestsRow';
 import { LeadFindings } from './LeadFindings';
 import { NeedMoreData } from './NeedMoreData';
 import { OtherLinks } from './OtherLinks';
@@ -21,6 +22,7 @@ export const InsightsBody = memo(function InsightsBody({
         <NeedMoreData loggedDays={findings.loggedDays} />
         {hasValues(course.days) && <ProgressSection {...course} />}
         <RowGroup>
+          <FoodTestsRow />
           <SummaryLink />
         </RowGroup>
       </>
