@@ -1,6 +1,13 @@
 import { LANGUAGES, type Language } from '../language';
 import { FOODS } from '../lexicon/foods';
-import { complete, indexed, type Completion, type Indexed } from '../looseFood/completion';
+import {
+  complete,
+  indexed,
+  isSlip,
+  type Completed,
+  type Completion,
+  type Indexed,
+} from '../looseFood/completion';
 import { readMealName } from '../meals/readMealName';
 
 const MOST_FOODS = 6;
@@ -26,8 +33,17 @@ function namesFor(language: Language): Indexed<FoodName>[] {
   return names;
 }
 
-/** The lexicon's foods for what is typed so far: those of that name, then those in a dish of that name. */
+/** The lexicon's foods for what is typed so far. Typing slips and single words count only when nothing else does. */
 export function foodsNamedLike(typed: string, language: Language): string[] {
-  const named = complete(typed, namesFor(language), MOST_NAMES).map(({ item }) => item.foodId);
-  return [...new Set([...named, ...readMealName(typed).foodIds])].slice(0, MOST_FOODS);
+  const completions = (text: string): Completed<FoodName>[] => complete(text, namesFor(language), MOST_NAMES);
+  const idsOf = (found: readonly Completed<FoodName>[]): string[] => found.map(({ item }) => item.foodId);
+  const { foodIds, isUnderstood } = readMealName(typed);
+  const close = completions(typed);
+  const lastWord = typed.trim().split(/\s+/).at(-1) ?? '';
+  const found = [
+    [...foodIds, ...idsOf(close.filter((each) => !isSlip(each)))],
+    isUnderstood ? [] : idsOf(close),
+    idsOf(completions(lastWord).filter((each) => !isSlip(each))),
+  ].find((ids) => ids.length > 0);
+  return [...new Set(found)].slice(0, MOST_FOODS);
 }

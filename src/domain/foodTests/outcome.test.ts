@@ -133,6 +133,16 @@ describe('test foods', () => {
         assert.ok(foodsNamedLike(name[language].toUpperCase(), language).includes(id), name[language]);
   });
 
+  test('the food that a name means comes before names that only look like it', () => {
+    const first = (typed: string) => foodsNamedLike(typed, 'nl')[0];
+    assert.deepEqual(['rode ui', 'pasta', 'Knofloook', 'baked beans'].map(first), [
+      'onion',
+      'wheat',
+      'garlic',
+      'beans',
+    ]);
+  });
+
   test('a product shows what it holds of what is left out, or else what may hide it', () => {
     const found = (foodId: string, text: string) =>
       leftOutAmong(foodId, assess(readLabel(text), levelsOf([])).matches).map((match) => match.foodId);
