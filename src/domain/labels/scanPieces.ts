@@ -41,16 +41,17 @@ const PATTERNS: readonly Pattern[] = [
   ['percentage', PERCENTAGE],
   ['number', '\\d+(?:[.,]\\d+)?'],
   ['openHyphen', `-(?=${AFTER_OPEN_HYPHEN})`],
-  ['comma', '[,;/\\\\|•+=]'],
-  ['open', '[([{]'],
-  ['close', '[)\\]}]'],
-  // Text recognition prints the flag before a language as @.
-  ['stop', '[.!?@]'],
-  ['colon', ':'],
+  ['comma', '\\|'],
   ['dash', '-'],
   ['lineBreak', '[\\n\\r\\t]'],
 ];
-const PIECE = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'g');
+const PIECE = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'y');
+
+/** The signs that mean the same wherever they stand. Text recognition prints the flag before a language as @. */
+const SIGNS = { comma: ',;/\\•+=', open: '([{', close: ')]}', stop: '.!?@', colon: ':' };
+const SIGN_TYPES = new Map(
+  Object.entries(SIGNS).flatMap(([type, signs]) => [...signs].map((sign) => [sign, type as PieceType])),
+);
 
 /** Most pieces are bare words, which are cut out far faster without the groups of `PIECE`. */
 const BARE_WORD = new RegExp(
@@ -108,22 +109,26 @@ export function scanPieces(text: string): Piece[] {
   const folded = hasCommas ? printedText : printedText.replace(/\|/g, '/');
   const pieces: Piece[] = [];
 
-  for (let end = 0; end < folded.length;) {
-    const from = folded[end] === ' ' ? end + 1 : end;
-    BARE_WORD.lastIndex = PIECE.lastIndex = from;
-    if (folded[from] === ',') {
-      end = from + 1;
-      pieces.push(createPiece('comma', ',', from, end));
+  let end = 0;
+  while (end < folded.length) {
+    const start = end++;
+    const character = folded[start] as string;
+    if (character === ' ') continue;
+    const sign = SIGN_TYPES.get(character);
+    if (sign) {
+      pieces.push(createPiece(sign, character, start, end));
       continue;
     }
+    BARE_WORD.lastIndex = start;
     if (BARE_WORD.test(folded)) {
       end = BARE_WORD.lastIndex;
-      pieces.push(createPiece('word', folded.slice(from, end), from, end));
+      pieces.push(createPiece('word', folded.slice(start, end), start, end));
       continue;
     }
+    PIECE.lastIndex = start;
     const match = PIECE.exec(folded);
-    if (!match) break;
-    const { 0: printed, index: start } = match;
+    if (!match) continue;
+    const printed = match[0];
     // The one group that took part holds the whole match.
     const type = PATTERNS[match.indexOf(printed, 1) - 1]?.[0] ?? 'skip';
     end = PIECE.lastIndex;
