@@ -95,6 +95,11 @@ test('a food is not cleared on too few portions, or without a check-in after the
   assert.match(resultOf(diary('....snl').filter((entry) => entry.at <= at(6, 12).at)), /^unclear/);
 });
 
+test('a single check-in with nothing to hold it against blames no food', () => {
+  const lone = aSymptom({ ...at(4, 16), bloating: 5 });
+  assert.equal(resultOf([...diary('....snl.', {}, { hours: [] }), lone]), 'unclear fewCheckIns');
+});
+
 test('an unclear result names what stood in the way', () => {
   const stopped = { stoppedEarly: true };
   assert.equal(resultOf(diary('....snl.', {}, { hours: [21] }), stopped), 'unclear fewCheckIns');

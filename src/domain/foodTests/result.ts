@@ -12,8 +12,8 @@ import { type TestMeals, testProbabilities } from './resultProbability';
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
 const FULL_TEST_PORTIONS = 3;
-/** The probabilities at which a result is clear. */
-const CLEAR = { reaction: 0.58, noReaction: 0.15 };
+/** The probabilities at which a result is clear. Set by simulation: the variational fit understates a reaction. */
+const CLEAR = { reaction: 0.42, reactionOnFewCheckIns: 0.8, noReaction: 0.1 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
 const NOTICEABLE_RISE = 4;
 const MEALS_FOR_USUAL = 12;
@@ -140,17 +140,14 @@ export function* foodTestResultInSlices(
   if (!portions.some(isFollowed)) return { result: 'unclear', reason: 'fewCheckIns', days };
 
   const { food: probability, alongside } = yield* testProbabilities(timeline, meals);
-  if (probability >= CLEAR.reaction)
+  const reason = whyUnclear(timeline, days, alongside >= LIKELY);
+  if (probability >= (reason === 'fewCheckIns' ? CLEAR.reactionOnFewCheckIns : CLEAR.reaction))
     return { result: 'reaction', fromPortion: firstReaction(portions, outcomes), days };
   if (portions.length < FULL_TEST_PORTIONS && !stoppedEarly)
     return { result: 'unclear', reason: 'fewPortions', days };
   if (probability <= CLEAR.noReaction && !stoppedEarly && isFollowed(portions.at(-1)!))
     return { result: 'noReaction', days };
-  return {
-    result: 'unclear',
-    reason: whyUnclear(timeline, days, alongside >= LIKELY),
-    days,
-  };
+  return { result: 'unclear', reason, days };
 }
 
 /** What the diary says of one food test, by the model that judges the patterns. */

@@ -162,3 +162,9 @@ test('contents that always come together both stand out and name each other, but
   assert.deepEqual(standingOut(soups), ONION);
   assert.deepEqual(patternIn(soups, 'onion-garlic')?.inseparableFrom, [{ kind: 'meal', key: 'Water' }]);
 });
+
+test('the same slight rises count for less when the other ratings are cut off at zero', () => {
+  const probability = (totals: [number, number]) =>
+    findPatterns(onionDays({ plan: '.o...o..o.', totals })).suspects[0]!.probability;
+  assert.ok(probability([0, 3]) < 0.5 * probability([8, 11]));
+});

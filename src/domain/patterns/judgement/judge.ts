@@ -45,9 +45,17 @@ function rankOf(suspect: Suspect, all: readonly Suspect[]): number {
   return food ? food.probability - Number.EPSILON : suspect.probability;
 }
 
+/** The scale cuts good moments off at zero, which the model takes for little noise. So zeros lower the prior. */
+function cautionForZeros({ ratings }: Timeline): number {
+  const aboveZero = ratings.filter(({ total }) => total > 0).length / ratings.length;
+  return Math.max(0.1, Math.min(1, aboveZero / 0.9) ** 3);
+}
+
 /** Tells what stands out from what could be chance. */
 export function* judge(timeline: Timeline): Sliced<Judgement> {
-  const candidates = yield* listCandidates(timeline.meals);
+  const caution = cautionForZeros(timeline);
+  const listed = yield* listCandidates(timeline.meals);
+  const candidates = listed.map((one) => ({ ...one, share: caution * one.share }));
   const { probabilityOf, factors } = yield* posteriorOf(timeline, candidates);
   // Whoever reacts to onion reacts to a fructan, and whoever reacts to all fructans reacts to onion.
   const withKin = (subject: Eaten['subject']): typeof candidates =>
