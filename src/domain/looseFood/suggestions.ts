@@ -78,6 +78,13 @@ export function* indexProducts(products: readonly OwnProduct[]): Sliced<Suggesti
   return index;
 }
 
+/** The scans of the products that are named like what is typed, the closest first. */
+export function scanIdsNamedLike(typed: string, products: SuggestionIndex, most: number): string[] {
+  return complete(typed, products, most)
+    .filter((product) => !isSlip(product))
+    .flatMap(({ item }) => (item.kind === 'product' && item.scanId) || []);
+}
+
 /** Letters make a food, unless they are a slip in a barcode or part of a link. */
 export const isFoodText = (typed: string): boolean =>
   typed.trim().length > 1 && /\p{L}/u.test(typed) && !/\d{6}|:\/\//.test(withoutFiller(typed));

@@ -1,47 +1,42 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { read } from '../../db/connection';
-import { selectHistoryPage } from '../../db/scans';
+import type { Database } from '../../db/database';
+import { selectHistoryPage, selectScansById } from '../../db/scans';
+import { scanIdsNamedLike } from '../../domain/looseFood/suggestions';
 import type { Scan } from '../../domain/scan/scan';
-import { foldText } from '../../domain/text/foldText';
+import { useOwnProducts } from '../scan/storedScans';
 
 export const MOST_LINKABLE_SCANS = 15;
-/** Leaves room for scans that have no list yet, and for repeats of one product. */
-const SCANS_READ = 60;
+/** Leaves room for products that have no list yet. */
+const PRODUCTS_READ = 60;
 const SCANS_SUGGESTED = 3;
-const MIN_TYPED_LENGTH = 2;
 
-const readScans = (terms: string[]): Promise<Scan[]> =>
-  read((db) => selectHistoryPage(db, { terms, after: null, size: SCANS_READ }));
-
-async function readScansNamed(typed: string): Promise<Scan[]> {
-  const found = typed ? await readScans([typed]) : [];
-  return found.filter(({ productName }) => foldText(productName ?? '').includes(typed));
+/** By the name that History shows: most products have none but what their list gives. */
+function useScanIdsNamed(mealName: string, most: number): string[] {
+  return scanIdsNamedLike(mealName, useOwnProducts(mealName !== '') ?? [], most);
 }
 
-/** Each product with a list once, as its first scan among these. */
-function productsAmong(scans: readonly Scan[]): Scan[] {
-  const products = new Map<string, Scan>();
-  for (const scan of scans) {
-    const product = JSON.stringify([scan.productName, scan.ingredientsText]);
-    if (scan.status === 'ready' && !products.has(product)) products.set(product, scan);
-  }
-  return [...products.values()];
+async function selectInOrder(db: Database, ids: readonly string[]): Promise<Scan[]> {
+  return (await selectScansById(db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
-async function readLinkableScans(typed: string): Promise<Scan[]> {
-  const pages = await Promise.all([readScansNamed(typed), readScans([])]);
-  return productsAmong(pages.flat()).slice(0, MOST_LINKABLE_SCANS);
+async function selectLinkable(db: Database, firstIds: readonly string[]): Promise<Scan[]> {
+  const latest = await selectHistoryPage(db, {
+    terms: [],
+    after: null,
+    size: PRODUCTS_READ,
+    perProduct: true,
+  });
+  const others = latest.filter(({ id, status }) => status === 'ready' && !firstIds.includes(id));
+  return [...(await selectInOrder(db, firstIds)), ...others].slice(0, MOST_LINKABLE_SCANS);
 }
 
 /** The scanned products whose name holds what was typed. */
 export function useScansNamed(mealName: string): Scan[] {
-  const typed = foldText(mealName);
+  const ids = useScanIdsNamed(mealName, SCANS_SUGGESTED);
   const { data } = useQuery({
-    queryKey: ['scans', 'named', typed],
-    queryFn: async () =>
-      typed.length < MIN_TYPED_LENGTH
-        ? []
-        : productsAmong(await readScansNamed(typed)).slice(0, SCANS_SUGGESTED),
+    queryKey: ['scans', 'named', ids],
+    queryFn: () => read((db) => selectInOrder(db, ids)),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
@@ -50,10 +45,11 @@ export function useScansNamed(mealName: string): Scan[] {
 
 /** Each scanned product once: those named like the meal, then the latest. */
 export function useLinkableScans(mealName: string): UseQueryResult<Scan[]> {
-  const typed = foldText(mealName);
+  const ids = useScanIdsNamed(mealName, MOST_LINKABLE_SCANS);
   return useQuery({
-    queryKey: ['scans', 'linkable', typed],
-    queryFn: () => readLinkableScans(typed),
+    queryKey: ['scans', 'linkable', ids],
+    queryFn: () => read((db) => selectLinkable(db, ids)),
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

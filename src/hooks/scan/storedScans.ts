@@ -1,10 +1,12 @@
 import { useQuery, type UseQueryResult, useIsFetching } from '@tanstack/react-query';
 import { lookupKey } from '../../actions/scan/lookups';
+import { readOwnProducts } from '../../actions/scan/readOwnProducts';
 import { scanKey, taughtKey } from '../../actions/scan/scanCache';
 import { read } from '../../db/connection';
 import { selectScan } from '../../db/scans';
 import { selectStarredKeys } from '../../db/stars';
 import { selectTaughtProduct } from '../../db/taughtProducts';
+import type { SuggestionIndex } from '../../domain/looseFood/suggestions';
 import { productKeyOf } from '../../domain/scan/productKey';
 import type { Scan, TaughtProduct } from '../../domain/scan/scan';
 
@@ -36,4 +38,14 @@ export function useIsStarred(scan: Scan): boolean {
     select: (keys) => keys.includes(productKeyOf(scan)),
   });
   return data ?? false;
+}
+
+/** The user's products to complete a name from. Undefined until they are wanted and read. */
+export function useOwnProducts(isWanted: boolean): SuggestionIndex | undefined {
+  return useQuery({
+    queryKey: ['scans', 'ownProducts'],
+    queryFn: ({ signal }) => readOwnProducts(signal),
+    enabled: isWanted,
+    structuralSharing: false,
+  }).data;
 }

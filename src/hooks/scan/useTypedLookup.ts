@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { readOwnProducts } from '../../actions/scan/readOwnProducts';
 import { hasIngredients, parseBarcode, type Barcode } from '../../domain/barcodes/barcode';
 import { foodIndex, isFoodText, suggestionsFor, type Suggestion } from '../../domain/looseFood/suggestions';
 import { tidyName } from '../../domain/diary/mealDraft';
@@ -9,6 +7,7 @@ import { MAX_PRODUCT_NAME_LENGTH } from '../../domain/scan/scanLists';
 import { foldText } from '../../domain/text/foldText';
 import { useAppNavigation } from '../useAppNavigation';
 import { useVoice } from '../useVoice';
+import { useOwnProducts } from './storedScans';
 
 export interface TypedLookup {
   typed: string;
@@ -30,12 +29,7 @@ export function useTypedLookup(onBarcode: (barcode: Barcode) => Promise<void>): 
   const [error, setError] = useState<string>();
   const [isPrepared, setPrepared] = useState(false);
   const isFood = isFoodText(typed);
-  const { data: products } = useQuery({
-    queryKey: ['scans', 'ownProducts'],
-    queryFn: ({ signal }) => readOwnProducts(signal),
-    enabled: isPrepared || isFood,
-    structuralSharing: false,
-  });
+  const products = useOwnProducts(isPrepared || isFood);
   const suggestions = useMemo(
     () => (isFood ? suggestionsFor(typed, products ?? [], language) : null),
     [isFood, typed, products, language],

@@ -72,6 +72,21 @@ test('typing offers earlier foods and scanned products, and both keep the chosen
   ]);
 });
 
+test('typing offers a product by the name that its list gives it, and an old one behind many that hold the word', async () => {
+  const unnamed = aScan({ productName: null, ingredientsText: 'Lentil Crisps\nIngredients: lentils, salt' });
+  const old = aScan({ createdAt: 0, productName: 'Lentil soup' });
+  const later = Array.from({ length: 60 }, (_, index) =>
+    aScan({ productName: `Mix ${index}`, ingredientsText: 'lentils' }),
+  );
+  await renderApp({ data: { scans: [unnamed, old, ...later] } });
+  await openScreen('Entry', { type: 'meal' });
+  await type('lentil');
+  await screen.findByLabelText('Scanned: Lentil soup');
+  await tap('Scanned: Lentil Crisps');
+  await tap('Save');
+  expect(await stored()).toMatchObject([{ mealName: 'Lentil Crisps', scanId: unnamed.id }]);
+});
+
 test('foods saved together are edited, eaten again and deleted as one', async () => {
   const foods = ['Toast', 'Egg', 'Tea'].map((mealName) => aMeal({ ...on(10), mealId: 'm', mealName }));
   const names = async () => (await stored()).map((entry) => entry.type === 'meal' && entry.mealName);
