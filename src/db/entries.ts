@@ -1,7 +1,7 @@
 import type { Day } from '../domain/diary/days';
 import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
 import { listedIn } from '../domain/diary/listedContents';
-import type { Scan } from '../domain/scan/scan';
+import type { ScanChange } from '../domain/scan/scanLists';
 import { foldText } from '../domain/text/foldText';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
@@ -64,21 +64,19 @@ export const selectLastDay = (db: Database): Promise<Day | null> => selectDay(db
 export const upsertEntries = (db: Database, entries: readonly DiaryEntry[]): Promise<void> =>
   upsertRows(db, 'entries', entries);
 
-/** Gives the meals of these scans what their new lists say. To be called before the scans are stored. */
-export async function relistMeals(db: Database, scans: readonly Scan[]): Promise<void> {
-  const clauses = `WHERE scanId IN (
-    SELECT scans.id FROM json_each(?) AS next JOIN scans ON scans.id = next.value ->> 0
-    WHERE ingredientsText != next.value ->> 1
-  )`;
-  const lists = toSqlJson(scans.map(({ id, ingredientsText }) => [id, ingredientsText]));
-  const meals = (await selectRows(db, 'entries', clauses, [lists])) as MealEntry[];
-  if (meals.length === 0) return;
-  const logged = new Set(meals.map(({ scanId }) => scanId));
-  const listed = new Map(scans.filter(({ id }) => logged.has(id)).map((scan) => [scan.id, listedIn(scan)]));
-  await upsertEntries(
-    db,
-    meals.map((meal) => ({ ...meal, ...listed.get(meal.scanId ?? '') })),
-  );
+/** Gives the meals of these scans what their lists say now, where that is something else. */
+export async function relistMeals(db: Database, changes: readonly ScanChange[]): Promise<void> {
+  const meals = (await selectRows(db, 'entries', 'WHERE scanId IN (SELECT value FROM json_each(?))', [
+    toSqlJson(changes.map(({ after }) => after.id)),
+  ])) as MealEntry[];
+  const relisted = changes.flatMap(({ before, after }) => {
+    const logged = meals.filter(({ scanId }) => scanId === after.id);
+    if (logged.length === 0) return [];
+    const listed = listedIn(after);
+    const isSame = JSON.stringify(listed) === JSON.stringify(listedIn(before));
+    return isSame ? [] : logged.map((meal) => ({ ...meal, ...listed }));
+  });
+  await upsertEntries(db, relisted);
 }
 
 export const deleteEntries = (db: Database, ids: readonly string[]): Promise<void> =>

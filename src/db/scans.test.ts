@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listedIn } from '../domain/diary/listedContents';
 import { productKeyOf } from '../domain/scan/productKey';
 import type { Scan } from '../domain/scan/scan';
 import { searchesFor } from '../domain/scan/search';
-import { aScan } from '../testing/builders';
+import { aMeal, aScan } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
+import { selectAllEntries, upsertEntries } from './entries';
 import { selectHistoryPage, upsertScans, warmUpSearch } from './scans';
-import { setStar } from './stars';
+import { selectStarredKeys, setStar } from './stars';
 
 async function found(scans: Scan[], typed: string) {
   const db = await migratedDatabase();
@@ -106,6 +108,43 @@ test("each product has one row, whatever a shop's code says, and its star follow
   await setStar(db, productKeyOf(typed), true);
   await upsertScans(db, [{ ...typed, productName: 'Crackers' }]);
   assert.deepEqual(await rows(true), ['typed']);
+});
+
+test('a star leaves a name that no scan has any more, and stays with one that another still has', async () => {
+  const db = await migratedDatabase();
+  const [one, other] = [aScan({ id: 'one' }), aScan({ id: 'other' })];
+  const renamed = { ...one, productName: 'Crackers' };
+  await upsertScans(db, [one, other]);
+  await setStar(db, productKeyOf(one), true);
+  await upsertScans(db, [renamed]);
+  assert.deepEqual(await selectStarredKeys(db), [one, renamed].map(productKeyOf).sort());
+
+  await upsertScans(db, [{ ...other, productName: 'Crackers' }]);
+  await setStar(db, productKeyOf(renamed), false);
+  await upsertScans(db, [one, other]);
+  assert.deepEqual(await selectStarredKeys(db), []);
+});
+
+async function mealAfter(scan: Scan, change: Partial<Scan>, logged = listedIn(scan)) {
+  const db = await migratedDatabase();
+  await upsertScans(db, [scan]);
+  await upsertEntries(db, [aMeal({ ...logged, scanId: scan.id })]);
+  await upsertScans(db, [{ ...scan, ...change }]);
+  const [meal] = await selectAllEntries(db);
+  return meal?.type === 'meal' && meal.groups;
+}
+
+test("a logged meal follows a name that changes what its scan's list says", async () => {
+  const scan = aScan({ productName: null, ingredientsText: 'water, soybeans, wheat, salt' });
+  assert.deepEqual(await mealAfter(scan, {}), ['fructans', 'GOS']);
+  assert.deepEqual(await mealAfter(scan, { productName: 'Soy sauce' }), []);
+});
+
+test('a group that the first release let a user add to a scanned meal outlasts a harmless correction', async () => {
+  const scan = aScan({ ingredientsText: 'rice,salt' });
+  const withMilk = { groups: ['lactose'], doubtfulGroups: [], foodIds: [] } as const;
+  const correction = { productName: 'Rice cakes', ingredientsText: 'rice, salt' };
+  assert.deepEqual(await mealAfter(scan, correction, withMilk), ['lactose']);
 });
 
 test('the key under which a star is stored stays the same', () => {

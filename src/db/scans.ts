@@ -1,9 +1,10 @@
 import type { Scan } from '../domain/scan/scan';
+import { hasSameList } from '../domain/scan/scanLists';
 import type { Search, Term } from '../domain/scan/search';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { relistMeals } from './entries';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
-import { carryStars } from './stars';
+import { moveStars } from './stars';
 
 const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
   selectRows(db, 'scans', clauses, params);
@@ -94,11 +95,16 @@ export function warmUpSearch(db: Database): Promise<void> {
   return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
 }
 
-/** A meal never claims a list that its scan no longer has. */
+/** Logged meals and stars follow a scan's new name or list. */
 export async function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
-  await relistMeals(db, scans);
-  await carryStars(db, scans);
+  const byId = new Map(scans.map((scan) => [scan.id, scan]));
+  const changes = (await selectScansById(db, [...byId.keys()]))
+    .map((before) => ({ before, after: byId.get(before.id)! }))
+    .filter(({ before, after }) => !hasSameList(before, after));
   await upsertRows(db, 'scans', scans);
+  if (changes.length === 0) return;
+  await relistMeals(db, changes);
+  await moveStars(db, changes);
 }
 
 export const deleteScans = (db: Database, ids: readonly string[]): Promise<void> =>

@@ -1,5 +1,5 @@
 import { productKeyOf } from '../domain/scan/productKey';
-import type { Scan } from '../domain/scan/scan';
+import type { ScanChange } from '../domain/scan/scanLists';
 import { toSqlJson, type Database } from './database';
 import { deleteRowsByKey, selectAllRows, upsertRows } from './rows';
 
@@ -9,9 +9,16 @@ export const selectStarredKeys = async (db: Database): Promise<string[]> =>
 export const setStar = (db: Database, productKey: string, isStarred: boolean): Promise<void> =>
   isStarred ? upsertRows(db, 'stars', [{ productKey }]) : deleteRowsByKey(db, 'stars', [productKey]);
 
-/** Call before storing these scans. Without a barcode, a new name or list makes a new key. */
-export async function carryStars(db: Database, scans: readonly Scan[]): Promise<void> {
-  const sql = `INSERT OR IGNORE INTO stars SELECT next.value ->> 1 FROM json_each(?) AS next
-    JOIN scans ON scans.id = next.value ->> 0 JOIN stars USING (productKey)`;
-  await db.runAsync(sql, [toSqlJson(scans.map((scan) => [scan.id, productKeyOf(scan)]))]);
+/** Without a barcode, a new name or list makes a new key. Call it once the scans are stored. */
+export async function moveStars(db: Database, changes: readonly ScanChange[]): Promise<void> {
+  const moves = toSqlJson(changes.map(({ before, after }) => [productKeyOf(before), productKeyOf(after)]));
+  await db.runAsync(
+    'INSERT OR IGNORE INTO stars SELECT value ->> 1 FROM json_each(?) JOIN stars ON productKey = value ->> 0',
+    [moves],
+  );
+  await db.runAsync(
+    `DELETE FROM stars WHERE productKey IN (SELECT value ->> 0 FROM json_each(?))
+      AND NOT EXISTS (SELECT 1 FROM scans WHERE scans.productKey = stars.productKey)`,
+    [moves],
+  );
 }

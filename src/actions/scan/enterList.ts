@@ -88,7 +88,7 @@ export async function saveEnteredList({
   ).length;
   const replacesTaught = before.taught && after.taught && !hasSameText(before.taught, after.taught);
   // Logged meals follow their scan's list.
-  if (count > 0) void refresh('diary');
+  if (before.scans.some(({ status }) => status === 'ready')) void refresh('diary');
   if (count > 0 || replacesTaught)
     offerUndo(i18n.t('scan.lookup.replaced', { count: Math.max(count, 1) }), () =>
       undoReplacement(edited, before, list),

@@ -1,7 +1,7 @@
 import { read } from '../../db/connection';
 import { selectHistoryPage, type HistoryCursor } from '../../db/scans';
-import { readLabel } from '../../domain/labels/readLabel';
 import type { Scan } from '../../domain/scan/scan';
+import { readingOf } from '../../domain/scan/scanLists';
 import type { Search } from '../../domain/scan/search';
 import { assess } from '../../domain/scoring/assess';
 import type { Verdict } from '../../domain/scoring/assessment';
@@ -40,9 +40,7 @@ function verdictOf(scan: Scan, levels: ToleranceLevels): Verdict | null {
   if (status !== 'ready') return null;
   const known = knownVerdicts.get(levels) ?? new Map<string, Verdict>();
   const list = `${textWasCut}\n${productName}\n${ingredientsText}`;
-  const verdict =
-    known.get(list) ??
-    assess(readLabel(ingredientsText, { wasCut: textWasCut, productName }), levels).verdict;
+  const verdict = known.get(list) ?? assess(readingOf(scan), levels).verdict;
   knownVerdicts.set(levels, known.set(list, verdict));
   return verdict;
 }

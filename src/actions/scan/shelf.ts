@@ -29,9 +29,11 @@ async function storeName(scanId: string, productName: string | null): Promise<vo
     return { scans };
   });
   showWritten(written);
+  // A name can change what a list says, and logged meals follow that.
+  void refresh('diary');
 }
 
-/** Names the product in all its scans, and changes nothing else. Without a name it goes by its list again. */
+/** Names the product in all its scans. Without a name it goes by its list again. */
 export async function renameProduct(scan: Scan, typed: string): Promise<void> {
   const name = productNameOf(typed);
   if (name === scan.productName) return;

@@ -1,20 +1,17 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { CONFIDENT_FROM, type FoundFood } from '../labels/labelReading';
-import { readLabel } from '../labels/readLabel';
 import type { Scan } from '../scan/scan';
+import { readingOf } from '../scan/scanLists';
 import type { ListedContents } from './entries';
 
 export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], foodIds: [] };
 
-/** What a scan's list says of a meal. One that shows no trigger says "none" only if it was understood. */
-export function listedIn({ ingredientsText, textWasCut, productName }: Scan): ListedContents {
-  const { foods, isList, confidence, wasCut } = readLabel(ingredientsText, {
-    wasCut: textWasCut,
-    productName,
-  });
+/** What a scan's list says of a meal. One that shows no trigger says "none" only if it is whole and understood. */
+export function listedIn(scan: Scan): ListedContents {
+  const { foods, isList, confidence, wasCut, looksCut } = readingOf(scan);
   const holding = (group: FodmapGroup): FoundFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
-  const isUnderstood = isList && !wasCut && confidence >= CONFIDENT_FROM;
+  const isUnderstood = isList && !wasCut && !looksCut && confidence >= CONFIDENT_FROM;
   return {
     groups: groups.length > 0 || isUnderstood ? groups : null,
     doubtfulGroups: groups.filter((group) => holding(group).every((food) => food.doubt !== null)),

@@ -40,6 +40,7 @@ test('a list that was not understood clears nothing', () => {
   assert.equal(chancesOf(scanned('Soup', 'rice, salt')).fructans, 0);
   assert.ok(chancesOf(scanned('Soup', 'rice, blorf, qwzx')).fructans > 0.5);
   assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt', textWasCut: true })).groups, null);
+  assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt, oil (sunflower,' })).groups, null);
 });
 
 test('fructans of no named source are certain, and their source is a guess by the name', () => {

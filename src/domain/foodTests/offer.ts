@@ -1,5 +1,5 @@
 import type { Scan } from '../scan/scan';
-import { readLabel } from '../labels/readLabel';
+import { readingOf } from '../scan/scanLists';
 import type { Sliced } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import type { Assessment, Verdict } from '../scoring/assessment';
@@ -38,10 +38,7 @@ export function* changedVerdicts(
 ): Sliced<ChangedVerdict[]> {
   const changed: ChangedVerdict[] = [];
   for (const scan of scans) {
-    const reading = readLabel(scan.ingredientsText, {
-      wasCut: scan.textWasCut,
-      productName: scan.productName,
-    });
+    const reading = readingOf(scan);
     const [was, now] = [assess(reading, before).verdict, assess(reading, after)];
     if (was !== now.verdict) changed.push({ scan, was, now });
     yield;

@@ -1,5 +1,6 @@
 import { DAY } from '../diary/days';
-import { cutLabel } from '../labels/labelReading';
+import { cutLabel, type LabelReading } from '../labels/labelReading';
+import { readLabel } from '../labels/readLabel';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
 
@@ -8,6 +9,17 @@ export const MAX_PRODUCT_NAME_LENGTH = 200;
 const RECHECK_AFTER_DAYS = 180;
 
 export type IngredientList = Pick<Scan, 'productName' | 'ingredientsText' | 'textWasCut' | 'source'>;
+
+/** A stored scan, and what takes its place. */
+export interface ScanChange {
+  before: Scan;
+  after: Scan;
+}
+
+/** The name counts too: it can say that the product is soy sauce or tofu. */
+export function readingOf(list: Omit<IngredientList, 'source'>): LabelReading {
+  return readLabel(list.ingredientsText, { wasCut: list.textWasCut, productName: list.productName });
+}
 
 /** A name as it is stored: null when there is none. */
 export const productNameOf = (given: string): string | null =>

@@ -1,7 +1,6 @@
 import { kindOfKey } from '../barcodes/barcode';
-import { readLabel } from '../labels/readLabel';
 import type { Scan, TaughtProduct } from './scan';
-import { hasSameList, hasSameText, withList, type IngredientList } from './scanLists';
+import { hasSameList, hasSameText, readingOf, withList, type IngredientList } from './scanLists';
 
 /** What is stored for one barcode. */
 export interface BarcodeRecord {
@@ -13,8 +12,7 @@ export interface BarcodeRecord {
 export const isOneProduct = (barcode: string | null): boolean =>
   barcode !== null && kindOfKey(barcode) !== 'inShop';
 
-const isList = ({ ingredientsText, productName }: IngredientList): boolean =>
-  readLabel(ingredientsText, { productName }).isList;
+const isList = (list: IngredientList): boolean => readingOf(list).isList;
 
 const holds = (scan: Scan, list: IngredientList): boolean =>
   scan.status === 'ready' && hasSameText(scan, list);
@@ -34,7 +32,7 @@ export function teaches(scan: Scan, entered: IngredientList, taught: TaughtProdu
 }
 
 /** The scans that don't have this list yet, with it. */
-export const scansGiven = (list: IngredientList, scans: readonly Scan[]): Scan[] =>
+const scansGiven = (list: IngredientList, scans: readonly Scan[]): Scan[] =>
   scans
     .filter((scan) => scan.status !== 'ready' || !hasSameList(scan, list))
     .map((scan) => withList(scan, list));

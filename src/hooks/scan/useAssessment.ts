@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { LabelReading } from '../../domain/labels/labelReading';
-import { readLabel } from '../../domain/labels/readLabel';
 import type { Scan } from '../../domain/scan/scan';
+import { readingOf } from '../../domain/scan/scanLists';
 import { assess } from '../../domain/scoring/assess';
 import type { Assessment } from '../../domain/scoring/assessment';
 import { useTolerances } from '../../stores/tolerances';
@@ -17,7 +17,7 @@ export function useAssessment({
 } {
   const levels = useTolerances((state) => state.levels);
   const reading = useMemo(
-    () => readLabel(ingredientsText, { wasCut: textWasCut, productName }),
+    () => readingOf({ ingredientsText, textWasCut, productName }),
     [ingredientsText, textWasCut, productName],
   );
   return useMemo(() => ({ reading, assessment: assess(reading, levels) }), [reading, levels]);
