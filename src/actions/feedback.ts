@@ -1,7 +1,7 @@
 import { i18n } from '../i18n/i18n';
 import { showMessage, useOverlays, type Message } from '../stores/overlays';
 
-type Undo = () => Promise<unknown>;
+export type Undo = () => Promise<unknown>;
 
 export function reportFailedSave(): void {
   showMessage({ text: i18n.t('common.saveFailed') });

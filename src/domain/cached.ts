@@ -1,6 +1,9 @@
 /** Remembers a pure function's answers, and starts afresh when it holds `size` of them. */
-export function cached<Value>(compute: (key: string) => Value, size: number): (key: string) => Value {
-  const cache = new Map<string, Value>();
+export function cached<Value, Key extends string = string>(
+  compute: (key: Key) => Value,
+  size: number,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
   return (key) => {
     const known = cache.get(key);
     if (known !== undefined || cache.has(key)) return known as Value;

@@ -116,7 +116,8 @@ export const insights = defineStrings({
       other: 'Other possible links',
       note: 'The figure is the lift: your worst moment after a meal, divided by your average. It is {{lift}} for all your meals together, and by itself no reason to leave out a food.',
     },
-    basis: 'Based on {{followedUp}} of {{total}} meals: those with a rating 2 to 24 hours later.',
+    basis_one: 'Based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
+    basis_other: 'Based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
     recent: 'What stands out is about your last {{days}} rated days.',
     all: { open: 'All patterns ({{total}})', title: 'All patterns' },
     tiers: {
@@ -251,7 +252,9 @@ export const insights = defineStrings({
       other: 'Andere mogelijke verbanden',
       note: 'Het getal is de factor: je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Die is {{lift}} voor al je maaltijden samen, en op zichzelf geen reden om iets te laten staan.',
     },
-    basis: 'Op basis van {{followedUp}} van de {{total}} maaltijden: die met 2 tot 24 uur later een score.',
+    basis_one: 'Op basis van {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
+    basis_other:
+      'Op basis van {{followedUp}} van de {{count}} maaltijden: die met 2 tot 24 uur later een score.',
     recent: 'Wat opvalt, gaat over je laatste {{days}} dagen met een score.',
     all: { open: 'Alle patronen ({{total}})', title: 'Alle patronen' },
     tiers: {

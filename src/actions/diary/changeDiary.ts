@@ -33,7 +33,7 @@ import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
 import { refresh } from '../../stores/queryClient';
-import { offerUndo, offerUndoOfDeletion } from '../feedback';
+import { offerUndo, offerUndoOfDeletion, type Undo } from '../feedback';
 
 /** Replaces the entries with these ids, and the dishes with these names, by the given ones. */
 interface Change {
@@ -56,7 +56,7 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly RememberedDish
 });
 
 /** Makes the change in one transaction, turns the Diary to it, and gives a function that takes it back. */
-async function apply(plan: Plan): Promise<() => Promise<unknown>> {
+async function apply(plan: Plan): Promise<Undo> {
   const { shown, reverse } = await write(async (db) => {
     const change = await plan(db);
     const { ids, entries, names, dishes } = change;
@@ -158,7 +158,7 @@ export async function answerForDish(mealName: string, answers: Answers): Promise
 /** Stores the drafts that `plan` gives, in its transaction. */
 export async function addDrafts(
   plan: (db: Database) => EntryDraft[] | Promise<EntryDraft[]>,
-): Promise<{ count: number; undo: () => Promise<unknown> }> {
+): Promise<{ count: number; undo: Undo }> {
   let drafts: EntryDraft[] = [];
   const undo = await apply(async (db) => {
     drafts = await plan(db);

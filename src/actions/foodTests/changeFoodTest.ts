@@ -23,11 +23,9 @@ import { momentNow } from '../../stores/clock';
 import { dismissMessage } from '../../stores/overlays';
 import { queryClient, refresh } from '../../stores/queryClient';
 import { momentToAddOn } from '../diary/dayContext';
-import { offerUndo, offerUndoOfDeletion } from '../feedback';
+import { offerUndo, offerUndoOfDeletion, type Undo } from '../feedback';
 import { syncReminders } from '../reminders/reminders';
 import { FOOD_TESTS_KEY, OPEN_TEST_KEY, selectDaysBeforeTest, selectOpenTest } from './readFoodTests';
-
-type Undo = () => Promise<unknown>;
 
 interface Change {
   /** Null deletes it. */

@@ -1,15 +1,9 @@
 import type { DayContext } from './clocks';
-import {
-  isLogged,
-  isRating,
-  loggedIn,
-  momentIn,
-  type DayQuestions,
-  type PartQuestions,
-} from './dayQuestions';
+import { isLogged, loggedIn, momentIn, type DayQuestions, type PartQuestions } from './dayQuestions';
 import type { Day } from './days';
 import { isSameDish } from './dishAnswers';
 import {
+  isRating,
   MAX_MEAL_NAME_LENGTH,
   NO_SYMPTOMS,
   symptomTotal,

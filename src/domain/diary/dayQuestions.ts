@@ -1,7 +1,7 @@
 import { momentAmong, type DayContext } from './clocks';
 import { dayOf, MINUTE, minuteOfDay, type Day } from './days';
 import { isSameDish } from './dishAnswers';
-import { symptomTotal, type DiaryEntry, type MealEntry, type Moment, type NoteTag } from './entries';
+import type { DiaryEntry, MealEntry, Moment, NoteTag } from './entries';
 import type { Meal } from './meals';
 import {
   PART_STARTS,
@@ -50,9 +50,6 @@ export interface DayQuestions {
   parts: PartQuestions[];
   loggedTags: NoteTag[];
 }
-
-export const isRating = (entry: DiaryEntry): boolean =>
-  entry.type === 'symptom' && symptomTotal(entry) !== null;
 
 export function loggedIn(entries: readonly DiaryEntry[], day: Day, part: WakingPart): DiaryEntry[] {
   return entries.filter((entry) => wakingDayOf(entry) === day && wakingPartOf(entry) === part);

@@ -120,3 +120,7 @@ export function symptomTotal({ bloating, pain, gas, urgency }: Ratings): number 
   if (bloating === null && pain === null && gas === null && urgency === null) return null;
   return (bloating ?? 0) + (pain ?? 0) + (gas ?? 0) + (urgency ?? 0);
 }
+
+/** Whether the entry has a symptom total. */
+export const isRating = (entry: DiaryEntry): entry is SymptomEntry =>
+  entry.type === 'symptom' && symptomTotal(entry) !== null;

@@ -1,11 +1,9 @@
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
 import { momentAmong, type DayContext } from './clocks';
-import { dayOf, minuteOfDay, HOUR } from './days';
-import { symptomTotal, type MealEntry, type Moment } from './entries';
+import { dayOf, HOUR } from './days';
+import { isRating, type MealEntry, type Moment } from './entries';
+import { partOfDay, wakingDayOf, wakingPartOf } from './partsOfDay';
 
-/** In minutes of the day. */
-const EVENING_FROM = 17 * 60;
-const MORNING_FROM = 5 * 60;
 const PRESETS = [
   { name: 'evening', daysAgo: 1, minute: 22 * 60 + 30 },
   { name: 'night', daysAgo: 0, minute: 3 * 60 },
@@ -24,25 +22,20 @@ export interface FollowUp {
   times: FollowUpTime[];
 }
 
-function wasLastNight(meal: MealEntry, now: Moment): boolean {
-  const daysAgo = dayOf(now) - dayOf(meal);
-  if (daysAgo === 1) return minuteOfDay(meal) >= EVENING_FROM;
-  return daysAgo === 0 && minuteOfDay(meal) < MORNING_FROM;
-}
+const wasLastNight = (meal: MealEntry, now: Moment): boolean =>
+  wakingDayOf(meal) === dayOf(now) - 1 && wakingPartOf(meal) === 'evening';
 
 /** What to ask about last night's meal, or null when there was none or a symptom entry has followed it. */
 export function followUpOf(context: DayContext): FollowUp | null {
   const { entries, now } = context;
-  if (minuteOfDay(now) < MORNING_FROM) return null;
+  if (partOfDay(now) === 'night') return null;
   const eaten = entries.filter((entry) => entry.type === 'meal').filter((meal) => wasLastNight(meal, now));
   if (eaten.length === 0) return null;
 
   const eatenAt = Math.max(...eaten.map(({ at }) => at));
   const follows = ({ at }: Moment): boolean =>
     at >= eatenAt + OUTCOME_WINDOW_HOURS.from * HOUR && at <= eatenAt + OUTCOME_WINDOW_HOURS.to * HOUR;
-  if (entries.some((entry) => entry.type === 'symptom' && symptomTotal(entry) !== null && follows(entry))) {
-    return null;
-  }
+  if (entries.filter(isRating).some(follows)) return null;
 
   const times: FollowUpTime[] = PRESETS.map(({ name, daysAgo, minute }) => ({
     name,

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aNote, aScan } from '../../testing/builders';
-import { isGuess } from '../meals/contents';
+import { FODMAP_GROUPS } from '../fodmapGroups';
+import { isGuess, LIKELY, type Chances } from '../meals/contents';
 import { readMealName } from '../meals/readMealName';
 import type { MealEntry } from './entries';
 import { listedIn } from './listedContents';
-import { contentsOf, likelyConstituents, likelyGroups } from './mealContents';
+import { contentsOf, likelyConstituents } from './mealContents';
 import { contentsOfMeal, groupMeals, noteOfMeal } from './meals';
 
+const likelyGroups = (chances: Chances) => FODMAP_GROUPS.filter((group) => chances[group] >= LIKELY);
 const chancesOf = (fields: Partial<MealEntry>) => contentsOf(aMeal(fields)).chances;
 const scanned = (mealName: string, ingredientsText: string): Partial<MealEntry> => ({
   mealName,

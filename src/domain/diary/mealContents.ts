@@ -1,4 +1,4 @@
-import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
+import type { FodmapGroup } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
 import { combined, constituentOf, either, MOST_GUESS } from '../meals/chances';
 import {
@@ -96,10 +96,6 @@ export function contentsOf(food: FoodFacts): MealContents {
 
 export const likelyConstituents = (chances: Chances): Constituent[] =>
   CONSTITUENTS.filter((each) => chances[each] >= LIKELY);
-
-/** The groups of which the meal is an exposure. */
-export const likelyGroups = (chances: Chances): FodmapGroup[] =>
-  FODMAP_GROUPS.filter((group) => chances[group] >= LIKELY);
 
 /** Below this, a guess of onion is not worth a question. */
 const WORTH_ASKING = 0.15;

@@ -1,6 +1,7 @@
 import type { DayContext } from './clocks';
-import { isRating, loggedIn } from './dayQuestions';
+import { loggedIn } from './dayQuestions';
 import { minuteOfDay, type Day } from './days';
+import { isRating } from './entries';
 import { followUpOf, type FollowUp } from './followUp';
 import { partOfDay, wakingDayOf } from './partsOfDay';
 

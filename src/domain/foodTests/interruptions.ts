@@ -1,6 +1,7 @@
 import { dailyMeans } from '../diary/dailyMeans';
 import { dayOf, type Day } from '../diary/days';
 import {
+  isRating,
   SYMPTOMS,
   symptomTotal,
   type DiaryEntry,
@@ -56,9 +57,6 @@ type Finder = (context: TestContext) => Interruption[];
 export const freshStart = ({ test, entries, portions, now }: TestContext): Day =>
   Math.max(firstDayFor(test.foodId, entries, dayOf(now)), ...portions.map((food) => dayOf(food) + 1));
 
-export const ratingsIn = (entries: readonly DiaryEntry[]): SymptomEntry[] =>
-  entries.filter((entry) => entry.type === 'symptom').filter((entry) => symptomTotal(entry) !== null);
-
 const totalOf = (rating: SymptomEntry): number => symptomTotal(rating) ?? 0;
 
 const isStrong = (rating: SymptomEntry): boolean =>
@@ -81,7 +79,7 @@ const strongSymptoms: Finder = (context) => {
   const { test, entries, portions } = context;
   const [first, food] = [portions[0], portions.at(-1)];
   if (!first || !food) return [];
-  const ratings = ratingsIn(entries).filter((rating) => dayOf(rating) >= test.firstDay);
+  const ratings = entries.filter(isRating).filter((rating) => dayOf(rating) >= test.firstDay);
   const usual = Math.max(0, ...ratings.filter(({ at }) => at < first.at).map(totalOf));
   const followed = ratings.some(
     (rating) => rating.at > food.at && isStrong(rating) && totalOf(rating) >= usual + CLEAR_RISE,
@@ -120,7 +118,7 @@ const poorFooting: Finder = ({ test, entries, portions, step, now }) => {
   if (step.kind !== 'portion' || portions.length > 0) return [];
   const today = dayOf(now);
   const withFirstPortionOn = (day: Day): Day => day - DAYS_WITHOUT;
-  const bad = ratingsIn(entries).findLast((rating) => dayOf(rating) >= today - 1 && isStrong(rating));
+  const bad = entries.filter(isRating).findLast((rating) => dayOf(rating) >= today - 1 && isStrong(rating));
   if (bad) {
     const day = dayOf(bad);
     return [{ kind: 'badDay', key: `badDay:${day}`, day, shiftTo: withFirstPortionOn(day + 2) }];

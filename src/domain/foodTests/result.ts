@@ -7,11 +7,11 @@ import { outcomesOnTimeline, type ReadOutcome } from '../patterns/mealOutcomes';
 import { runToEnd, type Sliced } from '../patterns/slices';
 import { buildTimeline, type Serving, type Timeline } from '../patterns/timeline';
 import { mean } from '../statistics';
+import { PORTIONS_IN_TEST } from './foodTest';
 import { type TestMeals, testProbabilities } from './resultProbability';
 
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
-const FULL_TEST_PORTIONS = 3;
 /** The probabilities at which a result is clear. Set by simulation: the variational fit understates a reaction. */
 const CLEAR = { reaction: 0.42, reactionOnFewCheckIns: 0.8, noReaction: 0.1 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
@@ -143,7 +143,7 @@ export function* foodTestResultInSlices(
   const reason = whyUnclear(timeline, days, alongside >= LIKELY);
   if (probability >= (reason === 'fewCheckIns' ? CLEAR.reactionOnFewCheckIns : CLEAR.reaction))
     return { result: 'reaction', fromPortion: firstReaction(portions, outcomes), days };
-  if (portions.length < FULL_TEST_PORTIONS && !stoppedEarly)
+  if (portions.length < PORTIONS_IN_TEST && !stoppedEarly)
     return { result: 'unclear', reason: 'fewPortions', days };
   if (probability <= CLEAR.noReaction && !stoppedEarly && isFollowed(portions.at(-1)!))
     return { result: 'noReaction', days };

@@ -1,8 +1,9 @@
 import { dayOf, HOUR, type Day } from '../diary/days';
-import type { DiaryEntry, MealEntry, Moment } from '../diary/entries';
+import { isRating, type DiaryEntry, type MealEntry, type Moment } from '../diary/entries';
+import { NOT_LISTED } from '../diary/listedContents';
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
 import type { FoodTest } from './foodTest';
-import { interruptionsOf, ratingsIn, type Interruption, type TestContext } from './interruptions';
+import { interruptionsOf, type Interruption, type TestContext } from './interruptions';
 import { portionsOf, stepOn } from './testDays';
 
 const HOURS_BETWEEN_CHECK_INS = 3;
@@ -16,9 +17,9 @@ export interface Standing extends TestContext {
 
 function nextCheckInOf({ entries, portions, now }: TestContext): Moment | null {
   const at = Math.max(
-    ...ratingsIn(entries).map((rating) =>
-      rating.at > now.at ? 0 : rating.at + HOURS_BETWEEN_CHECK_INS * HOUR,
-    ),
+    ...entries
+      .filter(isRating)
+      .map((rating) => (rating.at > now.at ? 0 : rating.at + HOURS_BETWEEN_CHECK_INS * HOUR)),
     ...portions.map((food) => food.at + OUTCOME_WINDOW_HOURS.from * HOUR),
   );
   return at > now.at ? { ...now, at } : null;
@@ -69,7 +70,6 @@ export const withPortion = (test: FoodTest, mealId: string): FoodTest => ({
 
 /** An ordinary meal, read by its name like any other. */
 export function portionEntry(id: string, mealName: string, { at, utcOffsetMinutes }: Moment): MealEntry {
-  const unlisted = { scanId: null, groups: null, doubtfulGroups: [], foodIds: [], answers: {} };
   return {
     id,
     mealId: id,
@@ -79,6 +79,8 @@ export function portionEntry(id: string, mealName: string, { at, utcOffsetMinute
     mealName,
     portion: 'normal',
     text: '',
-    ...unlisted,
+    scanId: null,
+    answers: {},
+    ...NOT_LISTED,
   };
 }

@@ -1,4 +1,5 @@
 import { withoutFiller } from '../barcodes/barcode';
+import { cached } from '../cached';
 import { LANGUAGES, type Language } from '../language';
 import { FOODS } from '../lexicon/foods';
 import { MEAL_WORD_LISTS } from '../lexicon/meals/mealWordLists';
@@ -63,11 +64,8 @@ function indexFoods(language: Language): SuggestionIndex {
   return [...byKey.values()];
 }
 
-const foodIndexes: Partial<Record<Language, SuggestionIndex>> = {};
-
 /** Every food and dish that the app knows by name. Built on first use. */
-export const foodIndex = (language: Language): SuggestionIndex =>
-  (foodIndexes[language] ??= indexFoods(language));
+export const foodIndex = cached(indexFoods, LANGUAGES.length);
 
 /** Among equally close names, the earlier product comes first. */
 export function* indexProducts(products: readonly OwnProduct[]): Sliced<SuggestionIndex> {

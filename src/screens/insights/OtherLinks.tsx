@@ -47,7 +47,7 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
         />
       )}
       <AppText variant="caption" tone="hint">
-        {t('insights.basis', mealCounts)}
+        {t('insights.basis', { followedUp: mealCounts.followedUp, count: mealCounts.total })}
         {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
       </AppText>
     </>

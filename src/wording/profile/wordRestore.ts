@@ -1,4 +1,5 @@
 import type { TableName, UserData } from '../../domain/backup/userTables';
+import { sum } from '../../domain/statistics';
 import type { Voice } from '../voice';
 
 /** The tables behind each line of the overview. */
@@ -19,8 +20,8 @@ export interface RestoreCount {
 export function countsOf(file: UserData, phone: Record<TableName, number>, { t }: Voice): RestoreCount[] {
   return (Object.keys(LINES) as (keyof typeof LINES)[]).map((line) => ({
     label: t(`profile.restore.counts.${line}`),
-    inFile: LINES[line].reduce((sum, name) => sum + file[name].length, 0),
-    onPhone: LINES[line].reduce((sum, name) => sum + phone[name], 0),
+    inFile: sum(LINES[line].map((name) => file[name].length)),
+    onPhone: sum(LINES[line].map((name) => phone[name])),
   }));
 }
 

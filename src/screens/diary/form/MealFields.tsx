@@ -12,7 +12,8 @@ import { useCompletions } from '../../../hooks/diary/earlierMeals';
 import { useScansNamed } from '../../../hooks/diary/useLinkableScans';
 import { mealNameOfScan } from '../../../wording/scan/wordScans';
 import { ContentsCard } from './ContentsCard';
-import { type MealProps, LinkedScan, LinkScanChip } from './ScanLink';
+import type { MealProps } from './mealProps';
+import { LinkedScan, LinkScanChip } from './ScanLink';
 
 /** Earlier foods and scanned products whose name holds what was typed. */
 function Completions({ meal, onChange }: MealProps): ReactElement {

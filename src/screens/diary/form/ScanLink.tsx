@@ -8,16 +8,12 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Loaded } from '../../../components/Loaded';
 import { Sheet } from '../../../components/Sheet';
-import { linkedTo, unlinked, type MealDraft } from '../../../domain/diary/mealDraft';
+import { linkedTo, unlinked } from '../../../domain/diary/mealDraft';
 import { MOST_LINKABLE_SCANS, useLinkableScans } from '../../../hooks/diary/useLinkableScans';
 import { useScan } from '../../../hooks/scan/storedScans';
 import { useVoice } from '../../../hooks/useVoice';
 import { mealNameOfScan } from '../../../wording/scan/wordScans';
-
-export interface MealProps {
-  meal: MealDraft;
-  onChange: (meal: MealDraft) => void;
-}
+import type { MealProps } from './mealProps';
 
 function ScanSheet({ meal, onChange, onClose }: MealProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
