@@ -146,7 +146,7 @@ test('scans without a name get different ones, so that they never count as one d
   }
   expect(await stored()).toMatchObject([
     { mealName: 'Product with milk, sugar', scanId: scans[0]!.id, groups: ['lactose'] },
-    { mealName: 'Product with wheat flour, water, yeast', groups: ['fructans'] },
+    { mealName: 'Product with wheat flour, yeast, rapeseed oil', groups: ['fructans'] },
   ]);
 });
 
