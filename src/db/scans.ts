@@ -55,8 +55,8 @@ interface HistoryRequest extends Search {
 }
 
 const IS_STARRED = 'productKey IN (SELECT productKey FROM stars)';
-const IS_NEWEST = `NOT EXISTS (SELECT 1 FROM scans AS newer
-  WHERE newer.productKey = scans.productKey AND (newer.createdAt, newer.id) > (scans.createdAt, scans.id))`;
+const IS_NEWEST = `id = (SELECT id FROM scans AS same
+  WHERE same.productKey = scans.productKey ORDER BY createdAt DESC, id DESC LIMIT 1)`;
 
 /** `instr` has no wildcards, so `%` and `_` are text. */
 const holdsAll = (terms: readonly Term[]): string =>
