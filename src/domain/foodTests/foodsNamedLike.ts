@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { LANGUAGES, type Language } from '../language';
 import { FOODS } from '../lexicon/foods';
 import {
@@ -16,22 +17,18 @@ const MOST_NAMES = 30;
 
 type FoodName = Completion & { foodId: string };
 
-const indexes = new Map<Language, Indexed<FoodName>[]>();
-
 /** The shown name comes first, then the others in the user's language, then those in the other. */
-function namesFor(language: Language): Indexed<FoodName>[] {
-  const names =
-    indexes.get(language) ??
+const namesFor = cached(
+  (language: Language): Indexed<FoodName>[] =>
     FOODS.flatMap(({ id: foodId, names: all }) =>
       LANGUAGES.flatMap((each) =>
         all[each]
           .split(',')
           .map((name, at) => indexed({ foodId, name, rank: each === language ? Math.min(at, 1) : 2 })),
       ),
-    );
-  indexes.set(language, names);
-  return names;
-}
+    ),
+  LANGUAGES.length,
+);
 
 /** The lexicon's foods for what is typed so far. Typing slips and single words count only when nothing else does. */
 export function foodsNamedLike(typed: string, language: Language): string[] {
