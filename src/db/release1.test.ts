@@ -58,7 +58,8 @@ test("the first release's rows are still found by day, name and search", async (
 test("the first release's export restores with every field", async () => {
   const read = readBackup(fixture('export.json').toString());
   assert.ok('backup' in read);
-  assert.deepEqual({ ...read.backup }, { exportedAt: 1_780_400_000_000, language: 'nl', ...userData });
+  const chosen = { language: 'nl', summaryOmitsNotes: null, hiddenTags: null };
+  assert.deepEqual({ ...read.backup }, { exportedAt: 1_780_400_000_000, ...chosen, ...userData });
 
   const db = await migratedDatabase();
   await replaceUserData(db, read.backup);

@@ -9,6 +9,8 @@ import { remindersSchema } from './reminders/reminders';
 export const exportedSettingsSchema = z.object({
   /** Null follows the phone. */
   language: z.enum(LANGUAGES).nullable(),
+  summaryOmitsNotes: z.boolean().nullable(),
+  hiddenTags: tagsSchema.nullable(),
 });
 
 /** Every key of the settings table. One that was never set reads as null. */
@@ -18,10 +20,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
   warnedAboutTests: z.boolean().nullable(),
-  summaryOmitsNotes: z.boolean().nullable(),
   followUpDismissedDay: z.int().nullable(),
   reviewDismissedDay: z.int().nullable(),
-  hiddenTags: tagsSchema.nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */
   reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),
@@ -43,8 +43,13 @@ export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
 export type StoredSettings = z.infer<typeof settingsSchema>;
 export type Setting<Key extends keyof StoredSettings> = NonNullable<StoredSettings[Key]>;
 
-/** Takes the exported settings out of all settings, or out of a backup. */
-export function exportedSettingsOf(source: Partial<ExportedSettings>): ExportedSettings {
+/** Takes the exported settings out of all settings, or out of a backup. `fallback` gives those that are not set. */
+export function exportedSettingsOf(
+  source: Partial<ExportedSettings>,
+  fallback: Partial<ExportedSettings> = {},
+): ExportedSettings {
   const keys = exportedSettingsSchema.keyof().options;
-  return Object.fromEntries(keys.map((key) => [key, source[key] ?? null])) as ExportedSettings;
+  return Object.fromEntries(
+    keys.map((key) => [key, source[key] ?? fallback[key] ?? null]),
+  ) as ExportedSettings;
 }

@@ -24,11 +24,7 @@ export async function planRestore(): Promise<{ plan: RestorePlan } | { refusal: 
 }
 
 export function restoreBackup(backup: Backup): Promise<void> {
-  const settings = {
-    ...exportedSettingsOf(backup),
-    language: backup.language ?? useSettings.getState().language,
-    lastExportAt: backup.exportedAt,
-  };
+  const settings = { ...exportedSettingsOf(backup, useSettings.getState()), lastExportAt: backup.exportedAt };
   return replaceStoredData(async (db) => {
     await replaceUserData(db, backup);
     await upsertSettings(db, settings);

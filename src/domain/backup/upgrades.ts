@@ -17,7 +17,7 @@ export interface Upgrade {
 /** The first leads from version 1 to 2, and so on. A released one never changes. */
 export const UPGRADES: readonly Upgrade[] = [
   {
-    parts: { foodTolerances: [], foodTests: [], stars: [] },
+    parts: { foodTolerances: [], foodTests: [], stars: [], summaryOmitsNotes: null, hiddenTags: null },
     across: ({ entries, dishes }) => ({ entries: withMealAnswers(entries, dishes) }),
     rows: {
       entries: (row) => {

@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { restoreBackup } from '../../actions/profile/restore';
 import { read } from '../../db/connection';
 import { selectAllEntries } from '../../db/entries';
 import * as backupFile from '../../domain/backup/backupFile';
+import { saveSettings, useSettings } from '../../stores/settings';
 import { aBackup, aNote } from '../../testing/builders';
 import { openScreen, renderApp, tap } from '../../testing/renderApp';
 
@@ -49,6 +51,21 @@ test('an export is saved in the folder that the user chooses, and then counts as
   expect(await screen.findByText(/^Last exported/)).toBeTruthy();
   const [file] = folder.list() as File[];
   expect(backupFile.readBackup(await file!.text())).toMatchObject({ backup: { entries } });
+});
+
+test('notes that were left out of the summary stay out on a new phone, and after an older file', async () => {
+  const choices = { summaryOmitsNotes: true, hiddenTags: ['period'] } as const;
+  await act(() => saveSettings(choices));
+  await exportBy(/^Save to a folder/);
+  await screen.findByText(/^Last exported/);
+  const reading = backupFile.readBackup(await (folder.list()[0] as File).text());
+  if (!('backup' in reading)) throw new Error('The export was refused');
+
+  await act(() => saveSettings({ summaryOmitsNotes: null, hiddenTags: null }));
+  for (const backup of [reading.backup, aBackup()]) {
+    await act(() => restoreBackup(backup));
+    expect(useSettings.getState()).toMatchObject(choices);
+  }
 });
 
 test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
