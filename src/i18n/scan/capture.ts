@@ -138,7 +138,7 @@ export const capture = defineStrings({
       unreadable: 'Tekstherkenning werkt nu niet. Je kunt de lijst hieronder typen.',
     },
     typed: {
-      label: 'Typ een barcode of eten',
+      label: 'Barcode of voedingsmiddel',
       lookUp: 'Opzoeken',
       list: 'Typ of plak de ingrediënten',
       empty: 'Typ wat je wilt eten, of de cijfers onder de streepjes.',

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { write } from '../../db/connection';
 import { upsertEntries } from '../../db/entries';
+import { nextStep } from '../../domain/insights/nextStep';
 import * as finder from '../../domain/patterns/findPatterns';
 import { refresh } from '../../stores/queryClient';
 import { aMeal, aSymptom } from '../../testing/builders';
@@ -56,4 +57,26 @@ test('one check-in a day leads to the reminders', async () => {
   await screen.findByText('Add a second check-in a day');
   await tap('Set reminders');
   expect(await screen.findByRole('heading', { name: 'Reminders' })).toBeTruthy();
+});
+
+test('the likeliest suspect is put as a question, and leads to a test', async () => {
+  const milkEveryThirdDay = (rise: number) =>
+    Array.from({ length: 10 }, (_, day) => [
+      aMeal({ ...daysAgo(day + 1, 12), mealName: day % 3 ? 'Water' : 'Milk' }),
+      aSymptom({ ...daysAgo(day + 1, 9), pain: (day * 7) % 5 }),
+      aSymptom({
+        ...daysAgo(day + 1, 17),
+        pain: (day * 3) % 5,
+        gas: day % 3 ? 0 : Math.floor(rise + day / 12),
+      }),
+    ]).flat();
+  // How weak a reaction must be to stay a question depends on where the weekend falls.
+  const entries = Array.from({ length: 32 }, (_, step) => milkEveryThirdDay(step / 4)).find(
+    (diary) => nextStep(finder.findPatterns(diary)).step === 'suspect',
+  );
+  await renderApp({ data: { entries } });
+  await tap('Insights', 'tab');
+  await screen.findByText('Could it be lactose?');
+  await tap('Find out with a test');
+  expect(await screen.findByRole('heading', { name: 'Test a food' })).toBeTruthy();
 });

@@ -18,12 +18,8 @@ function isSaidAlready(cause: UncertaintyCause, assessment: Assessment): boolean
 /** Why a result is uncertain. Empty when nothing is left to say. */
 export function wordUncertainty(assessment: Assessment, voice: Voice): string {
   const { uncertaintyCauses, matches, gaps, confidence } = assessment;
-  if (assessment.verdict !== 'suitable' && !assessment.banner) {
-    const doubted = matches.filter(({ certain }) => !certain);
-    return doubted.length > 0
-      ? voice.t('scan.result.uncertain.beside', { tokens: wordTokens(doubted, voice) })
-      : '';
-  }
+  // The tag is enough for a warning that stands whatever the doubt. Each trigger's row has its own.
+  if (assessment.verdict !== 'suitable' && !assessment.banner) return '';
   const percent = Math.floor(confidence * 100);
   return uncertaintyCauses
     .filter((cause) => !isSaidAlready(cause, assessment))

@@ -55,10 +55,10 @@ test('a green names a potent food, unless that food was itself set as tolerated'
   assert.equal(worded('rice, garlic', { foods: { garlic: 'tolerates' } }).caveat, null);
 });
 
-test('doubt that leaves a red as it is gets no banner, and says so', () => {
+test('doubt that leaves a red as it is gets no banner and no sentence', () => {
   const { banner, doubt } = worded('tomato, onion, spices');
   assert.equal(banner, false);
-  assert.match(doubt, /unsure about “spices”, but the verdict doesn't rest on that/);
+  assert.equal(doubt, '');
 });
 
 test('a doubt is said once', () => {
