@@ -40,7 +40,10 @@ function SignedIn({ email }: { email: string }): ReactElement {
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useAccount();
-  const knownEmail = useSignedOutEmails().data?.at(-1);
+  const signedOut = useSignedOutEmails();
+  // The form starts anew when it learns of an address, which must not happen under the user's fingers.
+  if (signedOut.isPending) return <Screen title={t('premium.account.title')}>{null}</Screen>;
+  const knownEmail = query.data?.email ?? signedOut.data?.at(-1);
   if (BACKEND_URL && query.isSuccess && !query.data?.signedIn) {
     return <SignInForm key={knownEmail} knownEmail={knownEmail} hasExpired={query.data !== null} />;
   }

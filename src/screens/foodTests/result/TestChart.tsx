@@ -59,9 +59,9 @@ export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement 
   const { t } = useVoice();
   const highest = Math.max(...days.map(({ symptoms }) => symptoms ?? 0));
   const key = (mark: string, label: string): ReactElement => (
-    <View className="flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       <View className={`h-3 w-3 ${mark}`} />
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" className="shrink">
         {label}
       </AppText>
     </View>
