@@ -1,15 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 import { SQLITE } from '../server/src/testing/databases';
+import { STAND_IN_SUMMARY } from '../server/src/testing/standInModel';
 import { World } from '../server/src/testing/world';
 import { writeBackup, type Backup } from '../src/domain/backup/backupFile';
 import { DAY } from '../src/domain/diary/days';
 import { aMeal, aNote, aScan, aSymptom } from '../src/testing/builders';
 import { onionDiary } from '../src/testing/onionDiary';
 import { aUsedPhone } from '../src/testing/usedPhone';
-import { button, chooseFile, openTab, startApp } from './support/app';
+import { button, chooseFile, openTab, startApp, verdictBadge } from './support/app';
 import { exportedData } from './support/data';
 import { add, expectRows, rows, startDiary } from './support/diary';
-import { field } from './support/scanning';
+import { field, typeIngredients } from './support/scanning';
 import { integrityOf, killDuring, limitStorage } from './support/storage';
 import { BUILT_IN_BACKEND, expect, test } from './support/test';
 
