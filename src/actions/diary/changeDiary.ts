@@ -34,6 +34,7 @@ import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
 import { refresh } from '../../stores/queryClient';
 import { offerUndo, offerUndoOfDeletion, type Undo } from '../feedback';
+import { showInWeek } from './weeks';
 
 /** Replaces the entries with these ids, and the dishes with these names, by the given ones. */
 interface Change {
@@ -57,7 +58,7 @@ const storing = (entries: readonly DiaryEntry[], dishes: readonly RememberedDish
 
 /** Makes the change in one transaction, turns the Diary to it, and gives a function that takes it back. */
 async function apply(plan: Plan): Promise<Undo> {
-  const { shown, reverse } = await write(async (db) => {
+  const { made, reverse } = await write(async (db) => {
     const change = await plan(db);
     const { ids, entries, names, dishes } = change;
     const before = { entries: await selectEntriesById(db, ids), dishes: [] as RememberedDish[] };
@@ -71,9 +72,13 @@ async function apply(plan: Plan): Promise<Undo> {
     // Undoing a change turns to the same entry as it was, and undoing a deletion to what comes back.
     const back =
       entries.length === 0 ? before.entries[0] : before.entries.find(({ id }) => id === change.shown?.id);
-    return { shown: change.shown, reverse: { ids, names, ...before, shown: back } };
+    return { made: change, reverse: { ids, names, ...before, shown: back } };
   });
-  if (shown) showDiaryDay(dayOf(shown), shown.id);
+  const { shown } = made;
+  if (shown) {
+    showInWeek(dayOf(shown), made.ids, made.entries);
+    showDiaryDay(dayOf(shown), shown.id);
+  }
   void refresh('diary');
   return () => apply(() => reverse);
 }

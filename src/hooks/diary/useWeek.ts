@@ -1,22 +1,14 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { type Week, readWeek, weekKey } from '../../actions/diary/weeks';
 import { read } from '../../db/connection';
-import { selectEntriesBetween, selectLastDay } from '../../db/entries';
-import { dayOf, weekStartOf, type Day } from '../../domain/diary/days';
-import type { DiaryEntry } from '../../domain/diary/entries';
+import { selectLastDay } from '../../db/entries';
+import { weekStartOf, type Day } from '../../domain/diary/days';
 import { queryClient } from '../../stores/queryClient';
-
-/** Seven lists, from Monday on, each oldest first. */
-export type Week = readonly (readonly DiaryEntry[])[];
-
-async function readWeek(monday: Day): Promise<Week> {
-  const entries = await read((db) => selectEntriesBetween(db, monday, monday + 6));
-  return Array.from({ length: 7 }, (_, index) => entries.filter((entry) => dayOf(entry) === monday + index));
-}
 
 const weekQuery = (monday: Day): ReturnType<typeof queryOptions<Week>> =>
   queryOptions<Week>({
-    queryKey: ['diary', 'week', monday] as readonly unknown[],
+    queryKey: weekKey(monday),
     queryFn: () => readWeek(monday),
   });
 

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import type { Week } from '../../../actions/diary/weeks';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
 import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
 import { timelineOf } from '../../../domain/diary/timeline';
-import type { Week } from '../../../hooks/diary/useWeek';
 import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
 import { colors, TOUCH_TARGET } from '../../../theme/tokens';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import type { Scan } from '../../../domain/scan/scan';
 import { assess } from '../../../domain/scoring/assess';
 import type { Scorer } from '../../../domain/scoring/assessment';
@@ -26,6 +26,8 @@ export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
   const { reading, assessment } = useAssessment(scan);
   const { matches, unmatchedTokens, uncertain } = assessment;
   const scorer: Scorer = (levels) => assess(reading, levels);
+  // The verdict is painted first. What lies below it, mostly off the screen, follows a frame later.
+  const showsDetail = useDeferredValue(true, false);
   const log = (): void => navigation.navigate('Entry', { type: 'meal', scanId: scan.id });
 
   return (
@@ -34,13 +36,17 @@ export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
       <LeftOutLine matches={matches} />
       <DiaryLine scan={scan} />
       <ListOrigin scan={scan} />
-      <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
-      <UsedInstead assessment={assessment} />
-      {unmatchedTokens.length > 0 && <UnmatchedIngredients tokens={unmatchedTokens} />}
-      {uncertain && <AiAnalysisPanel scan={scan} />}
-      <MarkedLabel scanId={scan.id} reading={reading} />
-      {!uncertain && <AiAnalysisPanel scan={scan} quiet />}
-      <ResultEnd scan={scan} />
+      {showsDetail && (
+        <>
+          <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
+          <UsedInstead assessment={assessment} />
+          {unmatchedTokens.length > 0 && <UnmatchedIngredients tokens={unmatchedTokens} />}
+          {uncertain && <AiAnalysisPanel scan={scan} />}
+          <MarkedLabel scanId={scan.id} reading={reading} />
+          {!uncertain && <AiAnalysisPanel scan={scan} quiet />}
+          <ResultEnd scan={scan} />
+        </>
+      )}
     </ProductScreen>
   );
 }
