@@ -10,10 +10,10 @@ import { ACCOUNT_KEY, callBackend, type BackendFailure } from './callBackend';
 type Identity = Omit<Session, 'token'>;
 
 /** `signedIn` is false once the server has refused the token: the account is known, the session over. */
-export type Account = Identity & { signedIn: boolean };
+export type KnownAccount = Identity & { signedIn: boolean };
 
 /** The database decides: iOS keeps a token through a reinstall, and that must sign nobody in. */
-export async function readAccount(): Promise<Account | null> {
+export async function readAccount(): Promise<KnownAccount | null> {
   const identity = await read((db) => selectSetting(db, 'account'));
   return identity && { ...identity, signedIn: Boolean(await readToken()) };
 }

@@ -16,9 +16,9 @@ const dishSchema = z.object({
   foodIds: z.array(z.string()),
 });
 
-type Dish = z.infer<typeof dishSchema>;
+type FirstReleaseDish = z.infer<typeof dishSchema>;
 
-function answersOf({ groups, doubtfulGroups, foodIds }: Dish): Answers {
+function answersOf({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Answers {
   if (groups === null) return {};
   const answers: Partial<Record<Constituent, boolean>> = {};
   for (const group of FODMAP_GROUPS) {

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Account, readAccount, readSignedOutEmails } from '../../actions/premium/account';
+import { type KnownAccount, readAccount, readSignedOutEmails } from '../../actions/premium/account';
 import { ACCOUNT_KEY } from '../../actions/premium/callBackend';
 
-export function useAccount(): UseQueryResult<Account | null> {
+export function useAccount(): UseQueryResult<KnownAccount | null> {
   return useQuery({ queryKey: ACCOUNT_KEY, queryFn: readAccount });
 }
 
