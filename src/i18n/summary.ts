@@ -84,6 +84,7 @@ export const summary = defineStrings({
       other: 'After others',
       lift: 'Lift',
       eatenWith: 'nearly always with {{names}}',
+      through: 'through {{foods}}',
       signs: 'mostly {{signs}}',
     },
     tolerances: {
@@ -209,6 +210,7 @@ export const summary = defineStrings({
       other: 'Na andere',
       lift: 'Factor',
       eatenWith: 'bijna altijd met {{names}}',
+      through: 'door {{foods}}',
       signs: 'vooral {{signs}}',
     },
     tolerances: {

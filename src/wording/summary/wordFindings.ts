@@ -37,9 +37,13 @@ export function wordFindings(findings: DiaryFindings, withNotes: boolean, voice:
 }
 
 /** What it was eaten with or in, and for what stands out, which signs rose. */
-function wordDetail(pattern: Pattern, voice: Voice): string {
+function wordDetail(pattern: Pattern, all: readonly Pattern[], voice: Voice): string {
   const { t, list } = voice;
-  const { foods, nameInSentence } = patternWording(voice);
+  const { explainedBy, foods, nameInSentence } = patternWording(voice);
+  // A group that stands out through onion must not be read as blaming the wheat in it.
+  const through = pattern.kind === 'group' && explainedBy(pattern, all);
+  if (through) return t('summary.patterns.through', { foods: through });
+
   const signs = pattern.evidence.rises.slice(0, MOST_SIGNS).map(({ sign }) => t(`insights.signs.${sign}`));
   const companions = pattern.inseparableFrom.map(nameInSentence);
   return sentences(
@@ -81,7 +85,7 @@ export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): 
         wordFigure(pattern.evidence.otherMeals.meanAfter, voice),
         wording.lift(pattern.lift),
       ],
-      detail: wordDetail(pattern, voice),
+      detail: wordDetail(pattern, findings.patterns, voice),
       emphasised: pattern.standsOut,
     })),
   };

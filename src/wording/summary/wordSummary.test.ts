@@ -44,6 +44,12 @@ test('says what stands out, and how the stools were', () => {
   assert.equal(habits, 'Stools: 2.8 a week (4 logged), 25% hard and 50% loose. No medication logged.');
 });
 
+test('a group that stands out through onion does not name its wheat', () => {
+  const sandwiches = [2, 4].map((back) => aMeal({ ...daysAgo(back, 8), mealName: 'Bread' }));
+  const { rows } = worded([...onionDiary({ days: 20 }), ...sandwiches]).patterns;
+  assert.equal(rows.find(({ cells }) => cells[0] === 'Fructans')?.detail, 'through onion and garlic');
+});
+
 test('a crowded peak keeps the meal that stands out, and shows a guess as one', () => {
   const snacks = Array.from({ length: 12 }, (_, index) =>
     aMeal({ ...daysAgo(1, 13 + index / 10), mealName: `Lasagne ${index} from the shop on the corner` }),
