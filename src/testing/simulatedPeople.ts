@@ -1,4 +1,5 @@
-import type { DiaryEntry } from '../domain/diary/entries';
+import { HOUR } from '../domain/diary/days';
+import type { DiaryEntry, Moment } from '../domain/diary/entries';
 import type { Content } from '../domain/meals/contents';
 import { type SeededRandom, seededRandom } from '../domain/patterns/simulation/seededRandom';
 import {
@@ -11,6 +12,12 @@ import { numberedMenu, typedMenu } from './simulatedMenus';
 
 /** A Monday. */
 export const FIRST_SIMULATED_DAY = 20_458;
+
+/** An hour of the day that is this many days after the first. */
+export const simulatedMoment = (day: number, hour: number): Moment => ({
+  at: ((FIRST_SIMULATED_DAY + day) * 24 + hour) * HOUR,
+  utcOffsetMinutes: 0,
+});
 
 /** How people differ from the ordinary one. */
 export type World = (random: SeededRandom) => Partial<Person> & {

@@ -2,19 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aNote, aSymptom } from '../../testing/builders';
 import { calibrateFoodTests } from '../../testing/calibratePatterns';
-import { WORLDS } from '../../testing/simulatedPeople';
-import { HOUR } from '../diary/days';
+import { FIRST_SIMULATED_DAY, simulatedMoment as at, WORLDS } from '../../testing/simulatedPeople';
 import { type DiaryEntry, PORTIONS } from '../diary/entries';
 import { findPatterns } from '../patterns/findPatterns';
 import { seededRandom } from '../patterns/simulation/seededRandom';
 import { symptomsOfTotal } from '../patterns/simulation/simulateDiary';
 import { foodTestResult, type TestFacts } from './result';
-
-const FIRST_DAY = 20_458;
-const at = (day: number, hour: number) => ({
-  at: ((FIRST_DAY + day) * 24 + hour) * HOUR,
-  utcOffsetMinutes: 0,
-});
 
 /** A day for each mark from `from` on: "s", "n" and "l" are the portions, "o" is onion beside the test, "!" a bad day. */
 function diary(
@@ -45,7 +38,7 @@ function diary(
 
 const FACTS: TestFacts = {
   tested: { kind: 'content', key: 'onion-garlic' },
-  firstDay: FIRST_DAY,
+  firstDay: FIRST_SIMULATED_DAY,
   portionIds: PORTIONS,
   stoppedEarly: false,
 };

@@ -94,10 +94,10 @@ export function* gatherEvidence(
     portions[food.portion].sum += outcome;
     if (outcome > 0) delays.push(delayHours);
     for (const foodId of contents.foodIds) foods.set(foodId, (foods.get(foodId) ?? 0) + 1);
-    const named = dishes.get(dish.name) ?? { name: dish.name, count: 0, guessed: 0 };
+    let named = dishes.get(dish.name);
+    if (!named) dishes.set(dish.name, (named = { name: dish.name, count: 0, guessed: 0 }));
     named.count += 1;
     named.guessed += Number(guessed);
-    dishes.set(dish.name, named);
   });
   dishes.delete('');
   const middleDelay = Float64Array.from(delays).sort()[(delays.length - 1) >> 1];

@@ -3,13 +3,19 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
-import { mealOutcomes } from './mealOutcomes';
 import { HOUR } from '../diary/days';
+import type { DiaryEntry } from '../diary/entries';
+import { outcomesOnTimeline } from './mealOutcomes';
+import { runToEnd } from './slices';
+import { buildTimeline } from './timeline';
 
 const lunch = aMeal(momentAt('2027-01-04T12:00'));
 const after = (ms: number, bloating: number) => aSymptom({ at: lunch.at + ms, bloating });
-const outcomesOf = (...entries: Parameters<typeof mealOutcomes>[0]) =>
-  mealOutcomes(entries).map(({ outcome, delayHours }) => [outcome, delayHours]);
+const outcomesOf = (...entries: DiaryEntry[]) =>
+  runToEnd(outcomesOnTimeline(runToEnd(buildTimeline(entries)))).map(({ outcome, delayHours }) => [
+    outcome,
+    delayHours,
+  ]);
 
 test('the window runs from 2 to 24 hours, both ends included', () => {
   assert.deepEqual(outcomesOf(lunch, after(2 * HOUR - 1, 9), after(2 * HOUR, 3)), [[3, 2]]);
@@ -54,12 +60,12 @@ test('the sliding maximum agrees with looking at every entry', () => {
         )
         .filter((totals) => totals.length > 0)
         .map((totals) => Math.max(...totals));
-      const outcomes = mealOutcomes([
+      const outcomes = outcomesOf(
         ...mealHours.map((hour) => aMeal({ at: hour * HOUR })),
         ...ratings.map(([hour, gas]) => aSymptom({ at: hour * HOUR, gas })),
-      ]);
+      );
       assert.deepEqual(
-        outcomes.map(({ outcome }) => outcome),
+        outcomes.map(([outcome]) => outcome),
         expected,
       );
     }),

@@ -1,7 +1,7 @@
 import { HOUR } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
 import type { MealOutcome } from './findings';
-import { forEachInSlices, runToEnd, type Sliced } from './slices';
+import { forEachInSlices, type Sliced } from './slices';
 import { buildTimeline, type ReadMeal, type Timeline } from './timeline';
 
 /** A meal's outcome is read from this many hours after it, both ends included. */
@@ -43,6 +43,7 @@ export function* withFollowUps(timeline: Timeline, later: readonly DiaryEntry[])
   return { ...timeline, ratings: joined(timeline.ratings, ratings), stools: joined(timeline.stools, stools) };
 }
 
+/** Each meal's outcome, oldest first. A meal with no follow-up is left out: it is not a zero. */
 export function* outcomesOnTimeline({ meals, ratings, stools }: Timeline): Sliced<ReadOutcome[]> {
   const outcomes: ReadOutcome[] = [];
   const worstAfter = highestAfter(ratings, ({ total }) => total);
@@ -60,9 +61,4 @@ export function* outcomesOnTimeline({ meals, ratings, stools }: Timeline): Slice
     });
   });
   return outcomes;
-}
-
-/** Each meal's outcome, oldest first. A meal with no follow-up is left out: it is not a zero. */
-export function mealOutcomes(entries: readonly DiaryEntry[]): MealOutcome[] {
-  return runToEnd(outcomesOnTimeline(runToEnd(buildTimeline(entries))));
 }

@@ -1,4 +1,4 @@
-import { type Day, dayOf } from '../diary/days';
+import { DAY, type Day, dayOf } from '../diary/days';
 import {
   type DiaryEntry,
   type MealEntry,
@@ -13,7 +13,7 @@ import { contentsOfMeal, groupMeals, type Meal } from '../diary/meals';
 import { readMealName } from '../meals/readMealName';
 import type { Chances, MealContents } from '../meals/contents';
 import { foldText } from '../text/foldText';
-import { forEachInSlices, type Sliced } from './slices';
+import { forEachInSlices, mapInSlices, type Sliced } from './slices';
 
 /** One food of a meal, read. */
 export interface Serving {
@@ -49,6 +49,19 @@ export interface Timeline {
 // Ties are broken, so that no result depends on the order in which the entries arrive.
 const byTimeAndId = (a: DiaryEntry, b: DiaryEntry): number => a.at - b.at || (a.id < b.id ? -1 : 1);
 
+/** Sorts three months at a time, because one sort of a long diary would hold up the screen. */
+function* oldestFirst(entries: readonly DiaryEntry[]): Sliced<DiaryEntry[]> {
+  const quarters = new Map<number, DiaryEntry[]>();
+  yield* forEachInSlices(entries, (entry) => {
+    const quarter = Math.floor(entry.at / (91 * DAY));
+    const others = quarters.get(quarter);
+    if (others) others.push(entry);
+    else quarters.set(quarter, [entry]);
+  });
+  const inOrder = [...quarters].sort(([a], [b]) => a - b);
+  return (yield* mapInSlices(inOrder, ([, some]) => some.sort(byTimeAndId))).flat();
+}
+
 function* readMeals(foods: MealEntry[]): Sliced<ReadMeal[]> {
   const byFoldedName = new Map<string, Serving['dish']>();
   const byName = new Map<string, Serving['dish']>();
@@ -70,7 +83,8 @@ function* readMeals(foods: MealEntry[]): Sliced<ReadMeal[]> {
   yield* forEachInSlices(grouped, (meal) => {
     const servings = meal.foods.map(serve);
     const { chances } = servings.length === 1 ? servings[0]!.contents : contentsOfMeal(meal);
-    meals.push({ ...meal, servings, chances });
+    const { id, at, utcOffsetMinutes } = meal;
+    meals.push({ id, at, utcOffsetMinutes, foods: meal.foods, servings, chances });
   });
   return meals;
 }
@@ -81,8 +95,7 @@ const NAMES_PER_SLICE = 40;
 export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
   const timeline: Omit<Timeline, 'meals'> = { ratings: [], stools: [], stress: [], tags: [] };
   const foods: MealEntry[] = [];
-  const sorted = [...entries].sort(byTimeAndId);
-  yield;
+  const sorted = yield* oldestFirst(entries);
   yield* forEachInSlices(
     sorted,
     (entry) => {

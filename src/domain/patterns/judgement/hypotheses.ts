@@ -1,27 +1,35 @@
 import { sum } from '../../statistics';
 import type { Baseline } from './baseline';
 import type { Candidate } from './candidates';
-import { loadOf } from './loads';
-import { including, logEvidence, narrowed, regress, type Regression } from './regression';
+import { type Lags, loadOf } from './loads';
+import { including, logEvidence, narrowed, regress, type Regression, type Term } from './regression';
 import { logSumExp } from './vectors';
 
-/** Someone with one trigger is likelier to have another: a beta-binomial prior on their number. */
-const ODDS_OF_ANOTHER = 0.6;
+/**
+ * Someone with one trigger is likelier to have another: a beta-binomial prior on their number. It is lower in a
+ * food test, where several rivals together could explain away its three days.
+ */
+const ODDS_OF_ANOTHER = { diary: 1, foodTest: 0.6 };
 
 type Fit = { logEvidence: number };
 
-/** A series without triggers, under normal noise and the guessed recipes. Including any is quick. */
-export interface Table extends Fit {
-  delay: number;
-  regression: Regression;
+interface Design {
+  baseline: Baseline;
+  candidates: readonly Candidate[];
+  lags: Lags;
+  /** The candidates' loads, and then the background. */
+  terms: Term[];
 }
+
+/** A series without triggers, under normal noise and the guessed recipes. Including any is quick. */
+export type Table = Design & Fit & { regression: Regression };
 
 export interface Hypothesis {
   /** The triggers, as rising places among the candidates. */
   set: number[];
   logPosterior: number;
-  /** The place of its likeliest delay, and the log evidence at that delay. */
-  delay: number;
+  /** The tables of its likeliest delay, and the log evidence at that delay. */
+  tables: Table[];
   logAtDelay: number;
 }
 
@@ -29,15 +37,21 @@ const quickFit = (regression: Regression, set: readonly number[]): Fit => ({
   logEvidence: logEvidence(including(narrowed(regression, set))),
 });
 
-export function tableOf({ series, noise, delays }: Baseline, delay: number, candidates: Candidate[]): Table {
+/** The candidates' loads on a series, at one delay. */
+export function designOf(baseline: Baseline, delay: number, candidates: readonly Candidate[]): Design {
+  const { series, delays } = baseline;
   const { lags, anyMeal } = delays[delay]!;
   const loads = candidates.map(({ helpings }) => ({
     values: loadOf(helpings, lags),
     prior: series.reaction,
   }));
-  const terms = [...loads, ...series.background, anyMeal];
-  const regression = including(regress(series, terms, noise), loads.length);
-  return { delay, regression, ...quickFit(regression, []) };
+  return { baseline, candidates, lags, terms: [...loads, ...series.background, anyMeal] };
+}
+
+export function tableOf(design: Design): Table {
+  const { baseline, terms, candidates } = design;
+  const regression = including(regress(baseline.series, terms, baseline.noise), candidates.length);
+  return { ...design, regression, ...quickFit(regression, []) };
 }
 
 /** A reaction shows in all of a way's series or, as likely, in just one. */
@@ -54,10 +68,11 @@ export function hypothesisOf(set: number[], all: Candidate[], tables: Table[][],
   let logPrior = sum(set.map((place) => Math.log(all[place]!.share * odds)));
   // The food of a test keeps its odds whatever else is a trigger.
   const triggers = set.filter((place) => all[place]!.subject !== null).length;
-  for (let count = 2; count <= triggers; count += 1) logPrior += Math.log((count * ODDS_OF_ANOTHER) / odds);
+  const another = ODDS_OF_ANOTHER[all.some(({ subject }) => subject === null) ? 'foodTest' : 'diary'];
+  for (let count = 2; count <= triggers; count += 1) logPrior += Math.log((count * another) / odds);
   const logAtDelay = Math.max(...byDelay);
-  const { delay } = tables[byDelay.indexOf(logAtDelay)]![0]!;
-  return { set, delay, logAtDelay, logPosterior: logPrior + logSumExp(byDelay) };
+  const likeliest = tables[byDelay.indexOf(logAtDelay)]!;
+  return { set, tables: likeliest, logAtDelay, logPosterior: logPrior + logSumExp(byDelay) };
 }
 
 /** The log posterior, corrected by what the whole model finds at the likeliest delay. */

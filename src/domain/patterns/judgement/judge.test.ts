@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aNote, aSymptom } from '../../../testing/builders';
-import { HOUR } from '../../diary/days';
+import { simulatedMoment as at } from '../../../testing/simulatedPeople';
 import { type DiaryEntry, type MealEntry, UNRATED } from '../../diary/entries';
-import { findPatterns } from '../findPatterns';
+import { findPatterns, findPatternsInSlices } from '../findPatterns';
 import { seededRandom } from '../simulation/seededRandom';
 import { symptomsOfTotal } from '../simulation/simulateDiary';
 
@@ -14,7 +14,8 @@ const standingOut = (entries: readonly DiaryEntry[]) =>
     .sort();
 const patternIn = (entries: readonly DiaryEntry[], key: string) =>
   findPatterns(entries).patterns.find((one) => one.key === key);
-const at = (day: number, hour: number) => ({ at: ((20_458 + day) * 24 + hour) * HOUR, utcOffsetMinutes: 0 });
+const suspectIn = (entries: readonly DiaryEntry[], key: string) =>
+  findPatterns(entries).suspects.find((one) => one.key === key)!;
 const rated = (day: number, hour: number, total: number) =>
   aSymptom({ ...at(day, hour), ...symptomsOfTotal(total) });
 
@@ -167,4 +168,106 @@ test('the same slight rises count for less when the other ratings are cut off at
   const probability = (totals: [number, number]) =>
     findPatterns(onionDays({ plan: '.o...o..o.', totals })).suspects[0]!.probability;
   assert.ok(probability([0, 3]) < 0.5 * probability([8, 11]));
+});
+
+test('only meals that probably hold a content and have an outcome count towards its three days', () => {
+  const twice = onionDays({ plan: '.o....o...', other: { mealName: 'Xyzzy' } });
+  const unfollowed = aMeal({ ...at(9, 20), mealName: 'Onion' });
+  const { probability, worthTesting } = suspectIn([...twice, unfollowed], 'onion-garlic');
+  assert.deepEqual([probability > 0.5, worthTesting], [true, false]);
+});
+
+test('a suspect is worth a test from a fifth, stands out from a half, and has no chance when never eaten', () => {
+  const bands = new Set<string>();
+  for (let bad = 8; bad <= 16; bad += 1) {
+    const entries = onionDays({ totals: [8, bad], noise: 2 });
+    const { probability, worthTesting } = suspectIn(entries, 'onion-garlic');
+    const { standsOut } = patternIn(entries, 'onion-garlic')!;
+    assert.deepEqual([worthTesting, standsOut], [probability >= 0.2, probability >= 0.5]);
+    assert.equal(suspectIn(entries, 'wheat').probability, 0);
+    bands.add(`${worthTesting} ${standsOut}`);
+  }
+  assert.equal(bands.size, 3);
+});
+
+test('things are inseparable only when each comes with the other, and are named only when they stand out', () => {
+  const companionsOf = (key: string, days: OnionDays) => patternIn(onionDays(days), key)?.inseparableFrom;
+  const water = { mealName: 'Water' };
+  const plan = 'o.o.o.o.o.o.';
+  const always = () => [{ mealName: 'Onion' }, water];
+  assert.deepEqual(companionsOf('onion-garlic', { plan, onion: always, other: water }), []);
+  const atFirst = (day: number) => always().slice(0, day < 6 ? 2 : 1);
+  assert.deepEqual(companionsOf('onion-garlic', { plan, onion: atFirst }), []);
+  for (let bad = 8; bad <= 16; bad += 1) {
+    const { standsOut, inseparableFrom } = patternIn(
+      onionDays({ totals: [8, bad], noise: 2, onion: always }),
+      'onion-garlic',
+    )!;
+    assert.equal(inseparableFrom.length, Number(standsOut));
+  }
+});
+
+test('before any evidence a content has one chance in fifty', () => {
+  const coffee = aMeal({ ...at(9, 23), mealName: 'Espresso' });
+  const days = Array.from({ length: 10 }, (_, day) => [
+    aMeal({ ...at(day, 12), mealName: `Water ${day}` }),
+    rated(day, 15, 3),
+  ]);
+  const entries = [...days.flat(), coffee];
+  assert.equal(suspectIn(entries, 'coffee').probability.toFixed(2), '0.02');
+});
+
+test('a rare, mild reaction still stands out among nothing but zeros', () => {
+  const plan = `o${'.'.repeat(19)}`.repeat(3);
+  assert.deepEqual(standingOut(onionDays({ plan, totals: [0, 3] })), ONION);
+});
+
+test('a tag is named once, and not when a trigger explains its days', () => {
+  const plan = 'o..o.o..oo.o...o..o.o..o.o..o.';
+  const marked = [...plan].flatMap((mark, day) => (mark === 'o' ? day : []));
+  const poorNights = (days: number[]) => days.map((day) => aNote({ ...at(day, 8), tags: ['poor-sleep'] }));
+  const days = { plan, totals: [3, 12], noise: 1 } satisfies OnionDays;
+  assert.deepEqual(findPatterns([...onionDays(days), ...poorNights(marked.slice(4))]).factors, []);
+  const stools = [...plan].map((mark, day) =>
+    aSymptom({ ...at(day, 19), ...UNRATED, stoolForm: mark === 'o' ? 6 : 4 }),
+  );
+  const riceOnly = onionDays({ ...days, onion: () => [{ mealName: 'Rice' }] });
+  assert.deepEqual(findPatterns([...riceOnly, ...stools, ...poorNights(marked)]).factors, [
+    { factor: 'poor-sleep', symptoms: 'more' },
+  ]);
+});
+
+test('past 160 check-ins the judgement takes fewer steps', () => {
+  const steps = (days: number) =>
+    [...findPatternsInSlices(onionDays({ plan: 'o..'.repeat(days).slice(0, days) }))].length;
+  assert.ok(steps(161) < steps(160) - 10);
+});
+
+test('a group ranks right after the food that explains it, and before the other', () => {
+  const foods = (day: number) =>
+    ['Bread', 'Onion'].slice(0, day === 0 ? 1 : 2).map((mealName) => ({ mealName }));
+  const { suspects } = findPatterns(onionDays({ onion: foods, totals: [3, 12], noise: 1.5 }));
+  assert.deepEqual(
+    suspects.filter(({ worthTesting }) => worthTesting).map(({ key }) => key),
+    ['wheat', 'fructans', 'onion-garlic'],
+  );
+});
+
+test('inseparable contents stand out together when neither would alone', () => {
+  const onion = () => [{ mealName: 'Apple' }];
+  const diaries = [12, 12.5, 13, 13.5, 14].map((bad) => onionDays({ onion, totals: [8, bad], noise: 2 }));
+  assert.ok(
+    diaries.some(
+      (one) => suspectIn(one, 'fructose').probability < 0.5 && patternIn(one, 'fructose')!.standsOut,
+    ),
+  );
+});
+
+test('a dish that stands out is not said to come with what it holds', () => {
+  const soups = onionDays({ plan: '..o.o.o.o.', onion: () => [{ mealName: 'Onion soup' }] });
+  const { standsOut, inseparableFrom } = patternIn(
+    [...soups, aMeal({ ...at(0, 12), mealName: 'Onion' })],
+    'Onion soup',
+  )!;
+  assert.deepEqual([standsOut, inseparableFrom], [true, []]);
 });

@@ -4,7 +4,7 @@ import { mapInSlices, type Sliced } from '../slices';
 import type { Timeline } from '../timeline';
 import { baselineOf } from './baseline';
 import { type Candidate, shortlist } from './candidates';
-import { correctedLog, hypothesisOf, type Table, tableOf } from './hypotheses';
+import { correctedLog, designOf, hypothesisOf, type Table, tableOf } from './hypotheses';
 import { type RobustFit, robustFit } from './robustFit';
 import { searchSets } from './search';
 import { type Way, waysOf } from './series';
@@ -29,21 +29,21 @@ function* explain(way: Way, { meals }: Timeline, all: readonly Candidate[]): Sli
   const baselines = yield* mapInSlices(way.series, (series) => baselineOf(series, meals));
   const [candidates, delays] = shortlist(all, baselines);
   const tables: Table[][] = [];
-  for (const delay of delays.slice(0, effort.delays))
-    tables.push(yield* mapInSlices(baselines, (one) => tableOf(one, delay, candidates)));
+  for (const delay of delays.slice(0, effort.delays)) {
+    const designs = yield* mapInSlices(baselines, (one) => designOf(one, delay, candidates));
+    tables.push(yield* mapInSlices(designs, tableOf));
+  }
   const finalists = yield* searchSets(candidates, effort.finalists, (set) =>
     hypothesisOf(set, candidates, tables, way.odds),
   );
 
-  const triggers = finalists.map(({ set }) => set.map((place) => candidates[place]!));
   const fits: RobustFit[][] = [];
-  for (const [place, { delay }] of finalists.entries()) {
-    fits.push(yield* mapInSlices(baselines, (one) => robustFit(one, delay, triggers[place]!, effort.rounds)));
-  }
+  for (const { set, tables } of finalists)
+    fits.push(yield* mapInSlices(tables, (table) => robustFit(table, set, effort.rounds)));
   const logs = finalists.map((hypothesis, place) => correctedLog(hypothesis, fits[place]!, fits[0]!));
   return logs
     .map((log, place) => ({
-      triggers: triggers[place]!,
+      triggers: finalists[place]!.set.map((member) => candidates[member]!),
       probability: Math.exp(log - logSumExp(logs)),
       factors: fits[place]!.flatMap(({ factors }) => factors),
     }))

@@ -50,12 +50,12 @@ export function regress(
   return { terms, matrix, scale, response, logDeterminant: noise.logDeterminant };
 }
 
-/** Includes the terms from this place on, by the sweep operator. A prior enters as one more observation. */
-export function including(regression: Regression, from: number = 0): Regression {
+/** Includes the terms between these places, by the sweep operator. A prior enters as one more observation. */
+export function including(regression: Regression, from: number = 0, to?: number): Regression {
   const matrix = regression.matrix.map((row) => [...row]);
   const last = regression.terms.length;
   let { logDeterminant } = regression;
-  for (let place = from; place < last; place += 1) {
+  for (let place = from; place < (to ?? last); place += 1) {
     const { mean, sd } = regression.terms[place]!.prior;
     const precision = (regression.scale / sd) ** 2;
     const pivotRow = matrix[place]!;

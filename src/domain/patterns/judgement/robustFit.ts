@@ -1,10 +1,17 @@
 import { doubtIn, type Helping } from '../exposures';
 import type { FactorLink } from '../findings';
-import type { Baseline } from './baseline';
-import type { Candidate } from './candidates';
+import type { Table } from './hypotheses';
 import { type Lags, loadOf } from './loads';
 import { type NoiseFilter, noiseFilter } from './noise';
-import { coefficient, including, logEvidence, noiseScale, regress, residualsOf } from './regression';
+import {
+  coefficient,
+  including,
+  logEvidence,
+  narrowed,
+  noiseScale,
+  regress,
+  residualsOf,
+} from './regression';
 import { addScaled, dot, softplus, type Vector } from './vectors';
 
 /** Of the noise's Student t: a sudden attack then counts as an outlier. */
@@ -70,17 +77,18 @@ export type RobustFit = { logEvidence: number; factors: FactorLink[] };
  * Fits the whole model for one set of triggers by variational EM. Each round learns which dishes hold them and
  * which ratings are outliers, and pays for that in the evidence.
  */
-export function robustFit(baseline: Baseline, delay: number, set: Candidate[], rounds: number): RobustFit {
+export function robustFit(table: Table, set: readonly number[], rounds: number): RobustFit {
+  const { baseline, candidates, lags } = table;
   const { series } = baseline;
-  const { lags, anyMeal } = baseline.delays[delay]!;
-  const triggers = set.map(({ helpings }) => ({
-    values: loadOf(helpings, lags),
+  const background = [...table.terms.keys()].slice(candidates.length);
+  let regression = including(narrowed(table.regression, [...set, ...background]), 0, set.length);
+  const triggers = set.map((member, place) => ({
+    values: regression.terms[place]!.values.slice(),
     prior: series.reaction,
-    recipes: openRecipes(helpings, lags),
+    recipes: openRecipes(candidates[member]!.helpings, lags),
   }));
-  const terms = [...triggers, ...series.background, anyMeal];
+  const terms = [...triggers, ...regression.terms.slice(set.length)];
   let { noise } = baseline;
-  let regression = including(regress(series, terms, noise));
   let cost = 0;
 
   for (let round = 0; round < rounds; round += 1) {
