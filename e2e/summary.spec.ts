@@ -31,7 +31,7 @@ test('acceptance 11: the PDF of 14 days holds the tolerances and the chart', asy
   const paper = await openOnPaper(page, await printedPage(page));
   await expect(paper.getByRole('row', { name: /^Lactose/ })).toHaveText(/4 Mar 2026.*I avoid it/);
   await expect(
-    paper.getByRole('row', { name: /^Fructans onion\b.* Stands out 5 0 24\.0 1\.0 3\.8×$/ }),
+    paper.getByRole('row', { name: /^Fructans through onion and garlic Stands out 5 0 24\.0 1\.0 3\.8×$/ }),
   ).toBeVisible();
   const chart = paper.getByRole('img', { name: /^Symptoms.*Logged on 10 of 14 days/ });
   await expect(chart.locator('rect')).toHaveCount(10);
