@@ -13,7 +13,7 @@ import { type TestMeals, testProbabilities } from './resultProbability';
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
 /** The probabilities at which a result is clear. Set by simulation: the variational fit understates a reaction. */
-const CLEAR = { reaction: 0.4, reactionOnFewCheckIns: 0.8, noReaction: 0.107 };
+const CLEAR = { reaction: 0.39, reactionOnFewCheckIns: 0.8, noReaction: 0.1 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
 const NOTICEABLE_RISE = 4;
 const MEALS_FOR_USUAL = 12;
