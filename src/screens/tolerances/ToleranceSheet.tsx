@@ -2,7 +2,6 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Sheet } from '../../components/Sheet';
 import { VerdictBadge } from '../../components/VerdictBadge';
@@ -22,6 +21,7 @@ import {
   wordSubjectTitle,
 } from '../../wording/tolerances/wordTolerances';
 import { TestBehindTolerance } from '../foodTests/TestBehindTolerance';
+import { SubjectChoice } from './SubjectChoice';
 
 const LEVELS_IN_ORDER = ['tolerates', 'limited', 'avoid', 'unknown'] as const;
 
@@ -63,21 +63,7 @@ export function ToleranceSheet({
   return (
     <Sheet title={switches ? t('scan.result.adjust') : name} onClose={onClose}>
       {switches && (
-        <View
-          role="radiogroup"
-          aria-label={t('tolerances.subject')}
-          className="-mb-1 flex-row flex-wrap gap-x-2"
-        >
-          {subjects.map((each) => (
-            <Chip
-              key={subjectId(each)}
-              role="radio"
-              label={wordSubjectTitle(each, voice)}
-              checked={subjectId(each) === subjectId(subject)}
-              onPress={() => setSubject(each)}
-            />
-          ))}
-        </View>
+        <SubjectChoice subjects={subjects} chosen={subject} onChoose={setSubject} className="-mb-1" />
       )}
       <AppText tone="muted">{wordReach(subject, voice)}</AppText>
       <View role="radiogroup" aria-label={name} className="gap-1.5">

@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { offerUndo } from '../../../actions/feedback';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { subjectsOffered } from '../../../domain/foodTests/offer';
 import type { ToleranceLevel, ToleranceLevels } from '../../../domain/scoring/tolerances';
 import { levelOf, subjectId, type ToleranceSubject } from '../../../domain/tolerances/subjects';
 import { useVoice } from '../../../hooks/useVoice';
 import { useTolerances } from '../../../stores/tolerances';
-import { wordSubject, wordSubjectTitle } from '../../../wording/tolerances/wordTolerances';
+import { wordSubject } from '../../../wording/tolerances/wordTolerances';
+import { SubjectChoice } from '../../tolerances/SubjectChoice';
 import { ChangedProducts } from './ChangedProducts';
 
 export function ToleranceOffer({ foodId, level }: { foodId: string; level: ToleranceLevel }): ReactElement {
@@ -37,21 +36,12 @@ export function ToleranceOffer({ foodId, level }: { foodId: string; level: Toler
         {t(isSet ? 'foodTests.offer.isSet' : 'foodTests.offer.fits', words)}
       </AppText>
       {!isSet && subjects.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label={t('tolerances.subject')}
-          className="-my-1 flex-row flex-wrap gap-x-2"
-        >
-          {subjects.map((each) => (
-            <Chip
-              key={subjectId(each)}
-              role="radio"
-              label={wordSubjectTitle(each, voice)}
-              checked={each === subject}
-              onPress={() => setPicked(subjectId(each))}
-            />
-          ))}
-        </View>
+        <SubjectChoice
+          subjects={subjects}
+          chosen={subject}
+          onChoose={(each) => setPicked(subjectId(each))}
+          className="-my-1"
+        />
       )}
       {!isSet && <Button label={t('foodTests.offer.accept', words)} onPress={() => accept(subject)} />}
       {isSet && levelsBefore && <ChangedProducts before={levelsBefore} after={levels} />}
