@@ -14,13 +14,15 @@ const ESM_PACKAGES = [
 /** Every component test runs twice: as on iOS and as on Android. */
 module.exports = {
   testTimeout: 60_000,
+  // Jest gives a worker half a second to exit, and one that grew past a gigabyte takes that long to free it.
+  workerIdleMemoryLimit: '800MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/src/testing/resolveAsMetro.js',
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setupNative.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setupNative.ts', '<rootDir>/src/testing/quietConsole.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
     transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
   })),

@@ -38,9 +38,8 @@ test('a shop of 20 new products takes at most 45 taps and no typing', async ({ p
   }
 
   const inputs = await page.evaluate<string[]>('inputs');
-  console.log(`${inputs.length} taps`);
   expect(new Set(inputs)).toEqual(new Set(['pointerdown']));
-  expect(inputs.length).toBeLessThanOrEqual(45);
+  expect(inputs.length).toBe(2 * products.length);
   await holdUp();
   await button(page, common.back).click();
   expect((await exportedData(page)).taughtProducts).toMatchObject(

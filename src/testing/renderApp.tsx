@@ -17,8 +17,11 @@ queryClient.setDefaultOptions({
   mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
 });
 
-// Queries tell their readers from a timer, which may fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// While a test waits for the screen, a query's answer is drawn whole, deferred parts too. At any other time an
+// `act` is under way, which a second one would end early.
+notifyManager.setNotifyFunction((notify) =>
+  Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') ? notify() : void act(notify),
+);
 
 /** Makes every write fail, as on a full disk, or work again. */
 export const setDiskFull = (full: boolean) => read((db) => db.execAsync(`PRAGMA query_only = ${full}`));

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { startStandInModel, type StandInModel } from '../testing/standInModel';
 import { until } from '../testing/until';
 import { serverTest } from '../testing/world';
-import { keepLoaded, WAKE_EVERY_MS } from './keepLoaded';
+import { MINUTE } from '../time';
+import { keepLoaded } from './keepLoaded';
 
 /** Gives the function that ends the load. */
 function startLoading(model: StandInModel): () => void {
@@ -32,12 +33,14 @@ serverTest('a load that outlasts analyses is waited for, by one request without 
 
 test('the model is woken before it would be unloaded, until the server stops', async ({ mock }) => {
   const model = await startStandInModel();
-  mock.timers.enable({ apis: ['setInterval'] });
+  const intervals = mock.method(globalThis, 'setInterval');
   const keeper = keepLoaded({ url: model.url, name: 'small', timeoutMs: 50 });
+  const [wake, everyMs] = intervals.mock.calls[0]!.arguments;
+  assert.ok(everyMs! < 5 * MINUTE);
   await until(() => model.wakeUps[0]?.closed.aborted === true);
 
   startLoading(model);
-  await until(() => (mock.timers.tick(WAKE_EVERY_MS), model.wakeUps.length > 1));
+  await until(() => (wake!(), model.wakeUps.length > 1));
   keeper.stop();
   await until(() => model.wakeUps[1]!.closed.aborted);
   assert.equal(model.wakeUps.length, 2);

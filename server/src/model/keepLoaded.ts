@@ -3,7 +3,7 @@ import { MINUTE } from '../time';
 import { chat } from './chatApi';
 
 /** Ollama unloads a model after five idle minutes. */
-export const WAKE_EVERY_MS = 4 * MINUTE;
+const WAKE_EVERY_MS = 4 * MINUTE;
 const LONGEST_LOAD_MS = 10 * MINUTE;
 const ONE_TOKEN = { messages: [{ role: 'user', content: 'Hi' }], max_tokens: 1 };
 
