@@ -16,13 +16,15 @@ const rowSchema = z.object({
   tolerances: z.partialRecord(z.enum(FODMAP_GROUPS), z.enum(TOLERANCE_LEVELS)).nullish(),
 });
 
+const NO_LEVELS = levelsOf([]);
+
 // The lexicon is indexed on first use, which is start-up and no part of a row's time.
 readLabel('water');
 
 answerRows(rowSchema, ({ id, text, name, tolerances, foodTolerances }) => {
   const { verdict, score, confidence, uncertain, banner, matches, unmatchedTokens } = assess(
     readLabel(text, { productName: name }),
-    { ...levelsOf([]), ...tolerances, foods: foodTolerances ?? {} },
+    { ...NO_LEVELS, ...tolerances, foods: foodTolerances ?? {} },
   );
   return {
     id,

@@ -24,7 +24,7 @@ const isSkipped = ({ term }: Piece): boolean => term?.role === 'descriptor' || t
 
 /** The nearest word in a direction that is more than a description. */
 function neighbour(words: readonly Piece[], at: number, step: 1 | -1): Piece | undefined {
-  for (let next = at + step; Math.abs(next - at) <= REACH; next += step) {
+  for (let next = at + step; next >= 0 && Math.abs(next - at) <= REACH; next += step) {
     const word = words[next];
     if (!word || word.term?.role !== 'descriptor') return word;
   }
@@ -60,9 +60,9 @@ function isSourceInName(ingredient: Ingredient, at: number, term: Term): boolean
 
 function clearsNote(head: Term | null, term: Term, isBare: boolean): boolean {
   if (!head) return false;
-  const { inNote, inRecipe } = CLEARINGS[head.id] ?? {};
-  if (inRecipe?.includes(term.id)) return true;
-  return isBare && ((head.role === 'food' && head.id === term.id) || (inNote?.includes(term.id) ?? false));
+  const clearing = CLEARINGS[head.id];
+  if (clearing?.inRecipe?.includes(term.id)) return true;
+  return isBare && ((head.role === 'food' && head.id === term.id) || !!clearing?.inNote?.includes(term.id));
 }
 
 const isOtherIngredient = (word: Piece): boolean =>
@@ -110,7 +110,7 @@ function yieldsToSource(ingredient: Ingredient, at: number, term: Term): boolean
   const named = [
     before,
     // "sesamzaadpasta", "rice flour noodles"
-    before === words[at - 1] && before && isForm(before) ? words[at - 2] : undefined,
+    before && isForm(before) && before === words[at - 1] ? words[at - 2] : undefined,
     isLink(after) ? neighbour(words, words.indexOf(after as Piece, at), 1) : undefined,
     !after || isForm(after) ? firstChild?.words.find((word) => word.term?.isNoun) : undefined,
   ];

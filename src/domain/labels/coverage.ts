@@ -20,6 +20,10 @@ const MAX_CHANCE_LENGTH = 3;
 const isExactName = ({ term }: Piece): boolean =>
   !!term?.isNoun && term.role !== 'vague' && term.role !== 'form';
 
+/** Whether it explains itself, whatever stands around it. */
+const isClear = ({ term }: Piece): boolean =>
+  !!term && term.role !== 'other' && term.role !== 'dish' && term.role !== 'vague';
+
 /** Unknown words, and dishes or mere "sauce" whose recipe the label does not give. */
 function isUnexplained({ term }: Piece, { words, children }: Ingredient): boolean {
   if (!term || term.role === 'other') return true;
@@ -29,28 +33,38 @@ function isUnexplained({ term }: Piece, { words, children }: Ingredient): boolea
 }
 
 function keyOf(words: readonly Piece[]): string {
-  return words.reduce((key, { term, text }) => (key && `${key},`) + (term?.key ?? text), '');
+  let key = '';
+  for (let at = 0; at < words.length; at++) {
+    const { term, text } = words[at] as Piece;
+    key += (at > 0 ? ',' : '') + (term?.key ?? text);
+  }
+  return key;
 }
+
+const isNoun = ({ term }: Piece): boolean => !!term?.isNoun;
+const namesIngredient = ({ term }: Piece): boolean => term?.role === 'plain' || !!term?.food;
 
 function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingredient>): boolean {
   let known = 0;
   let unknown = 0;
-  let namesIngredient = false;
-  for (const ingredient of list) {
+  let hasIngredient = false;
+  for (let place = 0; place < list.length; place++) {
+    const ingredient = list[place] as Ingredient;
     let previousStart = -1;
-    for (const word of ingredient.words) {
+    for (let at = 0; at < ingredient.words.length; at++) {
+      const word = ingredient.words[at] as Piece;
       const { term, start, end } = word;
       const opensWord = start !== previousStart;
       previousStart = start;
       if (!term || term.role === 'other') unknown++;
       // Among unknown words, a short known one is chance.
       else if (term.role !== 'glue' && !(end - start <= MAX_CHANCE_LENGTH && unmatched.has(ingredient))) {
-        namesIngredient ||= term.role === 'plain' || !!term.food;
+        hasIngredient ||= namesIngredient(word);
         if (opensWord && !isENumber(word)) known++;
       }
     }
   }
-  return namesIngredient && (unknown === 0 || known > unknown);
+  return hasIngredient && (unknown === 0 || known > unknown);
 }
 
 export function coverageOf(
@@ -73,9 +87,11 @@ export function coverageOf(
 
   for (const ingredient of list) {
     const { words } = ingredient;
-    const open = words.filter((word) => isUnexplained(word, ingredient) && !matchedWords.has(word));
+    const open = words.every(isClear)
+      ? []
+      : words.filter((word) => isUnexplained(word, ingredient) && !matchedWords.has(word));
     if (open.length === 0) {
-      if (!matched.has(ingredient) && words.some((word) => word.term?.isNoun)) known.add(keyOf(words));
+      if (!matched.has(ingredient) && words.some(isNoun)) known.add(keyOf(words));
       continue;
     }
     for (const word of open) unexplained.add(word);
@@ -93,6 +109,8 @@ export function coverageOf(
     unexplained,
     unmatchedIngredients,
     matchedWords,
-    isMostlyKnown: isMostlyKnown(list, unmatchedIngredients),
+    isMostlyKnown: list.every(({ words }) => words.every(isClear))
+      ? list.some(({ words }) => words.some(namesIngredient))
+      : isMostlyKnown(list, unmatchedIngredients),
   };
 }

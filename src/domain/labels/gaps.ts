@@ -53,18 +53,18 @@ function hidesTriggerAtLineBreak(text: string, words: readonly Piece[], found: r
   });
 }
 
+const isUnsure = (word: Piece): boolean => word.isGuess || isUnknown(word);
+
 function kindOf(
   ingredient: Ingredient,
   before: Ingredient | undefined,
   { matchedWords, unmatchedIngredients }: Coverage,
 ): Gap['kind'] | undefined {
-  let hasOpenWord = false;
-  for (const word of ingredient.words) {
-    if (matchedWords.has(word)) continue;
-    if (word.isGuess || isUnknown(word)) return 'unknownWord';
-    hasOpenWord = true;
-  }
-  if (unmatchedIngredients.has(ingredient) || (hasOpenWord && hasUnnamedContents(ingredient, before)))
+  const { words } = ingredient;
+  if (words.some(isUnsure) && words.some((word) => isUnsure(word) && !matchedWords.has(word)))
+    return 'unknownWord';
+  if (unmatchedIngredients.has(ingredient)) return 'unnamedContents';
+  if (hasUnnamedContents(ingredient, before) && words.some((word) => !matchedWords.has(word)))
     return 'unnamedContents';
   return exceedsPortion(ingredient) ? 'portionLimit' : undefined;
 }

@@ -28,15 +28,17 @@ const MAX_DEPTH = 8;
 function pairedBrackets(pieces: readonly Piece[]): Set<Piece> {
   const paired = new Set<Piece>();
   let opened: Piece[] = [];
-  pieces.forEach((piece, at) => {
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
     if (piece.type === 'open') opened.push(piece);
+    else if (opened.length === 0) continue;
     else if (piece.term?.role === 'heading' || (piece.type === 'stop' && pieces[at + 1]?.type === 'word'))
       opened = [];
     else if (piece.type === 'close') {
       const open = opened.pop();
       if (open && opened.length < MAX_DEPTH) paired.add(open).add(piece);
     }
-  });
+  }
   return paired;
 }
 
@@ -48,10 +50,28 @@ function figureAt(pieces: readonly Piece[], at: number): number | null {
   return isBroken || percentage > 100 ? null : percentage;
 }
 
+function addIngredient(zone: Zone, parent: Ingredient | null, siblings: Ingredient[]): Ingredient {
+  const ingredient: Ingredient = {
+    words: [],
+    zone,
+    parent,
+    children: [],
+    siblings,
+    position: parent?.position ?? siblings.length + 1,
+    percentage: null,
+    isMinor: false,
+    tie: null,
+    next: null,
+  };
+  siblings.push(ingredient);
+  return ingredient;
+}
+
 /** Groups words into ingredients, each under the one whose sub-list it is in. Statements are skipped. */
 export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   const paired = pairedBrackets(pieces);
   const minor = minorWords(pieces, paired);
+  const hasMinorWords = minor.size > 0;
   const all: Ingredient[] = [];
   const headings: (Ingredient | null)[] = [];
   const mainLists: Partial<Record<Zone, Ingredient[]>> = {};
@@ -62,47 +82,31 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
   let headsNext: Ingredient | null = null;
   let leadingPercentage: number | null = null;
 
-  function begin(zone: Zone): Ingredient {
-    const previous = all[all.length - 1];
-    if (previous && previous.zone !== zone) headsNext = null;
-    const heading = headsNext ?? headings[headings.length - 1];
-    const parent = heading?.zone === zone ? heading : null;
-    const siblings = parent?.children ?? (mainLists[zone] ??= []);
-    const position = parent?.position ?? siblings.length + 1;
-    const percentage = leadingPercentage;
-    const ingredient = {
-      words: [],
-      zone,
-      parent,
-      children: [],
-      siblings,
-      position,
-      percentage,
-      isMinor: false,
-      tie: null,
-      next: null,
-    };
-    if (previous) previous.next = ingredient;
-    siblings.push(ingredient);
-    all.push(ingredient);
-    headsNext = leadingPercentage = null;
-    return ingredient;
-  }
-
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
     const role = piece.term?.role;
-    if (piece.type === 'number') continue;
     if (piece.type === 'word' && piece.zone !== 'statement' && role !== 'and' && role !== 'heading') {
       if (current?.zone !== piece.zone) current = null;
       // Small words open no ingredient: "of salt", "bevat melk".
       if (!current && (role === 'glue' || role === 'cue')) continue;
-      current ??= begin(piece.zone);
+      if (!current) {
+        const { zone } = piece;
+        const previous = all.at(-1);
+        const heading: Ingredient | null | undefined =
+          (previous?.zone === zone && headsNext) || headings.at(-1);
+        const parent: Ingredient | null = heading?.zone === zone ? heading : null;
+        current = addIngredient(zone, parent, parent?.children ?? (mainLists[zone] ??= []));
+        current.percentage = leadingPercentage;
+        if (previous) previous.next = current;
+        all.push(current);
+        headsNext = leadingPercentage = null;
+      }
       last = current;
       current.words.push(piece);
-      current.isMinor ||= minor.size > 0 && minor.has(piece);
+      current.isMinor ||= hasMinorWords && minor.has(piece);
       continue;
     }
+    if (piece.type === 'number') continue;
     if (piece.type === 'percentage' && piece.zone !== 'statement') {
       const percentage = figureAt(pieces, at);
       if (last) last.percentage ??= percentage;
@@ -117,7 +121,7 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     if (piece.type === 'comma' && pieces[at + 1]?.type === 'open' && pieces[at + 2]?.term?.id === 'contains')
       continue;
     if (piece.type === 'open' && paired.has(piece))
-      headings.push(headsNext ?? last ?? headings[headings.length - 1] ?? null);
+      headings.push(headsNext ?? last ?? headings.at(-1) ?? null);
     else if (piece.type === 'close' && paired.has(piece)) {
       last = headings.pop() ?? null;
       headsNext = null;

@@ -4,13 +4,14 @@ import { isUnknown, type Piece, type PieceType } from './piece';
 import { isRunningText } from './prose';
 import { hasTable } from './tables';
 
-function sentencesOf(pieces: readonly Piece[]): Piece[][] {
-  const sentences: Piece[][] = [[]];
-  for (const piece of pieces) {
-    if (piece.type === 'stop') sentences.push([]);
-    else sentences[sentences.length - 1]?.push(piece);
+/** Whether a sentence passes the test. The ones after it are not looked at. */
+function hasSentence(pieces: readonly Piece[], test: (sentence: readonly Piece[]) => boolean): boolean {
+  for (let from = 0, at = 0; at <= pieces.length; at++) {
+    if (at < pieces.length && (pieces[at] as Piece).type !== 'stop') continue;
+    if (test(pieces.slice(from, at))) return true;
+    from = at + 1;
   }
-  return sentences;
+  return false;
 }
 
 const isListed = ({ zone, term, text, isGuess }: Piece): boolean =>
@@ -29,19 +30,22 @@ function enumerates(sentence: readonly Piece[]): boolean {
   );
 }
 
+const isIngredientList = (sentence: readonly Piece[]): boolean =>
+  enumerates(sentence) && !isRunningText(sentence);
+
 /** Whether the text holds a list, and is not just a pack's front, its table or its directions. */
 export function hasListShape(pieces: readonly Piece[]): boolean {
+  if (hasSentence(pieces, isIngredientList)) return true;
   if (pieces.some(({ term, zone }) => term?.role === 'heading' && zone === 'list')) return true;
-  const sentences = sentencesOf(pieces);
-  if (sentences.some((sentence) => enumerates(sentence) && !isRunningText(sentence))) return true;
   // A name by itself is a list of one, but beside a table or directions it is the product's title.
   const opensText = pieces.find(({ type }) => type === 'word')?.zone === 'list';
-  return opensText && !hasTable(pieces) && !sentences.some(isRunningText);
+  return opensText && !hasTable(pieces) && !hasSentence(pieces, isRunningText);
 }
 
 function hasUnpairedBracket(pieces: readonly Piece[]): boolean {
   const opened: Piece[] = [];
-  for (const piece of pieces) {
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at] as Piece;
     if (piece.type === 'open') opened.push(piece);
     else if (piece.type === 'close' && !opened.pop() && piece.zone === 'list') return true;
   }

@@ -31,12 +31,11 @@ export function markLabel(
     let end = start;
     let kind: MarkKind | undefined;
     // Pieces that overlap are one printed word.
-    do {
-      const piece = pieces[at++] as Piece;
+    for (let piece = pieces[at]; piece && (piece.start < end || end === start); piece = pieces[++at]) {
       const own = triggers.get(piece) ?? kindOf(piece, unexplained);
       if (own && (!kind || PRECEDENCE.indexOf(own) > PRECEDENCE.indexOf(kind))) kind = own;
-      end = Math.max(end, piece.end);
-    } while (at < pieces.length && (pieces[at] as Piece).start < end);
+      if (piece.end > end) end = piece.end;
+    }
 
     if (!kind) previous = undefined;
     else if (kind === previous?.kind) previous.end = end;

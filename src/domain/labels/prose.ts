@@ -72,11 +72,14 @@ export function isRunningText(sentence: readonly Piece[]): boolean {
 
 /** Moves advice and sales talk after the list out of it. Each clause must show by itself that it is no list. */
 export function leaveOutProse(pieces: readonly Piece[]): void {
-  let hasList = false;
+  // The first sentence is never left out.
+  const from = pieces.findIndex(({ type }) => type === 'stop' || type === 'lineBreak');
+  if (from < 0) return;
+  let hasList = pieces.some(({ zone, term }, at) => at < from && zone === 'list' && term?.isNoun);
   let opensSentence = false;
   let before: Kind | null = null;
   let clause: Piece[] = [];
-  for (let at = 0; at <= pieces.length; at++) {
+  for (let at = from; at <= pieces.length; at++) {
     const piece = pieces[at];
     const type = piece?.type ?? 'stop';
     if (piece && type !== 'stop' && type !== 'lineBreak' && type !== 'comma') {

@@ -21,8 +21,8 @@ const isEnglishSmallWord = (piece: Piece | undefined): boolean =>
 
 /** "Look for the logo" names no Flemish garlic. */
 const isEnglishHomonym = (pieces: readonly Piece[], at: number): boolean =>
-  (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1])) &&
-  ENGLISH_HOMONYMS.has((pieces[at] as Piece).text);
+  ENGLISH_HOMONYMS.has((pieces[at] as Piece).text) &&
+  (isEnglishSmallWord(pieces[at - 1]) || isEnglishSmallWord(pieces[at + 1]));
 
 /** A small word that ends an ingredient is the stump of a longer one ("cheese & on"), but for "vitamin A, C" or "5 g". */
 function isStump(pieces: readonly Piece[], at: number, lastName: Piece | undefined): boolean {
@@ -41,13 +41,13 @@ export function readInContext(pieces: readonly Piece[]): void {
   let lastName: Piece | undefined;
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    if (piece.type === 'stop') lastWord = undefined;
-    else if (piece.type === 'number') nameBareNumber(piece, lastWord, pieces[at + 1]);
-    else if (piece.type === 'word' && piece.term?.role !== 'and') lastWord = piece;
-    if (piece.type !== 'word' || piece.term?.role === 'and') continue;
-
-    if (isEnglishHomonym(pieces, at)) piece.term = null;
-    if (piece.term?.role !== 'glue') lastName = piece;
-    else if (isStump(pieces, at, lastName)) piece.term = null;
+    if (piece.type === 'number') nameBareNumber(piece, lastWord, pieces[at + 1]);
+    else if (piece.type === 'stop') lastWord = undefined;
+    else if (piece.type === 'word' && piece.term?.role !== 'and') {
+      lastWord = piece;
+      if (piece.term?.food && isEnglishHomonym(pieces, at)) piece.term = null;
+      if (piece.term?.role !== 'glue') lastName = piece;
+      else if (isStump(pieces, at, lastName)) piece.term = null;
+    }
   }
 }

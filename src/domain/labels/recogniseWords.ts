@@ -28,13 +28,14 @@ function longestPhrase(pieces: readonly Piece[], from: number): Phrase | undefin
   for (let at = from + 1; key.length < (limit ?? Infinity); at++) {
     if (pieces[at]?.type === 'hyphen') at++;
     const piece = pieces[at];
-    if (piece?.type !== 'word' || (at === from + 1 && LIKE_AN_ENDING.has(piece.text))) break;
+    if (piece?.type !== 'word') break;
     key += piece.text;
     limit ??= longestNameLike(key);
     // Shorter names put together from fragments are chance.
     if (limit === undefined || key.length > limit + MAX_PLURAL_LENGTH) continue;
     const term = findTerm(key);
     if (!term) continue;
+    if (LIKE_AN_ENDING.has((pieces[from + 1] as Piece).text)) break;
     // Small words can make a food by chance, but not letter by letter: "G A R L I C".
     const isChance =
       !!term.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
@@ -44,23 +45,19 @@ function longestPhrase(pieces: readonly Piece[], from: number): Phrase | undefin
 }
 
 /** Lets the longest known phrase claim its words, from left to right. */
-function joinPhrases(pieces: readonly Piece[]): Piece[] {
-  const joined: Piece[] = [];
-  for (let at = 0; at < pieces.length; at++) {
-    const piece = pieces[at] as Piece;
-    const next = pieces[at + 1]?.type;
-    const mayGoOn = piece.type === 'word' && (next === 'word' || next === 'hyphen');
-    const phrase = mayGoOn ? longestPhrase(pieces, at) : undefined;
-    if (!phrase) {
-      joined.push(piece);
-      continue;
-    }
+function joinPhrases(pieces: Piece[]): Piece[] {
+  for (let at = 0; at < pieces.length - 1; at++) {
+    const first = pieces[at] as Piece;
+    if (first.type !== 'word') continue;
+    const next = (pieces[at + 1] as Piece).type;
+    const phrase = next === 'word' || next === 'hyphen' ? longestPhrase(pieces, at) : undefined;
+    if (!phrase) continue;
     const { key, term, last } = phrase;
-    const isGuess = pieces.slice(at, last + 1).some((word) => word.isGuess);
-    joined.push(createPiece('word', key, piece.start, (pieces[last] as Piece).end, term, isGuess));
-    at = last;
+    const { end } = pieces[last] as Piece;
+    const isGuess = pieces.splice(at + 1, last - at).some((word) => word.isGuess) || first.isGuess;
+    pieces[at] = createPiece('word', key, first.start, end, term, isGuess);
   }
-  return joined;
+  return pieces;
 }
 
 function isAsSpelled(word: string): boolean {
@@ -99,13 +96,14 @@ function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefin
   return createPiece('word', text, before.start, after.end, null, missing !== '');
 }
 
+const mayBreakWord = ({ type, text }: Piece): boolean =>
+  type === 'dash' || type === 'hyphen' || (type === 'comma' && (text === '/' || text === '\\'));
+
 function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const mayBreakWord =
-      piece.type === 'dash' || piece.type === 'hyphen' || piece.text === '/' || piece.text === '\\';
-    const mended = mayBreakWord ? mendedWord(joined[joined.length - 1], piece, pieces[at + 1]) : undefined;
+    const mended = mayBreakWord(piece) ? mendedWord(joined.at(-1), piece, pieces[at + 1]) : undefined;
     if (mended) {
       joined[joined.length - 1] = mended;
       at++;
@@ -131,34 +129,43 @@ function withSharedEnding(pieces: readonly Piece[], at: number): Term | undefine
 const isGarbledUnit = ({ text, start }: Piece, before?: Piece): boolean =>
   before?.type === 'number' && before.end === start && text.length < MIN_REPAIR_LENGTH;
 
+/** The parts of a word that is no name by itself. Undefined if it stays unknown. */
+function partsOf(word: Piece, before?: Piece): Piece[] | undefined {
+  const reading = isGarbledUnit(word, before) ? null : readWord(word.text);
+  const isGuess = word.isGuess || !!reading?.isGuess;
+  return reading?.parts.map(({ text, term }) =>
+    createPiece('word', isGuess && term ? term.key : text, word.start, word.end, term, isGuess),
+  );
+}
+
 /** Gives each word its term: whole names and phrases first, then compounds and repaired slips. */
-export function recogniseWords(scanned: readonly Piece[]): Piece[] {
+export function recogniseWords(scanned: Piece[]): Piece[] {
+  const hasBreaks = scanned.some(mayBreakWord);
+  const phrases = joinPhrases(hasBreaks ? joinBrokenWords(scanned) : scanned);
   const pieces: Piece[] = [];
+  /** Where the words since the last sign begin. */
+  let runStart = 0;
   let hasNewWords = false;
-  const phrases = joinPhrases(joinBrokenWords(scanned));
-  for (let at = 0; at < phrases.length; at++) {
-    const piece = phrases[at] as Piece;
-    if (phrases[at + 1]?.type === 'openHyphen') piece.term = withSharedEnding(phrases, at) ?? piece.term;
-    if (piece.type === 'word') piece.term ??= findTerm(piece.text) ?? null;
-    if (piece.type !== 'word' || piece.term) {
-      pieces.push(piece);
-      continue;
+  for (let at = 0; at <= phrases.length; at++) {
+    const piece = phrases[at];
+    if (piece?.type === 'word') {
+      if (phrases[at + 1]?.type === 'openHyphen') piece.term = withSharedEnding(phrases, at) ?? piece.term;
+      piece.term ??= findTerm(piece.text) ?? null;
+      const parts = piece.term ? undefined : partsOf(piece, pieces.at(-1));
+      if (parts) {
+        pieces.push(...parts);
+        hasNewWords = true;
+        continue;
+      }
+    } else if (piece?.type !== 'hyphen') {
+      // Parts and repairs can complete a phrase: "zoete aardappel|puree", "coconut rnilk".
+      if (hasNewWords) pieces.push(...joinPhrases(pieces.splice(runStart)));
+      runStart = pieces.length;
+      hasNewWords = false;
     }
-    const reading = isGarbledUnit(piece, phrases[at - 1]) ? null : readWord(piece.text);
-    if (!reading) {
-      pieces.push(piece);
-      continue;
-    }
-    const isGuess = reading.isGuess || piece.isGuess;
-    hasNewWords = true;
-    for (const { text, term } of reading.parts) {
-      pieces.push(
-        createPiece('word', isGuess && term ? term.key : text, piece.start, piece.end, term, isGuess),
-      );
-    }
+    if (piece) pieces.push(piece);
   }
-  // Parts and repairs can complete a phrase: "zoete aardappel|puree", "coconut rnilk".
-  const words = (hasNewWords ? joinPhrases(pieces) : pieces).filter((piece) => piece.type !== 'hyphen');
+  const words = hasBreaks ? pieces.filter(({ type }) => type !== 'hyphen') : pieces;
   readInContext(words);
   return words;
 }

@@ -35,39 +35,52 @@ interface NamesOfLength {
   byEnd: Map<string, Term[]>;
 }
 
-let namesByLength: NamesOfLength[] | undefined;
-
 function canBeMeant({ key, role, language, food }: Term): boolean {
-  if (key.length < MIN_REPAIR_LENGTH || role === 'other' || NEVER_GUESSED.has(key)) return false;
+  if (role === 'other' || NEVER_GUESSED.has(key)) return false;
   // A weak guess at a doubtful food is doubt upon doubt.
   if (key.length === MIN_REPAIR_LENGTH && food?.class === 'doubtful') return false;
   return language !== 'foreign' || role === 'heading' || role === 'cue';
 }
 
-function indexEdges(): NamesOfLength[] {
-  const index: NamesOfLength[] = [];
-  const names = [...termIndex().values()].filter(canBeMeant);
-  for (const [length, terms] of groupTerms(names, (key) => key.length)) {
-    const edgeLength = Math.min(MAX_EDGE_LENGTH, Math.floor((length - 1) / 2));
-    index[length] = {
-      edgeLength,
-      byStart: groupTerms(terms, (key) => key.slice(0, edgeLength)),
-      byEnd: groupTerms(terms, (key) => key.slice(-edgeLength)),
-    };
-  }
-  return index;
+let termsByLength: Map<number, Term[]> | undefined;
+const namesByLength = new Map<number, NamesOfLength>();
+
+/** Each length is indexed when a word first needs it. */
+function indexLength(length: number): NamesOfLength {
+  termsByLength ??= groupTerms([...termIndex().values()], (key) => key.length);
+  const terms = termsByLength.get(length)?.filter(canBeMeant) ?? [];
+  const edgeLength = Math.min(MAX_EDGE_LENGTH, Math.floor((length - 1) / 2));
+  const names = {
+    edgeLength,
+    byStart: groupTerms(terms, (key) => key.slice(0, edgeLength)),
+    byEnd: groupTerms(terms, (key) => key.slice(-edgeLength)),
+  };
+  namesByLength.set(length, names);
+  return names;
+}
+
+function firstDifference(word: string, key: string): number {
+  let at = 0;
+  while (at < word.length && word[at] === key[at]) at++;
+  return at;
 }
 
 /** One letter wrong, missing, extra, or swapped with its neighbour. Far cheaper than a full edit distance. */
 function isOneSlipApart(word: string, key: string): boolean {
-  let at = 0;
-  while (at < word.length && word[at] === key[at]) at++;
+  const at = firstDifference(word, key);
   if (word.length !== key.length) return word.endsWith(key.slice(word.length > key.length ? at : at + 1));
   const isSwap = word[at] === key[at + 1] && word[at + 1] === key[at];
   return word.endsWith(key.slice(at + (isSwap ? 2 : 1)));
 }
 
-const isTwoSlipsApart = (word: string, key: string): boolean => distance(word, key) <= 2;
+/** After the first slip, the second leaves one half of the rest whole. Only then is the distance worked out. */
+function isTwoSlipsApart(word: string, key: string): boolean {
+  const rest = firstDifference(word, key) + 1;
+  const middle = (rest + key.length) >> 1;
+  return (
+    (word.endsWith(key.slice(middle)) || word.includes(key.slice(rest, middle))) && distance(word, key) <= 2
+  );
+}
 
 function addNear(near: Term[], word: string, slips: 1 | 2, terms: readonly Term[]): void {
   const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
@@ -78,13 +91,15 @@ function addNear(near: Term[], word: string, slips: 1 | 2, terms: readonly Term[
 }
 
 function termsWithin(word: string, slips: 1 | 2): Term[] {
-  namesByLength ??= indexEdges();
   const near: Term[] = [];
   let start = '';
   let end = '';
-  for (let length = word.length - slips; length <= word.length + slips; length++) {
-    const names = namesByLength[length];
-    if (!names) continue;
+  for (
+    let length = Math.max(MIN_REPAIR_LENGTH, word.length - slips);
+    length <= word.length + slips;
+    length++
+  ) {
+    const names = namesByLength.get(length) ?? indexLength(length);
     if (start.length !== names.edgeLength) {
       start = word.slice(0, names.edgeLength);
       end = word.slice(-names.edgeLength);
@@ -107,12 +122,12 @@ function agreedTerm(terms: readonly Term[]): Term | undefined {
 export function repairLookAlike(word: string): Term | undefined {
   const terms: Term[] = [];
   const letters = word.length < MIN_REPAIR_LENGTH ? SHORT_MISREADINGS : MISREADINGS;
-  for (const { printed, meant } of letters) {
+  letters.forEach(({ printed, meant }) => {
     for (let at = word.indexOf(printed); at >= 0; at = word.indexOf(printed, at + 1)) {
       const term = findTerm(word.slice(0, at) + meant + word.slice(at + printed.length));
       if (term && term.language !== 'foreign') terms.push(term);
     }
-  }
+  });
   return agreedTerm(terms);
 }
 

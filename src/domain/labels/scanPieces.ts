@@ -5,6 +5,7 @@ import {
   MINOR_LIST,
   PERCENTAGE,
   RECIPE_LINE,
+  SPACE,
   SPELLED_OUT,
   TABLE_LINE,
 } from '../lexicon/phrases';
@@ -14,10 +15,12 @@ import { createPiece, type Piece, type PieceType } from './piece';
 /** Stands in for allergen marks, accents and invisible characters, which are no part of a word. */
 const SKIP = '_';
 const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
+/** Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem. */
+const MISREAD_LETTER = "\\d!|@$'";
 
 /** With a hyphen, a line break or a misread digit anywhere in it: "E - 420", "E 9\\n67", "El2O". */
 const BREAK = '(?:-? ?\\r?\\n ?)?';
-const E_NUMBER = `(?:e|ins|[€£])\\s{0,3}-?\\s{0,3}(?:\\d|l ?(?=\\d))(?:${BREAK}[\\do]){2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?`;
+const E_NUMBER = `(?:e|ins|[€£])${SPACE}-?${SPACE}(?:\\d|l ?(?=\\d))(?:${BREAK}[\\do]){2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?`;
 
 /** A pattern gives a piece of its type, or the word that it spells. */
 type Reading = PieceType | 'eNumber' | 'skip' | { word: string };
@@ -33,10 +36,9 @@ const PHRASES: readonly Pattern[] = [
 
 const PATTERNS: readonly Pattern[] = [
   ...PHRASES,
-  // Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem.
   [
     'word',
-    `(?:[01358|](?=[a-z]{2})|0(?=[a-z]\\d))?[${LETTER}](?:[${LETTER}_]|[\\d!|@$']{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
+    `(?:[01358|](?=[a-z]{2})|0(?=[a-z]\\d))?[${LETTER}](?:[${LETTER}_]|[${MISREAD_LETTER}]{1,2}(?=[a-z_]))*(?:[015](?![\\d%]|[.,]\\d))?`,
   ],
   ['percentage', PERCENTAGE],
   ['number', '\\d+(?:[.,]\\d+)?'],
@@ -55,7 +57,7 @@ const SIGN_TYPES = new Map(
 
 /** Most pieces are bare words, which are cut out far faster without the groups of `PIECE`. */
 const BARE_WORD = new RegExp(
-  `(?!${PHRASES.map(([, pattern]) => pattern).join('|')})[a-z]+(?=[ ,.:;)\\n]|$)`,
+  `(?!${PHRASES.map(([, pattern]) => pattern).join('|')})[a-z]+(?![${LETTER}_${MISREAD_LETTER}])`,
   'y',
 );
 

@@ -7,7 +7,9 @@ type SectionLanguage = Language | 'foreign';
 
 /** A sentence, or the stretch from one heading to the next. */
 interface Segment {
-  pieces: Piece[];
+  /** Its first piece, and the one after its last. */
+  from: number;
+  to: number;
   language: SectionLanguage | null;
   /** Its words outside statements. */
   size: number;
@@ -22,28 +24,20 @@ const MIN_SHARE_OF_FOREIGN = 1 / 3;
 const OWN_WORDS_AGAINST_HEADING = 3;
 
 function languageOfWord(text: string, piece: Piece): TermLanguage | null {
-  const { term, isGuess, start, end } = piece;
-  if (term?.role === 'heading' && !ACCENTED_HEADINGS.has(term.key)) return term.language;
-  if (term && term.role !== 'heading' && !isGuess)
+  const { term } = piece;
+  if (term && term.role !== 'heading' && !piece.isGuess)
     return term.language === 'shared' || INTERNATIONAL_WORDS.has(piece.text) ? 'shared' : term.language;
-  if (FOREIGN_LETTERS.test(text.slice(start, end).normalize('NFC'))) return 'foreign';
+  if (term?.role === 'heading' && !ACCENTED_HEADINGS.has(term.key)) return term.language;
+  if (FOREIGN_LETTERS.test(text.slice(piece.start, piece.end).normalize('NFC'))) return 'foreign';
   return term?.role === 'heading' || term?.language === 'foreign' ? term.language : null;
 }
 
-function languageOf(text: string, pieces: readonly Piece[]): SectionLanguage | null {
-  const votes = { nl: 0, en: 0, foreign: 0, shared: 0 };
-  let unknown = 0;
-  let heading: TermLanguage | null = null;
-  for (let at = 0; at < pieces.length; at++) {
-    const piece = pieces[at] as Piece;
-    if (piece.type !== 'word' || piece.start === pieces[at - 1]?.start) continue;
-    const language = languageOfWord(text, piece);
-    if (piece.term?.role === 'heading') heading = language;
-    if (language) votes[language] += piece.term?.role === 'heading' ? MIN_VOTES : 1;
-    else unknown++;
-  }
+/** How many words of each language a segment has. */
+type Votes = Record<TermLanguage | 'unknown', number>;
+
+function languageOf(votes: Votes, heading: TermLanguage | null): SectionLanguage | null {
   const own = votes.nl >= votes.en ? 'nl' : 'en';
-  const others = votes.foreign + unknown;
+  const others = votes.foreign + votes.unknown;
   if (heading === 'foreign' && votes[own] <= (others - MIN_VOTES) * OWN_WORDS_AGAINST_HEADING)
     return 'foreign';
   // With no word of our own, one foreign word is enough.
@@ -56,27 +50,44 @@ function languageOf(text: string, pieces: readonly Piece[]): SectionLanguage | n
 const isLanguageCode = ({ text }: Piece, next?: Piece): boolean =>
   (next?.type === 'colon' || next?.type === 'close' || next?.type === 'dash') && LANGUAGE_CODES.has(text);
 
+function segmentFrom(text: string, pieces: readonly Piece[], from: number): Segment {
+  const votes: Votes = { nl: 0, en: 0, foreign: 0, shared: 0, unknown: 0 };
+  let heading: TermLanguage | null = null;
+  let size = 0;
+  let wordStart = -1;
+  let to = from;
+  for (; to < pieces.length; to++) {
+    const piece = pieces[to] as Piece;
+    if (piece.type === 'stop') return { from, to: to + 1, size, language: languageOf(votes, heading) };
+    if (piece.type !== 'word') continue;
+    const isHeading = piece.term?.role === 'heading';
+    if (to > from && (isHeading || isLanguageCode(piece, pieces[to + 1]))) break;
+    if (piece.zone === 'list') size++;
+    // A compound votes once.
+    if (piece.start === wordStart) continue;
+    wordStart = piece.start;
+    const language = languageOfWord(text, piece);
+    if (isHeading) heading = language;
+    votes[language ?? 'unknown'] += isHeading ? MIN_VOTES : 1;
+  }
+  return { from, to, size, language: languageOf(votes, heading) };
+}
+
+/** A segment that shows no language goes on in that of the one before it, unless it opens a new list. */
 function segmentsOf(text: string, pieces: readonly Piece[]): Segment[] {
   const segments: Segment[] = [];
-  let segment: Segment | undefined;
-  for (let at = 0; at < pieces.length; at++) {
-    const piece = pieces[at] as Piece;
-    if (!segment || piece.term?.role === 'heading' || isLanguageCode(piece, pieces[at + 1])) {
-      segment = { pieces: [], language: null, size: 0 };
-      segments.push(segment);
-    }
-    segment.pieces.push(piece);
-    if (piece.type === 'word' && piece.zone === 'list') segment.size++;
-    if (piece.type === 'stop') segment = undefined;
-  }
   let language: SectionLanguage | null = null;
-  for (const each of segments) {
-    const isNewList = each.pieces[0]?.term?.role === 'heading';
-    language = languageOf(text, each.pieces) ?? (isNewList ? null : language);
-    each.language = language;
+  for (let from = 0; from < pieces.length;) {
+    const segment = segmentFrom(text, pieces, from);
+    language = segment.language ??= pieces[from]?.term?.role === 'heading' ? null : language;
+    segments.push(segment);
+    from = segment.to;
   }
   return segments;
 }
+
+const isAnnounced = (words: readonly Piece[]): boolean =>
+  words[0]?.term?.role === 'heading' && words.some(({ term }) => term?.isNoun);
 
 /** Keeps the fuller of the Dutch and English sections as the list. False if a foreign text has none. */
 function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
@@ -87,16 +98,17 @@ function chooseLanguage(text: string, pieces: readonly Piece[]): boolean {
     else if (segment.language) size[segment.language] += segment.size;
   }
   const chosen = size.nl >= size.en ? 'nl' : 'en';
-  const isAnnounced = segments.some(
-    ({ language, pieces: words }) =>
-      language === chosen && words[0]?.term?.role === 'heading' && words.some(({ term }) => term?.isNoun),
-  );
-  if (!isAnnounced && size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN) return false;
+  const isFragment =
+    size[chosen] < size.foreign * MIN_SHARE_OF_FOREIGN &&
+    !segments.some(
+      (segment) => segment.language === chosen && isAnnounced(pieces.slice(segment.from, segment.to)),
+    );
+  if (isFragment) return false;
 
-  for (const segment of segments) {
-    if (segment.language === null || segment.language === chosen) continue;
-    const zone = segment.language === 'foreign' ? 'foreignSection' : 'otherSection';
-    for (const piece of segment.pieces) if (piece.zone === 'list') piece.zone = zone;
+  for (const { from, to, language } of segments) {
+    if (language === null || language === chosen) continue;
+    const zone = language === 'foreign' ? 'foreignSection' : 'otherSection';
+    for (const piece of pieces.slice(from, to)) if (piece.zone === 'list') piece.zone = zone;
   }
   return true;
 }

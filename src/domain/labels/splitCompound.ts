@@ -7,7 +7,9 @@ export interface WordPart {
   term: Term | null;
 }
 
-const HEAD_LENGTH = 3;
+/** Parts are looked up by their first two letters, and then by their third. */
+const HEAD_LENGTH = 2;
+const SHORT_LENGTH = 3;
 const MIN_FOREIGN_LENGTH = 6;
 const NO_LINK = [''];
 
@@ -20,16 +22,23 @@ const UNKNOWN_LETTER_COST = 20;
 /** Short English words and small words turn up inside too many others to be parts, but for a few. */
 function canBePart(term: Term): boolean {
   const { key, role, language } = term;
-  if (key.length <= HEAD_LENGTH && SHORT_PARTS.has(key)) return true;
+  if (key.length <= SHORT_LENGTH && SHORT_PARTS.has(key)) return true;
   if (language === 'foreign') return role === 'food' && key.length >= MIN_FOREIGN_LENGTH;
-  if (key.length < (language === 'en' ? 4 : HEAD_LENGTH)) return false;
+  if (key.length < (language === 'en' ? 4 : SHORT_LENGTH)) return false;
   return term.isNoun || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
 }
 
-let partsByHead: Map<string, Term[]> | undefined;
+let termsByHead: Map<string, Term[]> | undefined;
+const partsByHead = new Map<string, Map<string, Term[]>>();
 
-const indexParts = (): Map<string, Term[]> =>
-  groupTerms([...termIndex().values()].filter(canBePart), (key) => key.slice(0, HEAD_LENGTH));
+/** Each head is indexed when a word first needs it. A part that is the head itself stands under no letter. */
+function indexHead(head: string): Map<string, Term[]> | undefined {
+  termsByHead ??= groupTerms([...termIndex().values()], (key) => key.slice(0, HEAD_LENGTH));
+  const terms = termsByHead.get(head);
+  const parts = terms && groupTerms(terms.filter(canBePart), (key) => key.charAt(HEAD_LENGTH));
+  if (parts) partsByHead.set(head, parts);
+  return parts;
+}
 
 /** The cheapest way found to explain a word up to some letter. */
 interface Step {
@@ -40,7 +49,7 @@ interface Step {
 
 function offerPart(steps: Step[], word: string, from: number, cost: number, term: Term): void {
   const end = from + term.key.length;
-  const links = term.key.length < HEAD_LENGTH ? undefined : COMPOUND_LINKS[word.charAt(end)];
+  const links = term.key.length < SHORT_LENGTH ? undefined : COMPOUND_LINKS[word.charAt(end)];
   for (const link of links ?? NO_LINK) {
     const total = cost + PART_COST + (link ? LINK_COST : 0);
     const to = end + link.length;
@@ -50,12 +59,12 @@ function offerPart(steps: Step[], word: string, from: number, cost: number, term
 }
 
 function offerParts(steps: Step[], word: string, from: number, cost: number, terms: readonly Term[]): void {
-  const nextLetter = word[from + HEAD_LENGTH];
+  const nextLetter = word[from + SHORT_LENGTH];
   for (let at = 0; at < terms.length; at++) {
     const term = terms[at] as Term;
     const { key } = term;
-    // The first letter after the shared head rules out most names.
-    if (key.length <= HEAD_LENGTH || (key[HEAD_LENGTH] === nextLetter && word.startsWith(key, from)))
+    // The first letter after the shared three rules out most names.
+    if (key.length <= SHORT_LENGTH || (key[SHORT_LENGTH] === nextLetter && word.startsWith(key, from)))
       offerPart(steps, word, from, cost, term);
   }
 }
@@ -65,7 +74,6 @@ function offerParts(steps: Step[], word: string, from: number, cost: number, ter
  * word that is not wholly known gives none.
  */
 export function splitCompound(word: string, allowsUnknown: boolean): WordPart[] {
-  partsByHead ??= indexParts();
   const steps: Step[] = new Array(word.length + 1);
   for (let at = 0; at < word.length; at++) {
     const cost = at === 0 ? 0 : steps[at]?.cost;
@@ -73,9 +81,12 @@ export function splitCompound(word: string, allowsUnknown: boolean): WordPart[] 
     const skipping = cost + UNKNOWN_LETTER_COST;
     if (allowsUnknown && skipping <= (steps[at + 1]?.cost ?? Infinity))
       steps[at + 1] = { from: at, term: null, cost: skipping };
-    const terms = partsByHead.get(word.slice(at, at + HEAD_LENGTH));
+    const head = word.slice(at, at + HEAD_LENGTH);
+    const byLetter = partsByHead.get(head) ?? indexHead(head);
+    if (!byLetter) continue;
+    const terms = byLetter.get(word.charAt(at + HEAD_LENGTH));
     if (terms) offerParts(steps, word, at, cost, terms);
-    const shortTerms = partsByHead.get(word.slice(at, at + HEAD_LENGTH - 1));
+    const shortTerms = byLetter.get('');
     if (shortTerms) offerParts(steps, word, at, cost, shortTerms);
   }
 
@@ -83,7 +94,7 @@ export function splitCompound(word: string, allowsUnknown: boolean): WordPart[] 
   let end = word.length;
   for (let step = steps[end]; step; step = steps[end]) {
     const text = word.slice(step.from, end);
-    const later = parts[parts.length - 1];
+    const later = parts.at(-1);
     if (!step.term && later && !later.term) later.text = text + later.text;
     else parts.push({ text, term: step.term });
     end = step.from;

@@ -9,8 +9,10 @@ import { VEGETABLES } from './triggers/vegetables';
 
 const firstName = (names: string): string => names.split(',', 1)[0] ?? names;
 
-function withName(entry: FoodEntry): Food {
-  return { ...entry, name: { en: firstName(entry.names.en), nl: firstName(entry.names.nl) } };
+/** A spread would give each food a shape of its own, which slows every read of one. */
+function withName({ id, groups, class: foodClass, weight, names, reason, source }: FoodEntry): Food {
+  const name = { en: firstName(names.en), nl: firstName(names.nl) };
+  return { id, groups, class: foodClass, weight, names, reason, source, name };
 }
 
 export const FOODS: readonly Food[] = [

@@ -1,10 +1,13 @@
 // Fixed phrases with figures or signs in them, as regular expressions over text without case or accents.
 
+/** V8 unrolls a repeat of up to three, which makes these expressions far slower to compile. */
+export const SPACE = '\\s{0,4}';
+
 const AMOUNT = '\\d{1,4}(?:[.,]\\d{1,3})?';
 const LESS_THAN = 'less\\s+than|minder\\s+dan';
-const NEXT_TO_NOTHING = `(?:<|${LESS_THAN}|max\\.?)\\s{0,3}0[.,](?:0\\d{1,3}|1)\\s?[%g]`;
+const NEXT_TO_NOTHING = `(?:<|${LESS_THAN}|max\\.?)${SPACE}0[.,](?:0\\d{1,3}|1)\\s?[%g]`;
 
-export const PERCENTAGE = `${AMOUNT}\\s{0,3}(?:%|percent\\b|procent\\b)`;
+export const PERCENTAGE = `${AMOUNT}${SPACE}(?:%|percent\\b|procent\\b)`;
 
 /** "2% or less", which opens the small ingredients. */
 export const MINOR_LIST = `(?:${LESS_THAN})\\s*${PERCENTAGE}|${PERCENTAGE}\\s*or\\s+less`;
@@ -16,7 +19,7 @@ export const FILLER = `[dl]'(?=[a-z]{2})|o\\.a\\.|e\\.g\\.`;
 export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
   {
     word: 'lactosevrij',
-    pattern: `lactose(?:gehalte| content)?[\\s:(]{0,3}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`,
+    pattern: `lactose(?:gehalte| content)?[\\s:(]{0,4}${NEXT_TO_NOTHING}|${NEXT_TO_NOTHING} lactose`,
   },
   {
     word: 'lactosevrij',

@@ -88,13 +88,13 @@ export function termIndex(): ReadonlyMap<string, Term> {
   const terms = new Map<string, Term>();
   visitNames(({ id, role, food, dish }, names, language) => {
     const isNoun = NOUN_ROLES.has(role);
-    for (const key of keysOf(names)) {
+    keysOf(names).forEach((key) => {
       const known = terms.get(key);
       if (!known) terms.set(key, { id, role, food, dish, key, language, isNoun });
       else if (known.language !== language) known.language = 'shared';
       const start = key.slice(0, NAME_START_LENGTH);
       if (key.length > (longestByStart.get(start) ?? 0)) longestByStart.set(start, key.length);
-    }
+    });
   });
   return (index = terms);
 }
@@ -102,12 +102,12 @@ export function termIndex(): ReadonlyMap<string, Term> {
 /** Groups terms for a search by some part of their key. */
 export function groupTerms<Part>(terms: readonly Term[], partOf: (key: string) => Part): Map<Part, Term[]> {
   const groups = new Map<Part, Term[]>();
-  for (const term of terms) {
+  terms.forEach((term) => {
     const part = partOf(term.key);
     const group = groups.get(part);
     if (group) group.push(term);
     else groups.set(part, [term]);
-  }
+  });
   return groups;
 }
 
@@ -121,8 +121,13 @@ export function longestNameLike(key: string): number | undefined {
   return longestByStart.get(key.slice(0, NAME_START_LENGTH)) ?? 0;
 }
 
+interface Ending {
+  ending: string;
+  stem: string;
+}
+
 /** Plurals, Dutch diminutives and inflections by their last letter, each with what it stands in for. */
-const ENDINGS: Readonly<Record<string, readonly { ending: string; stem: string }[]>> = {
+const ENDINGS: Readonly<Record<string, readonly Ending[]>> = {
   s: [
     { ending: 's', stem: '' },
     { ending: 'es', stem: '' },
@@ -145,7 +150,8 @@ export function findTerm(key: string): Term | undefined {
   if (exact || key.length < 4) return exact;
   const endings = ENDINGS[key.charAt(key.length - 1)];
   if (!endings) return undefined;
-  for (const { ending, stem } of endings) {
+  for (let at = 0; at < endings.length; at++) {
+    const { ending, stem } = endings[at] as Ending;
     if (!key.endsWith(ending) || key.length - ending.length < 3) continue;
     const term = terms.get(key.slice(0, -ending.length) + stem);
     if (!term || (ending === 'en' && term.language === 'en')) continue;

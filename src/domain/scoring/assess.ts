@@ -63,17 +63,14 @@ function uncertaintyCausesOf(
   verdict: Verdict,
   matches: readonly TriggerMatch[],
 ): UncertaintyCause[] {
-  const causes: (UncertaintyCause | false)[] = [
-    reading.wasCut && 'textCut',
-    !reading.isList && 'notAList',
-    reading.looksCut && !reading.wasCut && verdict !== 'unsuitable' && 'looksCut',
-    reading.confidence < CONFIDENT_FROM && 'lowConfidence',
-    ...(verdict === 'suitable'
-      ? GAP_KINDS.filter((kind) => reading.gaps.some((gap) => gap.kind === kind))
-      : []),
-    ...DOUBTS.filter((doubt) => matches.some((match) => match.doubt === doubt)),
-  ];
-  return causes.filter((cause) => cause !== false);
+  const causes: UncertaintyCause[] = [];
+  if (reading.wasCut) causes.push('textCut');
+  if (!reading.isList) causes.push('notAList');
+  if (reading.looksCut && !reading.wasCut && verdict !== 'unsuitable') causes.push('looksCut');
+  if (reading.confidence < CONFIDENT_FROM) causes.push('lowConfidence');
+  if (verdict === 'suitable')
+    causes.push(...GAP_KINDS.filter((kind) => reading.gaps.some((gap) => gap.kind === kind)));
+  return causes.concat(DOUBTS.filter((doubt) => matches.some((match) => match.doubt === doubt)));
 }
 
 const ALWAYS_MATTERS: readonly UncertaintyCause[] = ['textCut', 'notAList', 'looksCut', 'lowConfidence'];
