@@ -71,10 +71,13 @@ export function shareOf(ingredient: Ingredient): number | null {
 }
 
 /** The most that an ingredient can make up by the label's figures: no more than its heading does. */
-function ceilingOf(ingredient: Ingredient | null): number {
-  if (!ingredient) return 100;
-  const own = ingredient.isMinor ? SMALL_UP_TO : (shareOf(ingredient) ?? 100);
-  return Math.min(own, ceilingOf(ingredient.parent));
+function ceilingOf(ingredient: Ingredient): number {
+  let ceiling = 100;
+  for (let each: Ingredient | null = ingredient; each; each = each.parent) {
+    if (each.isMinor) ceiling = Math.min(ceiling, SMALL_UP_TO);
+    else if (each.percentage) ceiling = Math.min(ceiling, shareOf(each) ?? 100);
+  }
+  return ceiling;
 }
 
 /** How much the label shows of the food that `words` name in an ingredient. */

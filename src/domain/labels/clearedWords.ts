@@ -87,7 +87,8 @@ function isSourceInNote(ingredient: Ingredient, at: number, term: Term): boolean
   const before = neighbour(words, at, -1);
   if (before && isLink(before) && clearsNote(headOf(words, words.lastIndexOf(before, at)), term, isBare))
     return true;
-  if (!parent || words.slice(0, at).filter((word) => !isSkipped(word)).length > REACH) return false;
+  if (!parent || (at > REACH && words.slice(0, at).filter((word) => !isSkipped(word)).length > REACH))
+    return false;
   const head = headOf(parent.words);
   if (
     clearsNote(head, term, false) ||

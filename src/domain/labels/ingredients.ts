@@ -8,6 +8,8 @@ export interface Ingredient {
   zone: Zone;
   /** The ingredient whose brackets or colon it stands after. */
   parent: Ingredient | null;
+  /** How many such ingredients it stands under. */
+  depth: number;
   children: Ingredient[];
   /** The ingredients of its own list, itself included. */
   siblings: Ingredient[];
@@ -55,6 +57,7 @@ function addIngredient(zone: Zone, parent: Ingredient | null, siblings: Ingredie
     words: [],
     zone,
     parent,
+    depth: parent ? parent.depth + 1 : 0,
     children: [],
     siblings,
     position: parent?.position ?? siblings.length + 1,
@@ -130,11 +133,9 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
       leadingPercentage = null;
       continue;
     } else if (piece.type === 'open' || piece.type === 'colon')
-      headsNext = depthOf(last) < MAX_DEPTH ? last : null;
+      headsNext = last && last.depth + 1 < MAX_DEPTH ? last : null;
     else if (role !== 'and' || piece.zone === 'statement') headsNext = leadingPercentage = null;
     last = null;
   }
   return all;
 }
-
-const depthOf = (ingredient: Ingredient | null): number => (ingredient ? 1 + depthOf(ingredient.parent) : 0);

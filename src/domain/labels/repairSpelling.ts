@@ -6,6 +6,7 @@ import {
   SHORT_LOOK_ALIKE_LETTERS,
 } from '../lexicon/spelling';
 import { findTerm, groupTerms, termIndex, type Term } from '../lexicon/terms';
+import { letterBits } from '../text/letterBits';
 
 /** Under this length only look-alike characters are repaired: silk is not milk. */
 export const MIN_REPAIR_LENGTH = 5;
@@ -28,11 +29,17 @@ export function withPairsJoined(word: string): string[] {
   return /rn|vv/.test(word) ? [word.replace(/rn/g, 'm').replace(/vv/g, 'w')] : [];
 }
 
+interface Name {
+  key: string;
+  letters: number;
+  term: Term;
+}
+
 /** One slip leaves the start or the end of a word whole, so only names that share one are compared. */
 interface NamesOfLength {
   edgeLength: number;
-  byStart: Map<string, Term[]>;
-  byEnd: Map<string, Term[]>;
+  byStart: Map<string, Name[]>;
+  byEnd: Map<string, Name[]>;
 }
 
 function canBeMeant({ key, role, language, food }: Term): boolean {
@@ -48,50 +55,43 @@ const namesByLength = new Map<number, NamesOfLength>();
 /** Each length is indexed when a word first needs it. */
 function indexLength(length: number): NamesOfLength {
   termsByLength ??= groupTerms([...termIndex().values()], (key) => key.length);
-  const terms = termsByLength.get(length)?.filter(canBeMeant) ?? [];
+  const names = (termsByLength.get(length) ?? [])
+    .filter(canBeMeant)
+    .map((term) => ({ key: term.key, letters: letterBits(term.key), term }));
   const edgeLength = Math.min(MAX_EDGE_LENGTH, Math.floor((length - 1) / 2));
-  const names = {
+  const indexed = {
     edgeLength,
-    byStart: groupTerms(terms, (key) => key.slice(0, edgeLength)),
-    byEnd: groupTerms(terms, (key) => key.slice(-edgeLength)),
+    byStart: groupTerms(names, (key) => key.slice(0, edgeLength)),
+    byEnd: groupTerms(names, (key) => key.slice(-edgeLength)),
   };
-  namesByLength.set(length, names);
-  return names;
-}
-
-function firstDifference(word: string, key: string): number {
-  let at = 0;
-  while (at < word.length && word[at] === key[at]) at++;
-  return at;
+  namesByLength.set(length, indexed);
+  return indexed;
 }
 
 /** One letter wrong, missing, extra, or swapped with its neighbour. Far cheaper than a full edit distance. */
 function isOneSlipApart(word: string, key: string): boolean {
-  const at = firstDifference(word, key);
+  let at = 0;
+  while (at < word.length && word[at] === key[at]) at++;
   if (word.length !== key.length) return word.endsWith(key.slice(word.length > key.length ? at : at + 1));
   const isSwap = word[at] === key[at + 1] && word[at + 1] === key[at];
   return word.endsWith(key.slice(at + (isSwap ? 2 : 1)));
 }
 
-/** After the first slip, the second leaves one half of the rest whole. Only then is the distance worked out. */
-function isTwoSlipsApart(word: string, key: string): boolean {
-  const rest = firstDifference(word, key) + 1;
-  const middle = (rest + key.length) >> 1;
-  return (
-    (word.endsWith(key.slice(middle)) || word.includes(key.slice(rest, middle))) && distance(word, key) <= 2
-  );
-}
-
-function addNear(near: Term[], word: string, slips: 1 | 2, terms: readonly Term[]): void {
-  const isNear = slips === 1 ? isOneSlipApart : isTwoSlipsApart;
-  for (let at = 0; at < terms.length; at++) {
-    const term = terms[at] as Term;
-    if (isNear(word, term.key)) near.push(term);
+function addNear(near: Term[], word: string, letters: number, slips: 1 | 2, names: readonly Name[]): void {
+  for (let at = 0; at < names.length; at++) {
+    const name = names[at] as Name;
+    // Each slip explains one letter of the name that the word lacks.
+    let lacking = name.letters & ~letters;
+    lacking &= lacking - 1;
+    if (slips === 2) lacking &= lacking - 1;
+    if (lacking) continue;
+    if (slips === 1 ? isOneSlipApart(word, name.key) : distance(word, name.key) <= 2) near.push(name.term);
   }
 }
 
 function termsWithin(word: string, slips: 1 | 2): Term[] {
   const near: Term[] = [];
+  const letters = letterBits(word);
   let start = '';
   let end = '';
   for (
@@ -106,8 +106,8 @@ function termsWithin(word: string, slips: 1 | 2): Term[] {
     }
     const sameStart = names.byStart.get(start);
     const sameEnd = names.byEnd.get(end);
-    if (sameStart) addNear(near, word, slips, sameStart);
-    if (sameEnd) addNear(near, word, slips, sameEnd);
+    if (sameStart) addNear(near, word, letters, slips, sameStart);
+    if (sameEnd) addNear(near, word, letters, slips, sameEnd);
   }
   return near;
 }

@@ -100,8 +100,11 @@ export function termIndex(): ReadonlyMap<string, Term> {
 }
 
 /** Groups terms for a search by some part of their key. */
-export function groupTerms<Part>(terms: readonly Term[], partOf: (key: string) => Part): Map<Part, Term[]> {
-  const groups = new Map<Part, Term[]>();
+export function groupTerms<Part, Name extends { key: string }>(
+  terms: readonly Name[],
+  partOf: (key: string) => Part,
+): Map<Part, Name[]> {
+  const groups = new Map<Part, Name[]>();
   terms.forEach((term) => {
     const part = partOf(term.key);
     const group = groups.get(part);

@@ -1,4 +1,5 @@
 import { foldText } from '../text/foldText';
+import { letterBits } from '../text/letterBits';
 
 /** Something that typing can complete to. */
 export interface Completion {
@@ -29,13 +30,6 @@ const wordsOf = (text: string): string[] =>
   foldText(text)
     .replace(/['’]/g, '')
     .match(/[\p{L}\d]+/gu) ?? [];
-
-/** A bit for each letter in the text, by which most names are ruled out without a comparison. */
-function letterBits(text: string): number {
-  let bits = 0;
-  for (let at = 0; at < text.length; at++) bits |= 1 << (text.charCodeAt(at) % 32);
-  return bits;
-}
 
 export function indexed<Item extends Completion>(item: Item): Indexed<Item> {
   const starts = wordsOf(item.name).map((_, at, words) => words.slice(at).join(''));
