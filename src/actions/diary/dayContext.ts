@@ -28,9 +28,9 @@ export const contextOf = (entries: readonly DiaryEntry[]): DayContext => ({
   deviceClock,
 });
 
-/** When something that is added to `day` happened: now, or on an earlier day at `minute`. */
-export async function momentToAddOn(day: Day, minute?: number): Promise<Moment> {
+/** When something that is added to `day` happened: now, or on an earlier day at `minute`. Null is today. */
+export async function momentToAddOn(day: Day | null, minute?: number): Promise<Moment> {
   const now = momentNow();
-  if (day >= dayOf(now)) return now;
+  if (day === null || day >= dayOf(now)) return now;
   return momentAmong(contextOf(await readEntriesAround(day)), day, minute ?? minuteOfDay(now));
 }

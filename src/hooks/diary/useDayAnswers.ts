@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { contextOf } from '../../actions/diary/dayContext';
-import { saveDayAnswers, type DayReview } from '../../actions/diary/dayReview';
+import { contextOfReview, saveDayAnswers, type DayReview } from '../../actions/diary/dayReview';
 import {
   blankAnswers,
   hasAnswers,
@@ -25,20 +24,21 @@ interface DayForm {
   save: () => Promise<void> | void;
 }
 
-export function useDayAnswers({ questions, entries }: DayReview): DayForm {
+export function useDayAnswers(review: DayReview): DayForm {
+  const { questions } = review;
   const navigation = useAppNavigation();
   const [answers, setAnswers] = useState(() => blankAnswers(questions));
   const [wasTried, setWasTried] = useState(false);
   const allowLeaving = useUnsavedGuard(hasAnswers(answers));
 
-  const context = contextOf(entries);
+  const context = contextOfReview(review);
   const problems = questions.parts.map((part, index) =>
     problemsOf(context, questions.day, part, answers.parts[index]!),
   );
   const hasProblems = problems.flat().length > 0;
 
   const saveAndLeave = async (): Promise<void> => {
-    await saveDayAnswers(questions, answers);
+    await saveDayAnswers(review, answers);
     allowLeaving();
     navigation.popTo('Tabs', { screen: 'Diary' });
   };

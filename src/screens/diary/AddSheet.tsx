@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { logFeelingFine, logStool, logTag, removeTag, repeatMeal } from '../../actions/diary/changeDiary';
@@ -73,14 +73,16 @@ export function AddSheet({
   const navigation = useAppNavigation();
   const today = useCurrentDay();
   const minute = useClock(minuteOfDay);
-  const day = useDiaryDay(({ pinnedDay }) => (onDiaryTab ? pinnedDay : null)) ?? today;
+  // Midnight turns the Diary to today, but not a sheet that is open on an earlier day.
+  const [pinnedDay] = useState(() => (onDiaryTab ? useDiaryDay.getState().pinnedDay : null));
+  const day = pinnedDay ?? today;
   const isEarlier = day < today;
   const meals = useUsualMeals(minute, useMealsThatFit());
   const tags = tagsOn(useEntriesAround(day) ?? [], day);
   const timeIfEarlier = isEarlier ? clockText(minute) : '';
 
   const openForm = async (type: EntryType): Promise<void> => {
-    const moment = await momentToAddOn(day);
+    const moment = await momentToAddOn(pinnedDay);
     onClose();
     navigation.navigate('Entry', { type, moment });
   };
@@ -91,7 +93,7 @@ export function AddSheet({
   };
 
   const toggleTag = async (tag: NoteTag): Promise<void> => {
-    await (tags.includes(tag) ? removeTag(tag, day) : logTag(tag, await momentToAddOn(day)));
+    await (tags.includes(tag) ? removeTag(tag, day) : logTag(tag, await momentToAddOn(pinnedDay)));
     onClose();
   };
 
@@ -107,7 +109,9 @@ export function AddSheet({
         title={words.name}
         aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
         label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
-        onPress={async () => repeatMeal(meal, await momentToAddOn(day, minuteOfDay(meal))).then(onClose)}
+        onPress={async () =>
+          repeatMeal(meal, await momentToAddOn(pinnedDay, minuteOfDay(meal))).then(onClose)
+        }
       />
     );
   };
@@ -132,7 +136,7 @@ export function AddSheet({
           title={t('diary.row.fine')}
           aside={timeIfEarlier}
           label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
-          onPress={async () => logFeelingFine(await momentToAddOn(day)).then(onClose)}
+          onPress={async () => logFeelingFine(await momentToAddOn(pinnedDay)).then(onClose)}
         />
         <QuickRow
           opens
@@ -145,7 +149,7 @@ export function AddSheet({
       </View>
       <View className="gap-1.5">
         <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
-        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(day)).then(onClose)} />
+        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(pinnedDay)).then(onClose)} />
       </View>
       <TagChips chosen={tags} onToggle={toggleTag} />
       <View className="flex-row flex-wrap gap-2">

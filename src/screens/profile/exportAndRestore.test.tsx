@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -8,7 +8,7 @@ import { selectAllEntries } from '../../db/entries';
 import * as backupFile from '../../domain/backup/backupFile';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { aBackup, aNote } from '../../testing/builders';
-import { openScreen, renderApp, tap } from '../../testing/renderApp';
+import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -45,6 +45,17 @@ async function chooseToRestore(text: string) {
   await openScreen('Restore');
   await tap('Choose a file');
 }
+
+test('a double tap makes one export, also when the phone has no room to note it', async () => {
+  await tap('Profile', 'tab');
+  await tap(/^Export all data/);
+  await setDiskFull(true);
+  const save = screen.getByRole('button', { name: /^Save to a folder/ });
+  await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
+  await sheetClosed();
+  const copies = folder.list().map((file) => backupFile.readBackup((file as File).textSync()));
+  expect(copies).toMatchObject([{ backup: { entries } }]);
+});
 
 test('an export is saved in the folder that the user chooses, and then counts as a copy', async () => {
   await exportBy(/^Save to a folder/);

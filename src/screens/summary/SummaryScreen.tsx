@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reportFailedSave } from '../../actions/feedback';
 import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,10 +19,10 @@ export function SummaryScreen(): ReactElement {
   const today = useCurrentDay();
   const [range, setRange] = useState(() => rangeEnding(today, FIRST_LENGTH));
   const [withNotes, setWithNotes] = useState(() => !useSettings.getState().summaryOmitsNotes);
-  const toggleNotes = (): void => {
+  const toggleNotes = (): Promise<void> => {
     // Notes can be left out on a full disk too.
     setWithNotes(!withNotes);
-    saveSettings({ summaryOmitsNotes: withNotes }).catch(reportFailedSave);
+    return saveSettings({ summaryOmitsNotes: withNotes });
   };
   const { query, share } = useSummary(range, withNotes);
 
