@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Action } from '../hooks/useGuardedAction';
+import { colors, radii } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Highlight } from './Highlight';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+
+/** It lies over the chip's own edge. */
+const CHECKED = { margin: -1, borderRadius: radii.card, borderWidth: 1, borderColor: colors.ink, backgroundColor: colors.selected };
+const TENTATIVE = { ...CHECKED, borderStyle: 'dashed' } as const;
 
 interface ChipProps {
   label: string;
@@ -30,9 +36,8 @@ export function Chip({ label, onPress, icon, checked, role, tentative, spoken }:
       onPress={onPress}
       className="max-w-full justify-center py-1"
     >
-      <View
-        className={`flex-row items-center justify-center gap-1 rounded-full border px-3 py-2 ${tentative ? 'border-dashed' : 'border-solid'} ${checked ? 'border-ink bg-selected' : 'border-outline/40 bg-transparent'}`}
-      >
+      <View className="flex-row items-center justify-center gap-1 rounded-card border border-outline/40 px-3 py-2">
+        <Highlight shown={checked === true} look={tentative ? TENTATIVE : CHECKED} />
         {mark && <Icon name={mark} size={16} tone={tone} />}
         <AppText variant="strong" tone={tone} className="shrink">
           {label}

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Action } from '../hooks/useGuardedAction';
+import { colors, radii } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Highlight } from './Highlight';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -9,6 +11,8 @@ const MARKS = {
   radio: ['radio-button-unchecked', 'radio-button-checked'],
   checkbox: ['check-box-outline-blank', 'check-box'],
 } as const;
+
+const CHECKED = { borderRadius: radii.entry, backgroundColor: colors.selected };
 
 interface ChoiceRowProps {
   role?: keyof typeof MARKS;
@@ -36,8 +40,9 @@ export function ChoiceRow({
       aria-checked={checked}
       label={[title, detail, spokenExtra].filter(Boolean).join(', ')}
       onPress={onPress}
-      className={`flex-row items-center gap-3 rounded-entry px-4 py-2.5 ${checked ? 'bg-selected' : 'bg-field'}`}
+      className="flex-row items-center gap-3 rounded-entry bg-field px-4 py-2.5"
     >
+      <Highlight shown={checked} look={CHECKED} />
       <Icon name={MARKS[role][checked ? 1 : 0]} tone={checked ? 'action' : 'muted'} />
       <View className="flex-1 gap-0.5">
         <AppText variant="strong">{title}</AppText>

@@ -18,4 +18,6 @@ export const TOUCH_TARGET = 48;
 export const TAB_BAR_HEIGHT = 68;
 export const RAIL_FROM_WIDTH = 600;
 export const MAX_CONTENT_WIDTH = 680;
+/** For titles and tables, which have no room to grow further with large text. */
+export const MOST_TEXT_SCALE = 1.3;
 export const MOTION_MS = 220;

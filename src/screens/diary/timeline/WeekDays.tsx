@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Week } from '../../../actions/diary/weeks';
 import { AppText } from '../../../components/AppText';
+import { Highlight } from '../../../components/Highlight';
 import { Tappable } from '../../../components/Tappable';
 import { dateOfDay, weekStartOf, type Day } from '../../../domain/diary/days';
 import { ENTRY_TYPES, type DiaryEntry } from '../../../domain/diary/entries';
 import { timelineOf } from '../../../domain/diary/timeline';
 import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
-import { colors, TOUCH_TARGET } from '../../../theme/tokens';
+import { colors, MOST_TEXT_SCALE, radii, TOUCH_TARGET } from '../../../theme/tokens';
 import { ENTRY_LOOKS, toneOf } from '../entryLooks';
 
 /** What the Diary leaves free on both sides of the strip together. */
 const MARGINS = 16;
-const MOST_TEXT_SCALE = 1.3;
+const SHOWN = { margin: -1, borderRadius: radii.card, backgroundColor: colors.ink };
+const SHRUNK = { scale: 0.6 };
 const TONES = ENTRY_TYPES.map((type) => ENTRY_LOOKS[type].tone);
 
 interface WeekDayProps {
@@ -52,8 +54,9 @@ const WeekDay = memo(function WeekDay({
         {voice.date(date, 'EEEEEE')}
       </AppText>
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full border ${isShown ? 'bg-ink' : 'bg-transparent'} ${isToday ? 'border-ink' : 'border-transparent'}`}
+        className={`h-9 w-9 items-center justify-center rounded-full border ${isToday ? 'border-ink' : 'border-transparent'}`}
       >
+        <Highlight shown={isShown} look={SHOWN} from={SHRUNK} />
         <AppText
           variant="strong"
           tone={isShown ? 'onAction' : 'ink'}
