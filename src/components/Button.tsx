@@ -20,7 +20,7 @@ export function Button({ variant = 'main', icon, className = '', ...props }: But
   const tone = variant === 'main' ? 'onAction' : 'ink';
   return (
     <Tappable
-      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${SURFACES[variant]} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 ${SURFACES[variant]} ${className}`}
       {...props}
     >
       {(busy) => (

@@ -8,7 +8,13 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 /** It lies over the chip's own edge. */
-const CHECKED = { margin: -1, borderRadius: radii.card, borderWidth: 1, borderColor: colors.ink, backgroundColor: colors.selected };
+const CHECKED = {
+  margin: -1,
+  borderRadius: radii.card,
+  borderWidth: 1,
+  borderColor: colors.ink,
+  backgroundColor: colors.selected,
+};
 const TENTATIVE = { ...CHECKED, borderStyle: 'dashed' } as const;
 
 interface ChipProps {

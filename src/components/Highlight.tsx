@@ -1,9 +1,22 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { MOTION_MS } from '../theme/tokens';
 
-const PLACED: ViewStyle = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' };
+const PLACED: ViewStyle = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  pointerEvents: 'none',
+};
 const FADED: Start = { opacity: 0 };
 
 /** The look from which a highlight moves to its own. */
@@ -18,7 +31,10 @@ interface HighlightProps {
 function Arriving({ look, from = FADED }: Omit<HighlightProps, 'shown'>): ReactElement {
   const { opacity = 1, scale = 1, top = 0, right = 0, bottom = 0, left = 0 } = from;
   const toGo = useSharedValue(useReducedMotion() ? 0 : 1);
-  useEffect(() => toGo.set(withTiming(0, { duration: MOTION_MS, easing: Easing.bezier(0.2, 0, 0, 1) })), [toGo]);
+  useEffect(
+    () => toGo.set(withTiming(0, { duration: MOTION_MS, easing: Easing.bezier(0.2, 0, 0, 1) })),
+    [toGo],
+  );
   const moving = useAnimatedStyle(() => {
     const share = toGo.get();
     return {

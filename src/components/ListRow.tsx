@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/screenRoom';
 import type { Action } from '../hooks/useGuardedAction';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -18,13 +19,14 @@ interface ListRowProps {
 }
 
 export function ListRow({ icon, title, value, detail, onPress }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Tappable
       label={[title, value, detail].filter(Boolean).join('. ')}
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      {icon && <IconDisc name={icon} />}
+      {icon && !hasLargeText && <IconDisc name={icon} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="strong" className="shrink">

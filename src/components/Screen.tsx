@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLeave } from '../hooks/useAppNavigation';
+import { MOST_TEXT_SCALE } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
@@ -24,7 +25,13 @@ export function Screen({ title, actions, ...page }: ScreenProps): ReactElement {
     <View className="min-h-16 flex-row items-center gap-1 py-2">
       {!isTab && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} className="-ml-3" />}
       {typeof title === 'string' ? (
-        <AppText role="heading" variant={isTab ? 'headline' : 'title'} numberOfLines={2} className="flex-1">
+        <AppText
+          role="heading"
+          variant={isTab ? 'headline' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          className="min-w-0 flex-1"
+        >
           {title}
         </AppText>
       ) : (

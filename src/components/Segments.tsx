@@ -59,7 +59,11 @@ export function Segments<Value extends string | number>({
             className="max-w-full grow p-1"
           >
             <View className="grow justify-center p-[3px]">
-              <Highlight shown={checked} look={THUMB} from={slide?.to === option.value ? slide.from : undefined} />
+              <Highlight
+                shown={checked}
+                look={THUMB}
+                from={slide?.to === option.value ? slide.from : undefined}
+              />
               <AppText variant="strong" tone={checked ? 'action' : 'muted'} className="text-center">
                 {option.label}
               </AppText>

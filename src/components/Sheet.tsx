@@ -10,7 +10,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../hooks/useBackKey';
 import { useOverlays } from '../stores/overlays';
-import { colors, MAX_CONTENT_WIDTH, MOTION_MS, radii } from '../theme/tokens';
+import { colors, MAX_CONTENT_WIDTH, MOST_TEXT_SCALE, MOTION_MS, radii } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetFocus } from './SheetFocus';
@@ -110,7 +110,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         >
           <SheetFocus />
           <View className="-mb-2 flex-row items-center">
-            <AppText role="heading" variant="title" className="flex-1">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MOST_TEXT_SCALE}
+              className="flex-1"
+            >
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} className="-mr-3" />

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../hooks/screenRoom';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { dismissMessage, useOverlays } from '../stores/overlays';
 import { TAB_BAR_HEIGHT } from '../theme/tokens';
@@ -15,7 +16,10 @@ const GAP = 8;
 /** Shows the message that `showMessage` set. */
 export function Snackbar(): ReactElement {
   const message = useOverlays((state) => state.message);
-  const footerTop = useOverlays((state) => state.footerTop);
+  const clearance = useOverlays(({ controlTops }) =>
+    Math.max(TAB_BAR_HEIGHT, ...controlTops.map(({ height }) => height)),
+  );
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const action = message?.action;
 
@@ -41,19 +45,19 @@ export function Snackbar(): ReactElement {
         role="status"
         pointerEvents="box-none"
         className="items-center px-4"
-        style={{ marginBottom: insets.bottom + Math.max(TAB_BAR_HEIGHT, footerTop) + GAP }}
+        style={{ marginBottom: insets.bottom + clearance + GAP }}
       >
         {message && (
           <View
             pointerEvents={action ? 'auto' : 'none'}
-            className="w-full max-w-md flex-row items-center rounded-entry border border-outline/40 bg-selected"
+            className={`w-full max-w-md rounded-entry border border-outline/40 bg-selected ${hasLargeText ? 'flex-col' : 'flex-row'}`}
           >
-            <AppText className="flex-1 px-4 py-3.5">{message.text}</AppText>
+            <AppText className="shrink grow px-4 py-3.5">{message.text}</AppText>
             {action && (
               <Button
                 variant="plain"
                 label={action.label}
-                className="max-w-[50%]"
+                className={hasLargeText ? '-mt-3 max-w-full self-end' : 'mt-0 max-w-[50%] self-center'}
                 onPress={() => {
                   dismissMessage();
                   return action.run();

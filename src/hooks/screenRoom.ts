@@ -13,3 +13,10 @@ export function useHasRoomForPictures(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale >= PICTURES_FROM_HEIGHT;
 }
+
+const LARGE_TEXT_FROM = 1.4;
+
+/** Whether words need a row's whole width, without an icon or a second column beside them. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
+}

@@ -17,8 +17,8 @@ interface OverlayState {
   message: Message | null;
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   openSheets: number;
-  /** How far the front screen's main buttons reach above the bottom inset. */
-  footerTop: number;
+  /** How far each of the front screen's main controls reaches above the bottom inset. */
+  controlTops: readonly { height: number }[];
 }
 
 /** What lies over the screens: the snackbar, the dialog and sheets. */
@@ -26,7 +26,7 @@ export const useOverlays = create<OverlayState>(() => ({
   message: null,
   question: null,
   openSheets: 0,
-  footerTop: 0,
+  controlTops: [],
 }));
 
 export function showMessage(message: Message): void {

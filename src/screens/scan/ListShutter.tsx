@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import type { Scan } from '../../domain/scan/scan';
 import { useListNeed } from '../../hooks/scan/useListNeed';
 import { useListPhoto, type LiveCamera } from '../../hooks/scan/useListPhoto';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
+import { useMessagesAbove } from '../../hooks/useMessagesAbove';
 import { colors } from '../../theme/tokens';
 import { CameraHint, TIP_AFTER_MS } from './CameraHint';
 import { NEED_ICONS } from './lookup/AskForList';
@@ -42,6 +44,16 @@ function NewProductHint({
   );
 }
 
+/** The shutter moves with the picture's height, and no message may cover it. */
+function useUncoveredShutter(pictureHeight: number): RefObject<View | null> {
+  const shutter = useRef<View>(null);
+  const bottom = useWindowDimensions().height - useSafeAreaInsets().bottom;
+  const [top, setTop] = useState<number>();
+  useEffect(() => shutter.current?.measureInWindow((_, y) => setTop(y)), [pictureHeight]);
+  useMessagesAbove(top ? bottom - top : 0);
+  return shutter;
+}
+
 interface ListShutterProps {
   camera: LiveCamera;
   /** The new barcode whose list is asked for. */
@@ -55,6 +67,7 @@ interface ListShutterProps {
 export function ListShutter({ camera, awaited, aim, onText }: ListShutterProps): ReactElement {
   const { t } = useTranslation();
   const { status, photograph } = useListPhoto(camera, onText);
+  const shutter = useUncoveredShutter(camera.view.height);
   // Turning a pack takes a while, so its request stays for longer.
   const isSlow = useHasElapsed(awaited ? 2 * TIP_AFTER_MS : TIP_AFTER_MS);
   const tip = status === 'noText' || (status === 'aiming' && isSlow) ? t('scan.photo.tip') : undefined;
@@ -67,7 +80,7 @@ export function ListShutter({ camera, awaited, aim, onText }: ListShutterProps):
       ) : (
         <CameraHint text={aim ?? t('scan.photo.aiming')} detail={tip} />
       )}
-      <View className="absolute inset-x-0 bottom-3 items-center">
+      <View ref={shutter} className="absolute inset-x-0 bottom-3 items-center">
         <Tappable
           label={t('scan.photo.take')}
           onPress={photograph}

@@ -7,6 +7,7 @@ import { IconDisc } from '../../../components/IconDisc';
 import { Tag } from '../../../components/Tag';
 import { clockText, minuteOfDay, offsetText } from '../../../domain/diary/days';
 import { entriesOf, type TimelineItem } from '../../../domain/diary/timeline';
+import { useHasLargeText } from '../../../hooks/screenRoom';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
 import { describeItem } from '../../../wording/diary/describeItem';
@@ -34,6 +35,7 @@ export const TimelineCard = memo(function TimelineCard({
   const voice = useVoice();
   const { t } = voice;
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { title, details, tags, figure, note } = describeItem(item, voice);
   const [entry] = entriesOf(item);
   const tone = toneOf(entry);
@@ -55,9 +57,11 @@ export const TimelineCard = memo(function TimelineCard({
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
       onDelete={() => removeEntry(entry.id)}
     >
-      <View className="self-start">
-        <IconDisc name={iconOf(item)} tone={tone} />
-      </View>
+      {!hasLargeText && (
+        <View className="self-start">
+          <IconDisc name={iconOf(item)} tone={tone} />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
           <AppText variant="title" className="min-w-0 flex-1">

@@ -11,6 +11,7 @@ import type { Scan } from '../../../domain/scan/scan';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../../domain/scan/scanLists';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
+import { MOST_TEXT_SCALE } from '../../../theme/tokens';
 
 export function ProductName({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,13 @@ export function ProductName({ name, onPress }: { name: string; onPress: () => vo
       onPress={onPress}
       className="flex-1 flex-row items-center gap-2"
     >
-      <AppText role="heading" variant="title" numberOfLines={2} className="shrink">
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        className="shrink"
+      >
         {name}
       </AppText>
       <Icon name="edit" size={16} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import type { Scorer, TriggerMatch } from '../../../domain/scoring/assessment';
 import { subjectsBehind, type SubjectChoice } from '../../../domain/tolerances/subjects';
+import { useHasLargeText } from '../../../hooks/screenRoom';
 import { useTolerances } from '../../../stores/tolerances';
 import { ToleranceSheet } from '../../tolerances/ToleranceSheet';
 
@@ -17,10 +18,11 @@ interface ResultActionsProps {
 export function ResultActions({ scorer, matches, onLog }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const levels = useTolerances((state) => state.levels);
+  const hasLargeText = useHasLargeText();
   // Fixed when the sheet opens, so that its chips stay put while levels change.
   const [adjusting, setAdjusting] = useState<SubjectChoice | null>(null);
   return (
-    <View className="flex-row gap-2">
+    <View className={`gap-2 ${hasLargeText ? 'flex-col' : 'flex-row'}`}>
       <Button
         variant="tonal"
         label={t('scan.result.adjust')}
