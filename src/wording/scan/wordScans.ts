@@ -23,11 +23,11 @@ export function nameFromList(reading: LabelReading): string | null {
 }
 
 /** What a scan is recognised by: its name, else one from its list, else how its text starts, else its barcode. */
-export function scanTitle({ productName, ingredientsText, barcode }: Scan): string {
+export function scanTitle({ productName, ingredientsText, barcode }: Scan, reading?: LabelReading): string {
   if (productName) return productName;
   const text = tidyName(ingredientsText);
   if (text === '' && barcode) return barcodeLabel(barcode);
-  return nameFromList(readLabel(ingredientsText)) ?? shortened(text);
+  return nameFromList(reading ?? readLabel(ingredientsText)) ?? shortened(text);
 }
 
 export function settledText(scans: readonly Scan[]): string {

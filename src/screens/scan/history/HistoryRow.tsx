@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cacheScan } from '../../../actions/scan/scanCache';
 import { removeFromHistory } from '../../../actions/scan/scans';
@@ -34,11 +33,13 @@ export const HistoryRow = memo(function HistoryRow({
   deleting,
   extent,
 }: HistoryRowProps): ReactElement {
-  const { t } = useTranslation();
+  const voice = useVoice();
+  const { t } = voice;
   const navigation = useAppNavigation();
-  const { verdict, uncertain } = useAssessment(scan).assessment;
-  const when = wordScanTime(scan.createdAt, today, useVoice());
-  const title = scanTitle(scan);
+  const { reading, assessment } = useAssessment(scan);
+  const { verdict, uncertain } = assessment;
+  const when = wordScanTime(scan.createdAt, today, voice);
+  const title = scanTitle(scan, reading);
   const isStarred = useIsStarred(scan);
   const { status } = scan;
   const state = t(status === 'ready' ? `common.verdicts.${verdict}` : `scan.history.${status}`);

@@ -1,39 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DeletableCard } from '../../../components/DeletableCard';
 import { ListCell } from '../../../components/ListCell';
 import { useHistory } from '../../../hooks/scan/useHistory';
+import { useCurrentDay } from '../../../hooks/useClock';
 import { useHasElapsed } from '../../../hooks/useHasElapsed';
+import { HistoryRow } from './HistoryRow';
 
 /** After Scan is drawn, while the camera is still starting. */
 const STARTS_AFTER_MS = 150;
-const ROWS = [0, 1];
-const nothing = async (): Promise<void> => undefined;
 
-function BlankHistory({ onDrawn }: { onDrawn: () => void }): ReactElement {
-  const { query } = useHistory('', { verdict: null, starred: false });
+function UnseenHistory({ onDrawn }: { onDrawn: () => void }): ReactElement {
+  const today = useCurrentDay();
+  const scans = useDeferredValue(useHistory('', { verdict: null, starred: false }).query.data);
   return (
-    <View aria-hidden className="invisible absolute h-32 w-32">
-      {query.isFetched && (
+    <View aria-hidden className="invisible absolute inset-0">
+      {scans && (
         <FlashList
-          data={ROWS}
+          data={scans}
           CellRendererComponent={ListCell}
           onLoad={onDrawn}
-          renderItem={() => (
-            <DeletableCard label="" onPress={nothing} onDelete={nothing}>
-              <View />
-            </DeletableCard>
-          )}
+          renderItem={({ item }) => <HistoryRow scan={item} today={today} deleting={false} extent="scan" />}
         />
       )}
     </View>
   );
 }
 
-/** A browser compiles code when it first runs, which doubled History's first opening. This runs it once, unseen. */
+/** A browser compiles code when it first runs, which doubles History's first opening. This runs it once, unseen. */
 export function HistoryWarmUp(): ReactElement | null {
   const hasStarted = useHasElapsed(STARTS_AFTER_MS);
+  const isFocused = useIsFocused();
   const [isDone, setDone] = useState(false);
-  return hasStarted && !isDone ? <BlankHistory onDrawn={() => setDone(true)} /> : null;
+  return hasStarted && isFocused && !isDone ? <UnseenHistory onDrawn={() => setDone(true)} /> : null;
 }
