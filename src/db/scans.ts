@@ -1,6 +1,7 @@
 import type { Scan } from '../domain/scan/scan';
-import { hasSameList } from '../domain/scan/scanLists';
+import { hasSameList, weightOf } from '../domain/scan/scanLists';
 import type { Search, Term } from '../domain/scan/search';
+import type { Range } from '../domain/scoring/listWeight';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { relistMeals } from './entries';
 import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
@@ -52,6 +53,8 @@ interface HistoryRequest extends Search {
   starred?: boolean;
   /** Only the newest scan of each product. */
   perProduct?: boolean;
+  /** Leaves out the lists of any other weight. */
+  weights?: Range;
 }
 
 const IS_STARRED = 'productKey IN (SELECT productKey FROM stars)';
@@ -73,10 +76,11 @@ const holdsAll = (terms: readonly Term[]): string =>
 /** Newest first, from just after the cursor. */
 export function selectHistoryPage(
   db: Database,
-  { terms, except = [], after, size, starred, perProduct }: HistoryRequest,
+  { terms, except = [], after, size, starred, perProduct, weights }: HistoryRequest,
 ): Promise<Scan[]> {
   const conditions = [
     after ? '(createdAt, id) < (?, ?)' : '1',
+    weights && '(listWeight IS NULL OR (listWeight >= ? AND listWeight < ?))',
     holdsAll(terms),
     except.length > 0 && `NOT (${holdsAll(except)})`,
     starred && IS_STARRED,
@@ -84,6 +88,7 @@ export function selectHistoryPage(
   ].filter(Boolean);
   return selectScans(db, `WHERE ${conditions.join(' AND ')} ORDER BY createdAt DESC, id DESC LIMIT ?`, [
     ...(after ? [after.createdAt, after.id] : []),
+    ...(weights ? [weights.from, weights.below] : []),
     ...terms.flat(),
     ...except.flat(),
     size,
@@ -93,6 +98,14 @@ export function selectHistoryPage(
 /** Brings all that a search reads into SQLite's cache. */
 export function warmUpSearch(db: Database): Promise<void> {
   return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
+}
+
+export async function updateListWeights(db: Database, scans: readonly Scan[]): Promise<void> {
+  await db.runAsync(
+    `UPDATE scans SET listWeight = next.value ->> 1 FROM json_each(?) AS next
+      WHERE scans.id = next.value ->> 0 AND listWeight IS NOT next.value ->> 1`,
+    [toSqlJson(scans.map((scan) => [scan.id, weightOf(scan)]))],
+  );
 }
 
 /** Logged meals and stars follow a scan's new name or list. */

@@ -20,6 +20,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
   warnedAboutTests: z.boolean().nullable(),
+  /** The version of the app whose lexicon gave every scan its `listWeight`. */
+  scansWeighedBy: z.string().nullable(),
   followUpDismissedDay: z.int().nullable(),
   reviewDismissedDay: z.int().nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { reweighScans } from '../actions/scan/listWeights';
 import { useEntitlementAtLaunch } from '../hooks/premium/subscription';
 import { useReminderSchedule } from '../hooks/reminders/reminders';
 import { usePendingLookups } from '../hooks/scan/usePendingLookups';
@@ -12,6 +13,8 @@ export function StackLayout({ children }: { children: ReactNode }): ReactElement
   usePendingLookups();
   useEntitlementAtLaunch();
   useReminderSchedule();
+  // A failure only leaves History's filter slower, until the next launch.
+  useEffect(() => void reweighScans().catch(() => undefined), []);
   // An earlier message would lie over the sheet's buttons.
   useEffect(() => {
     if (underSheet) dismissMessage();

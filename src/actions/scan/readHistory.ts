@@ -5,7 +5,9 @@ import { readingOf } from '../../domain/scan/scanLists';
 import type { Search } from '../../domain/scan/search';
 import { assess } from '../../domain/scoring/assess';
 import type { Verdict } from '../../domain/scoring/assessment';
+import { weightsThatMayGive, type Range } from '../../domain/scoring/listWeight';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
+import { areWeightsCurrent } from './listWeights';
 
 /** Few enough to score between two frames, when they are narrowed to a verdict. */
 const PAGE_SIZE = 40;
@@ -32,22 +34,13 @@ export interface HistoryPage {
   next: HistoryPlace | null;
 }
 
-/** Going through every product takes seconds in a very long history, so it is done once for one set of tolerances. */
-const knownVerdicts = new WeakMap<ToleranceLevels, Map<string, Verdict>>();
-
-function verdictOf(scan: Scan, levels: ToleranceLevels): Verdict | null {
-  const { status, ingredientsText, textWasCut, productName } = scan;
-  if (status !== 'ready') return null;
-  const known = knownVerdicts.get(levels) ?? new Map<string, Verdict>();
-  const list = `${textWasCut}\n${productName}\n${ingredientsText}`;
-  const verdict = known.get(list) ?? assess(readingOf(scan), levels).verdict;
-  knownVerdicts.set(levels, known.set(list, verdict));
-  return verdict;
-}
+const verdictOf = (scan: Scan, levels: ToleranceLevels): Verdict | null =>
+  scan.status === 'ready' ? assess(readingOf(scan), levels).verdict : null;
 
 async function readScans(
   searches: readonly Search[],
   narrowing: Narrowing,
+  weights: Range | undefined,
   place: HistoryPlace,
 ): Promise<HistoryPage> {
   const select = (search: Search, after: HistoryCursor | null, size: number): Promise<Scan[]> =>
@@ -58,6 +51,7 @@ async function readScans(
         size,
         starred: narrowing.starred,
         perProduct: isNarrowed(narrowing),
+        weights,
       }),
     );
 
@@ -78,7 +72,7 @@ async function readScans(
   return { scans, next: null };
 }
 
-/** No verdict is stored, so narrowing to one scores each product that it passes. */
+/** No verdict is stored, so narrowing to one scores each product that its stored weight doesn't rule out. */
 export async function readHistoryPage(
   searches: readonly Search[],
   narrowing: Narrowing,
@@ -86,10 +80,11 @@ export async function readHistoryPage(
   place: HistoryPlace,
 ): Promise<HistoryPage> {
   const { verdict } = narrowing;
+  const weights = verdict && (await areWeightsCurrent()) ? weightsThatMayGive(verdict, levels) : undefined;
   const until = performance.now() + LOOK_ON_FOR_MS;
   let page: HistoryPage = { scans: [], next: place };
   while (page.next) {
-    const { scans, next } = await readScans(searches, narrowing, page.next);
+    const { scans, next } = await readScans(searches, narrowing, weights, page.next);
     page = { scans: verdict ? scans.filter((scan) => verdictOf(scan, levels) === verdict) : scans, next };
     if (page.scans.length > 0 || performance.now() > until) break;
   }

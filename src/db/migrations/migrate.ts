@@ -7,6 +7,7 @@ import { mealAnswers } from './005-meal-answers';
 import { foodTolerances } from './006-food-tolerances';
 import { shelf } from './007-shelf';
 import { foodTests } from './008-food-tests';
+import { listWeights } from './009-list-weights';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -21,6 +22,7 @@ const MIGRATIONS: readonly Migration[] = [
   foodTolerances,
   shelf,
   foodTests,
+  listWeights,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -4,6 +4,7 @@ import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
 import { productKeyOf } from '../scan/productKey';
 import { foodTestSchema } from '../foodTests/foodTest';
 import { scanSchema, starSchema, taughtProductSchema } from '../scan/scan';
+import { weightOf } from '../scan/scanLists';
 import { searchTextOf } from '../scan/search';
 import { foodToleranceSchema, toleranceSchema } from '../scoring/tolerances';
 import { foldText } from '../text/foldText';
@@ -34,7 +35,7 @@ export const USER_TABLES = {
   scans: table(scanSchema, {
     key: 'id',
     order: ['createdAt', 'id'],
-    derived: { searchText: searchTextOf, productKey: productKeyOf },
+    derived: { searchText: searchTextOf, productKey: productKeyOf, listWeight: weightOf },
   }),
   taughtProducts: table(taughtProductSchema, { key: 'barcode' }),
   stars: table(starSchema, { key: 'productKey' }),

@@ -1,6 +1,7 @@
 import { DAY } from '../diary/days';
 import { cutLabel, type LabelReading } from '../labels/labelReading';
 import { readLabel } from '../labels/readLabel';
+import { listWeightOf } from '../scoring/listWeight';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
 
@@ -20,6 +21,8 @@ export interface ScanChange {
 export function readingOf(list: Omit<IngredientList, 'source'>): LabelReading {
   return readLabel(list.ingredientsText, { wasCut: list.textWasCut, productName: list.productName });
 }
+
+export const weightOf = (list: IngredientList): number | null => listWeightOf(readingOf(list));
 
 /** A name as it is stored: null when there is none. */
 export const productNameOf = (given: string): string | null =>

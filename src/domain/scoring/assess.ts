@@ -11,8 +11,8 @@ import {
 import type { ToleranceLevel, ToleranceLevels } from './tolerances';
 
 /** In tenths. Weights are in hundredths, so a score is a whole number of thousandths. */
-const FACTOR: Record<ToleranceLevel, number> = { tolerates: 2, limited: 6, unknown: 8, avoid: 10 };
-const FULL_SCORE = 1000;
+export const FACTOR: Record<ToleranceLevel, number> = { tolerates: 2, limited: 6, unknown: 8, avoid: 10 };
+export const FULL_SCORE = 1000;
 
 const DOUBTS = ['guessedSpelling', 'beforeHeading', 'doubtfulFood'] as const;
 

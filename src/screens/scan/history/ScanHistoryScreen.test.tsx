@@ -1,14 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { areWeightsCurrent } from '../../../actions/scan/listWeights';
 import { readHistoryPage, type HistoryPage, type HistoryPlace } from '../../../actions/scan/readHistory';
-import { read } from '../../../db/connection';
+import { read, write } from '../../../db/connection';
 import { selectAllScans } from '../../../db/scans';
+import { upsertSettings } from '../../../db/settings';
 import * as reader from '../../../domain/labels/readLabel';
 import type { Scan } from '../../../domain/scan/scan';
 import { searchesFor } from '../../../domain/scan/search';
+import type { Verdict } from '../../../domain/scoring/assessment';
 import { levelsOf } from '../../../domain/scoring/tolerances';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { aScan } from '../../../testing/builders';
-import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 
 const row = (name: RegExp) => screen.findByRole('button', { name });
 const deleteByScreenReader = async (name: RegExp) =>
@@ -86,22 +89,48 @@ test('a verdict narrows History to one row a product, however far back, and dele
   expect(await read(selectAllScans)).toHaveLength(102);
 });
 
+async function everyPage(typed: string, verdict: Verdict | null = null) {
+  const found: Scan[] = [];
+  for (let place: HistoryPlace | null = { search: 0, after: null }; place;) {
+    const narrowing = { verdict, starred: false };
+    const page: HistoryPage = await readHistoryPage(searchesFor(typed), narrowing, levelsOf([]), place);
+    found.push(...page.scans);
+    place = page.next;
+  }
+  return found;
+}
+
+test("narrowing reads only the lists that may get the verdict, and trusts no other version's weights", async () => {
+  const soups = Array.from({ length: 120 }, (_, index) =>
+    aScan({ productName: `Soup ${index}`, ingredientsText: 'water, garlic' }),
+  );
+  const rice = aScan({ createdAt: 1, ingredientsText: 'rice' });
+  await renderApp({ data: { scans: [...soups, rice] } });
+  const readLabel = jest.spyOn(reader, 'readLabel');
+  const expectOnlyRiceIsRead = async () => {
+    await waitFor(async () => expect(await areWeightsCurrent()).toBe(true));
+    readLabel.mockClear();
+    expect(await everyPage('', 'suitable')).toEqual([rice]);
+    expect(readLabel.mock.calls.filter(([text]) => text === 'water, garlic')).toEqual([]);
+  };
+  await expectOnlyRiceIsRead();
+
+  await write(async (db) => {
+    await db.execAsync("UPDATE scans SET listWeight = iif(ingredientsText = 'rice', 100, 0)");
+    await upsertSettings(db, { scansWeighedBy: '1.9.0' });
+  });
+  expect(await everyPage('', 'suitable')).toEqual([rice]);
+
+  screen.unmount();
+  await launchApp();
+  await expectOnlyRiceIsRead();
+});
+
 test('a search lists whole words first, across pages, and each scan once', async () => {
   const sweets = Array.from({ length: 45 }, () => aScan({ ingredientsText: 'suiker' }));
   const soups = Array.from({ length: 45 }, () => aScan({ createdAt: 1, ingredientsText: 'ui, suiker' }));
   await renderApp({ data: { scans: [...sweets, ...soups] } });
-  const found: Scan[] = [];
-  for (let place: HistoryPlace | null = { search: 0, after: null }; place;) {
-    const page: HistoryPage = await readHistoryPage(
-      searchesFor('ui'),
-      { verdict: null, starred: false },
-      levelsOf([]),
-      place,
-    );
-    found.push(...page.scans);
-    place = page.next;
-  }
-  expect(found).toEqual([...sweets, ...soups].reverse());
+  expect(await everyPage('ui')).toEqual([...sweets, ...soups].reverse());
 });
 
 test('a product goes by its first ingredients until a tap renames it, and its star keeps it on the shelf', async () => {
