@@ -14,8 +14,10 @@ import { aScan } from '../../../testing/builders';
 import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 
 const row = (name: RegExp) => screen.findByRole('button', { name });
-const deleteByScreenReader = async (name: RegExp) =>
-  fireEvent(await row(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+async function deleteByScreenReader(name: RegExp) {
+  const card = await row(name);
+  await act(() => fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+}
 
 test('only the rows in view are scored, and they follow a change of tolerance', async () => {
   const scans = Array.from({ length: 300 }, (_, age) =>
