@@ -139,7 +139,7 @@ export function* foodTestResultInSlices(
     outcomes.some(({ meal }) => meal.servings.includes(serving));
   if (!portions.some(isFollowed)) return { result: 'unclear', reason: 'fewCheckIns', days };
 
-  const { food: probability, alongside } = yield* testProbabilities(timeline, meals);
+  const { food: probability, alongside } = yield* testProbabilities(timeline, meals, Object.values(CLEAR));
   const reason = whyUnclear(timeline, days, alongside >= LIKELY);
   if (probability >= (reason === 'fewCheckIns' ? CLEAR.reactionOnFewCheckIns : CLEAR.reaction))
     return { result: 'reaction', fromPortion: firstReaction(portions, outcomes), days };

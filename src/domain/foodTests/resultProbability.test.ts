@@ -14,7 +14,7 @@ const LUNCHES: Record<string, string> = { p: 'Onion', o: 'Onion', c: 'Espresso',
  * A test of onion in the last eight days of the plan. A day's lunch is a portion ("p"), other onion ("o") or coffee
  * ("c"), and a capital makes the afternoon worse by `rise`.
  */
-function probabilities(plan: string, rise = 8) {
+function probabilities(plan: string, rise = 8, bounds = [0.001, 0.01, 0.1, 0.5, 0.9, 0.99]) {
   const random = seededRandom(4);
   const entries = [...plan].flatMap((mark, day) => [
     aMeal({ ...at(day, 12), mealName: LUNCHES[mark.toLowerCase()] }),
@@ -37,7 +37,7 @@ function probabilities(plan: string, rise = 8) {
       content: 'onion-garlic',
       portions: helpings('p'),
       others: helpings('o'),
-    }),
+    }, bounds),
   );
 }
 

@@ -18,7 +18,6 @@ const WHILE_AVOIDING = 0.1;
 const WEEK_BEFORE = { days: 7, mostFactor: 5 };
 /** The share of the prior odds at which a food is a trigger, in one way or the other, as likely as not. */
 const EVEN_SHARE = 0.83 / (PRIOR_ODDS.belly + PRIOR_ODDS.bowels);
-const CERTAINTY = 1e-6;
 
 /** The meals that bear on a test. */
 export interface TestMeals {
@@ -37,7 +36,8 @@ export interface TestProbabilities {
   alongside: number;
 }
 
-const oddsOf = (probability: number): number => (probability + CERTAINTY) / (1 - probability + CERTAINTY);
+const withOddsTimes = (factor: number, probability: number): number =>
+  (factor * probability) / (factor * probability + 1 - probability);
 const dayEaten = ({ serving }: Helping): Day => dayOf(serving.food);
 
 /** The food's meals from the day `since` on are one candidate, as likely a trigger as not. */
@@ -46,8 +46,6 @@ function* judgeFrom(
   timeline: Timeline,
   { firstDay, content, portions, others }: TestMeals,
 ): Sliced<TestProbabilities> {
-  const discounted = ({ chance }: Helping): number =>
-    (WHILE_AVOIDING * chance) / (WHILE_AVOIDING * chance + 1 - chance);
   const helpings = [
     // As a dish of its own, each portion is free to have brought a reaction or not.
     ...portions.map(({ place, serving }) => ({
@@ -57,7 +55,7 @@ function* judgeFrom(
     })),
     ...others
       .filter((one) => dayEaten(one) >= since)
-      .map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: discounted(one) })),
+      .map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: withOddsTimes(WHILE_AVOIDING, one.chance) })),
   ];
   const food: Candidate = { subject: null, helpings, share: EVEN_SHARE };
   const rivals = (yield* listCandidates(timeline.meals)).map((rival) => ({
@@ -76,12 +74,19 @@ function* judgeFrom(
   return { food: probabilityOf([food]), alongside: probabilityOf(alongside) };
 }
 
-/** By the model that judges the patterns, so that stress, the tags and other triggers are allowed for. */
-export function* testProbabilities(timeline: Timeline, meals: TestMeals): Sliced<TestProbabilities> {
+/**
+ * By the model that judges the patterns, so that stress, the tags and other triggers are allowed for. The week before
+ * is judged only if it could move the food's probability past one of the `bounds`.
+ */
+export function* testProbabilities(
+  timeline: Timeline,
+  meals: TestMeals,
+  bounds: readonly number[],
+): Sliced<TestProbabilities> {
   const alone = yield* judgeFrom(meals.firstDay, timeline, meals);
+  const least = withOddsTimes(1 / WEEK_BEFORE.mostFactor, alone.food);
+  const most = withOddsTimes(WEEK_BEFORE.mostFactor, alone.food);
+  if (!bounds.some((bound) => least <= bound && bound <= most)) return alone;
   const withWeek = yield* judgeFrom(meals.firstDay - WEEK_BEFORE.days, timeline, meals);
-  const factor = oddsOf(withWeek.food) / oddsOf(alone.food);
-  const odds =
-    oddsOf(alone.food) * Math.min(WEEK_BEFORE.mostFactor, Math.max(1 / WEEK_BEFORE.mostFactor, factor));
-  return { food: odds / (1 + odds), alongside: alone.alongside };
+  return { ...alone, food: Math.min(most, Math.max(least, withWeek.food)) };
 }

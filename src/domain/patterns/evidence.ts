@@ -14,32 +14,20 @@ const LEAST_LOOSE_RISE = 0.15;
 /** Whole numbers, from which a mean or a lift is one division. */
 export type Tally = Record<'count' | 'sum' | Symptom | 'stools' | 'loose', number>;
 
-const emptyTally = (): Tally => ({
-  count: 0,
-  sum: 0,
-  bloating: 0,
-  pain: 0,
-  gas: 0,
-  urgency: 0,
-  stools: 0,
-  loose: 0,
-});
-
-function addTo(tally: Tally, { outcome, peak, looseStool }: MealOutcome): void {
-  tally.count += 1;
-  tally.sum += outcome;
-  tally.bloating += peak.bloating ?? 0;
-  tally.pain += peak.pain ?? 0;
-  tally.gas += peak.gas ?? 0;
-  tally.urgency += peak.urgency ?? 0;
-  if (looseStool !== null) tally.stools += 1;
-  if (looseStool) tally.loose += 1;
-}
-
-export function* tallyOutcomes(outcomes: readonly MealOutcome[]): Sliced<Tally> {
-  const tally = emptyTally();
-  yield* forEachInSlices(outcomes, (outcome) => addTo(tally, outcome));
-  return tally;
+/** It keeps its sums in variables, because this runs for every meal of every pattern. */
+export function tallyOf(outcomes: readonly MealOutcome[]): Tally {
+  let [sum, bloating, pain, gas, urgency, stools, loose] = [0, 0, 0, 0, 0, 0, 0];
+  for (let index = 0; index < outcomes.length; index += 1) {
+    const { outcome, peak, looseStool } = outcomes[index]!;
+    sum += outcome;
+    bloating += peak.bloating ?? 0;
+    pain += peak.pain ?? 0;
+    gas += peak.gas ?? 0;
+    urgency += peak.urgency ?? 0;
+    if (looseStool !== null) stools += 1;
+    if (looseStool) loose += 1;
+  }
+  return { count: outcomes.length, sum, bloating, pain, gas, urgency, stools, loose };
 }
 
 const meanAfter = ({ count, sum }: Pick<Tally, 'count' | 'sum'>): MeanAfter => ({
@@ -78,32 +66,34 @@ export function* gatherEvidence(
   outcomes: readonly MealOutcome[],
   all: Tally,
 ): Sliced<{ after: Tally; evidence: PatternEvidence }> {
-  const after = emptyTally();
   const portions = { small: { count: 0, sum: 0 }, normal: { count: 0, sum: 0 }, large: { count: 0, sum: 0 } };
   const foods = new Map<string, number>();
+  const countFood = (foodId: string): unknown => foods.set(foodId, (foods.get(foodId) ?? 0) + 1);
   const dishes = new Map<string, { name: string; count: number; guessed: number }>();
   const meals: Exposure[] = [];
   const delays: number[] = [];
   yield* forEachInSlices(helpings, ({ place, chance, serving: { food, contents, dish } }) => {
-    const followed = outcomes[place]!;
-    const { meal, outcome, peak, delayHours, looseStool } = followed;
+    const { meal, outcome, peak, delayHours, looseStool } = outcomes[place]!;
     const guessed = isGuess(chance);
     meals.push({ meal, outcome, peak, delayHours, looseStool, food, guessed });
-    addTo(after, followed);
-    portions[food.portion].count += 1;
-    portions[food.portion].sum += outcome;
+    const ofPortion = portions[food.portion];
+    ofPortion.count += 1;
+    ofPortion.sum += outcome;
     if (outcome > 0) delays.push(delayHours);
-    for (const foodId of contents.foodIds) foods.set(foodId, (foods.get(foodId) ?? 0) + 1);
+    contents.foodIds.forEach(countFood);
     let named = dishes.get(dish.name);
     if (!named) dishes.set(dish.name, (named = { name: dish.name, count: 0, guessed: 0 }));
     named.count += 1;
-    named.guessed += Number(guessed);
+    if (guessed) named.guessed += 1;
   });
+  const after = tallyOf(meals);
+  yield;
+  const guessedMeals = [...dishes.values()].reduce((total, { guessed }) => total + guessed, 0);
   dishes.delete('');
   const middleDelay = Float64Array.from(delays).sort()[(delays.length - 1) >> 1];
   const evidence: PatternEvidence = {
     meals: meals.reverse(),
-    guessedMeals: meals.filter(({ guessed }) => guessed).length,
+    guessedMeals,
     byPortion: Object.fromEntries(
       PORTIONS.map((portion) => [portion, meanAfter(portions[portion])]),
     ) as PatternEvidence['byPortion'],

@@ -24,16 +24,16 @@ export function* listEaten(meals: readonly ReadMeal[], leastChance: number = LIK
   const dishes = new Map<Serving['dish'], Eaten>();
   let place = 0;
   yield* forEachInSlices(meals, (meal) => {
-    for (const { subject, helpings } of contents) {
-      const chance = meal.chances[subject.key];
-      if (chance >= leastChance)
-        helpings.push({ place, serving: likeliestServing(meal, subject.key), chance });
-    }
+    const { chances } = meal;
+    contents.forEach(({ subject: { key }, helpings }) => {
+      const chance = chances[key];
+      if (chance >= leastChance) helpings.push({ place, serving: likeliestServing(meal, key), chance });
+    });
     for (const serving of meal.servings) {
       const { dish } = serving;
-      if (!dishes.has(dish)) dishes.set(dish, { subject: { kind: 'meal', key: dish.name }, helpings: [] });
-      const { helpings } = dishes.get(dish)!;
-      if (helpings.at(-1)?.place !== place) helpings.push({ place, serving, chance: 1 });
+      let eaten = dishes.get(dish);
+      if (!eaten) dishes.set(dish, (eaten = { subject: { kind: 'meal', key: dish.name }, helpings: [] }));
+      if (eaten.helpings.at(-1)?.place !== place) eaten.helpings.push({ place, serving, chance: 1 });
     }
     place += 1;
   });

@@ -3,7 +3,7 @@ import type { DiaryEntry } from '../diary/entries';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { sum } from '../statistics';
 import { checkInsPerDay, dishesWithUnknownOnion, lacksGoodMoments } from './diaryGaps';
-import { gatherEvidence, type Tally, tallyOutcomes } from './evidence';
+import { gatherEvidence, type Tally, tallyOf } from './evidence';
 import { listEaten } from './exposures';
 import {
   type DiaryFindings,
@@ -47,7 +47,8 @@ export function* findPatternsInSlices(
   const { meals, ratings } = timeline;
   const loggedDays = yield* countLoggedDays(timeline);
   const outcomes = yield* outcomesOnTimeline(yield* withFollowUps(timeline, later));
-  const afterAll = yield* tallyOutcomes(outcomes);
+  const afterAll = tallyOf(outcomes);
+  yield;
   const recent = yield* lastRatedDays(timeline, JUDGED_DAYS);
   const allPoints = sum(ratings.map(({ total }) => total));
   const baseline = allPoints / ratings.length;

@@ -46,23 +46,26 @@ export interface Timeline {
   tags: { day: Day; tag: NoteTag }[];
 }
 
+const QUARTER = 91 * DAY;
+
 // Ties are broken, so that no result depends on the order in which the entries arrive.
 const byTimeAndId = (a: DiaryEntry, b: DiaryEntry): number => a.at - b.at || (a.id < b.id ? -1 : 1);
 
-/** Sorts three months at a time, because one sort of a long diary would hold up the screen. */
-function* oldestFirst(entries: readonly DiaryEntry[]): Sliced<DiaryEntry[]> {
+/** Three months at a time, oldest first, because sorting or grouping a long diary at once would hold up the screen. */
+function* inQuarters(entries: readonly DiaryEntry[]): Sliced<DiaryEntry[][]> {
   const quarters = new Map<number, DiaryEntry[]>();
   yield* forEachInSlices(entries, (entry) => {
-    const quarter = Math.floor(entry.at / (91 * DAY));
+    const quarter = Math.floor(entry.at / QUARTER);
     const others = quarters.get(quarter);
     if (others) others.push(entry);
     else quarters.set(quarter, [entry]);
   });
   const inOrder = [...quarters].sort(([a], [b]) => a - b);
-  return (yield* mapInSlices(inOrder, ([, some]) => some.sort(byTimeAndId))).flat();
+  return yield* mapInSlices(inOrder, ([, some]) => some.sort(byTimeAndId));
 }
 
-function* readMeals(foods: MealEntry[]): Sliced<ReadMeal[]> {
+/** The meals that one reader reads share their dishes. */
+function mealReader(): (meal: Meal) => ReadMeal {
   const byFoldedName = new Map<string, Serving['dish']>();
   const byName = new Map<string, Serving['dish']>();
   function serve(food: MealEntry): Serving {
@@ -76,44 +79,40 @@ function* readMeals(foods: MealEntry[]): Sliced<ReadMeal[]> {
     if (dish.name !== '') dish.name = food.mealName;
     return { food, contents: contentsOf(food), dish };
   }
-
-  const meals: ReadMeal[] = [];
-  const grouped = groupMeals(foods);
-  yield;
-  yield* forEachInSlices(grouped, (meal) => {
-    const servings = meal.foods.map(serve);
+  return (meal) => {
+    const { id, at, utcOffsetMinutes, foods } = meal;
+    const servings = foods.map(serve);
     const { chances } = servings.length === 1 ? servings[0]!.contents : contentsOfMeal(meal);
-    const { id, at, utcOffsetMinutes } = meal;
-    meals.push({ id, at, utcOffsetMinutes, foods: meal.foods, servings, chances });
-  });
-  return meals;
+    return { id, at, utcOffsetMinutes, foods, servings, chances };
+  };
 }
 
 /** Reading a name that is new takes far longer than the rest of an entry's handling. */
 const NAMES_PER_SLICE = 40;
 
 export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
-  const timeline: Omit<Timeline, 'meals'> = { ratings: [], stools: [], stress: [], tags: [] };
+  const timeline: Timeline = { meals: [], ratings: [], stools: [], stress: [], tags: [] };
   const foods: MealEntry[] = [];
-  const sorted = yield* oldestFirst(entries);
-  yield* forEachInSlices(
-    sorted,
-    (entry) => {
-      const { at, utcOffsetMinutes } = entry;
-      if (entry.type === 'symptom') {
-        const total = symptomTotal(entry);
-        if (total !== null) timeline.ratings.push({ at, utcOffsetMinutes, total, entry });
-        if (entry.stoolForm !== null) timeline.stools.push({ at, utcOffsetMinutes, form: entry.stoolForm });
-      } else if (entry.type === 'stress') timeline.stress.push(entry);
-      else if (entry.type === 'note')
-        for (const tag of entry.tags) timeline.tags.push({ day: dayOf(entry), tag });
-      else if (readMealName(entry.mealName).kind === 'medicine')
-        timeline.tags.push({ day: dayOf(entry), tag: 'medication' });
-      else foods.push(entry);
-    },
-    NAMES_PER_SLICE,
-  );
-  return { ...timeline, meals: yield* readMeals(foods) };
+  function place(entry: DiaryEntry): void {
+    if (entry.type === 'symptom') {
+      const { at, utcOffsetMinutes, stoolForm } = entry;
+      const total = symptomTotal(entry);
+      if (total !== null) timeline.ratings.push({ at, utcOffsetMinutes, total, entry });
+      if (stoolForm !== null) timeline.stools.push({ at, utcOffsetMinutes, form: stoolForm });
+    } else if (entry.type === 'stress') timeline.stress.push(entry);
+    else if (entry.type === 'note')
+      for (const tag of entry.tags) timeline.tags.push({ day: dayOf(entry), tag });
+    else if (readMealName(entry.mealName).kind === 'medicine')
+      timeline.tags.push({ day: dayOf(entry), tag: 'medication' });
+    else foods.push(entry);
+  }
+
+  const read = mealReader();
+  for (const quarter of yield* inQuarters(entries)) {
+    yield* forEachInSlices(quarter, place, NAMES_PER_SLICE);
+    yield* forEachInSlices(groupMeals(foods.splice(0)), (meal) => timeline.meals.push(read(meal)));
+  }
+  return timeline;
 }
 
 /** A meal can bear on a rating this many days later. */

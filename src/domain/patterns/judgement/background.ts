@@ -18,7 +18,7 @@ export function backgroundOf({ stress, tags }: Timeline, moments: Moment[], unit
   const days = moments.map(dayOf);
   const times = moments.map((moment) => (minuteOfDay(moment) - MID_AFTERNOON) / (6 * 60));
   const term = (mean: number, sd: number, valueOn: (day: Day, place: number) => number): Covariate => ({
-    values: new Float64Array(days.map(valueOn)),
+    values: days.map(valueOn),
     prior: { mean: mean * unit, sd: sd * unit },
   });
   const daysWith = (wanted: NoteTag): Day[] => tags.filter(({ tag }) => tag === wanted).map(({ day }) => day);

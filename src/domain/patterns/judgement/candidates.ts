@@ -41,7 +41,7 @@ export function* listCandidates(meals: readonly ReadMeal[]): Sliced<(Candidate &
 /** Every content, and the dishes with which the ratings lean highest. The delays are ranked in that way too. */
 export function shortlist(all: readonly Candidate[], baselines: Baseline[]): [Candidate[], delays: number[]] {
   const leans = all.map(({ helpings }) =>
-    DELAYS.map((_, delay) => Math.max(...baselines.map(({ delays }) => delays[delay]!.leanAfter(helpings)))),
+    DELAYS.map((_, delay) => Math.max(...baselines.map(({ leanAfter }) => leanAfter[delay]!(helpings)))),
   );
   const ranked = highestFirst(leans.map((byDelay) => Math.max(...byDelay))).map((place) => all[place]!);
   const candidates = [...all.filter((one) => !isDish(one)), ...ranked.filter(isDish).slice(0, MOST_DISHES)];

@@ -33,7 +33,7 @@ function lunches(meals: (string | Partial<MealEntry>)[], rise: (day: number) => 
 function modelOf(entries: DiaryEntry[]) {
   const timeline = runToEnd(buildTimeline(entries));
   const candidates = runToEnd(listCandidates(timeline.meals));
-  const baseline = baselineOf(waysOf(timeline)[0]!.series[0]!, timeline.meals);
+  const baseline = runToEnd(baselineOf(runToEnd(waysOf(timeline))[0]!.series[0]!, timeline.meals));
   const named = (key: string) => candidates.find(({ subject }) => subject.key === key)!;
   const evidenceFor = (keys: string[], rounds: number) =>
     robustFit(tableOf(designOf(baseline, AFTER_FOUR_HOURS, keys.map(named))), [...keys.keys()], rounds)
@@ -46,7 +46,7 @@ test('a meal loads the ratings after it by its chance and portion, on a curve th
   const loadAfter = (meal: Partial<MealEntry>, chance = 1) => {
     const { named, baseline } = modelOf([aMeal({ ...at(0, 12), mealName: 'Onion', ...meal }), ...ratings]);
     const helpings = named('onion-garlic').helpings.map((helping) => ({ ...helping, chance }));
-    return [...loadOf(helpings, baseline.delays[AFTER_FOUR_HOURS]!.lags)];
+    return [...loadOf(helpings, baseline.series.lags[AFTER_FOUR_HOURS]!)];
   };
   const [before, rising, peak, fading, spent] = loadAfter({});
   assert.deepEqual([before, rising!.toFixed(2), peak, fading!.toFixed(2), spent], [0, '0.46', 1, '0.29', 0]);

@@ -2,6 +2,7 @@ import { sum } from '../../statistics';
 import type { Baseline } from './baseline';
 import type { Candidate } from './candidates';
 import { type Lags, loadOf } from './loads';
+import { openRecipes, type Recipe } from './recipes';
 import { including, logEvidence, narrowed, regress, type Regression, type Term } from './regression';
 import { logSumExp } from './vectors';
 
@@ -22,7 +23,7 @@ interface Design {
 }
 
 /** A series without triggers, under normal noise and the guessed recipes. Including any is quick. */
-export type Table = Design & Fit & { regression: Regression };
+export type Table = Design & Fit & { regression: Regression; recipesOf: (member: number) => Recipe[] };
 
 export interface Hypothesis {
   /** The triggers, as rising places among the candidates. */
@@ -39,8 +40,9 @@ const quickFit = (regression: Regression, set: readonly number[]): Fit => ({
 
 /** The candidates' loads on a series, at one delay. */
 export function designOf(baseline: Baseline, delay: number, candidates: readonly Candidate[]): Design {
-  const { series, delays } = baseline;
-  const { lags, anyMeal } = delays[delay]!;
+  const { series, everyMeal } = baseline;
+  const lags = series.lags[delay]!;
+  const anyMeal = { values: loadOf(everyMeal, lags), prior: series.anyMeal };
   const loads = candidates.map(({ helpings }) => ({
     values: loadOf(helpings, lags),
     prior: series.reaction,
@@ -49,9 +51,12 @@ export function designOf(baseline: Baseline, delay: number, candidates: readonly
 }
 
 export function tableOf(design: Design): Table {
-  const { baseline, terms, candidates } = design;
+  const { baseline, terms, candidates, lags } = design;
   const regression = including(regress(baseline.series, terms, baseline.noise), candidates.length);
-  return { ...design, regression, ...quickFit(regression, []) };
+  const recipes: Recipe[][] = [];
+  const recipesOf = (member: number): Recipe[] =>
+    (recipes[member] ??= openRecipes(candidates[member]!.helpings, lags, baseline.noise));
+  return { ...design, regression, recipesOf, ...quickFit(regression, []) };
 }
 
 /** A reaction shows in all of a way's series or, as likely, in just one. */

@@ -12,8 +12,8 @@ import { posteriorOf } from './posterior';
 
 const STANDS_OUT = 0.5;
 const WORTH_TESTING = 0.2;
-/** Two things are inseparable when each was eaten within these hours of the other at this share of its meals. */
-const TOGETHER = { hours: 1, share: 0.8 };
+/** Two things are inseparable when each was eaten within this time of the other at this share of its meals. */
+const TOGETHER = { within: HOUR, share: 0.8 };
 /** Of inseparable things, those stand out that have this probability by themselves. */
 const LEAST_OF_SEVERAL = 0.25;
 /** A food explains its group when it has this share of the group's probability. */
@@ -27,11 +27,12 @@ export interface Judgement extends Pick<DiaryFindings, 'suspects' | 'factors'> {
 /** Whether most of some meals have one of the others close by. Both lists are oldest first. */
 function comeWith(some: readonly Moment[], others: readonly Moment[]): boolean {
   let next = 0;
-  const near = some.filter(({ at }) => {
-    while (next < others.length - 1 && others[next]!.at < at - TOGETHER.hours * HOUR) next += 1;
-    return Math.abs(others[next]!.at - at) <= TOGETHER.hours * HOUR;
+  let unrefuted = some.length;
+  return some.every(({ at }) => {
+    while (next < others.length - 1 && others[next]!.at < at - TOGETHER.within) next += 1;
+    if (Math.abs(others[next]!.at - at) > TOGETHER.within) unrefuted -= 1;
+    return unrefuted >= TOGETHER.share * some.length;
   });
-  return near.length >= TOGETHER.share * some.length;
 }
 
 const holds = (dish: Eaten, { subject }: Eaten): boolean =>

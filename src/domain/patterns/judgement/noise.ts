@@ -1,5 +1,5 @@
 import { DAY } from '../../diary/days';
-import { dot, type Vector } from './vectors';
+import { dot, type Vector, zeros } from './vectors';
 
 /** Good and bad spells: an AR(1) process in continuous time. */
 export interface Spells {
@@ -21,9 +21,9 @@ export interface NoiseFilter {
 /** `variances` holds each rating's own variance, where that differs from 1. */
 export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): NoiseFilter {
   const count = times.length;
-  const decays = new Float64Array(count);
-  const gains = new Float64Array(count);
-  const precisions = new Float64Array(count);
+  const decays = zeros(count);
+  const gains = zeros(count);
+  const precisions = zeros(count);
   let logDeterminant = 0;
   for (let index = 0, unknown = spells.variance; index < count; index += 1) {
     const decay = index === 0 ? 0 : Math.exp((times[index - 1]! - times[index]!) / DAY / spells.days);
@@ -37,7 +37,7 @@ export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): 
   }
 
   function whiten(values: Vector): Vector {
-    const whitened = new Float64Array(count);
+    const whitened = zeros(count);
     for (let index = 0, level = 0; index < count; index += 1) {
       level *= decays[index]!;
       const innovation = values[index]! - level;
@@ -49,7 +49,7 @@ export function noiseFilter(times: Vector, spells: Spells, variances?: Vector): 
 
   // Durbin and Koopman's disturbance smoother.
   function expectedSquares(whitened: Vector): Vector {
-    const squares = new Float64Array(count);
+    const squares = zeros(count);
     for (let index = count - 1, score = 0, information = 0; index >= 0; index -= 1) {
       const gain = gains[index]!;
       const precision = precisions[index]!;

@@ -2,7 +2,7 @@ import { sum } from '../../statistics';
 import type { FactorLink } from '../findings';
 import { mapInSlices, type Sliced } from '../slices';
 import type { Timeline } from '../timeline';
-import { baselineOf } from './baseline';
+import { type Baseline, baselineOf } from './baseline';
 import { type Candidate, shortlist } from './candidates';
 import { correctedLog, designOf, hypothesisOf, type Table, tableOf } from './hypotheses';
 import { type RobustFit, robustFit } from './robustFit';
@@ -26,7 +26,8 @@ interface Explanation {
 /** The explanations that are left of one way of reacting, the likeliest first. */
 function* explain(way: Way, { meals }: Timeline, all: readonly Candidate[]): Sliced<Explanation[]> {
   const effort = way.series[0]!.times.length > LONG_DIARY_CHECK_INS ? EFFORT.long : EFFORT.short;
-  const baselines = yield* mapInSlices(way.series, (series) => baselineOf(series, meals));
+  const baselines: Baseline[] = [];
+  for (const series of way.series) baselines.push(yield* baselineOf(series, meals));
   const [candidates, delays] = shortlist(all, baselines);
   const tables: Table[][] = [];
   for (const delay of delays.slice(0, effort.delays)) {
@@ -59,7 +60,7 @@ export interface Posterior {
 /** Bayesian model averaging over sets of triggers. The model is stated in docs/patterns.md. */
 export function* posteriorOf(timeline: Timeline, candidates: readonly Candidate[]): Sliced<Posterior> {
   const ways: Explanation[][] = [];
-  for (const way of waysOf(timeline)) ways.push(yield* explain(way, timeline, candidates));
+  for (const way of yield* waysOf(timeline)) ways.push(yield* explain(way, timeline, candidates));
   const links = ways.flatMap(([likeliest]) => likeliest!.factors);
   const chanceOfNone = (way: readonly Explanation[], wanted: readonly Candidate[]): number =>
     sum(

@@ -6,7 +6,6 @@ import { noiseFilter } from './noise';
 import { coefficient, including, logEvidence, narrowed, regress } from './regression';
 import { logNormalCdf } from './vectors';
 
-const vector = (values: number[]) => new Float64Array(values);
 const assertClose = (actual: number, expected: number, margin = 1e-9) =>
   assert.ok(Math.abs(actual - expected) < margin, `${actual} is not ${expected}`);
 
@@ -31,9 +30,9 @@ const hours = [0, 5, 13, 24, 30, 70, 75];
 const variances = [1, 2, 1, 0.8, 1, 5, 1];
 const symptoms = [3, -1, 4, -2, 0, 5, -9];
 const noise = noiseFilter(
-  vector(hours.map((hour) => hour * HOUR)),
+  hours.map((hour) => hour * HOUR),
   { variance: 0.6, days: 1.5 },
-  vector(variances),
+  variances,
 );
 const covariance = hours.map((a, row) =>
   hours.map((b, column) => 0.6 * Math.exp(-Math.abs(a - b) / 36) + (row === column ? variances[row]! : 0)),
@@ -42,9 +41,9 @@ const covariance = hours.map((a, row) =>
 test('the filter and the sweeps equal the textbook formulas on the full covariance matrix', () => {
   const scale = 2;
   const terms = [
-    { values: vector([1, 0, 2, 0, 0, 1, 0]), prior: { mean: 4, sd: 3 } },
-    { values: vector([0, 1, 1, 0, 2, 2, 0]), prior: { mean: -1, sd: 1 } },
-    { values: vector([1, 1, 1, 1, 1, 1, 1]), prior: { mean: 0, sd: 6 } },
+    { values: [1, 0, 2, 0, 0, 1, 0], prior: { mean: 4, sd: 3 } },
+    { values: [0, 1, 1, 0, 2, 2, 0], prior: { mean: -1, sd: 1 } },
+    { values: [1, 1, 1, 1, 1, 1, 1], prior: { mean: 0, sd: 6 } },
   ];
   const { inverse, logDeterminant } = invert(
     covariance.map((row, a) =>
@@ -60,7 +59,7 @@ test('the filter and the sweeps equal the textbook formulas on the full covarian
   const weighted = inverse.map((row) => product(row, surprise));
   const expected = -(logDeterminant + (7 + 4) * Math.log(product(weighted, surprise) + 4 * 1.5 ** 2)) / 2;
 
-  const start = regress({ values: vector(symptoms), usualNoise: 1.5 }, terms, noise, scale);
+  const start = regress({ values: symptoms, usualNoise: 1.5 }, terms, noise, scale);
   assertClose(logEvidence(including(start)), expected);
   assertClose(logEvidence(including(narrowed(including(start, 2), [0, 1]))), expected);
   assertClose(
@@ -71,7 +70,7 @@ test('the filter and the sweeps equal the textbook formulas on the full covarian
 
 test('the smoother gives each rating its own expected squared noise', () => {
   const { inverse } = invert(covariance);
-  noise.expectedSquares(noise.whiten(vector(symptoms))).forEach((square, at) => {
+  noise.expectedSquares(noise.whiten(symptoms)).forEach((square, at) => {
     const own = variances[at]!;
     assertClose(square, (own * product(inverse[at]!, symptoms)) ** 2 + own - own * own * inverse[at]![at]!);
   });

@@ -1,14 +1,18 @@
 import { HOUR } from '../../diary/days';
 import type { Moment } from '../../diary/entries';
 import { mean } from '../../statistics';
+import { mapInSlices, type Sliced } from '../slices';
 import type { Rating, Timeline } from '../timeline';
 import { backgroundOf, type Covariate } from './background';
+import { DELAYS, type Lags, lagsOf } from './loads';
 import type { Prior, Response } from './regression';
 import type { Vector } from './vectors';
 
 /** One thing that the user rates, with what is expected of it. */
 export interface Series extends Response {
   times: Vector;
+  /** For each of the delays. */
+  lags: Lags[];
   background: Covariate[];
   /** What a normal portion of a trigger adds at the peak. */
   reaction: Prior;
@@ -47,24 +51,39 @@ const ANY_MEAL_SD = 0.6;
 /** Of one trigger against none. Set low, by simulation, so that noisy diaries give few false alarms. */
 export const PRIOR_ODDS = { belly: 0.15, bowels: 0.1 };
 
-function seriesOf<Item extends Moment>(
-  timeline: Timeline,
-  items: readonly Item[],
-  valueOf: (item: Item) => number,
-  { reaction, usualNoise, unit }: typeof SCALES.belly,
-): Series {
+/** When something was rated, and how the meals bear on those moments. Series of the same entries share it. */
+interface Schedule<Item> {
+  checkIns: Item[][];
+  moments: Moment[];
+  times: Vector;
+  lags: Lags[];
+}
+
+function* scheduleOf<Item extends Moment>({ meals }: Timeline, items: readonly Item[]): Sliced<Schedule<Item>> {
   const checkIns = checkInsOf(items);
   const moments = checkIns.map((together) => ({
     at: mean(together.map(({ at }) => at))!,
     utcOffsetMinutes: together[0]!.utcOffsetMinutes,
   }));
+  const times = moments.map(({ at }) => at);
+  return { checkIns, moments, times, lags: yield* mapInSlices(DELAYS, (hours) => lagsOf(meals, times, hours)) };
+}
+
+function* seriesOf<Item>(
+  timeline: Timeline,
+  { checkIns, moments, times, lags }: Schedule<Item>,
+  valueOf: (item: Item) => number,
+  { reaction, usualNoise, unit }: typeof SCALES.belly,
+): Sliced<Series> {
+  yield;
   const values = checkIns.map((together) => mean(together.map(valueOf))!);
   const spread = Math.sqrt(mean(values.map((value) => value ** 2))! - mean(values)! ** 2) || 0;
   // Wider for whoever uses more of the scale, or one strong trigger would be split over two suspects.
   const sd = Math.max(REACTION.sd * reaction, spread);
   return {
-    times: new Float64Array(moments.map(({ at }) => at)),
-    values: new Float64Array(values),
+    times,
+    lags,
+    values,
     usualNoise,
     background: backgroundOf(timeline, moments, unit),
     reaction: { mean: reaction, sd, least: REACTION.least * reaction },
@@ -75,15 +94,19 @@ function seriesOf<Item extends Moment>(
 const urgencyOf = ({ entry }: Rating): number => entry.urgency ?? 0;
 
 /** People react with their belly (bloating, pain and gas), or with their bowels (urgency and loose stools). */
-export function waysOf(timeline: Timeline): Way[] {
-  const { ratings, stools } = timeline;
-  const belly = seriesOf(timeline, ratings, (rating) => rating.total - urgencyOf(rating), SCALES.belly);
-  const urgency = seriesOf(timeline, ratings, urgencyOf, SCALES.urgency);
+export function* waysOf(timeline: Timeline): Sliced<Way[]> {
+  const ratings = yield* scheduleOf(timeline, timeline.ratings);
+  const belly = yield* seriesOf(timeline, ratings, (one) => one.total - urgencyOf(one), SCALES.belly);
+  const urgency = yield* seriesOf(timeline, ratings, urgencyOf, SCALES.urgency);
   // Urgency that merely comes with a bad belly is no second piece of evidence.
   urgency.background.push({ values: belly.values, prior: { mean: 0.15, sd: 0.2 } });
-  const stool = stools.length > 0 ? [seriesOf(timeline, stools, ({ form }) => form, SCALES.stool)] : [];
+  const bowels = [urgency];
+  if (timeline.stools.length > 0) {
+    const stools = yield* scheduleOf(timeline, timeline.stools);
+    bowels.push(yield* seriesOf(timeline, stools, ({ form }) => form, SCALES.stool));
+  }
   return [
     { series: [belly], odds: PRIOR_ODDS.belly },
-    { series: [urgency, ...stool], odds: PRIOR_ODDS.bowels },
+    { series: bowels, odds: PRIOR_ODDS.bowels },
   ];
 }

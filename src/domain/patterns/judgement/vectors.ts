@@ -1,8 +1,10 @@
 /** One number for each observation. */
-export type Vector = Float64Array;
+export type Vector = number[];
+
+export const zeros = (length: number): Vector => new Array<number>(length).fill(0);
 
 /** Four terms a step, because phones interpret this loop and it is most of the judgement's time. */
-export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
+export function dot(a: Vector, b: Vector): number {
   let total = 0;
   let at = a.length;
   while (at >= 4) total += a[--at]! * b[at]! + a[--at]! * b[at]! + a[--at]! * b[at]! + a[--at]! * b[at]!;
