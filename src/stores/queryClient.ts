@@ -11,6 +11,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+queryClient.setQueryDefaults(['kept'], { gcTime: Infinity, structuralSharing: false });
+
+/** Holds what was costly to read or work out past a `refresh`, until the stored data is replaced or deleted. */
+export function kept<Value>(...key: string[]): { get(): Value | undefined; set(value: Value): void } {
+  return {
+    get: () => queryClient.getQueryData<Value>(['kept', ...key]),
+    set: (value) => queryClient.setQueryData(['kept', ...key], value),
+  };
+}
+
 /** The first part of a query's key names what it reads, so that a write can refresh all its readers. */
 export type StoredKind = 'scans' | 'diary';
 

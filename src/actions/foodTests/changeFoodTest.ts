@@ -117,13 +117,21 @@ export const goOnWithTest = (): Promise<void> =>
   changeOpenTest(i18n.t('foodTests.choices.goneOn'), (standing) => ({ test: goneOn(standing) }));
 
 /** Without a portion there is nothing to keep of a test. Its days stay in the diary. */
-export const endTest = (ending: Ending): Promise<void> =>
-  changeOpenTest(
-    ending === 'finished' ? null : i18n.t('foodTests.choices.stopped'),
-    ({ test, portions }) => ({
-      test: portions.length > 0 ? { ...test, ending } : null,
-    }),
+export async function endTest(ending: Ending): Promise<void> {
+  // Its result opens while this is stored, and turns back into a running test if that fails.
+  queryClient.setQueryData<FoodTest[]>(FOOD_TESTS_KEY, (tests) =>
+    tests?.map((test) => (test.ending === null ? { ...test, ending } : test)),
   );
+  try {
+    await changeOpenTest(
+      ending === 'finished' ? null : i18n.t('foodTests.choices.stopped'),
+      ({ test, portions }) => ({ test: portions.length > 0 ? { ...test, ending } : null }),
+    );
+  } catch (error) {
+    void refresh('diary');
+    throw error;
+  }
+}
 
 export async function removeFoodTest(id: string): Promise<void> {
   const undo = await save(async (db) => {

@@ -1,11 +1,13 @@
 import { read } from '../../db/connection';
 import { selectEntriesBetween } from '../../db/entries';
+import { groupMeals } from '../../domain/diary/meals';
 import type { DayRange } from '../../domain/summary/dayRange';
 import { FOLLOW_UP_DAYS, summarise, type Summary } from '../../domain/summary/summarise';
-import { readTestOutcomes } from '../foodTests/readFoodTests';
+import { readOutcomesOfMeals } from '../foodTests/readFoodTests';
 import { runInSlices } from '../runInSlices';
 
 export async function readSummary(range: DayRange, signal: AbortSignal): Promise<Summary> {
   const entries = await read((db) => selectEntriesBetween(db, range.first, range.last + FOLLOW_UP_DAYS));
-  return runInSlices(summarise(entries, await readTestOutcomes(signal), range), signal);
+  const outcomes = await readOutcomesOfMeals(groupMeals(entries), signal);
+  return runInSlices(summarise(entries, outcomes, range), signal);
 }

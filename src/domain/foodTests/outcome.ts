@@ -3,7 +3,7 @@ import type { DiaryEntry } from '../diary/entries';
 import { isGuess } from '../meals/contents';
 import type { Sliced } from '../patterns/slices';
 import { DAYS_WITHOUT, type FoodTest } from './foodTest';
-import { foodTestResultInSlices, type FoodTestResult, type TestDay } from './result';
+import { foodTestResultInSlices, type FoodTestResult, lastDayOf, type TestDay } from './result';
 import { portionsOf } from './testDays';
 import { chanceOfLeftOut, leftOutFor } from './testFoods';
 
@@ -37,7 +37,7 @@ export function* outcomeOf(test: FoodTest, entries: readonly DiaryEntry[]): Slic
     stoppedEarly: test.ending === 'symptoms',
   });
   const portionDays = portions.map(dayOf);
-  return { test, portionDays, lastDay: Math.max(test.firstDay, ...portionDays) + 1, result };
+  return { test, portionDays, lastDay: lastDayOf(test.firstDay, portionDays), result };
 }
 
 /** The last days without, each portion and the day after it: a test with a pause still fits a small chart. */

@@ -66,6 +66,10 @@ type Verdict =
 /** `days` run from the first day without to the day after the last portion. */
 export type FoodTestResult = Verdict & { days: TestDay[] };
 
+/** The day after the last portion. Later days leave a result alone. */
+export const lastDayOf = (firstDay: Day, portionDays: readonly Day[]): Day =>
+  Math.max(firstDay, ...portionDays) + 1;
+
 /** The chance that a food in the diary holds what is tested. */
 export const chanceOfTested = (tested: Tested, { chances, foodIds }: Serving['contents']): number =>
   tested.kind === 'content' ? chances[tested.key] : Number(foodIds.includes(tested.key));
@@ -122,7 +126,7 @@ export function* foodTestResultInSlices(
   const { firstDay, portionIds, stoppedEarly } = facts;
   const portionDays = diary.filter(({ id }) => portionIds.includes(id)).map(dayOf);
   if (portionDays.length === 0) return { result: 'unclear', reason: 'fewPortions', days: [] };
-  const lastDay = Math.max(firstDay, ...portionDays) + 1;
+  const lastDay = lastDayOf(firstDay, portionDays);
   const entries = diary.filter((entry) => dayOf(entry) >= firstDay - DAYS_BEFORE && dayOf(entry) <= lastDay);
   const timeline = yield* buildTimeline(entries);
   const meals = testMealsOf(timeline, facts);

@@ -32,12 +32,16 @@ function probabilities(plan: string, rise = 8, bounds = [0.001, 0.01, 0.1, 0.5, 
     );
   const firstDay = FIRST_SIMULATED_DAY + plan.length - 8;
   return runToEnd(
-    testProbabilities(timeline, {
-      firstDay,
-      content: 'onion-garlic',
-      portions: helpings('p'),
-      others: helpings('o'),
-    }, bounds),
+    testProbabilities(
+      timeline,
+      {
+        firstDay,
+        content: 'onion-garlic',
+        portions: helpings('p'),
+        others: helpings('o'),
+      },
+      bounds,
+    ),
   );
 }
 

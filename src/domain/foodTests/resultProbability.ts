@@ -55,7 +55,9 @@ function* judgeFrom(
     })),
     ...others
       .filter((one) => dayEaten(one) >= since)
-      .map((one) => (dayEaten(one) < firstDay ? one : { ...one, chance: withOddsTimes(WHILE_AVOIDING, one.chance) })),
+      .map((one) =>
+        dayEaten(one) < firstDay ? one : { ...one, chance: withOddsTimes(WHILE_AVOIDING, one.chance) },
+      ),
   ];
   const food: Candidate = { subject: null, helpings, share: EVEN_SHARE };
   const rivals = (yield* listCandidates(timeline.meals)).map((rival) => ({

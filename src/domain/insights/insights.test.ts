@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aSymptom } from '../../testing/builders';
 import { BAD, daysAgo, onionDiary, typedMeal } from '../../testing/onionDiary';
+import { contentsOf } from '../diary/mealContents';
 import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { findPatterns } from '../patterns/findPatterns';
 import { subjectId } from '../tolerances/subjects';
@@ -19,7 +20,7 @@ const aPattern = (kind: string, key: string, fields: object = {}) =>
     judged: true,
     standsOut: false,
     evidence: {
-      meals: [{ food: aMeal(typedMeal(key)) }],
+      meals: [contentsOf(aMeal(typedMeal(key)))],
       otherMeals: { count: 5, meanAfter: 8 },
     },
     ...fields,

@@ -1,4 +1,3 @@
-import { contentsOf } from '../diary/mealContents';
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import type { Food } from '../lexicon/food';
 import { foodById } from '../lexicon/foods';
@@ -29,7 +28,7 @@ export function contentsThatExplain(dish: Pattern, all: readonly Pattern[]): Pat
       content.standsOut &&
       content.kind !== 'meal' &&
       foodsThatExplain(content, all).length === 0 &&
-      meals.filter(({ food }) => contentsOf(food).chances[content.key] >= LIKELY).length > meals.length / 2,
+      meals.filter(({ chances }) => chances[content.key] >= LIKELY).length > meals.length / 2,
   );
 }
 

@@ -8,6 +8,8 @@ export const WEEK = 7;
 export const LEAST_DAYS = 3;
 /** A new diet is judged for some weeks, against the last weeks of the old one. */
 const DIET = { newFor: 8 * WEEK, daysBefore: 2 * WEEK };
+/** No entry that is more days old bears on the progress. */
+export const DAYS_BEHIND_PROGRESS = DIET.newFor + DIET.daysBefore;
 
 /** How the last seven days went. A score is the mean of the days' means, so that each day counts once. */
 export interface Progress {
@@ -27,7 +29,7 @@ export function dietChanges(entries: readonly DiaryEntry[]): Day[] {
 
 /** Null when the last seven days have no rating. */
 export function progressOf(entries: readonly DiaryEntry[], today: Day): Progress | null {
-  const days = dailyMeans(entries, today - DIET.newFor - DIET.daysBefore, today);
+  const days = dailyMeans(entries, today - DAYS_BEHIND_PROGRESS, today);
   const scoresIn = (first: Day, length: number): number[] =>
     days.flatMap(({ day, symptoms }) => (day >= first && day < first + length ? (symptoms ?? []) : []));
 

@@ -75,7 +75,7 @@ export function* gatherEvidence(
   yield* forEachInSlices(helpings, ({ place, chance, serving: { food, contents, dish } }) => {
     const { meal, outcome, peak, delayHours, looseStool } = outcomes[place]!;
     const guessed = isGuess(chance);
-    meals.push({ meal, outcome, peak, delayHours, looseStool, food, guessed });
+    meals.push({ meal, outcome, peak, delayHours, looseStool, food, chances: contents.chances, guessed });
     const ofPortion = portions[food.portion];
     ofPortion.count += 1;
     ofPortion.sum += outcome;

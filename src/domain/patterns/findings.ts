@@ -1,6 +1,7 @@
 import type { MealEntry, NoteTag, Portion, Symptom, SymptomEntry } from '../diary/entries';
 import type { Meal } from '../diary/meals';
 import type { FodmapGroup } from '../fodmapGroups';
+import type { Chances } from '../meals/contents';
 
 /** A pattern needs this many meals with an outcome. */
 export const MIN_EXPOSURES = 3;
@@ -34,6 +35,8 @@ export interface MealOutcome {
 export interface Exposure extends MealOutcome {
   /** The food of the meal that is the dish, or is likeliest to hold the content. Its portion counts. */
   food: MealEntry;
+  /** What that food holds. */
+  chances: Chances;
   /** That the meal holds the content was read into its name, and nobody said so. */
   guessed: boolean;
 }

@@ -35,7 +35,7 @@ export interface Summary {
   notes: DiaryEntry[];
 }
 
-/** Outside the range, only what follows its last meals counts. `outcomes` are those of all tests, newest first. */
+/** Outside the range, only what follows its last meals counts. `outcomes` come newest first. */
 export function* summarise(
   allEntries: readonly DiaryEntry[],
   outcomes: readonly TestOutcome[],

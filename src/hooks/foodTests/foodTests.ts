@@ -38,13 +38,14 @@ export function useStanding(): Standing | null | undefined {
   return isError ? null : open && standingOf(open.test, open.entries, momentNow());
 }
 
-/** Null while the test runs. It is worked out again after every change to the diary. */
-export function useTestOutcome(test: FoodTest): UseQueryResult<TestOutcome | null> {
+/** Null while the test runs. It follows every change to the diary. */
+export function useTestOutcome(test: FoodTest, enabled: boolean = true): UseQueryResult<TestOutcome | null> {
   const today = useCurrentDay();
   return useQuery({
     queryKey: ['diary', 'testOutcome', test, today],
     queryFn: ({ signal }) => readTestOutcome(test, signal),
     placeholderData: (previous) => previous,
+    enabled,
   });
 }
 

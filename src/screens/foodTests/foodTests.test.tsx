@@ -104,6 +104,16 @@ describe('the card', () => {
     screen.getByRole('button', { name: 'Log the normal portion' });
   });
 
+  test('shows no result of a stop that could not be stored', async () => {
+    await openDiary(running(1));
+    await tap('Start over or stop');
+    await setDiskFull(true);
+    await tap(/^Stop because of symptoms/);
+    await screen.findByText(/couldn't be saved/);
+    await screen.findByText(/^Under way/);
+    expect(await storedTests()).toMatchObject([{ ending: null }]);
+  });
+
   test('takes a meal that the user logged as the portion', async () => {
     await openDiary(running(0), aMeal({ ...onDay(TODAY, 12), mealName: 'Onion soup' }));
     await tap('That was my portion');

@@ -1,24 +1,22 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { inTiers } from '../../domain/insights/patternTiers';
-
-import { useInsights, type DiarySource } from '../../hooks/insights/useInsights';
+import { useFindings, type DiarySource } from '../../hooks/insights/useInsights';
 import { ExampleNotice } from './ExampleNotice';
+import { LongList } from './LongList';
 import { PatternLine } from './PatternRows';
 
 export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySource }>): ReactElement {
   const { t } = useTranslation();
   const { source } = route.params;
-  const query = useInsights(source);
-  const patterns = query.data?.findings.patterns;
+  const query = useFindings(source);
+  const patterns = query.data?.patterns;
   const items = useMemo(
     () => inTiers(patterns ?? []).flatMap((each) => [each.tier, ...each.patterns]),
     [patterns],
@@ -27,12 +25,10 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
   return (
     <Screen title={t('insights.all.title')} scroll={false}>
       <Loaded query={query}>
-        {({ findings }) => (
-          <FlashList
+        {(findings) => (
+          <LongList
             data={items}
-            CellRendererComponent={ListCell}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.key)}
-            getItemType={(item) => typeof item}
             ListHeaderComponent={source === 'example' ? ExampleNotice : null}
             renderItem={({ item }) => (
               <View className="pb-1">

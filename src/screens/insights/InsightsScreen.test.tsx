@@ -23,7 +23,6 @@ test('draws the chart, and opens a pattern to its meals', async () => {
   expect(screen.UNSAFE_queryAllByType('RNSVGCircle' as never)).toHaveLength(10);
 
   await tap(/^Onion and garlic, Stands out, Possible link, 5 meals/);
-  fireEvent(await screen.findByText('The meals'), 'layout');
   expect(await screen.findAllByRole('button', { name: /^Onion soup\..*Symptom score 24/ })).toHaveLength(5);
 });
 
@@ -45,6 +44,17 @@ test('looks for patterns only while in view, and only after a change', async () 
 
   await tap('Insights', 'tab');
   expect(await screen.findByText(/ 10 of 11 meals/)).toBeTruthy();
+});
+
+test('shows the chart before the findings', async () => {
+  jest.mocked(finder.findPatternsInSlices).mockImplementationOnce(function* () {
+    for (;;) yield;
+  });
+  await renderApp({ data: { entries: onionDiary() } });
+  await tap('Insights', 'tab');
+  await screen.findByRole('img', { name: /^Symptoms, daily average/ });
+  expect(screen.queryByText('What stands out?')).toBeNull();
+  await tap('Profile', 'tab');
 });
 
 test('one check-in a day leads to the reminders', async () => {

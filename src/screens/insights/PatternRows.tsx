@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -42,7 +42,11 @@ export function LeadRow({ pattern, all, source }: PatternRowProps): ReactElement
 }
 
 /** Any other pattern: its name, its meals and its lift. */
-export function PatternLine({ pattern, all, source }: PatternRowProps): ReactElement {
+export const PatternLine = memo(function PatternLine({
+  pattern,
+  all,
+  source,
+}: PatternRowProps): ReactElement {
   const openEvidence = useOpenEvidence(source);
   const { name, aside, meals, lift, spoken } = wordPatternLine(pattern, all, useVoice());
 
@@ -73,4 +77,4 @@ export function PatternLine({ pattern, all, source }: PatternRowProps): ReactEle
       <Icon name="chevron-right" />
     </Tappable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -7,9 +7,9 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
+import { CHART_LENGTHS, type Course } from '../../domain/insights/course';
 import { GUT_MEASURES, hasValues, type GutMeasure } from '../../domain/insights/dailySeries';
 import type { Progress } from '../../domain/insights/progress';
-import { CHART_LENGTHS, type Insights } from '../../hooks/insights/useInsights';
 import { useVoice } from '../../hooks/useVoice';
 import { dietMarks, wordChart, wordMeasure } from '../../wording/insights/wordChart';
 import { wordProgress } from '../../wording/insights/wordProgress';
@@ -42,7 +42,7 @@ function LeadFigure({ progress }: { progress: Progress }): ReactElement {
   );
 }
 
-function ChartWithControls({ days, dietChanges }: Pick<Insights, 'days' | 'dietChanges'>): ReactElement {
+function ChartWithControls({ days, dietChanges }: Pick<Course, 'days' | 'dietChanges'>): ReactElement {
   const voice = useVoice();
   const { t } = voice;
   const [view, setView] = useState<{ length: number; measure: GutMeasure }>({
@@ -99,7 +99,11 @@ function ChartWithControls({ days, dietChanges }: Pick<Insights, 'days' | 'dietC
 }
 
 /** How am I doing: the last week in one figure, then the days. */
-export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 'findings'>): ReactElement {
+export const ProgressSection = memo(function ProgressSection({
+  progress,
+  days,
+  dietChanges,
+}: Course): ReactElement {
   const { t } = useVoice();
   return (
     <Section title={t('insights.progress.title')}>
@@ -113,4 +117,4 @@ export function ProgressSection({ progress, days, dietChanges }: Omit<Insights, 
       </Card>
     </Section>
   );
-}
+});

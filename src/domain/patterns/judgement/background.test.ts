@@ -18,7 +18,9 @@ function seriesOf(bloating: Course, more: DiaryEntry[] = [], urgency: Course = (
       aSymptom({ ...at(day, hour), bloating: bloating(day, hour), urgency: urgency(day, hour) }),
     ),
   );
-  return runToEnd(waysOf(runToEnd(buildTimeline([...ratings.flat(), ...more])))).flatMap(({ series }) => series);
+  return runToEnd(waysOf(runToEnd(buildTimeline([...ratings.flat(), ...more])))).flatMap(
+    ({ series }) => series,
+  );
 }
 
 /** What the background leaves could be blamed on a food, so it must leave less than a point of any rating. */

@@ -59,14 +59,22 @@ interface Schedule<Item> {
   lags: Lags[];
 }
 
-function* scheduleOf<Item extends Moment>({ meals }: Timeline, items: readonly Item[]): Sliced<Schedule<Item>> {
+function* scheduleOf<Item extends Moment>(
+  { meals }: Timeline,
+  items: readonly Item[],
+): Sliced<Schedule<Item>> {
   const checkIns = checkInsOf(items);
   const moments = checkIns.map((together) => ({
     at: mean(together.map(({ at }) => at))!,
     utcOffsetMinutes: together[0]!.utcOffsetMinutes,
   }));
   const times = moments.map(({ at }) => at);
-  return { checkIns, moments, times, lags: yield* mapInSlices(DELAYS, (hours) => lagsOf(meals, times, hours)) };
+  return {
+    checkIns,
+    moments,
+    times,
+    lags: yield* mapInSlices(DELAYS, (hours) => lagsOf(meals, times, hours)),
+  };
 }
 
 function* seriesOf<Item>(

@@ -47,10 +47,10 @@ function Correction({ interruption, standing }: InterruptionProps): ReactElement
 export function InterruptionChoices({ interruption, standing }: InterruptionProps): ReactElement {
   const voice = useVoice();
   const { t } = voice;
-  const end = useEndTest(standing);
   const { kind, shiftTo } = interruption;
   const shift = wordShift(shiftTo, standing, voice);
   const hasSymptoms = kind === 'symptoms';
+  const end = useEndTest(standing, hasSymptoms ? 'symptoms' : null);
   const choice = (label: string, onPress: () => Promise<void>): ReactElement => (
     <Button variant="tonal" label={label} onPress={onPress} className="max-w-full grow" />
   );

@@ -15,12 +15,15 @@ import { wordFirstPortion } from '../../../wording/foodTests/wordTest';
 export function StopSheet({ standing, onClose }: { standing: Standing; onClose: () => void }): ReactElement {
   const voice = useVoice();
   const { t } = voice;
-  const end = useEndTest(standing);
+  const end = useEndTest(standing, 'symptoms');
   const hasEaten = standing.portions.length > 0;
   const today = dayOf(standing.now);
   const firstDay = Math.max(today, freshStart(standing));
   const firstPortion = wordFirstPortion(firstDay, today, voice);
-  const closing = (choice: () => Promise<void>) => (): Promise<void> => choice().then(onClose);
+  const closing = (choice: () => Promise<void>) => (): Promise<void> => {
+    onClose();
+    return choice();
+  };
 
   return (
     <Sheet title={wordTestTitle(standing.test, voice)} onClose={onClose}>

@@ -22,8 +22,8 @@ interface StepProps {
 function StepButton({ standing }: StepProps): ReactElement | null {
   const voice = useVoice();
   const { t } = voice;
-  const end = useEndTest(standing);
   const { test, step, now } = standing;
+  const end = useEndTest(standing, step.kind === 'over' ? 'finished' : null);
 
   if (step.kind === 'over') return <Button label={t('foodTests.card.see')} onPress={() => end('finished')} />;
   if (step.kind === 'portion') {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 
 /** Opens the meal on top of the pattern, unless it is only an example. */
-export function FollowedMealRow({
+export const FollowedMealRow = memo(function FollowedMealRow({
   exposure,
   source,
 }: {
@@ -66,4 +66,4 @@ export function FollowedMealRow({
       <Icon name="chevron-right" />
     </Tappable>
   );
-}
+});

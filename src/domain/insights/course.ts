@@ -1,0 +1,20 @@
+import { dailyMeans, type DailyMean } from '../diary/dailyMeans';
+import type { Day } from '../diary/days';
+import type { DiaryEntry } from '../diary/entries';
+import { dietChanges, type Progress, progressOf } from './progress';
+
+export const CHART_LENGTHS = [14, 30] as const;
+
+/** How the last weeks went. Unlike the patterns, it needs only the end of the diary. */
+export interface Course {
+  /** The longest chart's days, oldest first. */
+  days: DailyMean[];
+  progress: Progress | null;
+  dietChanges: Day[];
+}
+
+export const courseOf = (entries: readonly DiaryEntry[], today: Day): Course => ({
+  days: dailyMeans(entries, today - Math.max(...CHART_LENGTHS) + 1, today),
+  progress: progressOf(entries, today),
+  dietChanges: dietChanges(entries),
+});
