@@ -127,9 +127,12 @@ for (const language of LANGUAGES) {
 
     await button(page, common.tabs.add).click();
     await expect(chip(page, diary.tags['poor-sleep'])).toBeChecked();
+    await button(page.getByRole('dialog'), dayReview.title).click();
     await button(page, diary.tagChoice.open).click();
     await button(page, diary.tagChoice.hide.replace('{{tag}}', diary.tags.period)).click();
     await button(page, common.done).click();
+    await button(page, common.back).click();
+    await button(page, common.tabs.add).click();
     await chip(page, diary.tags.medication).click();
     await expect(rows(page)).toHaveCount(3);
 

@@ -24,12 +24,12 @@ import { TagChips } from './controls/TagChips';
 import { ENTRY_LOOKS, FINE_ICON, mealIcon, REVIEW_ICON } from './entryLooks';
 
 /** Of the sheet without its meals, and the system bars. */
-const OTHER_HEIGHT = 630;
+const OTHER_HEIGHT = 560;
 
-/** From two to four, so that the four types below them stay in view. */
+/** Two or three, so that what is below them stays in view. */
 function useMealsThatFit(): number {
   const { height, fontScale } = useWindowDimensions();
-  return Math.max(2, Math.min(4, Math.floor((height / fontScale - OTHER_HEIGHT) / TOUCH_TARGET)));
+  return Math.max(2, Math.min(3, Math.floor((height / fontScale - OTHER_HEIGHT) / TOUCH_TARGET)));
 }
 
 interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {
@@ -120,15 +120,33 @@ export function AddSheet({
     ? t('diary.add.toDay', { date: voice.date(dateOfDay(day), 'EEEE d MMMM') })
     : t('common.tabs.add');
 
-  // Rows that log at once stay away from the bottom, where the second half of a double tap on "+" lands.
+  // The last row logs nothing, because the second half of a double tap on "+" lands there.
   return (
     <Sheet title={title} onClose={onClose}>
+      <View className="flex-row flex-wrap gap-2">
+        {ENTRY_TYPES.map((type) => (
+          <Tappable
+            key={type}
+            label={t(`diary.types.${type}`)}
+            onPress={() => openForm(type)}
+            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-3"
+          >
+            <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
+            <AppText variant="label">{t(`diary.types.${type}`)}</AppText>
+          </Tappable>
+        ))}
+      </View>
       {meals.length > 0 && (
         <View className="gap-1.5">
           <FieldLabel text={t('diary.add.again')} />
           <View className="rounded-entry bg-field py-1">{meals.map(mealRow)}</View>
         </View>
       )}
+      <View className="gap-1.5">
+        <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
+        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(pinnedDay)).then(onClose)} />
+      </View>
+      <TagChips brief chosen={tags} onToggle={toggleTag} />
       <View className="rounded-entry bg-field py-1">
         <QuickRow
           icon={FINE_ICON}
@@ -146,24 +164,6 @@ export function AddSheet({
           label={t('dayReview.title')}
           onPress={openReview}
         />
-      </View>
-      <View className="gap-1.5">
-        <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
-        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(pinnedDay)).then(onClose)} />
-      </View>
-      <TagChips chosen={tags} onToggle={toggleTag} />
-      <View className="flex-row flex-wrap gap-2">
-        {ENTRY_TYPES.map((type) => (
-          <Tappable
-            key={type}
-            label={t(`diary.types.${type}`)}
-            onPress={() => openForm(type)}
-            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-3"
-          >
-            <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
-            <AppText variant="label">{t(`diary.types.${type}`)}</AppText>
-          </Tappable>
-        ))}
       </View>
     </Sheet>
   );

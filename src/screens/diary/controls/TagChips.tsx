@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipLine } from '../../../components/ChipLine';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { IconButton } from '../../../components/IconButton';
 import { NOTE_TAGS, type NoteTag } from '../../../domain/diary/entries';
@@ -13,10 +14,12 @@ interface TagChipsProps {
   onToggle: (tag: NoteTag) => unknown;
   /** Tags not to offer here. */
   without?: readonly NoteTag[];
+  /** Only the chips, in one line. */
+  brief?: boolean;
 }
 
 /** A chip for each tag, and a way to hide those that don't apply. A chosen tag always shows. */
-export function TagChips({ chosen, onToggle, without = [] }: TagChipsProps): ReactElement {
+export function TagChips({ chosen, onToggle, without = [], brief }: TagChipsProps): ReactElement {
   const { t } = useTranslation();
   const hidden = useSettings((settings) => settings.hiddenTags) ?? [];
   const [isHiding, setIsHiding] = useState(false);
@@ -43,6 +46,7 @@ export function TagChips({ chosen, onToggle, without = [] }: TagChipsProps): Rea
     />
   );
 
+  if (brief) return <ChipLine>{offered.map(tagChip)}</ChipLine>;
   return (
     <View>
       <FieldLabel text={t(isHiding ? 'diary.tagChoice.open' : 'diary.tagChoice.title')} />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipLine } from '../../../components/ChipLine';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { Segments } from '../../../components/Segments';
 import { TextField } from '../../../components/TextField';
@@ -68,17 +69,11 @@ export function MealFields({ meal, mealId, problem, onChange }: MealFieldsProps)
       />
       {meal.scanId === null ? (
         // One line, so that the fields below stay put while the completions change.
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          className="-mx-5 -my-1 grow-0"
-          contentContainerClassName="gap-2 px-5"
-        >
+        <ChipLine>
           {isBlank(meal) && <LinkScanChip meal={meal} onChange={onChange} />}
           <Completions meal={meal} onChange={onChange} />
           {!isBlank(meal) && <LinkScanChip meal={meal} onChange={onChange} />}
-        </ScrollView>
+        </ChipLine>
       ) : (
         <LinkedScan scanId={meal.scanId} meal={meal} onChange={onChange} />
       )}

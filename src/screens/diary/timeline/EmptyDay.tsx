@@ -19,7 +19,9 @@ export function EmptyDay({ day, isToday }: { day: Day; isToday: boolean }): Reac
   const add = async (type: EntryType): Promise<void> =>
     navigation.navigate('Entry', { type, moment: await momentToAddOn(day) });
 
-  if (!isFirst && !isToday) {
+  if (!isFirst && isToday)
+    return <EmptyState icon="menu-book" title={t('diary.empty.today')} text={t('diary.empty.add')} />;
+  if (!isFirst) {
     return (
       <EmptyState icon="menu-book" title={t('diary.empty.earlier')}>
         <Button
@@ -34,8 +36,7 @@ export function EmptyDay({ day, isToday }: { day: Day; isToday: boolean }): Reac
   return (
     <EmptyState
       icon="menu-book"
-      title={t(isFirst ? 'diary.empty.title' : 'diary.empty.today')}
-      text={isFirst ? t('diary.empty.text') : undefined}
+      title={t('diary.empty.title')} text={t('diary.empty.text')}
     >
       {(['meal', 'symptom'] as const).map((type) => (
         <Button
