@@ -129,3 +129,18 @@ test('a name that is logged or too long, and symptoms without a rating, are refu
     'sliderUnmoved',
   ]);
 });
+
+test('a drink that came with a dish is offered by itself, and rejoins whichever dish is picked', () => {
+  const dinners = ['Pizza', 'Curry', 'Pizza'].flatMap((dish, index) =>
+    [dish, '2 pints'].map((name) => food(`1${index}T19:00`, name)),
+  );
+  const { questions, offered, saved } = open('13T22:53', [], dinners);
+  assert.deepEqual([...offered[2]!].sort(), ['2 pints', 'Curry', 'Pizza']);
+  const picked = questions.parts[2]!.usual.filter((meal) => nameOfMeal(meal) !== 'Pizza').map(({ id }) => id);
+  assert.deepEqual(saved([{}, {}, { picked }]), ['19:00 Curry,2 pints']);
+});
+
+test('foods typed in one name and the same foods logged apart are offered once', () => {
+  const lunches = [food('11T12:30', 'Bread, cheese'), food('12T12:30', 'Bread'), food('12T12:30', 'Cheese')];
+  assert.deepEqual(open('13T22:53', [], lunches).offered[1], ['Bread, Cheese']);
+});

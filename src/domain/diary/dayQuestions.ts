@@ -1,7 +1,9 @@
+import { isDrink } from '../meals/foodKind';
 import { momentAmong, type DayContext } from './clocks';
 import { dayOf, MINUTE, minuteOfDay, type Day } from './days';
 import { isSameDish } from './dishAnswers';
 import type { DiaryEntry, MealEntry, Moment, NoteTag } from './entries';
+import { contentsOf } from './mealContents';
 import type { Meal } from './meals';
 import {
   PART_STARTS,
@@ -74,6 +76,15 @@ function usualMinute(meals: readonly Meal[]): number | undefined {
   return middle === undefined ? undefined : middle - (middle % 15);
 }
 
+/** A drink comes and goes with any dish, so it is offered by itself. */
+function withDrinksApart(meal: Meal): Meal[] {
+  if (meal.foods.length === 1) return [meal];
+  const drinks = meal.foods.filter((food) => isDrink(contentsOf(food).kind));
+  const [dish, ...sides] = meal.foods.filter((food) => !drinks.includes(food));
+  const apart = drinks.map((drink): Meal => ({ ...meal, id: `${meal.id} ${drink.id}`, foods: [drink] }));
+  return dish ? [{ ...meal, foods: [dish, ...sides] }, ...apart] : apart;
+}
+
 function questionsOfPart(
   context: DayContext,
   latestMeals: readonly Meal[],
@@ -84,7 +95,7 @@ function questionsOfPart(
   const common = COMMON_TIMES[part];
   const passed = (minute: number): number => Math.min(minute, lastMinute);
   const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= WITH_MEAL_WITHIN_MINUTES;
-  const meals = latestMeals.filter((meal) => partOfDay(meal) === part);
+  const meals = latestMeals.filter((meal) => partOfDay(meal) === part).flatMap(withDrinksApart);
   const mealMinute =
     usualMinute(meals.filter((meal) => isNear(minuteOfDay(meal), common.meal))) ?? common.meal;
 

@@ -12,10 +12,10 @@ function minutesApart(a: number, b: number): number {
   return Math.min(gap, 24 * 60 - gap);
 }
 
-/** The same for meals of the same foods, in whatever order or spelling. */
+/** The same for meals of the same foods, in whatever order or spelling, typed in one name or apart. */
 export const menuOf = ({ foods }: Meal): string =>
   foods
-    .map(({ mealName }) => foldText(mealName))
+    .flatMap(({ mealName }) => foldText(mealName).split(', '))
     .sort()
     .join('\n');
 
