@@ -114,7 +114,7 @@ export const insights = defineStrings({
     links: {
       only: 'Possible links',
       other: 'Other possible links',
-      note: 'The figure is the lift: your worst moment after a meal, divided by your average. It is {{lift}} for all your meals together, and by itself no reason to leave out a food.',
+      note: 'Often chance, so no reason to leave out a food. The figure is the lift: your worst moment after a meal, divided by your average. For all your meals it is {{lift}}.',
     },
     basis_one: 'Based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
     basis_other: 'Based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
@@ -250,7 +250,7 @@ export const insights = defineStrings({
     links: {
       only: 'Mogelijke verbanden',
       other: 'Andere mogelijke verbanden',
-      note: 'Het getal is de factor: je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Die is {{lift}} voor al je maaltijden samen, en op zichzelf geen reden om iets te laten staan.',
+      note: 'Vaak toeval, dus geen reden om iets te laten staan. Het getal is de factor: je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Voor al je maaltijden is die {{lift}}.',
     },
     basis_one: 'Op basis van {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
     basis_other:

@@ -11,7 +11,7 @@ export const onboarding = defineStrings({
     },
     teach: {
       title: 'Photograph each label once',
-      body: 'The app learns each product from you. Photograph its ingredient list once, and the barcode gives a verdict from then on, even without signal. Your own cupboard is a good place to start.',
+      body: 'From then on its barcode gives a verdict, even without signal. Your own cupboard is a good place to start.',
     },
     diary: {
       title: 'See what may be linked',
@@ -31,7 +31,7 @@ export const onboarding = defineStrings({
     },
     teach: {
       title: 'Fotografeer elk etiket één keer',
-      body: 'De app leert elk product van jou. Fotografeer de ingrediëntenlijst één keer. Daarna geeft de barcode meteen een oordeel, ook zonder bereik. Begin gerust in je eigen keukenkastje.',
+      body: 'Daarna geeft de barcode meteen een oordeel, ook zonder bereik. Begin gerust in je eigen keukenkastje.',
     },
     diary: {
       title: 'Ontdek mogelijke verbanden',

@@ -10,8 +10,8 @@ export const profile = defineStrings({
     version: 'Version {{version}}',
     export: {
       title: 'Export all data',
-      never: 'Never exported. This phone holds the only copy.',
-      last: 'Last exported on {{date}}. This phone holds the only copy of anything newer.',
+      never: 'Never exported',
+      last: 'Last exported on {{date}}',
       toFolder: 'Save to a folder',
       toFolderDetail: 'Choose one that you can reach without this phone',
       share: 'Send with another app',
@@ -62,7 +62,7 @@ export const profile = defineStrings({
     },
     delete: {
       title: 'Delete all data',
-      detail: 'From this phone, and your account if you have one',
+      detail: 'From this phone and your account',
       intro:
         'This deletes your diary, food tests, scans, the products you entered, your tolerances and settings.',
       accountGoes: 'Your account {{email}} is deleted too.',
@@ -103,7 +103,7 @@ export const profile = defineStrings({
     },
     privacy: {
       title: 'What leaves your phone',
-      detail: 'Your diary and scans stay here',
+      detail: 'Your diary and scans are only here',
       staysTitle: 'Stays on this phone',
       stays: [
         'Your diary, scans, barcodes and tolerances. They are left out of iCloud and Google backups, so export them now and then.',
@@ -134,8 +134,8 @@ export const profile = defineStrings({
     version: 'Versie {{version}}',
     export: {
       title: 'Alle gegevens exporteren',
-      never: 'Nog nooit geëxporteerd. Je gegevens staan alleen op deze telefoon.',
-      last: 'Laatst geëxporteerd op {{date}}. Alles van daarna staat alleen op deze telefoon.',
+      never: 'Nog nooit geëxporteerd',
+      last: 'Laatst geëxporteerd op {{date}}',
       toFolder: 'Opslaan in een map',
       toFolderDetail: 'Kies er een waar je ook zonder deze telefoon bij kunt',
       share: 'Versturen met een andere app',
@@ -188,7 +188,7 @@ export const profile = defineStrings({
     },
     delete: {
       title: 'Alle gegevens verwijderen',
-      detail: 'Van deze telefoon, en je account als je dat hebt',
+      detail: 'Van je telefoon en je account',
       intro:
         'Hiermee verwijder je je dagboek, voedingstests, scans, zelf ingevoerde producten, toleranties en instellingen.',
       accountGoes: 'Ook je account {{email}} wordt verwijderd.',
@@ -211,7 +211,7 @@ export const profile = defineStrings({
     },
     medical: {
       title: 'Geen medisch advies',
-      detail: 'En wanneer je naar de huisarts gaat',
+      detail: 'En wanneer naar de huisarts',
       estimate:
         'Een oordeel is een schatting op basis van het etiket. Een etiket zegt niet van alles hoeveel erin zit, en de voedingslijst is niet door een diëtist nagekeken. Patronen in je dagboek zijn mogelijke verbanden, geen oorzaken.',
       allergy: 'Heb je een allergie of coeliakie? Lees dan altijd zelf de verpakking.',
@@ -230,7 +230,7 @@ export const profile = defineStrings({
     },
     privacy: {
       title: 'Wat je telefoon verlaat',
-      detail: 'Je dagboek en scans blijven hier',
+      detail: 'Je dagboek staat alleen hier',
       staysTitle: 'Blijft op deze telefoon',
       stays: [
         'Je dagboek, scans, barcodes en toleranties. Ze gaan niet mee in back-ups van iCloud of Google, dus exporteer ze af en toe.',

@@ -12,10 +12,10 @@ export const tolerances = defineStrings({
       unknown: "Don't know yet",
     },
     levelHints: {
-      tolerates: 'Normal portions are fine. Counts lightly.',
-      limited: 'Larger portions bother me. Counts partly.',
-      avoid: 'A little bothers me. Counts in full.',
-      unknown: 'Not tested. Counts almost in full.',
+      tolerates: 'Normal portions are fine.',
+      limited: 'Larger portions bother me.',
+      avoid: 'A little bothers me.',
+      unknown: 'The app stays careful with it.',
     },
     foods: {
       fructose: 'Honey, apple, pear, mango, agave and fruit juice',
@@ -57,10 +57,10 @@ export const tolerances = defineStrings({
       unknown: 'Weet ik nog niet',
     },
     levelHints: {
-      tolerates: 'Een gewone portie kan. Telt licht mee.',
-      limited: 'Een grotere portie geeft last. Telt deels mee.',
-      avoid: 'Een beetje geeft al last. Telt volledig mee.',
-      unknown: 'Niet getest. Telt bijna volledig mee.',
+      tolerates: 'Een gewone portie kan.',
+      limited: 'Een grotere portie geeft last.',
+      avoid: 'Een beetje geeft al last.',
+      unknown: 'De app blijft er voorzichtig mee.',
     },
     foods: {
       fructose: 'Honing, appel, peer, mango, agave en vruchtensap',

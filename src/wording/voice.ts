@@ -27,3 +27,11 @@ export function shortened(text: string, longest: number = 60): string {
 
 /** Someone else's words inside a sentence. */
 export const quoted = (text: string): string => `“${shortened(text, 40)}”`;
+
+const COUNTED_FROM_SHARE = 0.8;
+
+/** A field's counter, once its limit is near. */
+export function wordCounter(used: number, limit: number, t: TFunction): string | undefined {
+  if (used < COUNTED_FROM_SHARE * limit) return undefined;
+  return t('common.counter', { used, limit });
+}

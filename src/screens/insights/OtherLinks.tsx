@@ -19,6 +19,11 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
   const { patterns, allMealsLift, mealCounts, loggedDays } = findings;
   const shown = otherLinks(patterns);
   const follows = patterns.some(({ standsOut }) => standsOut);
+  const basis = [
+    mealCounts.followedUp < mealCounts.total &&
+      t('insights.basis', { followedUp: mealCounts.followedUp, count: mealCounts.total }),
+    loggedDays > JUDGED_DAYS && t('insights.recent', { days: JUDGED_DAYS }),
+  ].filter(Boolean);
 
   return (
     <>
@@ -46,10 +51,7 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
           onPress={() => navigate('AllPatterns', { source })}
         />
       )}
-      <AppText variant="caption" tone="hint">
-        {t('insights.basis', { followedUp: mealCounts.followedUp, count: mealCounts.total })}
-        {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
-      </AppText>
+      {basis.length > 0 && (<AppText variant="caption" tone="hint">{basis.join(' ')}</AppText>)}
     </>
   );
 }

@@ -90,7 +90,8 @@ export function ToleranceSheet({
           );
         })}
       </View>
-      <TestBehindTolerance subject={subject} onLeave={onClose} />
+      {/* Someone with a product in their hand is in a shop, not planning a week. */}
+      <TestBehindTolerance subject={subject} offersTest={!scorer} onLeave={onClose} />
       <View className="flex-row gap-2">
         <Button
           variant="tonal"

@@ -22,7 +22,8 @@ const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
   ['water, milk, sugar', {}, 'Made mainly with milk (lactose).'],
   ['honey 35%, sugar, rice', { fructose: 'avoid' }, 'Contains 35% honey, which you avoid.'],
   ['wheat flour, onion, salt', { fructans: 'avoid' }, 'Mostly wheat, plus onion, which you avoid.'],
-  ['wheat flour, sugar, milk', {}, 'Mostly wheat, and with milk it adds up.'],
+  ['wheat flour, sugar, milk', {}, 'Mostly wheat, plus milk. Together they add up.'],
+  ['sugar, wheat flour, milk', {}, 'Contains wheat and milk. Together they add up.'],
   ['rice, sugar, honey 0.8%', { fructose: 'avoid' }, 'Only 0.8% honey.'],
   ['rice, sugar, contains 2% or less of: honey, salt', {}, 'Only a small amount of honey.'],
   ['rice, sugar (honey 1%, salt)', {}, 'Only a small amount of honey.'],
@@ -45,7 +46,7 @@ for (const [text, levels, sentence] of SENTENCES)
 test('Dutch has its own sentences and a decimal comma', () => {
   assert.equal(
     worded('melk, suiker', { lactose: 'avoid' }, 'nl').sentence,
-    'Vooral melk, en dat vermijd je.',
+    'Bestaat vooral uit melk, en dat vermijd je.',
   );
   assert.equal(worded('rijst, suiker, 0,8% honing', {}, 'nl').sentence, 'Maar 0,8% honing.');
 });

@@ -75,15 +75,11 @@ function wordWithLevel(matches: Matches, voice: Voice): string {
 }
 
 function wordSum(kind: 'addsUp' | 'toleratedAddsUp', matches: Matches, voice: Voice): string {
-  const { t } = voice;
   const foods = namesOf(matches, voice);
-  if (isOneFood(matches) && !matches.some(mayHideOnion)) return t(`scan.result.forms.${kind}`, { foods });
-  const main = kind === 'addsUp' && matches.find(({ amount }) => amount === 'main');
-  if (!main) return t(`scan.result.drivers.${kind}`, { foods });
-  return t('scan.result.drivers.mainAndMore', {
-    found: wordFound([main], voice),
-    foods: namesBeside(main, matches, voice),
-  });
+  const isOneName = new Set(matches.map((match) => nameOf(match, voice))).size === 1;
+  return isOneName
+    ? voice.t(`scan.result.forms.${kind}`, { foods })
+    : voice.t(`scan.result.drivers.${kind}`, { foods, found: wordFound(matches, voice) });
 }
 
 function wordSmall(matches: Matches, voice: Voice): string {

@@ -24,10 +24,10 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
   const guesses = shown.filter((each) => chances[each] >= LIKELY && isGuess(chances[each]));
   const holdsNone = CONSTITUENTS.every((each) => facts.answers[each] === false);
   const label = t(asks ? 'diary.meal.alsoHolds' : 'diary.meal.holds');
-  const [plain, withGuess] =
-    meal.scanId !== null && facts.groups !== null
-      ? (['scan', 'scanAndGuess'] as const)
-      : (['name', 'guess'] as const);
+  const sources = [
+    meal.scanId !== null && facts.groups !== null && t('diary.meal.sources.scan'),
+    guesses.length > 0 && t('diary.meal.sources.guess'),
+  ].filter(Boolean);
 
   return (
     <View className="gap-1">
@@ -64,9 +64,7 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
           />
         )}
       </View>
-      <AppText variant="caption" tone="hint">
-        {t(`diary.meal.sources.${guesses.length > 0 ? withGuess : plain}`)}
-      </AppText>
+      {sources.length > 0 && (<AppText variant="caption" tone="hint">{sources.join(' ')}</AppText>)}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import type { EntryDraft } from '../../../domain/diary/entryDraft';
 import { toggledTag } from '../../../domain/diary/tags';
 import { useEntryForm } from '../../../hooks/diary/useEntryForm';
 import { LevelSlider } from '../controls/LevelSlider';
+import { wordCounter } from '../../../wording/voice';
 import { SaveFooter } from '../controls/SaveFooter';
 import { TagChips } from '../controls/TagChips';
 import { MealList } from './MealList';
@@ -76,7 +77,7 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
         value={draft.text}
         onChangeText={(text) => set('text', text)}
         error={problemAt('text')}
-        hint={t('common.counter', { used: draft.text.length, limit: MAX_ENTRY_TEXT_LENGTH })}
+        hint={wordCounter(draft.text.length, MAX_ENTRY_TEXT_LENGTH, t)}
         className={type === 'note' ? 'h-44' : 'h-24'}
       />
     </Screen>

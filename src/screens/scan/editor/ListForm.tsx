@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useUnsavedGuard } from '../../../hooks/useUnsavedGuard';
 import { useVoice } from '../../../hooks/useVoice';
+import { wordCounter } from '../../../wording/voice';
 import { askToConfirm } from '../../../stores/overlays';
 import { useScanSession } from '../../../stores/scanSession';
 import { nameFromList } from '../../../wording/scan/wordScans';
@@ -66,7 +67,7 @@ export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): R
       <MarkedField
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
-        hint={t('common.counter', { used: number(reading.text.length), limit })}
+        hint={wordCounter(reading.text.length, MAX_LABEL_LENGTH, t)}
         error={refusal?.text === reading.text ? t(`scan.editor.${refusal.reason}`) : undefined}
         text={reading.text}
         // The word that is being typed is not unknown yet.
