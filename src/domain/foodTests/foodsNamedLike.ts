@@ -5,6 +5,7 @@ import {
   complete,
   indexed,
   isSlip,
+  isStart,
   type Completed,
   type Completion,
   type Indexed,
@@ -30,12 +31,16 @@ const namesFor = cached(
   LANGUAGES.length,
 );
 
+const isShownNameBegun = (found: Completed<FoodName>): boolean => found.item.rank === 0 && isStart(found);
+
 /** The lexicon's foods for what is typed so far. Typing slips and single words count only when nothing else does. */
 export function foodsNamedLike(typed: string, language: Language): string[] {
   const completions = (text: string): Completed<FoodName>[] => complete(text, namesFor(language), MOST_NAMES);
   const idsOf = (found: readonly Completed<FoodName>[]): string[] => found.map(({ item }) => item.foodId);
   const { foodIds, isUnderstood } = readMealName(typed);
   const close = completions(typed);
+  // "rijst" is a whole word, and not the middle of "bleekselderijstengel". "water" may yet become "watermeloen".
+  if (isUnderstood && foodIds.length === 0) return idsOf(close.filter(isShownNameBegun)).slice(0, MOST_FOODS);
   const lastWord = typed.trim().split(/\s+/).at(-1) ?? '';
   const found = [
     [...foodIds, ...idsOf(close.filter((each) => !isSlip(each)))],

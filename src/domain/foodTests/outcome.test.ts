@@ -143,6 +143,11 @@ describe('test foods', () => {
     ]);
   });
 
+  test('a food without FODMAPs finds nothing that merely has its letters', () => {
+    for (const typed of ['rijst', 'koffie', 'kip', 'rice', 'coffee']) assert.deepEqual(foodsNamedLike(typed, 'nl'), [], typed);
+    assert.deepEqual(foodsNamedLike('water', 'nl'), ['watermelon']);
+  });
+
   test('a product shows what it holds of what is left out, or else what may hide it', () => {
     const found = (foodId: string, text: string) =>
       leftOutAmong(foodId, assess(readLabel(text), levelsOf([])).matches).map((match) => match.foodId);

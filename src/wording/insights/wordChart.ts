@@ -36,11 +36,26 @@ function wordPanel(days: readonly DailyMean[], measure: Measure, voice: Voice): 
   return { ...series, title, scale, description };
 }
 
+/** Of a chart's width, what one letter takes on a narrow phone. */
+const LETTER_SHARE = 1 / 15;
+
+/** Days with the same label whose letters would collide become one span. `marks` are in order. */
+function joinCloseDays(marks: readonly ChartMark[], closerThan: number): ChartMark[] {
+  const joined: ChartMark[] = [];
+  for (const mark of marks) {
+    const run = joined.findLast(({ label }) => label === mark.label);
+    if (run && mark.first === mark.last && mark.first - run.last < closerThan) run.last = mark.last;
+    else joined.push({ ...mark });
+  }
+  return joined;
+}
+
 function placeMarks(days: readonly DailyMean[], marks: readonly ChartMark[], { date }: Voice): PlacedMark[] {
   const start = days[0]?.day ?? 0;
-  return marks
+  const inView = marks
     .filter(({ first, last }) => last >= start && first < start + days.length)
-    .sort((a, b) => a.first - b.first)
+    .sort((a, b) => a.first - b.first);
+  return joinCloseDays(inView, days.length * LETTER_SHARE)
     .map(({ first, last, label }, index) => ({
       from: Math.max(0, first - start),
       to: Math.min(days.length - 1, last - start),

@@ -33,6 +33,15 @@ test('marks are lettered in order, and cut to the days of the chart', () => {
   ]);
 });
 
+test('a tag on day after day is one span, so that its letters do not collide', () => {
+  const first = Date.UTC(2027, 0, 1) / DAY;
+  const marks = [2, 3, 4, 5, 20].map((day) => ({ first: first + day, last: first + day, label: 'Diet' }));
+  assert.deepEqual(wordChart(dailyMeans([], first, first + 29), voice, { marks }).marks, [
+    { from: 2, to: 5, letter: 'A', text: 'Diet, 3 Jan – 6 Jan' },
+    { from: 20, to: 20, letter: 'B', text: 'Diet, 21 Jan' },
+  ]);
+});
+
 test('a reaction names the symptoms that rise, unless nearly all do', () => {
   const reaction = (...signs: string[]) =>
     patternWording(voice).reaction({
