@@ -150,6 +150,9 @@ const shopping: Tour = async (page, language, visit) => {
   await go.tap(SOUP[language]);
   await page.getByRole('button', { expanded: false }).first().click();
   await visit('result', go.heading(scan.result.triggers));
+  await button(page, scan.shelf.rename.replace('{{name}}', SOUP[language])).click();
+  await visit('rename', field(page, scan.shelf.name));
+  await go.tap(common.save);
   await go.tap(scan.result.adjust);
   await visit('adjust tolerance', go.sheet);
   await go.close();

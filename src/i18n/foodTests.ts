@@ -162,7 +162,8 @@ export const foodTests = defineStrings({
       food: 'Wat wil je testen?',
       foods: 'Voedingsmiddelen',
       search: 'Kies hieronder, of zoek',
-      notFound: "Je kunt één voedingsmiddel met FODMAP's testen, zoals appel. Geen koffie, alcohol of gerecht.",
+      notFound:
+        "Je kunt één voedingsmiddel met FODMAP's testen, zoals appel. Geen koffie, alcohol of gerecht.",
       without: 'Vier dagen zonder {{leftOut}}.',
       counted_one: 'Eén daarvan staat al in je dagboek.',
       counted_other: 'Daarvan staan er al {{count}} in je dagboek.',

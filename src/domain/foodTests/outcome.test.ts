@@ -144,7 +144,8 @@ describe('test foods', () => {
   });
 
   test('a food without FODMAPs finds nothing that merely has its letters', () => {
-    for (const typed of ['rijst', 'koffie', 'kip', 'rice', 'coffee']) assert.deepEqual(foodsNamedLike(typed, 'nl'), [], typed);
+    for (const typed of ['rijst', 'koffie', 'kip', 'rice', 'coffee'])
+      assert.deepEqual(foodsNamedLike(typed, 'nl'), [], typed);
     assert.deepEqual(foodsNamedLike('water', 'nl'), ['watermelon']);
   });
 

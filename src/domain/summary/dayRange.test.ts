@@ -1,10 +1,17 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lengthOf, rangeEnding, withEndMoved } from './dayRange';
+import { lengthOf, rangeEnding, rangeSince, withEndMoved } from './dayRange';
 
 const TODAY = 1000;
 const range = rangeEnding(TODAY, 14);
+
+test('a summary opens on the whole diary, and on two weeks at least', () => {
+  assert.deepEqual(
+    [TODAY + 1, 995, 958, 1].map((day) => lengthOf(rangeSince(day, TODAY))),
+    [14, 14, 43, 90],
+  );
+});
 
 test('the other end stays where it can', () => {
   assert.deepEqual(withEndMoved(range, 'first', 911, TODAY), { first: 911, last: 1000 });

@@ -18,6 +18,12 @@ export const rangeEnding = (last: Day, length: number): DayRange => ({ first: la
 const clamp = (value: number, lowest: number, highest: number): number =>
   Math.max(lowest, Math.min(highest, value));
 
+const SHORTEST_FIRST_RANGE = 14;
+
+/** The range that a summary opens on: all that the diary has, since two weeks seldom show a change or a pattern. */
+export const rangeSince = (firstLoggedDay: Day, today: Day): DayRange =>
+  rangeEnding(today, clamp(today - firstLoggedDay + 1, SHORTEST_FIRST_RANGE, LONGEST_RANGE));
+
 /** Moves one end, and the other only as far as needed for 7 to 90 days that end by today. */
 export function withEndMoved(range: DayRange, end: keyof DayRange, day: Day, today: Day): DayRange {
   if (end === 'last') {

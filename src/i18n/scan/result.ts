@@ -83,7 +83,7 @@ export const result = defineStrings({
     editText: 'Edit text',
     marks: { trigger: 'Trigger', guess: 'Guessed', unknown: 'Not recognised', leftOut: 'Left out' },
     unmatched: 'Not recognised',
-    unmatchedHint: "These are not in the score, so check them yourself.",
+    unmatchedHint: 'These are not in the score, so check them yourself.',
     logAsEaten: 'Log as eaten',
     delete: 'Delete scan',
     deleted: 'Scan deleted',

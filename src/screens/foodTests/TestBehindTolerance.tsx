@@ -18,13 +18,18 @@ interface TestBehindToleranceProps {
 }
 
 /** The test of a tolerance's food or group, or else the way to one. Onboarding has no screens for either. */
-export function TestBehindTolerance({ subject, offersTest, onLeave }: TestBehindToleranceProps): ReactElement | null {
+export function TestBehindTolerance({
+  subject,
+  offersTest,
+  onLeave,
+}: TestBehindToleranceProps): ReactElement | null {
   const voice = useVoice();
   const navigation = useAppNavigation();
   const isOnboarded = useSettings((settings) => settings.onboardedAt !== null);
   const { data: outcome } = useTestBehind(subject);
   if (!isOnboarded) return null;
-  if (!outcome) return offersTest ? <StartTestButton subject={subject} variant="plain" onLeave={onLeave} /> : null;
+  if (!outcome)
+    return offersTest ? <StartTestButton subject={subject} variant="plain" onLeave={onLeave} /> : null;
 
   const open = (): void => {
     onLeave();

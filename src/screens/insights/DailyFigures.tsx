@@ -5,6 +5,7 @@ import type { DailyMean } from '../../domain/diary/dailyMeans';
 import { dateOfDay } from '../../domain/diary/days';
 import type { WordedChart } from '../../domain/insights/wordedChart';
 import { useVoice } from '../../hooks/useVoice';
+import { MOST_TEXT_SCALE } from '../../theme/tokens';
 
 /** The chart's values as text, newest first. */
 export function DailyFigures({
@@ -23,7 +24,13 @@ export function DailyFigures({
           {t('insights.chart.day')}
         </AppText>
         {chart.panels.map(({ measure, title }) => (
-          <AppText key={measure} variant="label" tone="muted" className="w-[30%] text-right">
+          <AppText
+            key={measure}
+            variant="label"
+            tone="muted"
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            className="w-[30%] text-right"
+          >
             {title}
           </AppText>
         ))}

@@ -51,7 +51,11 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
           onPress={() => navigate('AllPatterns', { source })}
         />
       )}
-      {basis.length > 0 && (<AppText variant="caption" tone="hint">{basis.join(' ')}</AppText>)}
+      {basis.length > 0 && (
+        <AppText variant="caption" tone="hint">
+          {basis.join(' ')}
+        </AppText>
+      )}
     </>
   );
 }

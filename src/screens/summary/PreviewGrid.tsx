@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import type { Table } from '../../domain/summary/wordedSummary';
 
-const NAME = 'min-w-0 flex-1';
+/** What a name and each of its figures need on one line, with the margins, in points of ordinary text. */
+const WIDTHS = { name: 190, figure: 58 };
+const GAP = 4;
 
 /** A table of figures that are read across, so it keeps its columns on a phone. */
 export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactElement {
-  const figure = `text-right ${columns.length > 3 ? 'w-[17%]' : 'w-[23%]'}`;
+  const { width, fontScale } = useWindowDimensions();
+  const needed = WIDTHS.name + (columns.length - 1) * WIDTHS.figure;
+  const isStacked = width / fontScale < needed;
+  const name = isStacked ? 'basis-full' : 'basis-0';
+  const figure = isStacked ? { flex: 1 } : { width: (WIDTHS.figure - GAP) * fontScale };
   const spoken = (cells: readonly string[], detail: string = ''): string =>
     cells
       .map((cell, index) => (index === 0 ? `${cell} ${detail}`.trim() : `${columns[index]?.title}: ${cell}`))
@@ -18,9 +24,15 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
     <Section title={title}>
       {note ? <AppText tone="muted">{note}</AppText> : null}
       <Card>
-        <View aria-hidden className="flex-row items-end gap-1">
+        <View aria-hidden className="flex-row flex-wrap items-end gap-x-1">
           {columns.map((column, index) => (
-            <AppText key={index} variant="caption" tone="hint" className={index === 0 ? NAME : figure}>
+            <AppText
+              key={index}
+              variant="caption"
+              tone="hint"
+              className={index === 0 ? `min-w-0 grow ${name}` : 'text-right'}
+              style={index > 0 && figure}
+            >
               {column.title.replace(' – ', '–\n')}
             </AppText>
           ))}
@@ -31,9 +43,9 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
             accessible
             role="group"
             aria-label={spoken(cells, detail)}
-            className="flex-row gap-1"
+            className="flex-row flex-wrap gap-x-1"
           >
-            <View className={`${NAME} flex-row flex-wrap items-baseline gap-x-1.5`}>
+            <View className={`min-w-0 grow ${name} flex-row flex-wrap items-baseline gap-x-1.5`}>
               <AppText variant={emphasised ? 'strong' : 'body'} className="shrink">
                 {cells[0]}
               </AppText>
@@ -44,7 +56,13 @@ export function PreviewGrid({ title, note, columns = [], rows }: Table): ReactEl
               ) : null}
             </View>
             {cells.slice(1).map((cell, index) => (
-              <AppText key={index} variant={emphasised ? 'strong' : 'body'} tabular className={figure}>
+              <AppText
+                key={index}
+                variant={emphasised ? 'strong' : 'body'}
+                tabular
+                className="text-right"
+                style={figure}
+              >
                 {cell}
               </AppText>
             ))}

@@ -5,19 +5,18 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { rangeEnding } from '../../domain/summary/dayRange';
+import type { DayRange } from '../../domain/summary/dayRange';
+import { useFirstRange } from '../../hooks/summary/useFirstRange';
 import { useSummary } from '../../hooks/summary/useSummary';
 import { useCurrentDay } from '../../hooks/useClock';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { RangeChoice } from './RangeChoice';
 import { SummaryPreview } from './SummaryPreview';
 
-const FIRST_LENGTH = 14;
-
-export function SummaryScreen(): ReactElement {
+function SummaryForm({ firstRange }: { firstRange: DayRange }): ReactElement {
   const { t } = useTranslation();
   const today = useCurrentDay();
-  const [range, setRange] = useState(() => rangeEnding(today, FIRST_LENGTH));
+  const [range, setRange] = useState(firstRange);
   const [withNotes, setWithNotes] = useState(() => !useSettings.getState().summaryOmitsNotes);
   const toggleNotes = (): Promise<void> => {
     // Notes can be left out on a full disk too.
@@ -50,6 +49,18 @@ export function SummaryScreen(): ReactElement {
           )
         }
       </Loaded>
+    </Screen>
+  );
+}
+
+export function SummaryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [openedOn] = useState(useCurrentDay());
+  const firstRange = useFirstRange(openedOn);
+  if (firstRange.data) return <SummaryForm firstRange={firstRange.data} />;
+  return (
+    <Screen title={t('profile.summary')}>
+      <Loaded query={firstRange}>{() => null}</Loaded>
     </Screen>
   );
 }

@@ -55,13 +55,12 @@ function placeMarks(days: readonly DailyMean[], marks: readonly ChartMark[], { d
   const inView = marks
     .filter(({ first, last }) => last >= start && first < start + days.length)
     .sort((a, b) => a.first - b.first);
-  return joinCloseDays(inView, days.length * LETTER_SHARE)
-    .map(({ first, last, label }, index) => ({
-      from: Math.max(0, first - start),
-      to: Math.min(days.length - 1, last - start),
-      letter: String.fromCharCode('A'.charCodeAt(0) + index),
-      text: `${label}, ${[...new Set([first, last])].map((day) => date(dateOfDay(day), 'd MMM')).join(' – ')}`,
-    }));
+  return joinCloseDays(inView, days.length * LETTER_SHARE).map(({ first, last, label }, index) => ({
+    from: Math.max(0, first - start),
+    to: Math.min(days.length - 1, last - start),
+    letter: String.fromCharCode('A'.charCodeAt(0) + index),
+    text: `${label}, ${[...new Set([first, last])].map((day) => date(dateOfDay(day), 'd MMM')).join(' – ')}`,
+  }));
 }
 
 /** Marks outside the days are left out, and a span that runs past them is cut. */

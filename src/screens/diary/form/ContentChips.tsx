@@ -64,7 +64,11 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
           />
         )}
       </View>
-      {sources.length > 0 && (<AppText variant="caption" tone="hint">{sources.join(' ')}</AppText>)}
+      {sources.length > 0 && (
+        <AppText variant="caption" tone="hint">
+          {sources.join(' ')}
+        </AppText>
+      )}
     </View>
   );
 }

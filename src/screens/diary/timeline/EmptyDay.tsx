@@ -34,10 +34,7 @@ export function EmptyDay({ day, isToday }: { day: Day; isToday: boolean }): Reac
     );
   }
   return (
-    <EmptyState
-      icon="menu-book"
-      title={t('diary.empty.title')} text={t('diary.empty.text')}
-    >
+    <EmptyState icon="menu-book" title={t('diary.empty.title')} text={t('diary.empty.text')}>
       {(['meal', 'symptom'] as const).map((type) => (
         <Button
           key={type}
