@@ -16,7 +16,7 @@ const WORDS = {
   },
   nl: {
     bread: 'tarwebloem, water, gist, zout',
-    avoided: 'Vooral tarwe, en dat vermijd je.',
+    avoided: 'Bestaat vooral uit tarwe, en dat vermijd je.',
     family: 'Tarwe en verwante granen',
     slip: 'blomkool',
     food: 'Bloemkool',

@@ -37,7 +37,7 @@ export interface UsualMeal {
 export interface PartQuestions {
   part: WakingPart;
   logged: DiaryEntry[];
-  /** Main meals first, and without what is logged. */
+  /** Main meals first, then their drinks, and without what is logged. */
   usual: UsualMeal[];
   /** When the user usually has breakfast, lunch or dinner. */
   mealMinute: number;
@@ -76,10 +76,12 @@ function usualMinute(meals: readonly Meal[]): number | undefined {
   return middle === undefined ? undefined : middle - (middle % 15);
 }
 
+const isBeverage = (food: MealEntry): boolean => isDrink(contentsOf(food).kind);
+
 /** A drink comes and goes with any dish, so it is offered by itself. */
 function withDrinksApart(meal: Meal): Meal[] {
   if (meal.foods.length === 1) return [meal];
-  const drinks = meal.foods.filter((food) => isDrink(contentsOf(food).kind));
+  const drinks = meal.foods.filter(isBeverage);
   const [dish, ...sides] = meal.foods.filter((food) => !drinks.includes(food));
   const apart = drinks.map((drink): Meal => ({ ...meal, id: `${meal.id} ${drink.id}`, foods: [drink] }));
   return dish ? [{ ...meal, foods: [dish, ...sides] }, ...apart] : apart;
@@ -116,7 +118,7 @@ function questionsOfPart(
     usual: usualMeals(meals, mealMinute, MEALS_OFFERED)
       .map(offer)
       .filter(({ foods, ownMinute }) => foods.length > 0 && (ownMinute ?? 0) <= lastMinute)
-      .sort((a, b) => (a.ownMinute ?? 0) - (b.ownMinute ?? 0)),
+      .sort((a, b) => (a.ownMinute ?? 0) - (b.ownMinute ?? 0) || Number(a.foods.every(isBeverage)) - Number(b.foods.every(isBeverage))),
     mealMinute: passed(mealMinute),
     mealMinutes: [...new Set(mealMinutes)],
     checkInMinute: passed(common.checkIn),

@@ -5,12 +5,12 @@ import {
   complete,
   indexed,
   isSlip,
-  isStart,
   type Completed,
   type Completion,
   type Indexed,
 } from '../looseFood/completion';
 import { readMealName } from '../meals/readMealName';
+import { foldText } from '../text/foldText';
 
 const MOST_FOODS = 6;
 /** One food has many names, so more names are sought than foods shown. */
@@ -31,7 +31,14 @@ const namesFor = cached(
   LANGUAGES.length,
 );
 
-const isShownNameBegun = (found: Completed<FoodName>): boolean => found.item.rank === 0 && isStart(found);
+/**
+ * For a word that is whole already: "kool" ends "bloemkool" and "water" may yet become "watermeloen", but "rijst"
+ * is no "bleekselderijstengel".
+ */
+function namedBy(word: string, found: readonly Completed<FoodName>[]): Completed<FoodName>[] {
+  const typed = foldText(word).replace(/\s/g, '');
+  return found.filter(({ key, item }) => key.endsWith(typed) || (item.rank === 0 && key.startsWith(typed)));
+}
 
 /** The lexicon's foods for what is typed so far. Typing slips and single words count only when nothing else does. */
 export function foodsNamedLike(typed: string, language: Language): string[] {
@@ -39,13 +46,14 @@ export function foodsNamedLike(typed: string, language: Language): string[] {
   const idsOf = (found: readonly Completed<FoodName>[]): string[] => found.map(({ item }) => item.foodId);
   const { foodIds, isUnderstood } = readMealName(typed);
   const close = completions(typed);
-  // "rijst" is a whole word, and not the middle of "bleekselderijstengel". "water" may yet become "watermeloen".
-  if (isUnderstood && foodIds.length === 0) return idsOf(close.filter(isShownNameBegun)).slice(0, MOST_FOODS);
   const lastWord = typed.trim().split(/\s+/).at(-1) ?? '';
-  const found = [
-    [...foodIds, ...idsOf(close.filter((each) => !isSlip(each)))],
-    isUnderstood ? [] : idsOf(close),
-    idsOf(completions(lastWord).filter((each) => !isSlip(each))),
-  ].find((ids) => ids.length > 0);
-  return [...new Set(found)].slice(0, MOST_FOODS);
+  const attempts =
+    isUnderstood && foodIds.length === 0
+      ? [typed, lastWord].map((word) => idsOf(namedBy(word, completions(word))))
+      : [
+          [...foodIds, ...idsOf(close.filter((each) => !isSlip(each)))],
+          idsOf(close),
+          idsOf(completions(lastWord).filter((each) => !isSlip(each))),
+        ];
+  return [...new Set(attempts.find((ids) => ids.length > 0))].slice(0, MOST_FOODS);
 }

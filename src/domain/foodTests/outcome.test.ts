@@ -147,6 +147,7 @@ describe('test foods', () => {
     for (const typed of ['rijst', 'koffie', 'kip', 'rice', 'coffee'])
       assert.deepEqual(foodsNamedLike(typed, 'nl'), [], typed);
     assert.deepEqual(foodsNamedLike('water', 'nl'), ['watermelon']);
+    assert.ok(foodsNamedLike('kool', 'nl').includes('cauliflower'));
   });
 
   test('a product shows what it holds of what is left out, or else what may hide it', () => {

@@ -64,9 +64,6 @@ function closenessOf(starts: readonly string[], typed: string): number | null {
 export const byCloseness = (a: Completed<Completion>, b: Completed<Completion>): number =>
   a.closeness - b.closeness || a.item.rank - b.item.rank || a.key.length - b.key.length;
 
-/** Whether the name, or a word of it, starts with what is typed. */
-export const isStart = ({ closeness }: Completed<Completion>): boolean => closeness <= CLOSENESS.laterWord;
-
 export const isSlip = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.slip;
 
 /** The `most` names closest to what is typed so far. Equal ones keep their order. */

@@ -4,7 +4,7 @@ import type { LabelMark } from '../../../domain/labels/labelReading';
 
 export interface MarkedFieldProps extends Pick<TextInputProps, 'placeholder' | 'onChangeText' | 'autoFocus'> {
   label: string;
-  hint: string;
+  hint?: string;
   error?: string;
   text: string;
   marks: readonly LabelMark[];
