@@ -146,6 +146,9 @@ test('dishes whose onion is unknown are answered right there', async ({ page }) 
   const passed = await question.innerText();
   await button(page, 'Not sure').click();
   await expect(question).not.toHaveText(passed);
+  await page.reload();
+  await openTab(page, 'Insights');
+  await expect(question).not.toHaveText(passed);
 
   const answered = await question.innerText();
   await button(page, 'No').click({ delay: 500 });
@@ -195,5 +198,5 @@ test('a diary of several pages is counted whole', async ({ page }) => {
   const entries = fullDiary(300);
   await openInsights(page, { data: { entries } });
   const meals = entries.filter(({ type }) => type === 'meal').length;
-  await expect(page.getByText(new RegExp(` \\d+ of ${meals} meals`))).toBeVisible();
+  await expect(page.getByText(new RegExp(`^Based on (\\d+ of )?${meals} meals`))).toBeVisible();
 });

@@ -24,6 +24,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   scansWeighedBy: z.string().nullable(),
   followUpDismissedDay: z.int().nullable(),
   reviewDismissedDay: z.int().nullable(),
+  /** Dishes of which the user doesn't know whether they hold onion, so that Insights stops asking. */
+  passedDishes: z.array(z.string()).nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */
   reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),

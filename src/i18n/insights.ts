@@ -118,6 +118,8 @@ export const insights = defineStrings({
     },
     basis_one: 'Based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
     basis_other: 'Based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
+    basisAll_one: 'Based on 1 meal.',
+    basisAll_other: 'Based on {{count}} meals.',
     recent: 'What stands out is about your last {{days}} rated days.',
     all: { open: 'All patterns ({{total}})', title: 'All patterns' },
     tiers: {
@@ -255,6 +257,8 @@ export const insights = defineStrings({
     basis_one: 'Op basis van {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
     basis_other:
       'Op basis van {{followedUp}} van de {{count}} maaltijden: die met 2 tot 24 uur later een score.',
+    basisAll_one: 'Op basis van 1 maaltijd.',
+    basisAll_other: 'Op basis van {{count}} maaltijden.',
     recent: 'Wat opvalt, gaat over je laatste {{days}} dagen met een score.',
     all: { open: 'Alle patronen ({{total}})', title: 'Alle patronen' },
     tiers: {

@@ -14,6 +14,7 @@ export type Settings = Pick<
   | 'reminders'
   | 'followUpDismissedDay'
   | 'reviewDismissedDay'
+  | 'passedDishes'
   | 'hiddenTags'
 >;
 
@@ -26,6 +27,7 @@ export const useSettings = create<Settings>(() => ({
   reminders: null,
   followUpDismissedDay: null,
   reviewDismissedDay: null,
+  passedDishes: null,
   hiddenTags: null,
 }));
 

@@ -30,7 +30,7 @@ test('looks for patterns only while in view, and only after a change', async () 
   const searches = jest.mocked(finder.findPatternsInSlices).mockClear();
   await renderApp({ data: { entries: onionDiary() } });
   await tap('Insights', 'tab');
-  await screen.findByText(/ 10 of 10 meals/);
+  await screen.findByText('Based on 10 meals.');
   await tap('Profile', 'tab');
   await tap('Insights', 'tab');
   await settle();

@@ -19,11 +19,6 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
   const { patterns, allMealsLift, mealCounts, loggedDays } = findings;
   const shown = otherLinks(patterns);
   const follows = patterns.some(({ standsOut }) => standsOut);
-  const basis = [
-    mealCounts.followedUp < mealCounts.total &&
-      t('insights.basis', { followedUp: mealCounts.followedUp, count: mealCounts.total }),
-    loggedDays > JUDGED_DAYS && t('insights.recent', { days: JUDGED_DAYS }),
-  ].filter(Boolean);
 
   return (
     <>
@@ -51,11 +46,10 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
           onPress={() => navigate('AllPatterns', { source })}
         />
       )}
-      {basis.length > 0 && (
-        <AppText variant="caption" tone="hint">
-          {basis.join(' ')}
-        </AppText>
-      )}
+      <AppText variant="caption" tone="hint">
+        {t(mealCounts.followedUp < mealCounts.total ? 'insights.basis' : 'insights.basisAll', { followedUp: mealCounts.followedUp, count: mealCounts.total })}
+        {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
+      </AppText>
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ChipLine } from '../../components/ChipLine';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
@@ -61,8 +62,8 @@ function ChartWithControls({ days, dietChanges }: Pick<Course, 'days' | 'dietCha
 
   return (
     <View className="-mb-2 gap-3">
-      <View role="radiogroup" aria-label={t('insights.chart.measure')} className="-mx-5 -my-1">
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-5">
+      <View role="radiogroup" aria-label={t('insights.chart.measure')}>
+        <ChipLine>
           {measures.map((each) => (
             <Chip
               key={each}
@@ -72,7 +73,7 @@ function ChartWithControls({ days, dietChanges }: Pick<Course, 'days' | 'dietCha
               onPress={() => setView({ ...view, measure: each })}
             />
           ))}
-        </ScrollView>
+        </ChipLine>
       </View>
       <DailyChart chart={chart} />
       <View className="-mr-3 flex-row items-center gap-2">

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { answerForDish } from '../../actions/diary/changeDiary';
 import { AppText } from '../../components/AppText';
@@ -12,6 +12,7 @@ import { useOpenEvidence } from '../../hooks/insights/useOpenEvidence';
 import { HAS_REMINDERS } from '../../hooks/reminders/reminders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
+import { saveSettings, useSettings } from '../../stores/settings';
 import { patternWording } from '../../wording/insights/patternWording';
 import { quoted } from '../../wording/voice';
 import { FoodTestsRow } from '../foodTests/FoodTestsRow';
@@ -46,7 +47,7 @@ function OnionQuestion({
 }: {
   name: string;
   count: number;
-  onPass: () => void;
+  onPass: () => Promise<void>;
 }): ReactElement {
   const { t } = useVoice();
   return (
@@ -90,7 +91,7 @@ function SuspectQuestion({ pattern }: { pattern: Pattern }): ReactElement {
 export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement {
   const { t } = useVoice();
   const { navigate } = useAppNavigation();
-  const [passed, setPassed] = useState<readonly string[]>([]);
+  const passed = useSettings((settings) => settings.passedDishes) ?? [];
   const next = nextStep(findings, passed);
 
   function content(): ReactElement {
@@ -98,7 +99,7 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
       case 'dietitian':
         return <AppText tone="muted">{t('insights.next.dietitian')}</AppText>;
       case 'onion':
-        return <OnionQuestion {...next.dish} onPass={() => setPassed([...passed, next.dish.name])} />;
+        return <OnionQuestion {...next.dish} onPass={() => saveSettings({ passedDishes: [...passed, next.dish.name] })} />;
       case 'suspect':
         return <SuspectQuestion pattern={next.pattern} />;
       default:
