@@ -118,7 +118,11 @@ function questionsOfPart(
     usual: usualMeals(meals, mealMinute, MEALS_OFFERED)
       .map(offer)
       .filter(({ foods, ownMinute }) => foods.length > 0 && (ownMinute ?? 0) <= lastMinute)
-      .sort((a, b) => (a.ownMinute ?? 0) - (b.ownMinute ?? 0) || Number(a.foods.every(isBeverage)) - Number(b.foods.every(isBeverage))),
+      .sort(
+        (a, b) =>
+          (a.ownMinute ?? 0) - (b.ownMinute ?? 0) ||
+          Number(a.foods.every(isBeverage)) - Number(b.foods.every(isBeverage)),
+      ),
     mealMinute: passed(mealMinute),
     mealMinutes: [...new Set(mealMinutes)],
     checkInMinute: passed(common.checkIn),

@@ -1,3 +1,4 @@
+import { isSameDish } from '../diary/dishAnswers';
 import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { sum } from '../statistics';
 import { whyNothingStandsOut } from './whyNothingStandsOut';
@@ -27,7 +28,9 @@ export function nextStep(findings: DiaryFindings, passedDishes: readonly string[
   if (reason === 'fewFollowUps') return { step: 'followUps' };
 
   const pattern = likeliestSuspect(findings);
-  const open = findings.unknownOnion.filter(({ name }) => !passedDishes.includes(name));
+  const open = findings.unknownOnion.filter(
+    ({ name }) => !passedDishes.some((passed) => isSameDish(passed, name)),
+  );
   const dish = sum(open.map(({ count }) => count)) >= LEAST_OPEN_MEALS ? open[0] : undefined;
   // A minute of answers may settle a suspicion of onion, where a test takes a week.
   const restsOnRecipes = pattern?.key === 'onion-garlic' || pattern?.key === 'fructans';

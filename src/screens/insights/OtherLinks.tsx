@@ -47,7 +47,10 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
         />
       )}
       <AppText variant="caption" tone="hint">
-        {t(mealCounts.followedUp < mealCounts.total ? 'insights.basis' : 'insights.basisAll', { followedUp: mealCounts.followedUp, count: mealCounts.total })}
+        {t(mealCounts.followedUp < mealCounts.total ? 'insights.basis' : 'insights.basisAll', {
+          followedUp: mealCounts.followedUp,
+          count: mealCounts.total,
+        })}
         {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
       </AppText>
     </>

@@ -54,7 +54,7 @@ export const PatternLine = memo(function PatternLine({
     <Tappable
       label={spoken}
       onPress={() => openEvidence(pattern)}
-      className="flex-row items-center gap-2 py-2 pl-5 pr-3"
+      className="flex-row items-start gap-2 py-3.5 pl-5 pr-3"
     >
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">

@@ -99,7 +99,12 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
       case 'dietitian':
         return <AppText tone="muted">{t('insights.next.dietitian')}</AppText>;
       case 'onion':
-        return <OnionQuestion {...next.dish} onPass={() => saveSettings({ passedDishes: [...passed, next.dish.name] })} />;
+        return (
+          <OnionQuestion
+            {...next.dish}
+            onPass={() => saveSettings({ passedDishes: [...passed, next.dish.name] })}
+          />
+        );
       case 'suspect':
         return <SuspectQuestion pattern={next.pattern} />;
       default:

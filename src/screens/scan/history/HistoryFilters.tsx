@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Narrowing } from '../../../actions/scan/readHistory';
 import { Chip } from '../../../components/Chip';
+import { ChipLine } from '../../../components/ChipLine';
 import { VERDICTS } from '../../../domain/scoring/assessment';
 
 interface HistoryFiltersProps {
@@ -14,13 +15,8 @@ export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): Re
   const { t } = useTranslation();
   // One row that scrolls, since three rows of chips would push the list down.
   return (
-    <View role="group" aria-label={t('scan.history.filters')} className="-mx-5 -my-2">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-5"
-      >
+    <View role="group" aria-label={t('scan.history.filters')} className="-my-1">
+      <ChipLine>
         <Chip
           icon="star-border"
           label={t('scan.history.starred')}
@@ -37,7 +33,7 @@ export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): Re
             }
           />
         ))}
-      </ScrollView>
+      </ChipLine>
     </View>
   );
 }
