@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../src/domain/api/schemas';
 
 const LOOPBACK = '127.0.0.1';
+const LOOPBACK_NAMES = [LOOPBACK, 'localhost', '::1'];
 const DEFAULT_PORT = 8787;
 /** Leaves the refusal time to reach an app that is still waiting. */
 const MODEL_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1500;
@@ -15,6 +16,13 @@ export interface ModelConfig {
   timeoutMs: number;
 }
 
+export interface Proxies {
+  /** How many append to `X-Forwarded-For`. */
+  count: number;
+  /** The operator did not say, so there may be more. */
+  isAssumed: boolean;
+}
+
 export interface Config {
   /** Believes the entitlement that the app reports, and lets any loopback origin in. */
   development: boolean;
@@ -24,8 +32,7 @@ export interface Config {
   /** How long the requests under way get to finish when the server stops. */
   stopGraceMs: number;
   allowedOrigins: readonly string[];
-  /** Null takes every hop with a private address for a proxy. */
-  trustedProxies: number | null;
+  proxies: Proxies;
   registrationsPerDay: number;
   model: ModelConfig | null;
 }
@@ -55,17 +62,22 @@ export function readConfig(environment: Record<string, string | undefined>, deve
   const parsed = environmentSchema.safeParse(given);
   if (!parsed.success) throw new Error(`The settings are not valid:\n${z.prettifyError(parsed.error)}`);
   const settings = parsed.data;
+  // A server that believes the app must never be reachable from another machine.
+  const host = development ? LOOPBACK : settings.HOST;
   return {
     development,
-    // A server that believes the app must never be reachable from another machine.
-    host: development ? LOOPBACK : settings.HOST,
+    host,
     port: development ? DEFAULT_PORT : settings.PORT,
     database: settings.DATABASE_URL
       ? { url: settings.DATABASE_URL, timeoutMs: DATABASE_TIMEOUT_MS }
       : { file: settings.DATABASE_FILE },
     stopGraceMs: MODEL_TIMEOUT_MS + 500,
     allowedOrigins: settings.ALLOWED_ORIGINS,
-    trustedProxies: settings.TRUSTED_PROXIES ?? null,
+    proxies: {
+      // On loopback a phone can only arrive through a proxy. Anywhere else, the header may be the caller's own.
+      count: settings.TRUSTED_PROXIES ?? (LOOPBACK_NAMES.includes(host) ? 1 : 0),
+      isAssumed: settings.TRUSTED_PROXIES === undefined,
+    },
     registrationsPerDay: settings.REGISTRATIONS_PER_DAY ?? (development ? 1000 : 5),
     model: settings.MODEL_URL
       ? {

@@ -1,5 +1,6 @@
 import { BlockList, isIPv4, isIPv6 } from 'node:net';
 import { expandIPv6 } from 'hono/utils/ipaddr';
+import type { Proxies } from '../config';
 
 export interface Network {
   /** An IPv4 address, or the IPv6 /64 within which one caller can pick any address. */
@@ -31,17 +32,17 @@ const addressIn = (hop: string): string =>
 
 /**
  * Each proxy appends its caller to `X-Forwarded-For`, and whatever stands before those entries is the
- * caller's own claim. Without a count of proxies, the hops with a private address are taken for them.
+ * caller's own claim. A private address may be one more proxy, unless the operator has counted them.
  */
 export function callerNetwork(
   peer: string,
   forwardedFor: string | undefined,
-  proxies: number | null,
+  { count, isAssumed }: Proxies,
 ): Network {
   const nearestFirst = [peer, ...(forwardedFor ? forwardedFor.split(',').reverse() : [])].map(addressIn);
-  const caller = proxies === null ? nearestFirst.find((hop) => !isPrivate(hop)) : nearestFirst[proxies];
+  const caller = nearestFirst[count];
   const address = caller ?? nearestFirst.at(-1) ?? '';
-  const isShared = caller === undefined;
+  const isShared = caller === undefined || (isAssumed && isPrivate(caller));
   if (isIPv6(address)) return { name: expandIPv6(address).toLowerCase().split(':', 4).join(':'), isShared };
   return isIPv4(address) ? { name: address, isShared } : { name: 'unknown', isShared: true };
 }

@@ -7,7 +7,7 @@ import { HOUR } from '../time';
 import { callerNetwork, type Network } from './callers';
 
 const HIDDEN_CALLERS =
-  'Warning: a caller has no public address, so all such callers share one limit on sign-ins and new accounts. Have the proxy send X-Forwarded-For, and check TRUSTED_PROXIES.';
+  'Warning: a caller has no public address, so it may be a proxy whose users share one limit on sign-ins and new accounts. Have the proxy send X-Forwarded-For, and set TRUSTED_PROXIES.';
 const LIMIT_REACHED =
   'Warning: a network reached its limit on sign-ins or new accounts. If different users are refused, check TRUSTED_PROXIES.';
 
@@ -28,7 +28,7 @@ export function networkLimits({ config, db, now, log }: Services): NetworkLimits
 
   function networkOf(c: Context): Network {
     const peer = getConnInfo(c).remote.address ?? '';
-    const network = callerNetwork(peer, c.req.header('X-Forwarded-For'), config.trustedProxies);
+    const network = callerNetwork(peer, c.req.header('X-Forwarded-For'), config.proxies);
     if (network.isShared) warn(HIDDEN_CALLERS);
     return network;
   }
