@@ -8,21 +8,23 @@ const dish = (groups: string[] | null, foodIds: string[] = [], doubtfulGroups: s
   doubtfulGroups,
   foodIds,
 });
-const OTHERS = { fructose: false, lactose: false, GOS: false, sorbitol: false, mannitol: false };
 
-test('a remembered dish answers for what it surely held and lacked', () => {
-  assert.deepEqual(answersOfDish(dish(['fructans'], ['wheat'])), {
-    ...OTHERS,
-    wheat: true,
+test('a remembered dish answers for what was ticked, and leaves the rest open', () => {
+  assert.deepEqual(answersOfDish(dish(['fructans'], ['wheat'])), { wheat: true });
+  assert.deepEqual(answersOfDish(dish(['fructans', 'GOS'])), { 'other-fructans': true, GOS: true });
+});
+
+test('"No groups" is a no, and so is a named food that was tapped away', () => {
+  assert.deepEqual(Object.values(answersOfDish(dish([]))!), Array(8).fill(false));
+  assert.deepEqual(answersOfDish({ ...dish(['lactose'], ['milk']), mealName: 'Garlic prawns' }), {
+    lactose: true,
     'onion-garlic': false,
-    'other-fructans': false,
   });
-  assert.deepEqual(answersOfDish(dish(['fructans'])), { ...OTHERS, 'other-fructans': true });
 });
 
 test('what was doubtful or unknown gets no answer', () => {
   assert.deepEqual(answersOfDish(dish(null)), {});
-  assert.deepEqual(answersOfDish(dish(['fructans'], [], ['fructans'])), OTHERS);
+  assert.deepEqual(answersOfDish(dish(['fructans'], [], ['fructans'])), {});
   for (const doubtful of [
     dish(['fructans'], ['wheat', 'stock']),
     dish(['fructans'], ['onion'], ['fructans']),

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { foodById } from '../lexicon/foods';
 import { constituentOf } from '../meals/chances';
-import { FRUCTAN_CONSTITUENTS, type Answers, type Constituent } from '../meals/contents';
+import { FODMAP_CONSTITUENTS, type Answers, type Constituent } from '../meals/contents';
+import { readMealName } from '../meals/readMealName';
 import { foldText } from '../text/foldText';
 
 // The first release stored a meal's groups without saying who gave them. Only a dish that it remembered was
@@ -18,23 +19,35 @@ const dishSchema = z.object({
 
 type FirstReleaseDish = z.infer<typeof dishSchema>;
 
-function answersOf({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Answers {
-  if (groups === null) return {};
-  const answers: Partial<Record<Constituent, boolean>> = {};
-  for (const group of FODMAP_GROUPS) {
-    if (group !== 'fructans' && !doubtfulGroups.includes(group)) answers[group] = groups.includes(group);
+/** The constituents that the dish showed, and whether each was certain. */
+function shownIn({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Map<Constituent, boolean> {
+  const shown = new Map<Constituent, boolean>();
+  for (const group of groups ?? []) {
+    const isCertain = !doubtfulGroups.includes(group);
+    const sources = foodIds.flatMap((id) => foodById(id) ?? []).filter((food) => food.groups.includes(group));
+    if (group !== 'fructans') shown.set(group, isCertain);
+    else if (sources.length === 0) shown.set('other-fructans', isCertain);
+    else
+      for (const food of sources) {
+        const each = constituentOf(food.id, group);
+        shown.set(each, shown.get(each) || (isCertain && food.class !== 'doubtful'));
+      }
   }
-  const sources = foodIds
-    .flatMap((id) => foodById(id) ?? [])
-    .filter((food) => food.groups.includes('fructans'));
-  const hasFructans = groups.includes('fructans');
-  if (hasFructans && sources.length === 0)
-    return doubtfulGroups.includes('fructans') ? answers : { ...answers, 'other-fructans': true };
-  for (const each of FRUCTAN_CONSTITUENTS) {
-    const foods = hasFructans ? sources.filter(({ id }) => constituentOf(id, 'fructans') === each) : [];
-    if (foods.length === 0) answers[each] = false;
-    else if (!doubtfulGroups.includes('fructans') && foods.some((food) => food.class !== 'doubtful'))
-      answers[each] = true;
+  return shown;
+}
+
+/**
+ * Its form said "tap what you know", so what was left alone is no answer. A "no" is the chip "No groups", or
+ * a food in the name that was tapped away.
+ */
+function answersOf(dish: FirstReleaseDish): Answers {
+  if (dish.groups === null) return {};
+  const shown = shownIn(dish);
+  const named = readMealName(dish.mealName).chances;
+  const answers: Partial<Record<Constituent, boolean>> = {};
+  for (const each of FODMAP_CONSTITUENTS) {
+    if (shown.get(each)) answers[each] = true;
+    else if (!shown.has(each) && (shown.size === 0 || named[each] === 1)) answers[each] = false;
   }
   return answers;
 }

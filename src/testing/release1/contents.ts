@@ -95,15 +95,16 @@ export const taughtProducts = [
   },
 ];
 
-const NO_FRUCTANS_OR_OTHERS = {
+const NO_FODMAPS = {
   'onion-garlic': false,
   wheat: false,
   'other-fructans': false,
   GOS: false,
   sorbitol: false,
   mannitol: false,
+  fructose: false,
+  lactose: false,
 };
-const NO_FODMAPS = { ...NO_FRUCTANS_OR_OTHERS, fructose: false, lactose: false };
 
 export const entries = [
   {
@@ -214,7 +215,7 @@ export const entries = [
 ];
 
 export const dishes = [
-  { mealName: 'Crème brûlée', answers: { ...NO_FRUCTANS_OR_OTHERS, fructose: true } },
+  { mealName: 'Crème brûlée', answers: { fructose: true } },
   { mealName: 'Lunch at work', answers: {} },
   { mealName: 'Rijst', answers: NO_FODMAPS },
 ];
