@@ -41,11 +41,11 @@ const momentSchema = z.object({
 
 /** What a linked scan's list says that a meal holds. It stays when that scan is deleted. */
 const listedContentsSchema = z.object({
-  /** Null when nothing is known, which differs from known to hold none. */
+  /** Null when no whole list is known. The meal may then hold more than `foodIds`. */
   groups: groupsSchema.nullable(),
-  /** Those of `groups` that rest on doubtful matches alone. */
+  /** The groups that rest on doubtful matches alone. */
   doubtfulGroups: groupsSchema,
-  /** Lexicon ids of the trigger foods behind `groups`, as far as known. */
+  /** Lexicon ids of the trigger foods, as far as known. */
   foodIds: z.array(z.string()).readonly(),
 });
 

@@ -6,14 +6,14 @@ import type { ListedContents } from './entries';
 
 export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], foodIds: [] };
 
-/** What a scan's list says of a meal. One that shows no trigger says "none" only if it is whole and understood. */
+/** What a scan's list says of a meal. It rules out what it doesn't show only if it is whole and understood. */
 export function listedIn(scan: Scan): ListedContents {
   const { foods, isList, confidence, wasCut, looksCut } = readingOf(scan);
   const holding = (group: FodmapGroup): FoundFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
   const isUnderstood = isList && !wasCut && !looksCut && confidence >= CONFIDENT_FROM;
   return {
-    groups: groups.length > 0 || isUnderstood ? groups : null,
+    groups: isUnderstood ? groups : null,
     doubtfulGroups: groups.filter((group) => holding(group).every((food) => food.doubt !== null)),
     foodIds: [...new Set(foods.map((food) => food.foodId))],
   };

@@ -45,6 +45,14 @@ test('a list that was not understood clears nothing', () => {
   assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt, oil (sunflower,' })).groups, null);
 });
 
+test('a cut list is sure of the triggers that it shows, and leaves the rest to the name', () => {
+  const { chances, foodIds } = contentsOf(aMeal(scanned('Soup', 'milk, wheat flour, oil (sunflower,')));
+  assert.deepEqual([chances.lactose, chances.wheat], [1, 1]);
+  assert.equal(chances['onion-garlic'], readMealName('Soup').chances['onion-garlic']);
+  assert.deepEqual(foodIds, ['milk', 'wheat']);
+  assert.equal(chancesOf(scanned('Soup', 'milk, wheat flour, oil'))['onion-garlic'], 0);
+});
+
 test('fructans of no named source are certain, and their source is a guess by the name', () => {
   const meal = aMeal({ mealName: 'Soup', scanId: 'scan', groups: ['fructans'] });
   const { chances } = contentsOf(meal);

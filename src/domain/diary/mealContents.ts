@@ -53,9 +53,10 @@ function listedFructans(food: FoodFacts, named: Chances): Holds {
   return holds;
 }
 
+const hasWholeList = ({ scanId, groups }: FoodFacts): boolean => scanId !== null && groups !== null;
+
 function withList(food: FoodFacts, named: Chances): Holds {
-  const { groups, scanId } = food;
-  if (groups === null) return named;
+  const groups = food.groups ?? food.foodIds.flatMap((id) => foodById(id)?.groups ?? []);
   const listed: Holds = Object.assign(
     {},
     ...groups.map((group) =>
@@ -64,15 +65,15 @@ function withList(food: FoodFacts, named: Chances): Holds {
   );
   const holds: Partial<Record<Constituent, number>> = { ...named };
   for (const each of FODMAP_CONSTITUENTS)
-    holds[each] = Math.max(listed[each] ?? 0, scanId === null ? named[each] : 0);
+    holds[each] = Math.max(listed[each] ?? 0, hasWholeList(food) ? 0 : named[each]);
   return holds;
 }
 
 /** What a stored food holds: by the user's answers, else by its scan's list, else by its name. */
 export function contentsOf(food: FoodFacts): MealContents {
   const named = readMealName(food.mealName);
-  const { groups, answers, scanId } = food;
-  if (groups === null && Object.keys(answers).length === 0) return named;
+  const { groups, answers } = food;
+  if (groups === null && food.foodIds.length === 0 && Object.keys(answers).length === 0) return named;
 
   const holds = { ...withList(food, named.chances) };
   for (const each of CONSTITUENTS) if (answers[each] !== undefined) holds[each] = Number(answers[each]);
@@ -82,7 +83,7 @@ export function contentsOf(food: FoodFacts): MealContents {
     fructanFoodsOf(food).length === 0 &&
     FRUCTAN_CONSTITUENTS.every((each) => answers[each] === undefined);
   const foodIds =
-    scanId !== null && groups !== null ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
+    hasWholeList(food) ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
   return {
     chances: hasUnnamedFructans
       ? { ...chances, fructans: Math.max(chances.fructans, listedChance(food, 'fructans')) }
