@@ -4,6 +4,7 @@ import { aMeal, aSymptom } from '../../testing/builders';
 import { aFoodTest, aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
 import { HOUR } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
+import { FOODS } from '../lexicon/foods';
 import { goneOn, isUnderWay, shifted, standingOf, withDayKept, type Standing } from './standing';
 import { firstDayFor, placeOf, type Step } from './testDays';
 
@@ -20,6 +21,19 @@ const on = (day: number, { test: foodTest, entries }: Tested, more: DiaryEntry[]
 const asked = (standing: Standing) =>
   standing.interruptions.map(({ kind, shiftTo }) => [kind, shiftTo - FIRST]);
 const begun = (...days: number[]) => ({ test: aFoodTest({ firstDay: FIRST }), entries: plainDays(...days) });
+
+test('a portion counts until it is changed into another food', () => {
+  const renamed = (mealName: string, foodId = 'onion') => {
+    const portion = meal(4, mealName);
+    const foodTest = aFoodTest({ firstDay: FIRST, foodId, portionMealIds: [portion.mealId] });
+    return on(4, { test: foodTest, entries: [portion] });
+  };
+  assert.equal(renamed('Omelet met ui').portions.length, 1);
+  assert.equal(renamed('Apple').portions.length, 0);
+  assert.equal(renamed('Apple').interruptions[0]?.kind, 'deleted');
+  for (const { id, name } of FOODS)
+    for (const shown of Object.values(name)) assert.equal(renamed(shown, id).portions.length, 1, shown);
+});
 
 describe('where a test begins', () => {
   const daysCounted = (entries: DiaryEntry[], foodId = 'onion') =>

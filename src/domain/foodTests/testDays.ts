@@ -3,7 +3,7 @@ import { PORTIONS, type DiaryEntry, type MealEntry, type Portion } from '../diar
 import { groupMeals, type Meal } from '../diary/meals';
 import { LIKELY } from '../meals/contents';
 import { DAYS_WITHOUT, LONGEST_TEST_DAYS, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
-import { chanceOfLeftOut } from './testFoods';
+import { chanceInPortion, chanceOfLeftOut } from './testFoods';
 
 /** A day shows that it was without a food once it has this many meals, none of which may well hold it. */
 const MEALS_THAT_SHOW_A_DAY = 2;
@@ -29,11 +29,14 @@ const mealsDuring = (test: FoodTest, entries: readonly DiaryEntry[]): Meal[] =>
     entries.filter((entry) => dayOf(entry) >= test.firstDay && dayOf(entry) <= lastPossibleDay(test)),
   ).sort((a, b) => a.at - b.at);
 
-/** The portions that are still in the diary, oldest first. */
+/** The portions that are still in the diary, and were not changed into another food. Oldest first. */
 export function portionsOf(test: FoodTest, entries: readonly DiaryEntry[]): MealEntry[] {
+  const least = Math.min(MAY_WELL_HOLD, chanceInPortion(test.foodId));
   return mealsDuring(test, entries)
     .filter(({ id }) => test.portionMealIds.includes(id))
-    .map((meal) => helpingIn(meal, test.foodId).food);
+    .map((meal) => helpingIn(meal, test.foodId))
+    .filter(({ chance }) => chance >= least)
+    .map(({ food }) => food);
 }
 
 /** The other meals that probably held the food, oldest first. */

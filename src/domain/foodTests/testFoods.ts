@@ -4,6 +4,7 @@ import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { familyOf } from '../lexicon/families';
 import { foodById, TRACE_WEIGHT } from '../lexicon/foods';
 import { constituentOf } from '../meals/chances';
+import { readMealName } from '../meals/readMealName';
 import type { TriggerMatch } from '../scoring/assessment';
 import { chanceOfTested, type Tested } from './result';
 
@@ -32,6 +33,11 @@ export function leftOutFor(foodId: string): Tested {
 /** The chance that a food in the diary holds what a test of `foodId` leaves out. */
 export function chanceOfLeftOut(foodId: string, food: MealEntry): number {
   return chanceOfTested(leftOutFor(foodId), contentsOf(food));
+}
+
+/** That chance for the food itself, by its name. It is low for a trace, such as malt extract. */
+export function chanceInPortion(foodId: string): number {
+  return chanceOfTested(leftOutFor(foodId), readMealName(foodById(foodId)?.name.en ?? foodId));
 }
 
 /** The foods to test a pattern's or a tolerance's subject with. None for a dish, coffee and the like. */
