@@ -11,7 +11,7 @@ export const summary = defineStrings({
     includeNotes: 'Include my notes',
     notesIncluded: 'Their text and their tags, such as period and medication.',
     notesLeftOut:
-      'Their text is left out, and so are the tags for sleep, period and medication. The date of a change of diet stays in, as does all that you logged as a meal.',
+      'Their text is left out, and so are sleep, period and medication. A medicine among your meals goes too, if the app knows its name.',
     share: 'Share PDF',
     shareFailed: "The PDF couldn't be made or shared. Check that your phone has free space, and try again.",
     empty: {
@@ -128,7 +128,7 @@ export const summary = defineStrings({
     includeNotes: 'Mijn notities meesturen',
     notesIncluded: 'De tekst en wat je aanvinkte, zoals ongesteld en medicijnen.',
     notesLeftOut:
-      'De tekst blijft weg, net als slecht geslapen, ongesteld en medicijnen. De datum van een ander dieet blijft staan, en ook alles wat je als maaltijd noteerde.',
+      'De tekst blijft weg, net als slecht geslapen, ongesteld en medicijnen. Een medicijn tussen je maaltijden ook, als de app de naam kent.',
     share: 'Pdf delen',
     shareFailed:
       'De pdf maken of delen is niet gelukt. Kijk of je telefoon nog vrije ruimte heeft en probeer het opnieuw.',

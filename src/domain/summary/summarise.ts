@@ -6,11 +6,12 @@ import { dietChanges } from '../insights/progress';
 import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { findPatternsInSlices } from '../patterns/findPatterns';
 import { outcomesOnTimeline, withFollowUps } from '../patterns/mealOutcomes';
-import type { Sliced } from '../patterns/slices';
+import { mapInSlices, type Sliced } from '../patterns/slices';
 import { buildTimeline } from '../patterns/timeline';
 import { isWithin, type DayRange } from './dayRange';
 import { comparisonOf, partOf, type Comparison, type Part } from './parts';
 import { peaksOf, type Peak } from './peaks';
+import { withMedicineHidden } from './privacy';
 import { topPatternsOf } from './topPatterns';
 
 /** The outcome of a range's last meal can lie this many days after it, across a change of time zone. */
@@ -19,6 +20,8 @@ export const FOLLOW_UP_DAYS = 2;
 /** What the diary shows over a range of days. */
 export interface Summary {
   range: DayRange;
+  /** Without them, no meal names a medicine. */
+  withNotes: boolean;
   /** Every day of the range, with its entries oldest first. */
   diary: { day: Day; entries: DiaryEntry[] }[];
   daysWithEntries: number;
@@ -37,10 +40,12 @@ export interface Summary {
 
 /** Outside the range, only what follows its last meals counts. `outcomes` come newest first. */
 export function* summarise(
-  allEntries: readonly DiaryEntry[],
+  stored: readonly DiaryEntry[],
   outcomes: readonly TestOutcome[],
   range: DayRange,
+  withNotes: boolean = true,
 ): Sliced<Summary> {
+  const allEntries = withNotes ? stored : yield* mapInSlices(stored, withMedicineHidden);
   const entries = allEntries.filter((entry) => isWithin(range, dayOf(entry))).sort((a, b) => a.at - b.at);
   const later = allEntries.filter((entry) => dayOf(entry) > range.last);
   const means = dailyMeans(entries, range.first, range.last);
@@ -62,6 +67,7 @@ export function* summarise(
 
   return {
     range,
+    withNotes,
     diary,
     daysWithEntries: loggedDays.length,
     dailyMeans: means,

@@ -17,7 +17,7 @@ const voice = { t: i18n.getFixedT('en'), ...FORMATS.en };
 const tolerances = { tolerances: [], foodTolerances: [] };
 
 function worded(entries: DiaryEntry[], withNotes = true) {
-  const summary = runToEnd(summarise(entries, [], rangeEnding(dayOf(daysAgo(0, 12)), 90)));
+  const summary = runToEnd(summarise(entries, [], rangeEnding(dayOf(daysAgo(0, 12)), 90), withNotes));
   const words = wordSummary(summary, { tolerances, withNotes }, voice);
   return { ...words, page: summaryPage(words, runToEnd(wordDiary(summary, withNotes, voice))) };
 }
@@ -75,4 +75,17 @@ test('without notes, only a change of diet is left of the tags', () => {
   const without = worded(entries, false).page;
   assert.doesNotMatch(without, /secret|sleep|period|medication/i);
   assert.match(without, /before the change of diet/);
+});
+
+test('without notes, no medicine that was logged as a meal is named', () => {
+  const names = ['Imodium 2 mg', 'Koffie met paracetamol 500mg', 'Toast and peppermint oil', 'Yoghurt + sertraline'];
+  const medicines = Array.from({ length: 20 }, (_, back) =>
+    names.map((mealName, hour) => aMeal({ ...daysAgo(back + 1, 7 + hour), mealName })),
+  );
+  const entries = [...onionDiary({ days: 20 }), ...medicines.flat()];
+  const named = /imodium|paracetamol|500mg|peppermint oil|sertraline|medication/gi;
+  assert.equal(new Set(worded(entries).page.toLowerCase().match(named)).size, 6);
+  const { page } = worded(entries, false);
+  assert.equal(page.match(named), null);
+  assert.match(page, /Koffie met … \(coffee/i);
 });
