@@ -20,7 +20,7 @@ const KEY_LENGTH = 14;
 /** EAN-8 or UPC-E, UPC-A, EAN-13, and any of them already padded to a key. */
 const WHOLE_CODE = /^(\d{8}|\d{12,13}|0\d{13})$/;
 /** Spaces, dots and dashes of any kind, the marks printed beside the digits, and what pasting adds unseen. */
-const FILLER = /[\s.<>\-\u00ad\u200b-\u2015\u202a-\u202e\u2060\u2212]/g;
+const FILLER = /[\s.<>\-\p{Cf}\u2010-\u2015\u2212]/gu;
 
 /** GS1's prefixes, as they start a key. An EAN-8 starts with six zeros, and so is always a product. */
 const KINDS: readonly (readonly [RegExp, BarcodeKind])[] = [

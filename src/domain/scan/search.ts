@@ -62,11 +62,18 @@ function barcodeTermOf(typed: string): Term | null {
   return terms.length > 0 ? terms : null;
 }
 
+/** What a keyboard or pasting adds: quotes, long dashes, a closing full stop, and marks that don't show. */
+const withoutTypingMarks = (typed: string): string =>
+  typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[`´]/g, "'")
+    .replace(/["“”„\u2010-\u2015]|\.+(?=\s|$)/g, ' ');
+
 /** What was typed, as searches that find no scan twice: whole words first, then their starts, then any part. */
 export function searchesFor(typed: string): Search[] {
   const text = typed.slice(0, MAX_SEARCH_LENGTH);
   const barcode = barcodeTermOf(text);
-  const words = wordsOf(text);
+  const words = wordsOf(withoutTypingMarks(text));
   if (barcode || words.length === 0) return [{ terms: barcode ? [barcode] : [] }];
 
   const whole = words.map(formsOf);
