@@ -30,6 +30,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: reasonsIn('en') },
   android: {
     package: APP_ID,
+    // Google Play takes an update only with a higher number: 2.1.3 is 20103.
+    versionCode: version.split('.').reduce((code, part) => code * 100 + Number(part), 0),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',

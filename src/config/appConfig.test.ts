@@ -33,6 +33,10 @@ test('Android asks the user for the camera, and for notifications, and nothing e
   );
 });
 
+test("Android's version code is above the first release's", () => {
+  assert.ok(Number.isInteger(config.android.versionCode) && config.android.versionCode > 1);
+});
+
 test("Android's cloud backup and its transfer to another device are off", () => {
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');

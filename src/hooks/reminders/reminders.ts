@@ -16,7 +16,7 @@ export const useReminders = (): Reminders =>
 
 /**
  * The phone's reminders follow the setting, also when all data is deleted, and the language. On each return
- * to the app they are set again, since the user may have blocked or allowed them meanwhile.
+ * to the app they are checked, since the user may have blocked or allowed them meanwhile.
  */
 export function useReminderSchedule(): void {
   const chosen = useReminders();

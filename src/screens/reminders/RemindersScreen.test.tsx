@@ -99,6 +99,14 @@ test('after a restart each is there once, also when the phone lost one, and noth
   expect(phone.questions).toHaveLength(1);
 });
 
+test('a return to the app leaves them alone, since one may be due and late', async () => {
+  await turnOn();
+  await expectTriggers(daily(11), daily(16), daily(21));
+  const [first] = scheduled();
+  await comeBack();
+  expect(scheduled()[0]).toBe(first);
+});
+
 test('a refusal is shown with the way to the settings, until notifications are allowed', async () => {
   Object.assign(phone, { answer: 'denied', refusesToSchedule: true });
   await turnOn();

@@ -28,16 +28,24 @@ async function openChannel({ kind }: ReminderText): Promise<boolean> {
 
 const identifierOf = (minute: number): string => `${CHANNEL}-${minute}`;
 
+/** Android still lists a reminder whose alarm went with a forced stop, so each start sets them all. */
+const setSinceStart = new Set<string>();
+
 /** A reminder replaces the one with its identifier, so none is ever doubled or missing for a moment. */
 async function replaceAll(minutes: readonly number[], { title, body }: ReminderText): Promise<void> {
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+  const listed = await Notifications.getAllScheduledNotificationsAsync();
+  for (const { identifier } of listed) {
     if (!minutes.map(identifierOf).includes(identifier)) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
   }
   for (const minute of minutes) {
+    const identifier = identifierOf(minute);
+    const content = listed.find((each) => each.identifier === identifier)?.content;
+    // Android may be holding today's back for up to an hour. Setting it again would move it to tomorrow.
+    if (setSinceStart.has(identifier) && content?.title === title && content.body === body) continue;
     await Notifications.scheduleNotificationAsync({
-      identifier: identifierOf(minute),
+      identifier,
       content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
@@ -46,6 +54,7 @@ async function replaceAll(minutes: readonly number[], { title, body }: ReminderT
         channelId: CHANNEL,
       },
     });
+    setSinceStart.add(identifier);
   }
 }
 
