@@ -1,9 +1,7 @@
 import type { RememberedDish } from '../domain/diary/entries';
 import { foldText } from '../domain/text/foldText';
 import type { Database } from './database';
-import { deleteRowsByKey, selectAllRows, selectRowsByKey, upsertRows } from './rows';
-
-export const selectAllDishes = (db: Database): Promise<RememberedDish[]> => selectAllRows(db, 'dishes');
+import { deleteRowsByKey, selectRowsByKey, upsertRows } from './rows';
 
 export const selectDishesNamed = (db: Database, names: readonly string[]): Promise<RememberedDish[]> =>
   selectRowsByKey(db, 'dishes', names.map(foldText));

@@ -2,13 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aNote } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
-import {
-  deleteEntries,
-  selectAllEntries,
-  selectLatestMeals,
-  selectMealsNamedLike,
-  upsertEntries,
-} from './entries';
+import { deleteEntries, selectLatestMeals, selectMealsNamedLike, upsertEntries } from './entries';
+import { selectAllRows } from './rows';
 
 const NAMES = ['Soep van oma', 'Uiensoep', 'Heldere soep', 'UIENSOEP', 'Crème brûlée', '100% sap'];
 const meals = NAMES.map((mealName, at) => aMeal({ mealName, at }));
@@ -34,5 +29,5 @@ test('the latest meals come newest first, without the deleted ones', async () =>
   const db = await aDiary();
   await deleteEntries(db, [meals[5]!.id]);
   assert.deepEqual(await selectLatestMeals(db, 2), [meals[4], meals[3]]);
-  assert.equal((await selectAllEntries(db)).length, 6);
+  assert.equal((await selectAllRows(db, 'entries')).length, 6);
 });

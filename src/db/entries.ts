@@ -4,14 +4,12 @@ import { listedIn } from '../domain/diary/listedContents';
 import type { ScanChange } from '../domain/scan/scanLists';
 import { foldText } from '../domain/text/foldText';
 import { toSqlJson, type Database, type SqlValue } from './database';
-import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
+import { deleteRowsByKey, selectRows, selectRowsByKey, upsertRows } from './rows';
 
 /** Both days included, oldest first. */
 export function selectEntriesBetween(db: Database, first: Day, last: Day): Promise<DiaryEntry[]> {
   return selectRows(db, 'entries', 'WHERE day BETWEEN ? AND ? ORDER BY day, at, id', [first, last]);
 }
-
-export const selectAllEntries = (db: Database): Promise<DiaryEntry[]> => selectAllRows(db, 'entries');
 
 export const selectEntriesById = (db: Database, ids: readonly string[]): Promise<DiaryEntry[]> =>
   selectRowsByKey(db, 'entries', ids);

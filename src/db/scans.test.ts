@@ -6,9 +6,10 @@ import type { Scan } from '../domain/scan/scan';
 import { searchesFor } from '../domain/scan/search';
 import { aMeal, aScan } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
-import { selectAllEntries, upsertEntries } from './entries';
+import { upsertEntries } from './entries';
 import { selectHistoryPage, upsertScans, warmUpSearch } from './scans';
 import { selectStarredKeys, setStar } from './stars';
+import { selectAllRows } from './rows';
 
 async function found(scans: Scan[], typed: string) {
   const db = await migratedDatabase();
@@ -35,6 +36,8 @@ for (const [typed, ids] of Object.entries({
   'room, soep': ['soup'],
   'room (30%)': ['dessert'],
   'pinda’s': ['nuts'],
+  'pinda´s.': ['nuts'],
+  '“room\u200b”–soep': ['soup'],
   '%': ['dessert'],
   _: ['nuts'],
   w_ter: [],
@@ -130,7 +133,7 @@ async function mealAfter(scan: Scan, change: Partial<Scan>, logged = listedIn(sc
   await upsertScans(db, [scan]);
   await upsertEntries(db, [aMeal({ ...logged, scanId: scan.id })]);
   await upsertScans(db, [{ ...scan, ...change }]);
-  const [meal] = await selectAllEntries(db);
+  const [meal] = await selectAllRows(db, 'entries');
   return meal?.type === 'meal' && meal.groups;
 }
 

@@ -4,7 +4,7 @@ import type { Search, Term } from '../domain/scan/search';
 import type { Range } from '../domain/scoring/listWeight';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { relistMeals } from './entries';
-import { deleteRowsByKey, selectAllRows, selectRows, selectRowsByKey, upsertRows } from './rows';
+import { deleteRowsByKey, selectRows, selectRowsByKey, upsertRows } from './rows';
 import { moveStars } from './stars';
 
 const selectScans = (db: Database, clauses: string, params?: SqlValue[]): Promise<Scan[]> =>
@@ -14,8 +14,6 @@ export async function selectScan(db: Database, id: string): Promise<Scan | null>
   const [scan] = await selectScans(db, 'WHERE id = ?', [id]);
   return scan ?? null;
 }
-
-export const selectAllScans = (db: Database): Promise<Scan[]> => selectAllRows(db, 'scans');
 
 export function selectScansOfBarcode(db: Database, barcode: string): Promise<Scan[]> {
   return selectScans(db, 'WHERE barcode = ?', [barcode]);

@@ -1,9 +1,6 @@
 import type { TaughtProduct } from '../domain/scan/scan';
 import type { Database } from './database';
-import { deleteRowsByKey, selectAllRows, selectRowsByKey, upsertRows } from './rows';
-
-export const selectAllTaughtProducts = (db: Database): Promise<TaughtProduct[]> =>
-  selectAllRows(db, 'taughtProducts');
+import { deleteRowsByKey, selectRowsByKey, upsertRows } from './rows';
 
 export async function selectTaughtProduct(db: Database, barcode: string): Promise<TaughtProduct | null> {
   const [product] = await selectRowsByKey(db, 'taughtProducts', [barcode]);

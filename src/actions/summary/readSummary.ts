@@ -6,7 +6,11 @@ import { FOLLOW_UP_DAYS, summarise, type Summary } from '../../domain/summary/su
 import { readOutcomesOfMeals } from '../foodTests/readFoodTests';
 import { runInSlices } from '../runInSlices';
 
-export async function readSummary(range: DayRange, withNotes: boolean, signal: AbortSignal): Promise<Summary> {
+export async function readSummary(
+  range: DayRange,
+  withNotes: boolean,
+  signal: AbortSignal,
+): Promise<Summary> {
   const entries = await read((db) => selectEntriesBetween(db, range.first, range.last + FOLLOW_UP_DAYS));
   const outcomes = await readOutcomesOfMeals(groupMeals(entries), signal);
   return runInSlices(summarise(entries, outcomes, range, withNotes), signal);

@@ -12,7 +12,11 @@ export const MAX_SUMMARY_LENGTH = 600;
 export const MAX_TOKEN_LENGTH = 120;
 
 /** A pasted address can hold marks that don't show, and a keyboard may curl its apostrophe. */
-const asMeant = (email: string): string => email.normalize('NFKC').replace(/\p{Cf}/gu, '').replace(/’/g, "'");
+const asMeant = (email: string): string =>
+  email
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/’/g, "'");
 
 export const credentialsSchema = z.strictObject({
   email: z.string().overwrite(asMeant).trim().toLowerCase().pipe(z.email().max(254)),

@@ -82,8 +82,7 @@ export function contentsOf(food: FoodFacts): MealContents {
     groups?.includes('fructans') &&
     fructanFoodsOf(food).length === 0 &&
     FRUCTAN_CONSTITUENTS.every((each) => answers[each] === undefined);
-  const foodIds =
-    hasWholeList(food) ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
+  const foodIds = hasWholeList(food) ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
   return {
     chances: hasUnnamedFructans
       ? { ...chances, fructans: Math.max(chances.fructans, listedChance(food, 'fructans')) }

@@ -10,7 +10,8 @@ export const isShared = (factor: Factor, withNotes: boolean): boolean =>
 
 const LEFT_OUT = '…';
 
-const namesMedicine = (text: string): boolean => nameWords(text).some(({ sense }) => sense?.kind === 'medicine');
+const namesMedicine = (text: string): boolean =>
+  nameWords(text).some(({ sense }) => sense?.kind === 'medicine');
 
 /** A dose, or a word that is not known, may tell as much as the medicine beside it. */
 const mayStay = (word: string): boolean =>

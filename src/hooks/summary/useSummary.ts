@@ -32,7 +32,8 @@ export function useSummary({ first, last }: DayRange, withNotes: boolean): Consu
       (summary.daysWithEntries > 0 ? wordSummary(summary, { tolerances, withNotes }, voice) : null),
     [summary, tolerances, withNotes, voice],
   );
-  const isCurrent = summary?.range.first === first && summary.range.last === last && summary.withNotes === withNotes;
+  const isCurrent =
+    summary?.range.first === first && summary.range.last === last && summary.withNotes === withNotes;
 
   return {
     query: { ...query, data: worded },

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { read } from '../../db/connection';
-import { selectAllEntries } from '../../db/entries';
 import { UNRATED } from '../../domain/diary/entries';
 import { momentNow } from '../../stores/clock';
 import { aNote, aSymptom } from '../../testing/builders';
 import { renderApp, tap } from '../../testing/renderApp';
 import { toneOf } from './entryLooks';
+import { storedRows } from '../../testing/storedRows';
 
-const stored = () => read(selectAllEntries);
+const stored = () => storedRows('entries');
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true, now: new Date(2027, 0, 13, 10) }));
 afterEach(() => jest.useRealTimers());

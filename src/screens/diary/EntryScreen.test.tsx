@@ -1,14 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { read } from '../../db/connection';
-import { selectAllDishes } from '../../db/dishes';
-import { selectAllEntries } from '../../db/entries';
 import { aMeal, aNote, aScan, aSymptom } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
-const stored = () => read(selectAllEntries);
+const stored = () => storedRows('entries');
 const tokyo = momentAt('2025-01-11T08:30:12+09:00');
 const later = () => act(() => new Promise((resolve) => setTimeout(resolve, 550)));
 
@@ -98,10 +96,10 @@ test('a failed save keeps what was typed, and the retry stores it once', async (
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
   expect(await screen.findByRole('tab', { name: 'Diary', selected: true })).toBeTruthy();
   expect(await stored()).toMatchObject([{ mealName: 'Qwzx', answers: { 'onion-garlic': true } }]);
-  expect(await read(selectAllDishes)).toHaveLength(1);
+  expect(await storedRows('dishes')).toHaveLength(1);
 
   await tap('Undo');
-  expect([await stored(), await read(selectAllDishes)]).toEqual([[], []]);
+  expect([await stored(), await storedRows('dishes')]).toEqual([[], []]);
 });
 
 test('a failed deletion keeps the entry, and a failed undo can be tried again', async () => {

@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { answerForDish, removeEntry } from '../../actions/diary/changeDiary';
 import { saveEnteredList } from '../../actions/scan/enterList';
-import { read } from '../../db/connection';
-import { selectAllDishes } from '../../db/dishes';
-import { selectAllEntries } from '../../db/entries';
 import { listedIn } from '../../domain/diary/listedContents';
 import { aMeal, aScan } from '../../testing/builders';
 import { momentAt } from '../../testing/moments';
 import { openScreen, renderApp, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
-const stored = () => read(selectAllEntries);
+const stored = () => storedRows('entries');
 const on = (day: number) => momentAt(`2025-01-${day}T18:00`);
 const NO_ONION = { 'onion-garlic': false };
 
@@ -35,14 +33,14 @@ test('an answer is remembered, goes to the other meals when asked, and is undone
     false,
     false,
   ]);
-  expect(await read(selectAllDishes)).toEqual([{ mealName: 'Stew', answers: NO_ONION }]);
+  expect(await storedRows('dishes')).toEqual([{ mealName: 'Stew', answers: NO_ONION }]);
   await tap('Undo');
-  expect([await stored(), await read(selectAllDishes)]).toEqual([entries, []]);
+  expect([await stored(), await storedRows('dishes')]).toEqual([entries, []]);
 
   await act(() => answerForDish('Stew', NO_ONION));
   expect(await stored()).toMatchObject([{ answers: NO_ONION }, entries[1]!, { answers: NO_ONION }]);
   await tap('Undo');
-  expect([await stored(), await read(selectAllDishes)]).toEqual([entries, []]);
+  expect([await stored(), await storedRows('dishes')]).toEqual([entries, []]);
 });
 
 test('"Chicken stew" renamed to "Water" loses its onion', async () => {

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { nativePicker } from '../../components/clock/clockValues';
-import { read } from '../../db/connection';
-import { selectAllEntries } from '../../db/entries';
 import { deviceClock } from '../../i18n/deviceClock';
 import { FORMATS } from '../../i18n/formats';
 import { aMeal, aScan } from '../../testing/builders';
 import { clockIn, dayOn, momentAt } from '../../testing/moments';
 import { flyTo } from '../../testing/phoneZone';
 import { openScreen, renderApp, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 /** Still the 12th in most of the world. */
 const LANDED = momentAt('2027-01-13T00:20+14:00');
@@ -30,7 +29,7 @@ test('after a flight, today and the hour of a new entry are those of the new zon
   await tap('Add to diary');
   await tap('Feeling fine');
   await screen.findByRole('button', { name: '00:20, Feeling fine' });
-  expect(await read(selectAllEntries)).toMatchObject([{ utcOffsetMinutes: 14 * 60 }]);
+  expect(await storedRows('entries')).toMatchObject([{ utcOffsetMinutes: 14 * 60 }]);
 });
 
 test('so are the dates and times of scans, and the days of the calendar', async () => {
@@ -63,5 +62,5 @@ test('a meal repeated on an earlier day takes the clock of that day', async () =
   await tap('Add to diary');
   await tap('Log Rice at 09:00');
   await screen.findByText('Logged: Rice');
-  expect((await read(selectAllEntries)).at(-1)).toMatchObject(momentAt('2027-01-12T09:00'));
+  expect((await storedRows('entries')).at(-1)).toMatchObject(momentAt('2027-01-12T09:00'));
 });

@@ -3,7 +3,6 @@ import { logPortion, startFoodTest } from '../../actions/foodTests/changeFoodTes
 import { removeEntry } from '../../actions/diary/changeDiary';
 import { switchReminders } from '../../actions/reminders/reminders';
 import { read } from '../../db/connection';
-import { selectAllEntries } from '../../db/entries';
 import { selectFoodTests } from '../../db/foodTests';
 import type { DiaryEntry } from '../../domain/diary/entries';
 import { deviceClock } from '../../i18n/deviceClock';
@@ -14,6 +13,7 @@ import { dayOn } from '../../testing/moments';
 import { phone, resetPhone, tapNotification } from '../../testing/notificationsStandIn';
 import { flyTo } from '../../testing/phoneZone';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 const TODAY = dayOn('2027-01-13');
 const NOW = onDay(TODAY, 19);
@@ -32,7 +32,7 @@ afterEach(() => {
 
 const storedTests = () => read(selectFoodTests);
 const storedMeals = async (name: string) =>
-  (await read(selectAllEntries)).filter((entry) => entry.type === 'meal' && entry.mealName === name);
+  (await storedRows('entries')).filter((entry) => entry.type === 'meal' && entry.mealName === name);
 
 /** With `portions` eaten, and the next one due `daysLate` days ago. */
 const running = (portions: number, daysLate = 0) =>
@@ -134,7 +134,7 @@ describe('the card', () => {
     await screen.findByText(/^This test has waited since 29 December/);
     await tap('Start over');
     await screen.findByText('Day 1 of 8');
-    expect(await read(selectAllEntries)).toHaveLength(left.entries.length);
+    expect(await storedRows('entries')).toHaveLength(left.entries.length);
   });
 
   test('stopping because of symptoms gives a result', async () => {
@@ -184,7 +184,7 @@ describe('the result', () => {
     await tap(/^Onion, A reaction, from the small portion/);
     await tap('Delete this test');
     await screen.findByText('No tests yet');
-    expect(await read(selectAllEntries)).toHaveLength(entries.length);
+    expect(await storedRows('entries')).toHaveLength(entries.length);
     await tap('Undo');
     await waitFor(async () => expect(await storedTests()).toEqual([done]));
   });

@@ -1,19 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signOut, storeSession } from '../../actions/premium/account';
 import { deleteServerAccount } from '../../actions/premium/accountRemoval';
-import { read } from '../../db/connection';
-import { selectAllEntries } from '../../db/entries';
 import { switchLocalBilling } from '../../services/billing/localBilling';
 import { useOverlays } from '../../stores/overlays';
 import { aNote } from '../../testing/builders';
 import { installFakeBackend, type FakeResult } from '../../testing/fakeBackend';
 import { openScreen, renderApp, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 jest.mock('../../config/backend', () => ({ BACKEND_URL: 'https://backend.test' }));
 
 const signInAs = (email: string) => act(() => storeSession({ token: 'token', userId: email, email }));
 const question = () => useOverlays.getState().question?.body;
-const isWiped = async () => (await read(selectAllEntries)).length === 0;
+const isWiped = async () => (await storedRows('entries')).length === 0;
 const LEFT = /account anna@example.com still exists, it stays on the server/;
 
 let backend: ReturnType<typeof installFakeBackend>;

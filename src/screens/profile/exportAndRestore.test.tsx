@@ -3,12 +3,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { restoreBackup } from '../../actions/profile/restore';
-import { read } from '../../db/connection';
-import { selectAllEntries } from '../../db/entries';
 import * as backupFile from '../../domain/backup/backupFile';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { aBackup, aNote } from '../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -124,9 +123,9 @@ test('Restore says how much it replaces, and replaces it only after a yes', asyn
   expect(await screen.findByText('Replaces 3 on this phone')).toBeTruthy();
   await tap('Restore');
   expect(await screen.findByText(/Diary entries: 3 now, 1 afterwards/)).toBeTruthy();
-  expect(await read(selectAllEntries)).toEqual(entries);
+  expect(await storedRows('entries')).toEqual(entries);
 
   await tap('Replace and restore');
   await screen.findByText('Your data is restored.');
-  expect(await read(selectAllEntries)).toEqual(restored);
+  expect(await storedRows('entries')).toEqual(restored);
 });

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { read } from '../../db/connection';
-import { selectAllScans } from '../../db/scans';
 import { aScan } from '../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 const LONG = 'rice, '.repeat(600);
 const CUT = /was cut at 3000 characters/;
@@ -21,7 +20,7 @@ test('a double tap stores one scan, whose result takes the place of the editor',
   fireEvent.press(screen.getByText('Analyse'));
   fireEvent.press(screen.getByText('Analyse'));
   await screen.findByTestId('verdict');
-  expect(await read(selectAllScans)).toMatchObject([{ productName: 'Custard', source: 'manual' }]);
+  expect(await storedRows('scans')).toMatchObject([{ productName: 'Custard', source: 'manual' }]);
   await tap('Back');
   expect(await screen.findByLabelText('Type a barcode or a food')).toBeTruthy();
 });
@@ -31,7 +30,7 @@ test('an empty list is asked for, and not stored', async () => {
   await type(' \n');
   await tap('Analyse');
   expect(screen.getByText('Type or paste the ingredient list first.')).toBeTruthy();
-  expect(await read(selectAllScans)).toEqual([]);
+  expect(await storedRows('scans')).toEqual([]);
 });
 
 test('neither a failed write nor going back by mistake loses the text', async () => {
@@ -59,7 +58,7 @@ test('recognised text is cut, says so, and is stored as cut', async () => {
   await openEditor({ photo: { text: LONG } });
   await screen.findByText(CUT);
   await tap('Analyse');
-  expect(await read(selectAllScans)).toMatchObject([
+  expect(await storedRows('scans')).toMatchObject([
     { textWasCut: true, ingredientsText: LONG.slice(0, 3000) },
   ]);
 });
@@ -74,7 +73,7 @@ test("a scan's list is prefilled with its barcode, and correcting it returns to 
   await type('rice, garlic');
   await tap('Analyse');
   expect(await screen.findByRole('button', { name: /^garlic, Fructans/ })).toBeTruthy();
-  expect(await read(selectAllScans)).toMatchObject([{ id: scan.id, productName: 'Crackers' }]);
+  expect(await storedRows('scans')).toMatchObject([{ id: scan.id, productName: 'Crackers' }]);
   await tap('Back');
   expect(await screen.findByLabelText('Type a barcode or a food')).toBeTruthy();
 });

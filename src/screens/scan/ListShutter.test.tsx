@@ -1,9 +1,8 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { read } from '../../db/connection';
-import { selectAllScans } from '../../db/scans';
 import { runningCamera, takePictureAsync } from '../../testing/cameraStandIn';
 import { renderApp, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 const mockFiles = new Set<string>();
 const mockCrop = jest.fn();
@@ -67,7 +66,7 @@ test('the text of the crop opens in the editor, and both pictures are deleted', 
   expect(mockCrop).toHaveBeenCalledWith({ originX: 88, originY: 620, width: 2824, height: 2760 });
   expect([...mockFiles]).toEqual([]);
   await tap('Analyse');
-  expect(await read(selectAllScans)).toMatchObject([{ source: 'ocr', ingredientsText: 'onion, salt' }]);
+  expect(await storedRows('scans')).toMatchObject([{ source: 'ocr', ingredientsText: 'onion, salt' }]);
 });
 
 const NO_TEXT = 'No text found, try better light';
@@ -137,7 +136,7 @@ test('a list that looks cut offers a second photo, which is joined to it', async
   await photographAgain('Photograph the rest', 'sunflower oil, herbs (basil,\nthyme), garlic.');
   expect(screen.queryByText(/seems to go on/)).toBeNull();
   await tap('Analyse');
-  expect(await read(selectAllScans)).toMatchObject([
+  expect(await storedRows('scans')).toMatchObject([
     { ingredientsText: 'water, tomato,\nsunflower oil, herbs (basil,\nthyme), garlic.' },
   ]);
 });

@@ -2,11 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
-import { read } from '../../db/connection';
-import { selectAllScans } from '../../db/scans';
 import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../testing/cameraStandIn';
 import { setOnline } from '../../testing/networkStandIn';
 import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
+import { storedRows } from '../../testing/storedRows';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
 
@@ -19,7 +18,7 @@ const userAnswers = (state: Permission) =>
     return PERMISSIONS[state];
   });
 
-const storedCodes = async () => (await read(selectAllScans)).map((scan) => scan.barcode);
+const storedCodes = async () => (await storedRows('scans')).map((scan) => scan.barcode);
 const barcodeField = () => screen.getByLabelText('Type a barcode or a food');
 
 const isAndroid = Platform.OS === 'android';
@@ -213,7 +212,7 @@ describe('a new product', () => {
     fireEvent.changeText(await screen.findByLabelText('Ingredients'), 'rice, salt');
     await tap('Analyse');
     await screen.findByTestId('verdict');
-    return (await read(selectAllScans)).find(({ status }) => status === 'ready')?.barcode;
+    return (await storedRows('scans')).find(({ status }) => status === 'ready')?.barcode;
   }
 
   test('keeps the camera on and asks for its list, which stays attached through the toggle', async () => {
@@ -234,7 +233,7 @@ describe('a new product', () => {
     await holdUp(NEW);
     await screen.findByText('Lookup pending');
     expect(screen.getByText(/For a verdict now, photograph the ingredient list/)).toBeTruthy();
-    expect(await read(selectAllScans)).toMatchObject([{ status: 'pending' }]);
+    expect(await storedRows('scans')).toMatchObject([{ status: 'pending' }]);
     expect(await typeList()).toBe(KEY);
   });
 

@@ -13,7 +13,7 @@ import { nameList, quoted, type Voice } from '../voice';
 const NEAR_DAYS = 6;
 
 /** To follow "no" or "without". */
-export function wordLeftOut(foodId: string, voice: Voice): string {
+function wordLeftOut(foodId: string, voice: Voice): string {
   const [group, family] = [groupTestedBy(foodId), familyOf(foodId)];
   if (group) return wordGroupList([group], voice);
   return family ? voice.t(`foodTests.leftOut.${family}`) : wordFood(foodId, voice);

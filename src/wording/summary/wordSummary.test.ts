@@ -78,7 +78,12 @@ test('without notes, only a change of diet is left of the tags', () => {
 });
 
 test('without notes, no medicine that was logged as a meal is named', () => {
-  const names = ['Imodium 2 mg', 'Koffie met paracetamol 500mg', 'Toast and peppermint oil', 'Yoghurt + sertraline'];
+  const names = [
+    'Imodium 2 mg',
+    'Koffie met paracetamol 500mg',
+    'Toast and peppermint oil',
+    'Yoghurt + sertraline',
+  ];
   const medicines = Array.from({ length: 20 }, (_, back) =>
     names.map((mealName, hour) => aMeal({ ...daysAgo(back + 1, 7 + hour), mealName })),
   );

@@ -1,11 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { read } from '../../../db/connection';
-import { selectAllEntries } from '../../../db/entries';
 import { dayOf } from '../../../domain/diary/days';
 import { momentNow } from '../../../stores/clock';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
-const stored = () => read(selectAllEntries);
+const stored = () => storedRows('entries');
 
 async function openEarlierDay() {
   await renderApp();

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { read } from '../../../db/connection';
-import { selectAllScans } from '../../../db/scans';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
 const type = async (text: string) =>
   fireEvent.changeText(await screen.findByLabelText('Type a barcode or a food'), text);
@@ -15,7 +14,7 @@ test('a completed food gives its reason and tolerance, stores no scan, and is lo
   expect(screen.getByText('Naturally contains mannitol.')).toBeTruthy();
   expect(screen.getByText('You avoid mannitol.')).toBeTruthy();
   expect(screen.queryByText(/first ingredient/i)).toBeNull();
-  expect(await read(selectAllScans)).toEqual([]);
+  expect(await storedRows('scans')).toEqual([]);
   await tap('Log as eaten');
   expect(await screen.findByDisplayValue('Cauliflower')).toBeTruthy();
 });

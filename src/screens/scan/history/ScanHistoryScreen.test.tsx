@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { areWeightsCurrent } from '../../../actions/scan/listWeights';
 import { readHistoryPage, type HistoryPage, type HistoryPlace } from '../../../actions/scan/readHistory';
-import { read, write } from '../../../db/connection';
-import { selectAllScans } from '../../../db/scans';
+import { write } from '../../../db/connection';
 import { upsertSettings } from '../../../db/settings';
 import * as reader from '../../../domain/labels/readLabel';
 import type { Scan } from '../../../domain/scan/scan';
@@ -12,6 +11,7 @@ import { levelsOf } from '../../../domain/scoring/tolerances';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
 import { aScan } from '../../../testing/builders';
 import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
 const row = (name: RegExp) => screen.findByRole('button', { name });
 async function deleteByScreenReader(name: RegExp) {
@@ -88,7 +88,7 @@ test('a verdict narrows History to one row a product, however far back, and dele
   await screen.findByText('No products match');
   await tap('Undo');
   expect(await row(/^Soup/)).toBeTruthy();
-  expect(await read(selectAllScans)).toHaveLength(102);
+  expect(await storedRows('scans')).toHaveLength(102);
 });
 
 async function everyPage(typed: string, verdict: Verdict | null = null) {

@@ -2,8 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { saveEnteredList } from '../../../actions/scan/enterList';
 import { scanBarcode } from '../../../actions/scan/scanBarcode';
 import { removeScan } from '../../../actions/scan/scans';
-import { read } from '../../../db/connection';
-import { selectAllScans } from '../../../db/scans';
 import type { Barcode } from '../../../domain/barcodes/barcode';
 import type { FoundProduct } from '../../../domain/scan/productLookup';
 import { bundledLookup } from '../../../services/products/bundledProducts';
@@ -11,6 +9,7 @@ import { dismissMessage } from '../../../stores/overlays';
 import { aScan } from '../../../testing/builders';
 import { setOnline } from '../../../testing/networkStandIn';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
 const CODE: Barcode = { key: '09529999999993', kind: 'product' };
 const SOUP = { productName: 'Soup', ingredientsText: 'water, onion' };
@@ -18,7 +17,7 @@ const aPendingScan = () =>
   aScan({ barcode: CODE.key, source: 'barcode', status: 'pending', ingredientsText: '' });
 
 const find = jest.spyOn(bundledLookup, 'find');
-const storedScans = () => read(selectAllScans);
+const storedScans = () => storedRows('scans');
 const pause = (milliseconds = 50) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
 
 async function scan(barcode = CODE) {

@@ -4,8 +4,7 @@ import { scanBarcode } from '../../../actions/scan/scanBarcode';
 import { removeScan, saveAiResult } from '../../../actions/scan/scans';
 import { renameProduct } from '../../../actions/scan/shelf';
 import { read } from '../../../db/connection';
-import { selectAllScans, selectScan } from '../../../db/scans';
-import { selectAllTaughtProducts } from '../../../db/taughtProducts';
+import { selectScan } from '../../../db/scans';
 import type { AiResult } from '../../../domain/api/schemas';
 import { parseBarcode, type Barcode } from '../../../domain/barcodes/barcode';
 import type { Scan, TaughtProduct } from '../../../domain/scan/scan';
@@ -13,6 +12,7 @@ import { bundledLookup } from '../../../services/products/bundledProducts';
 import { useOverlays } from '../../../stores/overlays';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
 const KEY = '09529999999993';
 const SHOP_KEY = '02112345002507';
@@ -32,8 +32,8 @@ const taught = (fields: Partial<TaughtProduct> = {}) => ({
   ...fields,
 });
 const aTaughtScan = (fields: Partial<Scan> = {}) => aScan({ ...LIST, barcode: KEY, ...fields });
-const storedScans = () => read(selectAllScans);
-const storedProducts = () => read(selectAllTaughtProducts);
+const storedScans = () => storedRows('scans');
+const storedProducts = () => storedRows('taughtProducts');
 const enter = (scan: Scan, text: string, productName = 'Crackers') =>
   act(() => saveEnteredList({ text, wasCut: false, productName, source: 'manual', scan }));
 

@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import type { UserData } from '../../../db/allData';
 import { read } from '../../../db/connection';
-import { selectAllScans } from '../../../db/scans';
 import { selectChosenTolerances } from '../../../db/tolerances';
 import { HOUR } from '../../../domain/diary/days';
 import { productRecordOf } from '../../../domain/patterns/productRecord';
@@ -9,6 +8,7 @@ import { runToEnd } from '../../../domain/patterns/slices';
 import type { Scan } from '../../../domain/scan/scan';
 import { aMeal, aScan, aSymptom } from '../../../testing/builders';
 import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { storedRows } from '../../../testing/storedRows';
 
 const AVOIDS_LACTOSE = [{ group: 'lactose', level: 'avoid', updatedAt: 1000 }] as const;
 
@@ -137,7 +137,7 @@ test('the diary speaks of a product once three of its meals have a follow-up', a
 test('deleting a scan can be undone', async () => {
   const scan = await openResult({ productName: 'Rice cakes' });
   await tap('Delete scan');
-  expect(await read(selectAllScans)).toEqual([]);
+  expect(await storedRows('scans')).toEqual([]);
   await tap('Undo');
-  expect(await read(selectAllScans)).toEqual([scan]);
+  expect(await storedRows('scans')).toEqual([scan]);
 });
