@@ -81,6 +81,7 @@ describe.each(Object.entries(WRITES))('%s', (_, write) => {
     await setDiskFull(false);
     await wait(1000);
     await write.again?.();
+    await wait(1000);
     const states = await statesLeftByKill(async () => {
       await press();
       await wait(100);

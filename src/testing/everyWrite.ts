@@ -169,7 +169,7 @@ export const WRITES: Record<string, Write> = {
   },
   'a hidden tag': {
     open: by(
-      plus,
+      () => openScreen('Entry', { type: 'note' }),
       () => [t('diary.tagChoice.open')],
       () => [t('diary.tagChoice.hide', { tag: t('diary.tags.period') })],
     ),
@@ -231,6 +231,7 @@ export const WRITES: Record<string, Write> = {
   'a stopped test': {
     data: testing(1, 0, aSymptom({ ...onDay(TODAY - 1, 17), pain: 8, bloating: 8 })),
     open: by(diary, () => [t('foodTests.choices.stopForSymptoms')]),
+    again: () => tap(t('common.back')),
     stores: { foodTests: [{ ending: 'symptoms' }] },
   },
   'a test begun anew': {
@@ -240,6 +241,7 @@ export const WRITES: Record<string, Write> = {
       () => [t('foodTests.card.options')],
       () => [startingWith(t('foodTests.choices.restart'))],
     ),
+    again: () => tap(t('foodTests.card.options')),
     stores: { foodTests: [{ portionMealIds: [] }] },
   },
   "a test's tolerance": {
