@@ -26,8 +26,44 @@ test('so is a food with a portion limit, unless there is little of it', () => {
 });
 
 test('so is a name that is harmless only when joined across a line break', () => {
-  gives('joinedLines', ['rice\nmilk', 'wheat\r\nstarch', 'garlic\noil', 'coconut\nmilk']);
+  gives('lostComma', ['rice\nmilk', 'wheat\r\nstarch', 'garlic\noil', 'coconut\nmilk']);
   gives(undefined, ['cocoa\nbutter', 'sinaas-\nappel', 'wheat\nflour']);
+});
+
+const kindsIn = (text: string) => readLabel(text).gaps.map(({ kind, token }) => `${kind} ${token}`);
+
+test('so is such a name in a list that has lost other commas', () => {
+  assert.deepEqual(kindsIn('salt sugar, rice milk, oil'), ['lostComma rice milk']);
+  assert.deepEqual(kindsIn('water, tarwe zetmeel, zout peper'), ['lostComma tarwe zetmeel']);
+  assert.deepEqual(kindsIn('RICE MILK SUGAR SALT'), ['lostComma rice milk sugar salt']);
+  for (const text of [
+    'salt, sugar, rice milk, sunflower oil',
+    'salt sugar, rice milk, oil, water, pepper, cocoa, citric acid',
+    'zout peper, _tarwe_zetmeel, rijstmelk',
+    'salt sugar, butter (pasteurised milk)',
+    'salt sugar, rice milk, milk',
+  ])
+    assert.deepEqual(kindsIn(text), [], text);
+});
+
+test('so is a text that reads as a product’s name', () => {
+  assert.deepEqual(kindsIn('Sea salt & vinegar'), ['productName sea salt & vinegar']);
+  const isName = (text: string) => readLabel(text).gaps[0]?.kind === 'productName';
+  const fronts = ['Lemon rice', 'Paprika\nchips', 'Zeezout\nRozemarijn\n150 g', 'Dark chocolate 72%', 'Beef strips'];
+  for (const text of [...fronts, 'Lime flavoured', 'Mayonaise', 'Vitamine D']) assert.ok(isName(text), text);
+  for (const text of [
+    'Rijst',
+    'extra virgin olive oil',
+    'olie van olijven',
+    'verse kip',
+    'rice\nwater\nsalt',
+    '100 g ham\n2 eggs',
+    'ham, salt',
+    'ham (pork)',
+    'Ingredients: peanuts and salt',
+    'rice and salt and sugar and water and oil and pepper and eggs and lime',
+  ])
+    assert.ok(!isName(text), text);
 });
 
 test('a gap is named once, as printed', () => {

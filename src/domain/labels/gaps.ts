@@ -1,17 +1,13 @@
 import { CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, UNNAMED_SOURCES } from '../lexicon/grammar';
-import { TRACE_WEIGHT } from '../lexicon/foods';
 import { LOW_IN_SMALL_PORTIONS, LOW_IN_USUAL_PORTIONS, SEASONING_FORMS } from '../lexicon/portions';
-import { findTerm } from '../lexicon/terms';
-import { foldText } from '../text/foldText';
 import { amountOf } from './amounts';
 import type { Coverage } from './coverage';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
 import type { Gap } from './labelReading';
+import { withLostComma } from './lostCommas';
+import { isProductName } from './packFront';
 import { hasWordOf, isUnknown, printedToken, type Piece } from './piece';
-
-/** A word beside a line break, without a hyphen between them. */
-const BESIDE_LINE_BREAK = /\p{L}+(?=[ \t]*[\r\n])|(?<=[^-\s][ \t]*[\r\n]\s{0,9})\p{L}+/gu;
 
 const nounsOf = (words: readonly Piece[]): Piece[] => words.filter(({ term }) => term?.isNoun);
 
@@ -42,17 +38,6 @@ function exceedsPortion(ingredient: Ingredient): boolean {
   return hasWordOf(LOW_IN_SMALL_PORTIONS, words) ? amount !== 'small' : amount === 'main';
 }
 
-/** "Rice / milk" on two lines is harmless as one name, but a comma may be lost at the line's end. */
-function hidesTriggerAtLineBreak(text: string, words: readonly Piece[], found: readonly Mention[]): boolean {
-  const printed = text.slice(words[0]?.start, words[words.length - 1]?.end);
-  if (!/[\r\n]/.test(printed)) return false;
-  return (printed.match(BESIDE_LINE_BREAK) ?? []).some((word) => {
-    const food = findTerm(foldText(word))?.food;
-    if (!food || food.weight <= TRACE_WEIGHT) return false;
-    return !food.groups.every((group) => found.some((mention) => mention.food.groups.includes(group)));
-  });
-}
-
 const isUnsure = (word: Piece): boolean => word.isGuess || isUnknown(word);
 
 function kindOf(
@@ -72,22 +57,25 @@ function kindOf(
 /** The ingredients that give no match and may still hold a trigger. */
 export function gapsOf(
   text: string,
+  pieces: readonly Piece[],
   list: readonly Ingredient[],
   mentions: readonly Mention[],
   coverage: Coverage,
 ): Gap[] {
-  const hasLines = /[\r\n]/.test(text);
+  const joined = withLostComma(text, list, mentions);
   const gaps = new Map<string, Gap>();
   let before: Ingredient | undefined;
   for (const ingredient of list) {
     const { words } = ingredient;
     const kind =
       kindOf(ingredient, before, coverage) ??
-      (hasLines && hidesTriggerAtLineBreak(text, words, mentions) ? 'joinedLines' : undefined);
+      (joined.includes(ingredient) ? 'lostComma' : undefined);
     before = ingredient;
     if (!kind) continue;
     const token = printedToken(text, words);
     gaps.set(token, { kind, token });
   }
-  return [...gaps.values()];
+  if (gaps.size > 0 || !isProductName(pieces, list)) return [...gaps.values()];
+  const words = list.flatMap((ingredient) => ingredient.words);
+  return [{ kind: 'productName', token: printedToken(text, words) }];
 }

@@ -1,5 +1,6 @@
 import { LETTER_NAMES } from '../lexicon/grammar';
 import { TABLE_ROW_NAMES } from '../lexicon/words/tableWords';
+import { endsInPartOfTrigger } from './lastWord';
 import { isUnknown, type Piece, type PieceType } from './piece';
 import { isRunningText } from './prose';
 import { hasTable } from './tables';
@@ -94,4 +95,4 @@ function breaksOff(text: string, pieces: readonly Piece[]): boolean {
 
 /** Whether the signs of a list show that a part of it is missing. */
 export const looksCut = (text: string, pieces: readonly Piece[]): boolean =>
-  hasUnpairedBracket(pieces) || endsOpen(pieces) || breaksOff(text, pieces);
+  hasUnpairedBracket(pieces) || endsOpen(pieces) || breaksOff(text, pieces) || endsInPartOfTrigger(text, pieces);

@@ -26,10 +26,10 @@ const isEnglishHomonym = (pieces: readonly Piece[], at: number): boolean =>
 
 /** A small word that ends an ingredient is the stump of a longer one ("cheese & on"), but for "vitamin A, C" or "5 g". */
 function isStump(pieces: readonly Piece[], at: number, lastName: Piece | undefined): boolean {
-  const { text, start, end } = pieces[at] as Piece;
+  const { text } = pieces[at] as Piece;
   const next = pieces[at + 1];
   const before = pieces[at - 1]?.type;
-  if (end - start > MAX_STUMP_LENGTH || before === 'number' || before === 'minorList') return false;
+  if (text.length > MAX_STUMP_LENGTH || before === 'number' || before === 'minorList') return false;
   const endsIngredient = !next || next.text === ',' || ENDS_INGREDIENT.includes(next.type);
   return endsIngredient && !(LETTER_NAMES.has(text) && isNumberedKind(lastName));
 }

@@ -75,7 +75,7 @@ export function readLabel(
     isList,
     looksCut: isList && looksCut(text, pieces),
     foods: shown.map((mention) => foundFood(text, mention, isList)),
-    gaps: isList ? gapsOf(text, list, mentions, coverage) : [],
+    gaps: isList ? gapsOf(text, pieces, list, mentions, coverage) : [],
     unmatchedTokens: coverage.unmatchedTokens,
     confidence: coverage.confidence,
     marks: markLabel(pieces, marked, coverage.unexplained),

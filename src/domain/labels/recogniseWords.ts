@@ -133,8 +133,10 @@ const isGarbledUnit = ({ text, start }: Piece, before?: Piece): boolean =>
 function partsOf(word: Piece, before?: Piece): Piece[] | undefined {
   const reading = isGarbledUnit(word, before) ? null : readWord(word.text);
   const isGuess = word.isGuess || !!reading?.isGuess;
+  // A slip, or a stray ending as in "potatoe", must not keep a word out of a phrase.
+  const isRespelled = isGuess || reading?.parts.length === 1;
   return reading?.parts.map(({ text, term }) =>
-    createPiece('word', isGuess && term ? term.key : text, word.start, word.end, term, isGuess),
+    createPiece('word', isRespelled && term ? term.key : text, word.start, word.end, term, isGuess),
   );
 }
 

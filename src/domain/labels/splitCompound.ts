@@ -1,5 +1,5 @@
 import { COMPOUND_LINKS, SHORT_PARTS } from '../lexicon/spelling';
-import { groupTerms, termIndex, type Term } from '../lexicon/terms';
+import { groupTerms, HEAD_LENGTH, termsWithHead, type Term } from '../lexicon/terms';
 
 /** A stretch of a word, with its term or, for letters that no term explains, null. */
 export interface WordPart {
@@ -7,8 +7,6 @@ export interface WordPart {
   term: Term | null;
 }
 
-/** Parts are looked up by their first two letters, and then by their third. */
-const HEAD_LENGTH = 2;
 const SHORT_LENGTH = 3;
 const MIN_FOREIGN_LENGTH = 6;
 const NO_LINK = [''];
@@ -28,13 +26,12 @@ function canBePart(term: Term): boolean {
   return term.isNoun || role === 'descriptor' || role === 'heading' || (role === 'cue' && key.length > 4);
 }
 
-let termsByHead: Map<string, Term[]> | undefined;
+/** By their head, and then by the letter after it. */
 const partsByHead = new Map<string, Map<string, Term[]>>();
 
 /** Each head is indexed when a word first needs it. A part that is the head itself stands under no letter. */
 function indexHead(head: string): Map<string, Term[]> | undefined {
-  termsByHead ??= groupTerms([...termIndex().values()], (key) => key.slice(0, HEAD_LENGTH));
-  const terms = termsByHead.get(head);
+  const terms = termsWithHead(head);
   const parts = terms && groupTerms(terms.filter(canBePart), (key) => key.charAt(HEAD_LENGTH));
   if (parts) partsByHead.set(head, parts);
   return parts;

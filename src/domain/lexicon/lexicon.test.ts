@@ -5,10 +5,12 @@ import { familyOf, FOOD_FAMILIES } from './families';
 import { foodById, FOODS } from './foods';
 import * as grammar from './grammar';
 import * as portions from './portions';
+import * as products from './products';
 import * as relations from './relations';
 import { SOURCES } from './sources';
 import { NEVER_GUESSED } from './spelling';
 import { findTerm, keysOf, visitNames, type Meaning } from './terms';
+import { PROCESSING_LISTS } from './unofferedNames';
 import { ADVICE_WORDS, SENTENCE_WORDS } from './words/proseWords';
 
 function allMeanings() {
@@ -76,6 +78,7 @@ test('dishes and relations name only what the lexicon has', () => {
     ...Object.entries({ ...COLOURINGS, ...NAMED_MORE_EXACTLY }).flat(),
     ...Object.values(FOOD_FAMILIES).flat(),
     ...portions.CONCENTRATES,
+    ...[products.PRODUCT_KINDS, products.MADE_OF_A_FOOD, products.NO_SOURCE, PROCESSING_LISTS].flat(),
     ...Object.values(lists).flat(),
   ];
   const ids = new Set(meanings.map((meaning) => meaning.id));
@@ -101,7 +104,7 @@ test('a food is found by its id, with the name to show', () => {
 
 test('the words that steer the reading are written as the lexicon holds them', () => {
   const { CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS } = grammar;
-  const sets = [CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, NEVER_GUESSED, ...Object.values(portions)];
+  const sets = [CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, NEVER_GUESSED, ...Object.values({ ...portions, ...products })];
   const words = sets.flatMap((set) => (set instanceof Set ? [...set] : []));
   assert.deepEqual(
     words.filter((word) => findTerm(word)?.key !== word),

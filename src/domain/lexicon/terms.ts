@@ -114,6 +114,16 @@ export function groupTerms<Part, Name extends { key: string }>(
   return groups;
 }
 
+export const HEAD_LENGTH = 2;
+
+let termsByHead: Map<string, Term[]> | undefined;
+
+/** The names that start with these `HEAD_LENGTH` letters. */
+export function termsWithHead(head: string): readonly Term[] | undefined {
+  termsByHead ??= groupTerms([...termIndex().values()], (key) => key.slice(0, HEAD_LENGTH));
+  return termsByHead.get(head);
+}
+
 /**
  * The length of the longest name that starts as this key does, so that a search for phrases can stop early.
  * Undefined for a key that is too short to tell.

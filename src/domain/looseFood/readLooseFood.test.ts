@@ -63,6 +63,13 @@ test('what is made from a recipe is never a sure green', () => {
     assert.deepEqual([judged(name).verdict, judged(name).uncertain], ['suitable', true], name);
 });
 
+test('nor is a product that packs add to, though its name shows no trigger', () => {
+  for (const name of ['Kipfilet', 'ham', 'cooked chicken', 'mayo', 'mixed melon', 'hint of lime'])
+    assert.deepEqual([judged(name).verdict, judged(name).uncertain], ['suitable', true], name);
+  for (const name of ['kip', 'verse zalm', 'brown rice', 'gekookt ei', 'cheddar'])
+    assert.equal(judged(name).uncertain, false, name);
+});
+
 test('an unknown word is never green, whatever stands beside it and however much is tolerated', () => {
   const tolerant = levelsOf(FODMAP_GROUPS.map((group) => ({ group, level: 'tolerates' })));
   const names = foodIndex('nl').flatMap(({ item }, at) => (at % 20 === 0 ? item.name : []));

@@ -1,0 +1,42 @@
+import { TRACE_WEIGHT } from '../lexicon/foods';
+import { NUMBERED_KINDS } from '../lexicon/relations';
+import { HEAD_LENGTH, termsWithHead } from '../lexicon/terms';
+import type { Piece } from './piece';
+
+/** A word this short can be what is left of a longer name: "bay" of barley. */
+const MAX_REMNANT_LENGTH = 3;
+const MAX_LOST_LETTERS = 3;
+
+/** Whether a longer name of a weighty trigger starts as the letters do, and passes the test. */
+const isTriggerLike = (letters: string, test: (key: string) => boolean): boolean =>
+  !!termsWithHead(letters.slice(0, HEAD_LENGTH))?.some(
+    ({ key, food, language }) =>
+      !!food && key.length > letters.length && test(key) && food.weight > TRACE_WEIGHT && language !== 'foreign',
+  );
+
+const startsTrigger = (letters: string): boolean => isTriggerLike(letters, (key) => key.startsWith(letters));
+
+function isRemnantOf(letters: string, key: string): boolean {
+  let kept = 0;
+  for (const letter of key) if (letter === letters[kept]) kept++;
+  return kept === letters.length && key.length - kept <= MAX_LOST_LETTERS;
+}
+
+/** "Butter" may be the start of buttermilk, but a list that ends in a food's own name shows no sign of that. */
+const isOwnName = ({ term, text }: Piece): boolean =>
+  !!term?.isNoun && (text === term.key || text === `${term.key}s`);
+
+/** Whether the text stops, without a sign, in what may be a part of a trigger's name: "white choc", "chicken s". */
+export function endsInPartOfTrigger(text: string, pieces: readonly Piece[]): boolean {
+  const last = pieces.at(-1);
+  const before = pieces.at(-2);
+  if (last?.type !== 'word' || last.zone !== 'list' || last.term?.food || /\S/.test(text.slice(last.end)))
+    return false;
+  // "5 g", "vitamin C"
+  if (before?.type === 'number' || NUMBERED_KINDS.includes(before?.term?.id ?? '')) return false;
+  const word = last.text;
+  if (before?.type === 'word' && startsTrigger(before.text + word)) return true;
+  if (before?.start === last.start) return false;
+  if (word.length <= MAX_REMNANT_LENGTH && isTriggerLike(word, (key) => isRemnantOf(word, key))) return true;
+  return !isOwnName(last) && startsTrigger(word);
+}

@@ -1,0 +1,21 @@
+import { MADE_OF_A_FOOD, NO_SOURCE } from '../lexicon/products';
+import type { Piece } from './piece';
+
+/** Additives have names of several words, and a function stands before any ingredient. */
+const NO_FOOD = ['additive', 'function', 'sweetener'];
+
+export const isFood = ({ term }: Piece): boolean =>
+  (term?.role === 'plain' || term?.role === 'food') && !NO_FOOD.includes(term.id);
+
+/** "Chilli pepper" and "rapeseed oil" are one name, and so are the parts of a compound. */
+function continues(before: Piece, word: Piece): boolean {
+  const [first, second] = [before.term?.id ?? '', word.term?.id ?? ''];
+  if (word.start === before.start) return true;
+  return !NO_SOURCE.includes(first) && (first === second || MADE_OF_A_FOOD.includes(second));
+}
+
+/** Whether words that no sign separates name more than one food: "salt sugar", but not "oil from olives". */
+export function namesSeveralFoods(words: readonly Piece[]): boolean {
+  if (words.length < 2 || words.some(({ term }) => term?.id === 'from')) return false;
+  return words.filter(isFood).some((word, at, foods) => at > 0 && !continues(foods[at - 1] as Piece, word));
+}
