@@ -1,6 +1,6 @@
 import { TRACE_WEIGHT } from '../lexicon/foods';
 import { NUMBERED_KINDS } from '../lexicon/relations';
-import { HEAD_LENGTH, termsWithHead } from '../lexicon/terms';
+import { findTerm, HEAD_LENGTH, keysOf, termsWithHead } from '../lexicon/terms';
 import type { Piece } from './piece';
 
 /** A word this short can be what is left of a longer name: "bay" of barley. */
@@ -23,20 +23,20 @@ function isRemnantOf(letters: string, key: string): boolean {
 }
 
 /** "Butter" may be the start of buttermilk, but a list that ends in a food's own name shows no sign of that. */
-const isOwnName = ({ term, text }: Piece): boolean =>
-  !!term?.isNoun && (text === term.key || text === `${term.key}s`);
+const isOwnName = (word: string): boolean => {
+  const term = findTerm(word);
+  return !!term?.isNoun && (word === term.key || word === `${term.key}s`);
+};
 
-/** Whether the text stops, without a sign, in what may be a part of a trigger's name: "white choc", "chicken s". */
+/** Whether the text stops, without a sign, in what may be a part of a trigger's name: "white choc". */
 export function endsInPartOfTrigger(text: string, pieces: readonly Piece[]): boolean {
-  const last = pieces.at(-1);
-  const before = pieces.at(-2);
-  if (last?.type !== 'word' || last.zone !== 'list' || last.term?.food || /\S/.test(text.slice(last.end)))
-    return false;
+  const last = pieces.findLast(({ type }) => type !== 'lineBreak');
+  if (last?.type !== 'word' || last.zone !== 'list' || last.term?.food || text.slice(last.end).trim()) return false;
+  const before = pieces.findLast(({ start }) => start < last.start);
   // "5 g", "vitamin C"
   if (before?.type === 'number' || NUMBERED_KINDS.includes(before?.term?.id ?? '')) return false;
-  const word = last.text;
+  const word = keysOf(text.slice(last.start)).join('');
   if (before?.type === 'word' && startsTrigger(before.text + word)) return true;
-  if (before?.start === last.start) return false;
   if (word.length <= MAX_REMNANT_LENGTH && isTriggerLike(word, (key) => isRemnantOf(word, key))) return true;
-  return !isOwnName(last) && startsTrigger(word);
+  return !isOwnName(word) && startsTrigger(word);
 }

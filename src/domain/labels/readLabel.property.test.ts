@@ -90,6 +90,17 @@ test('spacing, and the order of the ingredients after the first, change nothing'
   );
 });
 
+test('nor do empty lines or an invisible mark around a text, however it ends', () => {
+  const ends = fc.constantFrom('rice', 'white choc', 'bay', 'ham', 'salt & lime', 'rice milk', 'oil (');
+  const blank = fc.constantFrom('', ' ', '\n', '\r\n\r\n', '\t', '\u00a0', '\ufeff');
+  fc.assert(
+    fc.property(fc.constantFrom('', 'water, ', 'salt sugar, ', 'water\n'), ends, blank, blank, (start, end, before, after) =>
+      assert.deepEqual(outcome(before + start + end + after), outcome(start + end)),
+    ),
+    RUNS,
+  );
+});
+
 test('a stricter tolerance, for a group or a food, never lowers the score', () => {
   const ownFoods = ['onion', 'garlic', 'wheat', 'milk', 'spices'];
   const ranks = fc.array(fc.nat(3), { minLength: 11, maxLength: 11 });

@@ -329,3 +329,7 @@ describe('what the screen shows', () => {
     assert.equal(readLabel(`${full.slice(1)}🍞`).text, full.slice(1));
   });
 });
+
+test('a stray ending does not keep a word out of its phrase', () => {
+  assert.equal(readLabel('rice, sweet potatoe, salt').foods[0]?.foodId, 'sweet-potato');
+});
