@@ -49,7 +49,13 @@ test('so is such a name in a list that has lost other commas', () => {
 test('so is a text that reads as a product’s name', () => {
   assert.deepEqual(kindsIn('Sea salt & vinegar'), ['productName sea salt & vinegar']);
   const isName = (text: string) => readLabel(text).gaps[0]?.kind === 'productName';
-  const fronts = ['Lemon rice', 'Paprika\nchips', 'Zeezout\nRozemarijn\n150 g', 'Dark chocolate 72%', 'Beef strips'];
+  const fronts = [
+    'Lemon rice',
+    'Paprika\nchips',
+    'Zeezout\nRozemarijn\n150 g',
+    'Dark chocolate 72%',
+    'Beef strips',
+  ];
   for (const text of [...fronts, 'Lime flavoured', 'Mayonaise', 'Vitamine D']) assert.ok(isName(text), text);
   for (const text of [
     'Rijst',

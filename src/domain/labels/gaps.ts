@@ -68,8 +68,7 @@ export function gapsOf(
   for (const ingredient of list) {
     const { words } = ingredient;
     const kind =
-      kindOf(ingredient, before, coverage) ??
-      (joined.includes(ingredient) ? 'lostComma' : undefined);
+      kindOf(ingredient, before, coverage) ?? (joined.includes(ingredient) ? 'lostComma' : undefined);
     before = ingredient;
     if (!kind) continue;
     const token = printedToken(text, words);

@@ -11,7 +11,13 @@ export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
 /** Main: the first ingredient, or 30% or more. Small: 2% or less. */
 export type Amount = 'main' | 'usual' | 'small';
 
-export const GAP_KINDS = ['unknownWord', 'unnamedContents', 'portionLimit', 'lostComma', 'productName'] as const;
+export const GAP_KINDS = [
+  'unknownWord',
+  'unnamedContents',
+  'portionLimit',
+  'lostComma',
+  'productName',
+] as const;
 
 /** An ingredient that gives no match and may still hold a trigger. */
 export interface Gap {

@@ -11,7 +11,11 @@ const MAX_LOST_LETTERS = 3;
 const isTriggerLike = (letters: string, test: (key: string) => boolean): boolean =>
   !!termsWithHead(letters.slice(0, HEAD_LENGTH))?.some(
     ({ key, food, language }) =>
-      !!food && key.length > letters.length && test(key) && food.weight > TRACE_WEIGHT && language !== 'foreign',
+      !!food &&
+      key.length > letters.length &&
+      test(key) &&
+      food.weight > TRACE_WEIGHT &&
+      language !== 'foreign',
   );
 
 const startsTrigger = (letters: string): boolean => isTriggerLike(letters, (key) => key.startsWith(letters));
@@ -31,7 +35,8 @@ const isOwnName = (word: string): boolean => {
 /** Whether the text stops, without a sign, in what may be a part of a trigger's name: "white choc". */
 export function endsInPartOfTrigger(text: string, pieces: readonly Piece[]): boolean {
   const last = pieces.findLast(({ type }) => type !== 'lineBreak');
-  if (last?.type !== 'word' || last.zone !== 'list' || last.term?.food || text.slice(last.end).trim()) return false;
+  if (last?.type !== 'word' || last.zone !== 'list' || last.term?.food || text.slice(last.end).trim())
+    return false;
   const before = pieces.findLast(({ start }) => start < last.start);
   // "5 g", "vitamin C"
   if (before?.type === 'number' || NUMBERED_KINDS.includes(before?.term?.id ?? '')) return false;

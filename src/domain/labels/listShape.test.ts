@@ -119,7 +119,24 @@ test('so does an ellipsis in the list, but not one in the text around it', () =>
 
 test('so does a text that stops in what may be a part of a trigger’s name', () => {
   const ends = ['white choc', 'olie zoet', 'malted bay'];
-  holds('looksCut', true, ends.map((end) => `rice, salt, ${end}`));
-  const whole = ['butter', 'water', 'bay leaves', 'collard greens', 'bay.', 'vitamin A', 'sugar 5 g', 'oil. Keep cool and dr'];
-  holds('looksCut', false, whole.map((end) => `rice, salt, ${end}`));
+  holds(
+    'looksCut',
+    true,
+    ends.map((end) => `rice, salt, ${end}`),
+  );
+  const whole = [
+    'butter',
+    'water',
+    'bay leaves',
+    'collard greens',
+    'bay.',
+    'vitamin A',
+    'sugar 5 g',
+    'oil. Keep cool and dr',
+  ];
+  holds(
+    'looksCut',
+    false,
+    whole.map((end) => `rice, salt, ${end}`),
+  );
 });

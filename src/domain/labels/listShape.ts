@@ -95,4 +95,7 @@ function breaksOff(text: string, pieces: readonly Piece[]): boolean {
 
 /** Whether the signs of a list show that a part of it is missing. */
 export const looksCut = (text: string, pieces: readonly Piece[]): boolean =>
-  hasUnpairedBracket(pieces) || endsOpen(pieces) || breaksOff(text, pieces) || endsInPartOfTrigger(text, pieces);
+  hasUnpairedBracket(pieces) ||
+  endsOpen(pieces) ||
+  breaksOff(text, pieces) ||
+  endsInPartOfTrigger(text, pieces);

@@ -2,7 +2,6 @@ import { TRACE_WEIGHT } from '../lexicon/foods';
 import { findTerm, keysOf, type Term } from '../lexicon/terms';
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
-import type { Piece } from './piece';
 import { namesSeveralFoods } from './severalFoods';
 
 const WORD = /[\p{L}\p{M}][\p{L}\p{M}_-]*/gu;
@@ -22,7 +21,7 @@ const isHidden = ({ food }: Term, found: readonly Mention[]): boolean =>
   !food.groups.every((group) => found.some((mention) => mention.food.groups.includes(group)));
 
 function hasLostCommas(list: readonly Ingredient[]): boolean {
-  const runTogether = list.filter(({ words }) => namesSeveralFoods(words)).length;
+  const runTogether = list.filter(({ words }) => words.length > 1 && namesSeveralFoods(words)).length;
   return runTogether > 0 && runTogether >= list.length * RUN_TOGETHER_FROM;
 }
 
@@ -30,13 +29,19 @@ function hasLostCommas(list: readonly Ingredient[]): boolean {
  * The ingredients that are harmless only as one name, where a comma may be lost in it: "rice milk" across a line
  * break, or in a list that also has "salt sugar".
  */
-export function withLostComma(text: string, list: readonly Ingredient[], found: readonly Mention[]): Ingredient[] {
+export function withLostComma(
+  text: string,
+  list: readonly Ingredient[],
+  found: readonly Mention[],
+): Ingredient[] {
   const losesCommas = hasLostCommas(list);
   if (!losesCommas && !/[\r\n]/.test(text)) return [];
   return list.filter(({ words }) => {
     const printed = text.slice(words[0]?.start, words.at(-1)?.end);
     if (!(losesCommas ? /\s/ : /[\r\n]/).test(printed)) return false;
     const nouns = losesCommas ? termsOf(printed, WORD).filter(({ isNoun }) => isNoun) : [];
-    return [...termsOf(printed, BESIDE_LINE_BREAK), ...(nouns.length > 1 ? nouns : [])].some((term) => isHidden(term, found));
+    return [...termsOf(printed, BESIDE_LINE_BREAK), ...(nouns.length > 1 ? nouns : [])].some((term) =>
+      isHidden(term, found),
+    );
   });
 }

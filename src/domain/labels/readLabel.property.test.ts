@@ -94,8 +94,13 @@ test('nor do empty lines or an invisible mark around a text, however it ends', (
   const ends = fc.constantFrom('rice', 'white choc', 'bay', 'ham', 'salt & lime', 'rice milk', 'oil (');
   const blank = fc.constantFrom('', ' ', '\n', '\r\n\r\n', '\t', '\u00a0', '\ufeff');
   fc.assert(
-    fc.property(fc.constantFrom('', 'water, ', 'salt sugar, ', 'water\n'), ends, blank, blank, (start, end, before, after) =>
-      assert.deepEqual(outcome(before + start + end + after), outcome(start + end)),
+    fc.property(
+      fc.constantFrom('', 'water, ', 'salt sugar, ', 'water\n'),
+      ends,
+      blank,
+      blank,
+      (start, end, before, after) =>
+        assert.deepEqual(outcome(before + start + end + after), outcome(start + end)),
     ),
     RUNS,
   );

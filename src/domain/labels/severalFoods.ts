@@ -16,6 +16,13 @@ function continues(before: Piece, word: Piece): boolean {
 
 /** Whether words that no sign separates name more than one food: "salt sugar", but not "oil from olives". */
 export function namesSeveralFoods(words: readonly Piece[]): boolean {
-  if (words.length < 2 || words.some(({ term }) => term?.id === 'from')) return false;
-  return words.filter(isFood).some((word, at, foods) => at > 0 && !continues(foods[at - 1] as Piece, word));
+  let before: Piece | undefined;
+  for (let at = 0; at < words.length; at++) {
+    const word = words[at] as Piece;
+    if (word.term?.id === 'from') return false;
+    if (!isFood(word)) continue;
+    if (before && !continues(before, word)) return true;
+    before = word;
+  }
+  return false;
 }

@@ -104,7 +104,13 @@ test('a food is found by its id, with the name to show', () => {
 
 test('the words that steer the reading are written as the lexicon holds them', () => {
   const { CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS } = grammar;
-  const sets = [CLASS_NAMES, MADE_OF_ANYTHING, POLYOL_FUNCTIONS, NEVER_GUESSED, ...Object.values({ ...portions, ...products })];
+  const sets = [
+    CLASS_NAMES,
+    MADE_OF_ANYTHING,
+    POLYOL_FUNCTIONS,
+    NEVER_GUESSED,
+    ...Object.values({ ...portions, ...products }),
+  ];
   const words = sets.flatMap((set) => (set instanceof Set ? [...set] : []));
   assert.deepEqual(
     words.filter((word) => findTerm(word)?.key !== word),

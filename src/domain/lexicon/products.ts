@@ -3,7 +3,8 @@ import { wordSet } from './wordList';
 // What tells a made product from a plain food, where only its name is given.
 
 /** Free foods that are made to a recipe, and the words for a taste, a mix or a made shape. */
-export const PRODUCT_WORDS = wordSet(`bacon, biltong, butterscotch, caramel, chips, choc, chocolate, cornchips,
+export const PRODUCT_WORDS =
+  wordSet(`bacon, biltong, butterscotch, caramel, chips, choc, chocolate, cornchips,
   cornflakes, crisps, fries, gammon, gherkin, ham, honeycomb, jellybean, jerky, licorice, liquorice, margarine, mayo,
   mayonnaise, mustard, pancetta, popcorn, prosciutto, quorn, ricecake, ricecracker, surimi, tortillachips,
   darkchocolate, achterham, augurk, beenham, choco, chocola, chocolade, coppa, drop, friet, frietjes, frites,
@@ -18,7 +19,8 @@ export const PRODUCT_WORDS = wordSet(`bacon, biltong, butterscotch, caramel, chi
 export const PRODUCT_KINDS: readonly string[] = ['flavoured', 'flavouring', 'protein'];
 
 /** Once cut or cooked, these are often sold seasoned. */
-export const MEATS = wordSet(`beef, chicken, duck, fish, lamb, meat, pork, turkey, eend, gehakt, kalkoen, kip, kippen,
+export const MEATS =
+  wordSet(`beef, chicken, duck, fish, lamb, meat, pork, turkey, eend, gehakt, kalkoen, kip, kippen,
   lam, lams, rund, runder, varken, varkens, vis, vlees`);
 
 /** These leave a meat as it was. */

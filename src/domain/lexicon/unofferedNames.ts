@@ -43,7 +43,8 @@ export const MISSPELLINGS: Readonly<Record<string, string>> = {
 };
 
 /** Latin names, and words that only occur in a longer name. */
-export const PARTS_OF_NAMES = wordSet(`albacares, allium, alliumcepa, borealis, chalcogramma, cichorium, clupea,
+export const PARTS_OF_NAMES =
+  wordSet(`albacares, allium, alliumcepa, borealis, chalcogramma, cichorium, clupea,
   crangon, edulis, encrasicolus, engraulis, gadus, harengus, katsuwonus, litopenaeus, merluccius, monodon, morhua,
   mykiss, mytilus, oncorhynchus, pandalus, pelamis, penaeus, pilchardus, salar, salmo, sardina, scomber, scombrus,
   sinensis, theragra, thunnus, vannamei, vera,

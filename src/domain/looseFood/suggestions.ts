@@ -58,7 +58,8 @@ function raiseShorterNames(byKey: ByKey, otherLanguage: ReadonlySet<string>): vo
     for (let length = MIN_STEM_LENGTH; length < key.length; length++) {
       const stem = key.slice(0, length);
       const shorter = byKey.get(stem)?.item;
-      if (shorter && !otherLanguage.has(stem) && !isPluralOf(key, stem)) shorter.rank = Math.min(shorter.rank, item.rank);
+      if (shorter && !otherLanguage.has(stem) && !isPluralOf(key, stem))
+        shorter.rank = Math.min(shorter.rank, item.rank);
     }
   }
 }

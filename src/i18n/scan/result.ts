@@ -136,7 +136,8 @@ export const result = defineStrings({
       unnamedContents: 'Op het etiket staat niet wat er in {{tokens}} zit.',
       portionLimit: 'Bij {{tokens}} maakt de portie uit.',
       lostComma: 'In {{tokens}} kan een komma ontbreken.',
-      productName: 'In een pak {{tokens}} kan meer zitten dan de naam zegt, dus kijk de ingrediëntenlijst na.',
+      productName:
+        'In een pak {{tokens}} kan meer zitten dan de naam zegt, dus kijk de ingrediëntenlijst na.',
       lowConfidence: 'Maar {{percent}}% van de ingrediënten is herkend.',
       guessedSpelling: 'Bij {{tokens}} is de spelling geraden.',
       beforeHeading: 'Gevonden vóór het woord “Ingrediënten”, dus misschien geen ingrediënt: {{tokens}}.',
