@@ -86,6 +86,14 @@ describe('the card', () => {
     await screen.findByText(/^Next check-in from 22:0\d/);
   });
 
+  test("names the time of today's portion, and leads to changing it", async () => {
+    await openDiary(running(1, -1));
+    await screen.findByText(/^The small portion is logged at 12:00/);
+    await tap('Eaten earlier? Change the time');
+    await screen.findByText('Edit meal');
+    screen.getByDisplayValue('onion');
+  });
+
   test('logs a portion once, whatever the taps, and undo takes it back', async () => {
     await openDiary(running(0));
     await act(() => Promise.all([logPortion('Onion'), logPortion('Onion')]));

@@ -22,6 +22,7 @@ interface StepProps {
 function StepButton({ standing }: StepProps): ReactElement | null {
   const voice = useVoice();
   const { t } = voice;
+  const navigation = useAppNavigation();
   const { test, step, now } = standing;
   const end = useEndTest(standing, step.kind === 'over' ? 'finished' : null);
 
@@ -37,7 +38,12 @@ function StepButton({ standing }: StepProps): ReactElement | null {
       />
     );
   }
-  if (step.kind === 'eaten' || placeOf(step) === 0) return null;
+  // A portion that is logged in the evening would else come after the symptoms that it caused.
+  if (step.kind === 'eaten') {
+    const edit = (): void => navigation.navigate('Entry', { entryId: step.food.id });
+    return <Button variant="plain" icon="schedule" label={t('foodTests.card.changeTime')} onPress={edit} />;
+  }
+  if (placeOf(step) === 0) return null;
   if (!test.daysKept.includes(dayOf(now))) {
     return (
       <Button
