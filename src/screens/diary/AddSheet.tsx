@@ -120,7 +120,6 @@ export function AddSheet({
     ? t('diary.add.toDay', { date: voice.date(dateOfDay(day), 'EEEE d MMMM') })
     : t('common.tabs.add');
 
-  // The last row logs nothing, because the second half of a double tap on "+" lands there.
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="flex-row flex-wrap gap-2">

@@ -63,8 +63,8 @@ export const TimelineCard = memo(function TimelineCard({
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-3">
-          <AppText variant="title" className="min-w-0 flex-1">
+        <View className={`items-baseline gap-x-3 ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
+          <AppText variant="title" className="min-w-0 max-w-full shrink grow">
             {title}
             {figure && (
               <AppText variant="title" tone={tone} tabular>{`  ${figure.value}/${figure.most}`}</AppText>
