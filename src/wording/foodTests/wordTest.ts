@@ -68,7 +68,11 @@ export function wordStep({ test, step }: Standing, voice: Voice): string {
         food: wordFood(test.foodId, voice),
       });
     case 'eaten':
-      return t('foodTests.card.eaten', { size: wordSize(step.food.portion, voice), time: clockText(minuteOfDay(step.food)), leftOut });
+      return t('foodTests.card.eaten', {
+        size: wordSize(step.food.portion, voice),
+        time: clockText(minuteOfDay(step.food)),
+        leftOut,
+      });
     default:
       return t(`foodTests.card.${step.kind}`, { leftOut });
   }
