@@ -43,6 +43,7 @@ test('a list that was not understood clears nothing', () => {
   assert.ok(chancesOf(scanned('Soup', 'rice, blorf, qwzx')).fructans > 0.5);
   assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt', textWasCut: true })).groups, null);
   assert.equal(listedIn(aScan({ ingredientsText: 'rice, salt, oil (sunflower,' })).groups, null);
+  assert.equal(listedIn(aScan({ ingredientsText: 'Sea salt & vinegar' })).groups, null);
 });
 
 test('a cut list is sure of the triggers that it shows, and leaves the rest to the name', () => {
