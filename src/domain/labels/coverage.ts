@@ -1,6 +1,6 @@
 import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
-import { isENumber, printedToken, type Piece } from './piece';
+import { isENumber, isNoun, printedToken, type Piece } from './piece';
 
 /** How much of the list was understood. */
 export interface Coverage {
@@ -41,9 +41,6 @@ function keyOf(words: readonly Piece[]): string {
   return key;
 }
 
-const isNoun = ({ term }: Piece): boolean => !!term?.isNoun;
-const namesIngredient = ({ term }: Piece): boolean => term?.role === 'plain' || !!term?.food;
-
 function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingredient>): boolean {
   let known = 0;
   let unknown = 0;
@@ -59,7 +56,7 @@ function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingre
       if (!term || term.role === 'other') unknown++;
       // Among unknown words, a short known one is chance.
       else if (term.role !== 'glue' && !(end - start <= MAX_CHANCE_LENGTH && unmatched.has(ingredient))) {
-        hasIngredient ||= namesIngredient(word);
+        hasIngredient ||= term.role === 'plain' || !!term.food;
         if (opensWord && !isENumber(word)) known++;
       }
     }
@@ -109,8 +106,6 @@ export function coverageOf(
     unexplained,
     unmatchedIngredients,
     matchedWords,
-    isMostlyKnown: list.every(({ words }) => words.every(isClear))
-      ? list.some(({ words }) => words.some(namesIngredient))
-      : isMostlyKnown(list, unmatchedIngredients),
+    isMostlyKnown: isMostlyKnown(list, unmatchedIngredients),
   };
 }

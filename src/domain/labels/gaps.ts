@@ -7,9 +7,7 @@ import type { Ingredient } from './ingredients';
 import type { Gap } from './labelReading';
 import { withLostComma } from './lostCommas';
 import { isProductName } from './packFront';
-import { hasWordOf, isUnknown, printedToken, type Piece } from './piece';
-
-const nounsOf = (words: readonly Piece[]): Piece[] => words.filter(({ term }) => term?.isNoun);
+import { hasWordOf, isNoun, isUnknown, printedToken, type Piece } from './piece';
 
 /** "Tomato sauce", "marinated chicken", "vegetable extract" or "sweeteners", with no sub-list to say what is in it. */
 function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before?: Ingredient): boolean {
@@ -18,12 +16,15 @@ function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before
   if (!head) {
     const isTied = tie !== null || !!before?.tie;
     return (
-      hasWordOf(MADE_OF_ANYTHING, nounsOf(words)) && !isTied && (!parent || hasWordOf(UNNAMED_SOURCES, words))
+      hasWordOf(MADE_OF_ANYTHING, words.filter(isNoun)) &&
+      !isTied &&
+      (!parent || hasWordOf(UNNAMED_SOURCES, words))
     );
   }
   if (head.role === 'vague') return !CLASS_NAMES.has(head.key);
   // In "aspartame (sweetener)" and "sweetener aspartame" it is named.
-  if (POLYOL_FUNCTIONS.has(head.key)) return nounsOf(words).length === 1 && parent?.children.length !== 1;
+  if (POLYOL_FUNCTIONS.has(head.key))
+    return words.filter(isNoun).length === 1 && parent?.children.length !== 1;
   return words.some(({ term }) => term?.id === 'dressed');
 }
 

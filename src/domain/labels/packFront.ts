@@ -1,7 +1,7 @@
 import { UNITS } from '../lexicon/grammar';
 import { MEATS, PRODUCT_KINDS, PRODUCT_WORDS, UNPREPARED } from '../lexicon/products';
 import type { Ingredient } from './ingredients';
-import { hasWordOf, type Piece } from './piece';
+import { hasWordOf, isNoun, type Piece } from './piece';
 import { isFood, namesSeveralFoods } from './severalFoods';
 
 /** A front has room for a few words in large print. */
@@ -18,8 +18,6 @@ const isPreparedMeat = (words: readonly Piece[]): boolean =>
   words.some(
     ({ term }) => !!term && term.role !== 'glue' && !MEATS.has(term.key) && !UNPREPARED.has(term.key),
   );
-
-const isNoun = ({ term }: Piece): boolean => !!term?.isNoun;
 
 /** A heading, a sub-list, commas, or figures all through it. */
 function isLaidOutAsList(listed: readonly Piece[], list: readonly Ingredient[]): boolean {

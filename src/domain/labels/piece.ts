@@ -52,6 +52,8 @@ export function createPiece(
 export const isUnknown = ({ type, term }: Piece): boolean =>
   type === 'word' && (term === null || term.role === 'other');
 
+export const isNoun = ({ term }: Piece): boolean => !!term?.isNoun;
+
 export const isENumber = ({ text }: Piece): boolean => text[0] === 'e' && /^e\d/.test(text);
 
 /** The words as printed, in lower case, without percentage, allergen marks or an E-number before a name. */
