@@ -3,6 +3,7 @@ import { stringsIn } from '../src/i18n/strings';
 import { button, startApp, verdictBadge } from './support/app';
 import { barcode, label, test } from './support/camera';
 import { exportedData } from './support/data';
+import { add } from './support/diary';
 import { UNKNOWN_BARCODE } from './support/products';
 import { chooseMode, field } from './support/scanning';
 import { expect } from './support/test';
@@ -84,6 +85,17 @@ test('on a very short screen the shutter is in sight, and the other controls in 
   await expect(button(page, nl.photo.take)).toBeInViewport({ ratio: 1 });
   await button(page, nl.typed.list).click();
   await expect(page.getByText(`Barcode ${UNKNOWN_BARCODE}. `)).toBeAttached();
+});
+
+test('a message lies above the shutter', async ({ page }) => {
+  await startApp(page);
+  await chooseMode(page, 'list');
+  await add(page, 'Feeling fine');
+  await expect(async () => {
+    const shutter = (await button(page, scan.photo.take).boundingBox())!;
+    const undo = (await button(page, common.undo).boundingBox())!;
+    expect(undo.y + undo.height).toBeLessThanOrEqual(shutter.y);
+  }).toPass({ timeout: 15_000 });
 });
 
 test('a keyboard that shrinks the window leaves the cursor in the field', async ({ page }) => {

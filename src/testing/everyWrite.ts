@@ -42,6 +42,11 @@ const unknown = aScan({
 });
 const foods = ['Toast', 'Egg'].map((mealName) => aMeal({ ...onDay(TODAY - 1, 20), mealId: 'm', mealName }));
 
+const daysWithStew = Array.from({ length: 10 }, (_, ago) => [
+  ...aPlainDay(TODAY - 1 - ago),
+  aMeal({ ...onDay(TODAY - 1 - ago, 12), mealName: 'Stew' }),
+]).flat();
+
 function testing(portions: number, daysLate = 0, ...more: UserData['entries']) {
   const { test, entries } = aTestedFood({ firstDay: TODAY - 4 - portions - daysLate, portions });
   return { foodTests: [test], entries: [...entries, ...more] };
@@ -186,17 +191,20 @@ export const WRITES: Record<string, Write> = {
     stores: { reviewDismissedDay: TODAY },
   },
   "a dish's onion": {
-    data: {
-      entries: Array.from({ length: 10 }, (_, ago) => [
-        ...aPlainDay(TODAY - 1 - ago),
-        aMeal({ ...onDay(TODAY - 1 - ago, 12), mealName: 'Stew' }),
-      ]).flat(),
-    },
+    data: { entries: daysWithStew },
     open: by(
       () => [t('common.tabs.Insights'), 'tab'],
       () => [t('diary.meal.onion.no')],
     ),
     stores: { dishes: [{ mealName: 'Stew' }] },
+  },
+  'a dish that is passed over': {
+    data: { entries: daysWithStew },
+    open: by(
+      () => [t('common.tabs.Insights'), 'tab'],
+      () => [t('diary.meal.onion.unsure')],
+    ),
+    stores: { passedDishes: ['Stew'] },
   },
   'a new test': {
     open: by(

@@ -70,7 +70,7 @@ export const TimelineCard = memo(function TimelineCard({
               <AppText variant="title" tone={tone} tabular>{`  ${figure.value}/${figure.most}`}</AppText>
             )}
           </AppText>
-          <AppText tone="muted" tabular>
+          <AppText tone="muted" tabular className="shrink-0">
             {time}
             {offset ? <AppText variant="caption" tone="hint">{` ${offset}`}</AppText> : null}
           </AppText>
