@@ -79,9 +79,11 @@ const foldToSameLength = cached(
   CACHE_SIZE,
 );
 
+/** Chinese and Korean characters need no folding, and are too many for the cache. */
+const TO_FOLD = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f\u4e00-\u9fff\uac00-\ud7a3]/g;
+
 /** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
-const foldInPlace = (text: string): string =>
-  text.replace(/[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g, foldToSameLength).toLowerCase();
+const foldInPlace = (text: string): string => text.replace(TO_FOLD, foldToSameLength).toLowerCase();
 
 const cleanWord = cached((word) => foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss'), CACHE_SIZE);
 
