@@ -14,8 +14,6 @@ const ESM_PACKAGES = [
 /** Component tests run twice: as on iOS and as on Android. */
 module.exports = {
   testTimeout: 60_000,
-  // Jest gives a worker half a second to exit, and one that grew past a gigabyte takes that long to free it.
-  workerIdleMemoryLimit: '800MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -13,7 +13,7 @@ const READ = { timeout: 60_000 };
 const FOODS = `rice carrots potatoes tomatoes onion garlic honey apple lentils peanuts
   chicken salmon spinach mushrooms barley cream raisins almonds cucumber pumpkin`.split(/\s+/);
 
-test('a shop of 20 new products takes at most 45 taps and no typing', async ({ page, holdUp }) => {
+test('a shop of 20 new products takes 40 taps and no typing', async ({ page, holdUp }) => {
   test.setTimeout(600_000);
   const products = FOODS.map((food, index) => {
     const digits = String(952_888_800_000 + index);
