@@ -1,6 +1,6 @@
 import { read } from '../../db/connection';
 import { selectHistoryPage } from '../../db/scans';
-import { changedVerdicts, type ChangedVerdict } from '../../domain/foodTests/offer';
+import { changedVerdicts, weightsThatMayChange, type ChangedVerdict } from '../../domain/foodTests/offer';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 import { runInSlices } from '../runInSlices';
 
@@ -13,8 +13,9 @@ export async function readChangedVerdicts(
   after: ToleranceLevels,
   signal?: AbortSignal,
 ): Promise<ChangedVerdict[]> {
+  const weights = weightsThatMayChange(before, after);
   const products = await read((db) =>
-    selectHistoryPage(db, { terms: [], after: null, size: ALL, perProduct: true }),
+    selectHistoryPage(db, { terms: [], after: null, size: ALL, perProduct: true, weights }),
   );
   return runInSlices(changedVerdicts(products, before, after), signal);
 }

@@ -2,16 +2,18 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
 import { aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
+import { FODMAP_GROUPS } from '../fodmapGroups';
 import { readLabel } from '../labels/readLabel';
 import { LANGUAGES } from '../language';
 import { FOODS, foodById } from '../lexicon/foods';
+import { weightOf } from '../scan/scanLists';
 import { runToEnd } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import { levelsOf } from '../scoring/tolerances';
 import { foodSubject, groupSubject, subjectId } from '../tolerances/subjects';
 import { foodsNamedLike } from './foodsNamedLike';
-import type { Ending, FoodTest } from './foodTest';
-import { changedVerdicts, levelOffered, speaksFor, subjectsOffered } from './offer';
+import { type Ending, ENDINGS, type FoodTest } from './foodTest';
+import { changedVerdicts, levelOffered, speaksFor, subjectsOffered, weightsThatMayChange } from './offer';
 import { daysToChart, outcomeOf } from './outcome';
 import { withDayKept } from './standing';
 import { leftOutAmong, testFoodsFor, USUAL_TEST_FOODS } from './testFoods';
@@ -45,6 +47,32 @@ describe('the outcome', () => {
     entries.push(aMeal({ ...onDay(FIRST, 19), mealName: 'Curry' }));
     const slipped = (each: FoodTest) => outcome({ test: each, entries }).result.days[0]?.slipped;
     assert.deepEqual([slipped(foodTest), slipped(withDayKept(foodTest, FIRST))], [true, false]);
+  });
+
+  test('a day without overrules neither a meal that surely held the food, nor a guess on another day', () => {
+    const { test: foodTest, entries } = aTestedFood({ firstDay: FIRST });
+    entries.push(
+      aMeal({ ...onDay(FIRST, 19), mealName: 'Onion soup' }),
+      aMeal({ ...onDay(FIRST + 1, 19), mealName: 'Curry' }),
+    );
+    const { days } = outcome({ test: withDayKept(foodTest, FIRST), entries }).result;
+    assert.deepEqual(
+      days.slice(0, 3).map(({ slipped }) => slipped),
+      [true, true, false],
+    );
+  });
+
+  test('only a stop because of symptoms keeps a calm test from clearing its food', () => {
+    const { test: foodTest, entries } = aTestedFood({ firstDay: FIRST });
+    assert.deepEqual(
+      ENDINGS.map((ending) => outcome({ test: { ...foodTest, ending }, entries }).result.result),
+      ['noReaction', 'unclear', 'noReaction'],
+    );
+  });
+
+  test('ends the day after its last portion, or after its first day when none is left', () => {
+    const lastDay = (portions: number) => outcome(aTestedFood({ firstDay: FIRST, portions })).lastDay - FIRST;
+    assert.deepEqual([0, 1, 3].map(lastDay), [1, 5, 7]);
   });
 
   test('the chart leaves out the days of a pause', () => {
@@ -107,6 +135,31 @@ describe('the offer', () => {
       changed.map(({ scan, was, now }) => [scan, was, now.verdict]),
       [[scans[0], 'suitable', 'unsuitable']],
     );
+  });
+
+  test('only lists whose verdict may change need to be read', () => {
+    const lists = [
+      'rice',
+      'rice, spices',
+      'rice, cream',
+      'onion',
+      'onion, garlic',
+      'onion, garlic, leek, inulin, honey',
+    ];
+    const [tolerant, strict] = (['tolerates', 'avoid'] as const).map((level) =>
+      levelsOf(FODMAP_GROUPS.map((group) => ({ group, level }))),
+    );
+    const scans = lists.map((ingredientsText) => aScan({ ingredientsText }));
+    for (const [before, after] of [
+      [tolerant!, strict!],
+      [strict!, tolerant!],
+    ] as const) {
+      const { from, below } = weightsThatMayChange(before, after);
+      assert.deepEqual(
+        scans.filter((scan) => weightOf(scan)! >= from && weightOf(scan)! < below),
+        runToEnd(changedVerdicts(scans, before, after)).map(({ scan }) => scan),
+      );
+    }
   });
 });
 

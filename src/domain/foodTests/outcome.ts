@@ -17,12 +17,9 @@ export interface TestOutcome {
 
 /** On a day that the user said was without the food, a meal that only may hold it did not. */
 function withGuessesOverruled({ foodId, daysKept }: FoodTest, entries: readonly DiaryEntry[]): DiaryEntry[] {
-  const { kind, key } = leftOutFor(foodId);
+  const { key } = leftOutFor(foodId);
   return entries.map((entry) =>
-    kind === 'content' &&
-    entry.type === 'meal' &&
-    daysKept.includes(dayOf(entry)) &&
-    isGuess(chanceOfLeftOut(foodId, entry))
+    entry.type === 'meal' && daysKept.includes(dayOf(entry)) && isGuess(chanceOfLeftOut(foodId, entry))
       ? { ...entry, answers: { ...entry.answers, [key]: false } }
       : entry,
   );

@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { aMeal, aNote, aSymptom } from '../../testing/builders';
+import { aMeal, aNote, aStress, aSymptom } from '../../testing/builders';
 import { calibrateFoodTests } from '../../testing/calibratePatterns';
 import { FIRST_SIMULATED_DAY, simulatedMoment as at, WORLDS } from '../../testing/simulatedPeople';
-import { type DiaryEntry, PORTIONS } from '../diary/entries';
+import { type DiaryEntry, PORTIONS, UNRATED } from '../diary/entries';
 import { findPatterns } from '../patterns/findPatterns';
 import { seededRandom } from '../patterns/simulation/seededRandom';
 import { symptomsOfTotal } from '../patterns/simulation/simulateDiary';
-import { foodTestResult, type TestFacts } from './result';
+import { conclude, foodTestResult, type TestFacts } from './result';
 
 /** A day for each mark from `from` on: "s", "n" and "l" are the portions, "o" is onion beside the test, "!" a bad day. */
 function diary(
   plan: string,
   rises: Record<string, number> = {},
-  { from = 0, food = 'Onion', usual = 3, hours = [9, 16, 21] } = {},
+  { from = 0, food = 'Onion', usual = 3, noise = 1, hours = [9, 16, 21] } = {},
 ) {
   const random = seededRandom(3);
   return [...plan].flatMap((mark, place): DiaryEntry[] => {
@@ -29,7 +29,7 @@ function diary(
       ...hours.map((hour) =>
         aSymptom({
           ...at(day, hour),
-          ...symptomsOfTotal(usual + random.gaussian() + (hour > 12 ? (rises[mark] ?? 0) : 0)),
+          ...symptomsOfTotal(usual + noise * random.gaussian() + (hour > 12 ? (rises[mark] ?? 0) : 0)),
         }),
       ),
     ];
@@ -54,6 +54,57 @@ test('a reaction names the portion at which it began', () => {
   assert.equal(resultOf(diary('....snl.', { l: 14 })), 'reaction large');
 });
 
+test('a reaction begins at a rise of four points, or else at the largest one', () => {
+  const steady = { noise: 0 };
+  assert.equal(resultOf(diary('....snl.', { s: 4, n: 9, l: 14 }, steady)), 'reaction small');
+  assert.equal(resultOf(diary('....snl.', { s: 3, n: 9, l: 14 }, steady)), 'reaction normal');
+  assert.equal(resultOf(diary('....snl.', { s: 2, n: 3, l: 3 }, { ...steady, usual: 0 })), 'reaction normal');
+});
+
+test('a rise is held against the usual day of the last meals, whatever slips or bad days there were', () => {
+  const rises = { s: 5, n: 10, l: 14, o: 20, '!': 4 };
+  const beginning = (plan: string) => resultOf(diary(plan, rises, { from: 8 - plan.length, noise: 0 }));
+  assert.equal(beginning('o...snl.'), 'reaction small');
+  assert.equal(beginning('!!!!!!!!!!.......snl.'), 'reaction small');
+  // The meals of the day before have the small portion's reaction as their outcome.
+  const short = diary('..snl.', rises, { from: 2, noise: 0 });
+  const late = [18, 19, 20].map((hour) => aMeal({ ...at(3, hour), mealName: 'Kiwi' }));
+  const later = [22, 23].map((hour) => aMeal({ ...at(3, hour), mealName: 'Kiwi' }));
+  assert.equal(resultOf([...short, ...late, ...later]), 'reaction small');
+});
+
+test('a loose stool begins a reaction, unless stools were loose in the four weeks before the test', () => {
+  const entries = diary('....snl.', { n: 9, l: 14 });
+  const looseOn = (day: number) => aSymptom({ ...at(day, 17), ...UNRATED, stoolForm: 6 });
+  assert.equal(resultOf([...entries, looseOn(4)]), 'reaction small');
+  assert.equal(resultOf([...entries, looseOn(1), looseOn(4)]), 'reaction normal');
+  const since = (from: number) => [...diary('.', {}, { from }), looseOn(from), ...entries, looseOn(4)];
+  assert.deepEqual([resultOf(since(-28)), resultOf(since(-29))], ['reaction normal', 'reaction small']);
+});
+
+test('a portion that no check-in followed is not where a reaction began', () => {
+  const entries = diary('....s.nl.', REACTS).filter(
+    (entry) => entry.type !== 'symptom' || entry.at < at(4, 12).at || entry.at > at(5, 13).at,
+  );
+  assert.equal(resultOf(entries), 'reaction normal');
+});
+
+test('a reaction needs a probability of 0.39, or 0.8 with few check-ins, and no reaction at most 0.105', () => {
+  const whole = { hasAllPortions: true, isLastFollowed: true, stoppedEarly: false };
+  assert.deepEqual(
+    [0.105, 0.11, 0.38, 0.39].map((probability) => conclude(probability, 'slips', whole)),
+    ['noReaction', 'slips', 'slips', 'reaction'],
+  );
+  assert.deepEqual(
+    [0.79, 0.8].map((probability) => conclude(probability, 'fewCheckIns', whole)),
+    ['fewCheckIns', 'reaction'],
+  );
+  assert.equal(conclude(0, 'slips', { ...whole, isLastFollowed: false }), 'slips');
+  assert.equal(conclude(0, 'slips', { ...whole, hasAllPortions: false }), 'fewPortions');
+  assert.equal(conclude(0, 'slips', { ...whole, hasAllPortions: false, stoppedEarly: true }), 'slips');
+  assert.equal(conclude(0.5, 'slips', { ...whole, hasAllPortions: false }), 'reaction');
+});
+
 test('no reaction is seen when nothing rises, or less than anyone would notice', () => {
   assert.equal(resultOf(diary('....snl.')), 'noReaction');
   assert.equal(resultOf(diary('....snl.', { s: 1, n: 1, l: 1 })), 'noReaction');
@@ -63,6 +114,8 @@ test('any food of the lexicon can be tested', () => {
   const tested = { kind: 'food', key: 'apple' } as const;
   assert.equal(resultOf(diary('.o..snl.', REACTS, { food: 'Apple' }), { tested }), 'reaction small');
   assert.equal(resultOf(diary('....snl.', {}, { food: 'Apple' }), { tested }), 'noReaction');
+  const { days } = foodTestResult(diary('.o..snl.', {}, { food: 'Apple' }), { ...FACTS, tested });
+  assert.deepEqual([days[0]!.slipped, days[1]!.slipped], [false, true]);
 });
 
 test('slips and shifted portions count as they happened, and show in the days', () => {
@@ -76,6 +129,14 @@ test('slips and shifted portions count as they happened, and show in the days', 
   assert.ok(days[7]!.symptoms! > days[0]!.symptoms! + 6);
 });
 
+test('a slip is a meal that probably held the food, in any of its foods', () => {
+  const slips = (...names: string[]) => {
+    const meal = names.map((mealName) => aMeal({ ...at(1, 19), mealId: 'dinner', mealName }));
+    return foodTestResult([...diary('....snl.'), ...meal], FACTS).days[1]!.slipped;
+  };
+  assert.deepEqual([slips('Omelette'), slips('Curry'), slips('Kiwi', 'Onion', 'Kiwi')], [false, true, true]);
+});
+
 test('stopping because of symptoms is a result, and never clears the food', () => {
   assert.equal(resultOf(diary('....s.', { s: 12 }), { stoppedEarly: true }), 'reaction small');
   assert.equal(resultOf(diary('....snl.'), { stoppedEarly: true }), 'unclear smallDifference');
@@ -85,7 +146,15 @@ test('a food is not cleared on too few portions, or without a check-in after the
   assert.equal(resultOf(diary('....')), 'unclear fewPortions');
   assert.equal(resultOf(diary('....sn.')), 'unclear fewPortions');
   assert.equal(resultOf(diary('....snl.', {}, { hours: [] })), 'unclear fewCheckIns');
-  assert.match(resultOf(diary('....snl').filter((entry) => entry.at <= at(6, 12).at)), /^unclear/);
+  const untilLast = diary('.......................snl', {}, { from: -19, noise: 0.3 });
+  assert.match(resultOf(untilLast.filter((entry) => entry.at <= at(6, 12).at)), /^unclear/);
+});
+
+test('bad slips blame no food when no check-in followed any portion', () => {
+  const entries = diary('o.o.snl.', REACTS, { from: 0 }).filter(
+    (entry) => entry.type !== 'symptom' || entry.at < at(4, 0).at,
+  );
+  assert.equal(resultOf([...diary('o.o..o.', REACTS, { from: -7 }), ...entries]), 'unclear fewCheckIns');
 });
 
 test('a single check-in with nothing to hold it against blames no food', () => {
@@ -104,11 +173,40 @@ test('an unclear result names what stood in the way', () => {
   assert.equal(resultOf(diary('....snl.', {}, { usual: 14 }), stopped), 'unclear unsettled');
 });
 
+test('each reason begins at its bound, and only on the days that it is about', () => {
+  const reason = (entries: DiaryEntry[]) => resultOf(entries, { stoppedEarly: true }).replace('unclear ', '');
+  const calm = diary('....snl.', {}, { noise: 0 });
+  const ratedFrom = (day: number) =>
+    calm.filter((entry) => entry.type !== 'symptom' || entry.at > at(day, 0).at);
+  assert.deepEqual([reason(ratedFrom(2)), reason(ratedFrom(3))], ['smallDifference', 'fewCheckIns']);
+  assert.equal(reason(diary('....snl.', {}, { hours: [9, 21] })), 'smallDifference');
+  assert.equal(reason(diary('o...snl.')), 'smallDifference');
+
+  const stressed = (day: number, stressLevel: number) =>
+    reason([...calm, aStress({ ...at(day, 10), stressLevel })]);
+  assert.deepEqual(
+    [stressed(5, 7), stressed(5, 6), stressed(2, 9)],
+    ['otherCause', 'smallDifference', 'smallDifference'],
+  );
+  assert.equal(reason([...calm, aNote({ ...at(2, 8), tags: ['period'] })]), 'smallDifference');
+
+  const usually = (usual: number) => reason(diary('....snl.', {}, { usual, noise: 0 }));
+  assert.deepEqual([usually(9), usually(10)], ['smallDifference', 'unsettled']);
+});
+
 test('a trigger that the diary knows takes the blame for its own days', () => {
   const coffeeOn = (days: number[]) => days.map((day) => aMeal({ ...at(day, 12.2), mealName: 'Espresso' }));
   const entries = diary('.!..!.!...!..!....snl.', { '!': 10, s: 10, n: 10, l: 10 }, { from: -14 });
   assert.equal(resultOf(entries), 'reaction small');
-  assert.doesNotMatch(resultOf([...entries, ...coffeeOn([-13, -10, -8, -4, -1, 4, 5, 6])]), /^reaction/);
+  const withCoffee = [...entries, ...coffeeOn([-13, -10, -8, -4, -1, 4, 5, 6])];
+  assert.doesNotMatch(resultOf(withCoffee), /^reaction/);
+  assert.equal(resultOf(withCoffee, { stoppedEarly: true }), 'unclear otherCause');
+});
+
+test('the week before settles a test that is in doubt by itself', () => {
+  const weak = { s: 1, n: 2, l: 3 };
+  const after = (rise: number) => resultOf(diary('o.o..o.....snl.', { ...weak, o: rise }, { from: -7 }));
+  assert.deepEqual([after(0), after(3)], ['unclear smallDifference', 'reaction large']);
 });
 
 test('a test can overturn what the diary suspected, and later days leave its result alone', () => {

@@ -13,7 +13,7 @@ import { type TestMeals, testProbabilities } from './resultProbability';
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
 /** The probabilities at which a result is clear. Set by simulation: the variational fit understates a reaction. */
-const CLEAR = { reaction: 0.39, reactionOnFewCheckIns: 0.8, noReaction: 0.1 };
+const CLEAR = { reaction: 0.39, reactionOnFewCheckIns: 0.8, noReaction: 0.105 };
 /** Points of symptom total above the usual day's highest at which a reaction has begun. */
 const NOTICEABLE_RISE = 4;
 const MEALS_FOR_USUAL = 12;
@@ -79,10 +79,11 @@ function testMealsOf({ meals }: Timeline, { tested, firstDay, portionIds }: Test
   const others: Helping[] = [];
   meals.forEach((meal, place) => {
     const portion = meal.servings.find(({ food }) => portionIds.includes(food.id));
-    const chances = meal.servings.map(({ contents }) => chanceOfTested(tested, contents));
-    const chance = Math.max(...chances);
+    const likeliest = meal.servings
+      .map((serving) => ({ place, serving, chance: chanceOfTested(tested, serving.contents) }))
+      .reduce((best, next) => (next.chance > best.chance ? next : best));
     if (portion) portions.push({ place, serving: portion, chance: 1 });
-    else if (chance > 0) others.push({ place, serving: meal.servings[chances.indexOf(chance)]!, chance });
+    else if (likeliest.chance > 0) others.push(likeliest);
   });
   return { firstDay, content: tested.kind === 'content' ? tested.key : null, portions, others };
 }
@@ -118,6 +119,23 @@ function whyUnclear(
   return mean(without)! >= UNSETTLED_TOTAL ? 'unsettled' : 'smallDifference';
 }
 
+/** A reaction can show in any test, but only a whole one clears its food. `reason` is what stood in the way. */
+export function conclude(
+  probability: number,
+  reason: UnclearReason,
+  {
+    hasAllPortions,
+    isLastFollowed,
+    stoppedEarly,
+  }: Record<'hasAllPortions' | 'isLastFollowed' | 'stoppedEarly', boolean>,
+): 'reaction' | 'noReaction' | UnclearReason {
+  if (probability >= (reason === 'fewCheckIns' ? CLEAR.reactionOnFewCheckIns : CLEAR.reaction))
+    return 'reaction';
+  if (stoppedEarly) return reason;
+  if (!hasAllPortions) return 'fewPortions';
+  return probability <= CLEAR.noReaction && isLastFollowed ? 'noReaction' : reason;
+}
+
 /** `foodTestResult` in short steps, for a caller that must keep the screen responsive. */
 export function* foodTestResultInSlices(
   diary: readonly DiaryEntry[],
@@ -144,14 +162,15 @@ export function* foodTestResultInSlices(
   if (!portions.some(isFollowed)) return { result: 'unclear', reason: 'fewCheckIns', days };
 
   const { food: probability, alongside } = yield* testProbabilities(timeline, meals, Object.values(CLEAR));
-  const reason = whyUnclear(timeline, days, alongside >= LIKELY);
-  if (probability >= (reason === 'fewCheckIns' ? CLEAR.reactionOnFewCheckIns : CLEAR.reaction))
-    return { result: 'reaction', fromPortion: firstReaction(portions, outcomes), days };
-  if (portions.length < PORTIONS_IN_TEST && !stoppedEarly)
-    return { result: 'unclear', reason: 'fewPortions', days };
-  if (probability <= CLEAR.noReaction && !stoppedEarly && isFollowed(portions.at(-1)!))
-    return { result: 'noReaction', days };
-  return { result: 'unclear', reason, days };
+  const conclusion = conclude(probability, whyUnclear(timeline, days, alongside >= LIKELY), {
+    hasAllPortions: portions.length >= PORTIONS_IN_TEST,
+    isLastFollowed: isFollowed(portions.at(-1)!),
+    stoppedEarly,
+  });
+  if (conclusion === 'reaction')
+    return { result: conclusion, fromPortion: firstReaction(portions, outcomes), days };
+  if (conclusion === 'noReaction') return { result: conclusion, days };
+  return { result: 'unclear', reason: conclusion, days };
 }
 
 /** What the diary says of one food test, by the model that judges the patterns. */

@@ -12,12 +12,14 @@ const CHANCE_OF_REACTING = 0.8;
 /** Someone who is leaving a food out seldom cooks with it: the odds of a guess are multiplied by this. */
 const WHILE_AVOIDING = 0.1;
 /**
- * The week before shows what leaving the food out changed. It is also why the food is suspected, so it may move
- * the odds by this factor at most, and the test can overturn it.
+ * The week before shows what leaving the food out changed. But its meals are partly guessed, so it counts for less
+ * (a power prior). It is also why the food is suspected, so it moves the odds only so far, and the test can overturn it.
  */
-const WEEK_BEFORE = { days: 7, mostFactor: 5 };
+const WEEK_BEFORE = { days: 7, power: 0.7, mostFactor: 10 };
 /** The share of the prior odds at which a food is a trigger, in one way or the other, as likely as not. */
 const EVEN_SHARE = 0.83 / (PRIOR_ODDS.belly + PRIOR_ODDS.bowels);
+/** Keeps the odds of a certainty finite. */
+const CERTAINTY = 1e-9;
 
 /** The meals that bear on a test. */
 export interface TestMeals {
@@ -36,6 +38,7 @@ export interface TestProbabilities {
   alongside: number;
 }
 
+const oddsOf = (probability: number): number => (probability + CERTAINTY) / (1 - probability + CERTAINTY);
 const withOddsTimes = (factor: number, probability: number): number =>
   (factor * probability) / (factor * probability + 1 - probability);
 const dayEaten = ({ serving }: Helping): Day => dayOf(serving.food);
@@ -76,6 +79,13 @@ function* judgeFrom(
   return { food: probabilityOf([food]), alongside: probabilityOf(alongside) };
 }
 
+/** From the food's probability by the test alone, and by the test and the week before together. */
+export function weighWeekBefore(alone: number, withWeek: number): number {
+  const { power, mostFactor } = WEEK_BEFORE;
+  const factor = (oddsOf(withWeek) / oddsOf(alone)) ** power;
+  return withOddsTimes(Math.min(mostFactor, Math.max(1 / mostFactor, factor)), alone);
+}
+
 /**
  * By the model that judges the patterns, so that stress, the tags and other triggers are allowed for. The week before
  * is judged only if it could move the food's probability past one of the `bounds`.
@@ -86,9 +96,8 @@ export function* testProbabilities(
   bounds: readonly number[],
 ): Sliced<TestProbabilities> {
   const alone = yield* judgeFrom(meals.firstDay, timeline, meals);
-  const least = withOddsTimes(1 / WEEK_BEFORE.mostFactor, alone.food);
-  const most = withOddsTimes(WEEK_BEFORE.mostFactor, alone.food);
+  const [least, most] = [weighWeekBefore(alone.food, 0), weighWeekBefore(alone.food, 1)];
   if (!bounds.some((bound) => least <= bound && bound <= most)) return alone;
   const withWeek = yield* judgeFrom(meals.firstDay - WEEK_BEFORE.days, timeline, meals);
-  return { ...alone, food: Math.min(most, Math.max(least, withWeek.food)) };
+  return { ...alone, food: weighWeekBefore(alone.food, withWeek.food) };
 }
