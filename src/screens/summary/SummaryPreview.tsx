@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, startTransition, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -30,12 +30,33 @@ function Notes({ notes }: { notes: Table }): ReactElement {
   );
 }
 
+const Tables = memo(function Tables({ summary }: { summary: WordedSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {TABLES.map((name) => (
+        <PreviewTable key={name} {...summary[name]} />
+      ))}
+      {summary.notes && <Notes notes={summary.notes} />}
+      <AppText tone="muted">{t('summary.endsWithDiary')}</AppText>
+      {[summary.method, summary.disclaimer].map((text) => (
+        <AppText key={text} variant="caption" tone="hint">
+          {text}
+        </AppText>
+      ))}
+    </>
+  );
+});
+
 export const SummaryPreview = memo(function SummaryPreview({
   summary,
 }: {
   summary: WordedSummary;
 }): ReactElement {
   const { t } = useTranslation();
+  // The tables start below the fold, and laying out all of the page at once would hold up a tap.
+  const [later, setLater] = useState<WordedSummary | null>(null);
+  useEffect(() => startTransition(() => setLater(summary)), [summary]);
   return (
     <>
       <Section title={t('summary.preview')}>
@@ -52,16 +73,7 @@ export const SummaryPreview = memo(function SummaryPreview({
       <Card>
         <DailyChart chart={summary.chart} />
       </Card>
-      {TABLES.map((name) => (
-        <PreviewTable key={name} {...summary[name]} />
-      ))}
-      {summary.notes && <Notes notes={summary.notes} />}
-      <AppText tone="muted">{t('summary.endsWithDiary')}</AppText>
-      {[summary.method, summary.disclaimer].map((text) => (
-        <AppText key={text} variant="caption" tone="hint">
-          {text}
-        </AppText>
-      ))}
+      {later && <Tables summary={later} />}
     </>
   );
 });

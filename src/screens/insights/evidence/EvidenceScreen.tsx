@@ -16,6 +16,8 @@ function Evidence({ pattern, findings, source }: FindingsProps & { pattern: Patt
   return (
     <LongList
       data={pattern.evidence.meals}
+      // The meals start below the fold.
+      initialNumToRender={5}
       keyExtractor={({ meal }) => meal.id}
       renderItem={({ item }) => <FollowedMealRow exposure={item} source={source} />}
       ListHeaderComponent={
