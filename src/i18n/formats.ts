@@ -34,8 +34,12 @@ function createFormats(language: Language, locale: Locale, decimalMark: string, 
     time: (instant) => clockText(minuteOfDay(momentOn(deviceClock, instant))),
     number: (value, digits) =>
       (digits === undefined ? String(value) : value.toFixed(digits)).replace('.', decimalMark),
-    list: (items) =>
-      items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} ${and} ${items.at(-1)}`,
+    list: (items) => {
+      if (items.length < 2) return items.join('');
+      // "Onion and garlic" is one item.
+      const pause = items.slice(-2).some((item) => item.includes(` ${and} `)) ? ',' : '';
+      return `${items.slice(0, -1).join(', ')}${pause} ${and} ${items.at(-1)}`;
+    },
   };
 }
 

@@ -31,4 +31,5 @@ test('numbers, dates and lists follow the language', () => {
   assert.equal(FORMATS.nl.date(new Date(2027, 4, 6), 'EEE, EEEE'), 'do, donderdag');
   assert.equal(FORMATS.nl.list(['ui', 'prei', 'melk']), 'ui, prei en melk');
   assert.equal(FORMATS.en.list(['onion']), 'onion');
+  assert.equal(FORMATS.en.list(['onion and garlic', 'coffee']), 'onion and garlic, and coffee');
 });

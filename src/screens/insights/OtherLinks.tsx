@@ -17,7 +17,8 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
   const { t } = voice;
   const { navigate } = useAppNavigation();
   const { patterns, allMealsLift, mealCounts, loggedDays } = findings;
-  const shown = otherLinks(patterns);
+  const { distinct, lift } = patternWording(voice);
+  const shown = distinct(otherLinks(patterns));
   const follows = patterns.some(({ standsOut }) => standsOut);
 
   return (
@@ -25,7 +26,7 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
       {shown.length > 0 && allMealsLift !== null && (
         <Section title={t(follows ? 'insights.links.other' : 'insights.links.only')}>
           <AppText variant="caption" tone="muted">
-            {t('insights.links.note', { lift: patternWording(voice).lift(allMealsLift) })}
+            {t('insights.links.note', { lift: lift(allMealsLift) })}
           </AppText>
           <RowGroup>
             {shown.map((pattern) => (

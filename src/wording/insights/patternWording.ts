@@ -18,6 +18,8 @@ const MOST_DISHES = 2;
 export interface PatternWording {
   name: (subject: PatternSubject) => string;
   nameInSentence: (subject: PatternSubject) => string;
+  /** The first of each name: a dish called "coffee" says nothing more than coffee does. */
+  distinct: (patterns: readonly Pattern[]) => Pattern[];
   lift: (lift: number) => string;
   /** The name of its tier, such as "Stands out". */
   judgement: (pattern: Pattern, all: readonly Pattern[]) => string;
@@ -41,6 +43,8 @@ export function patternWording(voice: Voice): PatternWording {
     if (kind === 'meal') return quoted(key);
     return kind === 'group' ? t(`common.groupsInSentence.${key}`) : t(`insights.contents.${key}`);
   };
+  const name = (subject: PatternSubject): string =>
+    capitalised(subject.kind === 'meal' ? subject.key : nameInSentence(subject));
   const foods = (pattern: Pattern): string =>
     list(
       foodsBehind(pattern)
@@ -49,8 +53,12 @@ export function patternWording(voice: Voice): PatternWording {
     );
 
   return {
-    name: (subject) => capitalised(subject.kind === 'meal' ? subject.key : nameInSentence(subject)),
+    name,
     nameInSentence,
+    distinct: (patterns) => {
+      const names = patterns.map((pattern) => name(pattern).toLowerCase());
+      return patterns.filter((_, index) => names.indexOf(names[index]!) === index);
+    },
     lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
     judgement: (pattern, all) => t(`insights.tiers.${tierOf(pattern, all)}`),
     meals: (count, guessed) => {

@@ -81,3 +81,12 @@ test('a group is "mostly from" its named foods only when most of its meals name 
   assert.equal(sources(5), 'Mostly from onion.');
   assert.equal(sources(3), 'Most often in “Lasagne” and “Onion”.');
 });
+
+test('a dish that is named as its content is listed once', () => {
+  const [coffee, dish, latte] = [
+    { kind: 'other', key: 'coffee' },
+    { kind: 'meal', key: 'coffee' },
+    { kind: 'meal', key: 'Latte' },
+  ] as Pattern[];
+  assert.deepEqual(patternWording(voice).distinct([coffee!, dish!, latte!]), [coffee, latte]);
+});

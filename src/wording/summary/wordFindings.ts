@@ -56,9 +56,6 @@ function wordDetail(pattern: Pattern, all: readonly Pattern[], voice: Voice): st
 export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
   const { t } = voice;
   const wording = patternWording(voice);
-  // A dish called "coffee" says nothing more than coffee does.
-  const names = topPatterns.map((pattern) => wording.name(pattern).toLowerCase());
-  const distinct = topPatterns.filter((_, index) => names.indexOf(names[index]!) === index);
   const seldom = findings.patterns.length > 0 ? unjudgedGroups(findings) : [];
   const notes = sentences(
     topPatterns.length === 0 && t(findings.enoughData ? 'summary.patterns.none' : 'insights.needMore.title'),
@@ -75,7 +72,7 @@ export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): 
         figures: true,
       })),
     ],
-    rows: distinct.map((pattern) => ({
+    rows: wording.distinct(topPatterns).map((pattern) => ({
       cells: [
         shortened(wording.name(pattern), 40),
         wording.judgement(pattern, findings.patterns),
