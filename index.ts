@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
 import { App } from './App';
+import { afterHeadStart } from './src/db/headStart';
 
-registerRootComponent(App);
+afterHeadStart(() => registerRootComponent(App));
