@@ -35,6 +35,8 @@ export function useBarcodeScanning(screen: 'Scan' | 'ScanResult', inHand?: strin
   useEffect(() => () => clearTimeout(remarkTimer.current), []);
 
   const show = (scanId: string, byCamera: boolean): void => {
+    // Someone who moved on during a slow lookup finds the scan in History.
+    if (!navigation.isFocused()) return;
     const needsList = needsItsList(scanId);
     awaitList(needsList ? scanId : null, byCamera);
     if (needsList && byCamera) {
@@ -50,9 +52,7 @@ export function useBarcodeScanning(screen: 'Scan' | 'ScanResult', inHand?: strin
     busy.current = true;
     setRemark(null);
     try {
-      const scanId = await scanBarcode(barcode);
-      // Someone who moved on during a slow lookup finds the scan in History.
-      if (navigation.isFocused()) show(scanId, byCamera);
+      await scanBarcode(barcode, (scanId) => show(scanId, byCamera));
     } finally {
       reader.hold(barcode.key, performance.now());
       busy.current = false;
