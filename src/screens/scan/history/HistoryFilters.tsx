@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Narrowing } from '../../../actions/scan/readHistory';
@@ -11,7 +11,10 @@ interface HistoryFiltersProps {
   onChange: (narrowing: Narrowing) => void;
 }
 
-export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): ReactElement {
+export const HistoryFilters = memo(function HistoryFilters({
+  narrowing,
+  onChange,
+}: HistoryFiltersProps): ReactElement {
   const { t } = useTranslation();
   // One row that scrolls, since three rows of chips would push the list down.
   return (
@@ -36,4 +39,4 @@ export function HistoryFilters({ narrowing, onChange }: HistoryFiltersProps): Re
       </ChipLine>
     </View>
   );
-}
+});

@@ -1,23 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { isNarrowed, type Narrowing } from '../../../actions/scan/readHistory';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconButton } from '../../../components/IconButton';
 import { ListCell } from '../../../components/ListCell';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
-import { TextField } from '../../../components/TextField';
 import type { Scan } from '../../../domain/scan/scan';
-import { MAX_SEARCH_LENGTH } from '../../../domain/scan/search';
 import { useHistory } from '../../../hooks/scan/useHistory';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentDay } from '../../../hooks/useClock';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { colors } from '../../../theme/tokens';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
+import { HistorySearch } from './HistorySearch';
 
 /** Lets the last row scroll clear of the undo message. */
 const LIST_END = { paddingBottom: 148 };
@@ -25,13 +24,15 @@ const LIST_END = { paddingBottom: 148 };
 const NO_ANCHORING = { disabled: true };
 /** Fills the screen in two passes of layout instead of five. */
 const FIRST_DRAW = { initialDrawBatchSize: 5 };
-/** About one row beyond each edge. */
+/** About one row beyond each edge, which is drawn once the screen has slid in. */
 const DRAW_DISTANCE = 100;
+const SLIDES_IN_MS = 350;
 
 export function ScanHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useCurrentDay();
+  const hasSlidIn = useHasElapsed(SLIDES_IN_MS);
   const list = useRef<FlashListRef<Scan>>(null);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
@@ -42,15 +43,7 @@ export function ScanHistoryScreen(): ReactElement {
     search === '' && extent === 'scan' && query.data?.length === 0 && !query.isPlaceholderData;
   const nothing = search !== '' ? 'noMatch' : narrowing.verdict ? 'noVerdict' : 'noStars';
 
-  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const searchFor = (typed: string): void => {
-    setSearch(typed);
-    toTop();
-  };
-  const narrow = (next: Narrowing): void => {
-    setNarrowing(next);
-    toTop();
-  };
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search, narrowing]);
 
   if (hasNoScans) {
     return (
@@ -75,29 +68,8 @@ export function ScanHistoryScreen(): ReactElement {
 
   return (
     <Screen title={t('scan.history.title')} actions={toggle} scroll={false}>
-      <View>
-        <TextField
-          hideLabel
-          label={t('scan.history.search')}
-          placeholder={t('scan.history.searchShort')}
-          value={search}
-          onChangeText={searchFor}
-          maxLength={MAX_SEARCH_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          className={search === '' ? 'pr-4' : 'pr-12'}
-        />
-        {search !== '' && (
-          <IconButton
-            icon="close"
-            label={t('scan.history.clearSearch')}
-            onPress={() => searchFor('')}
-            className="absolute inset-y-0 right-0"
-          />
-        )}
-      </View>
-      <HistoryFilters narrowing={narrowing} onChange={narrow} />
+      <HistorySearch search={search} onChange={setSearch} />
+      <HistoryFilters narrowing={narrowing} onChange={setNarrowing} />
       <Loaded query={query}>
         {(scans) => (
           <FlashList
@@ -129,7 +101,7 @@ export function ScanHistoryScreen(): ReactElement {
             }
             maintainVisibleContentPosition={NO_ANCHORING}
             overrideProps={FIRST_DRAW}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={hasSlidIn ? DRAW_DISTANCE : 0}
             contentContainerStyle={LIST_END}
             keyboardShouldPersistTaps="handled"
           />
