@@ -3,6 +3,7 @@ import { selectHistoryPage } from '../../db/scans';
 import { changedVerdicts, weightsThatMayChange, type ChangedVerdict } from '../../domain/foodTests/offer';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 import { runInSlices } from '../runInSlices';
+import { ifWeightsAreCurrent } from '../scan/listWeights';
 
 /** SQLite's "no limit". */
 const ALL = -1;
@@ -13,7 +14,7 @@ export async function readChangedVerdicts(
   after: ToleranceLevels,
   signal?: AbortSignal,
 ): Promise<ChangedVerdict[]> {
-  const weights = weightsThatMayChange(before, after);
+  const weights = await ifWeightsAreCurrent(weightsThatMayChange(before, after));
   const products = await read((db) =>
     selectHistoryPage(db, { terms: [], after: null, size: ALL, perProduct: true, weights }),
   );

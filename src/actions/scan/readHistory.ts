@@ -7,7 +7,7 @@ import { assess } from '../../domain/scoring/assess';
 import type { Verdict } from '../../domain/scoring/assessment';
 import { weightsThatMayGive, type Range } from '../../domain/scoring/listWeight';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
-import { areWeightsCurrent } from './listWeights';
+import { ifWeightsAreCurrent } from './listWeights';
 
 /** Few enough to score between two frames, when they are narrowed to a verdict. */
 const PAGE_SIZE = 40;
@@ -80,7 +80,7 @@ export async function readHistoryPage(
   place: HistoryPlace,
 ): Promise<HistoryPage> {
   const { verdict } = narrowing;
-  const weights = verdict && (await areWeightsCurrent()) ? weightsThatMayGive(verdict, levels) : undefined;
+  const weights = verdict ? await ifWeightsAreCurrent(weightsThatMayGive(verdict, levels)) : undefined;
   const until = performance.now() + LOOK_ON_FOR_MS;
   let page: HistoryPage = { scans: [], next: place };
   while (page.next) {
