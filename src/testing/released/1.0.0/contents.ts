@@ -1,6 +1,6 @@
 /**
- * What the first release stored in phone.db.gz (version 3) and wrote to export.json (version 1). Those files
- * never change. A migration that reshapes a row changes only what is expected of it here.
+ * What 1.0.0 stored in phone.db.gz (version 3) and wrote to export.json (version 1). Those files never
+ * change. A migration that reshapes a row changes only what is expected of it here.
  */
 const TEXT = 'Crème "brûlée", 100% <b>zoet</b>\n🧅 \\ _%';
 const NO_LIST = { productName: null, ingredientsText: '', textWasCut: false, aiResult: null };
@@ -11,10 +11,6 @@ export const tolerances = [
   { group: 'lactose', level: 'avoid', updatedAt: 1_780_000_000_003 },
   { group: 'sorbitol', level: 'tolerates', updatedAt: 1_780_000_000_004 },
 ];
-
-export const foodTolerances = [];
-
-export const foodTests = [];
 
 export const scans = [
   {
@@ -220,8 +216,10 @@ export const dishes = [
   { mealName: 'Rijst', answers: NO_FODMAPS },
 ];
 
+export const exportedSettings = { language: 'nl' };
+
 export const settings = {
-  language: 'nl',
+  ...exportedSettings,
   disclaimerAcceptedAt: 1_779_999_000_000,
   onboardedAt: 1_779_999_100_000,
   lastExportAt: 1_780_400_000_000,
@@ -234,3 +232,5 @@ export const settings = {
     checkedAt: 1_780_000_130_000,
   },
 };
+
+export const exportedAt = 1_780_400_000_000;
