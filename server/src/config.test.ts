@@ -3,8 +3,17 @@ import { test } from 'node:test';
 import { readConfig } from './config';
 
 test('by default: loopback, a SQLite file, no model and no browser origin', () => {
-  const { host, database, model, allowedOrigins } = readConfig({ MODEL_URL: '', DATABASE_URL: '' }, false);
+  const { host, database, model, allowedOrigins } = readConfig(
+    { TRUSTED_PROXIES: '0', MODEL_URL: '', DATABASE_URL: '' },
+    false,
+  );
   assert.deepEqual([host, 'file' in database, model, allowedOrigins], ['127.0.0.1', true, null, []]);
+});
+
+test('production does not start until its proxies are counted', () => {
+  for (const TRUSTED_PROXIES of [undefined, '', ' ']) {
+    assert.throws(() => readConfig({ TRUSTED_PROXIES }, false), /TRUSTED_PROXIES is not set/);
+  }
 });
 
 test('development stays on loopback, whatever is set', () => {
@@ -14,7 +23,11 @@ test('development stays on loopback, whatever is set', () => {
 
 test('addresses are taken with or without a closing slash', () => {
   const config = readConfig(
-    { MODEL_URL: 'http://127.0.0.1:8080/v1/', ALLOWED_ORIGINS: 'https://a.example/, https://b.example' },
+    {
+      TRUSTED_PROXIES: '1',
+      MODEL_URL: 'http://127.0.0.1:8080/v1/',
+      ALLOWED_ORIGINS: 'https://a.example/, https://b.example',
+    },
     false,
   );
   assert.equal(config.model?.url, 'http://127.0.0.1:8080/v1');

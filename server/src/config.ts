@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../../src/domain/api/schemas';
 
 const LOOPBACK = '127.0.0.1';
-const LOOPBACK_NAMES = [LOOPBACK, 'localhost', '::1'];
 const DEFAULT_PORT = 8787;
 /** Leaves the refusal time to reach an app that is still waiting. */
 const MODEL_TIMEOUT_MS = REQUEST_TIMEOUT_MS - 1500;
@@ -16,13 +15,6 @@ export interface ModelConfig {
   timeoutMs: number;
 }
 
-export interface Proxies {
-  /** How many append to `X-Forwarded-For`. */
-  count: number;
-  /** The operator did not say, so there may be more. */
-  isAssumed: boolean;
-}
-
 export interface Config {
   /** Believes the entitlement that the app reports, and lets any loopback origin in. */
   development: boolean;
@@ -32,10 +24,15 @@ export interface Config {
   /** How long the requests under way get to finish when the server stops. */
   stopGraceMs: number;
   allowedOrigins: readonly string[];
-  proxies: Proxies;
+  /** How many proxies append to `X-Forwarded-For`. */
+  trustedProxies: number;
   registrationsPerDay: number;
   model: ModelConfig | null;
 }
+
+/** No default is safe: too few puts all users behind one limit, and too many lets a caller name its own address. */
+const PROXIES_NOT_SET =
+  'TRUSTED_PROXIES is not set. Set it to the number of proxies in front of this server that append to X-Forwarded-For: 1 behind one TLS proxy, 0 without any. See docs/server.md.';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 const count = z.coerce.number().int().nonnegative();
@@ -57,27 +54,33 @@ const environmentSchema = z.object({
   MODEL_API_KEY: z.string().optional(),
 });
 
-export function readConfig(environment: Record<string, string | undefined>, development: boolean): Config {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+type Environment = Record<string, string | undefined>;
+
+function readSettings(environment: Environment): z.output<typeof environmentSchema> {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
   const parsed = environmentSchema.safeParse(given);
   if (!parsed.success) throw new Error(`The settings are not valid:\n${z.prettifyError(parsed.error)}`);
-  const settings = parsed.data;
-  // A server that believes the app must never be reachable from another machine.
-  const host = development ? LOOPBACK : settings.HOST;
+  return parsed.data;
+}
+
+export function readDatabaseConfig(environment: Environment): Config['database'] {
+  const { DATABASE_URL: url, DATABASE_FILE: file } = readSettings(environment);
+  return url ? { url, timeoutMs: DATABASE_TIMEOUT_MS } : { file };
+}
+
+export function readConfig(environment: Environment, development: boolean): Config {
+  const settings = readSettings(environment);
+  const trustedProxies = development ? 0 : settings.TRUSTED_PROXIES;
+  if (trustedProxies === undefined) throw new Error(PROXIES_NOT_SET);
   return {
     development,
-    host,
+    // A server that believes the app must never be reachable from another machine.
+    host: development ? LOOPBACK : settings.HOST,
     port: development ? DEFAULT_PORT : settings.PORT,
-    database: settings.DATABASE_URL
-      ? { url: settings.DATABASE_URL, timeoutMs: DATABASE_TIMEOUT_MS }
-      : { file: settings.DATABASE_FILE },
+    database: readDatabaseConfig(environment),
     stopGraceMs: MODEL_TIMEOUT_MS + 500,
     allowedOrigins: settings.ALLOWED_ORIGINS,
-    proxies: {
-      // On loopback a phone can only arrive through a proxy. Anywhere else, the header may be the caller's own.
-      count: settings.TRUSTED_PROXIES ?? (LOOPBACK_NAMES.includes(host) ? 1 : 0),
-      isAssumed: settings.TRUSTED_PROXIES === undefined,
-    },
+    trustedProxies,
     registrationsPerDay: settings.REGISTRATIONS_PER_DAY ?? (development ? 1000 : 5),
     model: settings.MODEL_URL
       ? {

@@ -1,6 +1,6 @@
 import { credentialsSchema } from '../../src/domain/api/schemas';
 import { grantPremium } from './accounts/entitlements';
-import { readConfig } from './config';
+import { readDatabaseConfig } from './config';
 import { openDatabase } from './db/openDatabase';
 import { runCommand } from './runCommand';
 import { DAY } from './time';
@@ -21,7 +21,7 @@ runCommand(async () => {
   if (!email) throw new Error(USAGE);
   const { until, words } = grantOf(term);
 
-  const db = await openDatabase(readConfig(process.env, false).database);
+  const db = await openDatabase(readDatabaseConfig(process.env));
   const found = await grantPremium(db, email, until).finally(() => db.destroy());
   if (!found) throw new Error(`No account has the address ${email}.`);
   console.log(`${email} ${words}.`);

@@ -45,6 +45,14 @@ relayedTest('SIGTERM ends a server whose connections hang', async (world, relay)
   assert.deepEqual(await once(server!, 'exit'), [0, null]);
 });
 
+serverTest('SIGTERM to the start command stops the server itself', async (world) => {
+  const url = await world.spawn();
+  const [command] = world.processes;
+  command!.kill('SIGTERM');
+  assert.deepEqual(await once(command!, 'exit'), [0, null]);
+  await assert.rejects(fetch(url));
+});
+
 serverTest('stopping finishes an analysis under way', async (world) => {
   const { app, stop } = await world.start();
   await app.registerWithPremium();

@@ -1,7 +1,6 @@
 import { DAILY_ANALYSES, type RefusalCode } from '../../../src/domain/api/schemas';
 import type { Database } from '../db/tables';
 import { digest } from '../digest';
-import type { Network } from '../http/callers';
 import { Refusal } from '../refusal';
 import { DAY, HOUR, MINUTE } from '../time';
 
@@ -16,14 +15,11 @@ export interface Limit {
 }
 
 /** So short that thousands of addresses share each one: the row points at no person. */
-const networkKey = ({ name }: Network): string => digest(name).slice(0, 5);
+const networkKey = (network: string): string => digest(network).slice(0, 5);
 
-/** One household's allowance would lock out everyone behind a proxy that hides its callers. */
-const allowanceOf = ({ isShared }: Network, most: number): number => (isShared ? 20 * most : most);
-
-export const signInsFrom = (network: Network): Limit => ({
+export const signInsFrom = (network: string): Limit => ({
   key: `sign-ins-from:${networkKey(network)}`,
-  most: allowanceOf(network, 100),
+  most: 100,
   windowMs: 15 * MINUTE,
 });
 
@@ -34,9 +30,9 @@ export const signInsAs = (email: string): Limit => ({
 });
 
 /** Outlives the accounts it counts, so deleting and registering again gives no endless fresh allowance. */
-export const registrationsFrom = (network: Network, most: number): Limit => ({
+export const registrationsFrom = (network: string, most: number): Limit => ({
   key: `registrations-from:${networkKey(network)}`,
-  most: allowanceOf(network, most),
+  most,
   windowMs: DAY,
 });
 

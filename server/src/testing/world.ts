@@ -9,7 +9,7 @@ import { Caller } from './caller';
 import { ENGINES, type Engine } from './databases';
 import { startStandInModel, type StandInModel } from './standInModel';
 
-const nodeArguments = (program: string): string[] => ['--import', 'tsx', join(__dirname, '..', program)];
+const SERVER_FOLDER = join(__dirname, '../..');
 
 /** An empty database, a stand-in model and a clock, with production servers started on them at will. */
 export class World {
@@ -25,7 +25,7 @@ export class World {
 
   static async create(engine: Engine): Promise<World> {
     const [database, model] = await Promise.all([engine.create(), startStandInModel()]);
-    const environment = { ...database.environment, PORT: '0', MODEL_URL: model.url };
+    const environment = { ...database.environment, PORT: '0', TRUSTED_PROXIES: '1', MODEL_URL: model.url };
     return new World(model, environment, [database.remove, model.stop]);
   }
 
@@ -36,10 +36,11 @@ export class World {
     return { ...server, app: new Caller(server.url) };
   }
 
-  /** Runs the production command as a process of its own, on the real clock, and gives its address. */
+  /** Runs the documented start command as a process of its own, on the real clock, and gives its address. */
   async spawn(): Promise<string> {
-    const child = spawn(process.execPath, nodeArguments('main.ts'), {
-      env: { ...this.environment, NODE_ENV: 'production' },
+    const child = spawn('npm', ['start', '--silent', '--no-update-notifier'], {
+      cwd: SERVER_FOLDER,
+      env: { ...this.environment, NODE_ENV: 'production', PATH: process.env.PATH },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     this.processes.push(child);
@@ -52,8 +53,15 @@ export class World {
   }
 
   grant(...words: string[]): SpawnSyncReturns<string> {
-    const options = { env: { ...this.environment, NODE_ENV: 'production' }, encoding: 'utf8' } as const;
-    return spawnSync(process.execPath, [...nodeArguments('grant.ts'), ...words], options);
+    const options = {
+      env: { ...this.environment, TRUSTED_PROXIES: '', NODE_ENV: 'production' },
+      encoding: 'utf8',
+    } as const;
+    return spawnSync(
+      process.execPath,
+      ['--import', 'tsx', join(SERVER_FOLDER, 'src/grant.ts'), ...words],
+      options,
+    );
   }
 
   async end(): Promise<void> {
