@@ -1,16 +1,7 @@
 import { inTransaction, type Database } from './database';
 import { migrate } from './migrations/migrate';
 import { openDatabase } from './openDatabase';
-
-// Deleted health data is overwritten, not just unlinked. A lock that is kept, large pages, room for a whole restore
-// in the cache and a journal that is emptied rather than removed keep file calls few: those take the time.
-const PRAGMAS = `
-  PRAGMA secure_delete = ON;
-  PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA page_size = 32768;
-  PRAGMA cache_size = -32000;
-  PRAGMA journal_mode = TRUNCATE;
-`;
+import { PRAGMAS } from './pragmas';
 
 type Job<Result> = (db: Database) => Promise<Result>;
 
