@@ -3,6 +3,8 @@ import { version } from './package.json';
 import colors from './src/theme/colors.json';
 
 const APP_ID = 'app.fodmapfooddiary';
+/** Both stores take an update only with a higher number: 2.1.3 is 20103. */
+const BUILD_NUMBER = version.split('.').reduce((code, part) => code * 100 + Number(part), 0);
 const CAMERA_REASON = {
   en: 'The camera reads barcodes and ingredient lists. Photos are not kept.',
   nl: "De camera leest barcodes en ingrediëntenlijsten. Foto's worden niet bewaard.",
@@ -27,11 +29,15 @@ const config: ExpoConfig = {
   backgroundColor: colors.page,
   icon: './assets/icon.png',
   locales: { en: { ios: reasonsIn('en') }, nl: { ios: reasonsIn('nl') } },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: reasonsIn('en') },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    infoPlist: reasonsIn('en'),
+  },
   android: {
     package: APP_ID,
-    // Google Play takes an update only with a higher number: 2.1.3 is 20103.
-    versionCode: version.split('.').reduce((code, part) => code * 100 + Number(part), 0),
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',

@@ -33,7 +33,8 @@ test('Android asks the user for the camera, and for notifications, and nothing e
   );
 });
 
-test("Android's version code is above the first release's", () => {
+test("both build numbers follow the version, and are above the first release's", () => {
+  assert.equal(config.ios.buildNumber, String(config.android.versionCode));
   assert.ok(Number.isInteger(config.android.versionCode) && config.android.versionCode > 1);
 });
 
