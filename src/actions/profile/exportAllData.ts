@@ -29,10 +29,11 @@ async function exportAllData(deliver: (name: string, json: string) => Promise<bo
   await saveSettings({ lastExportAt: exportedAt }).catch(() => undefined);
 }
 
-/** Neither a share sheet nor a download says whether it was cancelled, so the user is asked. */
+/** Where the app can't tell whether the file was sent, the user is asked. */
 export function shareExport(): Promise<void> {
   return exportAllData(async (name, json) => {
-    await shareJsonFile(name, json);
+    const outcome = await shareJsonFile(name, json);
+    if (outcome !== 'unknown') return outcome === 'sent';
     return askToConfirm({
       title: i18n.t('profile.export.arrivedTitle'),
       body: i18n.t('profile.export.arrivedBody', { name }),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import { restoreBackup } from '../../actions/profile/restore';
 import * as backupFile from '../../domain/backup/backupFile';
 import { saveSettings, useSettings } from '../../stores/settings';
@@ -100,13 +101,16 @@ test('a write that fails leaves neither a file nor a date', async () => {
 });
 
 test.each([
-  ['No', /^Never exported/],
-  ['Yes, I have it', /^Last exported/],
-])('a shared export counts only once the user has it: %s', async (answer, state) => {
+  [false, /^Never exported/],
+  [true, /^Last exported/],
+])('a shared export counts only once the user has it: %s', async (isSent, state) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: isSent ? 'sharedAction' : 'dismissedAction' });
+  jest.mocked(shareAsync).mockClear();
   await exportBy(/^Send with another app/);
-  await tap(answer);
+  // iOS reports the outcome. A question there could open under the share sheet, and freeze the app.
+  if (Platform.OS === 'android') await tap(isSent ? 'Yes, I have it' : 'No');
   await sheetClosed();
-  expect(shareAsync).toHaveBeenCalled();
+  expect(Platform.OS === 'android' ? shareAsync : Share.share).toHaveBeenCalled();
   expect(screen.getByText(state)).toBeTruthy();
 });
 

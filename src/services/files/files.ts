@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PickedFile, SaveToFolder } from './fileTypes';
+import type { PickedFile, SaveToFolder, ShareOutcome } from './fileTypes';
+import { sendFile } from './sendFile';
 
 const JSON_TYPE = 'application/json';
 const SHARED_FOLDER = 'Shared';
@@ -23,12 +23,11 @@ function temporaryFile(folderName: string, name: string): File {
 /** A place for a file that is about to be shared. It stays until the next launch, as the receiving app may read it late. */
 export const fileToShare = (name: string): File => temporaryFile(SHARED_FOLDER, name);
 
-/** Resolves alike whether the user sends the file or cancels. */
-export async function shareJsonFile(name: string, json: string): Promise<void> {
+export async function shareJsonFile(name: string, json: string): Promise<ShareOutcome> {
   const file = fileToShare(name);
   file.create();
   file.write(json);
-  await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json' });
+  return sendFile(file.uri, JSON_TYPE);
 }
 
 /** iOS and Android name the error differently, and both names hold this. */

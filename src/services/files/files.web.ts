@@ -1,12 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile, SaveToFolder } from './fileTypes';
+import type { PickedFile, SaveToFolder, ShareOutcome } from './fileTypes';
 
 const DOWNLOAD_START_MS = 10_000;
 
-export async function shareJsonFile(name: string, json: string): Promise<void> {
+export async function shareJsonFile(name: string, json: string): Promise<ShareOutcome> {
   const url = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_START_MS);
+  return 'unknown';
 }
 
 /** A browser has only its download, of which a page never hears the outcome. */
