@@ -16,6 +16,9 @@ export const premium = defineStrings({
       price: '{{price}} a month',
       priceAfterTrial: '{{days}} days free, then {{price}} a month',
       noCharge: 'No money is charged in this version of the app, and the trial ends by itself.',
+      aiOnlyOnTrial:
+        "AI analysis works for {{days}} days per account. Subscribing doesn't extend that; only the provider of this app can.",
+      noAi: 'This version of the app has no server, so Premium gives no AI analysis.',
       staysFree: 'Scanning, your diary, insights and the consultation summary stay free.',
       startTrial: 'Start free trial',
       subscribe: 'Subscribe',
@@ -123,6 +126,9 @@ export const premium = defineStrings({
       price: '{{price}} per maand',
       priceAfterTrial: '{{days}} dagen gratis, daarna {{price}} per maand',
       noCharge: 'In deze versie van de app wordt er geen geld afgeschreven en stopt de proefperiode vanzelf.',
+      aiOnlyOnTrial:
+        'AI-analyse werkt {{days}} dagen per account. Een abonnement verlengt dat niet; dat kan alleen de aanbieder van deze app.',
+      noAi: 'Deze versie van de app heeft geen server, dus Premium geeft geen AI-analyse.',
       staysFree: 'Scannen, je dagboek, inzicht en het overzicht voor je consult blijven gratis.',
       startTrial: 'Gratis proberen',
       subscribe: 'Abonneren',

@@ -51,6 +51,14 @@ test('sends only the text, with the language in a header, and stores the advice 
   expect((await storedScan())?.aiResult).toEqual({ ...FAKE_ANALYSIS, createdAt: expect.any(Number) });
 });
 
+test("after the trial, the paywall says that subscribing doesn't bring AI analysis back", async () => {
+  await renderApp();
+  await switchLocalBilling({ trialEndsAt: 1, trialIsOver: true });
+  await openScreen('Paywall');
+  await screen.findByRole('button', { name: 'Subscribe' });
+  expect(screen.getByText(/7 days per account. Subscribing doesn't extend that/)).toBeTruthy();
+});
+
 test('sends nothing when the user declines', async () => {
   const backend = await openResult();
   await tap('AI analysis');

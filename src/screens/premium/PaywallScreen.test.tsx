@@ -23,7 +23,7 @@ async function openPaywall() {
 test('buying starts the one trial, which ends; buying again has no end date', async () => {
   await openPaywall();
   expect(await screen.findByText('7 days free, then €3.99 a month')).toBeTruthy();
-  expect(screen.getByText(/No money is charged/)).toBeTruthy();
+  expect(screen.getByText(/No money is charged.*no server, so Premium gives no AI/)).toBeTruthy();
   await tap('Start free trial');
   await screen.findByRole('button', { name: /^Subscription. Premium trial until/ });
 

@@ -14,7 +14,7 @@ import { useCurrentEntitlement, useOffer, type Offer } from '../../hooks/premium
 import { useLeave } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { showMessage } from '../../stores/overlays';
-import { wordEntitlement } from '../../wording/premium/wordPremium';
+import { wordEntitlement, wordOfferLimits } from '../../wording/premium/wordPremium';
 
 const BENEFITS = [
   { flow: 'ai', icon: 'manage-search' },
@@ -54,6 +54,7 @@ export function PaywallScreen(): ReactElement {
   const voice = useVoice();
   const { data: offer, isError, refetch } = useOffer();
   const [problem, setProblem] = useState<'refused' | 'nothingToRestore' | 'unreachable' | null>(null);
+  const limits = offer && wordOfferLimits(offer, voice);
   const subscribed = entitlement?.premium && entitlement.trialEndsAt === null;
 
   const obtain = async (how: 'purchase' | 'restore'): Promise<void> => {
@@ -91,7 +92,7 @@ export function PaywallScreen(): ReactElement {
       {entitlement && (subscribed || entitlement.trialEndsAt !== null) && (
         <Notice icon="star-outline" text={wordEntitlement(entitlement, voice)} />
       )}
-      {offer?.simulated && <Notice text={t('premium.paywall.noCharge')} />}
+      {limits ? <Notice text={limits} /> : null}
       <Benefits />
       <AppText tone="muted">{t('premium.paywall.staysFree')}</AppText>
       {!subscribed && (
