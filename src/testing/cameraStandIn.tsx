@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useEffect, useImperativeHandle, type Ref } from 'react';
-import { AppState, View, type AppStateStatus } from 'react-native';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { AppState, Platform, View, type AppStateStatus } from 'react-native';
 
 // Stands in for expo-camera.
 
@@ -18,11 +18,19 @@ export const Camera = {
 
 export const takePictureAsync = jest.fn();
 
+let mounted = 0;
+
+/** On Android, one that starts before the last is gone is unbound along with it, and stays black. */
 export function CameraView({ ref, ...props }: { ref: Ref<unknown>; onCameraReady: () => void }) {
+  const [isBlack] = useState(Platform.OS === 'android' && mounted > 0);
   useImperativeHandle(ref, () => ({ takePictureAsync }));
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera starts once
-  useEffect(() => props.onCameraReady(), []);
-  return <View testID="camera" {...props} />;
+  useEffect(() => {
+    mounted += 1;
+    props.onCameraReady();
+    return () => void (mounted -= 1);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera starts once
+  }, []);
+  return <View testID={isBlack ? 'black camera' : 'camera'} {...props} />;
 }
 
 /** Gives the viewfinder its size, as a phone's layout does, and waits for the camera. */

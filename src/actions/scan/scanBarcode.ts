@@ -9,7 +9,7 @@ import { isOneProduct } from '../../domain/scan/teaching';
 import { newId } from '../../services/ids';
 import { orAfter } from '../../services/products/askLookup';
 import { lookUp } from './lookups';
-import { cacheWritten, showWritten } from './scanCache';
+import { showWritten } from './scanCache';
 
 /** The pending queue takes over a slower lookup, behind Scan Result, where the user can already enter the list. */
 const WAIT_FOR_LOOKUP_MS = 250;
@@ -21,11 +21,8 @@ async function keyInUse(db: Database, { key, twinKey }: Barcode): Promise<string
   return twinKey && !(await isKnown(key)) && (await isKnown(twinKey)) ? twinKey : key;
 }
 
-/**
- * Stores a scan of this barcode and gives its id: the taught list, else pending, the lookup's or not found.
- * Calls `show` as soon as its screen can open.
- */
-export async function scanBarcode(barcode: Barcode, show?: (scanId: string) => void): Promise<string> {
+/** Stores a scan of this barcode and gives its id: the taught list, else pending, the lookup's or not found. */
+export async function scanBarcode(barcode: Barcode): Promise<string> {
   const { key, isTaught } = await read(async (db) => {
     const inUse = await keyInUse(db, barcode);
     return { key: inUse, isTaught: (await selectTaughtProduct(db, inUse)) !== null };
@@ -38,15 +35,9 @@ export async function scanBarcode(barcode: Barcode, show?: (scanId: string) => v
     const known = await selectTaughtProduct(db, key);
     const open = scanForReading(newId(), Date.now(), key, await selectScansOfBarcode(db, key));
     const stored = known && isOneProduct(key) ? withList(open, known) : withAnswer(open, answer);
-    // A verdict need not wait for the disk. The other screens say that the scan is saved.
-    if (stored.status === 'ready') {
-      cacheWritten({ scans: [stored], taught: known });
-      show?.(stored.id);
-    }
     await upsertScans(db, [stored]);
     return { scan: stored, taught: known };
   });
   showWritten({ scans: [scan], taught });
-  if (scan.status !== 'ready') show?.(scan.id);
   return scan.id;
 }

@@ -23,13 +23,9 @@ export interface Written {
   taught?: TaughtProduct | null;
 }
 
-export function cacheWritten({ scans, taught }: Written, barcode = scans[0]?.barcode ?? null): void {
+/** Shows what a write stored at once. Other readers catch up by themselves, and nobody waits for them. */
+export function showWritten({ scans, taught }: Written, barcode = scans[0]?.barcode ?? null): void {
+  void refresh('scans');
   scans.forEach(cacheScan);
   if (taught !== undefined) queryClient.setQueryData(taughtKey(barcode), taught);
-}
-
-/** Shows what a write stored at once. Other readers catch up by themselves, and nobody waits for them. */
-export function showWritten(written: Written, barcode?: string | null): void {
-  void refresh('scans');
-  cacheWritten(written, barcode);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { printedDigits } from './barcode';
-import { BarcodeReader } from './BarcodeReader';
+import { BarcodeReader, type InHand } from './BarcodeReader';
 
 const VIEW = { width: 350, height: 580 };
 const SOUP = '9520001000027';
@@ -14,12 +14,12 @@ type Report = [at: number, data: string, down?: number];
 const steady = (data: string, from: number, to: number, every: number, down = 0): Report[] =>
   Array.from({ length: Math.floor((to - from) / every) + 1 }, (_, n) => [from + n * every, data, down]);
 
-function play(reports: Report[], reader = new BarcodeReader()) {
+function play(reports: Report[], reader = new BarcodeReader(), inHand?: InHand) {
   const readings = [...reports]
     .sort(([a], [b]) => a - b)
     // iOS gives a one-dimensional code next to no height.
     .map(([at, data, down = 0]) =>
-      reader.see({ data, bounds: { x: 95, y: 290 + down, width: 160, height: 1 } }, VIEW, at),
+      reader.see({ data, bounds: { x: 95, y: 290 + down, width: 160, height: 1 } }, VIEW, at, inHand),
     );
   return {
     accepted: readings.flatMap((each) =>
@@ -141,4 +141,28 @@ test("on Android, held sideways, a code near the frame's ends is in it, and a ne
     for (const across of [-135, -100, 0, 100, 135]) assert.equal(onAndroid(across, 30, turn), 'accepted');
     for (const down of [-200, -140, 140, 200]) assert.equal(onAndroid(0, down, turn), 'outsideFrame');
   }
+});
+
+const [STICKER, DELI] = ['2112345002507', '2012345000001'];
+const soupInHand = (awaitsList: boolean): InHand => ({ key: `0${SOUP}`, awaitsList });
+
+test("a shop's code takes over neither a product that awaits its list, nor that product's verdict", () => {
+  const reader = new BarcodeReader();
+  const ignored = { accepted: [], last: 'sticker' };
+  assert.deepEqual(play(steady(STICKER, 0, 5000, 33), reader, soupInHand(true)), ignored);
+  assert.deepEqual(play(steady(STICKER, 20_000, 21_000, 33), reader, soupInHand(false)), ignored);
+  assert.deepEqual(play(steady(DELI, 22_000, 23_000, 33), reader, soupInHand(false)).accepted, [DELI]);
+});
+
+test("a shop's code is read at once when the product before it is skipped", () => {
+  const reader = new BarcodeReader();
+  play(steady(STICKER, 0, 1000, 33), reader, soupInHand(true));
+  assert.deepEqual(play(steady(STICKER, 1033, 1100, 33), reader).accepted, [STICKER]);
+});
+
+test('another code takes over only once the product in hand has left the frame', () => {
+  const reader = new BarcodeReader();
+  const both = [...steady(SOUP, 0, 2000, 33, 70), ...steady(RICE, 1, 2000, 33)];
+  assert.deepEqual(play(both, reader, soupInHand(true)).accepted, []);
+  assert.deepEqual(play(steady(RICE, 2033, 2500, 33), reader, soupInHand(true)).accepted, [RICE]);
 });

@@ -12,9 +12,19 @@ export interface Sighting {
 }
 
 export interface Reading {
-  /** `held` is the code that was accepted last, and has not left the view since. */
-  outcome: 'accepted' | 'held' | 'outsideFrame';
+  /**
+   * `held` is the code that was accepted last, and has not left the view since. A `sticker` is a shop's own code
+   * on the product in hand.
+   */
+  outcome: 'accepted' | 'held' | 'outsideFrame' | 'sticker';
   barcode: Barcode;
+}
+
+/** The product that the screen is about already. */
+export interface InHand {
+  key: string;
+  /** Whether its pack is being turned to find the list, which brings its other codes into view. */
+  awaitsList: boolean;
 }
 
 /** Reports this close together come from one picture, and are no second opinion. */
@@ -79,18 +89,33 @@ function isConfirmed({ key, at, offCentre }: Glimpse, earlier: readonly Glimpse[
 export class BarcodeReader {
   private recent: Glimpse[] = [];
   private held: { key: string; seenAt: number } | null = null;
+  /** By its key, the product that each sticker was seen on. It is still in view when that verdict shows. */
+  private stickers = new Map<string, string>();
 
-  /** Null while the reports settle nothing. */
-  see(sighting: Sighting, view: Size, at: number): Reading | null {
+  /** Null while the reports settle nothing, and for the product in hand. */
+  see(sighting: Sighting, view: Size, at: number, inHand?: InHand): Reading | null {
     const barcode = parseBarcode(sighting.data, sighting.symbology);
     if ('fault' in barcode) return null;
+    const aim = aimOf(sighting, view);
+    if (!inHand) return this.read(barcode, aim, at);
 
+    if ([barcode.key, barcode.twinKey].includes(inHand.key)) {
+      // While it is in the frame, no other code is better aimed.
+      this.read(barcode, { ...aim, offCentre: -1 }, at);
+      return null;
+    }
+    if (barcode.kind === 'inShop' && inHand.awaitsList) this.stickers.set(barcode.key, inHand.key);
+    if (this.stickers.get(barcode.key) === inHand.key)
+      return aim.inFrame ? { outcome: 'sticker', barcode } : null;
+    return this.read(barcode, aim, at);
+  }
+
+  private read(barcode: Barcode, { inFrame, offCentre }: Aim, at: number): Reading | null {
     if (this.held && at - this.held.seenAt > GONE_AFTER_MS) this.held = null;
     const isHeld = this.held?.key === barcode.key;
     if (isHeld) this.hold(barcode.key, at);
 
     const earlier = this.recent.filter((each) => at - each.at <= AGREE_WITHIN_MS);
-    const { inFrame, offCentre } = aimOf(sighting, view);
     if (!inFrame) return isHeld || earlier.length > 0 ? null : { outcome: 'outsideFrame', barcode };
 
     const glimpse = { key: barcode.key, at, offCentre };

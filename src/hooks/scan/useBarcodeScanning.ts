@@ -52,7 +52,7 @@ export function useBarcodeScanning(screen: 'Scan' | 'ScanResult', inHand?: strin
     busy.current = true;
     setRemark(null);
     try {
-      await scanBarcode(barcode, (scanId) => show(scanId, byCamera));
+      show(await scanBarcode(barcode), byCamera);
     } finally {
       reader.hold(barcode.key, performance.now());
       busy.current = false;
@@ -69,10 +69,10 @@ export function useBarcodeScanning(screen: 'Scan' | 'ScanResult', inHand?: strin
 
   const onSighting = (sighting: Sighting, view: Size): void => {
     if (busy.current || !navigation.isFocused()) return;
-    const reading = reader.see(sighting, view, performance.now());
+    const product = inHand ? { key: inHand, awaitsList: screen === 'Scan' } : undefined;
+    const reading = reader.see(sighting, view, performance.now(), product);
     if (!reading) return;
     const { outcome, barcode } = reading;
-    if (inHand && [barcode.key, barcode.twinKey].includes(inHand)) return;
     if (outcome === 'accepted') tick();
     if (outcome === 'accepted' && hasIngredients(barcode.kind)) store(barcode, true).catch(reportFailedSave);
     else showRemark(reading);

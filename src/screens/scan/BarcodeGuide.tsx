@@ -15,7 +15,7 @@ function AimingHint(): ReactElement {
 
 function Hint({ remark }: Pick<BarcodeScanning, 'remark'>): ReactElement {
   const { t } = useTranslation();
-  if (!remark) return <AimingHint />;
+  if (!remark || remark.outcome === 'sticker') return <AimingHint />;
   const { outcome, barcode } = remark;
   if (outcome === 'outsideFrame')
     return <CameraHint icon="crop-free" text={t('scan.barcode.outsideFrame')} />;

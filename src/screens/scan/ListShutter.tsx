@@ -58,15 +58,30 @@ interface ListShutterProps {
   camera: LiveCamera;
   /** The new barcode whose list is asked for. */
   awaited?: Scan;
+  /** Whether a shop's own code is in view, which is taken for a sticker on that product. */
+  seesSticker?: boolean;
   /** In place of the usual advice on aiming. */
   aim?: string;
+  onReading?: (isReading: boolean) => void;
   onText: (recognised: string) => void;
 }
 
 /** What lies over the picture in ingredient mode. */
-export function ListShutter({ camera, awaited, aim, onText }: ListShutterProps): ReactElement {
+export function ListShutter({
+  camera,
+  awaited,
+  seesSticker,
+  aim,
+  onReading,
+  onText,
+}: ListShutterProps): ReactElement {
   const { t } = useTranslation();
   const { status, photograph } = useListPhoto(camera, onText);
+  useEffect(() => {
+    if (status !== 'reading') return;
+    onReading?.(true);
+    return () => onReading?.(false);
+  }, [status, onReading]);
   const shutter = useUncoveredShutter(camera.view.height);
   // Turning a pack takes a while, so its request stays for longer.
   const isSlow = useHasElapsed(awaited ? 2 * TIP_AFTER_MS : TIP_AFTER_MS);
@@ -75,6 +90,8 @@ export function ListShutter({ camera, awaited, aim, onText }: ListShutterProps):
     <>
       {status !== 'aiming' ? (
         <CameraHint icon={ICONS[status]} text={t(`scan.photo.${status}`)} detail={tip} />
+      ) : seesSticker ? (
+        <CameraHint icon="storefront" text={t('scan.photo.sticker')} detail={t('scan.photo.stickerDetail')} />
       ) : awaited ? (
         <NewProductHint scan={awaited} tip={tip} hasRoom={camera.view.height >= ROOM_FOR_REQUEST} />
       ) : (

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { read } from '../../db/connection';
 import { Camera, cameraIsOn, moveApp, PERMISSIONS, runningCamera } from '../../testing/cameraStandIn';
 import { setOnline } from '../../testing/networkStandIn';
 import { renderApp, setDiskFull, tap } from '../../testing/renderApp';
@@ -21,12 +22,19 @@ const userAnswers = (state: Permission) =>
 const storedCodes = async () => (await storedRows('scans')).map((scan) => scan.barcode);
 const barcodeField = () => screen.getByLabelText('Type a barcode or a food');
 
+/** As on a phone, the transaction still begins. */
+const NO_ROOM_FOR_A_SCAN = `CREATE TEMP TRIGGER noRoom BEFORE INSERT ON scans
+  BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`;
+
 const isAndroid = Platform.OS === 'android';
 const IN_FRAME = { origin: { x: 100, y: 240 }, size: { width: 150, height: 20 } };
 
 /** Pictures in a row, as this platform reports them. Android's `data` has no separators, and its `raw` has. */
-async function holdUp(data: string, { type = '', bounds = IN_FRAME, pictures = 5 } = {}) {
-  const { onBarcodeScanned } = (await runningCamera()).props;
+async function holdUp(
+  data: string,
+  { type = '', bounds = IN_FRAME, pictures = 5, camera = runningCamera } = {},
+) {
+  await camera();
   const report = {
     type: type || (data.length === 12 && isAndroid ? 'upc_a' : 'ean13'),
     bounds,
@@ -34,10 +42,12 @@ async function holdUp(data: string, { type = '', bounds = IN_FRAME, pictures = 5
   };
   for (let picture = 0; picture < pictures; picture += 1)
     await act(async () => {
-      onBarcodeScanned(report);
+      screen.queryByTestId('camera')?.props.onBarcodeScanned(report);
       await new Promise((resolve) => setTimeout(resolve, 33));
     });
 }
+
+const cameraUnderVerdict = () => screen.findByTestId('camera', {}, { timeout: 10_000 });
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -124,6 +134,15 @@ test('a product held up gives one tick and one scan, also after coming back to i
   expect(await storedCodes()).toEqual(['09520001000010']);
 });
 
+test("Scan's camera runs again after a verdict that had its own camera on", async () => {
+  await renderApp();
+  await holdUp('9520001000010');
+  await screen.findByTestId('verdict');
+  await cameraUnderVerdict();
+  await tap('Back');
+  expect(await runningCamera()).toBeTruthy();
+});
+
 test.each([
   ['upc_e', '04252614', '00042100005264'],
   ['ean8', '01234565', '00000001234565'],
@@ -175,6 +194,15 @@ test('a reading that cannot be stored says so, and can be tried again', async ()
   await holdUp('9520001000010');
   await tap('Scan it again');
   expect(await storedCodes()).toEqual(['09520001000010']);
+});
+
+test('no verdict shows for a scan that the disk had no room for', async () => {
+  await renderApp();
+  await read((db) => db.execAsync(NO_ROOM_FOR_A_SCAN));
+  await holdUp('9520001000010');
+  await screen.findByText(/couldn't be saved/);
+  await read((db) => db.execAsync('DROP TRIGGER noRoom'));
+  expect(screen.queryByTestId('verdict')).toBeNull();
 });
 
 test('what is wrong with a typed code is named, and nothing is stored', async () => {
@@ -262,6 +290,16 @@ describe('a new product', () => {
     await holdUp(NEW, { pictures: 15 });
     await screen.findByText(`Barcode ${NEW}`);
     expect(await typeList()).toBe(KEY);
+  });
+
+  test('keeps its barcode, and then its verdict, with a price sticker in the frame', async () => {
+    await renderApp();
+    await holdUp(NEW);
+    await holdUp('2112345002507', { pictures: 15 });
+    await screen.findByText("A shop's own barcode is ignored");
+    expect(await typeList()).toBe(KEY);
+    await holdUp('2112345002507', { pictures: 15, camera: cameraUnderVerdict });
+    expect(await storedCodes()).toEqual([KEY]);
   });
 
   test('gets no list once it is skipped', async () => {

@@ -29,6 +29,7 @@ export function ScanScreen(): ReactElement {
   const scanning = useBarcodeScanning('Scan', target === 'list' ? awaited?.barcode : null);
   const lookup = useTypedLookup(scanning.open);
   const [choosingSample, setChoosingSample] = useState(false);
+  const [isReadingPhoto, setReadingPhoto] = useState(false);
   const wantsBarcode = target === 'barcode';
   const chooseSample = (): void => setChoosingSample(true);
   useWarmLexicon();
@@ -67,7 +68,7 @@ export function ScanScreen(): ReactElement {
           target={target}
           onStart={scanning.resume}
           // Holding up another barcode moves on, so that its list can't go to this one.
-          onSighting={wantsBarcode || awaited ? scanning.onSighting : undefined}
+          onSighting={wantsBarcode || (awaited && !isReadingPhoto) ? scanning.onSighting : undefined}
           alternative={<Button variant="plain" label={t('scan.sample')} onPress={chooseSample} />}
         >
           {(camera) =>
@@ -78,6 +79,8 @@ export function ScanScreen(): ReactElement {
                 key={awaited?.id}
                 camera={camera}
                 awaited={awaited}
+                seesSticker={scanning.remark?.outcome === 'sticker'}
+                onReading={setReadingPhoto}
                 onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })}
               />
             )

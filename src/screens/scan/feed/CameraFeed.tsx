@@ -5,6 +5,7 @@ import type { Symbology } from '../../../domain/barcodes/barcode';
 import { productNumberIn } from '../../../domain/barcodes/gs1';
 import { cameraTraits } from './cameraTraits';
 import type { FeedProps } from './feedProps';
+import { InTurn } from './InTurn';
 
 const BARS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 const ALL_CODES: BarcodeSettings = { barcodeTypes: [...BARS.barcodeTypes, 'qr', 'datamatrix'] };
@@ -50,19 +51,20 @@ export function CameraFeed({ ref, target, torch, onStart, onFailure, onSighting 
   };
 
   return (
-    <CameraView
-      // Android takes other types only when its camera starts.
-      key={String(readsOnlyBars)}
-      ref={camera}
-      style={StyleSheet.absoluteFill}
-      facing="back"
-      zoom={cameraTraits.zoom}
-      enableTorch={torch}
-      animateShutter={false}
-      barcodeScannerSettings={readsOnlyBars ? BARS : ALL_CODES}
-      onBarcodeScanned={report}
-      onCameraReady={() => onStart({ hasTorch: true })}
-      onMountError={onFailure}
-    />
+    // Android takes other types only when its camera starts.
+    <InTurn key={String(readsOnlyBars)}>
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        zoom={cameraTraits.zoom}
+        enableTorch={torch}
+        animateShutter={false}
+        barcodeScannerSettings={readsOnlyBars ? BARS : ALL_CODES}
+        onBarcodeScanned={report}
+        onCameraReady={() => onStart({ hasTorch: true })}
+        onMountError={onFailure}
+      />
+    </InTurn>
   );
 }

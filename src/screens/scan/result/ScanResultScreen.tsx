@@ -6,14 +6,20 @@ import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { useScan } from '../../../hooks/scan/storedScans';
 import { ListNeeded } from '../lookup/ListNeeded';
-import type { ScanResultParams } from './ProductScreen';
 import { ResultEnd } from './ResultEnd';
 import { ScoredScan } from './ScoredScan';
 
+type ScanResultParams = {
+  scanId: string;
+  /** Whether the user came from the camera, and may have more products to scan. */
+  keepsScanning?: boolean;
+};
+
 export function ScanResultScreen({ route }: StaticScreenProps<ScanResultParams>): ReactElement {
   const { t } = useTranslation();
-  const query = useScan(route.params.scanId);
-  if (query.data?.status === 'ready') return <ScoredScan scan={query.data} />;
+  const { scanId, keepsScanning = false } = route.params;
+  const query = useScan(scanId);
+  if (query.data?.status === 'ready') return <ScoredScan scan={query.data} keepsScanning={keepsScanning} />;
 
   return (
     <Screen title={query.data?.productName ?? t('scan.result.title')}>

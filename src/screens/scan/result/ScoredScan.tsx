@@ -12,6 +12,7 @@ import { AiAnalysisPanel } from '../../premium/AiAnalysisPanel';
 import { ListOrigin } from '../lookup/ListOrigin';
 import { DiaryLine } from './DiaryLine';
 import { MarkedLabel } from './MarkedLabel';
+import { NextProduct } from './NextProduct';
 import { ProductScreen } from './ProductScreen';
 import { ResultActions } from './ResultActions';
 import { ResultEnd } from './ResultEnd';
@@ -20,7 +21,7 @@ import { UnmatchedIngredients } from './UnmatchedIngredients';
 import { UsedInstead } from './UsedInstead';
 import { VerdictCard } from './VerdictCard';
 
-export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
+export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning: boolean }): ReactElement {
   const voice = useVoice();
   const navigation = useAppNavigation();
   const { reading, assessment } = useAssessment(scan);
@@ -36,6 +37,7 @@ export function ScoredScan({ scan }: { scan: Scan }): ReactElement {
       <LeftOutLine matches={matches} />
       <DiaryLine scan={scan} />
       <ListOrigin scan={scan} />
+      {keepsScanning && <NextProduct barcode={scan.barcode} />}
       {showsDetail && (
         <>
           <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
