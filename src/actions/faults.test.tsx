@@ -48,7 +48,7 @@ test('undo brings a scan back as it was stored, not as it was last shown', async
   const [, scan] = phone.scans;
   const aiResult = phone.scans[0]!.aiResult!;
   await renderApp({ data: phone });
-  await act(() => saveAiResult(scan!.id, scan!.ingredientsText, aiResult));
+  await act(() => saveAiResult(scan!.ingredientsText, aiResult));
   await act(() => removeScan(scan!));
   await tap('Undo');
   expect((await stored()).scans[1]).toEqual({ ...scan, aiResult });

@@ -106,16 +106,41 @@ export async function updateListWeights(db: Database, scans: readonly Scan[]): P
   );
 }
 
-/** Logged meals and stars follow a scan's new name or list. */
-export async function upsertScans(db: Database, scans: readonly Scan[]): Promise<void> {
+export async function hasLoggedMeals(db: Database, scans: readonly Scan[]): Promise<boolean> {
+  const sql = 'SELECT 1 FROM entries WHERE scanId IN (SELECT value FROM json_each(?)) LIMIT 1';
+  return (await db.getFirstAsync(sql, [toSqlJson(scans.map(({ id }) => id))])) !== null;
+}
+
+export const selectScansWithText = (db: Database, text: string): Promise<Scan[]> =>
+  selectScans(db, 'WHERE ingredientsText = ?', [text]);
+
+/** An AI analysis is of a text, and costs one of the day's: any scan of that text shares it. */
+async function withKnownAdvice(db: Database, scans: readonly Scan[]): Promise<Scan[]> {
+  const advised = await selectScans(
+    db,
+    'WHERE aiResult IS NOT NULL AND ingredientsText IN (SELECT value FROM json_each(?))',
+    [toSqlJson(scans.map(({ ingredientsText }) => ingredientsText))],
+  );
+  const advice = new Map(advised.map(({ ingredientsText, aiResult }) => [ingredientsText, aiResult]));
+  return scans.map((scan) => ({
+    ...scan,
+    aiResult: scan.aiResult ?? advice.get(scan.ingredientsText) ?? null,
+  }));
+}
+
+/** Gives the scans as they were stored. Logged meals and stars follow a scan's new name or list. */
+export async function upsertScans(db: Database, given: readonly Scan[]): Promise<Scan[]> {
+  const scans = await withKnownAdvice(db, given);
   const byId = new Map(scans.map((scan) => [scan.id, scan]));
   const changes = (await selectScansById(db, [...byId.keys()]))
     .map((before) => ({ before, after: byId.get(before.id)! }))
     .filter(({ before, after }) => !hasSameList(before, after));
   await upsertRows(db, 'scans', scans);
-  if (changes.length === 0) return;
-  await relistMeals(db, changes);
-  await moveStars(db, changes);
+  if (changes.length > 0) {
+    await relistMeals(db, changes);
+    await moveStars(db, changes);
+  }
+  return scans;
 }
 
 export const deleteScans = (db: Database, ids: readonly string[]): Promise<void> =>

@@ -32,25 +32,23 @@ async function askServer(text: string, entitlement: Entitlement): Promise<Outcom
   return callBackend(() => backend.analyse(text, i18n.language), { repeatable: false });
 }
 
-async function askAndSave({ id, ingredientsText }: Scan, entitlement: Entitlement): Promise<Attempt> {
+async function askAndSave(ingredientsText: string, entitlement: Entitlement): Promise<Attempt> {
   const outcome = await askServer(ingredientsText, entitlement);
   if (outcome.failure) return outcome;
   const result = { ...outcome.value, createdAt: Date.now() };
   // Given only after the save, so that closing the app loses no advice that was on screen.
-  await saveAiResult(id, ingredientsText, result).catch(reportFailedSave);
+  await saveAiResult(ingredientsText, result).catch(reportFailedSave);
   return { result };
 }
 
 const underWay = new Map<string, Promise<Attempt>>();
 
-const keyOf = ({ id, ingredientsText }: Scan): string => `${id} ${ingredientsText}`;
+export const analysisUnderWay = (scan: Scan): Promise<Attempt> | undefined =>
+  underWay.get(scan.ingredientsText);
 
-export const analysisUnderWay = (scan: Scan): Promise<Attempt> | undefined => underWay.get(keyOf(scan));
-
-/** Each analysis costs one of the day's, so a scan that is being analysed is not sent again. */
-export function analyseScan(scan: Scan, entitlement: Entitlement): Promise<Attempt> {
-  const key = keyOf(scan);
-  const attempt = underWay.get(key) ?? askAndSave(scan, entitlement).finally(() => underWay.delete(key));
-  underWay.set(key, attempt);
+/** Each analysis costs one of the day's, so a text that is being analysed is not sent again. */
+export function analyseScan({ ingredientsText: text }: Scan, entitlement: Entitlement): Promise<Attempt> {
+  const attempt = underWay.get(text) ?? askAndSave(text, entitlement).finally(() => underWay.delete(text));
+  underWay.set(text, attempt);
   return attempt;
 }

@@ -1,11 +1,19 @@
 import { write } from '../../db/connection';
 import type { Database } from '../../db/database';
-import { selectScan, selectScansOfBarcode, upsertScans } from '../../db/scans';
+import { hasLoggedMeals, selectScan, selectScansOfBarcode, upsertScans } from '../../db/scans';
 import { deleteTaughtProduct, selectTaughtProduct, upsertTaughtProducts } from '../../db/taughtProducts';
 import { cutLabel } from '../../domain/labels/labelReading';
 import type { Scan } from '../../domain/scan/scan';
 import { hasSameText, openScan, productNameOf, type IngredientList } from '../../domain/scan/scanLists';
-import { afterEntering, afterUndoing, wouldLoseList, type BarcodeRecord } from '../../domain/scan/teaching';
+import {
+  afterEntering,
+  afterUndoing,
+  lossOf,
+  scansReplaced,
+  type BarcodeRecord,
+  type Loss,
+  type Reason,
+} from '../../domain/scan/teaching';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { refresh } from '../../stores/queryClient';
@@ -20,17 +28,33 @@ export interface EnteredList {
   source: 'ocr' | 'manual';
   /** The scan that this list completes or corrects. Without one, it is a new scan. */
   scan?: Scan;
+  /** Why the list differs from the one that it replaces, if the user has said. */
+  reason?: Reason;
 }
+
+/** The scan to show, or why nothing was stored. */
+export type Saved = { scanId: string } | { refusal: Loss | 'reasonNeeded' };
+
+/** Within this time a scan is of the pack that the user is still holding. */
+const JUST_SCANNED_MS = 60 * 60_000;
 
 async function selectRecord(db: Database, { id, barcode }: Scan): Promise<BarcodeRecord> {
   if (barcode === null) return { scans: [(await selectScan(db, id)) ?? []].flat(), taught: null };
   return { scans: await selectScansOfBarcode(db, barcode), taught: await selectTaughtProduct(db, barcode) };
 }
 
-async function storeRecord(db: Database, { barcode }: Scan, { scans, taught }: BarcodeRecord): Promise<void> {
-  await upsertScans(db, scans);
+async function storeRecord(db: Database, { barcode }: Scan, record: BarcodeRecord): Promise<BarcodeRecord> {
+  const { taught } = record;
   if (taught) await upsertTaughtProducts(db, [taught]);
   else if (barcode) await deleteTaughtProduct(db, barcode);
+  return { scans: await upsertScans(db, record.scans), taught };
+}
+
+/** Whether these scans tell of earlier packs or meals, which a new recipe must leave as they were. */
+async function havePast(db: Database, scans: readonly Scan[], now: number): Promise<boolean> {
+  return (
+    scans.some(({ createdAt }) => Math.abs(now - createdAt) > JUST_SCANNED_MS) || hasLoggedMeals(db, scans)
+  );
 }
 
 async function undoReplacement(
@@ -40,25 +64,21 @@ async function undoReplacement(
 ): Promise<void> {
   const restored = await write(async (db) => {
     const { scans } = await selectRecord(db, scan);
-    const record = { scans: afterUndoing(before, replacement, scans), taught: before.taught };
-    await storeRecord(db, scan, record);
-    return record;
+    return storeRecord(db, scan, { scans: afterUndoing(before, replacement, scans), taught: before.taught });
   });
   showWritten(restored, scan.barcode);
   void refresh('diary');
 }
 
-/**
- * Stores a list that the user photographed or typed, teaches it to the scan's barcode, and gives the scan's id.
- * Gives null, and stores nothing, for a text that is no list and would replace one.
- */
+/** Stores a list that the user photographed or typed, and teaches it to the scan's barcode. */
 export async function saveEnteredList({
   text,
   wasCut,
   productName,
   source,
   scan,
-}: EnteredList): Promise<string | null> {
+  reason,
+}: EnteredList): Promise<Saved> {
   const now = Date.now();
   const edited = scan ?? openScan(newId(), now, null);
   const cut = cutLabel(text);
@@ -73,15 +93,21 @@ export async function saveEnteredList({
     const before = await selectRecord(db, edited);
     // A lookup or an AI analysis may have finished while the user was typing.
     const stored = before.scans.find(({ id }) => id === edited.id) ?? edited;
-    if (wouldLoseList(stored, list)) return null;
-    const name = list.productName ?? (edited.productName === null ? stored.productName : null);
-    const after = afterEntering(stored, { ...list, productName: name }, before, now);
-    await storeRecord(db, edited, after);
-    return { before, after };
-  });
-  if (!change) return null;
+    const loss = lossOf(stored, list);
+    if (loss) return loss;
+    const replaced = scansReplaced(stored, list, before);
+    if (!reason && (await havePast(db, replaced, now))) return 'reasonNeeded';
 
-  const { before, after } = change;
+    const staysAsItWas =
+      reason === 'newRecipe' && replaced.includes(stored) && (await havePast(db, [stored], now));
+    const target = staysAsItWas ? openScan(newId(), now, stored.barcode) : stored;
+    const name = list.productName ?? (edited.productName === null ? stored.productName : null);
+    const after = afterEntering(target, { ...list, productName: name }, reason ?? 'correction', before, now);
+    return { scanId: target.id, before, after: await storeRecord(db, edited, after) };
+  });
+  if (typeof change === 'string') return { refusal: change };
+
+  const { scanId, before, after } = change;
   showWritten(after);
   const count = before.scans.filter(
     (old) => old.status === 'ready' && !hasSameText(old, list) && after.scans.some(({ id }) => id === old.id),
@@ -93,5 +119,5 @@ export async function saveEnteredList({
     offerUndo(i18n.t('scan.lookup.replaced', { count: Math.max(count, 1) }), () =>
       undoReplacement(edited, before, list),
     );
-  return edited.id;
+  return { scanId };
 }

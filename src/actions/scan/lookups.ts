@@ -35,8 +35,7 @@ async function settle(barcodes: readonly string[]): Promise<Scan[]> {
   const settled = await write(async (db) => {
     const pending = await selectPendingScansOf(db, answered);
     const scans = pending.map((scan) => withAnswer(scan, answers.get(scan.barcode ?? '') ?? 'unreachable'));
-    await upsertScans(db, scans);
-    return scans;
+    return upsertScans(db, scans);
   });
   if (settled.length > 0) showWritten({ scans: settled });
   return settled;

@@ -31,13 +31,12 @@ export async function scanBarcode(barcode: Barcode): Promise<string> {
     barcode.kind === 'product' && !isTaught ? lookUp(key) : Promise.resolve<LookupAnswer>('notFound');
   const answer = await orAfter(lookup, WAIT_FOR_LOOKUP_MS, 'unreachable');
 
-  const { scan, taught } = await write(async (db) => {
-    const known = await selectTaughtProduct(db, key);
+  const written = await write(async (db) => {
+    const taught = await selectTaughtProduct(db, key);
     const open = scanForReading(newId(), Date.now(), key, await selectScansOfBarcode(db, key));
-    const stored = known && isOneProduct(key) ? withList(open, known) : withAnswer(open, answer);
-    await upsertScans(db, [stored]);
-    return { scan: stored, taught: known };
+    const scan = taught && isOneProduct(key) ? withList(open, taught) : withAnswer(open, answer);
+    return { id: scan.id, scans: await upsertScans(db, [scan]), taught };
   });
-  showWritten({ scans: [scan], taught });
-  return scan.id;
+  showWritten(written);
+  return written.id;
 }

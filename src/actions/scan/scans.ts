@@ -4,52 +4,48 @@ import type { Database } from '../../db/database';
 import {
   deleteScans,
   selectOpenScan,
-  selectScan,
   selectScansById,
   selectScansOfProduct,
+  selectScansWithText,
   upsertScans,
 } from '../../db/scans';
 import { selectTaughtProduct } from '../../db/taughtProducts';
 import type { AiResult } from '../../domain/api/schemas';
 import { productKeyOf } from '../../domain/scan/productKey';
 import type { Scan } from '../../domain/scan/scan';
-import { scansFollowing } from '../../domain/scan/teaching';
+import { withList } from '../../domain/scan/scanLists';
+import { isOneProduct } from '../../domain/scan/teaching';
 import { i18n } from '../../i18n/i18n';
 import { refresh, queryClient } from '../../stores/queryClient';
 import { offerUndoOfDeletion } from '../feedback';
 import type { HistoryPage } from './readHistory';
 import { showWritten, HISTORY_KEY } from './scanCache';
 
-/** Stores the result only if the scan still exists with the text that was analysed, and says whether it did. */
-export async function saveAiResult(
-  scanId: string,
-  ingredientsText: string,
-  aiResult: AiResult,
-): Promise<boolean> {
+/** Gives the result to every scan that has the analysed text, which may be none by now. */
+export async function saveAiResult(ingredientsText: string, aiResult: AiResult): Promise<void> {
   const scans = await write(async (db) => {
-    const scan = await selectScan(db, scanId);
-    const changed = scan?.ingredientsText === ingredientsText ? [{ ...scan, aiResult }] : [];
-    await upsertScans(db, changed);
-    return changed;
+    const analysed = await selectScansWithText(db, ingredientsText);
+    return upsertScans(
+      db,
+      analysed.map((scan) => ({ ...scan, aiResult })),
+    );
   });
   showWritten({ scans });
-  return scans.length > 0;
 }
 
-/** Its barcode may have been read or taught since the scan was deleted. */
+/** The barcode of a scan without a list may have been read or taught since it was deleted. */
 async function asRestored(db: Database, scan: Scan): Promise<Scan[]> {
-  if (scan.barcode === null) return [scan];
-  if (scan.status !== 'ready' && (await selectOpenScan(db, scan.barcode))) return [];
+  if (scan.barcode === null || scan.status === 'ready') return [scan];
+  if (await selectOpenScan(db, scan.barcode)) return [];
   const taught = await selectTaughtProduct(db, scan.barcode);
-  return [(taught && scansFollowing(taught, [scan])[0]) ?? scan];
+  return [taught && isOneProduct(scan.barcode) ? withList(scan, taught) : scan];
 }
 
 async function restoreScans(deleted: readonly Scan[]): Promise<void> {
   const scans = await write(async (db) => {
     const restored: Scan[] = [];
     for (const scan of deleted) restored.push(...(await asRestored(db, scan)));
-    await upsertScans(db, restored);
-    return restored;
+    return upsertScans(db, restored);
   });
   showWritten({ scans });
 }

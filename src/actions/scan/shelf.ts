@@ -23,10 +23,9 @@ async function storeName(scanId: string, productName: string | null): Promise<vo
       ...each,
       productName,
     }));
-    await upsertScans(db, scans);
     const taught = scan.barcode === null ? null : await selectTaughtProduct(db, scan.barcode);
     if (taught && hasSameText(taught, scan)) await upsertTaughtProducts(db, [{ ...taught, productName }]);
-    return { scans };
+    return { scans: await upsertScans(db, scans) };
   });
   showWritten(written);
   // A name can change what a list says, and logged meals follow that.

@@ -5,9 +5,12 @@ import { inReadingOrder } from './readingOrder';
 /** A line at a column and row of a page with letters of 10 x 20 pixels. */
 type Printed = [text: string, column: number, row: number];
 
-function read(blocks: Printed[][], degrees = 0) {
+const PHOTO = { width: 1000, height: 1000 };
+
+/** The page starts in the middle of the photo. */
+function rowsOf(blocks: Printed[][], degrees = 0) {
   const [sin, cos] = [Math.sin((degrees * Math.PI) / 180), Math.cos((degrees * Math.PI) / 180)];
-  const at = (x: number, y: number) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
+  const at = (x: number, y: number) => ({ x: 500 + x * cos - y * sin, y: 500 + x * sin + y * cos });
   const lineOf = ([text, column, row]: Printed) => {
     const [left, right, top] = [column * 10, (column + text.length) * 10, row * 22];
     return {
@@ -18,8 +21,16 @@ function read(blocks: Printed[][], degrees = 0) {
       ),
     };
   };
-  return inReadingOrder(blocks.map((block) => block.map(lineOf)));
+  return inReadingOrder(
+    blocks.map((block) => block.map(lineOf)),
+    PHOTO,
+  );
 }
+
+const read = (blocks: Printed[][], degrees = 0) =>
+  rowsOf(blocks, degrees)
+    .map(({ text }) => text)
+    .join('\n');
 
 const HEADING: Printed[] = [['Tomato soup with basil and more to say', 0, 0]];
 const LIST: Printed[] = [
@@ -53,6 +64,23 @@ test('a row that bold print broke into blocks is joined again', () => {
 
 test('lines without a place keep their order, and no lines give no text', () => {
   const lines = ['onion,', 'leek'].map((text) => ({ text, corners: [], wordCentres: [] }));
-  assert.equal(inReadingOrder([lines]), 'onion,\nleek');
-  assert.equal(inReadingOrder([[]]), '');
+  assert.deepEqual(
+    inReadingOrder([lines], PHOTO).map(({ text }) => text),
+    ['onion,', 'leek'],
+  );
+  assert.deepEqual(inReadingOrder([[]], PHOTO), []);
+});
+
+test('a row is at the edge when no other letter or line would fit beyond it, however the photo is turned', () => {
+  const places: [column: number, row: number, isAtEdge: boolean][] = [
+    [37, 0, false],
+    [39, 0, true],
+    [-49, 0, true],
+    [0, 20, false],
+    [0, 21, true],
+    [0, -22, true],
+  ];
+  for (const degrees of [0, 90, 180, 270])
+    for (const [column, row, isAtEdge] of places)
+      assert.deepEqual(rowsOf([[['rice, salt', column, row]]], degrees), [{ text: 'rice, salt', isAtEdge }]);
 });

@@ -1,5 +1,6 @@
 import { sum } from '../statistics';
-import type { Point } from './framing';
+import type { Point, Size } from './framing';
+import { isAtEdge, type PhotoRow } from './photoEdge';
 
 export interface RecognisedLine {
   text: string;
@@ -16,7 +17,7 @@ interface Extent {
   bottom: number;
 }
 
-type Line = Extent & { text: string };
+type Line = Extent & PhotoRow;
 type Paragraph = Extent & { lines: Line[] };
 
 /** In line heights: wider than a space, narrower than the gutter between columns. */
@@ -33,11 +34,12 @@ function angleOfWriting(lines: readonly RecognisedLine[]): number {
   return Math.atan2(run('y'), run('x'));
 }
 
-function straightened({ text, corners }: RecognisedLine, angle: number): Line {
+function straightened({ text, corners }: RecognisedLine, angle: number, photo: Size): Line {
   const along = corners.map(({ x, y }) => x * Math.cos(angle) + y * Math.sin(angle));
   const down = corners.map(({ x, y }) => y * Math.cos(angle) - x * Math.sin(angle));
   return {
     text,
+    isAtEdge: isAtEdge(corners, angle, photo),
     left: Math.min(...along),
     right: Math.max(...along),
     top: Math.min(...down),
@@ -78,7 +80,7 @@ function inColumnOrder(paragraphs: readonly Paragraph[]): Paragraph[] {
   return next ? [next, ...inColumnOrder(paragraphs.filter((each) => each !== next))] : [];
 }
 
-function rowsOf({ lines }: Paragraph): string[] {
+function rowsOf({ lines }: Paragraph): PhotoRow[] {
   const rows: Line[][] = [];
   for (const line of [...lines].sort((a, b) => middleOf(a) - middleOf(b))) {
     const row = rows.at(-1);
@@ -87,20 +89,22 @@ function rowsOf({ lines }: Paragraph): string[] {
     if (row?.every(isBeside)) row.push(line);
     else rows.push([line]);
   }
-  return rows.map((row) =>
-    row
+  return rows.map((row) => ({
+    text: row
       .sort((a, b) => a.left - b.left)
       .map((line) => line.text)
       .join(' '),
-  );
+    isAtEdge: row.some((line) => line.isAtEdge),
+  }));
 }
 
-/** The text of recognised blocks as a person reads it, a row a line. Recognisers give blocks in any order. */
-export function inReadingOrder(blocks: readonly (readonly RecognisedLine[])[]): string {
+/** The rows of recognised blocks as a person reads them. Recognisers give blocks in any order. */
+export function inReadingOrder(blocks: readonly (readonly RecognisedLine[])[], photo: Size): PhotoRow[] {
   const lines = blocks.flat();
-  if (lines.some(({ corners }) => corners.length === 0)) return lines.map(({ text }) => text).join('\n');
+  if (lines.some(({ corners }) => corners.length === 0))
+    return lines.map(({ text }) => ({ text, isAtEdge: false }));
 
   const angle = angleOfWriting(lines);
-  const paragraphs = joinBlocks(blocks.map((block) => block.map((line) => straightened(line, angle))));
-  return inColumnOrder(paragraphs).flatMap(rowsOf).join('\n');
+  const paragraphs = joinBlocks(blocks.map((block) => block.map((line) => straightened(line, angle, photo))));
+  return inColumnOrder(paragraphs).flatMap(rowsOf);
 }

@@ -12,40 +12,49 @@ export interface BarcodeRecord {
 export const isOneProduct = (barcode: string | null): boolean =>
   barcode !== null && kindOfKey(barcode) !== 'inShop';
 
+/** A correction mends a mistake, and reaches back. A new recipe counts from now. */
+export type Reason = 'correction' | 'newRecipe';
+
 const isList = (list: IngredientList): boolean => readingOf(list).isList;
+
+const hasList = (scan: Scan): boolean => scan.status === 'ready' && isList(scan);
 
 const holds = (scan: Scan, list: IngredientList): boolean =>
   scan.status === 'ready' && hasSameText(scan, list);
 
+const newest = (scans: readonly Scan[]): Scan | undefined =>
+  [...scans].sort((a, b) => b.createdAt - a.createdAt)[0];
+
+export type Loss = 'notAList';
+
 /** The wrong side of the pack, or a slip of the thumb, must not take the place of a good list. */
-export const wouldLoseList = (scan: Scan, entered: IngredientList): boolean =>
-  scan.status === 'ready' && !isList(entered) && isList(scan);
+export function lossOf(scan: Scan, entered: IngredientList): Loss | null {
+  return hasList(scan) && !isList(entered) ? 'notAList' : null;
+}
+
+/** Whether the barcode has had another list since: a new recipe, or a shop's next product. */
+export const isSuperseded = (scan: Scan, taught: TaughtProduct | null): boolean =>
+  taught !== null && !holds(scan, taught) && hasList(scan);
 
 /** Whether entering this list for the scan makes it the one that is remembered for its barcode. */
 export function teaches(scan: Scan, entered: IngredientList, taught: TaughtProduct | null): boolean {
-  if (scan.barcode === null) return false;
-  const isRemembered = taught !== null && holds(scan, taught);
-  if (holds(scan, entered) && isRemembered) return true;
+  if (scan.barcode === null || isSuperseded(scan, taught)) return false;
+  if (holds(scan, entered) && taught !== null && holds(scan, taught)) return true;
   const isLookedUp = holds(scan, entered) && scan.source === 'barcode';
-  const isEarlierProduct = !isOneProduct(scan.barcode) && scan.status === 'ready' && taught && !isRemembered;
-  return !isLookedUp && !isEarlierProduct && isList(entered);
+  return !isLookedUp && isList(entered);
 }
 
-/** The scans that don't have this list yet, with it. */
-const scansGiven = (list: IngredientList, scans: readonly Scan[]): Scan[] =>
-  scans
-    .filter((scan) => scan.status !== 'ready' || !hasSameList(scan, list))
-    .map((scan) => withList(scan, list));
-
-/** Of the scans of a product's barcode, those that change now that it is remembered. */
-export const scansFollowing = (product: TaughtProduct, scans: readonly Scan[]): Scan[] =>
-  isOneProduct(product.barcode) ? scansGiven(product, scans) : [];
+/** The scans that have the list which this one takes the place of: the scan's own, or a forgotten product's last. */
+export function scansReplaced(scan: Scan, entered: IngredientList, { scans }: BarcodeRecord): Scan[] {
+  const old = hasList(scan) ? scan : newest(isOneProduct(scan.barcode) ? scans.filter(hasList) : []);
+  if (!old || holds(old, entered) || lossOf(old, entered)) return [];
+  return scans.filter((each) => holds(each, old));
+}
 
 /** The name that the product had before it was forgotten. */
 function earlierName(scan: Scan, { scans }: BarcodeRecord): string | null {
   if (scan.status === 'ready' || !isOneProduct(scan.barcode)) return null;
-  const named = scans.filter((each) => each.productName !== null);
-  return named.sort((a, b) => b.createdAt - a.createdAt)[0]?.productName ?? null;
+  return newest(scans.filter((each) => each.productName !== null))?.productName ?? null;
 }
 
 function productOf(
@@ -62,12 +71,13 @@ function productOf(
 }
 
 /**
- * What changes when a list or a name is entered for a scan: that scan first, then the other scans of the
- * product, so that none keeps a verdict for a mistaken text.
+ * What changes when a list or a name is entered for a scan: that scan first, then the product's scans that have
+ * no list, and those in which a correction mends the same mistake.
  */
 export function afterEntering(
   scan: Scan,
   entered: IngredientList,
+  reason: Reason,
   record: BarcodeRecord,
   now: number,
 ): BarcodeRecord {
@@ -79,11 +89,14 @@ export function afterEntering(
   };
   const { barcode } = scan;
   const isTaught = barcode !== null && teaches(scan, list, record.taught);
+  const mistaken = reason === 'correction' ? scansReplaced(scan, list, record) : [];
   const follows = (other: Scan): boolean =>
-    (isTaught && isOneProduct(barcode)) || (holds(other, scan) && (isSameText || isList(list)));
-  const others = record.scans.filter((other) => other.id !== scan.id && follows(other));
+    mistaken.includes(other) || holds(other, list) || (isTaught && isOneProduct(barcode) && !hasList(other));
+  const others = record.scans.filter(
+    (other) => other.id !== scan.id && follows(other) && !(holds(other, list) && hasSameList(other, list)),
+  );
   return {
-    scans: [withList(scan, list), ...scansGiven(list, others)],
+    scans: [scan, ...others].map((each) => withList(each, list)),
     taught: isTaught ? productOf(barcode, list, record.taught, now) : record.taught,
   };
 }
@@ -98,7 +111,7 @@ export function afterUndoing(
     .filter((scan) => holds(scan, replacement))
     .flatMap((scan) => {
       const earlier = before.scans.find(({ id }) => id === scan.id);
-      if (!earlier) return before.taught ? scansFollowing(before.taught, [scan]) : [];
+      if (!earlier) return before.taught && isOneProduct(scan.barcode) ? withList(scan, before.taught) : [];
       return { ...withList(scan, earlier), status: earlier.status, aiResult: earlier.aiResult };
     });
 }

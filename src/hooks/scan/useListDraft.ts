@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
-import { saveEnteredList } from '../../actions/scan/enterList';
+import { saveEnteredList, type Saved } from '../../actions/scan/enterList';
 import { joinPhotos } from '../../domain/camera/joinPhotos';
 import { cutLabel, MAX_LABEL_LENGTH, type LabelReading } from '../../domain/labels/labelReading';
 import { readLabel } from '../../domain/labels/readLabel';
+import type { PhotoText } from '../../domain/scan/photoText';
 import type { Scan } from '../../domain/scan/scan';
-import { teaches } from '../../domain/scan/teaching';
+import { teaches, type Reason } from '../../domain/scan/teaching';
 import { useTaughtProduct } from './storedScans';
 
 /** Corrections don't bring a lost ending back. Only replacing most of the text makes it a whole list again. */
 const STAYS_CUT_FROM = MAX_LABEL_LENGTH / 2;
 
 /** The text read from a photo. The rest of a list is joined to the text that is there. */
-export interface ListPhoto {
-  text: string;
+export interface ListPhoto extends PhotoText {
   isRest?: boolean;
 }
 
@@ -26,8 +26,7 @@ export interface ListDraft {
   isRemembered: boolean;
   setText: (text: string) => void;
   setProductName: (name: string) => void;
-  /** Gives the id of the scan, or null when the text is no list and would replace one. */
-  save: () => Promise<string | null>;
+  save: (reason?: Reason) => Promise<Saved>;
 }
 
 /** An ingredient list being edited. It starts from the scan's own, and takes each new photo as it arrives. */
@@ -73,6 +72,6 @@ export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefine
     isRemembered: scan !== undefined && (text === '' || teaches(scan, entered, taught)),
     setText,
     setProductName,
-    save: () => saveEnteredList({ text, wasCut, productName, source, scan: edited }),
+    save: (reason) => saveEnteredList({ text, wasCut, productName, source, scan: edited, reason }),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Photo, Size } from '../../domain/camera/framing';
+import { textOfPhoto, type PhotoText } from '../../domain/scan/photoText';
 import { deletePhoto } from '../../services/camera/deletePhoto';
 import { readPhoto } from '../../services/camera/readPhoto';
 import { prepareRecognition } from '../../services/textRecognition/recogniseText';
@@ -15,7 +16,7 @@ export interface LiveCamera {
 /** Photographs a list and reads its text. Unmounting abandons a photo that is being read. */
 export function useListPhoto(
   { view, takePhoto }: LiveCamera,
-  onText: (recognised: string) => void,
+  onText: (recognised: PhotoText) => void,
 ): { status: PhotoStatus; photograph: () => Promise<void> } {
   const [status, setStatus] = useState<PhotoStatus>('aiming');
   const isWanted = useRef(true);
@@ -34,10 +35,10 @@ export function useListPhoto(
     if (!photo) return setStatus('noPhoto');
     if (!isWanted.current) return deletePhoto(photo.uri);
 
-    const recognised = await readPhoto(photo, view).catch(() => null);
-    if (!recognised) return setStatus(recognised === null ? 'unreadable' : 'noText');
+    const rows = await readPhoto(photo, view).catch(() => null);
+    if (!rows?.length) return setStatus(rows ? 'noText' : 'unreadable');
     setStatus('aiming');
-    if (isWanted.current) onText(recognised);
+    if (isWanted.current) onText(textOfPhoto(rows));
   };
 
   return { status, photograph };

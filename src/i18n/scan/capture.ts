@@ -87,6 +87,14 @@ export const capture = defineStrings({
         title: 'Retake the photo?',
         body: 'The new text replaces this one, your corrections too.',
       },
+      reason: {
+        question: 'Why is the list different?',
+        correction: {
+          title: 'The old list had a mistake',
+          detail: 'Earlier scans and meals are corrected too',
+        },
+        newRecipe: { title: 'The recipe has changed', detail: 'Earlier scans and meals keep the old list' },
+      },
       compare: 'Check that the whole list is here.',
       barcode: 'Barcode {{digits}}. The app remembers this list for your next scan.',
       cut: 'The text was cut at {{limit}} characters. What came after that is not analysed.',
@@ -179,6 +187,17 @@ export const capture = defineStrings({
       retakeQuestion: {
         title: 'De foto opnieuw maken?',
         body: 'De nieuwe tekst vervangt deze, ook je verbeteringen.',
+      },
+      reason: {
+        question: 'Waarom is de lijst anders?',
+        correction: {
+          title: 'Er zat een fout in de oude lijst',
+          detail: 'Eerdere scans en maaltijden worden ook verbeterd',
+        },
+        newRecipe: {
+          title: 'Het recept is veranderd',
+          detail: 'Eerdere scans en maaltijden houden de oude lijst',
+        },
       },
       compare: 'Kijk of de hele lijst er staat.',
       barcode: 'Barcode {{digits}}. De app onthoudt deze lijst voor je volgende scan.',

@@ -8,7 +8,7 @@ const CUT = /was cut at 3000 characters/;
 
 const type = async (text: string) => fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
 
-async function openEditor(params: { photo?: { text: string } } = {}) {
+async function openEditor(params: { photo?: { text: string; runsToEdge: boolean } } = {}) {
   await renderApp();
   openScreen('ListEditor', params);
 }
@@ -55,7 +55,7 @@ test('pasted text is cut and says so, until it is replaced by a shorter list', a
 });
 
 test('recognised text is cut, says so, and is stored as cut', async () => {
-  await openEditor({ photo: { text: LONG } });
+  await openEditor({ photo: { text: LONG, runsToEdge: false } });
   await screen.findByText(CUT);
   await tap('Analyse');
   expect(await storedRows('scans')).toMatchObject([

@@ -4,6 +4,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
+import type { PhotoText } from '../../domain/scan/photoText';
 import type { Scan } from '../../domain/scan/scan';
 import { useListNeed } from '../../hooks/scan/useListNeed';
 import { useListPhoto, type LiveCamera } from '../../hooks/scan/useListPhoto';
@@ -63,7 +64,7 @@ interface ListShutterProps {
   /** In place of the usual advice on aiming. */
   aim?: string;
   onReading?: (isReading: boolean) => void;
-  onText: (recognised: string) => void;
+  onText: (recognised: PhotoText) => void;
 }
 
 /** What lies over the picture in ingredient mode. */

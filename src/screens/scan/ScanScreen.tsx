@@ -81,7 +81,7 @@ export function ScanScreen(): ReactElement {
                 awaited={awaited}
                 seesSticker={scanning.remark?.outcome === 'sticker'}
                 onReading={setReadingPhoto}
-                onText={(text) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo: { text } })}
+                onText={(photo) => navigation.navigate('ListEditor', { scanId: awaited?.id, photo })}
               />
             )
           }

@@ -1,11 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { cropToFrame, type Photo, type Size } from '../../domain/camera/framing';
+import type { PhotoRow } from '../../domain/camera/photoEdge';
 import { recogniseText } from '../textRecognition/recogniseText';
 import { deletePhoto } from './deletePhoto';
 
 const CROP_QUALITY = 0.95;
 
-async function saveCrop(photo: Photo, view: Size): Promise<string> {
+async function saveCrop(photo: Photo, view: Size): Promise<Photo> {
   const { crop, resized } = cropToFrame(photo, view);
   const edits = ImageManipulator.manipulate(photo.uri);
   try {
@@ -13,7 +14,8 @@ async function saveCrop(photo: Photo, view: Size): Promise<string> {
     if (resized.width < crop.width) edits.resize(resized);
     const image = await edits.renderAsync();
     try {
-      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: CROP_QUALITY })).uri;
+      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: CROP_QUALITY });
+      return { uri, ...resized };
     } finally {
       // In a browser, the rendered image is one more copy.
       if ('uri' in image) deletePhoto(String(image.uri));
@@ -24,9 +26,9 @@ async function saveCrop(photo: Photo, view: Size): Promise<string> {
   }
 }
 
-/** The text in the frame of a photo taken in `view`. Whatever happens, the photo and its crop are deleted. */
-export async function readPhoto(photo: Photo, view: Size): Promise<string> {
+/** The print in the frame of a photo taken in `view`. Whatever happens, the photo and its crop are deleted. */
+export async function readPhoto(photo: Photo, view: Size): Promise<PhotoRow[]> {
   const crop = await saveCrop(photo, view).finally(() => deletePhoto(photo.uri));
-  const text = await recogniseText(crop).finally(() => deletePhoto(crop));
-  return /\p{L}{2}/u.test(text) ? text.trim() : '';
+  const rows = await recogniseText(crop).finally(() => deletePhoto(crop.uri));
+  return rows.some(({ text }) => /\p{L}{2}/u.test(text)) ? rows : [];
 }

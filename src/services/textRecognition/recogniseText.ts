@@ -1,5 +1,6 @@
 import TextRecognition, { type Frame, type TextLine } from '@react-native-ml-kit/text-recognition';
-import { centreOf, type Point } from '../../domain/camera/framing';
+import { centreOf, type Photo, type Point } from '../../domain/camera/framing';
+import type { PhotoRow } from '../../domain/camera/photoEdge';
 import { inReadingOrder, type RecognisedLine } from '../../domain/camera/readingOrder';
 
 /** On iOS, a photo without text is a rejection with this code. */
@@ -14,12 +15,15 @@ const lineOf = ({ text, cornerPoints, elements }: TextLine): RecognisedLine => (
 });
 
 /** Empty when the photo holds no text. Rejects when recognition is unavailable. */
-export async function recogniseText(uri: string): Promise<string> {
+export async function recogniseText(photo: Photo): Promise<PhotoRow[]> {
   try {
-    const { blocks } = await TextRecognition.recognize(uri);
-    return inReadingOrder(blocks.map(({ lines }) => lines.map(lineOf)));
+    const { blocks } = await TextRecognition.recognize(photo.uri);
+    return inReadingOrder(
+      blocks.map(({ lines }) => lines.map(lineOf)),
+      photo,
+    );
   } catch (error) {
-    if ((error as { code?: string }).code === NO_RESULT) return '';
+    if ((error as { code?: string }).code === NO_RESULT) return [];
     throw error;
   }
 }

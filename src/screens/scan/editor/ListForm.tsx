@@ -8,6 +8,7 @@ import { MAX_LABEL_LENGTH } from '../../../domain/labels/labelReading';
 import { marksToCheck, mayGoOn } from '../../../domain/scan/checkList';
 import type { Scan } from '../../../domain/scan/scan';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../../domain/scan/scanLists';
+import type { Loss, Reason } from '../../../domain/scan/teaching';
 import { useListDraft, type ListPhoto } from '../../../hooks/scan/useListDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -19,29 +20,44 @@ import { useScanSession } from '../../../stores/scanSession';
 import { nameFromList } from '../../../wording/scan/wordScans';
 import { MarkedField } from './MarkedField';
 import { PhotoAdvice } from './PhotoAdvice';
+import { ReasonSheet } from './ReasonSheet';
 
-export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): ReactElement {
+interface ListFormProps {
+  scan?: Scan;
+  photo?: ListPhoto;
+  reason?: Reason;
+}
+
+export function ListForm({ scan, photo, reason: openedFor }: ListFormProps): ReactElement {
   const { t, number } = useVoice();
   const navigation = useAppNavigation();
   const draft = useListDraft(scan, photo);
   const { reading } = draft;
   const allowLeaving = useUnsavedGuard(draft.isUnsaved);
   const isMidShop = useScanSession(({ awaitedId }) => awaitedId === scan?.id);
-  const [refusal, setRefusal] = useState<{ text: string; reason: 'empty' | 'notAList' }>();
+  const [refusal, setRefusal] = useState<{ text: string; cause: 'empty' | Loss }>();
+  // A later photo replaces the screen's parameters.
+  const [knownReason] = useState(openedFor);
+  const [asksReason, setAsksReason] = useState(false);
   const isEmpty = reading.text.trim() === '';
   const limit = number(MAX_LABEL_LENGTH);
   const cutNotice = reading.wasCut ? t('scan.editor.cut', { limit }) : undefined;
   useAnnouncement(cutNotice);
 
-  const saveAndShow = async (): Promise<void> => {
-    const scanId = await draft.save();
-    if (scanId === null) return setRefusal({ text: reading.text, reason: 'notAList' });
+  const saveAndShow = async (reason?: Reason): Promise<void> => {
+    const saved = await draft.save(reason);
+    setAsksReason('refusal' in saved && saved.refusal === 'reasonNeeded');
+    if ('refusal' in saved) {
+      if (saved.refusal !== 'reasonNeeded') setRefusal({ text: reading.text, cause: saved.refusal });
+      return;
+    }
+    const { scanId } = saved;
     allowLeaving();
     if (scan) navigation.popTo('ScanResult', { scanId, keepsScanning: isMidShop });
     else navigation.replace('ScanResult', { scanId });
   };
   const analyse = (): unknown =>
-    isEmpty ? setRefusal({ text: reading.text, reason: 'empty' }) : saveAndShow();
+    isEmpty ? setRefusal({ text: reading.text, cause: 'empty' }) : saveAndShow(knownReason);
 
   const photograph = (shows: 'whole' | 'rest'): void =>
     navigation.navigate('ListPhoto', { scanId: scan?.id, shows });
@@ -68,7 +84,7 @@ export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): R
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
         hint={wordCounter(reading.text.length, MAX_LABEL_LENGTH, t)}
-        error={refusal?.text === reading.text ? t(`scan.editor.${refusal.reason}`) : undefined}
+        error={refusal?.text === reading.text ? t(`scan.editor.${refusal.cause}`) : undefined}
         text={reading.text}
         // The word that is being typed is not unknown yet.
         marks={marksToCheck(reading).filter(({ end }) => !draft.isCorrected || end < reading.text.length)}
@@ -97,6 +113,7 @@ export function ListForm({ scan, photo }: { scan?: Scan; photo?: ListPhoto }): R
           text={t('scan.editor.barcode', { digits: printedDigits(scan.barcode) })}
         />
       ) : null}
+      {asksReason && <ReasonSheet onChoose={saveAndShow} onClose={() => setAsksReason(false)} />}
     </Screen>
   );
 }

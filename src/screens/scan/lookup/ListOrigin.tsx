@@ -41,6 +41,7 @@ export function ListOrigin({ scan }: { scan: Scan }): ReactElement | null {
           scanId={scan.id}
           barcode={barcode}
           product={product}
+          isEarlier={kind === 'earlier'}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -14,10 +14,18 @@ interface ListOriginSheetProps {
   barcode: string;
   /** Null when the scan's list is not the one remembered for its barcode. */
   product: TaughtProduct | null;
+  /** Whether the barcode has had another list since. */
+  isEarlier: boolean;
   onClose: () => void;
 }
 
-export function ListOriginSheet({ scanId, barcode, product, onClose }: ListOriginSheetProps): ReactElement {
+export function ListOriginSheet({
+  scanId,
+  barcode,
+  product,
+  isEarlier,
+  onClose,
+}: ListOriginSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -28,7 +36,9 @@ export function ListOriginSheet({ scanId, barcode, product, onClose }: ListOrigi
 
   return (
     <Sheet title={barcodeLabel(barcode)} onClose={onClose}>
-      <AppText tone="muted">{t(`scan.lookup.origin.${product ? 'remembered' : 'canDiffer'}`)}</AppText>
+      <AppText tone="muted">
+        {t(`scan.lookup.origin.${product ? 'remembered' : isEarlier ? 'superseded' : 'canDiffer'}`)}
+      </AppText>
       <View className="-mx-4">
         <ListRow icon="edit" title={t('scan.lookup.origin.correct')} onPress={() => open('ListEditor')} />
         <ListRow

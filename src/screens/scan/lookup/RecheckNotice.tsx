@@ -22,7 +22,7 @@ export function RecheckNotice({ scan, product }: { scan: Scan; product: TaughtPr
         <Button
           variant="tonal"
           label={t('scan.lookup.recheck.changed')}
-          onPress={() => navigation.navigate('ListPhoto', { scanId: scan.id })}
+          onPress={() => navigation.navigate('ListPhoto', { scanId: scan.id, reason: 'newRecipe' })}
           className="grow"
         />
       </View>
