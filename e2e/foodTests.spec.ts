@@ -48,6 +48,7 @@ function twoWeeks(language: Language) {
     taughtProducts: products.map((product) => ({
       ...product,
       textWasCut: false,
+      photoShows: null,
       source: 'manual' as const,
       confirmedAt: at,
     })),

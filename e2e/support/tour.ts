@@ -32,7 +32,12 @@ const SOUP_LIST = {
 const SHOP_CODE = '2012345678903';
 
 function savedScans(language: Language): Partial<Backup> {
-  const list = { productName: SOUP[language], ingredientsText: SOUP_LIST[language], textWasCut: false };
+  const list = {
+    productName: SOUP[language],
+    ingredientsText: SOUP_LIST[language],
+    textWasCut: false,
+    photoShows: 'whole' as const,
+  };
   const taught = { ...list, source: 'ocr', confirmedAt: now - 200 * DAY } as const;
   const barcode = '09521234567899';
   const perIngredient = [{ token: 'zorbex', group: 'fructans' as const, note: 'Often made from chicory.' }];

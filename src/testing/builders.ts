@@ -17,6 +17,7 @@ export const aScan = (fields: Partial<Scan> = {}): Scan => ({
   productName: null,
   ingredientsText: 'rice, salt',
   textWasCut: false,
+  photoShows: null,
   aiResult: null,
   ...fields,
 });

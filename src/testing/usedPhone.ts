@@ -63,6 +63,7 @@ export function aUsedPhone({
         productName: '007',
         ingredientsText: AWKWARD_TEXT,
         textWasCut: true,
+        photoShows: 'part',
         source: 'ocr',
         confirmedAt: now,
       },

@@ -24,6 +24,7 @@ export interface EnteredList {
   text: string;
   /** Whether the text was cut before it got here. */
   wasCut: boolean;
+  photoShows?: Scan['photoShows'];
   productName: string;
   source: 'ocr' | 'manual';
   /** The scan that this list completes or corrects. Without one, it is a new scan. */
@@ -74,6 +75,7 @@ async function undoReplacement(
 export async function saveEnteredList({
   text,
   wasCut,
+  photoShows = null,
   productName,
   source,
   scan,
@@ -85,6 +87,7 @@ export async function saveEnteredList({
   const list = {
     ingredientsText: cut.text,
     textWasCut: wasCut || cut.wasCut,
+    photoShows,
     source,
     productName: productNameOf(productName),
   };

@@ -8,6 +8,7 @@ import { foodTolerances } from './006-food-tolerances';
 import { shelf } from './007-shelf';
 import { foodTests } from './008-food-tests';
 import { listWeights } from './009-list-weights';
+import { photographedParts } from './010-photographed-parts';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -23,6 +24,7 @@ const MIGRATIONS: readonly Migration[] = [
   shelf,
   foodTests,
   listWeights,
+  photographedParts,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

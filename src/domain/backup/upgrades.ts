@@ -29,6 +29,12 @@ export const UPGRADES: readonly Upgrade[] = [
       dishes: (row) => ({ answers: answersOfDish(row) }),
     },
   },
+  {
+    rows: {
+      scans: () => ({ photoShows: null }),
+      taughtProducts: () => ({ photoShows: null }),
+    },
+  },
 ];
 
 const isObject = (value: unknown): value is Unchecked => typeof value === 'object' && value !== null;

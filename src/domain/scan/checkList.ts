@@ -7,7 +7,8 @@ const BROKEN_LINES_FROM = 1 / 3;
 export const marksToCheck = ({ marks }: LabelReading): LabelMark[] =>
   marks.filter(({ kind }) => kind === 'unknown' || kind === 'guess');
 
-function missesASide(reading: LabelReading): boolean {
+/** Whether the list seems to go on round the pack. */
+export function missesASide(reading: LabelReading): boolean {
   const { text } = reading;
   const breaks = [...text.matchAll(/\n/g)].map(({ index }) => index);
   const marks = marksToCheck(reading);
@@ -15,6 +16,3 @@ function missesASide(reading: LabelReading): boolean {
   // A blurred photo breaks words everywhere, and a photo of the rest is no help with that.
   return broken.length >= Math.max(2, breaks.length * BROKEN_LINES_FROM, marks.length / 2);
 }
-
-/** Whether the list in a photo seems to go on beyond it: above, below, or round the pack. */
-export const mayGoOn = (reading: LabelReading): boolean => reading.looksCut || missesASide(reading);

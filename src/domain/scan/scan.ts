@@ -12,6 +12,8 @@ const ingredientListSchema = z.object({
   productName: z.string().max(MAX_PRODUCT_NAME_LENGTH).nullable(),
   ingredientsText: z.string().max(MAX_LABEL_LENGTH),
   textWasCut: z.boolean(),
+  /** `part` when the list ran to a photo's edge or took two, and `whole` once the user has said that it is. */
+  photoShows: z.enum(['part', 'whole']).nullable(),
 });
 
 /** Holds no score or verdict: those follow from the text and today's tolerances, so they are never stale. */

@@ -2,6 +2,7 @@ import { DAY } from '../diary/days';
 import { cutLabel, type LabelReading } from '../labels/labelReading';
 import { readLabel } from '../labels/readLabel';
 import { listWeightOf } from '../scoring/listWeight';
+import { missesASide } from './checkList';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
 
@@ -9,7 +10,10 @@ export const MAX_PRODUCT_NAME_LENGTH = 200;
 
 const RECHECK_AFTER_DAYS = 180;
 
-export type IngredientList = Pick<Scan, 'productName' | 'ingredientsText' | 'textWasCut' | 'source'>;
+export type IngredientList = Pick<
+  Scan,
+  'productName' | 'ingredientsText' | 'textWasCut' | 'photoShows' | 'source'
+>;
 
 /** A stored scan, and what takes its place. */
 export interface ScanChange {
@@ -17,9 +21,27 @@ export interface ScanChange {
   after: Scan;
 }
 
+export interface ListReading extends LabelReading {
+  /** Whether it comes from a photo that may show only a part, and counts as one until the user says otherwise. */
+  isUnconfirmed: boolean;
+}
+
 /** The name counts too: it can say that the product is soy sauce or tofu. */
-export function readingOf(list: Omit<IngredientList, 'source'>): LabelReading {
-  return readLabel(list.ingredientsText, { wasCut: list.textWasCut, productName: list.productName });
+export function readingOf({
+  ingredientsText,
+  textWasCut,
+  productName,
+  photoShows,
+  source,
+}: IngredientList): ListReading {
+  const reading = readLabel(ingredientsText, { wasCut: textWasCut, productName });
+  // Every printed list has a heading, so a photo without it has missed the top.
+  const isUnconfirmed =
+    source === 'ocr' &&
+    reading.isList &&
+    photoShows !== 'whole' &&
+    (photoShows === 'part' || missesASide(reading));
+  return { ...reading, looksCut: reading.looksCut || isUnconfirmed, isUnconfirmed };
 }
 
 export const weightOf = (list: IngredientList): number | null => listWeightOf(readingOf(list));
@@ -39,6 +61,7 @@ export function openScan(id: string, createdAt: number, barcode: string | null):
     productName: null,
     ingredientsText: '',
     textWasCut: false,
+    photoShows: null,
     aiResult: null,
   };
 }
@@ -56,10 +79,10 @@ export function scanForReading(id: string, now: number, barcode: string, earlier
 /** An AI result is about one text, so it goes when the text changes. */
 export function withList(
   scan: Scan,
-  { productName, ingredientsText, textWasCut, source }: IngredientList,
+  { productName, ingredientsText, textWasCut, photoShows, source }: IngredientList,
 ): Scan {
   const aiResult = scan.ingredientsText === ingredientsText ? scan.aiResult : null;
-  return { ...scan, status: 'ready', productName, ingredientsText, textWasCut, source, aiResult };
+  return { ...scan, status: 'ready', productName, ingredientsText, textWasCut, photoShows, source, aiResult };
 }
 
 /** A name that the scan has stays. A name without ingredients is kept, and the scan still asks for its list. */
@@ -70,14 +93,20 @@ export function withAnswer(scan: Scan, answer: LookupAnswer): Scan {
   const productName = scan.productName ?? productNameOf(answer.productName ?? '');
   const { text, wasCut } = cutLabel(answer.ingredientsText?.trim() ?? '');
   if (text === '') return { ...scan, status: 'notFound', productName };
-  return withList(scan, { productName, ingredientsText: text, textWasCut: wasCut, source: 'barcode' });
+  return withList(scan, {
+    productName,
+    ingredientsText: text,
+    textWasCut: wasCut,
+    photoShows: null,
+    source: 'barcode',
+  });
 }
 
 export const hasSameText = (one: IngredientList, other: IngredientList): boolean =>
   one.ingredientsText === other.ingredientsText && one.textWasCut === other.textWasCut;
 
 export const hasSameList = (one: IngredientList, other: IngredientList): boolean =>
-  hasSameText(one, other) && one.productName === other.productName;
+  hasSameText(one, other) && one.productName === other.productName && one.photoShows === other.photoShows;
 
 /** Recipes change, so an old list is worth comparing with the pack. */
 export const isDueForRecheck = (product: TaughtProduct, now: number): boolean =>

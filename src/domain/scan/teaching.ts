@@ -15,7 +15,11 @@ export const isOneProduct = (barcode: string | null): boolean =>
 /** A correction mends a mistake, and reaches back. A new recipe counts from now. */
 export type Reason = 'correction' | 'newRecipe';
 
-const isList = (list: IngredientList): boolean => readingOf(list).isList;
+/** A few words that a photo shows without a heading or a comma are a pack's front, until the user says otherwise. */
+function isList(list: IngredientList): boolean {
+  const reading = readingOf(list);
+  return reading.isList && !(reading.isUnconfirmed && !/[,;]/.test(reading.text));
+}
 
 const hasList = (scan: Scan): boolean => scan.status === 'ready' && isList(scan);
 
@@ -25,11 +29,13 @@ const holds = (scan: Scan, list: IngredientList): boolean =>
 const newest = (scans: readonly Scan[]): Scan | undefined =>
   [...scans].sort((a, b) => b.createdAt - a.createdAt)[0];
 
-export type Loss = 'notAList';
+export type Loss = 'notAList' | 'mayBePart';
 
-/** The wrong side of the pack, or a slip of the thumb, must not take the place of a good list. */
+/** The wrong side of the pack, a part of its list or a slip of the thumb, must not take the place of a good list. */
 export function lossOf(scan: Scan, entered: IngredientList): Loss | null {
-  return hasList(scan) && !isList(entered) ? 'notAList' : null;
+  if (!hasList(scan)) return null;
+  if (!readingOf(entered).isUnconfirmed) return isList(entered) ? null : 'notAList';
+  return isList(entered) && readingOf(scan).isUnconfirmed ? null : 'mayBePart';
 }
 
 /** Whether the barcode has had another list since: a new recipe, or a shop's next product. */
@@ -63,11 +69,11 @@ function productOf(
   known: TaughtProduct | null,
   now: number,
 ): TaughtProduct {
-  const { productName, ingredientsText, textWasCut } = list;
+  const { productName, ingredientsText, textWasCut, photoShows } = list;
   // A new name alone doesn't count as having checked the pack.
-  if (known && hasSameText(known, list)) return { ...known, productName };
+  if (known && hasSameText(known, list)) return { ...known, productName, photoShows };
   const source = list.source === 'ocr' ? 'ocr' : 'manual';
-  return { barcode, productName, ingredientsText, textWasCut, source, confirmedAt: now };
+  return { barcode, productName, ingredientsText, textWasCut, photoShows, source, confirmedAt: now };
 }
 
 /**

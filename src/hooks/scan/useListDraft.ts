@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { saveEnteredList, type Saved } from '../../actions/scan/enterList';
 import { joinPhotos } from '../../domain/camera/joinPhotos';
-import { cutLabel, MAX_LABEL_LENGTH, type LabelReading } from '../../domain/labels/labelReading';
-import { readLabel } from '../../domain/labels/readLabel';
+import { cutLabel, MAX_LABEL_LENGTH } from '../../domain/labels/labelReading';
+import { missesASide } from '../../domain/scan/checkList';
 import type { PhotoText } from '../../domain/scan/photoText';
 import type { Scan } from '../../domain/scan/scan';
+import { readingOf, type IngredientList, type ListReading } from '../../domain/scan/scanLists';
 import { teaches, type Reason } from '../../domain/scan/teaching';
 import { useTaughtProduct } from './storedScans';
 
@@ -17,14 +18,20 @@ export interface ListPhoto extends PhotoText {
 }
 
 export interface ListDraft {
-  reading: LabelReading;
+  reading: ListReading;
   productName: string;
   isUnsaved: boolean;
   /** Whether the user has changed the text since the last photo. */
   isCorrected: boolean;
+  /** Whether the user is asked if the photo shows the whole list: until they answer, and while they can take it back. */
+  asksIfWhole: boolean;
+  isWhole: boolean;
+  /** Whether a photo of the rest is what the text needs most. */
+  mayGoOn: boolean;
   /** Whether saving makes this the list of the scan's barcode. */
   isRemembered: boolean;
   setText: (text: string) => void;
+  setWhole: (isWhole: boolean) => void;
   setProductName: (name: string) => void;
   save: (reason?: Reason) => Promise<Saved>;
 }
@@ -39,6 +46,7 @@ export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefine
     wasCut: edited?.textWasCut ?? false,
     isCorrected: false,
   });
+  const [shown, setShown] = useState({ photoShows: edited?.photoShows ?? null, isAnswered: false });
   const [productName, setProductName] = useState(stored.productName);
 
   const [taken, setTaken] = useState<ListPhoto>();
@@ -48,6 +56,8 @@ export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefine
     setList(
       photo.isRest ? { ...list, text, wasCut: wasCut || list.wasCut } : { text, wasCut, isCorrected: false },
     );
+    // Something may lie between two photos.
+    setShown({ photoShows: photo.runsToEdge || photo.isRest ? 'part' : null, isAnswered: false });
   }
 
   const setText = (entered: string): void => {
@@ -60,18 +70,31 @@ export function useListDraft(scan: Scan | undefined, photo: ListPhoto | undefine
   };
 
   const { text, wasCut, isCorrected } = list;
-  const reading = useMemo(() => readLabel(text, { wasCut, productName }), [text, wasCut, productName]);
+  const { photoShows, isAnswered } = shown;
   const source = photo || scan?.source === 'ocr' ? 'ocr' : 'manual';
-  const entered = { ingredientsText: text, textWasCut: wasCut, productName, source } as const;
+  const entered = useMemo<IngredientList>(
+    () => ({ ingredientsText: text, textWasCut: wasCut, photoShows, productName, source }),
+    [text, wasCut, photoShows, productName, source],
+  );
+  const reading = useMemo(() => readingOf(entered), [entered]);
+  const asksIfWhole = reading.isUnconfirmed || (isAnswered && reading.isList);
   const taught = useTaughtProduct(scan?.barcode ?? null).data ?? null;
   return {
     reading,
     productName,
-    isUnsaved: text !== stored.text || productName !== stored.productName,
+    isUnsaved:
+      text !== stored.text ||
+      productName !== stored.productName ||
+      photoShows !== (edited?.photoShows ?? null),
     isCorrected,
+    asksIfWhole,
+    mayGoOn: asksIfWhole || reading.looksCut || missesASide(reading),
+    isWhole: photoShows === 'whole',
     isRemembered: scan !== undefined && (text === '' || teaches(scan, entered, taught)),
     setText,
+    setWhole: (isWhole) => setShown({ photoShows: isWhole ? 'whole' : 'part', isAnswered: true }),
     setProductName,
-    save: (reason) => saveEnteredList({ text, wasCut, productName, source, scan: edited, reason }),
+    save: (reason) =>
+      saveEnteredList({ text, wasCut, photoShows, productName, source, scan: edited, reason }),
   };
 }

@@ -78,7 +78,10 @@ export const capture = defineStrings({
       notAList: "This doesn't read as an ingredient list, so the list you had is kept.",
       check_one: 'Compare the marked word with the pack.',
       check_other: 'Compare the {{count}} marked words with the pack.',
-      mayGoOn: 'The list seems to go on outside the photo.',
+      mayGoOn: 'The list may go on outside the photo.',
+      isWhole: 'This is the whole list',
+      mayBePart:
+        'This may be only a part, so the list you had is kept. Photograph the rest, or tick that it is the whole list.',
       wrongSide:
         "This doesn't read as a Dutch or English ingredient list. Is it on another side of the pack?",
       photographRest: 'Photograph the rest',
@@ -179,7 +182,10 @@ export const capture = defineStrings({
       notAList: 'Dit leest niet als een ingrediëntenlijst. De lijst die je had, blijft staan.',
       check_one: 'Vergelijk het gemarkeerde woord met de verpakking.',
       check_other: 'Vergelijk de {{count}} gemarkeerde woorden met de verpakking.',
-      mayGoOn: 'De lijst lijkt buiten de foto door te lopen.',
+      mayGoOn: 'De lijst loopt misschien buiten de foto door.',
+      isWhole: 'Dit is de hele lijst',
+      mayBePart:
+        'Dit is misschien maar een deel. De lijst die je had, blijft staan. Fotografeer de rest, of vink aan dat dit de hele lijst is.',
       wrongSide:
         'Dit leest niet als een Nederlandse of Engelse ingrediëntenlijst. Staat die op een andere kant?',
       photographRest: 'De rest fotograferen',

@@ -132,12 +132,12 @@ test('the words that were not understood are marked, and counted', async () => {
 test('a list that looks cut offers a second photo, which is joined to it', async () => {
   recognize.mockResolvedValue(found('water, tomato,\nsunflower oil, herbs (basil,'));
   await takePhoto();
-  await screen.findByText('The list seems to go on outside the photo.');
+  await screen.findByText('The list may go on outside the photo.');
   await photographAgain('Photograph the rest', 'sunflower oil, herbs (basil,\nthyme), garlic.');
-  expect(screen.queryByText(/seems to go on/)).toBeNull();
+  await tap('This is the whole list', 'checkbox');
   await tap('Analyse');
   expect(await storedRows('scans')).toMatchObject([
-    { ingredientsText: 'water, tomato,\nsunflower oil, herbs (basil,\nthyme), garlic.' },
+    { ingredientsText: 'water, tomato,\nsunflower oil, herbs (basil,\nthyme), garlic.', photoShows: 'whole' },
   ]);
 });
 

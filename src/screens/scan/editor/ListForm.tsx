@@ -5,9 +5,9 @@ import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { printedDigits } from '../../../domain/barcodes/barcode';
 import { MAX_LABEL_LENGTH } from '../../../domain/labels/labelReading';
-import { marksToCheck, mayGoOn } from '../../../domain/scan/checkList';
+import { marksToCheck } from '../../../domain/scan/checkList';
 import type { Scan } from '../../../domain/scan/scan';
-import { MAX_PRODUCT_NAME_LENGTH } from '../../../domain/scan/scanLists';
+import { MAX_PRODUCT_NAME_LENGTH, type ListReading } from '../../../domain/scan/scanLists';
 import type { Loss, Reason } from '../../../domain/scan/teaching';
 import { useListDraft, type ListPhoto } from '../../../hooks/scan/useListDraft';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -35,7 +35,7 @@ export function ListForm({ scan, photo, reason: openedFor }: ListFormProps): Rea
   const { reading } = draft;
   const allowLeaving = useUnsavedGuard(draft.isUnsaved);
   const isMidShop = useScanSession(({ awaitedId }) => awaitedId === scan?.id);
-  const [refusal, setRefusal] = useState<{ text: string; cause: 'empty' | Loss }>();
+  const [refusal, setRefusal] = useState<{ reading: ListReading; cause: 'empty' | Loss }>();
   // A later photo replaces the screen's parameters.
   const [knownReason] = useState(openedFor);
   const [asksReason, setAsksReason] = useState(false);
@@ -48,7 +48,7 @@ export function ListForm({ scan, photo, reason: openedFor }: ListFormProps): Rea
     const saved = await draft.save(reason);
     setAsksReason('refusal' in saved && saved.refusal === 'reasonNeeded');
     if ('refusal' in saved) {
-      if (saved.refusal !== 'reasonNeeded') setRefusal({ text: reading.text, cause: saved.refusal });
+      if (saved.refusal !== 'reasonNeeded') setRefusal({ reading, cause: saved.refusal });
       return;
     }
     const { scanId } = saved;
@@ -57,7 +57,7 @@ export function ListForm({ scan, photo, reason: openedFor }: ListFormProps): Rea
     else navigation.replace('ScanResult', { scanId });
   };
   const analyse = (): unknown =>
-    isEmpty ? setRefusal({ text: reading.text, cause: 'empty' }) : saveAndShow(knownReason);
+    isEmpty ? setRefusal({ reading, cause: 'empty' }) : saveAndShow(knownReason);
 
   const photograph = (shows: 'whole' | 'rest'): void =>
     navigation.navigate('ListPhoto', { scanId: scan?.id, shows });
@@ -78,20 +78,22 @@ export function ListForm({ scan, photo, reason: openedFor }: ListFormProps): Rea
       }
       footer={<Button label={t('scan.editor.analyse')} onPress={analyse} />}
     >
-      {photo && !reading.wasCut && <PhotoAdvice reading={reading} onRest={() => photograph('rest')} />}
+      {((photo && !reading.wasCut) || draft.asksIfWhole) && (
+        <PhotoAdvice draft={draft} onRest={() => photograph('rest')} />
+      )}
       {cutNotice ? <Notice icon="content-cut" text={cutNotice} /> : null}
       <MarkedField
         label={t('scan.editor.text')}
         placeholder={t('scan.editor.placeholder')}
         hint={wordCounter(reading.text.length, MAX_LABEL_LENGTH, t)}
-        error={refusal?.text === reading.text ? t(`scan.editor.${refusal.cause}`) : undefined}
+        error={refusal?.reading === reading ? t(`scan.editor.${refusal.cause}`) : undefined}
         text={reading.text}
         // The word that is being typed is not unknown yet.
         marks={marksToCheck(reading).filter(({ end }) => !draft.isCorrected || end < reading.text.length)}
         onChangeText={draft.setText}
         autoFocus={isEmpty && !photo}
       />
-      {photo && !mayGoOn(reading) && (
+      {photo && !draft.mayGoOn && (
         <Button
           variant="plain"
           icon="add-a-photo"

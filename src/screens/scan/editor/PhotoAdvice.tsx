@@ -2,23 +2,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Notice } from '../../../components/Notice';
-import type { LabelReading } from '../../../domain/labels/labelReading';
-import { marksToCheck, mayGoOn } from '../../../domain/scan/checkList';
+import { marksToCheck } from '../../../domain/scan/checkList';
+import type { ListDraft } from '../../../hooks/scan/useListDraft';
 
 interface PhotoAdviceProps {
-  reading: LabelReading;
+  draft: ListDraft;
   onRest: () => void;
 }
 
 /** The one thing to do with the text of a photo: take it again, add the rest, or check the marked words. */
-export function PhotoAdvice({ reading, onRest }: PhotoAdviceProps): ReactElement {
+export function PhotoAdvice({ draft, onRest }: PhotoAdviceProps): ReactElement {
   const { t } = useTranslation();
+  const { reading, asksIfWhole, isWhole, setWhole } = draft;
   const count = marksToCheck(reading).length;
-  if (mayGoOn(reading)) {
+  if (draft.mayGoOn) {
     return (
       <Notice icon="content-cut" text={t('scan.editor.mayGoOn')}>
         <Button variant="tonal" icon="add-a-photo" label={t('scan.editor.photographRest')} onPress={onRest} />
+        {asksIfWhole && (
+          <ChoiceRow
+            role="checkbox"
+            title={t('scan.editor.isWhole')}
+            checked={isWhole}
+            onPress={() => setWhole(!isWhole)}
+          />
+        )}
       </Notice>
     );
   }

@@ -28,7 +28,9 @@ test('the user’s products complete by their name, by the name of their list, a
   await renderApp({
     data: {
       scans,
-      taughtProducts: [{ ...taught, textWasCut: false, source: 'manual', confirmedAt: Date.now() }],
+      taughtProducts: [
+        { ...taught, textWasCut: false, photoShows: null, source: 'manual', confirmedAt: Date.now() },
+      ],
     },
   });
   await type('millet');

@@ -23,6 +23,7 @@ const LIST = {
   productName: 'Crackers',
   ingredientsText: 'rice, salt',
   textWasCut: false,
+  photoShows: 'whole',
   source: 'ocr',
 } as const;
 const AI_RESULT: AiResult = { createdAt: 1, verdict: 'suitable', summary: 'Plain.', perIngredient: [] };
@@ -38,7 +39,15 @@ const storedScans = () => storedRows('scans');
 const storedProducts = () => storedRows('taughtProducts');
 const enter = (scan: Scan, text: string, productName = 'Crackers') =>
   act(() =>
-    saveEnteredList({ text, wasCut: false, productName, source: 'manual', scan, reason: 'correction' }),
+    saveEnteredList({
+      text,
+      wasCut: false,
+      photoShows: scan.photoShows,
+      productName,
+      source: 'manual',
+      scan,
+      reason: 'correction',
+    }),
   );
 
 const find = jest.spyOn(bundledLookup, 'find');

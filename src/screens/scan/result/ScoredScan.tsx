@@ -29,11 +29,16 @@ export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning:
   const scorer: Scorer = (levels) => assess(reading, levels);
   // The verdict is painted first. What lies below it, mostly off the screen, follows a frame later.
   const showsDetail = useDeferredValue(true, false);
+  const edit = (): void => navigation.navigate('ListEditor', { scanId: scan.id });
   const log = (): void => navigation.navigate('Entry', { type: 'meal', scanId: scan.id });
 
   return (
     <ProductScreen scan={scan} footer={<ResultActions scorer={scorer} matches={matches} onLog={log} />}>
-      <VerdictCard assessment={assessment} worded={wordVerdict(assessment, voice)} />
+      <VerdictCard
+        assessment={assessment}
+        worded={wordVerdict(assessment, voice)}
+        onCheckList={reading.isUnconfirmed ? edit : undefined}
+      />
       <LeftOutLine matches={matches} />
       <DiaryLine scan={scan} />
       <ListOrigin scan={scan} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Tag } from '../../../components/Tag';
@@ -14,10 +15,12 @@ import { ScoreScale } from './ScoreScale';
 interface VerdictCardProps {
   assessment: Assessment;
   worded: WordedVerdict;
+  /** Offered in the banner, when the user can take the doubt away. */
+  onCheckList?: () => void;
 }
 
 /** Doubt is said once: in a banner above the card when it matters, else in a tag and small print. */
-export function VerdictCard({ assessment, worded }: VerdictCardProps): ReactElement {
+export function VerdictCard({ assessment, worded, onCheckList }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
   const { verdict, uncertain, score } = assessment;
   const { sentence, caveat, doubt, banner } = worded;
@@ -26,7 +29,13 @@ export function VerdictCard({ assessment, worded }: VerdictCardProps): ReactElem
 
   return (
     <>
-      {banner && <Notice icon="help-outline" title={t('scan.result.uncertain.title')} text={doubt} />}
+      {banner && (
+        <Notice icon="help-outline" title={t('scan.result.uncertain.title')} text={doubt}>
+          {onCheckList && (
+            <Button variant="tonal" label={t('scan.result.uncertain.checkList')} onPress={onCheckList} />
+          )}
+        </Notice>
+      )}
       <Card testID="verdict" aria-live="polite">
         <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
         <AppText variant="lead">{sentence}</AppText>

@@ -3,7 +3,13 @@
  * change. A migration that reshapes a row changes only what is expected of it here.
  */
 const TEXT = 'Crème "brûlée", 100% <b>zoet</b>\n🧅 \\ _%';
-const NO_LIST = { productName: null, ingredientsText: '', textWasCut: false, aiResult: null };
+const NO_LIST = {
+  productName: null,
+  ingredientsText: '',
+  textWasCut: false,
+  photoShows: null,
+  aiResult: null,
+};
 
 export const tolerances = [
   { group: 'GOS', level: 'unknown', updatedAt: 1_780_000_000_001 },
@@ -22,6 +28,7 @@ export const scans = [
     productName: 'Tomatensoep',
     ingredientsText: 'tomaat 80%, ui, knoflook, zout',
     textWasCut: false,
+    photoShows: null,
     aiResult: {
       verdict: 'caution',
       summary: TEXT,
@@ -41,6 +48,7 @@ export const scans = [
     productName: '007',
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
+    photoShows: null,
     aiResult: null,
   },
   {
@@ -52,6 +60,7 @@ export const scans = [
     productName: null,
     ingredientsText: TEXT,
     textWasCut: false,
+    photoShows: null,
     aiResult: null,
   },
   {
@@ -78,6 +87,7 @@ export const taughtProducts = [
     productName: null,
     ingredientsText: 'rijst, zout',
     textWasCut: false,
+    photoShows: null,
     source: 'manual',
     confirmedAt: 1_780_000_600_000,
   },
@@ -86,6 +96,7 @@ export const taughtProducts = [
     productName: '007',
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
+    photoShows: null,
     source: 'ocr',
     confirmedAt: 1_780_000_200_000,
   },

@@ -3,7 +3,13 @@
  * change. A migration that reshapes a row changes only what is expected of it here.
  */
 const TEXT = 'Crème "brûlée", 100% <b>zoet</b>\n🧅 \\ _%';
-const NO_LIST = { productName: null, ingredientsText: '', textWasCut: false, aiResult: null };
+const NO_LIST = {
+  productName: null,
+  ingredientsText: '',
+  textWasCut: false,
+  photoShows: null,
+  aiResult: null,
+};
 
 export const tolerances = [
   { group: 'fructans', level: 'limited', updatedAt: 1_790_000_000_001 },
@@ -26,6 +32,7 @@ export const scans = [
     productName: 'Tomatensoep',
     ingredientsText: 'tomaat 80%, ui, knoflook, zout',
     textWasCut: false,
+    photoShows: null,
     aiResult: {
       verdict: 'caution',
       summary: TEXT,
@@ -42,6 +49,7 @@ export const scans = [
     productName: '007',
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
+    photoShows: null,
     aiResult: null,
   },
   {
@@ -53,6 +61,7 @@ export const scans = [
     productName: 'Havermoutpap',
     ingredientsText: '200 g havermout\n400 ml water',
     textWasCut: false,
+    photoShows: null,
     aiResult: null,
   },
   {
@@ -71,6 +80,7 @@ export const taughtProducts = [
     productName: '007',
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
+    photoShows: null,
     source: 'ocr',
     confirmedAt: 1_790_000_200_000,
   },
