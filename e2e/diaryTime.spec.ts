@@ -42,6 +42,18 @@ test('adding on an earlier day stays on that day, but not from another tab', asy
   await expectRows(page, /Feeling fine$/);
 });
 
+test("03:00 on an earlier day follows that day's dinner, and the form asks which night", async ({ page }) => {
+  await startDiary(page, { data: { entries: [dinner] } });
+  await button(page, 'Previous day').click();
+  await add(page, 'Stress');
+  await page.getByLabel('Time', { exact: true }).fill('03:00');
+  await expect(page.getByRole('radio', { name: 'Tue to Wed' })).toBeChecked();
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-01-13');
+  await page.getByRole('radio', { name: 'Mon to Tue' }).click();
+  await button(page, 'Save').click();
+  await expectRows(page, /^03:00, Stress/, /^18:30, Curry/);
+});
+
 test('a time or a date that is still to come is refused', async ({ page }) => {
   await startDiary(page);
   await add(page, 'Stress');

@@ -4,12 +4,20 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../hooks/useBackKey';
-import { useOverlays } from '../stores/overlays';
+import { holdMessage, registerSheet } from '../stores/overlays';
 import { colors, MAX_CONTENT_WIDTH, MOST_TEXT_SCALE, MOTION_MS, radii } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -61,9 +69,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-const countSheets = (change: number): void =>
-  useOverlays.setState(({ openSheets }) => ({ openSheets: openSheets + change }));
-
 /** Open for as long as it is rendered. It holds choices only: typing belongs on a screen, above the keyboard. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -78,11 +83,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     modal?.present();
     return () => modal?.dismiss();
   }, []);
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    countSheets(1);
-    return () => countSheets(-1);
+    return registerSheet(() => close());
   }, []);
+  useEffect(holdMessage, []);
 
   return (
     <BottomSheetModal

@@ -15,7 +15,7 @@ const GAP = 8;
 
 /** Shows the message that `showMessage` set. */
 export function Snackbar(): ReactElement {
-  const message = useOverlays((state) => state.message);
+  const message = useOverlays((state) => (state.messageHolders.length > 0 ? null : state.message));
   const clearance = useOverlays(({ controlTops }) =>
     Math.max(TAB_BAR_HEIGHT, ...controlTops.map(({ height }) => height)),
   );

@@ -5,7 +5,7 @@ import { reweighScans } from '../actions/scan/listWeights';
 import { useEntitlementAtLaunch } from '../hooks/premium/subscription';
 import { useReminderSchedule } from '../hooks/reminders/reminders';
 import { usePendingLookups } from '../hooks/scan/usePendingLookups';
-import { dismissMessage, useOverlays } from '../stores/overlays';
+import { useOverlays } from '../stores/overlays';
 
 /** What lasts as long as the app is open: the layer for sheets, and the work that no screen owns. */
 export function StackLayout({ children }: { children: ReactNode }): ReactElement {
@@ -15,10 +15,6 @@ export function StackLayout({ children }: { children: ReactNode }): ReactElement
   useReminderSchedule();
   // A failure only leaves History's filter slower, until the next launch.
   useEffect(() => void reweighScans().catch(() => undefined), []);
-  // An earlier message would lie over the sheet's buttons.
-  useEffect(() => {
-    if (underSheet) dismissMessage();
-  }, [underSheet]);
 
   return (
     <BottomSheetModalProvider>

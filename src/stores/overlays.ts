@@ -15,6 +15,8 @@ export interface Question {
 
 interface OverlayState {
   message: Message | null;
+  /** The sheets and forms that keep it out of sight until they close. */
+  messageHolders: readonly object[];
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   openSheets: number;
   /** How far each of the front screen's main controls reaches above the bottom inset. */
@@ -24,17 +26,52 @@ interface OverlayState {
 /** What lies over the screens: the snackbar, the dialog and sheets. */
 export const useOverlays = create<OverlayState>(() => ({
   message: null,
+  messageHolders: [],
   question: null,
   openSheets: 0,
   controlTops: [],
 }));
 
 export function showMessage(message: Message): void {
-  useOverlays.setState({ message });
+  useOverlays.setState({ message, messageHolders: [] });
 }
 
 export function dismissMessage(): void {
   useOverlays.setState({ message: null });
+}
+
+/**
+ * Puts the present message aside, because it would lie over a sheet or undo what a form shows. Gives the function
+ * that brings it back, if it has an action and no newer message has come.
+ */
+export function holdMessage(): () => void {
+  const holder = {};
+  useOverlays.setState(({ message, messageHolders }) => ({
+    message: message?.action ? message : null,
+    messageHolders: [...messageHolders, holder],
+  }));
+  return () =>
+    useOverlays.setState(({ messageHolders }) => ({
+      messageHolders: messageHolders.filter((each) => each !== holder),
+    }));
+}
+
+const sheetClosers = new Set<() => void>();
+
+/** Counts a sheet as open, until the function that this gives is called. */
+export function registerSheet(close: () => void): () => void {
+  sheetClosers.add(close);
+  useOverlays.setState({ openSheets: sheetClosers.size });
+  return () => {
+    sheetClosers.delete(close);
+    useOverlays.setState({ openSheets: sheetClosers.size });
+  };
+}
+
+/** Clears the way for a screen that something outside the app asks for. Neither holds anything that was typed. */
+export function closeSheetsAndDialog(): void {
+  for (const close of sheetClosers) close();
+  useOverlays.getState().question?.answer(false);
 }
 
 /** The app's one dialog, since `Alert` does nothing in a browser. */

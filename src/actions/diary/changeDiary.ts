@@ -10,10 +10,11 @@ import {
   upsertEntries,
 } from '../../db/entries';
 import { dayOf, type Day } from '../../domain/diary/days';
-import { dishTaught, mealsAnswered, type DishAnswer } from '../../domain/diary/dishAnswers';
+import { dishTaught, mealsAnswered, mealsCorrected, type DishAnswer } from '../../domain/diary/dishAnswers';
 import {
   feelingFine,
   type DiaryEntry,
+  type MealEntry,
   type RememberedDish,
   type Moment,
   type NoteTag,
@@ -90,10 +91,11 @@ const idsFor = (foods: readonly unknown[], kept: readonly string[] = []): string
 const idsSavedWith = async (db: Database, id: string): Promise<string[]> =>
   (await selectEntriesSavedWith(db, id)).map((entry) => entry.id);
 
+/** `reach` gives the logged meals of a dish that change with it. */
 async function teaching(
   db: Database,
   given: readonly DishAnswer[],
-  exceptMealId: string | null = null,
+  reach: (logged: MealEntry[], answers: Answers) => MealEntry[],
 ): Promise<Change> {
   const dishes = await selectDishesNamed(
     db,
@@ -101,8 +103,7 @@ async function teaching(
   );
   const entries: DiaryEntry[] = [];
   for (const { mealName, answers } of given.filter(({ appliesToEarlier }) => appliesToEarlier)) {
-    const others = (await selectMealsNamed(db, mealName)).filter(({ mealId }) => mealId !== exceptMealId);
-    entries.push(...mealsAnswered(others, answers));
+    entries.push(...reach(await selectMealsNamed(db, mealName), answers));
   }
   return {
     ...storing(
@@ -122,7 +123,12 @@ export async function saveDraft(draft: EntryDraft, entryId?: string): Promise<vo
       draft.meals.map(({ mealName }) => mealName),
     );
     const saved = storing(entriesOfDraft(draft, idsFor(draft.meals, replaced), dishes));
-    const taught = await teaching(db, dishAnswersOf(draft), draft.mealId);
+    const taught = await teaching(db, dishAnswersOf(draft), (logged, answers) =>
+      mealsCorrected(
+        logged.filter(({ mealId }) => mealId !== draft.mealId),
+        answers,
+      ),
+    );
     return {
       ...taught,
       ids: [...replaced, ...saved.ids, ...taught.ids],
@@ -156,7 +162,9 @@ export async function repeatMeal(meal: Meal, moment: Moment): Promise<void> {
 
 /** Remembers what a dish holds, and gives that to its logged meals that have no answer or scan of their own. */
 export async function answerForDish(mealName: string, answers: Answers): Promise<void> {
-  const undo = await apply((db) => teaching(db, [{ mealName, answers, appliesToEarlier: true }]));
+  const undo = await apply((db) =>
+    teaching(db, [{ mealName, answers, appliesToEarlier: true }], mealsAnswered),
+  );
   offerUndo(i18n.t('diary.meal.remembered', { name: mealName }), undo);
 }
 

@@ -5,6 +5,7 @@ import { momentAmong, type DayContext } from '../../domain/diary/clocks';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { DiaryEntry, Moment } from '../../domain/diary/entries';
 import { groupMeals, type Meal } from '../../domain/diary/meals';
+import { dateOfTime } from '../../domain/diary/partsOfDay';
 import { deviceClock } from '../../i18n/deviceClock';
 import { momentNow } from '../../stores/clock';
 
@@ -28,9 +29,17 @@ export const contextOf = (entries: readonly DiaryEntry[]): DayContext => ({
   deviceClock,
 });
 
-/** When something that is added to `day` happened: now, or on an earlier day at `minute`. Null is today. */
+/** When something that is added to the date `day` happened: now, or on an earlier date at `minute`. Null is today. */
 export async function momentToAddOn(day: Day | null, minute?: number): Promise<Moment> {
   const now = momentNow();
   if (day === null || day >= dayOf(now)) return now;
   return momentAmong(contextOf(await readEntriesAround(day)), day, minute ?? minuteOfDay(now));
+}
+
+/** The same for a day as people speak of it, whose small hours come after its evening. */
+export async function momentInWakingDay(day: Day | null, minute = minuteOfDay(momentNow())): Promise<Moment> {
+  const now = momentNow();
+  if (day === null || day >= dayOf(now)) return now;
+  const moment = momentAmong(contextOf(await readEntriesAround(day)), dateOfTime(day, minute), minute);
+  return moment.at < now.at ? moment : now;
 }

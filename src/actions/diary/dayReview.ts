@@ -1,5 +1,4 @@
 import { selectDishesNamed } from '../../db/dishes';
-import type { DayContext } from '../../domain/diary/clocks';
 import { draftsOfAnswers, type DayAnswers } from '../../domain/diary/dayAnswers';
 import { questionsOfDay, type DayQuestions } from '../../domain/diary/dayQuestions';
 import type { Day } from '../../domain/diary/days';
@@ -16,31 +15,21 @@ export interface DayReview {
   questions: DayQuestions;
   /** Those around the day. */
   entries: readonly DiaryEntry[];
-  /** Of the clock that the questions were asked on. */
-  utcOffsetMinutes: number;
-}
-
-/** The times on the form keep their meaning when the phone changes zone before they are saved. */
-export function contextOfReview({ entries, utcOffsetMinutes }: DayReview): DayContext {
-  return { ...contextOf(entries), now: { at: Date.now(), utcOffsetMinutes } };
 }
 
 /** A day that has not got to its morning stands for the one before, and so does none. */
 export async function openDayReview(wanted: Day = Infinity): Promise<DayReview> {
   const day = Math.min(wanted, wakingDayOf(momentNow()));
   const [entries, latestMeals] = await Promise.all([readEntriesAround(day), readLatestMeals()]);
-  const context = contextOf(entries);
-  const { utcOffsetMinutes } = context.now;
-  return { questions: questionsOfDay(context, latestMeals, day), entries, utcOffsetMinutes };
+  return { questions: questionsOfDay(contextOf(entries), latestMeals, day), entries };
 }
 
 /** One transaction and one undo for the whole day. */
-export async function saveDayAnswers(review: DayReview, answers: DayAnswers): Promise<void> {
-  const { questions } = review;
+export async function saveDayAnswers(questions: DayQuestions, answers: DayAnswers): Promise<void> {
   const foods = questions.parts.flatMap(({ usual }) => usual).flatMap((meal) => meal.foods);
   const names = foods.map(({ mealName }) => mealName);
   const { count, undo } = await addDrafts(async (db) => {
-    const context = contextOfReview({ ...review, entries: await selectEntriesAround(db, questions.day) });
+    const context = contextOf(await selectEntriesAround(db, questions.day));
     return draftsOfAnswers(context, questions, answers, await selectDishesNamed(db, names));
   });
   if (count === 0) showMessage({ text: i18n.t('dayReview.nothingNew') });

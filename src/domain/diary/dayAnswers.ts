@@ -1,7 +1,6 @@
-import type { DayContext } from './clocks';
-import { isLogged, loggedIn, momentIn, type DayQuestions, type PartQuestions } from './dayQuestions';
-import type { Day } from './days';
-import { isSameDish } from './dishAnswers';
+import { movedTo, type Clock, type DayContext } from './clocks';
+import { COMMON_TIMES, loggedIn, type DayQuestions, type PartQuestions } from './dayQuestions';
+import { MINUTE, minuteOfDay } from './days';
 import {
   isRating,
   MAX_MEAL_NAME_LENGTH,
@@ -16,17 +15,29 @@ import {
 } from './entries';
 import { newDraft, type EntryDraft } from './entryDraft';
 import { BLANK_MEAL, draftToRepeat, tidyName, type MealDraft } from './mealDraft';
+import { areAmong, areLogged, menuOf } from './menus';
+import { dateOfTime, endOfPart } from './partsOfDay';
 import { tagsOn } from './tags';
 
+/** How long after a late meal or rating a check-in is suggested. */
+const MINUTES_TO_CHECK_IN = 60;
+
 export interface PartAnswers {
+  /** One of the part's `clocks`. All its times are on that clock. */
+  clock: Moment;
   /** Ids of usual meals. */
   picked: readonly string[];
-  typed: string;
   mealMinute: number;
+  typed: string;
+  /** Null until it is chosen: what is typed then goes with the meal. */
+  typedMinute: number | null;
   /** Null is no answer, which is not the same as fine. */
   belly: 'fine' | 'symptoms' | null;
   ratings: Ratings;
+  /** Besides those that are logged. */
   stools: readonly StoolForm[];
+  /** Null until it is chosen. */
+  checkInMinute: number | null;
 }
 
 export interface DayAnswers {
@@ -35,89 +46,148 @@ export interface DayAnswers {
   tags: readonly NoteTag[];
 }
 
-export type PartProblem = 'future' | 'nameTooLong' | 'alreadyLogged' | 'sliderUnmoved';
+export type PartProblem = 'future' | 'nameTooLong' | 'pickedIsLogged' | 'typedIsLogged' | 'sliderUnmoved';
 
 export function blankAnswers({ parts }: DayQuestions): DayAnswers {
-  const blank = { picked: [], typed: '', belly: null, ratings: UNRATED, stools: [] };
-  return { parts: parts.map(({ mealMinute }) => ({ ...blank, mealMinute })), tags: [] };
+  const food = { picked: [], typed: '', typedMinute: null };
+  const belly = { belly: null, ratings: UNRATED, stools: [], checkInMinute: null };
+  return {
+    parts: parts.map(({ mealMinute, clocks }) => ({ ...food, ...belly, mealMinute, clock: clocks[0]! })),
+    tags: [],
+  };
 }
 
-export const hasAnswers = ({ parts, tags }: DayAnswers): boolean =>
-  tags.length > 0 ||
-  parts.some(
-    ({ picked, typed, belly, stools }) => picked.length + stools.length > 0 || belly || tidyName(typed),
+export const hasCheckIn = ({ belly, stools }: PartAnswers): boolean => belly !== null || stools.length > 0;
+
+export const isAnswered = (answers: PartAnswers): boolean =>
+  answers.picked.length > 0 || tidyName(answers.typed) !== '' || hasCheckIn(answers);
+
+export const hasAnswers = ({ parts, tags }: DayAnswers): boolean => tags.length > 0 || parts.some(isAnswered);
+
+/** A part of the day as it is filled in. */
+export interface AnsweredPart {
+  questions: PartQuestions;
+  answers: PartAnswers;
+}
+
+/** An evening runs on past midnight. */
+function momentOf({ questions: { day, part }, answers }: AnsweredPart, minute: number, clock: Clock): Moment {
+  return movedTo(answers.clock, clock, part === 'evening' ? dateOfTime(day, minute) : day, minute);
+}
+
+/** What was ticked or typed for one time. */
+interface Helping {
+  source: 'picked' | 'typed';
+  moment: Moment;
+  foods: MealDraft[];
+}
+
+function helpingsOf(part: AnsweredPart, clock: Clock, dishes: readonly RememberedDish[] = []): Helping[] {
+  const { picked, mealMinute, typed, typedMinute } = part.answers;
+  const ticked = part.questions.usual
+    .filter(({ id }) => picked.includes(id))
+    .map(({ foods, ownMinute }): Helping => ({
+      source: 'picked',
+      moment: momentOf(part, ownMinute ?? mealMinute, clock),
+      foods: foods.map((food) => draftToRepeat(food, dishes)),
+    }));
+  if (tidyName(typed) === '') return ticked;
+  const moment = momentOf(part, typedMinute ?? mealMinute, clock);
+  return [...ticked, { source: 'typed', moment, foods: [{ ...BLANK_MEAL, mealName: typed }] }];
+}
+
+/** Unless the user chose a time: the common one, or a later one that follows all of the part's food and ratings. */
+export function checkInOf(part: AnsweredPart, deviceClock: Clock): Moment {
+  const { questions, answers } = part;
+  if (answers.checkInMinute !== null) return momentOf(part, answers.checkInMinute, deviceClock);
+
+  const common = momentOf(part, COMMON_TIMES[questions.part].checkIn, deviceClock);
+  const lastAt = Math.max(
+    ...questions.logged.filter((entry) => entry.type === 'meal' || isRating(entry)).map(({ at }) => at),
+    ...helpingsOf(part, deviceClock).map(({ moment }) => moment.at),
   );
+  const afterLast = (): number => {
+    const minute = minuteOfDay({ ...common, at: lastAt });
+    return lastAt + Math.min(MINUTES_TO_CHECK_IN, endOfPart(minute) - minute) * MINUTE;
+  };
+  const wanted = lastAt < common.at ? common.at : afterLast();
+  return { ...common, at: Math.max(lastAt, Math.min(wanted, questions.askedAt)) };
+}
 
-/** Whether anything goes with the part's breakfast, lunch or dinner, which then needs its time. */
-export const hasMainMeal = ({ usual }: PartQuestions, { picked, typed }: PartAnswers): boolean =>
-  tidyName(typed) !== '' || usual.some(({ id, ownMinute }) => ownMinute === null && picked.includes(id));
+export function problemsOf({ entries, now, deviceClock }: DayContext, part: AnsweredPart): PartProblem[] {
+  const { questions, answers } = part;
+  const helpings = helpingsOf(part, deviceClock);
+  const moments = helpings.map(({ moment }) => moment);
+  if (hasCheckIn(answers)) moments.push(checkInOf(part, deviceClock));
+  const doubled = helpings.filter(({ foods, moment }) => areLogged(entries, foods, moment));
+  // Until it is given a time of its own, it may be the meal that was logged elsewhere in this part.
+  const mayBeLogged =
+    answers.typedMinute === null && questions.menusEaten.includes(menuOf([{ mealName: answers.typed }]));
 
-export function problemsOf(
-  context: DayContext,
-  day: Day,
-  questions: PartQuestions,
-  answers: PartAnswers,
-): PartProblem[] {
-  const name = tidyName(answers.typed);
-  const mealMoment = momentIn(context, day, questions.part, answers.mealMinute);
   const problems: (PartProblem | false)[] = [
-    name.length > MAX_MEAL_NAME_LENGTH && 'nameTooLong',
-    isLogged(context.entries, name, mealMoment) && 'alreadyLogged',
-    hasMainMeal(questions, answers) && mealMoment.at > context.now.at && 'future',
+    tidyName(answers.typed).length > MAX_MEAL_NAME_LENGTH && 'nameTooLong',
+    doubled.some(({ source }) => source === 'picked') && 'pickedIsLogged',
+    (mayBeLogged || doubled.some(({ source }) => source === 'typed')) && 'typedIsLogged',
+    moments.some(({ at }) => at > now.at) && 'future',
     answers.belly === 'symptoms' && symptomTotal(answers.ratings) === null && 'sliderUnmoved',
   ];
   return problems.filter((problem) => problem !== false);
 }
 
-function mealDrafts(context: DayContext, moment: Moment, foods: readonly MealDraft[]): EntryDraft[] {
-  const meals = foods.filter(
-    ({ mealName }, index) =>
-      foods.findIndex((food) => isSameDish(food.mealName, mealName)) === index &&
-      !isLogged(context.entries, mealName, moment),
-  );
-  return meals.length > 0 ? [{ ...newDraft('meal', moment), meals }] : [];
+/** What is had at one time is one meal, with each food once. */
+function mealDrafts(helpings: readonly Helping[]): EntryDraft[] {
+  const drafts = new Map<number, EntryDraft>();
+  for (const { moment, foods } of helpings) {
+    const earlier = drafts.get(moment.at)?.meals ?? [];
+    const meals = [...earlier, ...foods.filter((food) => !areAmong([food], earlier))];
+    drafts.set(moment.at, { ...newDraft('meal', moment), meals });
+  }
+  return [...drafts.values()];
 }
 
 function draftsOfPart(
-  context: DayContext,
-  day: Day,
-  { part, usual, checkInMinute }: PartQuestions,
-  { picked, typed, mealMinute, belly, ratings, stools }: PartAnswers,
+  { entries, deviceClock }: DayContext,
+  part: AnsweredPart,
   dishes: readonly RememberedDish[],
 ): EntryDraft[] {
-  const at = (minute: number): Moment => momentIn(context, day, part, minute);
-  const foodsByMinute = new Map<number, MealDraft[]>();
-  const serve = (minute: number, foods: MealDraft[]): unknown =>
-    foodsByMinute.set(minute, [...(foodsByMinute.get(minute) ?? []), ...foods]);
-  for (const { foods, ownMinute } of usual.filter(({ id }) => picked.includes(id))) {
-    serve(
-      ownMinute ?? mealMinute,
-      foods.map((food) => draftToRepeat(food, dishes)),
-    );
+  const { questions, answers } = part;
+  const helpings = helpingsOf(part, deviceClock, dishes);
+  // A reminder's form can open on top of this one, and store the same.
+  const loggedMeanwhile = loggedIn(entries, questions.day, questions.part)
+    .filter(({ id }) => !questions.logged.some((shown) => shown.id === id))
+    .filter((entry) => entry.type === 'symptom');
+  const ratings = answers.belly === 'fine' ? NO_SYMPTOMS : answers.ratings;
+  const isNewRating =
+    answers.belly !== null && !loggedMeanwhile.some((entry) => symptomTotal(entry) === symptomTotal(ratings));
+  const newStools = [...answers.stools];
+  for (const { stoolForm } of loggedMeanwhile) {
+    const index = newStools.findIndex((form) => form === stoolForm);
+    if (index >= 0) newStools.splice(index, 1);
   }
-  if (tidyName(typed)) serve(mealMinute, [{ ...BLANK_MEAL, mealName: typed }]);
 
-  const checkIn = newDraft('symptom', at(checkInMinute));
-  const isNewRating = belly !== null && !loggedIn(context.entries, day, part).some(isRating);
+  const checkIn = newDraft('symptom', checkInOf(part, deviceClock));
   return [
-    ...[...foodsByMinute].flatMap(([minute, foods]) => mealDrafts(context, at(minute), foods)),
-    ...(isNewRating ? [{ ...checkIn, ratings: belly === 'fine' ? NO_SYMPTOMS : ratings }] : []),
-    ...stools.map((stoolForm) => ({ ...checkIn, stoolForm })),
+    ...mealDrafts(helpings.filter(({ foods, moment }) => !areLogged(entries, foods, moment))),
+    ...(isNewRating ? [{ ...checkIn, ratings }] : []),
+    ...newStools.map((stoolForm) => ({ ...checkIn, stoolForm })),
   ];
 }
 
-/** The ordinary entries that the answers come to, without what the diary has by now. */
+export const answeredParts = ({ parts }: DayQuestions, answers: DayAnswers): AnsweredPart[] =>
+  parts.map((questions, index) => ({ questions, answers: answers.parts[index]! }));
+
+/** The ordinary entries that the answers come to, without what was logged while the form was open. */
 export function draftsOfAnswers(
   context: DayContext,
-  { day, parts }: DayQuestions,
+  questions: DayQuestions,
   answers: DayAnswers,
   dishes: readonly RememberedDish[],
 ): EntryDraft[] {
-  const drafts = parts.flatMap((part, index) =>
-    draftsOfPart(context, day, part, answers.parts[index]!, dishes),
-  );
-  const tags = answers.tags.filter((tag) => !tagsOn(context.entries, day).includes(tag));
-  const { part, checkInMinute } = parts.at(-1)!;
-  const note = { ...newDraft('note', momentIn(context, day, part, checkInMinute)), tags };
+  const drafts = answeredParts(questions, answers).flatMap((part) => draftsOfPart(context, part, dishes));
+  const tags = answers.tags.filter((tag) => !tagsOn(context.entries, questions.day).includes(tag));
+  // A tag holds for the date of its note, so that does not follow a check-in past midnight.
+  const { day, part, clocks, askedAt } = questions.parts.at(-1)!;
+  const late = movedTo(clocks[0]!, context.deviceClock, day, COMMON_TIMES[part].checkIn);
+  const note = { ...newDraft('note', { ...late, at: Math.min(late.at, askedAt) }), tags };
   return tags.length > 0 ? [...drafts, note] : drafts;
 }

@@ -1,10 +1,10 @@
 import { isDrink } from '../meals/foodKind';
-import { momentAmong, type DayContext } from './clocks';
-import { dayOf, MINUTE, minuteOfDay, type Day } from './days';
-import { isSameDish } from './dishAnswers';
+import { movedTo, readingsOf, type DayContext } from './clocks';
+import { dayOf, minuteOfDay, MINUTES_IN_DAY, type Day } from './days';
 import type { DiaryEntry, MealEntry, Moment, NoteTag } from './entries';
 import { contentsOf } from './mealContents';
-import type { Meal } from './meals';
+import { groupMeals, type Meal } from './meals';
+import { areLogged, menuOf } from './menus';
 import {
   PART_STARTS,
   partOfDay,
@@ -14,18 +14,19 @@ import {
   type WakingPart,
 } from './partsOfDay';
 import { tagsOn } from './tags';
-import { menuOf, SAME_TIME_WITHIN_MINUTES, usualMeals } from './usualMeals';
+import { usualMeals } from './usualMeals';
 
 /** In minutes of the day. A check-in falls late in its part, where it follows that part's meal. */
-const COMMON_TIMES: Record<WakingPart, { meal: number; checkIn: number }> = {
+export const COMMON_TIMES: Record<WakingPart, { meal: number; checkIn: number }> = {
   morning: { meal: 8 * 60, checkIn: 11 * 60 },
   afternoon: { meal: 12 * 60 + 30, checkIn: 16 * 60 },
   evening: { meal: 18 * 60 + 30, checkIn: 22 * 60 },
 };
 /** What is eaten further than this from breakfast, lunch or dinner is something in between. */
 const WITH_MEAL_WITHIN_MINUTES = 90;
-const MEALS_OFFERED = 6;
-const LAST_MINUTE = 24 * 60 - 1;
+const MENUS_OFFERED = 6;
+/** A second time for the same menu, such as the coffee after the one at breakfast, is offered from this many on. */
+const HABIT_FROM = 3;
 
 export interface UsualMeal {
   id: string;
@@ -35,15 +36,21 @@ export interface UsualMeal {
 }
 
 export interface PartQuestions {
+  day: Day;
   part: WakingPart;
+  /** Nothing is suggested for a later instant. */
+  askedAt: number;
   logged: DiaryEntry[];
+  /** The menus of the logged meals that are seldom had twice in one part: all but drinks. */
+  menusEaten: string[];
   /** Main meals first, then their drinks, and without what is logged. */
   usual: UsualMeal[];
   /** When the user usually has breakfast, lunch or dinner. */
   mealMinute: number;
   /** That time and those around it, as far as they have passed. */
   mealMinutes: number[];
-  checkInMinute: number;
+  /** That time on each clock that it may be meant on, the likeliest first. Around a journey there are several. */
+  clocks: Moment[];
 }
 
 export interface DayQuestions {
@@ -55,19 +62,6 @@ export interface DayQuestions {
 
 export function loggedIn(entries: readonly DiaryEntry[], day: Day, part: WakingPart): DiaryEntry[] {
   return entries.filter((entry) => wakingDayOf(entry) === day && wakingPartOf(entry) === part);
-}
-
-/** An evening runs on past midnight. */
-export function momentIn(context: DayContext, day: Day, part: WakingPart, minute: number): Moment {
-  const isAfterMidnight = part === 'evening' && minute < PART_STARTS.morning;
-  return momentAmong(context, isAfterMidnight ? day + 1 : day, minute);
-}
-
-/** Whether the diary has that food in the same part of the day, or just across its edge. */
-export function isLogged(entries: readonly DiaryEntry[], name: string, moment: Moment): boolean {
-  const samePart = loggedIn(entries, wakingDayOf(moment), wakingPartOf(moment));
-  const near = entries.filter(({ at }) => Math.abs(at - moment.at) <= SAME_TIME_WITHIN_MINUTES * MINUTE);
-  return [...samePart, ...near].some((entry) => entry.type === 'meal' && isSameDish(entry.mealName, name));
 }
 
 /** The middle one of their times, on the quarter before it, which keeps it in its part of the day. */
@@ -87,6 +81,33 @@ function withDrinksApart(meal: Meal): Meal[] {
   return dish ? [{ ...meal, foods: [dish, ...sides] }, ...apart] : apart;
 }
 
+/** Before (-1), with (0) or after (1) the meal at `mealMinute`. */
+function sideOf(meal: Meal, mealMinute: number): number {
+  const gap = minuteOfDay(meal) - mealMinute;
+  return Math.abs(gap) <= WITH_MEAL_WITHIN_MINUTES ? 0 : Math.sign(gap);
+}
+
+/** The likeliest menus among a part's meals, each at the time or the times that it is usually had. */
+function habitsIn(meals: readonly Meal[], mealMinute: number): UsualMeal[] {
+  const menus = meals.map(({ foods }) => menuOf(foods));
+  return usualMeals(meals, mealMinute, MENUS_OFFERED).flatMap((latest) => {
+    const alike = meals.filter((_, index) => menus[index] === menus[meals.indexOf(latest)]);
+    return [0, -1, 1]
+      .map((side) => ({ side, times: alike.filter((meal) => sideOf(meal, mealMinute) === side) }))
+      .sort((a, b) => b.times.length - a.times.length)
+      .filter(({ times }, rank) => rank === 0 || times.length >= HABIT_FROM)
+      .map(({ side, times }) => ({
+        id: times[0]!.id,
+        foods: times[0]!.foods,
+        ownMinute: side === 0 ? null : usualMinute(times)!,
+      }));
+  });
+}
+
+const inServingOrder = (a: UsualMeal, b: UsualMeal): number =>
+  (a.ownMinute ?? 0) - (b.ownMinute ?? 0) ||
+  Number(a.foods.every(isBeverage)) - Number(b.foods.every(isBeverage));
+
 function questionsOfPart(
   context: DayContext,
   latestMeals: readonly Meal[],
@@ -94,44 +115,43 @@ function questionsOfPart(
   part: WakingPart,
   lastMinute: number,
 ): PartQuestions {
-  const common = COMMON_TIMES[part];
   const passed = (minute: number): number => Math.min(minute, lastMinute);
-  const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= WITH_MEAL_WITHIN_MINUTES;
   const meals = latestMeals.filter((meal) => partOfDay(meal) === part).flatMap(withDrinksApart);
-  const mealMinute =
-    usualMinute(meals.filter((meal) => isNear(minuteOfDay(meal), common.meal))) ?? common.meal;
+  const commonMinute = COMMON_TIMES[part].meal;
+  const mealMinute = usualMinute(meals.filter((meal) => sideOf(meal, commonMinute) === 0)) ?? commonMinute;
+  const clocks = readingsOf(context, day, passed(mealMinute));
+  const logged = loggedIn(context.entries, day, part);
+  const menusEaten = groupMeals(logged)
+    .flatMap(withDrinksApart)
+    .flatMap(({ foods }) => (foods.every(isBeverage) ? [] : menuOf(foods)));
 
-  const offer = (usual: Meal): UsualMeal => {
-    const minute = usualMinute(meals.filter((meal) => menuOf(meal) === menuOf(usual)))!;
-    const moment = momentIn(context, day, part, minute);
-    return {
-      id: usual.id,
-      foods: usual.foods.filter(({ mealName }) => !isLogged(context.entries, mealName, moment)),
-      ownMinute: isNear(minute, mealMinute) ? null : minute,
-    };
+  const notYetLogged = (usual: UsualMeal): UsualMeal => {
+    const moment = movedTo(clocks[0]!, context.deviceClock, day, usual.ownMinute ?? passed(mealMinute));
+    return { ...usual, foods: usual.foods.filter((food) => !areLogged(context.entries, [food], moment)) };
   };
 
-  const mealMinutes = [-60, 0, 60].map((shift) => passed(mealMinute + shift));
   return {
+    day,
     part,
-    logged: loggedIn(context.entries, day, part),
-    usual: usualMeals(meals, mealMinute, MEALS_OFFERED)
-      .map(offer)
-      .filter(({ foods, ownMinute }) => foods.length > 0 && (ownMinute ?? 0) <= lastMinute)
-      .sort(
-        (a, b) =>
-          (a.ownMinute ?? 0) - (b.ownMinute ?? 0) ||
-          Number(a.foods.every(isBeverage)) - Number(b.foods.every(isBeverage)),
-      ),
+    askedAt: context.now.at,
+    logged,
+    menusEaten,
+    usual: habitsIn(meals, mealMinute)
+      .filter(({ foods, ownMinute }) =>
+        ownMinute === null ? !menusEaten.includes(menuOf(foods)) : ownMinute <= lastMinute,
+      )
+      .map(notYetLogged)
+      .filter(({ foods }) => foods.length > 0)
+      .sort(inServingOrder),
     mealMinute: passed(mealMinute),
-    mealMinutes: [...new Set(mealMinutes)],
-    checkInMinute: passed(common.checkIn),
+    mealMinutes: [...new Set([-60, 0, 60].map((shift) => passed(mealMinute + shift)))],
+    clocks,
   };
 }
 
 /** What "How was your day?" asks about a day. `latestMeals` are newest first. */
 export function questionsOfDay(context: DayContext, latestMeals: readonly Meal[], day: Day): DayQuestions {
-  const lastMinute = day < dayOf(context.now) ? LAST_MINUTE : minuteOfDay(context.now);
+  const lastMinute = day < dayOf(context.now) ? MINUTES_IN_DAY - 1 : minuteOfDay(context.now);
   return {
     day,
     parts: WAKING_PARTS.filter((part) => PART_STARTS[part] <= lastMinute).map((part) =>

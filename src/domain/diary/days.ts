@@ -3,6 +3,7 @@ import type { Moment } from './entries';
 export const MINUTE = 60_000;
 export const HOUR = 3_600_000;
 export const DAY = 86_400_000;
+export const MINUTES_IN_DAY = DAY / MINUTE;
 
 /** A calendar day, counted from 1970-01-01, so that stepping and ranges are plain arithmetic. */
 export type Day = number;

@@ -1,4 +1,4 @@
-import type { Answers } from '../meals/contents';
+import { CONSTITUENTS, type Answers } from '../meals/contents';
 import { foldText } from '../text/foldText';
 import type { MealEntry, RememberedDish } from './entries';
 
@@ -27,11 +27,19 @@ export function dishTaught(
   return { mealName, answers: mergedAnswers(dishNamed(dishes, mealName)?.answers ?? {}, answers) };
 }
 
-/** Those of a dish's meals that the answers add to, changed. A scan and a meal's own answer stay as they are. */
-export function mealsAnswered(meals: readonly MealEntry[], answers: Answers): MealEntry[] {
+/** Those of the meals whose answers `change` alters, altered. A scanned meal goes by its list. */
+function mealsChanged(meals: readonly MealEntry[], change: (own: Answers) => Answers): MealEntry[] {
   return meals.flatMap((meal) => {
-    const merged = mergedAnswers(answers, meal.answers);
-    const learns = meal.scanId === null && Object.keys(merged).length > Object.keys(meal.answers).length;
-    return learns ? [{ ...meal, answers: merged }] : [];
+    const answers = change(meal.answers);
+    const differs = CONSTITUENTS.some((each) => answers[each] !== meal.answers[each]);
+    return meal.scanId === null && differs ? [{ ...meal, answers }] : [];
   });
 }
+
+/** An answer to an open question fills in a dish's meals that have none. */
+export const mealsAnswered = (meals: readonly MealEntry[], answers: Answers): MealEntry[] =>
+  mealsChanged(meals, (own) => mergedAnswers(answers, own));
+
+/** A correction replaces what a dish's meals say of those contents, since they may have it from an earlier one. */
+export const mealsCorrected = (meals: readonly MealEntry[], answers: Answers): MealEntry[] =>
+  mealsChanged(meals, (own) => mergedAnswers(own, answers));

@@ -1,12 +1,11 @@
-import { distance } from 'fastest-levenshtein';
 import { CONSTITUENTS, LIKELY, type Answers, type Constituent } from '../meals/contents';
 import { readMealName } from '../meals/readMealName';
 import type { Scan } from '../scan/scan';
-import { foldText } from '../text/foldText';
 import { dishNamed, isSameDish, mergedAnswers } from './dishAnswers';
 import type { ListedContents, MealEntry, Portion, RememberedDish } from './entries';
 import { listedIn, NOT_LISTED } from './listedContents';
-import { contentsOf, isRecipeOpen, likelyConstituents, type FoodFacts } from './mealContents';
+import { contentsOf, isRecipeOpen, type FoodFacts } from './mealContents';
+import { isStillThatDish } from './renaming';
 
 /** One food or dish in the form. */
 export interface MealDraft {
@@ -28,8 +27,6 @@ export const BLANK_MEAL: MealDraft = {
   tapped: [],
   appliesToEarlier: false,
 };
-
-const LETTERS_PER_SLIP = 5;
 
 export const tidyName = (name: string): string => name.replace(/\s+/g, ' ').trim();
 
@@ -76,14 +73,6 @@ export function unlinked({ mealName, portion }: MealDraft, scanName: string | nu
   return { ...BLANK_MEAL, portion, mealName: mealName === scanName ? '' : mealName };
 }
 
-const wordsOf = (name: string): string => foldText(name.replace(/\p{P}/gu, ' '));
-
-/** Whether a name was only mended or added to, and so is still the dish that something was said of. */
-function isStillThatDish(before: string, after: string): boolean {
-  const [old, now] = [wordsOf(before), wordsOf(after)];
-  return ` ${now} `.includes(` ${old} `) || distance(old, now) <= old.length / LETTERS_PER_SLIP;
-}
-
 /** An answer to the old name gives way to what the new one adds or rules out. */
 function carriedOver({ mealName: before, answers }: RememberedDish, after: string): Answers {
   const [old, now] = [readMealName(before).chances, readMealName(after).chances];
@@ -114,8 +103,9 @@ export function asksAboutOnion({ mealName, scanId }: Pick<MealDraft, 'mealName' 
   return scanId === null && isRecipeOpen(readMealName(mealName).chances);
 }
 
-const allAnswered = (holds: boolean | undefined): Answers =>
-  Object.fromEntries(CONSTITUENTS.map((each) => [each, holds]));
+/** Those that have a chip. The question takes the place of onion's. */
+export const chipsOf = (draft: MealDraft): readonly Constituent[] =>
+  asksAboutOnion(draft) ? CONSTITUENTS.filter((each) => each !== 'onion-garlic') : CONSTITUENTS;
 
 /** Records answers. An undefined one leaves that content to be guessed again. */
 function withAnswers(draft: MealDraft, { scanId: _, ...facts }: FoodFacts, given: Answers): MealDraft {
@@ -124,29 +114,32 @@ function withAnswers(draft: MealDraft, { scanId: _, ...facts }: FoodFacts, given
   return { ...draft, known: { ...facts, answers }, tapped };
 }
 
+/** "None of these" speaks for the chips, and not for the question. */
 export function holdingNone(
   draft: MealDraft,
   dishes: readonly RememberedDish[],
   holdsNone: boolean,
 ): MealDraft {
-  return withAnswers(draft, factsOf(draft, dishes), allAnswered(holdsNone ? false : undefined));
+  const given = chipsOf(draft).map((each) => [each, holdsNone ? false : undefined]);
+  return withAnswers(draft, factsOf(draft, dishes), Object.fromEntries(given));
 }
 
-/** A tap on a chip, or an answer to the question. Unticking the last chip says that the meal holds none. */
+/** An answer about one content, which says nothing of the others. */
 export function answered(
   draft: MealDraft,
   dishes: readonly RememberedDish[],
   constituent: Constituent,
   holds: boolean | undefined,
 ): MealDraft {
+  return withAnswers(draft, factsOf(draft, dishes), { [constituent]: holds });
+}
+
+/** A tap on a chip. One that was off, and is tapped on and off again, has had no answer. */
+export function toggled(draft: MealDraft, dishes: readonly RememberedDish[], chip: Constituent): MealDraft {
   const facts = factsOf(draft, dishes);
-  const [likely, ...others] = likelyConstituents(contentsOf(facts).chances);
-  const untickedAChip =
-    constituent !== 'onion-garlic' ||
-    !asksAboutOnion(draft) ||
-    draft.tapped.some((each) => each !== constituent);
-  const wasLast = holds === false && likely === constituent && others.length === 0 && untickedAChip;
-  return withAnswers(draft, facts, wasLast ? allAnswered(false) : { [constituent]: holds });
+  if (contentsOf(facts).chances[chip] < LIKELY) return answered(draft, dishes, chip, true);
+  const wasOff = draft.tapped.includes(chip) && contentsOf({ ...facts, answers: {} }).chances[chip] < LIKELY;
+  return answered(draft, dishes, chip, wasOff ? undefined : false);
 }
 
 /** What the user said in this form of the food as it is now named. Of a scanned product no dish learns. */

@@ -1,23 +1,16 @@
-import { foldText } from '../text/foldText';
-import { minuteOfDay } from './days';
+import { minuteOfDay, MINUTES_IN_DAY } from './days';
 import type { Meal } from './meals';
+import { menuOf } from './menus';
 
-export const SAME_TIME_WITHIN_MINUTES = 150;
+const SAME_TIME_WITHIN_MINUTES = 150;
 const SAME_TIME_WEIGHT = 6;
 /** A meal counts half as much as the one that was logged this many meals later. */
 const HALVING_MEALS = 30;
 
 function minutesApart(a: number, b: number): number {
   const gap = Math.abs(a - b);
-  return Math.min(gap, 24 * 60 - gap);
+  return Math.min(gap, MINUTES_IN_DAY - gap);
 }
-
-/** The same for meals of the same foods, in whatever order or spelling, typed in one name or apart. */
-export const menuOf = ({ foods }: Meal): string =>
-  foods
-    .flatMap(({ mealName }) => foldText(mealName).split(', '))
-    .sort()
-    .join('\n');
 
 /**
  * The meals most likely to be eaten again at `minute` of the day, each as its latest time: those eaten often,
@@ -26,7 +19,7 @@ export const menuOf = ({ foods }: Meal): string =>
 export function usualMeals(newestFirst: readonly Meal[], minute: number, count: number): Meal[] {
   const menus = new Map<string, { meal: Meal; weight: number }>();
   newestFirst.forEach((meal, age) => {
-    const key = menuOf(meal);
+    const key = menuOf(meal.foods);
     const menu = menus.get(key) ?? { meal, weight: 0 };
     const sameTime = minutesApart(minuteOfDay(meal), minute) <= SAME_TIME_WITHIN_MINUTES;
     menu.weight += (sameTime ? SAME_TIME_WEIGHT : 1) * 0.5 ** (age / HALVING_MEALS);

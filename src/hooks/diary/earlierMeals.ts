@@ -3,7 +3,7 @@ import { readLatestMeals } from '../../actions/diary/dayContext';
 import { read } from '../../db/connection';
 import { selectDishesNamed } from '../../db/dishes';
 import { selectMealsNamed, selectMealsNamedLike } from '../../db/entries';
-import { mealsAnswered } from '../../domain/diary/dishAnswers';
+import { mealsCorrected } from '../../domain/diary/dishAnswers';
 import type { RememberedDish } from '../../domain/diary/entries';
 import { answersGiven, draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
 import type { Meal } from '../../domain/diary/meals';
@@ -50,7 +50,7 @@ export function useDishesNamed(name: string): RememberedDish[] {
   return data ?? [];
 }
 
-/** How many of the dish's meals, this one aside, the answers in the form would add to. */
+/** How many of the dish's meals, this one aside, the answers in the form would change. */
 export function useEarlierMealCount(meal: MealDraft, mealId: string | null): number {
   const answers = answersGiven(meal);
   const { data } = useQuery({
@@ -59,5 +59,5 @@ export function useEarlierMealCount(meal: MealDraft, mealId: string | null): num
     enabled: Object.keys(answers).length > 0,
     gcTime: 0,
   });
-  return mealsAnswered(data?.filter((other) => other.mealId !== mealId) ?? [], answers).length;
+  return mealsCorrected(data?.filter((other) => other.mealId !== mealId) ?? [], answers).length;
 }

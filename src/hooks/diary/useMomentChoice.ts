@@ -3,6 +3,7 @@ import { contextOf } from '../../actions/diary/dayContext';
 import { movedTo, readingsOf } from '../../domain/diary/clocks';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { Moment } from '../../domain/diary/entries';
+import { dateMeant, dayMeantBy, dayPicked, nightsToAsk } from '../../domain/diary/nights';
 import { deviceClock } from '../../i18n/deviceClock';
 import { useEntriesAround } from './useEntriesAround';
 
@@ -15,8 +16,12 @@ export interface MomentField {
 }
 
 interface MomentChoice {
-  move: (day: Day, minute: number) => void;
-  /** The chosen time on each clock that it may be meant on, from west to east. */
+  setDay: (day: Day) => void;
+  setMinute: (minute: number) => void;
+  /** The dates that a time in the small hours may be meant on. Empty when there is nothing to ask. */
+  nights: Day[];
+  setNight: (date: Day) => void;
+  /** The chosen time on each clock that it may be meant on. */
   readings: Moment[];
   switchTo: (reading: Moment) => void;
 }
@@ -27,6 +32,8 @@ export function useMomentChoice({ moment, opening, isStored, onChange }: MomentF
   const [shownDay, shownMinute] = [dayOf(moment), minuteOfDay(moment)];
   const entries = useEntriesAround(shownDay) ?? [];
   const around = { ...contextOf(entries), entries: [opening, ...entries] };
+  const today = dayOf(around.now);
+  const [meant, setMeant] = useState(() => dayMeantBy(opening, isStored, around.now));
 
   const likeliest = (day: Day, minute: number): Moment => {
     if (isSwitched) return movedTo(moment, deviceClock, day, minute);
@@ -42,10 +49,17 @@ export function useMomentChoice({ moment, opening, isStored, onChange }: MomentF
   });
 
   return {
-    move: (day, minute) => onChange(likeliest(day, minute)),
-    readings: readingsOf({ ...around, entries: [moment, ...around.entries] }, shownDay, shownMinute).sort(
-      (a, b) => a.utcOffsetMinutes - b.utcOffsetMinutes,
-    ),
+    setDay: (day) => {
+      setMeant(dayPicked(day, shownMinute));
+      onChange(likeliest(day, shownMinute));
+    },
+    setMinute: (minute) => onChange(likeliest(dateMeant(meant, minute, today), minute)),
+    nights: nightsToAsk(meant, shownMinute, today),
+    setNight: (date) => {
+      setMeant({ ...meant, nightAfter: date > meant.day });
+      onChange(likeliest(date, shownMinute));
+    },
+    readings: readingsOf({ ...around, entries: [moment, ...around.entries] }, shownDay, shownMinute),
     switchTo: (reading) => {
       setIsSwitched(true);
       onChange(reading);

@@ -6,6 +6,7 @@ import { DEFAULT_REMINDERS, type Reminders } from '../../domain/reminders/remind
 import { watchAppState } from '../../services/device/appState';
 import { reminders } from '../../services/reminders/reminders';
 import { showToday } from '../../stores/diaryDay';
+import { closeSheetsAndDialog } from '../../stores/overlays';
 import { useSettings } from '../../stores/settings';
 import { useAppNavigation } from '../useAppNavigation';
 
@@ -36,6 +37,7 @@ export function useReminderTaps(): void {
   useEffect(() => {
     const follow = async (): Promise<void> => {
       const isTesting = await isTestUnderWay().catch(() => false);
+      closeSheetsAndDialog();
       const top = navigation.getState().routes.at(-1);
       if (isTesting && top?.name === 'Tabs') {
         showToday();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { UNRATED } from '../../domain/diary/entries';
 import { momentNow } from '../../stores/clock';
 import { aNote, aSymptom } from '../../testing/builders';
@@ -38,4 +38,37 @@ test('a tag that the day has is taken off again, and what else its notes say sta
   expect(await stored()).toMatchObject([{ text: 'Cramps', tags: [] }, { tags: ['poor-sleep'] }]);
   await tap('Undo');
   expect(await stored()).toEqual(notes);
+});
+
+test('an Undo waits while the sheet or a form is open', async () => {
+  await renderApp({ data: { entries: [aNote(momentNow())] } });
+  await tap('Diary', 'tab');
+  await tap(/A note/);
+  await tap('Delete');
+  await tap('Add to diary');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await act(async () => jest.advanceTimersByTime(60_000));
+  await tap('Stress');
+  await screen.findByText('New entry');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await tap('Back');
+  await tap('Undo');
+  expect(await stored()).toHaveLength(1);
+});
+
+test('the small hours of an earlier day follow its evening, and the morning after is today again', async () => {
+  jest.setSystemTime(new Date(2027, 0, 13, 3));
+  await renderApp();
+  await tap('Diary', 'tab');
+  await tap('Previous day');
+  await tap('Previous day');
+  await tap('Add to diary');
+  await tap('Feeling fine at 03:00');
+  await screen.findByRole('heading', { name: 'Yesterday' });
+
+  jest.setSystemTime(new Date(2027, 0, 13, 7));
+  await tap('Add to diary');
+  await tap('Feeling fine');
+  const times = (await stored()).map(({ at }) => new Date(at).toString().slice(8, 21));
+  expect(times.sort()).toEqual(['12 2027 03:00', '13 2027 07:00']);
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { logFeelingFine, logStool, logTag, removeTag, repeatMeal } from '../../actions/diary/changeDiary';
-import { momentToAddOn } from '../../actions/diary/dayContext';
+import { momentInWakingDay, momentToAddOn } from '../../actions/diary/dayContext';
 import { AppText } from '../../components/AppText';
 import { FieldLabel } from '../../components/FieldLabel';
 import { Icon, type IconName } from '../../components/Icon';
@@ -17,7 +17,7 @@ import { useEntriesAround } from '../../hooks/diary/useEntriesAround';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
-import { useDiaryDay } from '../../stores/diaryDay';
+import { dayLeftOpen } from '../../stores/diaryDay';
 import { TOUCH_TARGET, type ColorName } from '../../theme/tokens';
 import { StoolScale } from './controls/StoolScale';
 import { TagChips } from './controls/TagChips';
@@ -73,8 +73,8 @@ export function AddSheet({
   const navigation = useAppNavigation();
   const today = useCurrentDay();
   const minute = useClock(minuteOfDay);
-  // Midnight turns the Diary to today, but not a sheet that is open on an earlier day.
-  const [pinnedDay] = useState(() => (onDiaryTab ? useDiaryDay.getState().pinnedDay : null));
+  // An open sheet stays on its earlier day when the Diary goes back to today.
+  const [pinnedDay] = useState(() => (onDiaryTab ? dayLeftOpen() : null));
   const day = pinnedDay ?? today;
   const isEarlier = day < today;
   const meals = useUsualMeals(minute, useMealsThatFit());
@@ -82,7 +82,7 @@ export function AddSheet({
   const timeIfEarlier = isEarlier ? clockText(minute) : '';
 
   const openForm = async (type: EntryType): Promise<void> => {
-    const moment = await momentToAddOn(pinnedDay);
+    const moment = await momentInWakingDay(pinnedDay);
     onClose();
     navigation.navigate('Entry', { type, moment });
   };
@@ -110,7 +110,7 @@ export function AddSheet({
         aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
         label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
         onPress={async () =>
-          repeatMeal(meal, await momentToAddOn(pinnedDay, minuteOfDay(meal))).then(onClose)
+          repeatMeal(meal, await momentInWakingDay(pinnedDay, minuteOfDay(meal))).then(onClose)
         }
       />
     );
@@ -143,7 +143,9 @@ export function AddSheet({
       )}
       <View className="gap-1.5">
         <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
-        <StoolScale onChoose={async (form) => logStool(form, await momentToAddOn(pinnedDay)).then(onClose)} />
+        <StoolScale
+          onChoose={async (form) => logStool(form, await momentInWakingDay(pinnedDay)).then(onClose)}
+        />
       </View>
       <TagChips brief chosen={tags} onToggle={toggleTag} />
       <View className="rounded-entry bg-field py-1">
@@ -153,7 +155,7 @@ export function AddSheet({
           title={t('diary.row.fine')}
           aside={timeIfEarlier}
           label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
-          onPress={async () => logFeelingFine(await momentToAddOn(pinnedDay)).then(onClose)}
+          onPress={async () => logFeelingFine(await momentInWakingDay(pinnedDay)).then(onClose)}
         />
         <QuickRow
           opens

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,8 +7,8 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { weekStartOf } from '../../domain/diary/days';
 import { useLastLoggedDay, useWeek } from '../../hooks/diary/useWeek';
-import { useCurrentDay } from '../../hooks/useClock';
-import { showDiaryDay, showToday, useDiaryDay } from '../../stores/diaryDay';
+import { useClock, useCurrentDay } from '../../hooks/useClock';
+import { dayLeftOpen, showDiaryDay, showToday, useDiaryDay } from '../../stores/diaryDay';
 import { DayStepper } from './timeline/DayStepper';
 import { Timeline } from './timeline/Timeline';
 import { WeekDays } from './timeline/WeekDays';
@@ -18,11 +18,9 @@ export function DiaryScreen(): ReactElement {
   const today = useCurrentDay();
   // A later day than today can have been logged on a clock further east.
   const lastDay = Math.max(today, useLastLoggedDay() ?? today);
-  const day = useDiaryDay((state) => state.pinnedDay) ?? today;
+  const shown = useDiaryDay();
+  const day = useClock(() => dayLeftOpen(shown) ?? today);
   const week = useWeek(day);
-
-  // A new day opens on today, so that breakfast doesn't land on the day that was left open.
-  useEffect(() => showToday, [today]);
 
   const actions = (
     <>

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useOpeningDraft } from '../../hooks/diary/useOpeningDraft';
-import { dismissMessage } from '../../stores/overlays';
+import { holdMessage } from '../../stores/overlays';
 import { EntryEditor } from './form/EntryEditor';
 
 export function EntryScreen({ route: { params } }: StaticScreenProps<EntryRequest>): ReactElement {
@@ -14,7 +14,7 @@ export function EntryScreen({ route: { params } }: StaticScreenProps<EntryReques
   const opening = useOpeningDraft(params);
 
   // An undo that is still on offer could change the entry under the form.
-  useEffect(dismissMessage, []);
+  useEffect(holdMessage, []);
 
   if (opening.data)
     return <EntryEditor key={opening.dataUpdatedAt} opening={opening.data} entryId={params.entryId} />;

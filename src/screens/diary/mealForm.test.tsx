@@ -25,11 +25,11 @@ test('an answer is remembered, goes to the other meals when asked, and is undone
   await renderApp({ data: { entries } });
   await openScreen('Entry', { type: 'meal', mealName: 'Stew' });
   await tap('No', 'radio');
-  await tap('Also for the 2 other times', 'checkbox');
+  await tap('Also for the 3 other times', 'checkbox');
   await tap('Save');
   expect((await stored()).map((entry) => entry.type === 'meal' && entry.answers['onion-garlic'])).toEqual([
     false,
-    true,
+    false,
     false,
     false,
   ]);

@@ -170,6 +170,16 @@ test('a tap opens one check-in, on top of a form that is open', async () => {
   ]);
 });
 
+test('a tap closes the sheet that would cover the check-in', async () => {
+  await renderApp();
+  await tap('Add to diary');
+  await screen.findByRole('button', { name: 'Feeling fine' });
+  await act(async () => tapNotification());
+  expect(openRoutes()).toEqual([['Entry', { type: 'symptom' }]]);
+  expect(screen.queryByRole('button', { name: 'Feeling fine' })).toBeNull();
+  await screen.findByRole('button', { name: 'Save' });
+});
+
 test('the tap that starts the app opens the check-in, that one time', async () => {
   await renderApp();
   await restart(tapNotification);

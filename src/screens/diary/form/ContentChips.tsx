@@ -5,12 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { contentsOf } from '../../../domain/diary/mealContents';
-import { answered, asksAboutOnion, factsOf, holdingNone } from '../../../domain/diary/mealDraft';
-import { CONSTITUENTS, isGuess, LIKELY } from '../../../domain/meals/contents';
+import { asksAboutOnion, chipsOf, factsOf, holdingNone, toggled } from '../../../domain/diary/mealDraft';
+import { isGuess, LIKELY } from '../../../domain/meals/contents';
 import { wordContent } from '../../../wording/diary/wordContents';
 import type { DishProps } from './mealProps';
 
-/** What the food likely holds, each one tap from being corrected. The question takes the place of onion's chip. */
+/** What the food likely holds, each one tap from being corrected. */
 export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElement {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
@@ -18,11 +18,11 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
   const { chances } = contentsOf(facts);
   const unanswered = contentsOf({ ...facts, answers: {} }).chances;
   const asks = asksAboutOnion(meal);
-  const offered = CONSTITUENTS.filter((each) => !asks || each !== 'onion-garlic');
+  const offered = chipsOf(meal);
   // What was tapped away keeps its chip, so that it can be tapped back.
   const shown = offered.filter((each) => showsAll || chances[each] >= LIKELY || unanswered[each] >= LIKELY);
   const guesses = shown.filter((each) => chances[each] >= LIKELY && isGuess(chances[each]));
-  const holdsNone = CONSTITUENTS.every((each) => facts.answers[each] === false);
+  const holdsNone = offered.every((each) => facts.answers[each] === false);
   const label = t(asks ? 'diary.meal.alsoHolds' : 'diary.meal.holds');
   const sources = [
     meal.scanId !== null && facts.groups !== null && t('diary.meal.sources.scan'),
@@ -45,7 +45,7 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
             }
             tentative={guesses.includes(each)}
             checked={chances[each] >= LIKELY}
-            onPress={() => onChange(answered(meal, dishes, each, chances[each] < LIKELY))}
+            onPress={() => onChange(toggled(meal, dishes, each))}
           />
         ))}
         {(showsAll || holdsNone) && (

@@ -1,28 +1,34 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockPicker } from '../../../components/clock/ClockPicker';
 import { FieldError } from '../../../components/FieldError';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { Segments } from '../../../components/Segments';
-import { isOn } from '../../../domain/diary/clocks';
-import { clockText, dayOf, minuteOfDay, offsetText } from '../../../domain/diary/days';
+import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../../domain/diary/days';
 import { useDayName } from '../../../hooks/diary/useDayName';
 import { useMomentChoice, type MomentField } from '../../../hooks/diary/useMomentChoice';
 import { useCurrentDay } from '../../../hooks/useClock';
-import { deviceClock } from '../../../i18n/deviceClock';
+import { useVoice } from '../../../hooks/useVoice';
+import { capitalised } from '../../../i18n/formats';
+import { ClockChoice } from '../controls/ClockChoice';
 
 export function MomentFields({
   problem,
   ...field
 }: MomentField & { problem: string | undefined }): ReactElement {
   const { moment, opening } = field;
-  const { t } = useTranslation();
+  const voice = useVoice();
+  const { t } = voice;
   const dayName = useDayName();
   const today = useCurrentDay();
   const day = dayOf(moment);
   const minute = minuteOfDay(moment);
-  const { move, readings, switchTo } = useMomentChoice(field);
+  const { setDay, setMinute, nights, setNight, readings, switchTo } = useMomentChoice(field);
+
+  const nightEndingOn = (date: Day): string => {
+    const [first, second] = [date - 1, date].map((each) => voice.date(dateOfDay(each), 'EEE'));
+    return capitalised(t('diary.form.night.between', { first, second }));
+  };
 
   return (
     <View className="gap-1.5">
@@ -35,7 +41,7 @@ export function MomentFields({
             value={day}
             text={dayName(day, 'EEE d MMM')}
             lastDay={Math.max(today, dayOf(opening))}
-            onChange={(chosen) => move(chosen, minute)}
+            onChange={setDay}
           />
         </View>
         <View className="flex-[3] gap-1.5">
@@ -45,27 +51,23 @@ export function MomentFields({
             label={t('diary.form.time')}
             value={minute}
             text={clockText(minute)}
-            onChange={(chosen) => move(day, chosen)}
+            onChange={setMinute}
           />
         </View>
       </View>
       {problem ? <FieldError message={problem} /> : null}
-      {readings.length > 1 && (
+      {nights.length > 0 && (
         <>
-          <FieldLabel text={t('diary.form.clock.label')} />
+          <FieldLabel text={t('diary.form.night.label')} />
           <Segments
-            label={t('diary.form.clock.label')}
-            options={readings.map((reading) => ({
-              value: reading.utcOffsetMinutes,
-              label: t(isOn(deviceClock, reading) ? 'diary.form.clock.here' : 'diary.form.clock.there', {
-                offset: offsetText(reading),
-              }),
-            }))}
-            value={moment.utcOffsetMinutes}
-            onChange={(offset) => switchTo(readings.find((each) => each.utcOffsetMinutes === offset)!)}
+            label={t('diary.form.night.label')}
+            options={nights.map((date) => ({ value: date, label: nightEndingOn(date) }))}
+            value={day}
+            onChange={setNight}
           />
         </>
       )}
+      <ClockChoice readings={readings} chosen={moment} onChoose={switchTo} />
     </View>
   );
 }

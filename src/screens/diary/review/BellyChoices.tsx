@@ -2,20 +2,30 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ClockPicker } from '../../../components/clock/ClockPicker';
 import { FieldError } from '../../../components/FieldError';
 import { FieldLabel } from '../../../components/FieldLabel';
-import { clockText } from '../../../domain/diary/days';
-import { isRating, type StoolForm } from '../../../domain/diary/entries';
+import { hasCheckIn } from '../../../domain/diary/dayAnswers';
+import { clockText, minuteOfDay } from '../../../domain/diary/days';
+import { isRating, symptomTotal, type StoolForm } from '../../../domain/diary/entries';
+import type { PartForm } from '../../../hooks/diary/useDayAnswers';
 import { StoolScale } from '../controls/StoolScale';
 import { SymptomSliders } from '../controls/SymptomSliders';
-import type { PartProps } from './partProps';
 
-/** How the part was, unless the diary already says, and its stools. */
-export function BellyChoices({ questions, answers, problems, onAnswer }: PartProps): ReactElement {
+/** How the part was, and its stools. What the diary already has is asked for as "more" and "another". */
+export function BellyChoices({ questions, answers, checkIn, problems, onAnswer }: PartForm): ReactElement {
   const { t } = useTranslation();
   const { belly, ratings, stools } = answers;
   const [isChoosingStool, setIsChoosingStool] = useState(false);
-  const feelings = questions.logged.some(isRating) ? [] : (['fine', 'symptoms'] as const);
+  const totals = questions.logged.filter(isRating).map(symptomTotal);
+  const feelings = totals.at(-1) === 0 ? (['symptoms'] as const) : (['fine', 'symptoms'] as const);
+  const labels = {
+    fine: t(totals.length > 0 ? 'dayReview.fineAgain' : 'dayReview.fine'),
+    symptoms: t(totals.some(Boolean) ? 'dayReview.moreSymptoms' : 'dayReview.symptoms'),
+  };
+  const hasStool =
+    stools.length > 0 ||
+    questions.logged.some((entry) => entry.type === 'symptom' && entry.stoolForm !== null);
 
   const addStool = (form: StoolForm): void => {
     setIsChoosingStool(false);
@@ -24,12 +34,12 @@ export function BellyChoices({ questions, answers, problems, onAnswer }: PartPro
 
   return (
     <View>
-      <FieldLabel text={t('dayReview.belly', { time: clockText(questions.checkInMinute) })} />
+      <FieldLabel text={t('dayReview.belly', { time: clockText(minuteOfDay(checkIn)) })} />
       <View className="flex-row flex-wrap gap-x-2">
         {feelings.map((feeling) => (
           <Chip
             key={feeling}
-            label={t(`dayReview.${feeling}`)}
+            label={labels[feeling]}
             checked={belly === feeling}
             onPress={() => onAnswer({ belly: belly === feeling ? null : feeling })}
           />
@@ -44,9 +54,17 @@ export function BellyChoices({ questions, answers, problems, onAnswer }: PartPro
         ))}
         <Chip
           icon={isChoosingStool ? 'expand-less' : 'add'}
-          label={t('diary.row.stool')}
+          label={t(hasStool ? 'dayReview.anotherStool' : 'diary.row.stool')}
           onPress={() => setIsChoosingStool(!isChoosingStool)}
         />
+        {hasCheckIn(answers) && (
+          <ClockPicker
+            mode="minute"
+            label={t('dayReview.otherBellyTime')}
+            value={minuteOfDay(checkIn)}
+            onChange={(checkInMinute) => onAnswer({ checkInMinute })}
+          />
+        )}
       </View>
       {isChoosingStool && (
         <View className="-mx-3 py-1">

@@ -12,15 +12,15 @@ import { useDayAnswers } from '../../../hooks/diary/useDayAnswers';
 import { useDayReview } from '../../../hooks/diary/useDayReview';
 import { useVoice } from '../../../hooks/useVoice';
 import { capitalised } from '../../../i18n/formats';
-import { dismissMessage } from '../../../stores/overlays';
+import { holdMessage } from '../../../stores/overlays';
 import { SaveFooter } from '../controls/SaveFooter';
 import { TagChips } from '../controls/TagChips';
 import { PartCard } from './PartCard';
 
 function DayForm({ review }: { review: DayReview }): ReactElement {
   const { t, date } = useVoice();
-  const { day, parts, loggedTags } = review.questions;
-  const { answers, answer, toggleTag, problems, refused, save } = useDayAnswers(review);
+  const { day, loggedTags } = review.questions;
+  const { answers, parts, toggleTag, refused, save } = useDayAnswers(review);
 
   return (
     <Screen
@@ -30,14 +30,8 @@ function DayForm({ review }: { review: DayReview }): ReactElement {
       <AppText tone="muted">
         {t('dayReview.intro', { date: capitalised(date(dateOfDay(day), 'EEEE d MMMM')) })}
       </AppText>
-      {parts.map((questions, index) => (
-        <PartCard
-          key={questions.part}
-          questions={questions}
-          answers={answers.parts[index]!}
-          problems={problems[index]!}
-          onAnswer={(changes) => answer(index, changes)}
-        />
+      {parts.map((part) => (
+        <PartCard key={part.questions.part} {...part} />
       ))}
       <Card flush className="px-4 pb-2 pt-4">
         <TagChips chosen={answers.tags} without={loggedTags} onToggle={toggleTag} />
@@ -52,7 +46,7 @@ export function DayReviewScreen({ route: { params } }: StaticScreenProps<{ day?:
   const review = useDayReview(params.day);
 
   // An undo that is still on offer could change what shows as logged.
-  useEffect(dismissMessage, []);
+  useEffect(holdMessage, []);
 
   if (review.data) return <DayForm key={review.dataUpdatedAt} review={review.data} />;
   return (

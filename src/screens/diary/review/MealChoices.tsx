@@ -6,59 +6,60 @@ import { ClockPicker } from '../../../components/clock/ClockPicker';
 import { FieldError } from '../../../components/FieldError';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { TextField } from '../../../components/TextField';
-import { hasMainMeal } from '../../../domain/diary/dayAnswers';
 import type { UsualMeal } from '../../../domain/diary/dayQuestions';
 import { clockText } from '../../../domain/diary/days';
 import { MAX_MEAL_NAME_LENGTH } from '../../../domain/diary/entries';
+import { tidyName } from '../../../domain/diary/mealDraft';
 import { nameOfMeal } from '../../../domain/diary/meals';
+import type { PartForm } from '../../../hooks/diary/useDayAnswers';
 import { shortened } from '../../../wording/voice';
-import type { PartProps } from './partProps';
 
-function MealTimes({
-  questions: { part, mealMinutes },
-  answers,
-  problems,
-  onAnswer,
-}: PartProps): ReactElement {
+interface MealTimesProps {
+  label: string;
+  offered: readonly number[];
+  minute: number;
+  /** False while the user still has to say that this is the time. */
+  isSettled?: boolean;
+  onChoose: (minute: number) => void;
+}
+
+function MealTimes({ label, offered, minute, isSettled = true, onChoose }: MealTimesProps): ReactElement {
   const { t } = useTranslation();
-  const label = t(`dayReview.mealTime.${part}`);
-  const minutes = [...new Set([...mealMinutes, answers.mealMinute])];
   return (
     <View>
       <FieldLabel text={label} />
       <View className="flex-row items-center">
         <View role="radiogroup" aria-label={label} className="shrink flex-row flex-wrap gap-x-2">
-          {minutes.map((minute) => (
+          {[...new Set([...offered, minute])].map((each) => (
             <Chip
-              key={minute}
+              key={each}
               role="radio"
-              label={clockText(minute)}
-              checked={minute === answers.mealMinute}
-              onPress={() => onAnswer({ mealMinute: minute })}
+              label={clockText(each)}
+              checked={isSettled && each === minute}
+              onPress={() => onChoose(each)}
             />
           ))}
         </View>
-        <ClockPicker
-          mode="minute"
-          label={t('dayReview.otherTime')}
-          value={answers.mealMinute}
-          onChange={(mealMinute) => onAnswer({ mealMinute })}
-        />
+        <ClockPicker mode="minute" label={t('dayReview.otherTime')} value={minute} onChange={onChoose} />
       </View>
-      {problems.includes('future') && <FieldError message={t('diary.problems.future')} />}
     </View>
   );
 }
 
-/** The usual meals to tick, and a field for any other. Something in between shows the time that it will get. */
-export function MealChoices(props: PartProps): ReactElement {
+/** The usual meals to tick, and a field for any other, with a time of its own. Something in between shows the time that it will get. */
+export function MealChoices({ questions, answers, problems, onAnswer }: PartForm): ReactElement {
   const { t } = useTranslation();
-  const { questions, answers, problems, onAnswer } = props;
-  const { part, usual, logged } = questions;
-  const { picked, typed } = answers;
+  const { part, usual, logged, mealMinutes } = questions;
+  const { picked, mealMinute, typed, typedMinute } = answers;
   const isBare = usual.length === 0 && !logged.some(({ type }) => type === 'meal');
   const [isTyping, setIsTyping] = useState(isBare);
-  const nameProblem = problems.find((problem) => problem === 'nameTooLong' || problem === 'alreadyLogged');
+  const hasMainMeal = usual.some(({ id, ownMinute }) => ownMinute === null && picked.includes(id));
+  const isDoubled = problems.includes('typedIsLogged');
+  const nameProblem = problems.includes('nameTooLong')
+    ? 'nameTooLong'
+    : isDoubled
+      ? 'alreadyLogged'
+      : undefined;
 
   const usualChip = (meal: UsualMeal): ReactElement => {
     const { id, ownMinute } = meal;
@@ -88,6 +89,15 @@ export function MealChoices(props: PartProps): ReactElement {
           </View>
         </View>
       )}
+      {hasMainMeal && (
+        <MealTimes
+          label={t(`dayReview.mealTime.${part}`)}
+          offered={mealMinutes}
+          minute={mealMinute}
+          onChoose={(chosen) => onAnswer({ mealMinute: chosen })}
+        />
+      )}
+      {problems.includes('pickedIsLogged') && <FieldError message={t('diary.problems.alreadyLogged')} />}
       {isTyping && (
         <TextField
           label={isBare ? t(`dayReview.meal.${part}`) : t('dayReview.otherFood')}
@@ -99,7 +109,15 @@ export function MealChoices(props: PartProps): ReactElement {
           error={nameProblem && t(`diary.problems.${nameProblem}`, { limit: MAX_MEAL_NAME_LENGTH })}
         />
       )}
-      {hasMainMeal(questions, answers) && <MealTimes {...props} />}
+      {tidyName(typed) !== '' && (
+        <MealTimes
+          label={isBare ? t(`dayReview.mealTime.${part}`) : t('dayReview.typedTime')}
+          offered={mealMinutes}
+          minute={typedMinute ?? mealMinute}
+          isSettled={typedMinute !== null || !isDoubled}
+          onChoose={(chosen) => onAnswer({ typedMinute: chosen })}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { momentToAddOn } from '../../../actions/diary/dayContext';
+import { momentInWakingDay } from '../../../actions/diary/dayContext';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import type { Day } from '../../../domain/diary/days';
@@ -17,7 +17,7 @@ export function EmptyDay({ day, isToday }: { day: Day; isToday: boolean }): Reac
 
   const isFirst = lastLoggedDay === null;
   const add = async (type: EntryType): Promise<void> =>
-    navigation.navigate('Entry', { type, moment: await momentToAddOn(day) });
+    navigation.navigate('Entry', { type, moment: await momentInWakingDay(day) });
 
   if (!isFirst && isToday)
     return <EmptyState icon="menu-book" title={t('diary.empty.today')} text={t('diary.empty.add')} />;

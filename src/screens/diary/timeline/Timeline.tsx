@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -53,14 +54,16 @@ export function Timeline({ day, isToday, entries }: TimelineProps): ReactElement
   // Which entries are on another clock changes with the time zone.
   const offsetHere = useClock((now) => now.utcOffsetMinutes);
   const soughtId = useDiaryDay((state) => state.soughtEntryId);
+  // Under a form the list can't scroll.
+  const isInFront = useIsFocused();
   const soughtIndex = rows.findIndex(({ item }) => entriesOf(item)[0].id === soughtId);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [day]);
   useEffect(() => {
-    if (soughtIndex < 0) return;
+    if (soughtIndex < 0 || !isInFront) return;
     void list.current?.scrollToIndex({ index: soughtIndex, viewPosition: 0.5, animated: false });
     useDiaryDay.setState({ soughtEntryId: null });
-  }, [soughtIndex]);
+  }, [soughtIndex, isInFront]);
 
   return (
     <FlashList
