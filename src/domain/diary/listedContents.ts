@@ -8,10 +8,10 @@ export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], fo
 
 /** What a scan's list says of a meal. It rules out what it doesn't show only if it is whole and understood. */
 export function listedIn(scan: Scan): ListedContents {
-  const { foods, isList, confidence, wasCut, looksCut, gaps } = readingOf(scan);
+  const { foods, isList, confidence, wasCut, looksCut } = readingOf(scan);
   const holding = (group: FodmapGroup): FoundFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
-  const isWhole = !wasCut && !looksCut && !gaps.some(({ kind }) => kind === 'productName');
+  const isWhole = !wasCut && !looksCut;
   const isUnderstood = isList && isWhole && confidence >= CONFIDENT_FROM;
   return {
     groups: isUnderstood ? groups : null,

@@ -6,7 +6,6 @@ import type { Mention } from './findFoods';
 import type { Ingredient } from './ingredients';
 import type { Gap } from './labelReading';
 import { withLostComma } from './lostCommas';
-import { isProductName } from './packFront';
 import { hasWordOf, isNoun, isUnknown, printedToken, type Piece } from './piece';
 
 /** "Tomato sauce", "marinated chicken", "vegetable extract" or "sweeteners", with no sub-list to say what is in it. */
@@ -58,7 +57,6 @@ function kindOf(
 /** The ingredients that give no match and may still hold a trigger. */
 export function gapsOf(
   text: string,
-  pieces: readonly Piece[],
   list: readonly Ingredient[],
   mentions: readonly Mention[],
   coverage: Coverage,
@@ -75,7 +73,5 @@ export function gapsOf(
     const token = printedToken(text, words);
     gaps.set(token, { kind, token });
   }
-  if (gaps.size > 0 || !isProductName(pieces, list)) return [...gaps.values()];
-  const words = list.flatMap((ingredient) => ingredient.words);
-  return [{ kind: 'productName', token: printedToken(text, words) }];
+  return [...gaps.values()];
 }

@@ -11,13 +11,7 @@ export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
 /** Main: the first ingredient, or 30% or more. Small: 2% or less. */
 export type Amount = 'main' | 'usual' | 'small';
 
-export const GAP_KINDS = [
-  'unknownWord',
-  'unnamedContents',
-  'portionLimit',
-  'lostComma',
-  'productName',
-] as const;
+export const GAP_KINDS = ['unknownWord', 'unnamedContents', 'portionLimit', 'lostComma'] as const;
 
 /** An ingredient that gives no match and may still hold a trigger. */
 export interface Gap {
@@ -60,7 +54,13 @@ export interface LabelReading {
   wasCut: boolean;
   /** Whether it holds a Dutch or English ingredient list that is mostly understood. */
   isList: boolean;
-  /** Whether an unpaired bracket or an open end shows that a part of the list is missing. */
+  /** Whether it only names a product, as a pack's front does. */
+  isFront: boolean;
+  /** Where the word "Ingredients" that opens the list stands in the text. */
+  headingAt: number | null;
+  /** The lines before that heading, without claims and advice. */
+  title: string;
+  /** Whether the text shows that a part of the list is missing. */
   looksCut: boolean;
   foods: readonly FoundFood[];
   gaps: readonly Gap[];

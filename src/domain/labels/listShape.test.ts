@@ -31,8 +31,52 @@ test('nor is a table, with or without the product’s title', () => {
   holds('isList', true, [
     'rice, salt\nFat 3 g\nSalt 1 g',
     '100% rijst. Energie 1500 kJ',
-    'sugar 100 g\nsalt 2 g',
+    'rice 100 g\nsalt 2 g',
   ]);
+});
+
+test('nor are a table’s last rows, however their figures were read', () => {
+  holds('isList', false, [
+    'Salt 0.4 g',
+    'Folic acid 109 50%',
+    'Fibre 2g\nSalt 0.9g\nVitamin B6 1.1mg 79%\nZinc 3mg 30%',
+    'Vezels 1,29\nEiwit 89\nZout 0,59',
+    'Foliumzuur 129 48%\nIJzer 149 12%',
+    'Salt\nCalcium\nIron\n0.2g\n120mg\n4mg',
+    'Paprika chips\nZout 1,3 g\nCalcium 20 mg',
+  ]);
+  holds('isList', true, ['rice, calcium, iron, vitamin B12', 'water, sugar, vitamin C 60 mg']);
+});
+
+test('nor is a pack’s front', () => {
+  const fronts = ['Sea salt & vinegar', 'Lemon rice', 'Paprika\nchips', 'Dark chocolate 72%', 'Beef strips'];
+  const weighed = [
+    'LEMON THINS 250 g',
+    'Zeezout\nRozemarijn\n150 g',
+    'Passata e 420g',
+    'Tomato, basil 6 x 25 g',
+  ];
+  for (const text of [...fronts, ...weighed, 'Lime flavoured', 'Mayonaise', 'Vitamine D'])
+    assert.equal(readLabel(text).isList, false, text);
+  holds('isList', true, [
+    'Rijst',
+    'extra virgin olive oil',
+    'olie van olijven',
+    'verse kip',
+    'rice\nwater\nsalt',
+    '100 g ham\n2 eggs',
+    '75 g rice',
+    'ham, salt',
+    'ham (pork)',
+    'rice, salt. 500 g',
+    'Ingredients: peanuts and salt',
+    'pineapple water sugar',
+  ]);
+});
+
+test('a front still warns of the food that it names, as its main one', () => {
+  const { isFront, foods } = readLabel('Milk chocolate 100 g');
+  assert.deepEqual([isFront, foods[0]?.foodId, foods[0]?.amount], [true, 'milk-chocolate', 'main']);
 });
 
 test('nor are directions', () => {
@@ -41,6 +85,8 @@ test('nor are directions', () => {
     'Brush with oil, salt and pepper',
     'Basmati rijst. 10 minuten koken in water',
     'Koel bewaren. Zout',
+    'Bereiden: 1 liter water, zout, 8 min',
+    'Heat the oil. Salt, pepper and butter go in at the end.',
   ]);
   holds('isList', true, [
     'Easy cook rice',
@@ -139,4 +185,64 @@ test('so does a text that stops in what may be a part of a trigger’s name', ()
     false,
     whole.map((end) => `rice, salt, ${end}`),
   );
+});
+
+test('so does a list without a heading that opens in mid-sentence', () => {
+  const starts = [', ', '; ', 'and ', '(12%), ', '(sunflower), ', '3%, ', 'ten, '];
+  holds(
+    'looksCut',
+    true,
+    starts.map((start) => `${start}sugar, salt, oil.`),
+  );
+  holds('looksCut', false, [
+    '• rice • salt',
+    '(NL) rijst, zout',
+    'red, white and blue potatoes, salt',
+    'Ingredients: , rice',
+  ]);
+});
+
+test('so does one that opens with what can’t be most of a food', () => {
+  holds('looksCut', true, [
+    'cocoa (4%), sugar, salt',
+    'Emulsifier (lecithin), salt, vanilla.',
+    'aroma, zout,\npeper',
+  ]);
+  holds('looksCut', false, [
+    'cocoa (40%), sugar, salt',
+    'citric acid, rice',
+    'Citric acid, flavouring, aspartame.',
+  ]);
+});
+
+test('so does an allergen line or a laxative warning that no ingredient accounts for', () => {
+  holds('looksCut', true, [
+    'Ingredients: rice, salt. Contains milk.',
+    'Ingrediënten: rijst, zout. Allergenen: tarwe, soja.',
+    'rice, butter. Allergy advice: contains milk and gluten.',
+    'rijst, zout. Bevat ei.',
+    'gombasis, aroma. Overmatig gebruik kan een laxerend effect hebben.',
+  ]);
+  holds('looksCut', false, [
+    'rice, butter. Contains milk.',
+    'rice, dextrose (wheat), lecithin. Contains: wheat, soy.',
+    'rice, salt. Allergy advice: may contain milk.',
+    'rice, salt. Made in a factory that also contains wheat.',
+    'rice, salt. Contains no milk.',
+    'gum base, E967. Excessive consumption may produce laxative effects.',
+  ]);
+});
+
+test('the heading is the one that opens the list, and the title what stands above it but claims', () => {
+  const { headingAt, title } = readLabel(
+    'Rice cakes\nSuitable for vegetarians\nGluten free\nIngredients: rice',
+  );
+  assert.deepEqual([headingAt, title], [48, 'Rice cakes']);
+  for (const text of ['rice, salt. See ingredients in bold', 'rice*, salt. *Organic ingredients'])
+    assert.equal(readLabel(text).headingAt, null, text);
+});
+
+test('a unit joins no food into another word', () => {
+  for (const text of ['200 g oats', '200g oat flakes', '200 gr oats', '1 l milk'])
+    assert.equal(readLabel(text).foods.length, 1, text);
 });

@@ -1,101 +1,67 @@
-import { LETTER_NAMES } from '../lexicon/grammar';
 import { TABLE_ROW_NAMES } from '../lexicon/words/tableWords';
-import { endsInPartOfTrigger } from './lastWord';
-import { isUnknown, type Piece, type PieceType } from './piece';
+import type { Ingredient } from './ingredients';
+import { isPackFront } from './packFront';
+import { isNoun, type Piece, type PieceType } from './piece';
 import { isRunningText } from './prose';
-import { hasTable } from './tables';
+import { hasTable, isNutrient } from './tables';
 
-/** Whether a sentence passes the test. The ones after it are not looked at. */
-function hasSentence(pieces: readonly Piece[], test: (sentence: readonly Piece[]) => boolean): boolean {
+/** A front names a product. Anything else is a table, directions or noise. */
+export type TextShape = 'list' | 'front' | 'other';
+
+const MIN_RECIPE_LINES = 2;
+const SEPARATORS: readonly PieceType[] = ['comma', 'open', 'dash', 'lineBreak'];
+
+function splitAt(type: PieceType, pieces: readonly Piece[]): Piece[][] {
+  const parts: Piece[][] = [];
   for (let from = 0, at = 0; at <= pieces.length; at++) {
-    if (at < pieces.length && (pieces[at] as Piece).type !== 'stop') continue;
-    if (test(pieces.slice(from, at))) return true;
+    if (at < pieces.length && (pieces[at] as Piece).type !== type) continue;
+    parts.push(pieces.slice(from, at));
     from = at + 1;
   }
-  return false;
+  return parts;
 }
 
 const isListed = ({ zone, term, text, isGuess }: Piece): boolean =>
   zone === 'list' && !!term?.isNoun && !isGuess && !TABLE_ROW_NAMES.has(text);
 
-const SEPARATORS: readonly PieceType[] = ['comma', 'open', 'dash', 'lineBreak'];
-
 /** Foods with separators between them, or a food with its percentage. */
-function enumerates(sentence: readonly Piece[]): boolean {
-  const first = sentence.findIndex(isListed);
+function enumerates(sentence: readonly Piece[], isFood: (word: Piece) => boolean): boolean {
+  const first = sentence.findIndex(isFood);
   if (first < 0) return false;
-  const between = sentence.slice(first, sentence.findLastIndex(isListed));
+  const between = sentence.slice(first, sentence.findLastIndex(isFood));
   return (
     between.some(({ type }) => SEPARATORS.includes(type)) ||
     sentence.some(({ type, zone }) => type === 'percentage' && zone === 'list')
   );
 }
 
-const isIngredientList = (sentence: readonly Piece[]): boolean =>
-  enumerates(sentence) && !isRunningText(sentence);
+/** Beside a table, salt and iron are ingredients only where a comma ties them to another food. */
+function foodsBesideTable(pieces: readonly Piece[]): Set<Piece> {
+  const isFood = (word?: Piece): boolean => !!word && isListed(word) && !isNutrient(word);
+  return new Set(
+    pieces.filter(
+      (word, at) =>
+        isFood(word) || (isListed(word) && pieces[at - 1]?.type === 'comma' && isFood(pieces[at - 2])),
+    ),
+  );
+}
 
-/** Whether the text holds a list, and is not just a pack's front, its table or its directions. */
-export function hasListShape(pieces: readonly Piece[]): boolean {
-  if (hasSentence(pieces, isIngredientList)) return true;
-  if (pieces.some(({ term, zone }) => term?.role === 'heading' && zone === 'list')) return true;
+const isRecipeLine = (line: readonly Piece[]): boolean =>
+  line[0]?.type === 'number' && line.some(isNoun) && !isRunningText(line, false);
+
+/** What a text is that has no heading to say so. */
+export function shapeOf(pieces: readonly Piece[], list: readonly Ingredient[]): TextShape {
+  const foods = hasTable(pieces) ? foodsBesideTable(pieces) : null;
+  if (!foods && isPackFront(pieces, list)) return 'front';
+  const isFood = foods ? (word: Piece) => foods.has(word) : isListed;
+  const sentences = splitAt('stop', pieces);
+  let hasProse = false;
+  for (const sentence of sentences) {
+    if (isRunningText(sentence, hasProse)) hasProse = true;
+    else if (enumerates(sentence, isFood)) return 'list';
+  }
+  if (splitAt('lineBreak', pieces).filter(isRecipeLine).length >= MIN_RECIPE_LINES) return 'list';
   // A name by itself is a list of one, but beside a table or directions it is the product's title.
   const opensText = pieces.find(({ type }) => type === 'word')?.zone === 'list';
-  return opensText && !hasTable(pieces) && !hasSentence(pieces, isRunningText);
+  return opensText && !foods && !hasProse ? 'list' : 'other';
 }
-
-function hasUnpairedBracket(pieces: readonly Piece[]): boolean {
-  const opened: Piece[] = [];
-  for (let at = 0; at < pieces.length; at++) {
-    const piece = pieces[at] as Piece;
-    if (piece.type === 'open') opened.push(piece);
-    else if (piece.type === 'close' && !opened.pop() && piece.zone === 'list') return true;
-  }
-  return opened.some(({ zone }) => zone === 'list');
-}
-
-const OPEN_ENDS: readonly PieceType[] = ['comma', 'colon', 'dash', 'openHyphen', 'minorList'];
-const FILLERS: readonly PieceType[] = ['word', 'number', 'percentage'];
-
-/** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all wait for more. In a recipe, "1 egg, beaten" does not. */
-function endsOpen(pieces: readonly Piece[]): boolean {
-  const last = pieces.findLast(({ type }) => type !== 'lineBreak' && type !== 'stop');
-  const end = pieces.findLast(({ type }) => type !== 'lineBreak');
-  if (last?.zone !== 'list' || !end) return false;
-  // "vanilla+." ends in a footnote's mark.
-  if (last.text === '+' && last !== end) return false;
-  if (OPEN_ENDS.includes(last.type) || last.term?.role === 'and') return true;
-  const beforeRest = pieces.findLast(
-    (piece) => piece.term?.isNoun || isUnknown(piece) || !FILLERS.includes(piece.type),
-  );
-  if (beforeRest?.type !== 'comma') return false;
-  const isRecipe = pieces.some(({ type }) => type === 'lineBreak');
-  // "Yellow 5" and the last of "vitamin A, C" are names.
-  const isName = end.type === 'number' ? pieces.at(-2)?.type === 'word' : LETTER_NAMES.has(end.text);
-  return !isRecipe && !isName;
-}
-
-const ELLIPSIS = /[…⋯]|\. ?\. ?\./;
-/** Text recognition prints the hyphen at a line's end as ¬ or ~ too. */
-const HYPHEN_AFTER_WORD = /^\**[-‐-―−\u00ad¬~](?!\s*\d)/;
-
-const isWord = ({ type }: Piece): boolean => type === 'word';
-const isListWord = ({ type, zone }: Piece): boolean => type === 'word' && zone === 'list';
-
-/** A hyphen after its last word, as in "citroen-", or an ellipsis anywhere in it. */
-function breaksOff(text: string, pieces: readonly Piece[]): boolean {
-  const first = pieces.findIndex(isListWord);
-  const last = pieces.findLastIndex(isListWord);
-  const from = pieces.slice(0, first).some(isWord) ? pieces[first]?.start : 0;
-  const to = pieces.slice(last + 1).find(isWord)?.start;
-  const end = pieces[last]?.end ?? 0;
-  // A soft hyphen is invisible, so it ended up inside the word.
-  const after = text.slice(text[end - 1] === '\u00ad' ? end - 1 : end, to);
-  return HYPHEN_AFTER_WORD.test(after) || ELLIPSIS.test(text.slice(from, to));
-}
-
-/** Whether the signs of a list show that a part of it is missing. */
-export const looksCut = (text: string, pieces: readonly Piece[]): boolean =>
-  hasUnpairedBracket(pieces) ||
-  endsOpen(pieces) ||
-  breaksOff(text, pieces) ||
-  endsInPartOfTrigger(text, pieces);

@@ -1,5 +1,6 @@
-import { UNITS } from '../lexicon/grammar';
+import { PACK_UNITS } from '../lexicon/grammar';
 import { MEATS, PRODUCT_KINDS, PRODUCT_WORDS, UNPREPARED } from '../lexicon/products';
+import { RECIPE_STAPLES } from '../lexicon/relations';
 import type { Ingredient } from './ingredients';
 import { hasWordOf, isNoun, type Piece } from './piece';
 import { isFood, namesSeveralFoods } from './severalFoods';
@@ -7,6 +8,8 @@ import { isFood, namesSeveralFoods } from './severalFoods';
 /** A front has room for a few words in large print. */
 const MAX_FRONT_PIECES = 14;
 const MAX_FRONT_INGREDIENTS = 5;
+/** With this many of water, salt and sugar it is a list that lost its commas. */
+const LIST_STAPLES = 2;
 /** With this many figures it is a recipe, or a list with shares. */
 const LIST_FIGURES = 2;
 
@@ -19,9 +22,11 @@ const isPreparedMeat = (words: readonly Piece[]): boolean =>
     ({ term }) => !!term && term.role !== 'glue' && !MEATS.has(term.key) && !UNPREPARED.has(term.key),
   );
 
-/** A heading, a sub-list, commas, or figures all through it. */
+/** A sub-list, commas, or figures all through it. */
 function isLaidOutAsList(listed: readonly Piece[], list: readonly Ingredient[]): boolean {
-  if (listed.length > MAX_FRONT_PIECES || listed.some(({ term }) => term?.role === 'heading')) return true;
+  if (listed.length > MAX_FRONT_PIECES) return true;
+  if (listed.filter(({ term }) => RECIPE_STAPLES.includes(term?.id ?? '')).length >= LIST_STAPLES)
+    return true;
   if (list.some(({ parent, words }) => parent && words.some(isFood))) return true;
   return (
     listed
@@ -31,10 +36,22 @@ function isLaidOutAsList(listed: readonly Piece[], list: readonly Ingredient[]):
   );
 }
 
+/** "Ginger nut 300 g" and "tomato, basil 6 x 25 g": its only quantity follows all its foods, in the same sentence. */
+function endsInNetWeight(pieces: readonly Piece[]): boolean {
+  const weight = pieces.findIndex(
+    ({ type }, at) => type === 'number' && PACK_UNITS.has(pieces[at + 1]?.text ?? ''),
+  );
+  if (weight < 0 || pieces.slice(weight).some((piece) => piece.zone === 'list' && isFood(piece)))
+    return false;
+  const name = pieces.slice(0, weight);
+  return name.length <= MAX_FRONT_PIECES && !name.some(({ type }) => type === 'stop');
+}
+
 /** Whether a text reads as the name of a made product, which says little of what is in it: "Sea salt & vinegar". */
-export function isProductName(pieces: readonly Piece[], list: readonly Ingredient[]): boolean {
+export function isPackFront(pieces: readonly Piece[], list: readonly Ingredient[]): boolean {
   if (list.length > MAX_FRONT_INGREDIENTS) return false;
   const listed = pieces.filter(({ zone }) => zone === 'list');
+  if (endsInNetWeight(pieces)) return true;
   if (isLaidOutAsList(listed, list)) return false;
   if (!listed.some((word) => isFood(word) || word.term?.food)) return true;
   if (
@@ -43,6 +60,5 @@ export function isProductName(pieces: readonly Piece[], list: readonly Ingredien
   )
     return true;
   const hasSeveralFoods = list.filter(({ words }) => words.some(isNoun)).length > 1;
-  const endsInWeight = listed.at(-2)?.type === 'number' && UNITS.has(listed.at(-1)?.text ?? '');
-  return hasSeveralFoods && (endsInWeight || listed.some(({ term }) => term?.role === 'and'));
+  return hasSeveralFoods && listed.some(({ term }) => term?.role === 'and');
 }

@@ -4,7 +4,7 @@ import { CLEARINGS, LOW_BY_NAME, NAMED_MORE_EXACTLY, RECIPE_STAPLES } from '../l
 import type { Term } from '../lexicon/terms';
 import type { Food } from '../lexicon/food';
 import type { Ingredient } from './ingredients';
-import type { Piece } from './piece';
+import { isNoun, isUnknown, type Piece } from './piece';
 
 /** What the product is, if its name or title names one food and no other: "tofu naturel", but not "tofu burger". */
 export function productOf(name: readonly Piece[]): Term | null {
@@ -20,6 +20,21 @@ export function titleOf(pieces: readonly Piece[]): Piece[] {
   if (title.length > 0) return title;
   const end = pieces.findIndex(({ type }) => type !== 'word');
   return pieces[end]?.type === 'colon' || pieces[end]?.type === 'stop' ? pieces.slice(0, end) : [];
+}
+
+/** The lines before the heading that may name the product: those with a food or an unknown word outside a statement. */
+export function printedTitle(text: string, pieces: readonly Piece[], heading: Piece): string {
+  const words = pieces.filter(({ type, start }) => type === 'word' && start < heading.start);
+  return [...text.slice(0, heading.start).matchAll(/[^\n.]+/g)]
+    .filter(({ 0: line, index }) => {
+      const own = words.filter(({ start }) => start >= index && start < index + line.length);
+      return (
+        own.some((word) => word.zone !== 'statement' && (isNoun(word) || isUnknown(word))) &&
+        !own.some(({ term }) => term?.role === 'cue')
+      );
+    })
+    .map(([line]) => line.trim())
+    .join('\n');
 }
 
 /** The sources in the list of a product that its making leaves low. The list must open as its recipe does. */

@@ -1,4 +1,4 @@
-import { UNITS, VERB_PARTICLES } from '../lexicon/grammar';
+import { COOKING_UNITS, UNITS, VERB_PARTICLES } from '../lexicon/grammar';
 import { keysOf } from '../lexicon/terms';
 import { ADVICE_WORDS, SENTENCE_WORDS } from '../lexicon/words/proseWords';
 import { isUnknown, type Piece } from './piece';
@@ -56,13 +56,16 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
 }
 
 /** Whether a sentence has the verbs and articles of directions or sales talk, and too few foods to hold a list too. */
-export function isRunningText(sentence: readonly Piece[]): boolean {
-  if (!sentence.some((piece) => piece.type === 'word' && signalOf(piece))) return false;
+export function isRunningText(sentence: readonly Piece[], followsProse: boolean): boolean {
+  if (!sentence.some(signalOf)) return false;
   const first = sentence.findIndex(({ type }) => type === 'word');
-  let count = 0;
+  // Directions go on in sentences that have few signs of their own.
+  let count = followsProse ? OPENING_ADVICE : 0;
   let nouns = 0;
   sentence.forEach((piece, at) => {
     if (givesAdvice(sentence, at)) count += at === first ? OPENING_ADVICE : MIN_SIGNALS;
+    else if (piece.type === 'number' && COOKING_UNITS.has(sentence[at + 1]?.text ?? ''))
+      count += OPENING_ADVICE;
     else if (piece.zone !== 'list') return;
     else if (signalOf(piece) === 'talk' && !UNITS.has(piece.text)) count++;
     else if (piece.term?.isNoun) nouns++;

@@ -1,5 +1,6 @@
 import { ENGLISH_HOMONYMS, LETTER_NAMES, NO_LANGUAGE, UNITS } from '../lexicon/grammar';
 import { NUMBERED_KINDS } from '../lexicon/relations';
+import { VITAMINS_AND_MINERALS } from '../lexicon/words/tableWords';
 import type { Piece, PieceType } from './piece';
 import { knownParts } from './readWord';
 
@@ -11,7 +12,13 @@ const isNumberedKind = (piece: Piece | undefined): boolean => NUMBERED_KINDS.inc
 /** Turns the numbers of "humectant (420)" and "sweeteners (965, 967)" into E-numbers. */
 function nameBareNumber(number: Piece, lastWord: Piece | undefined, next: Piece | undefined): void {
   const followsAdditive = isNumberedKind(lastWord) || lastWord?.term?.food?.class === 'potent';
-  if (!followsAdditive || UNITS.has(next?.text ?? '') || !/^\d{3,4}$/.test(number.text)) return;
+  if (
+    !followsAdditive ||
+    VITAMINS_AND_MINERALS.has(lastWord?.term?.key ?? '') ||
+    UNITS.has(next?.text ?? '') ||
+    !/^\d{3,4}$/.test(number.text)
+  )
+    return;
   const term = knownParts(`e${number.text}`)?.[0]?.term;
   if (term) Object.assign(number, { type: 'word', text: term.key, term });
 }

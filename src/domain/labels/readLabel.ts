@@ -6,10 +6,11 @@ import { findFoods, type Mention } from './findFoods';
 import { gapsOf } from './gaps';
 import { groupIngredients } from './ingredients';
 import { cutLabel, type FoundFood, type LabelReading } from './labelReading';
-import { hasListShape, looksCut } from './listShape';
+import { shapeOf, type TextShape } from './listShape';
 import { markLabel } from './markLabel';
+import { looksCut } from './missingPart';
 import { printedToken, type Piece } from './piece';
-import { productOf, titleOf } from './productName';
+import { printedTitle, productOf, titleOf } from './productName';
 import { leaveOutProse } from './prose';
 import { recogniseWords } from './recogniseWords';
 import { scanPieces } from './scanPieces';
@@ -24,10 +25,10 @@ export interface LabelContext {
   productName?: string | null;
 }
 
-function foundFood(text: string, mention: Mention, isList: boolean): FoundFood {
+function foundFood(text: string, mention: Mention, shape: TextShape): FoundFood {
   const { food, ingredient, words, doubt } = mention;
-  // Only a list has a first ingredient and shares.
-  const amount = isList ? mention.amount : 'usual';
+  // A front names its main food first, as a list does. Other texts have no order.
+  const amount = shape === 'other' ? 'usual' : mention.amount;
   return {
     foodId: food.id,
     token: printedToken(text, words),
@@ -54,7 +55,7 @@ export function readLabel(
   leaveOutTables(pieces);
   leaveOutStatements(pieces);
   leaveOutSpecies(pieces);
-  const { isForeign } = leaveOutOtherSections(text, pieces);
+  const { isForeign, heading } = leaveOutOtherSections(text, pieces);
   if (!isForeign) leaveOutProse(pieces);
 
   const ingredients = groupIngredients(pieces);
@@ -63,19 +64,24 @@ export function readLabel(
   const mentions = findFoods(ingredients, product);
   const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
   const coverage = coverageOf(text, list, mentions);
-  const isList = !isForeign && coverage.isMostlyKnown && hasListShape(pieces);
+  const isUnderstood = !isForeign && coverage.isMostlyKnown;
+  const shape = !isUnderstood ? 'other' : heading ? 'list' : shapeOf(pieces, list);
+  const isList = shape === 'list';
 
   // Of any other text only a warning is worth showing, which a mere trace such as "aroma" never gives.
   const counted = countOnce(mentions);
-  const shown = isList || counted.some(({ food }) => food.weight > TRACE_WEIGHT) ? counted : [];
+  const shown = shape !== 'other' || counted.some(({ food }) => food.weight > TRACE_WEIGHT) ? counted : [];
   const marked = shown.length > 0 ? [...mentions.filter(({ name }) => name.zone === 'list'), ...shown] : [];
   return {
     text,
     wasCut: wasCut || isCutNow,
     isList,
-    looksCut: isList && looksCut(text, pieces),
-    foods: shown.map((mention) => foundFood(text, mention, isList)),
-    gaps: isList ? gapsOf(text, pieces, list, mentions, coverage) : [],
+    isFront: shape === 'front',
+    headingAt: heading?.start ?? null,
+    title: heading ? printedTitle(text, pieces, heading) : '',
+    looksCut: isList && looksCut(text, pieces, list, !!heading),
+    foods: shown.map((mention) => foundFood(text, mention, shape)),
+    gaps: shape !== 'other' ? gapsOf(text, list, mentions, coverage) : [],
     unmatchedTokens: coverage.unmatchedTokens,
     confidence: coverage.confidence,
     marks: markLabel(pieces, marked, coverage.unexplained),

@@ -1,3 +1,4 @@
+import { PACK_UNITS } from '../lexicon/grammar';
 import { LIKE_AN_ENDING, PAIRED_NAME } from '../lexicon/spelling';
 import { findTerm, longestNameLike, type Term } from '../lexicon/terms';
 import { createPiece, type Piece } from './piece';
@@ -39,7 +40,13 @@ function longestPhrase(pieces: readonly Piece[], from: number): Phrase | undefin
     // Small words can make a food by chance, but not letter by letter: "G A R L I C".
     const isChance =
       !!term.food && key.length > at - from + 1 && isSmallWord(pieces[from]) && isSmallWord(piece);
-    if (!isChance) found = { key, term, last: at };
+    // "200 g oats" are no groats.
+    const isQuantity =
+      pieces[from - 1]?.type === 'number' &&
+      PACK_UNITS.has((pieces[from] as Piece).text) &&
+      !!findTerm(piece.text)?.isNoun &&
+      !term.food;
+    if (!isChance && !isQuantity) found = { key, term, last: at };
   }
   return found;
 }

@@ -18,9 +18,9 @@ const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06'
 /** Digits and signs inside a word are slips of text recognition: 0nion, tarweb!oem. */
 const MISREAD_LETTER = "\\d!|@$'";
 
-/** With a hyphen, a line break or a misread digit anywhere in it: "E - 420", "E 9\\n67", "El2O". */
+/** With a hyphen, a line break or a misread digit in it: "E - 420", "E 9\\n67", "El2O". "e 420 g" is a weight. */
 const BREAK = '(?:-? ?\\r?\\n ?)?';
-const E_NUMBER = `(?:e|ins|[€£])${SPACE}-?${SPACE}(?:\\d|l ?(?=\\d))(?:${BREAK}[\\do]){2}\\d?(?![\\d%])(?:[a-j]{1,3}\\b)?`;
+const E_NUMBER = `(?:e|ins|[€£])${SPACE}-?${SPACE}(?:\\d|l ?(?=\\d))(?:${BREAK}[\\do]){2}\\d?(?![\\d%]|(?<= \\d+) ?(?:g|ml)\\b)(?:[a-j]{1,3}\\b)?`;
 
 /** A pattern gives a piece of its type, or the word that it spells. */
 type Reading = PieceType | 'eNumber' | 'skip' | { word: string };

@@ -135,10 +135,14 @@ function headingIndex(pieces: readonly Piece[]): number {
 }
 
 /** Moves other languages, and what stands before the heading, out of the list. A foreign text stays whole. */
-export function leaveOutOtherSections(text: string, pieces: readonly Piece[]): { isForeign: boolean } {
+export function leaveOutOtherSections(
+  text: string,
+  pieces: readonly Piece[],
+): { isForeign: boolean; heading: Piece | undefined } {
   const isForeign = !chooseLanguage(text, pieces);
-  for (const piece of pieces.slice(0, Math.max(0, headingIndex(pieces)))) {
+  const heading = headingIndex(pieces);
+  for (const piece of pieces.slice(0, Math.max(0, heading))) {
     if (piece.zone === 'list') piece.zone = 'title';
   }
-  return { isForeign };
+  return { isForeign, heading: pieces[heading] };
 }

@@ -1,4 +1,7 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 import { reads } from '../../testing/labelReads';
+import { readLabel } from './readLabel';
 
 reads('statements are left out', {
   'rice. May also contain traces of wheat, soya and milk.': '',
@@ -118,4 +121,12 @@ reads('a stray full stop does not end "may contain"', {
 reads('a table ends at a trigger that is no row of it', {
   'rice. Fat 2 g, lactose 1 g, fibre 3 g, salt 1 g': '',
   'rice. Fat 2 g, salt 1 g, garlic, oil 5 g': 'garlic',
+});
+
+test('what a jam says of its fruit is no ingredient', () => {
+  for (const text of [
+    'frambozen, suiker. Bereid met 50 g vruchten per 100 g.',
+    'rhubarb, sugar. Prepared with 35g of fruit per 100g.',
+  ])
+    assert.deepEqual(readLabel(text).unmatchedTokens, [], text);
 });

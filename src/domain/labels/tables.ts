@@ -1,13 +1,29 @@
-import { TABLE_ROW_NAMES, TABLE_SIGNS, TABLE_UNITS } from '../lexicon/words/tableWords';
-import type { Piece } from './piece';
+import {
+  EVERYDAY_ROWS,
+  TABLE_ROW_NAMES,
+  TABLE_SIGNS,
+  TABLE_UNITS,
+  VITAMINS_AND_MINERALS,
+} from '../lexicon/words/tableWords';
+import { isNoun, type Piece } from './piece';
 import { namesIngredient } from './statementLength';
 
 /** A row in several languages has this many words between two figures at most. */
 const MAX_ROW_WORDS = 16;
 const MIN_FIGURES = 2;
 
-const isFigure = (pieces: readonly Piece[], at: number): boolean =>
-  pieces[at]?.type === 'number' && TABLE_UNITS.has(pieces[at + 1]?.text ?? '');
+const isRowName = ({ text, term }: Piece): boolean =>
+  TABLE_ROW_NAMES.has(text) || VITAMINS_AND_MINERALS.has(term?.key ?? text);
+
+/** Whether a table can have the word in a row. */
+export const isNutrient = (word: Piece): boolean => isRowName(word) || EVERYDAY_ROWS.has(word.text);
+
+/** Text recognition reads the g of "3.1g" as a 9, so after a nutrient a number needs no unit. */
+function isFigure(pieces: readonly Piece[], at: number): boolean {
+  if (pieces[at]?.type !== 'number') return false;
+  const before = pieces[at - 1];
+  return TABLE_UNITS.has(pieces[at + 1]?.text ?? '') || (!!before && isNutrient(before));
+}
 
 /** "Fat 20 g" and "vetten: 3 g", but not "palm fat 20 g". */
 function opensTable(pieces: readonly Piece[], at: number): boolean {
@@ -38,16 +54,22 @@ function tableEnd(pieces: readonly Piece[], row: number): number | undefined {
     if (piece.term?.role === 'heading' || namesIngredient(piece, at, pieces)) break;
     if (piece.type === 'word') words++;
     if (!isFigure(pieces, at)) continue;
-    end = at + 2;
+    end = TABLE_UNITS.has(pieces[at + 1]?.text ?? '') ? at + 2 : at + 1;
     figures++;
     words = 0;
   }
   return figures >= MIN_FIGURES ? end : undefined;
 }
 
-/** Whether the text holds a table, or a part of one. */
-export const hasTable = (pieces: readonly Piece[]): boolean =>
-  pieces.some(({ text }, at) => TABLE_SIGNS.has(text) || opensTable(pieces, at));
+/** Whether the text holds a table, or a part of one. Its figures may be lost, or stand in a column of their own. */
+export function hasTable(pieces: readonly Piece[]): boolean {
+  if (pieces.some(({ text }) => TABLE_SIGNS.has(text))) return true;
+  const lastNumber = pieces.findLastIndex(({ type, text }) => type === 'number' || TABLE_UNITS.has(text));
+  if (lastNumber < 0) return false;
+  return (
+    pieces.filter(isNoun).every(isNutrient) || pieces.some((piece, at) => at < lastNumber && isRowName(piece))
+  );
+}
 
 /** Moves nutrition tables out of the list, whatever their language and punctuation. */
 export function leaveOutTables(pieces: readonly Piece[]): void {

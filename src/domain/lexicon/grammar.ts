@@ -18,6 +18,14 @@ export const BEFORE_PRODUCT = wordSet('derived, based, salad');
 /** A number before one of these is a quantity. */
 export const UNITS = wordSet('g, kg, mg, mcg, μg, ml, kj, kcal, iu, ie');
 
+/** A pack's front gives its contents in these. */
+export const PACK_UNITS = wordSet('g, gr, gram, kg, ml, cl, l, liter, litre, oz, lb, fl, ge, mle');
+
+/** A number before one of these is a cooking time or a temperature. */
+export const COOKING_UNITS = wordSet(
+  'min, mins, minute, minutes, minuut, minuten, seconds, seconden, degrees, graden',
+);
+
 /** A nutrition table gives a serving of milk in these: "per 30 g with 125 ml skimmed milk". */
 export const SERVING_UNITS = wordSet('ml');
 

@@ -25,6 +25,11 @@ export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
     word: 'lactosevrij',
     pattern: '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) +[a-z]+) +lactose',
   },
+  // What a jam must state.
+  {
+    word: 'fruitcontent',
+    pattern: '(?:bereid met|prepared with|made with) \\d+ ?g(?:ram)? (?:of )?(?:vruchten|fruit)\\b',
+  },
   // The fat content of American milk.
   { word: 'lowfat', pattern: '[12] ?%(?= +milk\\b(?! +(?:pow|sol|pro)))' },
   // "El" is also Spanish, and the full stop ends no sentence.

@@ -10,9 +10,9 @@ export const PRODUCT_WORDS =
   darkchocolate, achterham, augurk, beenham, choco, chocola, chocolade, coppa, drop, friet, frietjes, frites,
   fricandeau, halvarine, hesp, karamel, katenspek, kipfilet, kroepoek, mayonaise, mosterd, ontbijtspek, purechocolade,
   rookspek, rookvlees, rosbief, sambal, schouderham, spek, spekjes,
-  ball, beverage, bit, blend, chip, cluster, crisp, crispies, crumble, crunch, cube, curd, drink, drizzle, jam, jelly,
+  ball, beverage, bit, chip, cluster, crisp, crispies, crumble, crunch, cube, curd, drink, drizzle, jam, jelly,
   marmalade, mix, paste, puff, spread, confituur, drank, gelei, hagel, marmelade, melange,
-  creamy, crispy, diet, hint, iced, mixed, pickled, sour, stewed, style, tasty, vegan, vegetarian, zero, gemengd,
+  creamy, crispy, diet, hint, iced, pickled, sour, stewed, style, tasty, vegan, vegetarian, zero,
   ingelegd, krokant, romig, veganistisch, vegetarisch, zoetzure, zoetzuur`);
 
 /** The word lists of which every word does so. */

@@ -202,18 +202,22 @@ export const SAVOURY: readonly string[] = [
   'tofu',
 ];
 
+export const SUGAR_SUBSTITUTES: readonly string[] = [
+  'sweetener',
+  'sorbitol',
+  'maltitol',
+  'isomalt',
+  'xylitol',
+];
+
 export const SWEET: readonly string[] = [
   'sugar',
-  'sweetener',
   'honey',
   'agave',
   'fructose',
   'fructose-syrup',
   'glucose-fructose-syrup',
-  'sorbitol',
-  'maltitol',
-  'isomalt',
-  'xylitol',
+  ...SUGAR_SUBSTITUTES,
 ];
 
 /** Brackets after these name what was added to the list around them: enzyme (lactase). */
@@ -236,6 +240,9 @@ export const DISH_WITH_ONION: readonly string[] = ['savoury-preparation'];
 
 /** A bare number after one of these is an E-number: humectant (420). */
 export const NUMBERED_KINDS: readonly string[] = ['function', 'sweetener', 'colour', 'additive'];
+
+/** No food is mostly one of these. */
+export const MINOR_KINDS: readonly string[] = ['function', 'colour', 'flavouring', 'lecithin', 'additive'];
 
 /** Serving advice names foods freely, but only a list names these. */
 export const LIST_STAPLES: readonly string[] = [

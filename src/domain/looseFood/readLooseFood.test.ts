@@ -64,7 +64,7 @@ test('what is made from a recipe is never a sure green', () => {
 });
 
 test('nor is a product that packs add to, though its name shows no trigger', () => {
-  for (const name of ['Kipfilet', 'ham', 'cooked chicken', 'mayo', 'mixed melon', 'hint of lime'])
+  for (const name of ['Kipfilet', 'ham', 'cooked chicken', 'mayo', 'hint of lime'])
     assert.deepEqual([judged(name).verdict, judged(name).uncertain], ['suitable', true], name);
   for (const name of ['kip', 'verse zalm', 'brown rice', 'gekookt ei', 'cheddar'])
     assert.equal(judged(name).uncertain, false, name);

@@ -63,7 +63,8 @@ const leavesRecipeOpen = ({ isList, unmatchedTokens, gaps, foods }: LabelReading
 
 /** Reads a food as a label with that one ingredient, and a dish as its usual recipe. */
 export function readLooseFood(name: string): LooseFood {
-  const label = readLabel(name);
+  const read = readLabel(name);
+  const label = { ...read, isList: read.isList || read.isFront };
   const words = nameWords(name);
   const term = label.isList ? findTerm(keysOf(name).join('')) : undefined;
   const role = term?.role;
@@ -83,6 +84,7 @@ export function readLooseFood(name: string): LooseFood {
     const varies =
       (MADE_KINDS.includes(meal.kind) && term?.id !== NUTS_AND_SEEDS) ||
       (hasRecipe && !isDrink(meal.kind)) ||
+      label.isFront ||
       isPrepared(words);
     return { isDish, varies, reading: { ...label, ...understood }, recipe: [], unknownWords };
   }

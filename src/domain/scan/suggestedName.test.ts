@@ -10,6 +10,8 @@ for (const [text, name] of Object.entries({
   'Ingrediënten: water, _tomaten_ 30,5%, ui*, zout, wor-\ntel, prei.': 'tomaten, ui, wortel',
   'lngredients: Chocolate (Sugar, Cocoa [Mass, Butter]), Xqzrt, Rice\nFlour, Egg (3%)':
     'chocolate, rice flour, egg',
+  'Suitable for vegetarians\nIngredients: rice, salt': 'rice, salt',
+  'Mild curry paste\nKeep refrigerated\nIngredients: rice': 'Mild curry paste',
   'rice, salt': 'rice, salt',
   'rice\ncarrot\negg\nleek': 'rice, carrot, egg',
   '.': null,

@@ -34,8 +34,8 @@ const tidied = (text: string): string =>
     .trim();
 
 /** What stands above the word "Ingredients", or else its last line, when that reads as a name. */
-export function printedTitle({ text, isList }: LabelReading): string | null {
-  const before = isList ? text.slice(0, Math.max(0, text.search(HEADING))).trim() : '';
+export function printedTitle({ title: lines, isList }: LabelReading): string | null {
+  const before = isList ? lines : '';
   const title = [before, before.slice(before.lastIndexOf('\n') + 1)]
     .map((each) => tidied(each).replace(/^\(?[A-Z]{2}\b\W*|[\s.:,-]+$/g, ''))
     .find((each) => each.length <= LONGEST_TITLE && /^\p{Lu}/u.test(each) && PLAIN_WORDS.test(each));

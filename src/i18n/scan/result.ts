@@ -48,7 +48,6 @@ export const result = defineStrings({
       unnamedContents: "The label doesn't say what is in {{tokens}}.",
       portionLimit: 'For {{tokens}}, the portion matters.',
       lostComma: 'A comma may be missing in {{tokens}}.',
-      productName: 'A pack of {{tokens}} can hold more than its name says, so check its ingredient list.',
       lowConfidence: 'Only {{percent}}% of the ingredients were recognised.',
       guessedSpelling: 'The spelling had to be guessed for {{tokens}}.',
       beforeHeading: 'Found before the word “Ingredients”, so perhaps not on the list: {{tokens}}.',
@@ -138,8 +137,6 @@ export const result = defineStrings({
       unnamedContents: 'Op het etiket staat niet wat er in {{tokens}} zit.',
       portionLimit: 'Bij {{tokens}} maakt de portie uit.',
       lostComma: 'In {{tokens}} kan een komma ontbreken.',
-      productName:
-        'In een pak {{tokens}} kan meer zitten dan de naam zegt, dus kijk de ingrediëntenlijst na.',
       lowConfidence: 'Maar {{percent}}% van de ingrediënten is herkend.',
       guessedSpelling: 'Bij {{tokens}} is de spelling geraden.',
       beforeHeading: 'Gevonden vóór het woord “Ingrediënten”, dus misschien geen ingrediënt: {{tokens}}.',

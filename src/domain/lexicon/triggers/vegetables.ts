@@ -54,6 +54,18 @@ export const VEGETABLES: readonly FoodEntry[] = [
     source: 'FRUCT',
   },
   {
+    id: 'salsify',
+    groups: ['fructans'],
+    class: 'amount',
+    weight: 80,
+    names: {
+      en: 'black salsify, salsify, scorzonera, burdock root',
+      nl: 'schorseneren, schorseneer, haverwortel',
+    },
+    reason: { en: 'Rich in inulin, which is a fructan.', nl: 'Rijk aan inuline, een fructaan.' },
+    source: 'general',
+  },
+  {
     id: 'leek',
     groups: ['fructans'],
     class: 'amount',

@@ -61,7 +61,7 @@ export const ADDITIVES: readonly WordList[] = [
         diacetyltartaric, dibasic, dicalcium, dicarbonate, diester, diglyceride, dihydrogen, dimethyl,
         dimethylpolysiloxane, diol, dioxide, diphosphate, dipotassium, disodium, distarch, EDTA,
         electrolyte, ergocalciferol, erythorbate, erythorbic, ester, ethyl, ethylene, eucheuma, fatty,
-        ferric, ferrocyanide, ferrous, folacin, folate, folic, free flowing, fucosyllactose, fumarate,
+        ferric, ferrocyanide, ferrous, folacin, folate, folic, folic acid, free flowing, fucosyllactose, fumarate,
         fumaric, gallate, gas, gellan, gluconate, gluconic, glucono, glucuronolactone, glutamine, glyceride,
         glycerin, glycerine, glycerol, glyceryl, glycine, glycol, guar, guar flour, gum, gum base, HCl,
         hexacyanoferrate, hexametaphosphate, hydrochloride, hydrogen, hydroxide, hydroxy, hydroxyanisole,

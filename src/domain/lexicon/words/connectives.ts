@@ -25,7 +25,7 @@ export const CONNECTIVES: readonly WordList[] = [
         following ingredients, for, found, four, g, glass, gr, gram, handful, has, have, here, hint, his, i,
         identical, if, ii, iii, in, include, includes, including, inhibit, into, is, it, its, IU, iv, just,
         k, kg, knob, l, lb, less, little, lots, make, max, maximum, may, may contain one or more, mcg, mg,
-        min, minimum, ml, months, more, mug, my, natural ingredients, not, nothing, of, on, once, one,
+        min, minimum, minute, ml, months, more, mug, my, natural ingredients, not, nothing, of, on, once, one,
         one or more, only, organic ingredients, other, other ingredients, our, out, over, oz, pack, packet,
         per, percent, pinch, pint, plate, portion, pot, ppm, processing, reconstitute, same, serving, side,
         some, splash, spoon, spoonful, sprig, stabilise, stabilize, sufficient, tablespoon, tbsp, teaspoon,

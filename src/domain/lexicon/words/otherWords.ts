@@ -6,7 +6,7 @@ export const OTHER_WORDS: readonly WordList[] = [
     id: 'everyday',
     role: 'other',
     names: {
-      en: `ample, anion, appeal, appellation, apply, bagged, baileys, barely, beach, beads, bears, beats,
+      en: `ample, anion, appeal, appellation, apply, arrange, bagged, baileys, barely, beach, beads, bears, beat, beats,
         block, booth, bottled, break, breed, breeding, bring, broad, brook, broom, brother, brush,
         bulgarian, candidate, cheat, cheers, cheery, china, clean, combine, cover, create, current,
         currents, degrees, drain, dream, empty, flock, floor, froth, gates, goes, graph, great, grill,
@@ -15,7 +15,7 @@ export const OTHER_WORDS: readonly WordList[] = [
         model, money, moral, need, pantry, past, peace, pearly, penny, perch, place, plump, poach, praising,
         preheat, primrose, rates, reach, reading, reason, remove, rinse, roommate, safer, scream, season,
         shallow, shock, silk, silky, simmer, soak, space, spell, spent, spilt, stack, stuck, sultan, sweat,
-        tango, teach, tears, tracker, treat, union, until, update, validate, wears, weeks, well, what,
+        tango, teach, tears, toss, tracker, transfer, treat, union, until, update, validate, wears, weeks, well, what,
         wheel, whisk, years`,
       nl: `bakken, bestrijk, bestrooi, beten, bieden, bijten, binnen, boden, bomen, boning, boren, boven,
         braad, brand, breed, breng, broer, broos, combineer, daden, dezelfde, doe, dozijn, druipen, duiven,

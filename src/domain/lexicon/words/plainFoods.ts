@@ -98,7 +98,7 @@ export const PLAIN_FOODS: readonly WordList[] = [
         broccoli, courgette, eikenbladsla, ijsbergsla, kiemgroente, knolraap, kombu, komkommer, kool,
         koolraap, koolrabi, kropsla, krulandijvie, lamsoor, nori, okra, olijf, olijven, paksoi, palmhart,
         pastinaak, peen, pompoen, postelein, prinsessenboontjes, raapjes, raapstelen, radijs, rammenas,
-        rapen, rettich, rodekool, rucola, schorseneer, schorseneren, sla, spinazie, spirulina, spitskool,
+        rapen, rettich, rodekool, rucola, sla, spinazie, spirulina, spitskool,
         taugé, veldsla, venkel, wakame, warmoes, waterkastanje, wier, winterpeen, witlof, witloof,
         wittekool, wortel, wortelen, zeekraal, zeewier, zuring`,
     },

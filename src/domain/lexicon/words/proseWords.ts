@@ -2,12 +2,12 @@
 // are compared as printed. Each is also a name in the lexicon, so that none is repaired into a food.
 
 /** Words of advice: the foods named with them are not in the product. */
-export const ADVICE_WORDS = `add, alternative, bake, boil, bring, brush, chop, combine, cook, cover, drain, empty, fry,
+export const ADVICE_WORDS = `add, alternative, arrange, bake, beat, blend, boil, bring, brush, chop, combine, cook, cover, cut, dip, drain, drizzle, empty, fry,
   garnish, goes, grill, handled, heat, leave, melt, microwave, mix, need, place, pour, preheat, remove, rinse,
-  season, simmer, soak, sprinkle, stir, substitute, whisk, alternatief, bak, bakken, bestrijk, bestrooi, braad, breng,
+  roast, season, serve, simmer, soak, spread, sprinkle, stir, substitute, toss, transfer, whisk, alternatief, bak, bakken, bestrijk, bestrooi, braad, breng,
   combineer, dezelfde, doe, fruit, garneer, giet, ideaal, klop, koken, kook, laat, leg, meng, nodig, roer, schep,
   smelt, snijd, snipper, spoel, strooi, strooien, toevoegen, verdeel, verhit, verwarm, verwijder, voeg, zet`;
 
-export const SENTENCE_WORDS = `a, an, are, be, been, can, degrees, for, has, have, into, is, it, ml, minutes, not, our, over, that,
+export const SENTENCE_WORDS = `a, an, are, be, been, can, degrees, for, has, have, into, is, it, ml, min, minute, minutes, not, our, over, that,
   the, then, this, to, until, we, well, will, you, your, als, bij, dan, dat, de, deze, die, dit, door, een, er, geen, graden, hebben, heeft,
   het, je, jouw, kunt, minuten, naar, niet, om, ons, onze, ook, te, u, uw, voor, wij, worden, wordt, zelf, zijn`;

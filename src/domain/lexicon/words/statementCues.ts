@@ -49,7 +49,7 @@ export const STATEMENT_CUES: readonly WordList[] = [
     names: {
       en: `after opening, balanced diet, best before, best before date, calories, carbohydrate, caution,
         chocolate contains, consume, contains a source of, contains more than, customer, defrost,
-        direct sunlight, distributed, do not exceed, energy, excessive, expiry date, freepost, freezing,
+        direct sunlight, distributed, do not exceed, energy, excessive, expiry date, freepost, freezing, fruit content,
         kcal, keep, kJ, laxative, ltd, milk chocolate contains, net weight, net wt, nutrition,
         nutrition facts, nutritional information, nutritional values, of which saturates, of which sugars,
         once opened, packaged, packed for, please, produced for, production date, protective atmosphere,
