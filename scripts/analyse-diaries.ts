@@ -4,10 +4,12 @@ import { z } from 'zod';
 import { DAY } from '../src/domain/diary/days';
 import {
   type DiaryEntry,
+  forEverySymptom,
   levelSchema,
   type Moment,
   PORTIONS,
   stoolFormSchema,
+  symptomTagsSchema,
   tagsSchema,
 } from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
@@ -22,7 +24,6 @@ const at = z
   .string()
   .transform((time) => time.replace(' ', 'T'))
   .pipe(z.iso.datetime({ offset: true, local: true }));
-const symptom = levelSchema.nullable().default(null);
 
 const entrySchema = z.discriminatedUnion('type', [
   z.object({
@@ -36,14 +37,17 @@ const entrySchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('symptom'),
     at,
-    bloating: symptom,
-    pain: symptom,
-    gas: symptom,
-    urgency: symptom,
+    ...forEverySymptom(() => levelSchema.nullable().default(null)),
+    symptomTags: symptomTagsSchema.default([]),
     stoolForm: stoolFormSchema.nullable().default(null),
   }),
   z.object({ type: z.literal('stress'), at, stressLevel: levelSchema }),
-  z.object({ type: z.literal('note'), at, tags: tagsSchema.default([]) }),
+  z.object({
+    type: z.literal('note'),
+    at,
+    tags: tagsSchema.default([]),
+    remedy: z.string().nullable().default(null),
+  }),
 ]);
 
 /** A time that carries an offset from UTC was logged on that clock; any other, on the diary's. */

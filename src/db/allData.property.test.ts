@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { readBackup, writeBackup } from '../domain/backup/backupFile';
 import { momentOn } from '../domain/diary/clocks';
 import { deviceClock } from '../i18n/deviceClock';
-import { ENTRY_TYPES } from '../domain/diary/entries';
+import { ENTRY_TYPES, SYMPTOM_TAGS } from '../domain/diary/entries';
 import { dishAnswersOf, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
 import { dishTaught } from '../domain/diary/dishAnswers';
 import { BLANK_MEAL, holdingNone } from '../domain/diary/mealDraft';
@@ -54,11 +54,17 @@ test('whatever the form or a lookup accepts can be stored, exported and restored
     date: fc.date({ min: new Date('0001-01-01'), max: new Date('9999-12-30'), noInvalidDate: true }),
     name: textUpTo(200),
     text: textUpTo(1000),
+    remedy: textUpTo(60),
+    symptomTags: fc.subarray([...SYMPTOM_TAGS]),
     list: textUpTo(3000),
   });
-  const property = fc.asyncProperty(inputs, async ({ type, date, name, text, list }) => {
+  const property = fc.asyncProperty(inputs, async ({ type, date, name, list, ...typed }) => {
     const meal = holdingNone({ ...BLANK_MEAL, mealName: name }, [], true);
-    const draft = { ...newDraft(type, momentOn(deviceClock, date.getTime()), meal), text };
+    const draft = {
+      ...newDraft(type, momentOn(deviceClock, date.getTime()), meal),
+      ...typed,
+      tags: ['medication' as const],
+    };
     const accepted = entryDraftSchema(() => Infinity).safeParse(draft).success;
     const scan = openScan('scan', date.getTime(), '09520001000010');
     const { db, exported } = await storeAndExport({

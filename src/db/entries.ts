@@ -59,18 +59,8 @@ export const selectFirstDay = (db: Database, from: Day = BEFORE_ANY_DAY): Promis
 
 export const selectLastDay = (db: Database): Promise<Day | null> => selectDay(db, 'ORDER BY day DESC', []);
 
-const writtenIds: string[] = [];
-
-/**
- * The ids of the entries that were stored or deleted since launch, in order, so that a copy of the diary can catch
- * up. A write that was rolled back is among them, and a restore is not.
- */
-export const idsWritten = (): readonly string[] => writtenIds;
-
-export function upsertEntries(db: Database, entries: readonly DiaryEntry[]): Promise<void> {
-  for (const { id } of entries) writtenIds.push(id);
-  return upsertRows(db, 'entries', entries);
-}
+export const upsertEntries = (db: Database, entries: readonly DiaryEntry[]): Promise<void> =>
+  upsertRows(db, 'entries', entries);
 
 /** Gives the meals of these scans what their lists say now, where that is something else. */
 export async function relistMeals(db: Database, changes: readonly ScanChange[]): Promise<void> {
@@ -87,7 +77,5 @@ export async function relistMeals(db: Database, changes: readonly ScanChange[]):
   await upsertEntries(db, relisted);
 }
 
-export function deleteEntries(db: Database, ids: readonly string[]): Promise<void> {
-  for (const id of ids) writtenIds.push(id);
-  return deleteRowsByKey(db, 'entries', ids);
-}
+export const deleteEntries = (db: Database, ids: readonly string[]): Promise<void> =>
+  deleteRowsByKey(db, 'entries', ids);

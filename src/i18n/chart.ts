@@ -12,8 +12,7 @@ export const chart = defineStrings({
     empty: 'not logged on these days',
     spoken:
       '{{measure}}, {{scale}}. Logged on {{logged}} of {{days}} days, {{mean}} on average. Highest on {{day}}: {{highest}}.',
-    explanation:
-      'The symptom score adds up bloating, pain, gas and urgency. A gap is a day without an entry.',
+    explanation: 'The symptom score adds up {{symptoms}}. A gap is a day without an entry.',
     showFigures: 'Show as a list',
     hideFigures: 'Hide the list',
     day: 'Day',
@@ -30,8 +29,7 @@ export const chart = defineStrings({
     empty: 'op deze dagen niet genoteerd',
     spoken:
       '{{measure}}, {{scale}}. Genoteerd op {{logged}} van de {{days}} dagen, gemiddeld {{mean}}. Het hoogst op {{day}}: {{highest}}.',
-    explanation:
-      'De klachtenscore telt opgeblazen gevoel, buikpijn, winderigheid en aandrang op. Een gat is een dag zonder score.',
+    explanation: 'De klachtenscore telt {{symptoms}} op. Een gat is een dag zonder score.',
     showFigures: 'Als lijst tonen',
     hideFigures: 'Lijst verbergen',
     day: 'Dag',

@@ -24,7 +24,7 @@ export const evidence = defineStrings({
       large: 'Large portion ({{total}})',
     },
     otherMeals: 'After other meals ({{total}})',
-    barsNote: 'The highest score 2 to 24 hours later, out of 40.',
+    barsNote: 'The highest score 2 to 24 hours later, out of {{highestScore}}.',
     lift: 'Your average moment is {{baseline}}, which makes the lift {{lift}}.',
     sharedHours: 'The bars can be close: they add up all symptoms, and meals on one day share those hours.',
     rises: 'What rises',
@@ -62,7 +62,7 @@ export const evidence = defineStrings({
       large: 'Grote portie ({{total}})',
     },
     otherMeals: 'Na andere maaltijden ({{total}})',
-    barsNote: 'De hoogste score 2 tot 24 uur later, max. 40.',
+    barsNote: 'De hoogste score 2 tot 24 uur later, max. {{highestScore}}.',
     lift: 'Je gemiddelde moment is {{baseline}}, dus de factor is {{lift}}.',
     sharedHours:
       'De balken kunnen dicht bij elkaar liggen: ze tellen alle klachten op, en maaltijden op één dag delen die uren.',

@@ -117,7 +117,7 @@ export const foodTests = defineStrings({
       gone: 'This test was deleted',
     },
     chart: {
-      title: 'Symptoms, average per day (0–40)',
+      title: 'Symptoms, average per day (0–{{highestScore}})',
       phases: { without: 'Without', with: 'With', after: 'After' },
       spoken: '{{date}}, {{what}}: {{value}}',
       portion: '{{size}} portion',
@@ -265,7 +265,7 @@ export const foodTests = defineStrings({
       gone: 'Deze test is verwijderd',
     },
     chart: {
-      title: 'Klachten, gemiddeld per dag (0–40)',
+      title: 'Klachten, gemiddeld per dag (0–{{highestScore}})',
       phases: { without: 'Zonder', with: 'Met', after: 'Erna' },
       spoken: '{{date}}, {{what}}: {{value}}',
       portion: '{{size}} portie',

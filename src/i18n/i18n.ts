@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { HIGHEST_SCORE } from '../domain/diary/entries';
 import { LANGUAGES } from '../domain/language';
 import { stringsIn, type Strings } from './strings';
 
@@ -18,5 +19,5 @@ void i18n.use(initReactI18next).init({
     LANGUAGES.map((language) => [language, { translation: stringsIn(language) }]),
   ),
   // React escapes text itself, and the PDF escapes whole sentences.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables: { highestScore: HIGHEST_SCORE } },
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HIGHEST_SCORE } from '../domain/diary/entries';
 import { FORMATS } from './formats';
 import { stringsIn } from './strings';
 
@@ -22,6 +23,11 @@ test('no string is empty, or calls anything safe', () => {
     assert.notEqual(text.trim(), '', key);
     assert.doesNotMatch(text, /\b(un)?safe\b|\b(on)?veilig/i, key);
   }
+});
+
+test('no string has the highest score typed into it', () => {
+  const typed = new RegExp(`(0–|out of |max\\. |van de )${HIGHEST_SCORE}\\b`);
+  for (const [key, text] of [...english, ...dutch]) assert.doesNotMatch(text, typed, key);
 });
 
 test('numbers, dates and lists follow the language', () => {

@@ -29,11 +29,11 @@ export const summary = defineStrings({
     legendBehind: 'The letters mark food tests and changes of diet; see the next page.',
     overflow: '{{left}} more on the next page.',
     lead: {
-      diet: 'The symptom score (0–40) averaged {{before}} before the change of diet on {{date}}, and {{after}} after it.',
+      diet: 'The symptom score (0–{{highestScore}}) averaged {{before}} before the change of diet on {{date}}, and {{after}} after it.',
       nextDiet: 'After another change on {{date}} it was {{latest}}.',
       firstAndLast:
-        'The symptom score (0–40) averaged {{before}} on the first {{days}} rated days, and {{after}} on the last {{days}}.',
-      mean: 'The symptom score (0–40) averaged {{mean}}.',
+        'The symptom score (0–{{highestScore}}) averaged {{before}} on the first {{days}} rated days, and {{after}} on the last {{days}}.',
+      mean: 'The symptom score (0–{{highestScore}}) averaged {{mean}}.',
     },
     inShort: {
       standsOut: 'Stands out in the diary: {{names}}.',
@@ -104,13 +104,13 @@ export const summary = defineStrings({
       afterRange: 'later meals fall outside this period',
     },
     method:
-      'Method: self-reported. The symptom score adds up bloating, pain, gas and urgency. “Score after” is the average highest score 2 to 24 hours after a meal, and lift is that divided by the average of all scores; from 1.3 it is called a possible link. “Stands out” is a stricter test that allows for other foods, stress and chance. Neither shows a cause.',
+      'Method: self-reported. The symptom score adds up {{symptoms}}. “Score after” is the average highest score 2 to 24 hours after a meal, and lift is that divided by the average of all scores; from 1.3 it is called a possible link. “Stands out” is a stricter test that allows for other foods, stress and chance. Neither shows a cause.',
     allMealsLift: 'All meals together have a lift of {{lift}}.',
     notes: { title: 'Notes', when: 'Logged', text: 'Note' },
     diary: {
       title: 'Diary, day by day',
       note: 'In brackets, what a food holds. A ? after it marks a guess; a ? alone, an unknown recipe.',
-      symptoms: 'Symptom score (bloating / pain / gas / urgency)',
+      symptoms: 'Symptom score ({{symptoms}})',
       meals: 'Meals',
       other: 'Other',
       stoolForm: 'Bristol {{form}}',
@@ -149,11 +149,11 @@ export const summary = defineStrings({
     legendBehind: 'De letters staan voor voedingstests en dieetwijzigingen; zie de volgende pagina.',
     overflow: 'Nog {{left}} op de volgende pagina.',
     lead: {
-      diet: 'De klachtenscore (0–40) was gemiddeld {{before}} vóór de dieetwijziging van {{date}} en {{after}} erna.',
+      diet: 'De klachtenscore (0–{{highestScore}}) was gemiddeld {{before}} vóór de dieetwijziging van {{date}} en {{after}} erna.',
       nextDiet: 'Na een volgende wijziging op {{date}} was dat {{latest}}.',
       firstAndLast:
-        'De klachtenscore (0–40) was gemiddeld {{before}} op de eerste {{days}} dagen met een score en {{after}} op de laatste {{days}}.',
-      mean: 'De klachtenscore (0–40) was gemiddeld {{mean}}.',
+        'De klachtenscore (0–{{highestScore}}) was gemiddeld {{before}} op de eerste {{days}} dagen met een score en {{after}} op de laatste {{days}}.',
+      mean: 'De klachtenscore (0–{{highestScore}}) was gemiddeld {{mean}}.',
     },
     inShort: {
       standsOut: 'Valt op in het dagboek: {{names}}.',
@@ -231,13 +231,13 @@ export const summary = defineStrings({
       afterRange: 'latere maaltijden vallen buiten deze periode',
     },
     method:
-      'Methode: zelf bijgehouden. De klachtenscore telt opgeblazen gevoel, buikpijn, winderigheid en aandrang op. “Score erna” is de gemiddelde hoogste score 2 tot 24 uur na een maaltijd; de factor deelt die door het gemiddelde van alle scores. Vanaf 1,3 heet dat een mogelijk verband. “Valt op” is een strengere toets die rekening houdt met ander eten, stress en toeval. Geen van beide toont een oorzaak aan.',
+      'Methode: zelf bijgehouden. De klachtenscore telt {{symptoms}} op. “Score erna” is de gemiddelde hoogste score 2 tot 24 uur na een maaltijd; de factor deelt die door het gemiddelde van alle scores. Vanaf 1,3 heet dat een mogelijk verband. “Valt op” is een strengere toets die rekening houdt met ander eten, stress en toeval. Geen van beide toont een oorzaak aan.',
     allMealsLift: 'Alle maaltijden samen hebben een factor van {{lift}}.',
     notes: { title: 'Notities', when: 'Genoteerd', text: 'Notitie' },
     diary: {
       title: 'Dagboek, per dag',
       note: 'Tussen haakjes staat wat erin zit. Een ? erachter is een schatting; een los ? is een onbekend recept.',
-      symptoms: 'Klachtenscore (opgeblazen gevoel / buikpijn / winderigheid / aandrang)',
+      symptoms: 'Klachtenscore ({{symptoms}})',
       meals: 'Maaltijden',
       other: 'Overig',
       stoolForm: 'Bristol {{form}}',

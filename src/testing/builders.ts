@@ -39,6 +39,7 @@ export const aMeal = (fields: Partial<MealEntry> = {}): MealEntry => ({
 export const aSymptom = (fields: Partial<SymptomEntry> = {}): SymptomEntry => ({
   ...entryBase(),
   type: 'symptom',
+  symptomTags: [],
   bloating: 0,
   pain: 0,
   gas: 0,
@@ -57,6 +58,7 @@ export const aStress = (fields: Partial<StressEntry> = {}): StressEntry => ({
 export const aNote = (fields: Partial<NoteEntry> = {}): NoteEntry => ({
   ...entryBase(),
   type: 'note',
+  remedy: null,
   text: 'A note',
   tags: [],
   ...fields,

@@ -9,6 +9,7 @@ import { shelf } from './007-shelf';
 import { foodTests } from './008-food-tests';
 import { listWeights } from './009-list-weights';
 import { photographedParts } from './010-photographed-parts';
+import { remediesAndSymptomTags } from './011-remedies-and-symptom-tags';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -25,6 +26,7 @@ const MIGRATIONS: readonly Migration[] = [
   foodTests,
   listWeights,
   photographedParts,
+  remediesAndSymptomTags,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -33,6 +33,10 @@ export const UPGRADES: readonly Upgrade[] = [
     rows: {
       scans: () => ({ photoShows: null }),
       taughtProducts: () => ({ photoShows: null }),
+      entries: ({ type }) => {
+        if (type === 'note') return { remedy: null };
+        return type === 'symptom' ? { symptomTags: [] } : {};
+      },
     },
   },
 ];

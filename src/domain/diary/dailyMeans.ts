@@ -1,11 +1,11 @@
 import { mean } from '../statistics';
 import { type Day, dayOf } from './days';
-import { type DiaryEntry, type Ratings, type Symptom, type SymptomEntry, symptomTotal } from './entries';
+import { type DiaryEntry, forEverySymptom, type Ratings, type SymptomEntry, symptomTotal } from './entries';
 
 /** A mean is null on a day without such an entry, which is not the same as a day at zero. */
 export interface DailyMean extends Ratings {
   day: Day;
-  /** The mean symptom total, 0 to 40. */
+  /** The mean symptom total. */
   symptoms: number | null;
   /** The mean stress level, 0 to 10. */
   stress: number | null;
@@ -29,18 +29,11 @@ export function dailyMeans(entries: readonly DiaryEntry[], firstDay: Day, lastDa
     if (entry.type === 'stress') days[dayOf(entry) - firstDay]?.levels.push(entry.stressLevel);
     if (entry.type === 'symptom') days[dayOf(entry) - firstDay]?.checkIns.push(entry);
   }
-  return days.map(({ checkIns, levels }, index) => {
-    const meanOf = (symptom: Symptom): number | null =>
-      mean(checkIns.flatMap((entry) => entry[symptom] ?? []));
-    return {
-      day: firstDay + index,
-      symptoms: mean(checkIns.flatMap((entry) => symptomTotal(entry) ?? [])),
-      bloating: meanOf('bloating'),
-      pain: meanOf('pain'),
-      gas: meanOf('gas'),
-      urgency: meanOf('urgency'),
-      stress: mean(levels),
-      stools: checkIns.flatMap(({ stoolForm }) => stoolForm ?? []).sort(leastUsualFirst)[0] ?? null,
-    };
-  });
+  return days.map(({ checkIns, levels }, index) => ({
+    day: firstDay + index,
+    symptoms: mean(checkIns.flatMap((entry) => symptomTotal(entry) ?? [])),
+    ...forEverySymptom((symptom) => mean(checkIns.flatMap((entry) => entry[symptom] ?? []))),
+    stress: mean(levels),
+    stools: checkIns.flatMap(({ stoolForm }) => stoolForm ?? []).sort(leastUsualFirst)[0] ?? null,
+  }));
 }

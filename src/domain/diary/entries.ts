@@ -7,12 +7,17 @@ import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 
 export const ENTRY_TYPES = ['meal', 'symptom', 'stress', 'note'] as const;
 export const PORTIONS = ['small', 'normal', 'large'] as const;
+/** Each has a slider and a column, and counts in the total. Types, totals and maxima all follow from this list. */
 export const SYMPTOMS = ['bloating', 'pain', 'gas', 'urgency'] as const;
+/** These are ticked and not rated, so they stay outside the total. `no-stool` holds for its whole day. */
+export const SYMPTOM_TAGS = ['nausea', 'tiredness', 'no-stool'] as const;
 /** The Bristol scale, from hard to watery. */
 export const STOOL_FORMS = [1, 2, 3, 4, 5, 6, 7] as const;
 /** What else moves a gut. A tag holds for the whole day of its note. */
 export const NOTE_TAGS = ['poor-sleep', 'period', 'medication', 'diet-change'] as const;
 export const MAX_LEVEL = 10;
+export const HIGHEST_SCORE = SYMPTOMS.length * MAX_LEVEL;
+export const MAX_REMEDY_NAME_LENGTH = 60;
 export const MAX_ENTRY_TEXT_LENGTH = 1000;
 /** A product's name must fit. */
 export const MAX_MEAL_NAME_LENGTH = MAX_PRODUCT_NAME_LENGTH;
@@ -20,15 +25,22 @@ export const MAX_MEAL_NAME_LENGTH = MAX_PRODUCT_NAME_LENGTH;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 export type Portion = (typeof PORTIONS)[number];
 export type Symptom = (typeof SYMPTOMS)[number];
+export type SymptomTag = (typeof SYMPTOM_TAGS)[number];
 export type StoolForm = (typeof STOOL_FORMS)[number];
 export type NoteTag = (typeof NOTE_TAGS)[number];
 /** Null is unrated. */
 export type Ratings = Record<Symptom, number | null>;
 
+export function forEverySymptom<Value>(valueOf: (symptom: Symptom) => Value): Record<Symptom, Value> {
+  return Object.fromEntries(SYMPTOMS.map((symptom) => [symptom, valueOf(symptom)])) as Record<Symptom, Value>;
+}
+
 export const levelSchema = z.int().min(0).max(MAX_LEVEL);
+export const ratingsSchema = z.object(forEverySymptom(() => levelSchema.nullable()));
 export const stoolFormSchema = z.int().min(1).max(STOOL_FORMS.length);
 const isSet = (items: readonly string[]): boolean => items.length < 2 || new Set(items).size === items.length;
 export const tagsSchema = z.array(z.enum(NOTE_TAGS)).refine(isSet).readonly();
+export const symptomTagsSchema = z.array(z.enum(SYMPTOM_TAGS)).refine(isSet).readonly();
 const groupsSchema = z.array(z.enum(FODMAP_GROUPS)).refine(isSet).readonly();
 
 /** An instant with the clock it was logged on, so that travel moves it to no other day or hour. */
@@ -72,19 +84,22 @@ const mealEntrySchema = entryBase.extend({
   scanId: idSchema.nullable(),
 });
 
-/** All four symptoms are null in an entry with only a stool form or a note. */
+/** Every symptom is null in an entry with only a stool form, tags or a note. */
 const symptomEntrySchema = entryBase.extend({
   type: z.literal('symptom'),
-  bloating: levelSchema.nullable(),
-  pain: levelSchema.nullable(),
-  gas: levelSchema.nullable(),
-  urgency: levelSchema.nullable(),
+  ...ratingsSchema.shape,
+  symptomTags: symptomTagsSchema,
   stoolForm: stoolFormSchema.nullable(),
 });
 
 const stressEntrySchema = entryBase.extend({ type: z.literal('stress'), stressLevel: levelSchema });
 
-const noteEntrySchema = entryBase.extend({ type: z.literal('note'), tags: tagsSchema });
+const noteEntrySchema = entryBase.extend({
+  type: z.literal('note'),
+  tags: tagsSchema,
+  /** The name of what was taken, on a note with the tag `medication`. */
+  remedy: z.string().min(1).max(MAX_REMEDY_NAME_LENGTH).nullable(),
+});
 
 export const diaryEntrySchema = z.discriminatedUnion('type', [
   mealEntrySchema,
@@ -102,8 +117,8 @@ export type StressEntry = z.infer<typeof stressEntrySchema>;
 export type NoteEntry = z.infer<typeof noteEntrySchema>;
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 
-export const NO_SYMPTOMS = { bloating: 0, pain: 0, gas: 0, urgency: 0 } as const;
-export const UNRATED = { bloating: null, pain: null, gas: null, urgency: null } as const;
+export const NO_SYMPTOMS = forEverySymptom(() => 0);
+export const UNRATED = forEverySymptom(() => null);
 
 /** Whether all that an entry or a draft says of the belly is a stool form. */
 export const isStoolOnly = (said: Ratings & { stoolForm: number | null }): boolean =>
@@ -112,13 +127,17 @@ export const isStoolOnly = (said: Ratings & { stoolForm: number | null }): boole
 export const isNormalStool = (form: number | null): boolean => form !== null && form >= 3 && form <= 5;
 
 export function feelingFine(id: string, moment: Moment): SymptomEntry {
-  return { id, ...moment, type: 'symptom', ...NO_SYMPTOMS, stoolForm: null, text: '' };
+  return { id, ...moment, type: 'symptom', ...NO_SYMPTOMS, symptomTags: [], stoolForm: null, text: '' };
 }
 
-/** From 0 to 40, or null when no symptom was rated. */
-export function symptomTotal({ bloating, pain, gas, urgency }: Ratings): number | null {
-  if (bloating === null && pain === null && gas === null && urgency === null) return null;
-  return (bloating ?? 0) + (pain ?? 0) + (gas ?? 0) + (urgency ?? 0);
+/** From 0 to `HIGHEST_SCORE`, or null when no symptom was rated. */
+export function symptomTotal(ratings: Ratings): number | null {
+  let total: number | null = null;
+  for (const symptom of SYMPTOMS) {
+    const level = ratings[symptom];
+    if (level !== null) total = (total ?? 0) + level;
+  }
+  return total;
 }
 
 /** Whether the entry has a symptom total. */

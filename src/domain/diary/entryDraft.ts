@@ -2,10 +2,14 @@ import { z } from 'zod';
 import type { DishAnswer } from './dishAnswers';
 import {
   ENTRY_TYPES,
+  forEverySymptom,
   levelSchema,
   MAX_ENTRY_TEXT_LENGTH,
   MAX_MEAL_NAME_LENGTH,
+  MAX_REMEDY_NAME_LENGTH,
+  ratingsSchema,
   stoolFormSchema,
+  symptomTagsSchema,
   symptomTotal,
   tagsSchema,
   UNRATED,
@@ -32,8 +36,6 @@ const MIDDLE_LEVEL = 5;
 export type DraftProblem =
   'future' | 'nameMissing' | 'nameTooLong' | 'nothingRated' | 'textMissing' | 'textTooLong';
 
-const rating = levelSchema.nullable();
-
 /** Holds the fields of every type, so that switching type loses nothing. */
 const draftFields = z.object({
   type: z.enum(ENTRY_TYPES),
@@ -41,18 +43,28 @@ const draftFields = z.object({
   /** Of the stored meal that is being edited. */
   mealId: z.string().nullable(),
   meals: z.array(z.custom<MealDraft>()).min(1),
-  ratings: z.object({ bloating: rating, pain: rating, gas: rating, urgency: rating }),
+  ratings: ratingsSchema,
+  symptomTags: symptomTagsSchema,
   stoolForm: stoolFormSchema.nullable(),
   stressLevel: levelSchema,
   tags: tagsSchema,
+  /** Counts only with the tag `medication`. */
+  remedy: z.string(),
   text: z.string(),
 });
 
 export type EntryDraft = z.infer<typeof draftFields>;
 
+const tellsOfSymptoms = ({ ratings, symptomTags, stoolForm }: EntryDraft): boolean =>
+  symptomTotal(ratings) !== null || symptomTags.length > 0 || stoolForm !== null;
+
+const remedyOf = ({ type, tags, remedy }: EntryDraft): string =>
+  type === 'note' && tags.includes('medication') ? tidyName(remedy) : '';
+
 /** The form's rules. A stored entry's time, `storedAt`, passes even when the phone's clock was put back since. */
 export function entryDraftSchema(now: () => number, storedAt?: number): typeof draftFields {
-  return draftFields.superRefine(({ type, moment, meals, ratings, stoolForm, tags, text }, context) => {
+  return draftFields.superRefine((draft, context) => {
+    const { type, moment, meals, tags, text } = draft;
     const refuse = (message: DraftProblem, ...path: (string | number)[]): void =>
       context.addIssue({ code: 'custom', message, path });
     const written = text.trim();
@@ -60,9 +72,8 @@ export function entryDraftSchema(now: () => number, storedAt?: number): typeof d
     if (moment.at > now() && moment.at !== storedAt) refuse('future', 'moment');
     if (written.length > MAX_ENTRY_TEXT_LENGTH) refuse('textTooLong', 'text');
     if (type === 'note' && !written && tags.length === 0) refuse('textMissing', 'text');
-    if (type === 'symptom' && symptomTotal(ratings) === null && stoolForm === null && !written) {
-      refuse('nothingRated', 'ratings');
-    }
+    if (type === 'symptom' && !tellsOfSymptoms(draft) && !written) refuse('nothingRated', 'ratings');
+    if (remedyOf(draft).length > MAX_REMEDY_NAME_LENGTH) refuse('nameTooLong', 'remedy');
     if (type !== 'meal') return;
     meals.forEach((meal, index) => {
       const name = tidyName(meal.mealName);
@@ -79,9 +90,11 @@ export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLAN
     mealId: null,
     meals: [meal],
     ratings: UNRATED,
+    symptomTags: [],
     stoolForm: null,
     stressLevel: MIDDLE_LEVEL,
     tags: [],
+    remedy: '',
     text: '',
   };
 }
@@ -93,10 +106,10 @@ export function draftOfEntries(entries: readonly DiaryEntry[]): EntryDraft | nul
   const { type, at, utcOffsetMinutes, text } = entry;
   const draft = { ...newDraft(type, { at, utcOffsetMinutes }), text };
   if (entry.type === 'stress') return { ...draft, stressLevel: entry.stressLevel };
-  if (entry.type === 'note') return { ...draft, tags: entry.tags };
+  if (entry.type === 'note') return { ...draft, tags: entry.tags, remedy: entry.remedy ?? '' };
   if (entry.type === 'symptom') {
-    const { bloating, pain, gas, urgency, stoolForm } = entry;
-    return { ...draft, ratings: { bloating, pain, gas, urgency }, stoolForm };
+    const { symptomTags, stoolForm } = entry;
+    return { ...draft, ratings: forEverySymptom((symptom) => entry[symptom]), symptomTags, stoolForm };
   }
   const [meal] = groupMeals(entries);
   return meal
@@ -106,10 +119,10 @@ export function draftOfEntries(entries: readonly DiaryEntry[]): EntryDraft | nul
 
 /** Whether saving would drop something that was entered before the type was switched. */
 export function hasInputForOtherType(draft: EntryDraft): boolean {
-  const { type, meals, ratings, stoolForm, stressLevel, tags } = draft;
+  const { type, meals, stressLevel, tags } = draft;
   return (
     (type !== 'meal' && !meals.every(isBlank)) ||
-    (type !== 'symptom' && (symptomTotal(ratings) !== null || stoolForm !== null)) ||
+    (type !== 'symptom' && tellsOfSymptoms(draft)) ||
     (type !== 'stress' && stressLevel !== MIDDLE_LEVEL) ||
     (type !== 'note' && tags.length > 0)
   );
@@ -127,11 +140,11 @@ export function entriesOfDraft(
   ids: readonly string[],
   dishes: readonly RememberedDish[],
 ): DiaryEntry[] {
-  const { type, moment, ratings, stoolForm, stressLevel, tags } = draft;
+  const { type, moment, ratings, symptomTags, stoolForm, stressLevel, tags } = draft;
   const base = { id: ids[0]!, ...moment, text: draft.text.trim() };
-  if (type === 'symptom') return [{ ...base, type, ...ratings, stoolForm }];
+  if (type === 'symptom') return [{ ...base, type, ...ratings, symptomTags, stoolForm }];
   if (type === 'stress') return [{ ...base, type, stressLevel }];
-  if (type === 'note') return [{ ...base, type, tags }];
+  if (type === 'note') return [{ ...base, type, tags, remedy: remedyOf(draft) || null }];
   return mealsToSave(draft).map((meal, index) => ({
     ...base,
     ...factsOf(meal, dishes),

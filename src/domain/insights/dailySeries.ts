@@ -1,6 +1,6 @@
 import type { DailyMean } from '../diary/dailyMeans';
 import type { Day } from '../diary/days';
-import { MAX_LEVEL, STOOL_FORMS, SYMPTOMS } from '../diary/entries';
+import { HIGHEST_SCORE, MAX_LEVEL, STOOL_FORMS, SYMPTOMS } from '../diary/entries';
 import { sum } from '../statistics';
 
 /** What the chart's upper panel can show. Stress is always under it. */
@@ -8,8 +8,6 @@ export const GUT_MEASURES = ['symptoms', 'stools', ...SYMPTOMS] as const;
 
 export type GutMeasure = (typeof GUT_MEASURES)[number];
 export type Measure = GutMeasure | 'stress';
-
-export const HIGHEST_SCORE = SYMPTOMS.length * MAX_LEVEL;
 
 export function scaleOf(measure: Measure): { bottom: number; top: number } {
   if (measure === 'stools') return { bottom: 1, top: STOOL_FORMS.length };

@@ -29,6 +29,6 @@ export function withMedicineHidden(entry: DiaryEntry): DiaryEntry {
   if (entry.type !== 'meal') return entry;
   const { id, at, utcOffsetMinutes, mealName } = entry;
   if (readMealName(mealName).kind === 'medicine')
-    return { id, at, utcOffsetMinutes, type: 'note', text: '', tags: ['medication'] };
+    return { id, at, utcOffsetMinutes, type: 'note', remedy: null, text: '', tags: ['medication'] };
   return { ...entry, mealName: withoutMedicine(mealName) };
 }

@@ -9,7 +9,11 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeEntry, saveDraft } from '../../actions/diary/changeDiary';
-import { MAX_ENTRY_TEXT_LENGTH, MAX_MEAL_NAME_LENGTH } from '../../domain/diary/entries';
+import {
+  MAX_ENTRY_TEXT_LENGTH,
+  MAX_MEAL_NAME_LENGTH,
+  MAX_REMEDY_NAME_LENGTH,
+} from '../../domain/diary/entries';
 import {
   entryDraftSchema,
   hasInputForOtherType,
@@ -22,6 +26,8 @@ import { useUnsavedGuard } from '../useUnsavedGuard';
 
 /** Nothing is missing until the user tries to save. Other problems show at once. */
 const ONLY_ON_SAVE: readonly DraftProblem[] = ['nameMissing', 'nothingRated', 'textMissing'];
+
+const LONGEST: Record<string, number> = { text: MAX_ENTRY_TEXT_LENGTH, remedy: MAX_REMEDY_NAME_LENGTH };
 
 export interface EntryForm {
   draft: EntryDraft;
@@ -71,9 +77,7 @@ export function useEntryForm(opening: EntryDraft, entryId: string | undefined): 
       const error = get(errors, path) as FieldError | undefined;
       const problem = error?.message as DraftProblem | undefined;
       if (!problem || (!isSubmitted && ONLY_ON_SAVE.includes(problem))) return undefined;
-      return t(`diary.problems.${problem}`, {
-        limit: path === 'text' ? MAX_ENTRY_TEXT_LENGTH : MAX_MEAL_NAME_LENGTH,
-      });
+      return t(`diary.problems.${problem}`, { limit: LONGEST[path] ?? MAX_MEAL_NAME_LENGTH });
     },
     refused: isSubmitted && Object.keys(errors).length > 0,
     save: handleSubmit(async (valid) => {

@@ -54,7 +54,8 @@ export const result = defineStrings({
       doubtfulFood: 'For {{tokens}}, it depends on the kind or the amount.',
     },
     diary: {
-      alone: 'Eaten {{times}} times. Your symptoms afterwards scored {{after}} out of 40 on average.',
+      alone:
+        'Eaten {{times}} times. Your symptoms afterwards scored {{after}} out of {{highestScore}} on average.',
       compared:
         'Eaten {{times}} times. Your symptoms afterwards scored {{after}} on average, and {{others}} after other meals.',
     },
@@ -143,7 +144,8 @@ export const result = defineStrings({
       doubtfulFood: 'Bij {{tokens}} hangt het af van de soort of de hoeveelheid.',
     },
     diary: {
-      alone: '{{times}} keer gegeten. Je klachten scoorden daarna gemiddeld {{after}} van de 40.',
+      alone:
+        '{{times}} keer gegeten. Je klachten scoorden daarna gemiddeld {{after}} van de {{highestScore}}.',
       compared:
         '{{times}} keer gegeten. Je klachten scoorden daarna gemiddeld {{after}}, en na andere maaltijden {{others}}.',
     },

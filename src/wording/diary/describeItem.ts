@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import {
+  HIGHEST_SCORE,
   MAX_LEVEL,
   SYMPTOMS,
   symptomTotal,
@@ -36,7 +37,7 @@ function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<ItemDescri
   return {
     title: t('diary.row.symptoms'),
     details: [felt.join(' · '), ...stool],
-    figure: { value: total, most: MAX_LEVEL * SYMPTOMS.length },
+    figure: { value: total, most: HIGHEST_SCORE },
   };
 }
 

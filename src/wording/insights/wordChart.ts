@@ -2,6 +2,7 @@ import type { DailyMean } from '../../domain/diary/dailyMeans';
 import { dateOfDay, type Day } from '../../domain/diary/days';
 import { dailySeries, type GutMeasure, type Measure, scaleOf } from '../../domain/insights/dailySeries';
 import type { ChartMark, ChartPanel, PlacedMark, WordedChart } from '../../domain/insights/wordedChart';
+import { symptomNames } from '../diary/symptomNames';
 import type { Voice } from '../voice';
 
 export function wordMeasure(measure: Measure, { t }: Voice): string {
@@ -73,6 +74,6 @@ export function wordChart(
     panels: [wordPanel(days, measure, voice), wordPanel(days, 'stress', voice)],
     dates: days.map(({ day }) => voice.date(dateOfDay(day), 'd MMM')),
     marks: placeMarks(days, marks, voice),
-    explanation: voice.t('insights.chart.explanation'),
+    explanation: voice.t('insights.chart.explanation', { symptoms: voice.list(symptomNames(voice)) }),
   };
 }

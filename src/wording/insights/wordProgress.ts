@@ -1,4 +1,4 @@
-import { HIGHEST_SCORE } from '../../domain/insights/dailySeries';
+import { HIGHEST_SCORE } from '../../domain/diary/entries';
 import type { Progress } from '../../domain/insights/progress';
 import type { Voice } from '../voice';
 

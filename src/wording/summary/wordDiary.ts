@@ -13,6 +13,7 @@ import type { Sliced } from '../../domain/patterns/slices';
 import { isShared } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
+import { symptomNames } from '../diary/symptomNames';
 import type { Voice } from '../voice';
 import { sentences, wordHeld } from './phrases';
 
@@ -67,7 +68,7 @@ export function* wordDiary({ diary }: Summary, withNotes: boolean, voice: Voice)
     columns: [
       t('insights.chart.day'),
       t('summary.diary.meals'),
-      t('summary.diary.symptoms'),
+      t('summary.diary.symptoms', { symptoms: symptomNames(voice).join(' / ') }),
       t('summary.diary.other'),
     ].map((title) => ({ title })),
     rows,

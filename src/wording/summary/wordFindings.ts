@@ -4,6 +4,7 @@ import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
 import { isShared } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table } from '../../domain/summary/wordedSummary';
+import { symptomNames } from '../diary/symptomNames';
 import { patternWording } from '../insights/patternWording';
 import { wordGroupList } from '../tolerances/wordTolerances';
 import { nameList, shortened, type Voice } from '../voice';
@@ -90,7 +91,7 @@ export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): 
 
 export const wordMethod = ({ allMealsLift }: DiaryFindings, voice: Voice): string =>
   sentences(
-    voice.t('summary.method'),
+    voice.t('summary.method', { symptoms: voice.list(symptomNames(voice)) }),
     allMealsLift !== null &&
       voice.t('summary.allMealsLift', { lift: patternWording(voice).lift(allMealsLift) }),
   ).join(' ');

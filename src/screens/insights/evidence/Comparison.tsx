@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
-import { HIGHEST_SCORE } from '../../../domain/insights/dailySeries';
+import { HIGHEST_SCORE } from '../../../domain/diary/entries';
 import { useVoice } from '../../../hooks/useVoice';
 import type { ScoreBar, WordedEvidence } from '../../../wording/insights/wordEvidence';
 

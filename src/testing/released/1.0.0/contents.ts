@@ -177,6 +177,7 @@ export const entries = [
   {
     id: 'symptom-rated',
     type: 'symptom',
+    symptomTags: [],
     at: 1_780_070_000_000,
     utcOffsetMinutes: 120,
     text: 'Na de soep',
@@ -189,6 +190,7 @@ export const entries = [
   {
     id: 'symptom-fine',
     type: 'symptom',
+    symptomTags: [],
     at: 1_780_110_000_000,
     utcOffsetMinutes: 0,
     text: '',
@@ -201,6 +203,7 @@ export const entries = [
   {
     id: 'symptom-stool-only',
     type: 'symptom',
+    symptomTags: [],
     at: 1_780_120_000_000,
     utcOffsetMinutes: 345,
     text: '',
@@ -218,7 +221,15 @@ export const entries = [
     text: 'Deadline',
     stressLevel: 8,
   },
-  { id: 'note', type: 'note', at: 1_780_300_000_123, utcOffsetMinutes: 420, text: TEXT, tags: [] },
+  {
+    id: 'note',
+    type: 'note',
+    remedy: null,
+    at: 1_780_300_000_123,
+    utcOffsetMinutes: 420,
+    text: TEXT,
+    tags: [],
+  },
 ];
 
 export const dishes = [

@@ -131,6 +131,7 @@ export const entries = [
   {
     id: 'symptom-rated',
     type: 'symptom',
+    symptomTags: [],
     at: 1_790_103_600_000,
     utcOffsetMinutes: 120,
     text: 'Na de curry',
@@ -143,6 +144,7 @@ export const entries = [
   {
     id: 'symptom-stool-only',
     type: 'symptom',
+    symptomTags: [],
     at: 1_790_143_200_000,
     utcOffsetMinutes: 345,
     text: '',
@@ -156,6 +158,7 @@ export const entries = [
   {
     id: 'note-tagged',
     type: 'note',
+    remedy: null,
     at: 1_790_240_000_123,
     utcOffsetMinutes: 120,
     text: TEXT,
