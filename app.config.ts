@@ -53,6 +53,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { favicon: './assets/icon.png', output: 'single' },
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     [
       'expo-camera',

@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
+config.transformer.assetPlugins = [require.resolve('./scripts/web/flattenAssets')];
 
 // zod brings its messages in some fifty languages, 300 kB that the app never shows.
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -9,7 +9,7 @@ const PUBLIC_FOLDER = '.expo/web-public';
 /** Where `npm start` runs the server. */
 export const LOCAL_BACKEND_URL = 'http://127.0.0.1:8787';
 
-export function runExpo(command: string, backendUrl: string | undefined): never {
+export function runExpo(command: string, settings: Record<string, string | undefined>): void {
   rmSync(PUBLIC_FOLDER, { recursive: true, force: true });
   for (const [served, source] of Object.entries(SERVED_FILES)) cpSync(source, join(PUBLIC_FOLDER, served));
 
@@ -18,7 +18,8 @@ export function runExpo(command: string, backendUrl: string | undefined): never 
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_FOLDER: PUBLIC_FOLDER,
-    EXPO_PUBLIC_BACKEND_URL: backendUrl,
+    ...settings,
   };
-  process.exit(spawnSync(`npx expo ${command}`, { shell: true, stdio: 'inherit', env }).status ?? 1);
+  const { status } = spawnSync(`npx expo ${command}`, { shell: true, stdio: 'inherit', env });
+  if (status !== 0) process.exit(status ?? 1);
 }

@@ -17,9 +17,9 @@ async function startWorker(): Promise<Worker> {
   const { createWorker, OEM } = await import('tesseract.js');
   const worker = await new Promise<Worker>((resolve, reject) => {
     createWorker(['nld', 'eng'], OEM.LSTM_ONLY, {
-      workerPath: '/recognition/worker.js',
-      corePath: '/recognition/core.js',
-      langPath: '/recognition',
+      workerPath: 'recognition/worker.js',
+      corePath: 'recognition/core.js',
+      langPath: 'recognition',
       workerBlobURL: false,
       cacheMethod: 'none',
       // The only place where a failure to load a language is reported.

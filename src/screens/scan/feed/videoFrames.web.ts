@@ -4,7 +4,7 @@ import type { Sighting } from '../../../domain/barcodes/BarcodeReader';
 import { centredIn, sizeInPicture, type Photo } from '../../../domain/camera/framing';
 
 /** Where `scripts/web/servedFiles.ts` puts the decoder. */
-const DECODER_PATH = '/barcodes/zxing_reader.wasm';
+const DECODER_PATH = 'barcodes/zxing_reader.wasm';
 /** A blurred code that is held still can be misread alike in every picture, but seldom at two sizes. */
 const CHECK_SCALES = [0.75, 1.3];
 /** The blank that a decoder needs around the bars, as a share of their length. */
