@@ -64,11 +64,13 @@ const rowSchema = z
       .string()
       .refine((name) => !Number.isNaN(tzOffset(name, new Date(0))), 'Unknown time zone')
       .default('UTC'),
+    cooksWithOnion: z.boolean().nullish(),
     entries: z.array(entrySchema),
     test: z.object({ key: z.enum(CONTENTS), from: z.iso.date() }).nullish(),
   })
-  .transform(({ id, timeZone, entries, test }) => ({
+  .transform(({ id, timeZone, cooksWithOnion, entries, test }) => ({
     id,
+    cooksWithOnion: cooksWithOnion ?? undefined,
     test,
     entries: entries.map((entry) => ({ ...entry, ...momentIn(timeZone, entry.at) })),
   }));
@@ -76,7 +78,7 @@ const rowSchema = z
 // The lexicon is indexed on first use, which is start-up and no part of a row's time.
 readMealName('water');
 
-answerRows(rowSchema, ({ id, entries, test }) => {
+answerRows(rowSchema, ({ id, cooksWithOnion, entries, test }) => {
   const diary = entries.map((entry, index): DiaryEntry => {
     const base = { id: String(index), text: '' };
     if (entry.type !== 'meal') return { ...base, ...entry };
@@ -86,6 +88,8 @@ answerRows(rowSchema, ({ id, entries, test }) => {
       mealId: String(entry.at),
       mealName: entry.mealName ?? '',
       portion: entry.portion ?? 'normal',
+      isHomemade: null,
+      cooksWithOnion,
       answers: {},
       scanId: entry.groups ? 'scan' : null,
       groups: entry.groups ?? null,

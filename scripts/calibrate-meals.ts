@@ -11,7 +11,9 @@ const recipeSchema = z.object({ title: z.string().min(1), ingredients: z.array(z
 function readRecipes(folder: string): Recipe[] {
   return readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.json'))
-    .flatMap((file) => recipeSchema.safeParse(JSON.parse(readFileSync(join(folder, file), 'utf8'))).data ?? []);
+    .flatMap(
+      (file) => recipeSchema.safeParse(JSON.parse(readFileSync(join(folder, file), 'utf8'))).data ?? [],
+    );
 }
 
 const percent = (share: number): string => `${(100 * share).toFixed(1)}%`;
@@ -25,7 +27,11 @@ try {
   for (const content of CHECKED_CONTENTS) {
     console.log(content);
     console.table(
-      bandsOf(keptBack, content).map((band) => ({ ...band, said: percent(band.said), real: percent(band.real) })),
+      bandsOf(keptBack, content).map((band) => ({
+        ...band,
+        said: percent(band.said),
+        real: percent(band.real),
+      })),
     );
   }
 } catch (error) {

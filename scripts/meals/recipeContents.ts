@@ -11,7 +11,8 @@ const RULES = {
       (?:pasta|spaghetti|marinara|pizza|enchilada|barbe[cq]ue|picante) sauce`),
   },
   wheat: {
-    holds: anyOf(`flour, wheat, rye, barley, spelt, semolina, couscous, bulgur, farro, bread, breadcrumb, panko, bun,
+    holds:
+      anyOf(`flour, wheat, rye, barley, spelt, semolina, couscous, bulgur, farro, bread, breadcrumb, panko, bun,
       roll, baguette, bagel, pita, naan, ciabatta, brioche, croissant, muffin, crouton, stuffing, matzo, toast, pasta,
       spaghetti, macaroni, noodle, penne, linguin[ei], fettucc?in[ei], rotini, rigatoni, ziti, orzo, tortellini,
       ravioli, gnocchi, wrapper, cracker, pretzel, cookie, wafer, gingersnap, ladyfinger, biscuit, pastry, dough,
@@ -21,7 +22,9 @@ const RULES = {
     mayHold: anyOf('tortilla, cereal'),
   },
   lactose: {
-    holds: anyOf('milk, buttermilk, yogh?urt, kefir, ice cream, ricotta, cottage cheese, half.and.half, eggnog'),
+    holds: anyOf(
+      'milk, buttermilk, yogh?urt, kefir, ice cream, ricotta, cottage cheese, half.and.half, eggnog',
+    ),
     unless: anyOf('(?:coconut|almond|soy|rice|oat|cashew|hemp) (?:milk|yogurt), lactose.free, non.?dairy'),
     mayHold: anyOf('cream(?! of tartar), creme fraiche, mascarpone, whipped topping, white chocolate'),
   },

@@ -1,14 +1,21 @@
 import type { Day } from '../domain/diary/days';
 import type { DiaryEntry, MealEntry } from '../domain/diary/entries';
+import { inKitchen } from '../domain/diary/kitchen';
 import { listedIn } from '../domain/diary/listedContents';
 import type { ScanChange } from '../domain/scan/scanLists';
 import { foldText } from '../domain/text/foldText';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { deleteRowsByKey, selectRows, selectRowsByKey, upsertRows } from './rows';
+import { selectSetting } from './settings';
+
+/** With the kitchen's answer on each meal, which all that reads a meal's contents needs. */
+async function selectInKitchen(db: Database, clauses: string, params: SqlValue[]): Promise<DiaryEntry[]> {
+  return inKitchen(await selectRows(db, 'entries', clauses, params), await selectSetting(db, 'kitchen'));
+}
 
 /** Both days included, oldest first. */
 export function selectEntriesBetween(db: Database, first: Day, last: Day): Promise<DiaryEntry[]> {
-  return selectRows(db, 'entries', 'WHERE day BETWEEN ? AND ? ORDER BY day, at, id', [first, last]);
+  return selectInKitchen(db, 'WHERE day BETWEEN ? AND ? ORDER BY day, at, id', [first, last]);
 }
 
 export const selectEntriesById = (db: Database, ids: readonly string[]): Promise<DiaryEntry[]> =>
@@ -17,16 +24,16 @@ export const selectEntriesById = (db: Database, ids: readonly string[]): Promise
 /** The entry, with the other foods of its meal if it is one. */
 export function selectEntriesSavedWith(db: Database, id: string): Promise<DiaryEntry[]> {
   const clauses = 'WHERE id = ? OR mealId = (SELECT mealId FROM entries WHERE id = ?) ORDER BY id';
-  return selectRows(db, 'entries', clauses, [id, id]);
+  return selectInKitchen(db, clauses, [id, id]);
 }
 
 export const selectMealsNamed = (db: Database, name: string): Promise<MealEntry[]> =>
-  selectRows(db, 'entries', 'WHERE mealKey = ?', [foldText(name)]) as Promise<MealEntry[]>;
+  selectInKitchen(db, 'WHERE mealKey = ?', [foldText(name)]) as Promise<MealEntry[]>;
 
 /** Newest first, but a meal's foods in their own order. */
 export function selectLatestMeals(db: Database, count: number): Promise<MealEntry[]> {
   const clauses = "WHERE type = 'meal' ORDER BY day DESC, at DESC, id LIMIT ?";
-  return selectRows(db, 'entries', clauses, [count]) as Promise<MealEntry[]>;
+  return selectInKitchen(db, clauses, [count]) as Promise<MealEntry[]>;
 }
 
 // A match at the start of the name comes first, then one at the start of a word, then one inside a compound.

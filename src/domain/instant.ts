@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY } from './diary/days';
 
 /** What ISO 8601 can write: the years 0 to 9999. An offset in a file could lead just outside them. */
 const milliseconds = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);
@@ -7,4 +8,10 @@ const milliseconds = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);
 export const instantSchema = z.codec(z.iso.datetime({ offset: true }), milliseconds, {
   decode: (text) => Date.parse(text),
   encode: (instant) => new Date(instant).toISOString(),
+});
+
+/** A `Day` in the app, a date in a file. */
+export const daySchema = z.codec(z.iso.date(), z.int(), {
+  decode: (text) => Date.parse(text) / DAY,
+  encode: (day) => new Date(day * DAY).toISOString().slice(0, 10),
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { entitlementSchema, sessionSchema } from './api/schemas';
 import { tagsSchema } from './diary/entries';
+import { kitchenSchema } from './diary/kitchen';
 import { instantSchema } from './instant';
 import { LANGUAGES } from './language';
 import { remindersSchema } from './reminders/reminders';
@@ -11,6 +12,7 @@ export const exportedSettingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable(),
   summaryOmitsNotes: z.boolean().nullable(),
   hiddenTags: tagsSchema.nullable(),
+  kitchen: kitchenSchema.nullable(),
 });
 
 /** Every key of the settings table. One that was never set reads as null. */
@@ -26,6 +28,8 @@ export const settingsSchema = exportedSettingsSchema.extend({
   reviewDismissedDay: z.int().nullable(),
   /** Dishes of which the user doesn't know whether they hold onion, so that Insights stops asking. */
   passedDishes: z.array(z.string()).nullable(),
+  /** How many dishes contradicted the kitchen when its question was last answered or waved away. */
+  kitchenDoubtsSeen: z.int().nullable(),
   /** Not exported: they rest on a permission that each phone gives for itself. */
   reminders: remindersSchema.nullable(),
   account: sessionSchema.omit({ token: true }).nullable(),

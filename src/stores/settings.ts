@@ -16,6 +16,8 @@ export type Settings = Pick<
   | 'reviewDismissedDay'
   | 'passedDishes'
   | 'hiddenTags'
+  | 'kitchen'
+  | 'kitchenDoubtsSeen'
 >;
 
 export const useSettings = create<Settings>(() => ({
@@ -29,6 +31,8 @@ export const useSettings = create<Settings>(() => ({
   reviewDismissedDay: null,
   passedDishes: null,
   hiddenTags: null,
+  kitchen: null,
+  kitchenDoubtsSeen: null,
 }));
 
 export async function loadSettings(): Promise<void> {

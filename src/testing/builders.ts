@@ -29,6 +29,7 @@ export const aMeal = (fields: Partial<MealEntry> = {}): MealEntry => ({
   mealName: 'Lunch',
   answers: {},
   portion: 'normal',
+  isHomemade: null,
   scanId: null,
   groups: null,
   doubtfulGroups: [],

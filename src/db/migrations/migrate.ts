@@ -10,6 +10,7 @@ import { foodTests } from './008-food-tests';
 import { listWeights } from './009-list-weights';
 import { photographedParts } from './010-photographed-parts';
 import { remediesAndSymptomTags } from './011-remedies-and-symptom-tags';
+import { homemadeMeals } from './012-homemade-meals';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -27,6 +28,7 @@ const MIGRATIONS: readonly Migration[] = [
   listWeights,
   photographedParts,
   remediesAndSymptomTags,
+  homemadeMeals,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -30,10 +30,12 @@ export const UPGRADES: readonly Upgrade[] = [
     },
   },
   {
+    parts: { kitchen: null },
     rows: {
       scans: () => ({ photoShows: null }),
       taughtProducts: () => ({ photoShows: null }),
       entries: ({ type }) => {
+        if (type === 'meal') return { isHomemade: null };
         if (type === 'note') return { remedy: null };
         return type === 'symptom' ? { symptomTags: [] } : {};
       },

@@ -82,6 +82,8 @@ const mealEntrySchema = entryBase.extend({
   ...listedContentsSchema.shape,
   portion: z.enum(PORTIONS),
   scanId: idSchema.nullable(),
+  /** False for what was bought ready or eaten out. Null unless the user said which. */
+  isHomemade: z.boolean().nullable(),
 });
 
 /** Every symptom is null in an entry with only a stool form, tags or a note. */
@@ -111,11 +113,14 @@ export const diaryEntrySchema = z.discriminatedUnion('type', [
 export type Moment = z.infer<typeof momentSchema>;
 export type ListedContents = z.infer<typeof listedContentsSchema>;
 export type RememberedDish = z.infer<typeof rememberedDishSchema>;
-export type MealEntry = z.infer<typeof mealEntrySchema>;
+export type MealEntry = z.infer<typeof mealEntrySchema> & {
+  /** The kitchen's answer for the meal's day. It is added when a meal is read, and is not stored with it. */
+  cooksWithOnion?: boolean;
+};
 export type SymptomEntry = z.infer<typeof symptomEntrySchema>;
 export type StressEntry = z.infer<typeof stressEntrySchema>;
 export type NoteEntry = z.infer<typeof noteEntrySchema>;
-export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
+export type DiaryEntry = MealEntry | SymptomEntry | StressEntry | NoteEntry;
 
 export const NO_SYMPTOMS = forEverySymptom(() => 0);
 export const UNRATED = forEverySymptom(() => null);

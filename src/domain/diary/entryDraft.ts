@@ -151,6 +151,7 @@ export function entriesOfDraft(
     type,
     mealId: draft.mealId ?? base.id,
     portion: meal.portion,
+    isHomemade: null,
     id: ids[index]!,
     text: index === 0 ? base.text : '',
   }));

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { DAY } from '../diary/days';
 import { PORTIONS } from '../diary/entries';
 import { idSchema } from '../id';
-import { instantSchema } from '../instant';
+import { daySchema, instantSchema } from '../instant';
 import { foodToleranceSchema } from '../scoring/tolerances';
 
 export const DAYS_WITHOUT = 4;
@@ -13,12 +12,6 @@ export const LONGEST_TEST_DAYS = 42;
 export const ENDINGS = ['finished', 'symptoms', 'stopped'] as const;
 
 export type Ending = (typeof ENDINGS)[number];
-
-/** A `Day` in the app, a date in a file. */
-const daySchema = z.codec(z.iso.date(), z.int(), {
-  decode: (text) => Date.parse(text) / DAY,
-  encode: (day) => new Date(day * DAY).toISOString().slice(0, 10),
-});
 
 /** What the user chose. A test stores neither its step nor its result: both follow from the diary. */
 export const foodTestSchema = z.object({

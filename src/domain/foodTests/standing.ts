@@ -81,6 +81,7 @@ export function portionEntry(id: string, mealName: string, { at, utcOffsetMinute
     text: '',
     scanId: null,
     answers: {},
+    isHomemade: null,
     ...NOT_LISTED,
   };
 }
