@@ -128,13 +128,13 @@ async function withKnownAdvice(db: Database, scans: readonly Scan[]): Promise<Sc
   }));
 }
 
-/** Gives the scans as they were stored. Logged meals and stars follow a scan's new name or list. */
+/** Gives the scans as they were stored. Logged meals and stars follow a scan's new name, list or servings. */
 export async function upsertScans(db: Database, given: readonly Scan[]): Promise<Scan[]> {
   const scans = await withKnownAdvice(db, given);
   const byId = new Map(scans.map((scan) => [scan.id, scan]));
   const changes = (await selectScansById(db, [...byId.keys()]))
     .map((before) => ({ before, after: byId.get(before.id)! }))
-    .filter(({ before, after }) => !hasSameList(before, after));
+    .filter(({ before, after }) => !hasSameList(before, after) || before.servings !== after.servings);
   await upsertRows(db, 'scans', scans);
   if (changes.length > 0) {
     await relistMeals(db, changes);

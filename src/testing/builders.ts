@@ -18,6 +18,7 @@ export const aScan = (fields: Partial<Scan> = {}): Scan => ({
   ingredientsText: 'rice, salt',
   textWasCut: false,
   photoShows: null,
+  servings: null,
   aiResult: null,
   ...fields,
 });

@@ -55,6 +55,7 @@ export function aUsedPhone({
         productName: index % 5 ? `Product ${index}` : null,
         ingredientsText: LISTS[index % LISTS.length],
         aiResult: index % 50 ? null : aiResult,
+        servings: index % 7 ? null : 4,
       }),
     ),
     taughtProducts: [

@@ -11,6 +11,7 @@ import { listWeights } from './009-list-weights';
 import { photographedParts } from './010-photographed-parts';
 import { remediesAndSymptomTags } from './011-remedies-and-symptom-tags';
 import { homemadeMeals } from './012-homemade-meals';
+import { servings } from './013-servings';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -29,6 +30,7 @@ const MIGRATIONS: readonly Migration[] = [
   photographedParts,
   remediesAndSymptomTags,
   homemadeMeals,
+  servings,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

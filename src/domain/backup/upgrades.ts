@@ -32,7 +32,7 @@ export const UPGRADES: readonly Upgrade[] = [
   {
     parts: { kitchen: null },
     rows: {
-      scans: () => ({ photoShows: null }),
+      scans: () => ({ photoShows: null, servings: null }),
       taughtProducts: () => ({ photoShows: null }),
       entries: ({ type }) => {
         if (type === 'meal') return { isHomemade: null };

@@ -3,6 +3,7 @@ import { aiResultSchema } from '../api/schemas';
 import { idSchema } from '../id';
 import { instantSchema } from '../instant';
 import { MAX_LABEL_LENGTH } from '../labels/labelReading';
+import { MAX_SERVINGS } from '../recipes/recipe';
 import { MAX_PRODUCT_NAME_LENGTH } from './scanLists';
 
 /** A barcode padded to 14 digits, so that every spelling of one product agrees. */
@@ -26,6 +27,8 @@ export const scanSchema = ingredientListSchema
     status: z.enum(['ready', 'pending', 'notFound']),
     barcode: barcodeKeySchema.nullable(),
     aiResult: aiResultSchema.nullable(),
+    /** How many a recipe serves, once the user has said. It overrules what the text says. */
+    servings: z.int().min(1).max(MAX_SERVINGS).nullable(),
   })
   .refine(({ status, barcode }) => status === 'ready' || barcode !== null, { path: ['barcode'] });
 

@@ -63,6 +63,7 @@ export function openScan(id: string, createdAt: number, barcode: string | null):
     textWasCut: false,
     photoShows: null,
     aiResult: null,
+    servings: null,
   };
 }
 

@@ -8,6 +8,7 @@ const NO_LIST = {
   ingredientsText: '',
   textWasCut: false,
   photoShows: null,
+  servings: null,
   aiResult: null,
 };
 
@@ -29,6 +30,7 @@ export const scans = [
     ingredientsText: 'tomaat 80%, ui, knoflook, zout',
     textWasCut: false,
     photoShows: null,
+    servings: null,
     aiResult: {
       verdict: 'caution',
       summary: TEXT,
@@ -49,6 +51,7 @@ export const scans = [
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
     photoShows: null,
+    servings: null,
     aiResult: null,
   },
   {
@@ -61,6 +64,7 @@ export const scans = [
     ingredientsText: TEXT,
     textWasCut: false,
     photoShows: null,
+    servings: null,
     aiResult: null,
   },
   {

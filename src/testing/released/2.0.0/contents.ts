@@ -8,6 +8,7 @@ const NO_LIST = {
   ingredientsText: '',
   textWasCut: false,
   photoShows: null,
+  servings: null,
   aiResult: null,
 };
 
@@ -33,6 +34,7 @@ export const scans = [
     ingredientsText: 'tomaat 80%, ui, knoflook, zout',
     textWasCut: false,
     photoShows: null,
+    servings: null,
     aiResult: {
       verdict: 'caution',
       summary: TEXT,
@@ -50,6 +52,7 @@ export const scans = [
     ingredientsText: 'melk, suiker, échalote',
     textWasCut: true,
     photoShows: null,
+    servings: null,
     aiResult: null,
   },
   {
@@ -62,6 +65,7 @@ export const scans = [
     ingredientsText: '200 g havermout\n400 ml water',
     textWasCut: false,
     photoShows: null,
+    servings: null,
     aiResult: null,
   },
   {

@@ -1,0 +1,2 @@
+/** How many servings the user says that a recipe makes. */
+export const servings = 'ALTER TABLE scans ADD COLUMN servings INTEGER;';
