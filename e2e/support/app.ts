@@ -28,7 +28,7 @@ export async function startApp(
   { language = 'en', data }: { language?: Language; data?: Partial<Backup> } = {},
 ): Promise<void> {
   const { onboarding, profile, common } = stringsIn(language);
-  await page.goto('/');
+  await page.goto('./');
   await page.getByRole('radio', { name: language === 'nl' ? 'Nederlands' : 'English' }).click();
   if (data) {
     await button(page, onboarding.restore).click();

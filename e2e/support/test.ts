@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
@@ -9,17 +9,19 @@ export { expect };
 /** The backend address in the build for tests. Calls to it fail unless a test reroutes them to a server of its own. */
 export const BUILT_IN_BACKEND = 'http://127.0.0.1:8787';
 
+export const BUILD = 'dist/web-tests';
+
+/** Answers requests on a free port for as long as `use` takes. */
+export async function serve(use: (url: string) => Promise<void>, answer: RequestListener): Promise<void> {
+  const server = createServer(answer).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  server.close();
+}
+
 /** Serves the build for tests, and fails any test in which the app throws or asks another host for anything. */
 export const test = base.extend<object, { appUrl: string }>({
-  appUrl: [
-    async ({}, use) => {
-      const server = createServer(sirv('dist/web-tests', { etag: true })).listen(0, '127.0.0.1');
-      await once(server, 'listening');
-      await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
+  appUrl: [({}, use) => serve(use, sirv(BUILD, { etag: true })), { scope: 'worker' }],
   baseURL: ({ appUrl }, use) => use(appUrl),
   context: async ({ context, appUrl }, use) => {
     const faults: string[] = [];

@@ -1,5 +1,6 @@
-import { mkdirSync, readdirSync, renameSync } from 'node:fs';
+import { mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { writeManifest, writeServiceWorker } from './installable';
 import { LOCAL_BACKEND_URL, runExpo } from './runExpo';
 
 /** The database's worker looks for its WebAssembly relative to its own script. */
@@ -20,3 +21,6 @@ runExpo(`export --platform web --output-dir ${folder}`, {
   ...(isForTests && { EXPO_PUBLIC_BACKEND_URL: LOCAL_BACKEND_URL }),
 });
 moveWasmToWorker(folder);
+// GitHub Pages would otherwise leave out `_expo`.
+writeFileSync(join(folder, '.nojekyll'), '');
+void writeManifest(folder).then(() => writeServiceWorker(folder));

@@ -5,6 +5,8 @@ export const onboarding = defineStrings({
     step: 'Step {{step}} of {{steps}}',
     next: 'Next',
     restore: 'Restore from a file',
+    browserTab:
+      'A browser may clear what you keep in a tab. Install the app first: choose “Add to Home Screen” under Share or in the browser’s menu.',
     verdict: {
       title: 'A verdict that fits you',
       body: 'Scan a product in the shop, and see which FODMAPs it may contain and how they count for your own tolerances.',
@@ -25,6 +27,8 @@ export const onboarding = defineStrings({
     step: 'Stap {{step}} van {{steps}}',
     next: 'Volgende',
     restore: 'Terugzetten uit een bestand',
+    browserTab:
+      'Een browser kan wissen wat je in een tabblad bewaart. Installeer de app daarom eerst: zet hem op je beginscherm via Delen of het browsermenu.',
     verdict: {
       title: 'Een oordeel dat bij jou past',
       body: "Scan een product in de winkel en zie welke FODMAP's erin kunnen zitten en hoe zwaar die tellen bij jouw toleranties.",

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useHasRoomForPictures } from '../../hooks/screenRoom';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBackKey } from '../../hooks/useBackKey';
+import { isInBrowserTab } from '../../config/browserTab';
 import { useOverlays } from '../../stores/overlays';
 import { saveSettings, useSettings } from '../../stores/settings';
 import { useTolerances } from '../../stores/tolerances';
@@ -84,6 +86,8 @@ export function OnboardingScreen(): ReactElement {
     );
   }
 
+  // Before anything is entered, since an iPhone gives the installed app a storage of its own.
+  const asksToInstall = index === 0 && isInBrowserTab();
   const footer = (
     <>
       <Button label={t('onboarding.next')} onPress={next} />
@@ -103,6 +107,7 @@ export function OnboardingScreen(): ReactElement {
           {t(`onboarding.${step}.body`)}
         </AppText>
       </View>
+      {asksToInstall && <Notice icon="install-mobile" text={t('onboarding.browserTab')} />}
       {index === 0 && <LanguageChoice />}
     </Page>
   );

@@ -1,0 +1,1 @@
+export const isInBrowserTab = (): boolean => !matchMedia('(display-mode: standalone)').matches;
