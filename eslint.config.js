@@ -34,6 +34,7 @@ const importDirection = [
     message: 'Screens reach storage and services through hooks and actions.',
   },
   { target: inSrc('wording'), from: inSrc('db') },
+  { target: inSrc('domain/scan'), from: inSrc('domain/diary'), message: 'The diary builds on scans.' },
   { target: './src', from: ['./server', './scripts', './e2e', './src/testing'] },
   { target: './server', from: './src', except: ['./domain/api', './domain/language.ts'] },
 ];

@@ -7,14 +7,13 @@ import { searchesFor } from '../domain/scan/search';
 import { aMeal, aScan } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
 import { upsertEntries } from './entries';
-import { selectHistoryPage, upsertScans, warmUpSearch } from './scans';
+import { selectHistoryPage, upsertScans } from './scans';
 import { selectStarredKeys, setStar } from './stars';
 import { selectAllRows } from './rows';
 
 async function found(scans: Scan[], typed: string) {
   const db = await migratedDatabase();
   await upsertScans(db, scans);
-  await warmUpSearch(db);
   const pages = searchesFor(typed).map((search) =>
     selectHistoryPage(db, { ...search, after: null, size: 10 }),
   );

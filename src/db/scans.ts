@@ -1,7 +1,6 @@
 import type { Scan } from '../domain/scan/scan';
-import { hasSameList, weightOf } from '../domain/scan/scanLists';
+import { hasSameList } from '../domain/scan/scanLists';
 import type { Search, Term } from '../domain/scan/search';
-import type { Range } from '../domain/scoring/listWeight';
 import { toSqlJson, type Database, type SqlValue } from './database';
 import { relistMeals } from './entries';
 import { deleteRowsByKey, selectRows, selectRowsByKey, upsertRows } from './rows';
@@ -51,8 +50,6 @@ interface HistoryRequest extends Search {
   starred?: boolean;
   /** Only the newest scan of each product. */
   perProduct?: boolean;
-  /** Leaves out the lists of any other weight. */
-  weights?: Range;
 }
 
 const IS_STARRED = 'productKey IN (SELECT productKey FROM stars)';
@@ -74,11 +71,10 @@ const holdsAll = (terms: readonly Term[]): string =>
 /** Newest first, from just after the cursor. */
 export function selectHistoryPage(
   db: Database,
-  { terms, except = [], after, size, starred, perProduct, weights }: HistoryRequest,
+  { terms, except = [], after, size, starred, perProduct }: HistoryRequest,
 ): Promise<Scan[]> {
   const conditions = [
     after ? '(createdAt, id) < (?, ?)' : '1',
-    weights && '(listWeight IS NULL OR (listWeight >= ? AND listWeight < ?))',
     holdsAll(terms),
     except.length > 0 && `NOT (${holdsAll(except)})`,
     starred && IS_STARRED,
@@ -86,24 +82,10 @@ export function selectHistoryPage(
   ].filter(Boolean);
   return selectScans(db, `WHERE ${conditions.join(' AND ')} ORDER BY createdAt DESC, id DESC LIMIT ?`, [
     ...(after ? [after.createdAt, after.id] : []),
-    ...(weights ? [weights.from, weights.below] : []),
     ...terms.flat(),
     ...except.flat(),
     size,
   ]);
-}
-
-/** Brings all that a search reads into SQLite's cache. */
-export function warmUpSearch(db: Database): Promise<void> {
-  return db.execAsync("SELECT count(*) FROM scans INDEXED BY scansByTime WHERE searchText = ''");
-}
-
-export async function updateListWeights(db: Database, scans: readonly Scan[]): Promise<void> {
-  await db.runAsync(
-    `UPDATE scans SET listWeight = next.value ->> 1 FROM json_each(?) AS next
-      WHERE scans.id = next.value ->> 0 AND listWeight IS NOT next.value ->> 1`,
-    [toSqlJson(scans.map((scan) => [scan.id, weightOf(scan)]))],
-  );
 }
 
 export async function hasLoggedMeals(db: Database, scans: readonly Scan[]): Promise<boolean> {

@@ -22,8 +22,6 @@ export const settingsSchema = exportedSettingsSchema.extend({
   lastExportAt: instantSchema.nullable(),
   aiAgreedAt: instantSchema.nullable(),
   warnedAboutTests: z.boolean().nullable(),
-  /** The version of the app whose lexicon gave every scan its `listWeight`. */
-  scansWeighedBy: z.string().nullable(),
   followUpDismissedDay: z.int().nullable(),
   reviewDismissedDay: z.int().nullable(),
   /** Dishes of which the user doesn't know whether they hold onion, so that Insights stops asking. */

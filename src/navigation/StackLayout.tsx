@@ -1,7 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { reweighScans } from '../actions/scan/listWeights';
 import { useEntitlementAtLaunch } from '../hooks/premium/subscription';
 import { useReminderSchedule } from '../hooks/reminders/reminders';
 import { usePendingLookups } from '../hooks/scan/usePendingLookups';
@@ -13,8 +12,6 @@ export function StackLayout({ children }: { children: ReactNode }): ReactElement
   usePendingLookups();
   useEntitlementAtLaunch();
   useReminderSchedule();
-  // A failure only leaves History's filter slower, until the next launch.
-  useEffect(() => void reweighScans().catch(() => undefined), []);
 
   return (
     <BottomSheetModalProvider>

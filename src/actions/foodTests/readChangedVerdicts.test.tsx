@@ -1,19 +1,17 @@
 import { write } from '../../db/connection';
 import { upsertScans } from '../../db/scans';
-import { upsertSettings } from '../../db/settings';
 import { levelsOf } from '../../domain/scoring/tolerances';
 import { aScan } from '../../testing/builders';
 import { readChangedVerdicts } from './readChangedVerdicts';
 
-test("a product's changed verdict is found, whatever an older version weighed it at", async () => {
-  const milk = aScan({ ingredientsText: 'milk' });
-  await write(async (db) => {
-    await upsertScans(db, [milk]);
-    await db.execAsync('UPDATE scans SET listWeight = 0');
-    await upsertSettings(db, { scansWeighedBy: '1.9.0' });
-  });
+test('every product whose verdict changed is found, once, however many there are', async () => {
+  const milks = Array.from({ length: 300 }, (_, index) =>
+    aScan({ createdAt: 1000 - index, productName: `Milk ${index}`, ingredientsText: 'milk' }),
+  );
+  const rescanned = aScan({ ...milks[0]!, id: 'earlier', createdAt: 1 });
+  await write((db) => upsertScans(db, [...milks, rescanned, aScan({ ingredientsText: 'rice' })]));
   const [avoided, tolerated] = (['avoid', 'tolerates'] as const).map((level) =>
     levelsOf([{ group: 'lactose', level }]),
   );
-  expect(await readChangedVerdicts(avoided!, tolerated!)).toMatchObject([{ scan: milk }]);
+  expect(await readChangedVerdicts(avoided!, tolerated!)).toMatchObject(milks.map((scan) => ({ scan })));
 });

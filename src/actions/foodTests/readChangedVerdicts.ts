@@ -1,9 +1,8 @@
 import { read } from '../../db/connection';
 import { selectHistoryPage } from '../../db/scans';
-import { changedVerdicts, weightsThatMayChange, type ChangedVerdict } from '../../domain/foodTests/offer';
+import { changedVerdicts, type ChangedVerdict } from '../../domain/foodTests/offer';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 import { runInSlices } from '../runInSlices';
-import { ifWeightsAreCurrent } from '../scan/listWeights';
 
 /** SQLite's "no limit". */
 const ALL = -1;
@@ -14,9 +13,8 @@ export async function readChangedVerdicts(
   after: ToleranceLevels,
   signal?: AbortSignal,
 ): Promise<ChangedVerdict[]> {
-  const weights = await ifWeightsAreCurrent(weightsThatMayChange(before, after));
   const products = await read((db) =>
-    selectHistoryPage(db, { terms: [], after: null, size: ALL, perProduct: true, weights }),
+    selectHistoryPage(db, { terms: [], after: null, size: ALL, perProduct: true }),
   );
   return runInSlices(changedVerdicts(products, before, after), signal);
 }

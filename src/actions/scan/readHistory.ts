@@ -1,17 +1,16 @@
 import { read } from '../../db/connection';
 import { selectHistoryPage, type HistoryCursor } from '../../db/scans';
+import { mapInSlices } from '../../domain/patterns/slices';
 import type { Scan } from '../../domain/scan/scan';
 import { readingOf } from '../../domain/scan/scanLists';
 import type { Search } from '../../domain/scan/search';
 import { assess } from '../../domain/scoring/assess';
 import type { Verdict } from '../../domain/scoring/assessment';
-import { weightsThatMayGive, type Range } from '../../domain/scoring/listWeight';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
-import { ifWeightsAreCurrent } from './listWeights';
+import { runInSlices } from '../runInSlices';
 
-/** Few enough to score between two frames, when they are narrowed to a verdict. */
 const PAGE_SIZE = 40;
-/** An empty page is handed over only now and then: each costs a render, and lets an abandoned search end. */
+/** An empty page is handed over only now and then: each costs a render, and shows that the search goes on. */
 const LOOK_ON_FOR_MS = 60;
 
 /** With either of these, History has one row for each product. */
@@ -34,13 +33,21 @@ export interface HistoryPage {
   next: HistoryPlace | null;
 }
 
-const verdictOf = (scan: Scan, levels: ToleranceLevels): Verdict | null =>
-  scan.status === 'ready' ? assess(readingOf(scan), levels).verdict : null;
+async function withVerdict(
+  scans: readonly Scan[],
+  verdict: Verdict,
+  levels: ToleranceLevels,
+  signal?: AbortSignal,
+): Promise<Scan[]> {
+  const matches = (scan: Scan): boolean =>
+    scan.status === 'ready' && assess(readingOf(scan), levels).verdict === verdict;
+  const matched = await runInSlices(mapInSlices(scans, matches), signal);
+  return scans.filter((_, at) => matched[at]);
+}
 
 async function readScans(
   searches: readonly Search[],
   narrowing: Narrowing,
-  weights: Range | undefined,
   place: HistoryPlace,
 ): Promise<HistoryPage> {
   const select = (search: Search, after: HistoryCursor | null, size: number): Promise<Scan[]> =>
@@ -51,7 +58,6 @@ async function readScans(
         size,
         starred: narrowing.starred,
         perProduct: isNarrowed(narrowing),
-        weights,
       }),
     );
 
@@ -72,20 +78,20 @@ async function readScans(
   return { scans, next: null };
 }
 
-/** No verdict is stored, so narrowing to one scores each product that its stored weight doesn't rule out. */
+/** No verdict is stored, so narrowing to one scores each product. */
 export async function readHistoryPage(
   searches: readonly Search[],
   narrowing: Narrowing,
   levels: ToleranceLevels,
   place: HistoryPlace,
+  signal?: AbortSignal,
 ): Promise<HistoryPage> {
   const { verdict } = narrowing;
-  const weights = verdict ? await ifWeightsAreCurrent(weightsThatMayGive(verdict, levels)) : undefined;
   const until = performance.now() + LOOK_ON_FOR_MS;
   let page: HistoryPage = { scans: [], next: place };
   while (page.next) {
-    const { scans, next } = await readScans(searches, narrowing, weights, page.next);
-    page = { scans: verdict ? scans.filter((scan) => verdictOf(scan, levels) === verdict) : scans, next };
+    const { scans, next } = await readScans(searches, narrowing, page.next);
+    page = { scans: verdict ? await withVerdict(scans, verdict, levels, signal) : scans, next };
     if (page.scans.length > 0 || performance.now() > until) break;
   }
   return page;

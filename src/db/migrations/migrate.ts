@@ -12,6 +12,7 @@ import { photographedParts } from './010-photographed-parts';
 import { remediesAndSymptomTags } from './011-remedies-and-symptom-tags';
 import { homemadeMeals } from './012-homemade-meals';
 import { servings } from './013-servings';
+import { noListWeights } from './014-no-list-weights';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -31,6 +32,7 @@ const MIGRATIONS: readonly Migration[] = [
   remediesAndSymptomTags,
   homemadeMeals,
   servings,
+  noListWeights,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -4,7 +4,6 @@ import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
 import { productKeyOf } from '../scan/productKey';
 import { foodTestSchema } from '../foodTests/foodTest';
 import { scanSchema, starSchema, taughtProductSchema } from '../scan/scan';
-import { weightOf } from '../scan/scanLists';
 import { searchTextOf } from '../scan/search';
 import { foodToleranceSchema, toleranceSchema } from '../scoring/tolerances';
 import { foldText } from '../text/foldText';
@@ -35,7 +34,7 @@ export const USER_TABLES = {
   scans: table(scanSchema, {
     key: 'id',
     order: ['createdAt', 'id'],
-    derived: { searchText: searchTextOf, productKey: productKeyOf, listWeight: weightOf },
+    derived: { searchText: searchTextOf, productKey: productKeyOf },
   }),
   taughtProducts: table(taughtProductSchema, { key: 'barcode' }),
   stars: table(starSchema, { key: 'productKey' }),

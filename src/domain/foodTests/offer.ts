@@ -3,7 +3,6 @@ import { readingOf } from '../scan/scanLists';
 import type { Sliced } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import type { Assessment, Verdict } from '../scoring/assessment';
-import { type Range, weightsThatMayGive } from '../scoring/listWeight';
 import type { ToleranceLevel, ToleranceLevels } from '../scoring/tolerances';
 import { foodSubject, groupSubject, membersOf, type ToleranceSubject } from '../tolerances/subjects';
 import type { FoodTestResult } from './result';
@@ -30,12 +29,6 @@ export interface ChangedVerdict {
   scan: Scan;
   was: Verdict;
   now: Assessment;
-}
-
-/** A lighter list is green under both sets of levels, and a heavier one red. */
-export function weightsThatMayChange(before: ToleranceLevels, after: ToleranceLevels): Range {
-  const [was, now] = [weightsThatMayGive('caution', before), weightsThatMayGive('caution', after)];
-  return { from: Math.min(was.from, now.from), below: Math.max(was.below, now.below) };
 }
 
 export function* changedVerdicts(

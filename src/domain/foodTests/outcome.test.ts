@@ -2,18 +2,16 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
 import { aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
-import { FODMAP_GROUPS } from '../fodmapGroups';
 import { readLabel } from '../labels/readLabel';
 import { LANGUAGES } from '../language';
 import { FOODS, foodById } from '../lexicon/foods';
-import { weightOf } from '../scan/scanLists';
 import { runToEnd } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import { levelsOf } from '../scoring/tolerances';
 import { foodSubject, groupSubject, subjectId } from '../tolerances/subjects';
 import { foodsNamedLike } from './foodsNamedLike';
 import { type Ending, ENDINGS, type FoodTest } from './foodTest';
-import { changedVerdicts, levelOffered, speaksFor, subjectsOffered, weightsThatMayChange } from './offer';
+import { changedVerdicts, levelOffered, speaksFor, subjectsOffered } from './offer';
 import { daysToChart, outcomeOf } from './outcome';
 import { withDayKept } from './standing';
 import { leftOutAmong, testFoodsFor, USUAL_TEST_FOODS } from './testFoods';
@@ -135,31 +133,6 @@ describe('the offer', () => {
       changed.map(({ scan, was, now }) => [scan, was, now.verdict]),
       [[scans[0], 'suitable', 'unsuitable']],
     );
-  });
-
-  test('only lists whose verdict may change need to be read', () => {
-    const lists = [
-      'rice',
-      'rice, spices',
-      'rice, cream',
-      'onion',
-      'onion, garlic',
-      'onion, garlic, leek, inulin, honey',
-    ];
-    const [tolerant, strict] = (['tolerates', 'avoid'] as const).map((level) =>
-      levelsOf(FODMAP_GROUPS.map((group) => ({ group, level }))),
-    );
-    const scans = lists.map((ingredientsText) => aScan({ ingredientsText }));
-    for (const [before, after] of [
-      [tolerant!, strict!],
-      [strict!, tolerant!],
-    ] as const) {
-      const { from, below } = weightsThatMayChange(before, after);
-      assert.deepEqual(
-        scans.filter((scan) => weightOf(scan)! >= from && weightOf(scan)! < below),
-        runToEnd(changedVerdicts(scans, before, after)).map(({ scan }) => scan),
-      );
-    }
   });
 });
 

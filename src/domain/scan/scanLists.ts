@@ -1,7 +1,6 @@
-import { DAY } from '../diary/days';
+import { millisecondsInDay } from 'date-fns/constants';
 import { cutLabel, type LabelReading } from '../labels/labelReading';
 import { readLabel } from '../labels/readLabel';
-import { listWeightOf } from '../scoring/listWeight';
 import { missesASide } from './checkList';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
@@ -43,8 +42,6 @@ export function readingOf({
     (photoShows === 'part' || missesASide(reading));
   return { ...reading, looksCut: reading.looksCut || isUnconfirmed, isUnconfirmed };
 }
-
-export const weightOf = (list: IngredientList): number | null => listWeightOf(readingOf(list));
 
 /** A name as it is stored: null when there is none. */
 export const productNameOf = (given: string): string | null =>
@@ -111,4 +108,4 @@ export const hasSameList = (one: IngredientList, other: IngredientList): boolean
 
 /** Recipes change, so an old list is worth comparing with the pack. */
 export const isDueForRecheck = (product: TaughtProduct, now: number): boolean =>
-  now - product.confirmedAt >= RECHECK_AFTER_DAYS * DAY;
+  now - product.confirmedAt >= RECHECK_AFTER_DAYS * millisecondsInDay;

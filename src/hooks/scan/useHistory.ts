@@ -12,16 +12,12 @@ import {
   type Narrowing,
 } from '../../actions/scan/readHistory';
 import { HISTORY_KEY } from '../../actions/scan/scanCache';
-import { read } from '../../db/connection';
-import { warmUpSearch } from '../../db/scans';
 import type { Scan } from '../../domain/scan/scan';
 import { searchesFor } from '../../domain/scan/search';
 import { useTolerances } from '../../stores/tolerances';
 
 /** More than a screen holds. */
 const ROWS_AHEAD = 20;
-/** After the first rows are drawn, and while the user is still reaching for the search box. */
-const WARM_UP_AFTER_MS = 250;
 
 const flatten = ({ pages }: InfiniteData<HistoryPage>): Scan[] => pages.flatMap(({ scans }) => scans);
 
@@ -39,7 +35,7 @@ export function useHistory(typed: string, narrowing: Narrowing): History {
   const subject = JSON.stringify([searches, narrowing, narrowing.verdict && levels]);
   const query = useInfiniteQuery({
     queryKey: [...HISTORY_KEY, subject],
-    queryFn: ({ pageParam }) => readHistoryPage(searches, narrowing, levels, pageParam),
+    queryFn: ({ pageParam, signal }) => readHistoryPage(searches, narrowing, levels, pageParam, signal),
     initialPageParam: { search: 0, after: null } as HistoryPlace,
     getNextPageParam: ({ next }) => next,
     select: flatten,
@@ -57,9 +53,5 @@ export function useHistory(typed: string, narrowing: Narrowing): History {
     if (isLooking && !isFetching) void fetchNextPage({ cancelRefetch: false });
   }, [isLooking, isFetching, dataUpdatedAt, fetchNextPage]);
 
-  useEffect(() => {
-    const timer = setTimeout(() => read(warmUpSearch).catch(() => undefined), WARM_UP_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return { query, isLooking, showMore: () => setReached({ subject, rows }) };
 }

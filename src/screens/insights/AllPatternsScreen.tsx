@@ -1,15 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { inTiers } from '../../domain/insights/patternTiers';
 import { useFindings, type DiarySource } from '../../hooks/insights/useInsights';
 import { ExampleNotice } from './ExampleNotice';
-import { LongList } from './LongList';
 import { PatternLine } from './PatternRows';
 
 export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySource }>): ReactElement {
@@ -26,8 +27,10 @@ export function AllPatternsScreen({ route }: StaticScreenProps<{ source: DiarySo
     <Screen title={t('insights.all.title')} scroll={false}>
       <Loaded query={query}>
         {(findings) => (
-          <LongList
+          <FlashList
             data={items}
+            CellRendererComponent={ListCell}
+            getItemType={(item) => typeof item}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.key)}
             ListHeaderComponent={source === 'example' ? ExampleNotice : null}
             renderItem={({ item }) => (

@@ -1,4 +1,4 @@
-import { memo, startTransition, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { AppText } from '../../components/AppText';
@@ -108,15 +108,13 @@ function DateAxis({ dates, width }: { dates: readonly string[]; width: number })
 
 /** The gut above stress, each on its own scale, over the same dates. */
 export const DailyChart = memo(function DailyChart({ chart }: { chart: WordedChart }): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  const width = useDeferredValue(measured);
   const drawn = chart.panels.filter(({ overview }) => overview);
   const marks = drawn.length > 0 ? chart.marks : [];
 
   return (
-    <View
-      className="gap-2"
-      onLayout={({ nativeEvent }) => startTransition(() => setWidth(nativeEvent.layout.width))}
-    >
+    <View className="gap-2" onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}>
       {chart.panels.map((panel) => (
         <View key={panel.measure} className="gap-2">
           <View className="flex-row flex-wrap items-baseline gap-x-2">

@@ -13,7 +13,6 @@ import { AwaitedBarcode } from './AwaitedBarcode';
 import { BarcodeGuide } from './BarcodeGuide';
 import { CameraScreen } from './CameraScreen';
 import { Suggestions } from './food/Suggestions';
-import { HistoryWarmUp } from './history/HistoryWarmUp';
 import { ListShutter } from './ListShutter';
 import { SampleSheet } from './lookup/SampleSheet';
 import { LookupField } from './LookupField';
@@ -88,7 +87,6 @@ export function ScanScreen(): ReactElement {
         </Viewfinder>
       )}
       {choosingSample && <SampleSheet onClose={() => setChoosingSample(false)} />}
-      <HistoryWarmUp />
     </CameraScreen>
   );
 }

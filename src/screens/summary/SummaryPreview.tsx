@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -55,8 +55,7 @@ export const SummaryPreview = memo(function SummaryPreview({
 }): ReactElement {
   const { t } = useTranslation();
   // The tables start below the fold, and laying out all of the page at once would hold up a tap.
-  const [later, setLater] = useState<WordedSummary | null>(null);
-  useEffect(() => startTransition(() => setLater(summary)), [summary]);
+  const later = useDeferredValue<WordedSummary | null>(summary, null);
   return (
     <>
       <Section title={t('summary.preview')}>

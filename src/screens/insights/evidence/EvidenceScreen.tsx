@@ -1,23 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import type { Pattern, PatternSubject } from '../../../domain/patterns/findings';
 import { useFindings, type DiarySource, type FindingsProps } from '../../../hooks/insights/useInsights';
 import { useVoice } from '../../../hooks/useVoice';
 import { patternWording } from '../../../wording/insights/patternWording';
-import { LongList } from '../LongList';
 import { EvidenceHeader } from './EvidenceHeader';
 import { FollowedMealRow } from './FollowedMealRow';
 
 function Evidence({ pattern, findings, source }: FindingsProps & { pattern: Pattern }): ReactElement {
   return (
-    <LongList
+    <FlashList
       data={pattern.evidence.meals}
-      // The meals start below the fold.
-      initialNumToRender={5}
+      CellRendererComponent={ListCell}
       keyExtractor={({ meal }) => meal.id}
       renderItem={({ item }) => <FollowedMealRow exposure={item} source={source} />}
       ListHeaderComponent={

@@ -1,16 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { areWeightsCurrent } from '../../../actions/scan/listWeights';
 import { readHistoryPage, type HistoryPage, type HistoryPlace } from '../../../actions/scan/readHistory';
+import { replaceUserData } from '../../../db/allData';
 import { write } from '../../../db/connection';
-import { upsertSettings } from '../../../db/settings';
 import * as reader from '../../../domain/labels/readLabel';
 import type { Scan } from '../../../domain/scan/scan';
 import { searchesFor } from '../../../domain/scan/search';
 import type { Verdict } from '../../../domain/scoring/assessment';
 import { levelsOf } from '../../../domain/scoring/tolerances';
 import { setTolerance } from '../../../actions/tolerances/setTolerance';
-import { aScan } from '../../../testing/builders';
-import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { aBackup, aScan } from '../../../testing/builders';
+import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
 
 const row = (name: RegExp) => screen.findByRole('button', { name });
@@ -91,47 +90,43 @@ test('a verdict narrows History to one row a product, however far back, and dele
   expect(await storedRows('scans')).toHaveLength(102);
 });
 
-async function everyPage(typed: string, verdict: Verdict | null = null) {
+const storeOnly = (scans: Scan[]) => write((db) => replaceUserData(db, aBackup({ scans })));
+
+async function everyPage(typed: string, verdict: Verdict | null = null, signal?: AbortSignal) {
   const found: Scan[] = [];
   for (let place: HistoryPlace | null = { search: 0, after: null }; place;) {
     const narrowing = { verdict, starred: false };
-    const page: HistoryPage = await readHistoryPage(searchesFor(typed), narrowing, levelsOf([]), place);
+    const page: HistoryPage = await readHistoryPage(
+      searchesFor(typed),
+      narrowing,
+      levelsOf([]),
+      place,
+      signal,
+    );
     found.push(...page.scans);
     place = page.next;
   }
   return found;
 }
 
-test("narrowing reads only the lists that may get the verdict, and trusts no other version's weights", async () => {
+test('narrowing to a verdict reads on through every product, and stops when it is abandoned', async () => {
   const soups = Array.from({ length: 120 }, (_, index) =>
     aScan({ productName: `Soup ${index}`, ingredientsText: 'water, garlic' }),
   );
   const rice = aScan({ createdAt: 1, ingredientsText: 'rice' });
-  await renderApp({ data: { scans: [...soups, rice] } });
-  const readLabel = jest.spyOn(reader, 'readLabel');
-  const expectOnlyRiceIsRead = async () => {
-    await waitFor(async () => expect(await areWeightsCurrent()).toBe(true));
-    readLabel.mockClear();
-    expect(await everyPage('', 'suitable')).toEqual([rice]);
-    expect(readLabel.mock.calls.filter(([text]) => text === 'water, garlic')).toEqual([]);
-  };
-  await expectOnlyRiceIsRead();
-
-  await write(async (db) => {
-    await db.execAsync("UPDATE scans SET listWeight = iif(ingredientsText = 'rice', 100, 0)");
-    await upsertSettings(db, { scansWeighedBy: '1.9.0' });
-  });
+  await storeOnly([...soups, rice]);
   expect(await everyPage('', 'suitable')).toEqual([rice]);
 
-  screen.unmount();
-  await launchApp();
-  await expectOnlyRiceIsRead();
+  const leaving = new AbortController();
+  const search = everyPage('', 'suitable', leaving.signal);
+  leaving.abort();
+  await expect(search).rejects.toThrow('Cancelled');
 });
 
 test('a search lists whole words first, across pages, and each scan once', async () => {
   const sweets = Array.from({ length: 45 }, () => aScan({ ingredientsText: 'suiker' }));
   const soups = Array.from({ length: 45 }, () => aScan({ createdAt: 1, ingredientsText: 'ui, suiker' }));
-  await renderApp({ data: { scans: [...sweets, ...soups] } });
+  await storeOnly([...sweets, ...soups]);
   expect(await everyPage('ui')).toEqual([...sweets, ...soups].reverse());
 });
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { isNarrowed, type Narrowing } from '../../../actions/scan/readHistory';
@@ -12,7 +12,6 @@ import type { Scan } from '../../../domain/scan/scan';
 import { useHistory } from '../../../hooks/scan/useHistory';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentDay } from '../../../hooks/useClock';
-import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { colors } from '../../../theme/tokens';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
@@ -22,22 +21,21 @@ import { HistorySearch } from './HistorySearch';
 const LIST_END = { paddingBottom: 148 };
 /** Otherwise a new or restored first row is put just above the top, out of sight. */
 const NO_ANCHORING = { disabled: true };
-/** Fills the screen in two passes of layout instead of five. */
-const FIRST_DRAW = { initialDrawBatchSize: 5 };
-/** About one row beyond each edge, which is drawn once the screen has slid in. */
+/** Painted before the rest of the screenful, whose swipe gestures take most of the time. */
+const FIRST_ROWS = 3;
+/** About one row beyond each edge. */
 const DRAW_DISTANCE = 100;
-const SLIDES_IN_MS = 350;
 
 export function ScanHistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useCurrentDay();
-  const hasSlidIn = useHasElapsed(SLIDES_IN_MS);
   const list = useRef<FlashListRef<Scan>>(null);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
   const [narrowing, setNarrowing] = useState<Narrowing>({ verdict: null, starred: false });
   const { query, isLooking, showMore } = useHistory(search, narrowing);
+  const showsAll = useDeferredValue(query.data !== undefined);
   const extent = isNarrowed(narrowing) ? 'product' : 'scan';
   const hasNoScans =
     search === '' && extent === 'scan' && query.data?.length === 0 && !query.isPlaceholderData;
@@ -75,13 +73,13 @@ export function ScanHistoryScreen(): ReactElement {
           <FlashList
             ref={list}
             testID="history"
-            data={scans}
+            data={showsAll ? scans : scans.slice(0, FIRST_ROWS)}
             CellRendererComponent={ListCell}
             keyExtractor={(scan) => scan.id}
             renderItem={({ item }) => (
               <HistoryRow scan={item} today={today} deleting={deleting} extent={extent} />
             )}
-            onEndReached={showMore}
+            onEndReached={showsAll ? showMore : undefined}
             onEndReachedThreshold={2}
             ListEmptyComponent={
               isLooking || query.isPlaceholderData ? null : (
@@ -100,8 +98,7 @@ export function ScanHistoryScreen(): ReactElement {
               ) : null
             }
             maintainVisibleContentPosition={NO_ANCHORING}
-            overrideProps={FIRST_DRAW}
-            drawDistance={hasSlidIn ? DRAW_DISTANCE : 0}
+            drawDistance={DRAW_DISTANCE}
             contentContainerStyle={LIST_END}
             keyboardShouldPersistTaps="handled"
           />

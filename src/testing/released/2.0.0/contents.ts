@@ -222,7 +222,6 @@ export const settings = {
   lastExportAt: 1_791_100_000_000,
   aiAgreedAt: 1_790_000_140_000,
   warnedAboutTests: true,
-  scansWeighedBy: '2.0.0',
   followUpDismissedDay: 20_718,
   reviewDismissedDay: 20_719,
   passedDishes: ['nasi goreng'],
