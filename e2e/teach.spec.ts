@@ -35,6 +35,7 @@ test('a shop of 20 new products takes 40 taps and no typing', async ({ page, hol
     await button(page, scan.photo.take).click({ delay: 500 });
     await button(page, scan.editor.analyse).click(READ);
     await expect(verdictBadge(page)).toBeVisible();
+    await expect(button(page, scan.result.uncertain.checkList)).toBeHidden();
     await expect(page.getByRole('heading', { name: `${food}, sunflower oil, black pepper` })).toBeVisible();
   }
 
@@ -71,6 +72,27 @@ test('a list that runs round a can takes a second photo, and is joined without r
   await button(page, scan.editor.photographRest).click();
   await button(page, scan.photo.take).click();
   await expect(field(page, scan.editor.text)).toHaveValue(lines.join('\n'), READ);
+});
+
+test('a list that runs off the photo gives no sure green until the user says that it is whole', async ({
+  page,
+  holdUp,
+}) => {
+  const list =
+    'Ingredients: tomatoes, water, carrot, sugar, sunflower oil, rice flour, salt, basil, black pepper, citric acid';
+  await holdUp(label(list, 400));
+  await startApp(page);
+  await chooseMode(page, 'list');
+  await button(page, scan.photo.take).click();
+  await expect(page.getByText(scan.editor.mayGoOn)).toBeVisible(READ);
+  await button(page, scan.editor.analyse).click();
+  await expect(page.getByText(scan.result.uncertain.looksCut)).toBeVisible();
+
+  await button(page, scan.result.uncertain.checkList).click();
+  await page.getByRole('checkbox', { name: scan.editor.isWhole }).click();
+  await button(page, scan.editor.analyse).click();
+  await expect(verdictBadge(page)).toHaveAccessibleName(common.verdicts.suitable);
+  await expect(page.getByText(scan.result.uncertain.title)).toBeHidden();
 });
 
 test('on a very short screen the shutter is in sight, and the other controls in reach', async ({

@@ -56,6 +56,11 @@ const IS_STARRED = 'productKey IN (SELECT productKey FROM stars)';
 const IS_NEWEST = `id = (SELECT id FROM scans AS same
   WHERE same.productKey = scans.productKey ORDER BY createdAt DESC, id DESC LIMIT 1)`;
 
+export const selectNewestScans = (db: Database, productKeys: readonly string[]): Promise<Scan[]> =>
+  selectScans(db, `WHERE productKey IN (SELECT value FROM json_each(?)) AND ${IS_NEWEST}`, [
+    toSqlJson(productKeys),
+  ]);
+
 /** `instr` has no wildcards, so `%` and `_` are text. */
 const holdsAll = (terms: readonly Term[]): string =>
   terms

@@ -39,6 +39,7 @@ const data = {
 };
 const duringTest = { ...data, foodTests: [aFoodTest({ firstDay: today - 1, foodId: 'mango' })] };
 const FRUCTANS = { source: 'own', subject: { kind: 'group', key: 'fructans' } } as const;
+const PHOTO = { text: 'Ingredients: rice, salt.', runsToEdge: false };
 const TABS = ['Scan', 'Diary', 'Insights', 'Profile'];
 
 type Params = object | undefined;
@@ -49,7 +50,7 @@ const ROUTES: Record<string, Params[]> = {
   ScanResult: [...used.scans.slice(0, 4), taught, notFound].map(({ id }) => ({ scanId: id })),
   FoodResult: ['cauliflower', 'lasagne', 'brocoli zorbex'].map((name) => ({ name })),
   ScanHistory: [undefined],
-  ListEditor: [{}, { scanId: taught.id }],
+  ListEditor: [{}, { photo: { ...PHOTO, runsToEdge: true } }, { scanId: taught.id }],
   ListPhoto: [{ scanId: notFound.id }],
   Entry: [{ scanId: taught.id }, ...[0, 1, 6, 7].map((index) => ({ entryId: used.entries[index]!.id }))],
   DayReview: [{}, { day: dayOf(used.entries[0]!) }],
@@ -82,6 +83,7 @@ const SHEETS: Record<string, [route: string, params: Params, control: () => stri
   ExportRow: ['Tabs', { screen: 'Profile' }, () => startingWith(t('profile.export.title'))],
   ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('scan.result.adjust')],
   ListOriginSheet: ['ScanResult', { scanId: taught.id }, () => new RegExp(t('scan.lookup.origin.correct'))],
+  ReasonSheet: ['ListEditor', { scanId: used.scans[0]!.id, photo: PHOTO }, () => t('scan.editor.analyse')],
   ScanLink: ['Entry', { type: 'meal' }, () => t('diary.meal.link')],
   StoolField: ['Entry', { type: 'symptom' }, () => startingWith(t('diary.symptom.stool'))],
 };

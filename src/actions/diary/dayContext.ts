@@ -1,6 +1,7 @@
 import { read } from '../../db/connection';
 import type { Database } from '../../db/database';
 import { selectEntriesBetween, selectLatestMeals } from '../../db/entries';
+import { withPresentRecipes } from '../../db/presentRecipes';
 import { momentAmong, type DayContext } from '../../domain/diary/clocks';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { DiaryEntry, Moment } from '../../domain/diary/entries';
@@ -21,7 +22,7 @@ export const readEntriesAround = (day: Day): Promise<DiaryEntry[]> =>
 
 /** Newest first. */
 export const readLatestMeals = async (): Promise<Meal[]> =>
-  groupMeals(await read((db) => selectLatestMeals(db, FOODS_WEIGHED)));
+  groupMeals(await read(async (db) => withPresentRecipes(db, await selectLatestMeals(db, FOODS_WEIGHED))));
 
 export const contextOf = (entries: readonly DiaryEntry[]): DayContext => ({
   entries,

@@ -39,7 +39,7 @@ export function readingOf({
     source === 'ocr' &&
     reading.isList &&
     photoShows !== 'whole' &&
-    (photoShows === 'part' || missesASide(reading));
+    (photoShows === 'part' || reading.headingAt === null || missesASide(reading));
   return { ...reading, looksCut: reading.looksCut || isUnconfirmed, isUnconfirmed };
 }
 

@@ -15,10 +15,10 @@ export const isOneProduct = (barcode: string | null): boolean =>
 /** A correction mends a mistake, and reaches back. A new recipe counts from now. */
 export type Reason = 'correction' | 'newRecipe';
 
-/** A few words that a photo shows without a heading or a comma are a pack's front, until the user says otherwise. */
+/** A photo with neither a heading nor a comma is of a pack's front, until the user says otherwise. */
 function isList(list: IngredientList): boolean {
-  const reading = readingOf(list);
-  return reading.isList && !(reading.isUnconfirmed && !/[,;]/.test(reading.text));
+  const { isList: readsAsList, isUnconfirmed, headingAt, text } = readingOf(list);
+  return readsAsList && !(isUnconfirmed && headingAt === null && !/[,;]/.test(text));
 }
 
 const hasList = (scan: Scan): boolean => scan.status === 'ready' && isList(scan);

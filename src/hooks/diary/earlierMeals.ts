@@ -3,6 +3,7 @@ import { readLatestMeals } from '../../actions/diary/dayContext';
 import { read } from '../../db/connection';
 import { selectDishesNamed } from '../../db/dishes';
 import { selectMealsNamed, selectMealsNamedLike } from '../../db/entries';
+import { withPresentRecipes } from '../../db/presentRecipes';
 import { mealsCorrected } from '../../domain/diary/dishAnswers';
 import type { RememberedDish } from '../../domain/diary/entries';
 import { answersGiven, draftToRepeat, type MealDraft } from '../../domain/diary/mealDraft';
@@ -26,7 +27,7 @@ export function useCompletions(typed: string): MealDraft[] {
     queryKey: ['diary', 'completions', foldText(typed)],
     queryFn: () =>
       read(async (db) => {
-        const meals = await selectMealsNamedLike(db, typed, COMPLETIONS);
+        const meals = await withPresentRecipes(db, await selectMealsNamedLike(db, typed, COMPLETIONS));
         const dishes = await selectDishesNamed(
           db,
           meals.map(({ mealName }) => mealName),

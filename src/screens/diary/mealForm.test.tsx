@@ -112,7 +112,16 @@ test("a corrected list corrects its logged meal and keeps the user's answers", a
   });
   await renderApp({ data: { scans: [scan], entries: [meal] } });
   const enter = (text: string) =>
-    act(() => saveEnteredList({ scan, text, productName: 'Renamed', wasCut: false, source: 'manual' }));
+    act(() =>
+      saveEnteredList({
+        scan,
+        text,
+        productName: 'Renamed',
+        wasCut: false,
+        source: 'manual',
+        reason: 'correction',
+      }),
+    );
   await enter('rice, onion');
   expect(await stored()).toEqual([meal]);
   await enter('rice, milk');

@@ -123,7 +123,7 @@ async function photographAgain(way: string, text: string) {
 }
 
 test('the words that were not understood are marked, and counted', async () => {
-  recognize.mockResolvedValue(found('rice, 0nion, sugar, zorbex, salt, carrot'));
+  recognize.mockResolvedValue(found('Ingredients: rice, 0nion, sugar, zorbex, salt, carrot'));
   await takePhoto();
   await screen.findByText('Compare the 2 marked words with the pack.');
   expect(screen.getAllByTestId('mark').map(({ props }) => props.children)).toEqual(['0nion', 'zorbex']);

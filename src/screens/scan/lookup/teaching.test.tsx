@@ -163,6 +163,16 @@ describe('a product that was eaten 200 days ago', () => {
     expect(await storedRows('entries')).toMatchObject([{ scanId: old.id, foodIds }]);
   });
 
+  test('that meal is repeated with the new recipe', async () => {
+    await start();
+    await changeRecipe(old.id);
+    await tap('Back');
+    await tap(/^Add/);
+    await tap(/Lunch/);
+    const scanId = (await storedScans())[1]!.id;
+    expect(await storedRows('entries')).toMatchObject([meal, { scanId, foodIds: [] }]);
+  });
+
   test('teaching it again after it was forgotten asks too', async () => {
     find.mockResolvedValue(null);
     await start(old, []);
