@@ -13,8 +13,8 @@ import {
   tagsSchema,
 } from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
+import { SUSPECT_CONTENTS } from '../src/domain/foods/contents';
 import { foodTestResult } from '../src/domain/foodTests/result';
-import { CONTENTS } from '../src/domain/meals/contents';
 import { readMealName } from '../src/domain/meals/readMealName';
 import { findPatterns } from '../src/domain/patterns/findPatterns';
 import { answerRows } from './answerRows';
@@ -66,7 +66,7 @@ const rowSchema = z
       .default('UTC'),
     cooksWithOnion: z.boolean().nullish(),
     entries: z.array(entrySchema),
-    test: z.object({ key: z.enum(CONTENTS), from: z.iso.date() }).nullish(),
+    test: z.object({ key: z.enum(SUSPECT_CONTENTS), from: z.iso.date() }).nullish(),
   })
   .transform(({ id, timeZone, cooksWithOnion, entries, test }) => ({
     id,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
+import { foodById } from '../src/domain/foods/catalogue';
 import { readLabel } from '../src/domain/labels/readLabel';
-import { foodById } from '../src/domain/lexicon/foods';
 import { assess } from '../src/domain/scoring/assess';
 import { levelsOf, TOLERANCE_LEVELS } from '../src/domain/scoring/tolerances';
 import { answerRows } from './answerRows';

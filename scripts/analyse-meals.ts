@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CONTENTS } from '../src/domain/meals/contents';
+import { SUSPECT_CONTENTS } from '../src/domain/foods/contents';
 import { readMealName } from '../src/domain/meals/readMealName';
 import { answerRows } from './answerRows';
 
@@ -10,5 +10,5 @@ readMealName('watr and zzzzzzzz');
 
 answerRows(rowSchema, ({ id, name }) => {
   const { chances } = readMealName(name);
-  return { id, chances: Object.fromEntries(CONTENTS.map((content) => [content, chances[content]])) };
+  return { id, chances: Object.fromEntries(SUSPECT_CONTENTS.map((content) => [content, chances[content]])) };
 });

@@ -2,8 +2,8 @@ import type { Backup } from '../../src/domain/backup/backupFile';
 import { dayOf } from '../../src/domain/diary/days';
 import { NOTE_TAGS } from '../../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../../src/domain/fodmapGroups';
+import { TRIGGERS } from '../../src/domain/foods/catalogue';
 import type { Language } from '../../src/domain/language';
-import { FOODS } from '../../src/domain/lexicon/foods';
 import { aMeal, aNote } from '../../src/testing/builders';
 import { aTestedFood } from '../../src/testing/foodTests';
 import { daysAgo } from '../../src/testing/onionDiary';
@@ -15,7 +15,7 @@ const SNACKS = ['Lasagne', 'Pizza', 'Cappuccino', 'Hummus', 'Curry'];
 export function crowdedDiary(
   language: Language,
 ): Pick<Backup, 'entries' | 'foodTests' | 'tolerances' | 'foodTolerances'> {
-  const foods = FOODS.filter(({ groups }) => groups.length > 0)
+  const foods = TRIGGERS.filter(({ groups }) => groups.length > 0)
     .sort((a, b) => b.name[language].length - a.name[language].length)
     .slice(0, 30);
   const tested = foods

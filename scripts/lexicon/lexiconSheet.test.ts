@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
-import { keysOf, termIndex } from '../../src/domain/lexicon/terms';
+import { labelDictionary } from '../../src/domain/labels/labelDictionary';
+import { mealDictionary } from '../../src/domain/meals/mealDictionary';
+import { keysOf } from '../../src/domain/words/term';
 import { lexiconSheet } from './lexiconSheet';
 
 const { data: rows, errors } = Papa.parse<Record<string, string>>(lexiconSheet(), {
@@ -14,7 +16,7 @@ test('the sheet holds every name of the lexicon, and no cell is a formula', () =
   const names = rows.flatMap((row) => [row.English, row.Dutch, row['other names']]);
   const keys = new Set(keysOf(names.join(',')));
   assert.deepEqual(
-    [...termIndex().keys()].filter((key) => !keys.has(key)),
+    [...labelDictionary().terms.keys(), ...mealDictionary().terms.keys()].filter((key) => !keys.has(key)),
     [],
   );
   assert.ok(rows.flatMap(Object.values).every((cell) => !/^[=+\-@]/.test(cell)));
@@ -34,6 +36,6 @@ test('a trigger shows its weight for each amount', () => {
 test('free foods and cleared sources have rows of their own', () => {
   assert.match(rows.find((row) => row.kind === 'free' && row.English === 'broccoli')?.note ?? '', /limit/);
   assert.ok(
-    rows.some(({ kind, id, note }) => kind === 'cleared' && id === 'soy-sauce' && note?.includes('wheat')),
+    rows.some(({ kind, id, note }) => kind === 'cleared' && id === 'soySauce' && note?.includes('wheat')),
   );
 });

@@ -1,15 +1,30 @@
 import Papa from 'papaparse';
-import { canBeSmall, weightOf } from '../../src/domain/labels/amounts';
-import { familyOf, MAY_HIDE_ONION } from '../../src/domain/lexicon/families';
-import type { Food } from '../../src/domain/lexicon/food';
-import { FOODS } from '../../src/domain/lexicon/foods';
-import { MEAL_WORD_LISTS } from '../../src/domain/lexicon/meals/mealWordLists';
-import type { MealWordList } from '../../src/domain/lexicon/meals/mealWord';
-import { LOW_IN_SMALL_PORTIONS, LOW_IN_USUAL_PORTIONS } from '../../src/domain/lexicon/portions';
-import * as relations from '../../src/domain/lexicon/relations';
-import { SOURCES } from '../../src/domain/lexicon/sources';
-import { keysOf, visitNames, type Meaning, type TermLanguage } from '../../src/domain/lexicon/terms';
-import type { Role } from '../../src/domain/lexicon/wordList';
+import { CATALOGUE, TRIGGERS, type Food } from '../../src/domain/foods/catalogue';
+import {
+  CLEARINGS,
+  LOW_AS_ONE_NAME,
+  LOW_WHEN_GREEN,
+  WHEAT_UNLESS,
+  YIELDS_TO,
+} from '../../src/domain/foods/clearings';
+import { asChances, type Chances } from '../../src/domain/foods/contents';
+import { familyOf, MAY_HIDE_ONION } from '../../src/domain/foods/families';
+import { heldBy, usualTriggers } from '../../src/domain/foods/holdings';
+import { SOURCES } from '../../src/domain/foods/sources';
+import { weightOf } from '../../src/domain/foods/weights';
+import { canBeSmall } from '../../src/domain/labels/ingredients/amounts';
+import { LABEL_LISTS } from '../../src/domain/labels/labelDictionary';
+import {
+  COLOURINGS,
+  CURDLED,
+  LOW_BY_NAME,
+  SPLIT_BY_LACTASE,
+} from '../../src/domain/labels/matches/vocabulary';
+import { MEAL_WORD_LISTS } from '../../src/domain/meals/mealDictionary';
+import { usuallyAddedTo } from '../../src/domain/meals/usualAdditions';
+import type { MealWordList } from '../../src/domain/meals/words/mealWord';
+import { SHARED_LISTS } from '../../src/domain/words/sharedTerms';
+import type { Role, WordList } from '../../src/domain/words/term';
 
 const COLUMNS = [
   'kind',
@@ -17,11 +32,15 @@ const COLUMNS = [
   'English',
   'Dutch',
   'other names',
+  'aisle',
+  'counts as',
   'groups',
   'class',
   'weight',
   'weight as main',
   'weight when small',
+  'holds',
+  'added in a meal',
   'note',
   'Dutch note',
   'source',
@@ -29,125 +48,113 @@ const COLUMNS = [
 ] as const;
 
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number>>;
-type Names = Partial<Record<TermLanguage, string>>;
 
-const NAME_COLUMNS = { en: 'English', nl: 'Dutch', foreign: 'other names' } as const;
-
-const KINDS: Partial<Record<Role, string>> = {
-  generic: 'wheat unless another source is named',
-  vague: 'open recipe',
-  dish: 'dish',
+const WORD_KINDS: Partial<Record<Role, string>> = {
+  plain: 'free ingredient',
+  dish: 'open recipe',
   form: 'form of a food',
   descriptor: 'description',
 };
 
 const listed = (ids: readonly string[]): string => [...new Set(ids)].join(', ');
-const namesIn = (names: string | undefined): string[] => names?.split(/,\s*/) ?? [];
+const namesIn = (...lists: (string | undefined)[]): string =>
+  listed(lists.flatMap((names) => names?.split(/,\s*/) ?? []));
+const percentages = (chances: Partial<Chances>): string =>
+  listed(Object.entries(chances).map(([content, chance]) => `${content} ${Math.round(chance * 100)}%`));
 
-const nameColumns = (names: Names): Row => ({
-  English: listed(namesIn(names.en)),
-  Dutch: listed(namesIn(names.nl)),
-  'other names': listed(namesIn(names.foreign)),
-});
-
-function triggerRow(food: Food, names: Names): Row {
-  const family = familyOf(food.id);
+function triggerColumns(food: Food): Row {
+  const { countsAs, reason, record } = food;
+  const family = familyOf(countsAs);
+  const source = record.source && SOURCES[record.source];
   const notes = [
-    food.reason.en,
+    reason?.en,
     family && `Its tolerance can be set with the family ${family}.`,
-    MAY_HIDE_ONION.includes(food.id) && 'Takes the strictest tolerance of fructans, onion and garlic.',
+    MAY_HIDE_ONION.includes(countsAs) && 'Takes the strictest tolerance of fructans, onion and garlic.',
   ];
   return {
     kind: 'trigger',
-    id: food.id,
-    ...nameColumns(names),
+    'counts as': countsAs,
     groups: listed(food.groups),
     class: food.class,
     weight: food.weight,
     'weight as main': weightOf(food, 'main'),
     'weight when small': weightOf(food, canBeSmall(food, []) ? 'small' : 'usual'),
     note: notes.filter(Boolean).join(' '),
-    'Dutch note': food.reason.nl,
-    source: SOURCES[food.source].title,
-    address: SOURCES[food.source].url ?? '',
+    'Dutch note': reason?.nl,
+    source: source?.title,
+    address: source?.url ?? '',
   };
 }
 
-function portionNote(name: string): string {
-  const [key = ''] = keysOf(name);
-  if (LOW_IN_SMALL_PORTIONS.has(key)) return 'Portion limit: no sure green above 2%.';
-  return LOW_IN_USUAL_PORTIONS.has(key) ? 'Portion limit: no sure green as a main ingredient.' : '';
+function foodRow(food: Food): Row {
+  const { id, type, aisle, record } = food;
+  return {
+    kind: type === 'plain' ? 'free' : type,
+    id,
+    English: namesIn(record.en),
+    Dutch: namesIn(record.nl),
+    'other names': namesIn(record.variants, record.foreign),
+    aisle,
+    'counts as': listed(usualTriggers(food).map((trigger) => trigger.id)),
+    holds: percentages(heldBy(food)),
+    'added in a meal': percentages(asChances(usuallyAddedTo(food))),
+    note: record.portionLimit && 'Portion limit: no sure green.',
+    ...(food.groups.length > 0 && triggerColumns(food)),
+  };
 }
 
-/** A row for each name, since each one makes a green by itself. */
-const freeRows = (id: string, names: Names): Row[] =>
-  (['en', 'nl'] as const).flatMap((language) =>
-    namesIn(names[language]).map((name) => ({
-      kind: 'free',
-      id,
-      [NAME_COLUMNS[language]]: name,
-      note: portionNote(name),
-    })),
-  );
-
-function wordRow({ id, role, dish }: Meaning, names: Names): Row {
-  const note = dish ? `Holds: ${listed(dish.holds) || 'no trigger'}.` : '';
-  return { kind: KINDS[role] ?? 'other word', id, ...nameColumns(names), note };
-}
+const wordRow = ({ id, role, en, nl, shared, foreign }: WordList): Row => ({
+  kind: WORD_KINDS[role] ?? 'other word',
+  id,
+  English: namesIn(en),
+  Dutch: namesIn(nl),
+  'other names': namesIn(shared, foreign),
+});
 
 function clearedRows(): Row[] {
   const row = (id: string, where: string, sources: readonly string[] = []): Row[] =>
     sources.length > 0 ? [{ kind: 'cleared', id, note: `${where}: ${listed(sources)}.` }] : [];
   return [
-    ...Object.entries(relations.CLEARINGS).flatMap(([id, { inName, inNote, inRecipe }]) => [
+    ...Object.entries(CLEARINGS).flatMap(([id, { inName, inNote, inRecipe }]) => [
       ...row(id, 'No trigger right before it in a name', inName),
       ...row(id, 'No trigger in a source note after it', inNote),
       ...row(id, 'No trigger in its sub-list', inRecipe),
-      ...row(id, 'No trigger in a product of this name', relations.LOW_BY_NAME.includes(id) ? inRecipe : []),
+      ...row(id, 'No trigger in a product of this name', LOW_BY_NAME.includes(id) ? inRecipe : []),
     ]),
-    ...Object.entries(relations.YIELDS_TO).flatMap(([id, sources]) =>
+    ...Object.entries(YIELDS_TO).flatMap(([id, sources]) =>
       row(id, 'No trigger itself when made of', sources),
     ),
-    ...Object.entries(relations.COLOURINGS).flatMap(([id, trace]) =>
+    ...Object.entries(COLOURINGS).flatMap(([id, trace]) =>
       row(id, 'Named as a colour, it counts as', [trace]),
     ),
-    ...row('lactase', 'No trigger in the same list', relations.SPLIT_BY_LACTASE),
-    ...row('rennet', 'With salt, no trigger in the same list', relations.CURDLED),
-    ...row('green-part', 'No trigger as the green part', relations.LOW_WHEN_GREEN),
-    ...row('oil', 'No trigger when it reads as one name', relations.LOW_AS_ONE_NAME),
+    ...row('lactase', 'No trigger in the same list', SPLIT_BY_LACTASE),
+    ...row('rennet', 'With salt, no trigger in the same list', CURDLED),
+    ...row('green-part', 'No trigger as the green part', LOW_WHEN_GREEN),
+    ...row('oil', 'No trigger when it reads as one name', LOW_AS_ONE_NAME),
     ...row(
       'lactose-free',
       'No trigger when said to be so',
-      FOODS.filter(({ groups }) => groups[0] === 'lactose').map(({ id }) => id),
+      TRIGGERS.filter(({ groups }) => groups[0] === 'lactose').map(({ id }) => id),
     ),
-    ...row('gluten-free', 'No wheat when said to be so', ['flour', 'pasta', 'bakery']),
+    ...row('gluten-free', 'No wheat when said to be so', Object.keys(WHEAT_UNLESS)),
   ];
 }
 
-/** The words of typed meals, which are not kept by language. `@id` stands for the names of that row. */
+/** The words of typed meals, which are not kept by language. */
 const mealRow = ({ word, names }: MealWordList): Row => ({
   kind: `meal ${word.role}`,
-  'other names': listed(namesIn(names)),
-  note: listed(
-    Object.entries(word.holds).map(([content, chance]) => `${content} ${Math.round(chance * 100)}%`),
-  ),
+  'other names': namesIn(names),
+  holds: percentages(word.holds),
 });
 
-/** The whole lexicon as CSV: the triggers, then what makes the greens, then every other word. */
+/** The whole lexicon as CSV: the catalogue by aisle, then the sources that are cleared, then every other word. */
 export function lexiconSheet(): string {
-  const entries = new Map<Meaning, Names>();
-  visitNames((meaning, names, language) =>
-    entries.set(meaning, { ...entries.get(meaning), [language]: names }),
-  );
-  const triggers: Row[] = [];
-  const free: Row[] = [];
-  const words: Row[] = [];
-  for (const [meaning, names] of entries) {
-    if (meaning.role === 'food' && meaning.food) triggers.push(triggerRow(meaning.food, names));
-    else if (meaning.role === 'plain') free.push(...freeRows(meaning.id, names));
-    else words.push(wordRow(meaning, names));
-  }
-  const rows = [...triggers, ...clearedRows(), ...free, ...words, ...MEAL_WORD_LISTS.map(mealRow)];
+  const rows = [
+    ...CATALOGUE.map(foodRow),
+    ...clearedRows(),
+    ...[...SHARED_LISTS, ...LABEL_LISTS].map(wordRow),
+    ...MEAL_WORD_LISTS.map(mealRow),
+  ];
   // Without the byte order mark, Excel misreads the accents.
   return `\ufeff${Papa.unparse(rows, { columns: [...COLUMNS], escapeFormulae: true })}\r\n`;
 }

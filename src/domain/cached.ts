@@ -13,3 +13,9 @@ export function cached<Value, Key extends string = string>(
     return value;
   };
 }
+
+/** Computes a value when it is first asked for. */
+export function once<Value>(compute: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= compute());
+}

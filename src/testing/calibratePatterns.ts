@@ -1,9 +1,9 @@
 import { PORTIONS } from '../domain/diary/entries';
+import { FRUCTAN_CONTENTS, type Content } from '../domain/foods/contents';
 import { foodTestResult } from '../domain/foodTests/result';
-import { type Constituent, type Content, FRUCTAN_CONSTITUENTS } from '../domain/meals/contents';
+import type { PatternSubject } from '../domain/patterns/findings';
 import { findPatterns } from '../domain/patterns/findPatterns';
 import { type MenuItem, type Person, simulateDiary } from '../domain/patterns/simulation/simulateDiary';
-import type { PatternSubject } from '../domain/patterns/findings';
 import { FIRST_SIMULATED_DAY, simulatedDiary, simulatedPerson, type World } from './simulatedPeople';
 
 export interface Calibration {
@@ -15,9 +15,9 @@ export interface Calibration {
   right: number;
 }
 
-function blamedBy(subject: PatternSubject, menu: readonly MenuItem[]): readonly Constituent[] {
+function blamedBy(subject: PatternSubject, menu: readonly MenuItem[]): readonly Content[] {
   if (subject.kind === 'meal') return menu.find(({ mealName }) => mealName === subject.key)?.holds ?? [];
-  return subject.key === 'fructans' ? FRUCTAN_CONSTITUENTS : [subject.key];
+  return subject.key === 'fructans' ? FRUCTAN_CONTENTS : [subject.key];
 }
 
 /** Of `count` diaries, half have no trigger, a quarter one and a quarter two. */

@@ -1,8 +1,8 @@
 import { DAY, HOUR, type Day } from '../domain/diary/days';
 import { PORTIONS, type DiaryEntry, type Moment } from '../domain/diary/entries';
+import { foodById } from '../domain/foods/catalogue';
 import { DAYS_WITHOUT, type FoodTest } from '../domain/foodTests/foodTest';
 import { newTest } from '../domain/foodTests/standing';
-import { foodById } from '../domain/lexicon/foods';
 import { aMeal, aSymptom } from './builders';
 
 /** On the clock of Amsterdam in winter. */

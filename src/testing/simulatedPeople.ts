@@ -1,6 +1,6 @@
 import { HOUR } from '../domain/diary/days';
 import type { DiaryEntry, Moment } from '../domain/diary/entries';
-import type { Content } from '../domain/meals/contents';
+import type { Content } from '../domain/foods/contents';
 import { type SeededRandom, seededRandom } from '../domain/patterns/simulation/seededRandom';
 import {
   type MenuItem,

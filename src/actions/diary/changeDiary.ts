@@ -29,7 +29,7 @@ import {
 } from '../../domain/diary/entryDraft';
 import { nameOfMeal, type Meal } from '../../domain/diary/meals';
 import { toggledTag } from '../../domain/diary/tags';
-import type { Answers } from '../../domain/meals/contents';
+import type { Answers } from '../../domain/foods/contents';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';

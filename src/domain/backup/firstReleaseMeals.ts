@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
-import { foodById } from '../lexicon/foods';
-import { constituentOf } from '../meals/chances';
-import { FODMAP_CONSTITUENTS, type Answers, type Constituent } from '../meals/contents';
+import { foodById } from '../foods/catalogue';
+import { FODMAP_CONTENTS, type Answers, type Content } from '../foods/contents';
+import { contentOf } from '../foods/holdings';
 import { readMealName } from '../meals/readMealName';
 import { foldText } from '../text/foldText';
 
@@ -19,9 +19,9 @@ const dishSchema = z.object({
 
 type FirstReleaseDish = z.infer<typeof dishSchema>;
 
-/** The constituents that the dish showed, and whether each was certain. */
-function shownIn({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Map<Constituent, boolean> {
-  const shown = new Map<Constituent, boolean>();
+/** The contents that the dish showed, and whether each was certain. */
+function shownIn({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Map<Content, boolean> {
+  const shown = new Map<Content, boolean>();
   for (const group of groups ?? []) {
     const isCertain = !doubtfulGroups.includes(group);
     const sources = foodIds.flatMap((id) => foodById(id) ?? []).filter((food) => food.groups.includes(group));
@@ -29,7 +29,7 @@ function shownIn({ groups, doubtfulGroups, foodIds }: FirstReleaseDish): Map<Con
     else if (sources.length === 0) shown.set('other-fructans', isCertain);
     else
       for (const food of sources) {
-        const each = constituentOf(food.id, group);
+        const each = contentOf(food.id, group);
         shown.set(each, shown.get(each) || (isCertain && food.class !== 'doubtful'));
       }
   }
@@ -44,8 +44,8 @@ function answersOf(dish: FirstReleaseDish): Answers {
   if (dish.groups === null) return {};
   const shown = shownIn(dish);
   const named = readMealName(dish.mealName).chances;
-  const answers: Partial<Record<Constituent, boolean>> = {};
-  for (const each of FODMAP_CONSTITUENTS) {
+  const answers: Partial<Record<Content, boolean>> = {};
+  for (const each of FODMAP_CONTENTS) {
     if (shown.get(each)) answers[each] = true;
     else if (!shown.has(each) && (shown.size === 0 || named[each] === 1)) answers[each] = false;
   }

@@ -1,4 +1,4 @@
-import { isDrink } from '../meals/foodKind';
+import { isDrink } from '../meals/mealKind';
 import { movedTo, readingsOf, type DayContext } from './clocks';
 import { dayOf, minuteOfDay, MINUTES_IN_DAY, type Day } from './days';
 import type { DiaryEntry, MealEntry, Moment, NoteTag } from './entries';

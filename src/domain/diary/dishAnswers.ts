@@ -1,4 +1,4 @@
-import { CONSTITUENTS, type Answers } from '../meals/contents';
+import { CONTENTS, type Answers } from '../foods/contents';
 import { foldText } from '../text/foldText';
 import type { MealEntry, RememberedDish } from './entries';
 
@@ -31,7 +31,7 @@ export function dishTaught(
 function mealsChanged(meals: readonly MealEntry[], change: (own: Answers) => Answers): MealEntry[] {
   return meals.flatMap((meal) => {
     const answers = change(meal.answers);
-    const differs = CONSTITUENTS.some((each) => answers[each] !== meal.answers[each]);
+    const differs = CONTENTS.some((each) => answers[each] !== meal.answers[each]);
     return meal.scanId === null && differs ? [{ ...meal, answers }] : [];
   });
 }

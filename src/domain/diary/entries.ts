@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { FODMAP_GROUPS } from '../fodmapGroups';
+import { CONTENTS } from '../foods/contents';
 import { idSchema } from '../id';
 import { instantSchema } from '../instant';
-import { CONSTITUENTS } from '../meals/contents';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 
 export const ENTRY_TYPES = ['meal', 'symptom', 'stress', 'note'] as const;
@@ -64,7 +64,7 @@ const listedContentsSchema = z.object({
 /** What the user said a dish holds, offered again when that name is typed. */
 export const rememberedDishSchema = z.object({
   mealName: z.string().min(1).max(MAX_MEAL_NAME_LENGTH),
-  answers: z.partialRecord(z.enum(CONSTITUENTS), z.boolean()).readonly(),
+  answers: z.partialRecord(z.enum(CONTENTS), z.boolean()).readonly(),
 });
 
 const entryBase = z.object({

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aNote, aScan } from '../../testing/builders';
 import { FODMAP_GROUPS } from '../fodmapGroups';
-import { isGuess, LIKELY, type Chances } from '../meals/contents';
+import { isGuess, LIKELY, type Chances } from '../foods/contents';
 import { readMealName } from '../meals/readMealName';
 import type { MealEntry } from './entries';
 import { listedIn } from './listedContents';
-import { contentsOf, likelyConstituents } from './mealContents';
+import { contentsOf, likelyContents } from './mealContents';
 import { contentsOfMeal, groupMeals, noteOfMeal } from './meals';
 
 const likelyGroups = (chances: Chances) => FODMAP_GROUPS.filter((group) => chances[group] >= LIKELY);
@@ -31,7 +31,7 @@ test('a list settles the FODMAPs, and the name the rest', () => {
   const meal = aMeal(scanned('Spicy bolognese', 'tomato, wheat flour, cream'));
   const { chances, foodIds } = contentsOf(meal);
   assert.deepEqual([chances['onion-garlic'], chances.wheat, chances.fructans], [0, 1, 1]);
-  assert.deepEqual(likelyConstituents(chances), ['wheat', 'lactose', 'spicy']);
+  assert.deepEqual(likelyContents(chances), ['wheat', 'lactose', 'spicy']);
   assert.ok(isGuess(chances.lactose));
   assert.deepEqual(foodIds, ['wheat', 'cream']);
   assert.ok(isGuess(chancesOf(scanned('Crackers', 'wheat flour, stock'))['onion-garlic']));
@@ -87,8 +87,8 @@ test('foods saved together are one meal', () => {
   assert.deepEqual([dinner?.foods, snack?.foods, rest], [[entries[0], entries[3]], [entries[2]], []]);
   const { chances, kind, foodIds } = contentsOfMeal(dinner!);
   assert.deepEqual(
-    [likelyConstituents(chances), kind, foodIds],
-    [['onion-garlic', 'alcohol'], 'soup', ['onion']],
+    [likelyContents(chances), kind, foodIds],
+    [['onion-garlic', 'alcohol'], 'soup', ['beer', 'onion']],
   );
   assert.equal(noteOfMeal(dinner!), 'Out\nLate');
 });

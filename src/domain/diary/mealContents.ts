@@ -1,17 +1,16 @@
 import type { FodmapGroup } from '../fodmapGroups';
-import { foodById } from '../lexicon/foods';
-import { combined, constituentOf, either, MOST_GUESS } from '../meals/chances';
+import { foodById } from '../foods/catalogue';
 import {
-  CONSTITUENTS,
-  FODMAP_CONSTITUENTS,
-  FRUCTAN_CONSTITUENTS,
+  CONTENTS,
+  FODMAP_CONTENTS,
+  FRUCTAN_CONTENTS,
   LIKELY,
   type Chances,
-  type Constituent,
-  type Holds,
-  type MealContents,
-} from '../meals/contents';
-import { readMealName } from '../meals/readMealName';
+  type Content,
+} from '../foods/contents';
+import { contentOf } from '../foods/holdings';
+import { combined, either, MOST_GUESS } from '../meals/chances';
+import { readMealName, type MealContents } from '../meals/readMealName';
 import type { ListedContents, MealEntry } from './entries';
 
 /** All that says what a food holds. */
@@ -31,22 +30,19 @@ function listedChance({ scanId, doubtfulGroups }: FoodFacts, group: FodmapGroup)
 const fructanFoodsOf = ({ foodIds }: FoodFacts): string[] =>
   foodIds.filter((id) => foodById(id)?.groups.includes('fructans'));
 
-function listedFructans(food: FoodFacts, named: Chances): Holds {
+function listedFructans(food: FoodFacts, named: Chances): Partial<Chances> {
   const chance = listedChance(food, 'fructans');
   const sources = fructanFoodsOf(food);
-  const holds: Partial<Record<Constituent, number>> = {};
+  const holds: Partial<Record<Content, number>> = {};
   for (const id of sources) {
-    const constituent = constituentOf(id, 'fructans');
-    holds[constituent] = Math.max(
-      holds[constituent] ?? 0,
-      foodById(id)?.class === 'doubtful' ? LIKELY : chance,
-    );
+    const content = contentOf(id, 'fructans');
+    holds[content] = Math.max(holds[content] ?? 0, foodById(id)?.class === 'doubtful' ? LIKELY : chance);
   }
   if (sources.length > 0) return holds;
   // Each source's chance by the name, given that there is one.
-  for (const each of FRUCTAN_CONSTITUENTS) holds[each] = either(named[each], ANY_SOURCE);
+  for (const each of FRUCTAN_CONTENTS) holds[each] = either(named[each], ANY_SOURCE);
   const any = combined([holds]).fructans;
-  for (const each of FRUCTAN_CONSTITUENTS) {
+  for (const each of FRUCTAN_CONTENTS) {
     const prior = holds[each] ?? 0;
     holds[each] = prior === 1 ? chance : either(0, Math.min(MOST_GUESS, (chance * prior) / any));
   }
@@ -55,16 +51,16 @@ function listedFructans(food: FoodFacts, named: Chances): Holds {
 
 const hasWholeList = ({ scanId, groups }: FoodFacts): boolean => scanId !== null && groups !== null;
 
-function withList(food: FoodFacts, named: Chances): Holds {
+function withList(food: FoodFacts, named: Chances): Partial<Chances> {
   const groups = food.groups ?? food.foodIds.flatMap((id) => foodById(id)?.groups ?? []);
-  const listed: Holds = Object.assign(
+  const listed: Partial<Chances> = Object.assign(
     {},
     ...groups.map((group) =>
       group === 'fructans' ? listedFructans(food, named) : { [group]: listedChance(food, group) },
     ),
   );
-  const holds: Partial<Record<Constituent, number>> = { ...named };
-  for (const each of FODMAP_CONSTITUENTS)
+  const holds: Partial<Record<Content, number>> = { ...named };
+  for (const each of FODMAP_CONTENTS)
     holds[each] = Math.max(listed[each] ?? 0, hasWholeList(food) ? 0 : named[each]);
   return holds;
 }
@@ -76,26 +72,24 @@ export function contentsOf(food: FoodFacts): MealContents {
   if (groups === null && food.foodIds.length === 0 && Object.keys(answers).length === 0) return named;
 
   const holds = { ...withList(food, named.chances) };
-  for (const each of CONSTITUENTS) if (answers[each] !== undefined) holds[each] = Number(answers[each]);
+  for (const each of CONTENTS) if (answers[each] !== undefined) holds[each] = Number(answers[each]);
   const chances = combined([holds]);
   const hasUnnamedFructans =
     groups?.includes('fructans') &&
     fructanFoodsOf(food).length === 0 &&
-    FRUCTAN_CONSTITUENTS.every((each) => answers[each] === undefined);
+    FRUCTAN_CONTENTS.every((each) => answers[each] === undefined);
   const foodIds = hasWholeList(food) ? food.foodIds : [...new Set([...food.foodIds, ...named.foodIds])];
   return {
     chances: hasUnnamedFructans
       ? { ...chances, fructans: Math.max(chances.fructans, listedChance(food, 'fructans')) }
       : chances,
-    foodIds: foodIds.filter((id) =>
-      foodById(id)?.groups.some((group) => chances[constituentOf(id, group)] > 0),
-    ),
+    foodIds: foodIds.filter((id) => foodById(id)?.groups.some((group) => chances[contentOf(id, group)] > 0)),
     kind: named.kind,
   };
 }
 
-export const likelyConstituents = (chances: Chances): Constituent[] =>
-  CONSTITUENTS.filter((each) => chances[each] >= LIKELY);
+export const likelyContents = (chances: Chances): Content[] =>
+  CONTENTS.filter((each) => chances[each] >= LIKELY);
 
 /** Below this, a guess of onion is not worth a question. */
 const WORTH_ASKING = 0.15;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
 import { dishTaught, mealsAnswered, mealsCorrected } from './dishAnswers';
 import type { RememberedDish } from './entries';
-import { contentsOf, likelyConstituents } from './mealContents';
+import { contentsOf, likelyContents } from './mealContents';
 import {
   answered,
   answersGiven,
@@ -23,8 +23,7 @@ import {
 const named = (mealName: string, draft: MealDraft = BLANK_MEAL) => ({ ...draft, mealName });
 const chancesOf = (draft: MealDraft, dishes: RememberedDish[] = []) =>
   contentsOf(factsOf(draft, dishes)).chances;
-const likely = (draft: MealDraft, dishes: RememberedDish[] = []) =>
-  likelyConstituents(chancesOf(draft, dishes));
+const likely = (draft: MealDraft, dishes: RememberedDish[] = []) => likelyContents(chancesOf(draft, dishes));
 const stew = aMeal({ mealName: 'Chicken stew', answers: { 'onion-garlic': true, lactose: true } });
 const noOnion = [{ mealName: 'Chicken stew', answers: { 'onion-garlic': false } }];
 

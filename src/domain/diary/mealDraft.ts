@@ -1,4 +1,4 @@
-import { CONSTITUENTS, LIKELY, type Answers, type Constituent } from '../meals/contents';
+import { CONTENTS, LIKELY, type Answers, type Content } from '../foods/contents';
 import { readMealName } from '../meals/readMealName';
 import type { Scan } from '../scan/scan';
 import { dishNamed, isSameDish, mergedAnswers } from './dishAnswers';
@@ -15,7 +15,7 @@ export interface MealDraft {
   /** What a scan, a stored meal or the user's taps say, with the name that it was said of. */
   known: (RememberedDish & ListedContents) | null;
   /** What the user answered in this form, which the dish is to remember. */
-  tapped: readonly Constituent[];
+  tapped: readonly Content[];
   appliesToEarlier: boolean;
 }
 
@@ -76,11 +76,11 @@ export function unlinked({ mealName, portion }: MealDraft, scanName: string | nu
 /** An answer to the old name gives way to what the new one adds or rules out. */
 function carriedOver({ mealName: before, answers }: RememberedDish, after: string): Answers {
   const [old, now] = [readMealName(before).chances, readMealName(after).chances];
-  const isAdded = (each: Constituent): boolean =>
+  const isAdded = (each: Content): boolean =>
     (now[each] === 1 && old[each] < 1) || (now[each] >= LIKELY && old[each] < LIKELY);
-  const isRuledOut = (each: Constituent): boolean => old[each] >= LIKELY && now[each] < LIKELY;
+  const isRuledOut = (each: Content): boolean => old[each] >= LIKELY && now[each] < LIKELY;
   return Object.fromEntries(
-    Object.entries(answers).filter(([each, holds]) => !(holds ? isRuledOut : isAdded)(each as Constituent)),
+    Object.entries(answers).filter(([each, holds]) => !(holds ? isRuledOut : isAdded)(each as Content)),
   );
 }
 
@@ -104,13 +104,13 @@ export function asksAboutOnion({ mealName, scanId }: Pick<MealDraft, 'mealName' 
 }
 
 /** Those that have a chip. The question takes the place of onion's. */
-export const chipsOf = (draft: MealDraft): readonly Constituent[] =>
-  asksAboutOnion(draft) ? CONSTITUENTS.filter((each) => each !== 'onion-garlic') : CONSTITUENTS;
+export const chipsOf = (draft: MealDraft): readonly Content[] =>
+  asksAboutOnion(draft) ? CONTENTS.filter((each) => each !== 'onion-garlic') : CONTENTS;
 
 /** Records answers. An undefined one leaves that content to be guessed again. */
 function withAnswers(draft: MealDraft, { scanId: _, ...facts }: FoodFacts, given: Answers): MealDraft {
   const answers = mergedAnswers(facts.answers, given);
-  const tapped = CONSTITUENTS.filter((each) => each in given || draft.tapped.includes(each));
+  const tapped = CONTENTS.filter((each) => each in given || draft.tapped.includes(each));
   return { ...draft, known: { ...facts, answers }, tapped };
 }
 
@@ -128,14 +128,14 @@ export function holdingNone(
 export function answered(
   draft: MealDraft,
   dishes: readonly RememberedDish[],
-  constituent: Constituent,
+  content: Content,
   holds: boolean | undefined,
 ): MealDraft {
-  return withAnswers(draft, factsOf(draft, dishes), { [constituent]: holds });
+  return withAnswers(draft, factsOf(draft, dishes), { [content]: holds });
 }
 
 /** A tap on a chip. One that was off, and is tapped on and off again, has had no answer. */
-export function toggled(draft: MealDraft, dishes: readonly RememberedDish[], chip: Constituent): MealDraft {
+export function toggled(draft: MealDraft, dishes: readonly RememberedDish[], chip: Content): MealDraft {
   const facts = factsOf(draft, dishes);
   if (contentsOf(facts).chances[chip] < LIKELY) return answered(draft, dishes, chip, true);
   const wasOff = draft.tapped.includes(chip) && contentsOf({ ...facts, answers: {} }).chances[chip] < LIKELY;

@@ -1,6 +1,6 @@
 import { combined } from '../meals/chances';
-import type { MealContents } from '../meals/contents';
-import { mainKind } from '../meals/foodKind';
+import { mainKind } from '../meals/mealKind';
+import type { MealContents } from '../meals/readMealName';
 import type { DiaryEntry, MealEntry, Moment } from './entries';
 import { contentsOf } from './mealContents';
 

@@ -1,6 +1,8 @@
 import { cached } from '../cached';
+import { CATALOGUE, foodById, namesOf, triggerOf } from '../foods/catalogue';
 import { LANGUAGES, type Language } from '../language';
-import { FOODS } from '../lexicon/foods';
+import { readMealName } from '../meals/readMealName';
+import { foldText } from '../text/foldText';
 import {
   complete,
   indexed,
@@ -8,9 +10,7 @@ import {
   type Completed,
   type Completion,
   type Indexed,
-} from '../looseFood/completion';
-import { readMealName } from '../meals/readMealName';
-import { foldText } from '../text/foldText';
+} from '../words/completion';
 
 const MOST_FOODS = 6;
 /** One food has many names, so more names are sought than foods shown. */
@@ -21,11 +21,11 @@ type FoodName = Completion & { foodId: string };
 /** The shown name comes first, then the others in the user's language, then those in the other. */
 const namesFor = cached(
   (language: Language): Indexed<FoodName>[] =>
-    FOODS.flatMap(({ id: foodId, names: all }) =>
+    CATALOGUE.filter(triggerOf).flatMap((food) =>
       LANGUAGES.flatMap((each) =>
-        all[each]
-          .split(',')
-          .map((name, at) => indexed({ foodId, name, rank: each === language ? Math.min(at, 1) : 2 })),
+        namesOf(food, each).map((name, at) =>
+          indexed({ foodId: food.countsAs, name, rank: each === language ? Math.min(at, 1) : 2 }),
+        ),
       ),
     ),
   LANGUAGES.length,
@@ -44,7 +44,8 @@ function namedBy(word: string, found: readonly Completed<FoodName>[]): Completed
 export function foodsNamedLike(typed: string, language: Language): string[] {
   const completions = (text: string): Completed<FoodName>[] => complete(text, namesFor(language), MOST_NAMES);
   const idsOf = (found: readonly Completed<FoodName>[]): string[] => found.map(({ item }) => item.foodId);
-  const { foodIds, isUnderstood } = readMealName(typed);
+  const { foodIds: named, isUnderstood } = readMealName(typed);
+  const foodIds = named.filter((id) => foodById(id)?.groups.length);
   const close = completions(typed);
   const lastWord = typed.trim().split(/\s+/).at(-1) ?? '';
   const attempts =

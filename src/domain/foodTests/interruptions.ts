@@ -9,7 +9,7 @@ import {
   type Moment,
   type SymptomEntry,
 } from '../diary/entries';
-import { isGuess } from '../meals/contents';
+import { isGuess } from '../foods/contents';
 import { DAYS_WITHOUT, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
 import { firstDayFor, lastPossibleDay, otherHelpingsOf, type Step } from './testDays';
 

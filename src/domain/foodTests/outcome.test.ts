@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
 import { aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
+import { foodById, TRIGGERS } from '../foods/catalogue';
 import { readLabel } from '../labels/readLabel';
 import { LANGUAGES } from '../language';
-import { FOODS, foodById } from '../lexicon/foods';
 import { runToEnd } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import { levelsOf } from '../scoring/tolerances';
@@ -155,7 +155,7 @@ describe('test foods', () => {
 
   test('every food of the lexicon is found by its name, in both languages', () => {
     for (const language of LANGUAGES)
-      for (const { id, name } of FOODS)
+      for (const { id, name } of TRIGGERS)
         assert.ok(foodsNamedLike(name[language].toUpperCase(), language).includes(id), name[language]);
   });
 

@@ -1,6 +1,6 @@
 import { dayOf, type Day } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
-import { isGuess } from '../meals/contents';
+import { isGuess } from '../foods/contents';
 import type { Sliced } from '../patterns/slices';
 import { DAYS_WITHOUT, type FoodTest } from './foodTest';
 import { foodTestResultInSlices, type FoodTestResult, lastDayOf, type TestDay } from './result';

@@ -1,7 +1,7 @@
 import { dailyMeans } from '../diary/dailyMeans';
 import { type Day, dayOf } from '../diary/days';
 import type { DiaryEntry, Portion } from '../diary/entries';
-import { type Content, LIKELY } from '../meals/contents';
+import { LIKELY, type Content } from '../foods/contents';
 import type { Helping } from '../patterns/exposures';
 import { outcomesOnTimeline, type ReadOutcome } from '../patterns/mealOutcomes';
 import { runToEnd, type Sliced } from '../patterns/slices';

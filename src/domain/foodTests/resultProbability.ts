@@ -1,5 +1,5 @@
 import { type Day, dayOf } from '../diary/days';
-import { LIKELY } from '../meals/contents';
+import { LIKELY } from '../foods/contents';
 import type { Helping } from '../patterns/exposures';
 import { type Candidate, listCandidates } from '../patterns/judgement/candidates';
 import { posteriorOf } from '../patterns/judgement/posterior';

@@ -4,7 +4,7 @@ import { aMeal, aSymptom } from '../../testing/builders';
 import { aFoodTest, aPlainDay, aTestedFood, onDay } from '../../testing/foodTests';
 import { HOUR } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
-import { FOODS } from '../lexicon/foods';
+import { TRIGGERS } from '../foods/catalogue';
 import { goneOn, isUnderWay, shifted, standingOf, withDayKept, type Standing } from './standing';
 import { firstDayFor, placeOf, type Step } from './testDays';
 
@@ -31,7 +31,7 @@ test('a portion counts until it is changed into another food', () => {
   assert.equal(renamed('Omelet met ui').portions.length, 1);
   assert.equal(renamed('Apple').portions.length, 0);
   assert.equal(renamed('Apple').interruptions[0]?.kind, 'deleted');
-  for (const { id, name } of FOODS)
+  for (const { id, name } of TRIGGERS)
     for (const shown of Object.values(name)) assert.equal(renamed(shown, id).portions.length, 1, shown);
 });
 

@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '../diary/days';
 import { PORTIONS, type DiaryEntry, type MealEntry, type Portion } from '../diary/entries';
 import { groupMeals, type Meal } from '../diary/meals';
-import { LIKELY } from '../meals/contents';
+import { LIKELY } from '../foods/contents';
 import { DAYS_WITHOUT, LONGEST_TEST_DAYS, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
 import { chanceInPortion, chanceOfLeftOut } from './testFoods';
 

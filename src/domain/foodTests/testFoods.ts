@@ -1,9 +1,9 @@
 import type { MealEntry } from '../diary/entries';
 import { contentsOf } from '../diary/mealContents';
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { familyOf } from '../lexicon/families';
-import { foodById, TRACE_WEIGHT } from '../lexicon/foods';
-import { constituentOf } from '../meals/chances';
+import { foodById, TRACE_WEIGHT } from '../foods/catalogue';
+import { familyOf } from '../foods/families';
+import { contentOf } from '../foods/holdings';
 import { readMealName } from '../meals/readMealName';
 import type { TriggerMatch } from '../scoring/assessment';
 import { chanceOfTested, type Tested } from './result';
@@ -53,7 +53,7 @@ export function leftOutAmong(foodId: string, matches: readonly TriggerMatch[]): 
   const isLeftOut = (match: TriggerMatch): boolean =>
     kind === 'food'
       ? match.foodId === key
-      : match.groups.some((group) => constituentOf(match.foodId, group) === key);
+      : match.groups.some((group) => contentOf(match.foodId, group) === key);
   const found = matches.filter((match) => isLeftOut(match) && (match.certain || match.weight > TRACE_WEIGHT));
   return found.some(({ certain }) => certain) ? found.filter(({ certain }) => certain) : found;
 }

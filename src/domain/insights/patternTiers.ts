@@ -1,7 +1,6 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import type { Food } from '../lexicon/food';
-import { foodById } from '../lexicon/foods';
-import { LIKELY } from '../meals/contents';
+import { foodById, type Food } from '../foods/catalogue';
+import { LIKELY } from '../foods/contents';
 import { POSSIBLE_LINK_LIFT, type DiaryFindings, type Pattern } from '../patterns/findings';
 import { isFoodOf } from '../patterns/subjects';
 

@@ -1,4 +1,5 @@
 import type { FodmapGroup } from '../fodmapGroups';
+import type { Amount } from '../foods/weights';
 
 export const MAX_LABEL_LENGTH = 3000;
 
@@ -7,9 +8,6 @@ export const CONFIDENT_FROM = 0.6;
 
 /** Why a find is not certain. */
 export type Doubt = 'doubtfulFood' | 'guessedSpelling' | 'beforeHeading';
-
-/** Main: the first ingredient, or 30% or more. Small: 2% or less. */
-export type Amount = 'main' | 'usual' | 'small';
 
 export const GAP_KINDS = ['unknownWord', 'unnamedContents', 'portionLimit', 'lostComma'] as const;
 
@@ -23,6 +21,8 @@ export interface Gap {
 /** A trigger food found on a label, whoever reads it. */
 export interface FoundFood {
   foodId: string;
+  /** The record that the text names, which may be a form of that food: pasta for wheat. */
+  formId: string;
   /** The ingredient as printed, lower-cased. */
   token: string;
   groups: readonly FodmapGroup[];
@@ -47,25 +47,29 @@ export interface LabelMark {
   end: number;
 }
 
-/** All that a label says, before any tolerance is applied. */
-export interface LabelReading {
-  /** The text that was read: at most `MAX_LABEL_LENGTH` characters. */
-  text: string;
-  wasCut: boolean;
+/** What is scored of a label or a typed food, before any tolerance is applied. */
+export interface Findings {
   /** Whether it holds a Dutch or English ingredient list that is mostly understood. */
   isList: boolean;
-  /** Whether it only names a product, as a pack's front does. */
-  isFront: boolean;
-  /** Where the word "Ingredients" that opens the list stands in the text. */
-  headingAt: number | null;
-  /** The lines before that heading, without claims and advice. */
-  title: string;
+  wasCut: boolean;
   /** Whether the text shows that a part of the list is missing. */
   looksCut: boolean;
   foods: readonly FoundFood[];
   gaps: readonly Gap[];
   unmatchedTokens: readonly string[];
   confidence: number;
+}
+
+/** All that a label says. */
+export interface LabelReading extends Findings {
+  /** The text that was read: at most `MAX_LABEL_LENGTH` characters. */
+  text: string;
+  /** Whether it only names a product, as a pack's front does. */
+  isFront: boolean;
+  /** Where the word "Ingredients" that opens the list stands in the text. */
+  headingAt: number | null;
+  /** The lines before that heading, without claims and advice. */
+  title: string;
   marks: readonly LabelMark[];
 }
 

@@ -2,16 +2,16 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FODMAP_GROUPS } from '../fodmapGroups';
-import { FOODS } from '../lexicon/foods';
-import { termIndex } from '../lexicon/terms';
+import { CATALOGUE, namesOf, triggerOf } from '../foods/catalogue';
 import { assess } from '../scoring/assess';
 import { levelsOf } from '../scoring/tolerances';
+import { labelDictionary } from './labelDictionary';
 import { readLabel } from './readLabel';
 
 const RUNS = { seed: 20270106, numRuns: Number(process.env.PROPERTY_RUNS ?? 300) };
 const LEVELS = ['tolerates', 'limited', 'unknown', 'avoid'] as const;
 
-const lexiconWord = fc.constantFrom(...termIndex().keys());
+const lexiconWord = fc.constantFrom(...labelDictionary().terms.keys());
 const sign = fc.constantFrom(
   ...[...',;:.()[]-/&*_%\n'],
   ', ',
@@ -184,10 +184,11 @@ test('a nonsense word is always unmatched', () => {
 });
 
 test('every name of every trigger food is read as that food, among other ingredients', () => {
-  for (const { id, names } of FOODS) {
+  for (const food of CATALOGUE.filter(triggerOf)) {
+    const id = food.countsAs;
     // Standing alone, this oil is no trigger.
     if (id === 'garlic-oil') continue;
-    for (const name of `${names.en}, ${names.nl}`.split(/,\s+/)) {
+    for (const name of [...namesOf(food, 'en'), ...namesOf(food, 'nl')]) {
       const found = readLabel(`chicken, ${name}, water`).foods.map((food) => food.foodId);
       assert.deepEqual(found, [id], name);
     }

@@ -1,23 +1,24 @@
-import { TRACE_WEIGHT } from '../lexicon/foods';
-import { shareOf, weightOf } from './amounts';
-import { countOnce } from './countOnce';
-import { coverageOf } from './coverage';
-import { findFoods, type Mention } from './findFoods';
-import { gapsOf } from './gaps';
-import { groupIngredients } from './ingredients';
+import { TRACE_WEIGHT } from '../foods/catalogue';
+import { weightOf } from '../foods/weights';
+import { coverageOf } from './certainty/coverage';
+import { gapsOf } from './certainty/gaps';
+import { shapeOf, type TextShape } from './certainty/listShape';
+import { looksCut } from './certainty/missingPart';
+import { highlightsOf } from './highlights';
+import { shareOf } from './ingredients/amounts';
+import { groupIngredients } from './ingredients/groupIngredients';
 import { cutLabel, type FoundFood, type LabelReading } from './labelReading';
-import { shapeOf, type TextShape } from './listShape';
-import { markLabel } from './markLabel';
-import { looksCut } from './missingPart';
-import { printedToken, type Piece } from './piece';
-import { printedTitle, productOf, titleOf } from './productName';
-import { leaveOutProse } from './prose';
-import { recogniseWords } from './recogniseWords';
-import { scanPieces } from './scanPieces';
-import { leaveOutOtherSections } from './sections';
-import { leaveOutSpecies } from './species';
-import { leaveOutStatements } from './statements';
-import { leaveOutTables } from './tables';
+import { countOnce } from './matches/countOnce';
+import { findTriggers, type Mention } from './matches/findTriggers';
+import { printedTitle, productOf, titleOf } from './matches/productName';
+import { leaveOutProse } from './sections/directions';
+import { leaveOutOtherSections } from './sections/languages';
+import { leaveOutSpecies } from './sections/latinNames';
+import { leaveOutTables } from './sections/nutritionTables';
+import { leaveOutStatements } from './sections/statements';
+import { printedToken, type Piece } from './tokens/piece';
+import { recogniseWords } from './tokens/recogniseWords';
+import { tokenize } from './tokens/tokenize';
 
 export interface LabelContext {
   /** That a stored text was cut short earlier. */
@@ -31,6 +32,7 @@ function foundFood(text: string, mention: Mention, shape: TextShape): FoundFood 
   const amount = shape === 'other' ? 'usual' : mention.amount;
   return {
     foodId: food.id,
+    formId: words.findLast(({ term }) => term?.trigger === food)?.term?.food?.id ?? food.id,
     token: printedToken(text, words),
     groups: food.groups,
     amount,
@@ -43,7 +45,7 @@ function foundFood(text: string, mention: Mention, shape: TextShape): FoundFood 
   };
 }
 
-const wordsOf = (text: string): Piece[] => recogniseWords(scanPieces(text));
+const wordsOf = (text: string): Piece[] => recogniseWords(tokenize(text));
 
 /** Reads an ingredient list. */
 export function readLabel(
@@ -61,7 +63,7 @@ export function readLabel(
   const ingredients = groupIngredients(pieces);
   const name = productName ? wordsOf(cutLabel(productName).text) : [];
   const product = productOf(name) ?? productOf(titleOf(pieces));
-  const mentions = findFoods(ingredients, product);
+  const mentions = findTriggers(ingredients, product);
   const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
   const coverage = coverageOf(text, list, mentions);
   const isUnderstood = !isForeign && coverage.isMostlyKnown;
@@ -84,6 +86,6 @@ export function readLabel(
     gaps: shape !== 'other' ? gapsOf(text, list, mentions, coverage) : [],
     unmatchedTokens: coverage.unmatchedTokens,
     confidence: coverage.confidence,
-    marks: markLabel(pieces, marked, coverage.unexplained),
+    marks: highlightsOf(pieces, marked, coverage.unexplained),
   };
 }

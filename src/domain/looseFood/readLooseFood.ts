@@ -1,103 +1,117 @@
-import type { FoundFood, LabelReading } from '../labels/labelReading';
-import { readLabel } from '../labels/readLabel';
-import { foodById, TRACE_WEIGHT } from '../lexicon/foods';
-import { findTerm, keysOf } from '../lexicon/terms';
-import { LIKELY, type FoodKind } from '../meals/contents';
-import { isDrink } from '../meals/foodKind';
-import { nameWords, type NameWord } from '../meals/nameWords';
-import { readMealName } from '../meals/readMealName';
+import { TRACE_WEIGHT, triggerOf } from '../foods/catalogue';
+import { FODMAP_CONTENTS, LIKELY, type Chances } from '../foods/contents';
+import { contentsOfFood, heldBy } from '../foods/holdings';
+import type { Findings, FoundFood, Gap } from '../labels/labelReading';
+import { foldName, nameWords, type NameWord } from '../meals/nameWords';
+import { readMealName, type NameReading } from '../meals/readMealName';
 import { assess } from '../scoring/assess';
 import type { Assessment } from '../scoring/assessment';
 import type { ToleranceLevels } from '../scoring/tolerances';
-import { foldText } from '../text/foldText';
-import { foundInDish, RECIPE_PARTS, recipeOf, type RecipePart } from './recipe';
-
-/** What a label makes of a dish that it knows no recipe for. */
-const UNNAMED_SAUCE = 'savoury-preparation';
-
-/** Foods of these kinds come from a recipe, however plain their name. */
-const MADE_KINDS: readonly FoodKind[] = ['bread', 'cake', 'sweet', 'snack'];
-
-/** The word list whose snacks are eaten as they grow. */
-const NUTS_AND_SEEDS = 'seed';
+import { namesMadeProduct } from '../words/madeProduct';
+import { foundFood, IN_SOME_RECIPES, recipeOf, type RecipePart } from './recipe';
 
 /** A typed food or dish, before any tolerance is applied. */
 export interface LooseFood {
   isDish: boolean;
-  /** Whether it is made from a recipe, which a food such as bread or liquorice is too. */
+  /** Whether it is made from a recipe, which a food such as bread or ham is too. */
   varies: boolean;
   /** The foods that the name itself shows. `isList` is false when a word of it is not known. */
-  reading: LabelReading;
+  reading: Findings;
   recipe: readonly RecipePart[];
   /** Words that are not known, or only guessed at. */
   unknownWords: readonly string[];
 }
 
-const likeliestIn = ({ sense }: NameWord): number =>
-  Math.max(...RECIPE_PARTS.map(({ content }) => sense?.holds[content] ?? 0));
+type NamedFood = NameReading['foods'][number];
 
-const isRecipeWord = (word: NameWord): boolean =>
-  word.sense?.role === 'dish' || (word.sense?.role === 'style' && likeliestIn(word) >= LIKELY);
+const likeliestIn = (holds: Partial<Chances>): number =>
+  Math.max(...FODMAP_CONTENTS.map((content) => holds[content] ?? 0));
+
+/** A dish, a product such as muesli, or a cuisine: each brings more than it names. */
+function hasRecipe({ sense }: NameWord): boolean {
+  const food = sense?.food;
+  if (!food) return sense?.role === 'style' && likeliestIn(sense.holds) >= LIKELY;
+  if (food.type !== 'product') return food.type === 'dish';
+  const own = contentsOfFood(food);
+  return FODMAP_CONTENTS.some(
+    (content) => !own.includes(content) && (heldBy(food)[content] ?? 0) >= IN_SOME_RECIPES,
+  );
+}
+
+/** Boiling and steaming add a FODMAP no more often than this. */
+const PLAINLY_COOKED_UP_TO = 0.1;
 
 /** "Chicken and rice" and "crispy potatoes" are cooked, perhaps with more than they say. */
 const isPrepared = (words: readonly NameWord[]): boolean =>
-  words.filter(({ sense }) => sense?.role === 'ingredient' || sense?.role === 'style').length > 1;
-
-const lettersOf = (text: string): string => foldText(text).replace(/\P{L}/gu, '');
+  words.filter(
+    ({ sense }) =>
+      sense?.role === 'ingredient' ||
+      (sense?.role === 'style' && likeliestIn(sense.holds) > PLAINLY_COOKED_UP_TO),
+  ).length > 1;
 
 /** The typed words that are not known as they stand. */
 function unknownWordsOf(name: string, words: readonly NameWord[]): string[] {
-  const known = words.filter(({ sense, isGuess }) => sense && !isGuess);
-  // The reader of meal names passes over other scripts.
-  if (known.length === words.length && !/[^a-z]/.test(lettersOf(name))) return [];
-  const letters = known.map(({ key }) => key).join('');
-  const unknown = name.split(/[\s,;]+/).filter((word) => !letters.includes(lettersOf(word)));
-  return unknown.length > 0 ? unknown : [name];
+  const folded = foldName(name);
+  const unknown = words.flatMap(({ sense, isGuess, start, end }) =>
+    sense && !isGuess ? [] : folded.slice(start, end),
+  );
+  const typed = name.split(/[\s,;]+/).filter((word) => unknown.some((each) => foldName(word).includes(each)));
+  return typed.length > 0 ? typed : unknown;
 }
 
-const leavesRecipeOpen = ({ isList, unmatchedTokens, gaps, foods }: LabelReading): boolean =>
-  !isList ||
-  unmatchedTokens.length > 0 ||
-  gaps.some(({ kind }) => kind === 'unnamedContents') ||
-  foods.some(({ foodId }) => foodId === UNNAMED_SAUCE);
+/** As the ingredients of a label, of which the first is the main one. */
+function asIngredients(name: string, foods: readonly NamedFood[]): FoundFood[] {
+  const found = new Map<string, FoundFood>();
+  foods.forEach(({ food, isGuess, start, end }, at) => {
+    const token = foods.length === 1 ? name.trim().toLowerCase() : foldName(name).slice(start, end);
+    const doubt = isGuess ? 'guessedSpelling' : food.class === 'doubtful' ? 'doubtfulFood' : null;
+    if (!found.has(food.countsAs))
+      found.set(food.countsAs, foundFood(food, token, at === 0 ? 'main' : 'usual', doubt));
+  });
+  return [...found.values()];
+}
 
-/** Reads a food as a label with that one ingredient, and a dish as its usual recipe. */
+/** Reads a name as the diary does. A food is then scored as a label with that ingredient, and a dish by its recipe. */
 export function readLooseFood(name: string): LooseFood {
-  const read = readLabel(name);
-  const label = { ...read, isList: read.isList || read.isFront };
   const words = nameWords(name);
-  const term = label.isList ? findTerm(keysOf(name).join('')) : undefined;
-  const role = term?.role;
-  // Coffee and kale are dishes in a diary, which counts what may come with them. By name they are foods.
-  const isOneFood =
-    role === 'food' || (role === 'plain' && words.every((word) => likeliestIn(word) <= LIKELY));
-  const unknownWords = isOneFood ? [] : unknownWordsOf(name, words);
+  const unknownWords = unknownWordsOf(name, words);
   // A diary guesses at what an unknown word hides. Here it must show nothing.
-  const known = words.filter(({ sense }) => sense).map(({ key }) => key);
-  const meal = readMealName(unknownWords.length > 0 ? known.join(' ') : name);
-  const hasRecipe = words.some(isRecipeWord);
-  const namesFood = isOneFood || hasRecipe || (meal.isUnderstood && meal.kind !== 'medicine');
-  const understood = { isList: namesFood && unknownWords.length === 0, looksCut: false };
+  const known = words.flatMap(({ sense, text }) => (sense ? text : []));
+  const { chances, kind, isUnderstood } = readMealName(unknownWords.length > 0 ? known.join(' ') : name);
+  const { foods } = readMealName(name);
+  const isDish = words.some(hasRecipe);
+  const isList = (isDish || (isUnderstood && kind !== 'medicine')) && unknownWords.length === 0;
+  const findings = { isList, wasCut: false, looksCut: false, gaps: [], unmatchedTokens: [], confidence: 1 };
 
-  const isDish = namesFood && !isOneFood && (hasRecipe || (understood.isList && leavesRecipeOpen(label)));
-  if (!isDish) {
-    const varies =
-      (MADE_KINDS.includes(meal.kind) && term?.id !== NUTS_AND_SEEDS) ||
-      (hasRecipe && !isDrink(meal.kind)) ||
-      label.isFront ||
-      isPrepared(words);
-    return { isDish, varies, reading: { ...label, ...understood }, recipe: [], unknownWords };
+  if (isDish) {
+    const named = foods.flatMap(({ food, isGuess }) => (isGuess ? [] : (triggerOf(food) ?? [])));
+    const shown = [...new Set(named)].filter(({ weight }) => weight > TRACE_WEIGHT);
+    const found = shown.map((food) =>
+      foundFood(food, name, 'usual', food.class === 'doubtful' ? 'doubtfulFood' : null),
+    );
+    const recipe = recipeOf(
+      name,
+      chances,
+      shown,
+      foods.flatMap(({ food }) => food.madeOf),
+    );
+    return { isDish, varies: true, reading: { ...findings, foods: found }, recipe, unknownWords };
   }
 
-  const named = meal.foodIds
-    .flatMap((id) => foodById(id) ?? [])
-    .filter(({ id, weight }) => weight > TRACE_WEIGHT && id !== UNNAMED_SAUCE);
-  const foods = named.map((food) => foundInDish(food, name, food.class !== 'doubtful'));
+  const hasLimit = foods.some(({ food }) => food.record.portionLimit);
+  const gaps: Gap[] = hasLimit ? [{ kind: 'portionLimit', token: name.trim().toLowerCase() }] : [];
   return {
     isDish,
-    varies: true,
-    reading: { ...label, ...understood, foods, gaps: [], unmatchedTokens: [], confidence: 1 },
-    recipe: recipeOf(name, meal.chances, named),
+    varies:
+      isPrepared(words) ||
+      namesMadeProduct(words) ||
+      words.some(({ term }) => term?.food?.type === 'product'),
+    reading: {
+      ...findings,
+      foods: asIngredients(name, foods).filter(({ groups }) => groups.length > 0),
+      gaps,
+    },
+    recipe: [],
     unknownWords,
   };
 }

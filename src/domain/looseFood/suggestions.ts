@@ -1,13 +1,7 @@
 import { withoutFiller } from '../barcodes/barcode';
 import { cached } from '../cached';
+import { CATALOGUE, namesOf, type Food } from '../foods/catalogue';
 import { LANGUAGES, type Language } from '../language';
-import { FOODS } from '../lexicon/foods';
-import { MEAL_WORD_LISTS } from '../lexicon/meals/mealWordLists';
-import { keysOf } from '../lexicon/terms';
-import { MISSPELLINGS, PARTS_OF_NAMES, PROCESSING_LISTS } from '../lexicon/unofferedNames';
-import { GENERIC_WORDS } from '../lexicon/words/genericWords';
-import { LOOK_ALIKES } from '../lexicon/words/lookAlikes';
-import { PLAIN_FOODS } from '../lexicon/words/plainFoods';
 import { forEachInSlices, type Sliced } from '../patterns/slices';
 import {
   byCloseness,
@@ -17,7 +11,9 @@ import {
   type Completed,
   type Completion,
   type Indexed,
-} from './completion';
+} from '../words/completion';
+import { isInflectionOf } from '../words/inflection';
+import { keysOf } from '../words/term';
 
 /** Without a scan it is opened by its barcode. */
 export interface OwnProduct {
@@ -26,7 +22,8 @@ export interface OwnProduct {
   barcode: string | null;
 }
 
-export type Suggestion = Completion & ({ kind: 'food' | 'dish' } | ({ kind: 'product' } & OwnProduct));
+export type Suggestion = Completion &
+  ({ kind: 'catalogue'; food: Food } | ({ kind: 'product' } & OwnProduct));
 
 export type SuggestionIndex = readonly Indexed<Suggestion>[];
 
@@ -34,68 +31,27 @@ const MOST_SUGGESTIONS = 6;
 /** However many products a user has, some room stays for foods. */
 const MOST_PRODUCTS_BESIDE_FOODS = 3;
 
-const RANK = { product: 0, trigger: 1, ownLanguage: 2, dish: 3, otherLanguage: 3 };
-const MIN_STEM_LENGTH = 4;
-/** The lexicon's names for a class of ingredients, which nobody eats as such. */
+/** A food's shown name comes before its others, and the user's language before the other. */
+const RANK = { product: 0, ownLanguage: { shown: 1, other: 2 }, otherLanguage: { shown: 2, other: 3 } };
+
+/** The catalogue's names for a class of ingredients, which nobody eats as such. */
 const CLASS_NAME = / or | of |colouring|kleurstof/;
-const PLURAL_ENDING = /^(?:e?s|.?en|t?jes?)$/;
-
-const namesIn = (names: string): string[] =>
-  names
-    .split(',')
-    .map((name) => name.trim())
-    .filter((name) => /^\p{L}/u.test(name) && !CLASS_NAME.test(name));
-
-const isPluralOf = (plural: string, singular: string): boolean =>
-  plural.startsWith(singular) && PLURAL_ENDING.test(plural.slice(singular.length));
-
-type ByKey = Map<string, Indexed<Suggestion>>;
-
-/** A name ranks no lower than the longer ones that start with it: lasagne comes before lasagnevel. */
-function raiseShorterNames(byKey: ByKey, otherLanguage: ReadonlySet<string>): void {
-  for (const [key, { item }] of byKey) {
-    if (item.rank > RANK.ownLanguage) continue;
-    for (let length = MIN_STEM_LENGTH; length < key.length; length++) {
-      const stem = key.slice(0, length);
-      const shorter = byKey.get(stem)?.item;
-      if (shorter && !otherLanguage.has(stem) && !isPluralOf(key, stem))
-        shorter.rank = Math.min(shorter.rank, item.rank);
-    }
-  }
-}
-
-/** A misspelling completes to the right name. */
-function correctMisspellings(byKey: ByKey): void {
-  for (const [key, name] of Object.entries(MISSPELLINGS)) {
-    const misspelled = byKey.get(key);
-    const right = byKey.get(keysOf(name).join(''));
-    if (misspelled && right) misspelled.item = right.item;
-  }
-}
 
 function indexFoods(language: Language): SuggestionIndex {
-  const byKey: ByKey = new Map();
-  const add = (name: string, kind: 'food' | 'dish', rank: number): void => {
-    const entry = indexed<Suggestion>({ name, kind, rank });
-    const key = entry.starts[0] ?? '';
-    if (!byKey.has(key) && !PARTS_OF_NAMES.has(key)) byKey.set(key, entry);
-  };
-  const addFoods = (from: Language, rank: number): void => {
-    for (const { id, names } of [...FOODS, ...GENERIC_WORDS, ...LOOK_ALIKES, ...PLAIN_FOODS])
-      if (!PROCESSING_LISTS.includes(id)) for (const name of namesIn(names[from])) add(name, 'food', rank);
-  };
-
-  for (const food of FOODS) for (const name of namesIn(food.name[language])) add(name, 'food', RANK.trigger);
-  addFoods(language, RANK.ownLanguage);
-  const ownCount = byKey.size;
-  for (const other of LANGUAGES) if (other !== language) addFoods(other, RANK.otherLanguage);
-  const otherLanguage = new Set([...byKey.keys()].slice(ownCount));
-  for (const { word, names } of MEAL_WORD_LISTS) {
-    if (word.kind === 'medicine' || (word.role !== 'dish' && word.role !== 'ingredient')) continue;
-    for (const name of namesIn(names)) add(name, word.role === 'dish' ? 'dish' : 'food', RANK.dish);
+  const byKey = new Map<string, Indexed<Suggestion>>();
+  for (const from of [language, ...LANGUAGES.filter((other) => other !== language)]) {
+    const ranks = from === language ? RANK.ownLanguage : RANK.otherLanguage;
+    for (const food of CATALOGUE) {
+      const [shown = ''] = keysOf(food.name[from]);
+      for (const name of namesOf(food, from)) {
+        const entry = indexed<Suggestion>({ name, kind: 'catalogue', food, rank: ranks.other });
+        const key = entry.starts[0] ?? '';
+        if (food.type !== 'dish' && (key === shown || isInflectionOf(key, shown)))
+          entry.item.rank = ranks.shown;
+        if (!byKey.has(key) && !CLASS_NAME.test(name)) byKey.set(key, entry);
+      }
+    }
   }
-  raiseShorterNames(byKey, otherLanguage);
-  correctMisspellings(byKey);
   return [...byKey.values()];
 }
 
@@ -123,7 +79,7 @@ export const isFoodText = (typed: string): boolean =>
   typed.trim().length > 1 && /\p{L}/u.test(typed) && !/\d{6}|:\/\//.test(withoutFiller(typed));
 
 const isSameFood = (one: Completed<Suggestion>, other: Completed<Suggestion>): boolean =>
-  one.item === other.item || isPluralOf(one.key, other.key) || isPluralOf(other.key, one.key);
+  isInflectionOf(one.key, other.key) || isInflectionOf(other.key, one.key);
 
 const withoutRepeats = (foods: readonly Completed<Suggestion>[]): Completed<Suggestion>[] =>
   foods.filter((food, at) => !foods.slice(0, at).some((earlier) => isSameFood(earlier, food)));

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CONSTITUENTS, isGuess, LIKELY } from './contents';
+import { CONTENTS, isGuess, LIKELY } from '../foods/contents';
 import { readMealName } from './readMealName';
 
 const chance = (name: string, content: string) => readMealName(name).chances[content as 'wheat'];
 const onion = (name: string) => chance(name, 'onion-garlic');
-const likelyIn = (name: string) => CONSTITUENTS.filter((each) => chance(name, each) >= LIKELY).join(' ');
+const likelyIn = (name: string) => CONTENTS.filter((each) => chance(name, each) >= LIKELY).join(' ');
 
 function readsAs(read: (name: string) => unknown, cases: Record<string, unknown>) {
   assert.deepEqual(Object.fromEntries(Object.keys(cases).map((name) => [name, read(name)])), cases);

@@ -1,30 +1,21 @@
 import { cached } from '../cached';
-import type { MealWord } from '../lexicon/meals/mealWord';
+import type { Food } from '../foods/catalogue';
+import { CONTENT_FACTS, CONTENTS, type Chances } from '../foods/contents';
+import { contentsOfFood } from '../foods/holdings';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
+import { WRONG_LETTER_FROM } from '../words/slips';
 import { combined, MOST_GUESS } from './chances';
-import { CONSTITUENTS, type Chances, type FoodKind, type Holds, type MealContents } from './contents';
-import { isDrink, kindOf, tasteOf } from './foodKind';
+import { isDrink, kindOf } from './mealKind';
 import { nameWords, type NameWord } from './nameWords';
 import { ruledOut, type RuledOut } from './ruledOut';
-import { WRONG_LETTER_FROM } from './vocabulary';
+import type { MealKind, MealWord } from './words/mealWord';
 
 /** A meal of which the name tells nothing. */
-const ANY_MEAL: Holds = {
-  'onion-garlic': 0.4,
-  wheat: 0.35,
-  lactose: 0.2,
-  GOS: 0.08,
-  fructose: 0.08,
-  sorbitol: 0.05,
-  mannitol: 0.08,
-  coffee: 0.02,
-  alcohol: 0.02,
-  fatty: 0.2,
-  spicy: 0.08,
-  'other-fructans': 0.05,
-};
+const ANY_MEAL: Partial<Chances> = Object.fromEntries(
+  CONTENTS.map((content) => [content, CONTENT_FACTS[content].inAnyMeal]),
+);
 /** What any recipe may hold without saying so. */
-const ANY_SAVOURY_RECIPE: Holds = {
+const ANY_SAVOURY_RECIPE: Partial<Chances> = {
   'onion-garlic': 0.1,
   wheat: 0.06,
   lactose: 0.06,
@@ -36,7 +27,7 @@ const ANY_SAVOURY_RECIPE: Holds = {
   spicy: 0.03,
   'other-fructans': 0.03,
 };
-const ANY_SWEET_RECIPE: Holds = {
+const ANY_SWEET_RECIPE: Partial<Chances> = {
   wheat: 0.03,
   lactose: 0.05,
   fructose: 0.05,
@@ -44,14 +35,14 @@ const ANY_SWEET_RECIPE: Holds = {
   'other-fructans': 0.03,
 };
 /** Beside words that are known. */
-const UNKNOWN_WORD: Holds = { 'onion-garlic': 0.3, wheat: 0.1, lactose: 0.05, fatty: 0.05 };
+const UNKNOWN_WORD: Partial<Chances> = { 'onion-garlic': 0.3, wheat: 0.1, lactose: 0.05, fatty: 0.05 };
 
 /** The most that a repaired word can give. */
 const REPAIRED = 0.9;
 /** The share of the alcohol that is left in a wine sauce or a rum cake. */
 const LEFT_AFTER_COOKING = 0.1;
 
-const EATEN_WITH_DRINK: readonly (FoodKind | undefined)[] = ['snack', 'pizza', 'fastFood'];
+const EATEN_WITH_DRINK: readonly (MealKind | undefined)[] = ['snack', 'pizza', 'fastFood'];
 
 const SEASONINGS = ['onion-garlic', 'spicy'] as const;
 /** How much of the usual onion and heat is to be expected. */
@@ -67,14 +58,14 @@ const SEASONED = {
 const isFood = ({ role }: MealWord): boolean => role === 'dish' || role === 'ingredient';
 const onionOf = ({ sense }: NameWord): number => sense?.holds['onion-garlic'] ?? 0;
 /** A short repair may well be another word, so it leaves the recipe open. */
-const isUnknown = ({ key, sense, isGuess }: NameWord): boolean =>
-  !sense || (isGuess && key.length < WRONG_LETTER_FROM);
+const isUnknown = ({ text, sense, isGuess }: NameWord): boolean =>
+  !sense || (isGuess && text.length < WRONG_LETTER_FROM);
 
 /** A pie, a sauce and "Mexican" mean onion beside chicken, and none beside chocolate. */
 function seasoningOf(senses: readonly MealWord[], hasUnknown: boolean): number {
-  const savoury = senses.filter((sense) => tasteOf(sense) === 'savoury');
-  const sweet = senses.filter((sense) => tasteOf(sense) === 'sweet');
-  const isSweetDish = sweet.some(({ role }) => role === 'dish');
+  const savoury = senses.filter(({ taste }) => taste === 'savoury');
+  const sweet = senses.filter(({ taste }) => taste === 'sweet');
+  const isSweetDish = sweet.some(({ food, kind }) => food?.type !== 'plain' || isDrink(kind));
   if (savoury.length > 0) {
     const isMild = savoury.every(
       ({ role, kind }) => role === 'ingredient' && kind !== 'meat' && kind !== 'fish',
@@ -85,12 +76,12 @@ function seasoningOf(senses: readonly MealWord[], hasUnknown: boolean): number {
   return hasUnknown && !isSweetDish ? SEASONED.unknownWithFruit : SEASONED.sweet;
 }
 
-function seasoned(holds: Holds, share: number): Holds {
+function seasoned(holds: Partial<Chances>, share: number): Partial<Chances> {
   if (share === 1) return holds;
   const rest = { ...holds };
-  for (const constituent of SEASONINGS) {
-    const chance = holds[constituent];
-    if (chance && chance < 1) rest[constituent] = chance * share;
+  for (const content of SEASONINGS) {
+    const chance = holds[content];
+    if (chance && chance < 1) rest[content] = chance * share;
   }
   return rest;
 }
@@ -98,23 +89,28 @@ function seasoned(holds: Holds, share: number): Holds {
 /** "Mosselen in witte wijn", "rum cake". */
 function isCookedIn(words: readonly NameWord[], at: number): boolean {
   const next = words[at + 1]?.sense;
-  const isFlavour = next?.role === 'dish' && !isDrink(next.kind) && !EATEN_WITH_DRINK.includes(next.kind);
-  return isFlavour || words[at - 1]?.key === 'in';
+  const isFlavour =
+    !!next?.food &&
+    next.food.type !== 'plain' &&
+    !isDrink(next.kind) &&
+    !EATEN_WITH_DRINK.includes(next.kind);
+  return isFlavour || words[at - 1]?.text === 'in';
 }
 
-function holdsOfWord(words: readonly NameWord[], at: number): Holds {
+function holdsOfWord(words: readonly NameWord[], at: number): Partial<Chances> {
   const { sense, isGuess } = words[at] as NameWord;
   const holds = { ...sense?.holds };
   if (holds.alcohol && isCookedIn(words, at)) holds.alcohol *= LEFT_AFTER_COOKING;
-  if (isGuess)
-    for (const each of CONSTITUENTS) if (holds[each]) holds[each] = Math.min(holds[each], REPAIRED);
+  if (isGuess) for (const each of CONTENTS) if (holds[each]) holds[each] = Math.min(holds[each], REPAIRED);
   return holds;
 }
 
 /** What the meal may hold beyond its words. */
-function unnamedParts(senses: readonly MealWord[], hasUnknown: boolean): Holds[] {
+function unnamedParts(senses: readonly MealWord[], hasUnknown: boolean): Partial<Chances>[] {
   if (!senses.some((sense) => isFood(sense) || sense.kind || sense.role === 'occasion')) return [ANY_MEAL];
-  const recipes = senses.filter(({ role, kind }) => role === 'dish' && !isDrink(kind)).map(tasteOf);
+  const recipes = senses
+    .filter(({ role, kind }) => role === 'dish' && !isDrink(kind))
+    .map(({ taste }) => taste);
   const parts = [];
   if (hasUnknown) parts.push(UNKNOWN_WORD);
   if (recipes.includes('savoury')) parts.push(ANY_SAVOURY_RECIPE);
@@ -129,9 +125,24 @@ function capped(chances: Chances, lowered: RuledOut['lowered']): Chances {
   return onion < 1 && onion > most ? combined([{ ...chances, 'onion-garlic': most }]) : chances;
 }
 
+export interface MealContents {
+  chances: Chances;
+  /** The ids of the foods that its name or its scan shows, free ones too. */
+  foodIds: readonly string[];
+  kind: MealKind;
+}
+
 export interface NameReading extends MealContents {
+  /** The words of the foods and dishes that were eaten, without those that the name rules out. */
+  foods: readonly (NameWord & { food: Food })[];
   /** Whether the name holds a food, and no word that is unknown or was repaired. */
   isUnderstood: boolean;
+}
+
+/** A dish shows only what none of its recipes lack: the chickpeas of hummus. */
+function idsShownBy({ type, countsAs, madeOf, holds }: Food): readonly string[] {
+  if (type !== 'dish') return [countsAs];
+  return Object.values(holds).includes(100) ? madeOf : [];
 }
 
 function read(name: string): NameReading {
@@ -145,28 +156,29 @@ function read(name: string): NameReading {
   const senses = words.flatMap(({ sense }) => sense ?? []);
   const kind = kindOf(senses);
   const isUnderstood = namesFood && words.every(({ sense, isGuess }) => sense && !isGuess);
-  if (kind === 'medicine') return { chances: combined([]), foodIds: [], kind, isUnderstood };
+  if (kind === 'medicine') return { chances: combined([]), foodIds: [], foods: [], kind, isUnderstood };
 
   const hasUnknown = words.some(isUnknown);
   const seasoning = seasoningOf(senses, hasUnknown);
   const mostOnion = Math.max(...words.map(onionOf));
   const leading = words.find((word) => onionOf(word) === mostOnion);
-  const foodIds = new Set<string>();
+  const foods: NameReading['foods'][number][] = [];
   const named = words.map((word, at) => {
-    const { role, foodId } = word.sense ?? {};
+    const { role, food } = word.sense ?? {};
     // One onion serves the whole pan, and what goes on bread is less often cooked with any.
     const leadingShare = kind === 'bread' ? SEASONED.onBread : 1;
     const share = role !== 'ingredient' ? 1 : word === leading ? leadingShare : SEASONED.onTheSide;
     const holds = seasoned(holdsOfWord(words, at), seasoning * share);
     const rest = lowered(holds, word);
-    const isIntact = CONSTITUENTS.every((each) => holds[each] !== 1 || rest[each] === 1);
-    if (foodId && isIntact && !word.isGuess) foodIds.add(foodId);
+    if (food && contentsOfFood(food).every((each) => rest[each] === holds[each]))
+      foods.push({ ...word, food });
     return rest;
   });
   const unnamed = unnamedParts(senses, hasUnknown).map((holds) => lowered(seasoned(holds, seasoning)));
   return {
     chances: capped(combined([...named, ...unnamed]), lowered),
-    foodIds: [...foodIds],
+    foodIds: [...new Set(foods.flatMap(({ food, isGuess }) => (isGuess ? [] : idsShownBy(food))))],
+    foods,
     kind,
     isUnderstood,
   };

@@ -1,4 +1,5 @@
-import { CONSTITUENTS, type Constituent, type Holds } from './contents';
+import { CONTENTS, type Chances, type Content } from '../foods/contents';
+import { KINDS, type FoodKind } from '../foods/kinds';
 import type { NameWord } from './nameWords';
 
 /** What is left of a guess that the name rules out. */
@@ -6,8 +7,22 @@ const LEFT = 0.03;
 /** "Zonder ui" leaves the garlic open, and "zonder knoflook" the onion. */
 const LEFT_OF_ONION_OR_GARLIC = 0.2;
 
+/** What a food can be free of and keep its name. */
+const SUBSTANCES = new Map(
+  Object.entries({
+    wheat: 'gluten wheat tarwe grain',
+    lactose: 'lactose lacto dairy zuivel koemelk',
+    coffee: 'caffeine cafeine',
+    alcohol: 'alcohol booze',
+    fatty: 'fat vet',
+  }).flatMap(([content, keys]) => keys.split(' ').map((key) => [key, content as Content])),
+);
+
+/** By id, what takes the place of milk in the word beside it: oat latte, soy yoghurt. */
+const MILK_SUBSTITUTES = ['almond', 'coconut', 'soy', 'oats', 'rice'];
+
 interface Exclusion {
-  constituents: readonly Constituent[];
+  contents: readonly Content[];
   left: number;
   /** It lowers every guess, but of the foods that are named outright only these: "glutenvrij brood". */
   reaches: readonly NameWord[];
@@ -16,10 +31,12 @@ interface Exclusion {
 }
 
 const roleOf = (word: NameWord | undefined): string | undefined => word?.sense?.role;
+const substanceOf = (word: NameWord | undefined): Content | undefined =>
+  SUBSTANCES.get(word?.term?.key ?? '');
 const isFood = (word: NameWord): boolean => roleOf(word) === 'dish' || roleOf(word) === 'ingredient';
 const isJoiner = (word: NameWord | undefined): boolean => roleOf(word) === 'and' || roleOf(word) === 'with';
-const certainIn = (word: NameWord | undefined): Constituent[] =>
-  CONSTITUENTS.filter((constituent) => word?.sense?.holds[constituent] === 1);
+const certainIn = (word: NameWord | undefined): Content[] =>
+  CONTENTS.filter((content) => word?.sense?.holds[content] === 1 || substanceOf(word) === content);
 
 /** The words between two joiners, and the clause before if they name no food: "pizza, glutenvrij". */
 function clauseAround(words: readonly NameWord[], at: number): NameWord[] {
@@ -30,32 +47,34 @@ function clauseAround(words: readonly NameWord[], at: number): NameWord[] {
   return words.slice(from, to);
 }
 
+const LISTED_KINDS: readonly FoodKind[] = ['vegetable', 'potato', 'pulse', 'dairy', 'cheese'];
+
 /** What can go on a list of things left out: "zonder ui en prei", but not "zonder suiker en een appel". */
 function canBeListed(word: NameWord | undefined): word is NameWord {
-  const { role, kind } = word?.sense ?? {};
+  const { role, kind = 'additive' } = word?.sense ?? {};
+  if (substanceOf(word)) return true;
   return (
-    role === 'substance' || (role === 'ingredient' && (!kind || kind === 'vegetable' || kind === 'dairy'))
+    role === 'ingredient' &&
+    kind !== 'medicine' &&
+    (LISTED_KINDS.includes(kind) || KINDS[kind].course === 'seasoning')
   );
 }
 
 /** The food next to a cue, and those listed with it, going forward (1) or back (-1). */
 function listedFrom(words: readonly NameWord[], cueAt: number, step: 1 | -1): NameWord[] {
   let at = cueAt + step;
-  while (step === 1 && (roleOf(words[at]) === 'filler' || roleOf(words[at]) === 'style')) at++;
+  while (step === 1 && ['filler', 'style'].includes(roleOf(words[at]) ?? '') && !substanceOf(words[at])) at++;
   const first = words[at];
   if (!first || isJoiner(first)) return [];
   const listed = [first];
   for (;;) {
     at += step;
-    const isJoined = roleOf(words[at]) === 'and' || words[at]?.key === 'of';
+    const isJoined = roleOf(words[at]) === 'and' || words[at]?.text === 'of';
     if (isJoined) at += step;
     const next = words[at];
     if (!canBeListed(next)) return listed;
     // Going back, only its like belongs to the list: "yoghurt, lactose free".
-    const isAlike =
-      roleOf(first) === 'substance'
-        ? roleOf(next) === 'substance'
-        : certainIn(next)[0] === certainIn(first)[0];
+    const isAlike = substanceOf(first) ? !!substanceOf(next) : certainIn(next)[0] === certainIn(first)[0];
     if ((step === -1 || !isJoined) && !isAlike) return listed;
     listed.push(next);
   }
@@ -65,28 +84,26 @@ function leftOutBy(words: readonly NameWord[], at: number): NameWord[] {
   const role = roleOf(words[at]);
   if (role === 'free') return listedFrom(words, at, -1);
   // "Gluten and dairy-free", "gluten- en lactosevrij".
-  if (role === 'diet' && roleOf(words[at - 1]) === 'and' && roleOf(words[at - 2]) === 'substance')
+  if (role === 'diet' && roleOf(words[at - 1]) === 'and' && substanceOf(words[at - 2]))
     return listedFrom(words, at - 1, -1);
   return role === 'without' || role === 'insteadOf' ? listedFrom(words, at, 1) : [];
 }
 
-/** "Rice noodles" and "oat latte", but also "cappuccino haver" and "yoghurt soja". */
-function replacedBy(words: readonly NameWord[], at: number): Exclusion[] {
+/** "Oat latte" and "soy yoghurt", but also "cappuccino haver" and "yoghurt soja". */
+function replacedMilk(words: readonly NameWord[], at: number): Exclusion[] {
   const [before, after] = [words[at - 1], words[at + 1]];
   const isDairy = before?.sense?.kind === 'dairy' && (!after || isJoiner(after));
   const isMilky = isDairy || before?.sense?.kind === 'coffee' || after?.sense?.kind === 'coffee';
-  const constituents = (words[at]?.sense?.replaces ?? []).filter(
-    (constituent) => certainIn(after).includes(constituent) || (isMilky && constituent === 'lactose'),
-  );
+  if (!isMilky && !certainIn(after).includes('lactose')) return [];
   const replaced = isDairy ? before : after;
-  return constituents.length > 0 ? [{ constituents, left: LEFT, reaches: replaced ? [replaced] : [] }] : [];
+  return [{ contents: ['lactose'], left: LEFT, reaches: replaced ? [replaced] : [] }];
 }
 
 export interface RuledOut {
   /** The words of what was eaten. */
   eaten: NameWord[];
   /** The chances of a word, or of a guess about the whole meal, less what the name rules out. */
-  lowered: (holds: Holds, word?: NameWord) => Holds;
+  lowered: (holds: Partial<Chances>, word?: NameWord) => Partial<Chances>;
 }
 
 /** Reads "zonder ui", "rijst ipv pasta", "gluten-free", "decaf" and "oat latte". */
@@ -94,35 +111,35 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
   const leftOut = new Set<NameWord>();
   const exclusions: Exclusion[] = [];
   words.forEach((word, at) => {
-    const { role, frees, replaces } = word.sense ?? {};
+    const { role, frees, food } = word.sense ?? {};
     if (leftOut.has(word)) return;
     for (const absent of leftOutBy(words, at)) {
-      const constituents = certainIn(absent);
+      const contents = certainIn(absent);
       leftOut.add(absent);
       exclusions.push({
-        constituents,
-        left: constituents.includes('onion-garlic') ? LEFT_OF_ONION_OR_GARLIC : LEFT,
-        reaches: roleOf(absent) === 'substance' ? clauseAround(words, at) : [],
+        contents,
+        left: contents.includes('onion-garlic') ? LEFT_OF_ONION_OR_GARLIC : LEFT,
+        reaches: substanceOf(absent) ? clauseAround(words, at) : [],
         spares: role === 'insteadOf' ? words[at - 1] : undefined,
       });
     }
     if (frees)
       exclusions.push({
-        constituents: frees,
+        contents: frees,
         left: LEFT,
         reaches: role === 'diet' ? clauseAround(words, at) : [],
       });
-    if (replaces) exclusions.push(...replacedBy(words, at));
+    if (food && MILK_SUBSTITUTES.includes(food.id)) exclusions.push(...replacedMilk(words, at));
   });
 
-  const lowered = (holds: Holds, word?: NameWord): Holds => {
+  const lowered = (holds: Partial<Chances>, word?: NameWord): Partial<Chances> => {
     if (exclusions.length === 0) return holds;
     const rest = { ...holds };
-    for (const { constituents, left, reaches, spares } of exclusions) {
+    for (const { contents, left, reaches, spares } of exclusions) {
       if (word && word === spares) continue;
-      for (const constituent of constituents) {
-        const chance = rest[constituent];
-        if (chance && (chance < 1 || (word && reaches.includes(word)))) rest[constituent] = chance * left;
+      for (const content of contents) {
+        const chance = rest[content];
+        if (chance && (chance < 1 || (word && reaches.includes(word)))) rest[content] = chance * left;
       }
     }
     return rest;

@@ -1,7 +1,7 @@
 import { PORTIONS, type Symptom, SYMPTOMS } from '../diary/entries';
-import { foodById } from '../lexicon/foods';
-import { constituentOf } from '../meals/chances';
-import { isGuess } from '../meals/contents';
+import { foodById } from '../foods/catalogue';
+import { isGuess } from '../foods/contents';
+import { contentOf } from '../foods/holdings';
 import type { Eaten } from './exposures';
 import type { Exposure, MealOutcome, MeanAfter, PatternEvidence, PatternSubject } from './findings';
 import { forEachInSlices, type Sliced } from './slices';
@@ -55,7 +55,7 @@ function risesOf(these: Tally, all: Tally): PatternEvidence['rises'] {
 
 function bearsOn({ kind, key }: PatternSubject, foodId: string): boolean {
   const groups = foodById(foodId)?.groups ?? [];
-  return kind === 'meal' || groups.some((group) => group === key || constituentOf(foodId, group) === key);
+  return kind === 'meal' || groups.some((group) => group === key || contentOf(foodId, group) === key);
 }
 
 const mostFirst = <Item extends { count: number }>(items: Iterable<Item>): Item[] =>

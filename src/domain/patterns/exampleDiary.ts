@@ -1,16 +1,16 @@
 import type { Day } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
+import type { Content } from '../foods/contents';
 import type { Language } from '../language';
-import type { Constituent } from '../meals/contents';
 import { seededRandom } from './simulation/seededRandom';
 import { type MenuItem, peakingAfter, simulateDiary } from './simulation/simulateDiary';
 
 const EXAMPLE_DAYS = 28;
 const EXAMPLE_SEED = 2;
 
-type Recipe = Record<Language, string> & { holds: Constituent[] };
+type Recipe = Record<Language, string> & { holds: Content[] };
 
-const recipe = (en: string, nl: string, ...holds: Constituent[]): Recipe => ({ en, nl, holds });
+const recipe = (en: string, nl: string, ...holds: Content[]): Recipe => ({ en, nl, holds });
 
 const BREAKFASTS = [
   recipe('Porridge with milk', 'Havermout met melk', 'lactose'),

@@ -1,4 +1,4 @@
-import { LIKELY } from '../meals/contents';
+import { LIKELY } from '../foods/contents';
 import type { PatternSubject } from './findings';
 import { forEachInSlices, type Sliced } from './slices';
 import { CONTENT_SUBJECTS } from './subjects';

@@ -1,7 +1,7 @@
 import type { MealEntry, NoteTag, Portion, Symptom, SymptomEntry } from '../diary/entries';
 import type { Meal } from '../diary/meals';
 import type { FodmapGroup } from '../fodmapGroups';
-import type { Chances } from '../meals/contents';
+import type { Chances } from '../foods/contents';
 
 /** A pattern needs this many meals with an outcome. */
 export const MIN_EXPOSURES = 3;

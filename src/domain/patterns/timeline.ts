@@ -10,8 +10,8 @@ import {
 } from '../diary/entries';
 import { contentsOf } from '../diary/mealContents';
 import { contentsOfMeal, groupMeals, type Meal } from '../diary/meals';
-import { readMealName } from '../meals/readMealName';
-import type { Chances, MealContents } from '../meals/contents';
+import type { Chances } from '../foods/contents';
+import { readMealName, type MealContents } from '../meals/readMealName';
 import { foldText } from '../text/foldText';
 import { forEachInSlices, mapInSlices, type Sliced } from './slices';
 

@@ -1,5 +1,6 @@
 import { parseBarcode, withoutFiller } from '../barcodes/barcode';
-import { FOODS } from '../lexicon/foods';
+import { CATALOGUE, namesOf } from '../foods/catalogue';
+import { LANGUAGES } from '../language';
 import { foldText } from '../text/foldText';
 import type { Scan } from './scan';
 
@@ -45,9 +46,8 @@ export interface Search {
 
 /** The word itself, and the words that start with another form of the food that it names: "uien" for "ui". */
 function formsOf(word: string): string[] {
-  const names = FOODS.flatMap((food) => Object.values(food.names))
-    .filter((list) => list.includes(word))
-    .map((list) => list.split(/,\s*/))
+  const names = CATALOGUE.filter(({ record }) => record.en.includes(word) || record.nl?.includes(word))
+    .flatMap((food) => LANGUAGES.map((language) => namesOf(food, language)))
     .find((list) => list.includes(word));
   const forms = (names ?? []).filter((name) => name !== word && name.includes(word) && !name.includes(' '));
   const shortest = forms.filter((form) => !forms.some((other) => other !== form && form.startsWith(other)));

@@ -1,5 +1,5 @@
-import { CONFIDENT_FROM, GAP_KINDS, type FoundFood, type LabelReading } from '../labels/labelReading';
-import { MAY_HIDE_ONION, ONION_AND_GARLIC } from '../lexicon/families';
+import { MAY_HIDE_ONION, ONION_AND_GARLIC } from '../foods/families';
+import { CONFIDENT_FROM, GAP_KINDS, type Findings, type FoundFood } from '../labels/labelReading';
 import {
   CAUTION_FROM,
   UNSUITABLE_FROM,
@@ -59,7 +59,7 @@ function verdictOf(matches: readonly TriggerMatch[], isList: boolean): Verdict {
 
 /** What was not read can only raise the score: it matters to a green, and a cut list also to an amber. */
 function uncertaintyCausesOf(
-  reading: LabelReading,
+  reading: Findings,
   verdict: Verdict,
   matches: readonly TriggerMatch[],
 ): UncertaintyCause[] {
@@ -76,7 +76,7 @@ function uncertaintyCausesOf(
 const ALWAYS_MATTERS: readonly UncertaintyCause[] = ['textCut', 'notAList', 'looksCut', 'lowConfidence'];
 
 /** Judges a label for one set of tolerances: score = min(1, sum of weight x factor). */
-export function assess(reading: LabelReading, levels: ToleranceLevels): Assessment {
+export function assess(reading: Findings, levels: ToleranceLevels): Assessment {
   const { isList, confidence, unmatchedTokens } = reading;
   const found = reading.foods
     .map((food) => matchOf(food, levels))

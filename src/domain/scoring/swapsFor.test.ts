@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CATALOGUE, foodById } from '../foods/catalogue';
 import { readLabel } from '../labels/readLabel';
-import { foodById } from '../lexicon/foods';
-import { SWAPS } from '../lexicon/swaps';
 import { assess } from './assess';
 import { swapsFor } from './swapsFor';
 import { levelsOf, type ToleranceLevels } from './tolerances';
@@ -13,10 +12,9 @@ function swaps(text: string, chosen: Partial<ToleranceLevels> = {}) {
   return Object.fromEntries(found.map(({ foodId, swaps }) => [foodId, swaps.map(({ name }) => name.en)]));
 }
 
-test('every swap is for, and made of, foods that exist', () => {
-  for (const { foodIds, swaps } of SWAPS)
-    for (const id of [...foodIds, ...swaps.flatMap(({ madeOf }) => madeOf ?? [])])
-      assert.ok(foodById(id), id);
+test('every swap is made of a food that exists', () => {
+  for (const { madeOf } of CATALOGUE.flatMap(({ swaps }) => swaps))
+    assert.ok(!madeOf || foodById(madeOf), madeOf);
 });
 
 test('a swap is left out when the user avoids its food or that food’s group', () => {

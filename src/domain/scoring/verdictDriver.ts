@@ -1,4 +1,4 @@
-import { TRACE_WEIGHT } from '../lexicon/foods';
+import { TRACE_WEIGHT } from '../foods/catalogue';
 import { CAUTION_FROM, UNSUITABLE_FROM, type Assessment, type TriggerMatch } from './assessment';
 
 /** The one thing to say about a verdict, and the matches to name in saying it. */

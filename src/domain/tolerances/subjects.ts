@@ -1,6 +1,6 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { familyOf, FOOD_FAMILIES, type FoodFamily } from '../lexicon/families';
-import { foodById, FOODS } from '../lexicon/foods';
+import { foodById, TRIGGERS } from '../foods/catalogue';
+import { familyOf, FOOD_FAMILIES, type FoodFamily } from '../foods/families';
 import type { TriggerMatch } from '../scoring/assessment';
 import type { ToleranceLevel, ToleranceLevels } from '../scoring/tolerances';
 
@@ -75,7 +75,7 @@ function asException(foodId: string, levels: ToleranceLevels): ToleranceSubject 
 /** The group's foods and families with a level of its own, in the lexicon's order. */
 export function exceptionsIn(group: FodmapGroup, levels: ToleranceLevels): ToleranceSubject[] {
   return distinct(
-    FOODS.filter(({ id, groups }) => levels.foods[id] && groups.includes(group)).map(({ id }) =>
+    TRIGGERS.filter(({ id, groups }) => levels.foods[id] && groups.includes(group)).map(({ id }) =>
       asException(id, levels),
     ),
   );

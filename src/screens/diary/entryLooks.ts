@@ -9,7 +9,7 @@ import {
 } from '../../domain/diary/entries';
 import { contentsOfMeal, type Meal } from '../../domain/diary/meals';
 import type { TimelineItem } from '../../domain/diary/timeline';
-import type { FoodKind } from '../../domain/meals/contents';
+import type { MealKind } from '../../domain/meals/words/mealWord';
 import type { ColorName } from '../../theme/tokens';
 
 export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: ColorName }> = {
@@ -29,12 +29,12 @@ const TAG_ICONS: Record<NoteTag, IconName> = {
   'diet-change': 'swap-horiz',
 };
 
-const FOOD_ICONS: Record<FoodKind, IconName> = {
-  meal: 'restaurant',
+const FOOD_ICONS: Partial<Record<MealKind, IconName>> = {
   soup: 'soup-kitchen',
   pasta: 'dinner-dining',
   noodles: 'ramen-dining',
   rice: 'rice-bowl',
+  grain: 'rice-bowl',
   pizza: 'local-pizza',
   fastFood: 'lunch-dining',
   salad: 'spa',
@@ -44,21 +44,30 @@ const FOOD_ICONS: Record<FoodKind, IconName> = {
   meat: 'kebab-dining',
   fish: 'set-meal',
   vegetable: 'grass',
+  potato: 'grass',
+  pulse: 'grass',
   fruit: 'eco',
   dairy: 'local-drink',
   cake: 'cake',
+  biscuit: 'cookie',
+  cocoa: 'cookie',
   sweet: 'cookie',
   iceCream: 'icecream',
   snack: 'tapas',
+  nut: 'tapas',
   coffee: 'coffee',
   tea: 'emoji-food-beverage',
   beer: 'sports-bar',
   wine: 'wine-bar',
+  spirit: 'wine-bar',
+  water: 'local-drink',
+  plantMilk: 'local-drink',
   drink: 'local-drink',
   medicine: 'medication',
 };
 
-export const mealIcon = (meal: Meal): IconName => FOOD_ICONS[contentsOfMeal(meal).kind];
+export const mealIcon = (meal: Meal): IconName =>
+  FOOD_ICONS[contentsOfMeal(meal).kind] ?? ENTRY_LOOKS.meal.icon;
 
 export function iconOf(item: TimelineItem): IconName {
   if (item.type === 'meal') return mealIcon(item);

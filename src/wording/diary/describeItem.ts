@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { isSameDish } from '../../domain/diary/dishAnswers';
 import {
   HIGHEST_SCORE,
   MAX_LEVEL,
@@ -7,11 +8,10 @@ import {
   type StoolForm,
   type SymptomEntry,
 } from '../../domain/diary/entries';
-import { isSameDish } from '../../domain/diary/dishAnswers';
-import { isRecipeOpen, likelyConstituents } from '../../domain/diary/mealContents';
+import { isRecipeOpen, likelyContents } from '../../domain/diary/mealContents';
 import { contentsOfMeal, nameOfMeal, noteOfMeal, type Meal } from '../../domain/diary/meals';
 import type { TimelineItem } from '../../domain/diary/timeline';
-import { isGuess } from '../../domain/meals/contents';
+import { isGuess } from '../../domain/foods/contents';
 import type { Voice } from '../voice';
 import { wordContent } from './wordContents';
 
@@ -43,7 +43,7 @@ function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<ItemDescri
 
 function describeMeal(t: TFunction, meal: Meal): Partial<ItemDescription> {
   const { chances } = contentsOfMeal(meal);
-  const tags = likelyConstituents(chances).map((each) => {
+  const tags = likelyContents(chances).map((each) => {
     const isGuessed = isGuess(chances[each]);
     const content = wordContent(t, each, false);
     const spoken = isGuessed ? t('diary.meal.spokenGuess', { content }) : content;

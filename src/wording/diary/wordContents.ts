@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { Constituent } from '../../domain/meals/contents';
+import type { Content } from '../../domain/foods/contents';
 
 /** "Wheat", or for a guess "Wheat?" */
-export function wordContent(t: TFunction, constituent: Constituent, isGuessed: boolean): string {
-  const content = t(`diary.meal.contents.${constituent}`);
-  return isGuessed ? t('diary.meal.guess', { content }) : content;
+export function wordContent(t: TFunction, content: Content, isGuessed: boolean): string {
+  const name = t(`diary.meal.contents.${content}`);
+  return isGuessed ? t('diary.meal.guess', { content: name }) : name;
 }

@@ -1,10 +1,10 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { Portion } from '../../domain/diary/entries';
+import { familyOf } from '../../domain/foods/families';
 import { DAYS_WITHOUT } from '../../domain/foodTests/foodTest';
 import type { Interruption } from '../../domain/foodTests/interruptions';
 import type { Standing } from '../../domain/foodTests/standing';
 import { groupTestedBy, leftOutAmong } from '../../domain/foodTests/testFoods';
-import { familyOf } from '../../domain/lexicon/families';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import { wordFood, wordGroupList } from '../tolerances/wordTolerances';
 import { nameList, quoted, type Voice } from '../voice';

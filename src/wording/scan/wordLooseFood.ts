@@ -1,4 +1,4 @@
-import { foodById } from '../../domain/lexicon/foods';
+import { foodById } from '../../domain/foods/catalogue';
 import { recipePartOf, type LooseFood } from '../../domain/looseFood/readLooseFood';
 import type { RecipePart } from '../../domain/looseFood/recipe';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
@@ -39,7 +39,7 @@ function wordFoods(assessment: Assessment, voice: Voice): Sentences {
   const { foodId, level, decidedBy } = match;
   const subject = 'group' in decidedBy ? groupSubject(decidedBy.group) : foodSubject(decidedBy.foodId);
   return {
-    sentence: foodById(foodId)?.reason[voice.language] ?? '',
+    sentence: foodById(foodId)?.reason?.[voice.language] ?? '',
     caveat: voice.t(`scan.food.level.${level}`, { subject: wordSubject(subject, voice) }),
   };
 }

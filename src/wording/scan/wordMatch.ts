@@ -1,4 +1,4 @@
-import { foodById } from '../../domain/lexicon/foods';
+import { foodById } from '../../domain/foods/catalogue';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import { foodSubject, type ToleranceSubject } from '../../domain/tolerances/subjects';
 import { wordFood } from '../tolerances/wordTolerances';
@@ -41,7 +41,7 @@ export function wordMatch(match: TriggerMatch, voice: Voice): WordedMatch {
   return {
     name: doubt === 'guessedSpelling' ? `${token} → ${wordFood(foodId, voice)}` : token,
     facts: wordFacts(match, voice),
-    reason: foodById(foodId)?.reason[voice.language] ?? '',
+    reason: foodById(foodId)?.reason?.[voice.language] ?? '',
     subject: foodSubject(foodId),
   };
 }

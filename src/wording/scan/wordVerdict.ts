@@ -1,4 +1,4 @@
-import { MAY_HIDE_ONION } from '../../domain/lexicon/families';
+import { MAY_HIDE_ONION } from '../../domain/foods/families';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
 import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
 import { wordFood, wordWithGroups } from '../tolerances/wordTolerances';

@@ -1,7 +1,7 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { Moment } from '../../domain/diary/entries';
-import { likelyConstituents } from '../../domain/diary/mealContents';
-import { isGuess, type Chances } from '../../domain/meals/contents';
+import { likelyContents } from '../../domain/diary/mealContents';
+import { isGuess, type Chances } from '../../domain/foods/contents';
 import { sum } from '../../domain/statistics';
 import type { DayRange } from '../../domain/summary/dayRange';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
@@ -27,7 +27,7 @@ export const wordMoment = (moment: Moment, { date }: Voice): string =>
 
 /** "onion or garlic?, lactose"; empty without any. */
 export const wordHeld = (chances: Chances, { t }: Voice): string =>
-  likelyConstituents(chances)
+  likelyContents(chances)
     .map((each) => wordContent(t, each, isGuess(chances[each])))
     .map((content) => content.replace(/^\p{Lu}\p{Ll}/u, (start) => start.toLowerCase()))
     .join(', ');

@@ -1,7 +1,7 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
-import { likelyConstituents } from '../../domain/diary/mealContents';
+import { likelyContents } from '../../domain/diary/mealContents';
 import { nameOfMeal } from '../../domain/diary/meals';
-import { LIKELY } from '../../domain/meals/contents';
+import { LIKELY } from '../../domain/foods/contents';
 import type { Pattern } from '../../domain/patterns/findings';
 import type { ReadMeal } from '../../domain/patterns/timeline';
 import type { Peak } from '../../domain/summary/peaks';
@@ -32,7 +32,7 @@ function wordMeals({ meals, rating }: Peak, standingOut: readonly Pattern[], voi
         : chances[pattern.key] >= LIKELY,
     );
   const weightOf = (meal: ReadMeal): number =>
-    isTrigger(meal) ? 2 : Math.sign(likelyConstituents(meal.chances).length);
+    isTrigger(meal) ? 2 : Math.sign(likelyContents(meal.chances).length);
 
   const shown = new Map<ReadMeal, string>();
   let room = LONGEST.row;

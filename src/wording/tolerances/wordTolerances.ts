@@ -1,5 +1,5 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../../domain/fodmapGroups';
-import { foodById } from '../../domain/lexicon/foods';
+import { foodById } from '../../domain/foods/catalogue';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import type { ToleranceLevel, ToleranceLevels } from '../../domain/scoring/tolerances';
 import {

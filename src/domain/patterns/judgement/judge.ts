@@ -1,6 +1,6 @@
 import { dayOf, HOUR } from '../../diary/days';
 import type { Moment } from '../../diary/entries';
-import { LIKELY } from '../../meals/contents';
+import { LIKELY } from '../../foods/contents';
 import type { Eaten } from '../exposures';
 import { type DiaryFindings, MIN_EXPOSURES, type Pattern, type Suspect } from '../findings';
 import { outcomesOnTimeline } from '../mealOutcomes';

@@ -11,9 +11,9 @@ import {
 } from '../../../testing/simulatedPeople';
 import { DAY } from '../../diary/days';
 import type { DiaryEntry, NoteTag } from '../../diary/entries';
-import type { Content } from '../../meals/contents';
-import { findPatterns } from '../findPatterns';
+import type { Content } from '../../foods/contents';
 import type { DiaryFindings } from '../findings';
+import { findPatterns } from '../findPatterns';
 import type { MenuItem } from '../simulation/simulateDiary';
 
 const SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);

@@ -6,7 +6,7 @@ import { Chip } from '../../../components/Chip';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { contentsOf } from '../../../domain/diary/mealContents';
 import { asksAboutOnion, chipsOf, factsOf, holdingNone, toggled } from '../../../domain/diary/mealDraft';
-import { isGuess, LIKELY } from '../../../domain/meals/contents';
+import { isGuess, LIKELY } from '../../../domain/foods/contents';
 import { wordContent } from '../../../wording/diary/wordContents';
 import type { DishProps } from './mealProps';
 

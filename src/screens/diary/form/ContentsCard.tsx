@@ -8,7 +8,7 @@ import { FieldLabel } from '../../../components/FieldLabel';
 import { Segments } from '../../../components/Segments';
 import { contentsOf } from '../../../domain/diary/mealContents';
 import { answered, asksAboutOnion, factsOf } from '../../../domain/diary/mealDraft';
-import { LIKELY } from '../../../domain/meals/contents';
+import { LIKELY } from '../../../domain/foods/contents';
 import { useDishesNamed, useEarlierMealCount } from '../../../hooks/diary/earlierMeals';
 import { ContentChips } from './ContentChips';
 import type { DishProps, MealProps } from './mealProps';

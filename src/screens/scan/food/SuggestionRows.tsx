@@ -12,13 +12,17 @@ interface SuggestionRowsProps {
 
 export function SuggestionRows({ suggestions, onChoose }: SuggestionRowsProps): ReactElement {
   const { t } = useTranslation();
+  const kindOf = (suggestion: Suggestion): string | undefined => {
+    if (suggestion.kind === 'product') return t('scan.food.kinds.product');
+    return suggestion.food.type === 'dish' ? t('scan.food.kinds.dish') : undefined;
+  };
   return (
     <RowGroup>
       {suggestions.map((suggestion, at) => (
         <ListRow
           key={at}
           title={capitalised(suggestion.name)}
-          value={suggestion.kind === 'food' ? undefined : t(`scan.food.kinds.${suggestion.kind}`)}
+          value={kindOf(suggestion)}
           onPress={() => onChoose(suggestion)}
         />
       ))}

@@ -1,0 +1,108 @@
+import { products, type FoodEntry } from '../food';
+import { SWAPS } from '../swaps';
+
+export const BREAD: readonly FoodEntry[] = [
+  ...products('bread', [
+    {
+      id: 'bread',
+      en: `bread, bagel, baguette, bap, barm, bloomer, bread roll, brioche, bun, ciabatta, crumpet,
+        English muffin, farl, loaf, tiger bread, toast, Hovis, Kingsmill, Warburtons`,
+      nl: `brood, bagel, bammetje, bolletje, boterham, boterhammen, broden, broodje, bruinbrood,
+        ciabatta, kadet, kaiserbroodje, pistolet, simit, stokbrood, tijgerbrood, toast, toastje,
+        Turks brood, waldkorn, witbrood`,
+      variants: '🍞, 🥖, 🥯',
+      formOf: 'wheat',
+      swaps: SWAPS.bread,
+    },
+    {
+      id: 'slice-of-bread',
+      en: 'granary, wholemeal, wholegrain, cob, soldiers',
+      nl: 'sneetje, snee, bruin, volkoren, meergranen, casino, puntje, boke, stuutje',
+      variants: 'bam, bo',
+      holds: { wheat: 97 },
+    },
+    {
+      id: 'flatbread',
+      en: 'flatbread, chapati, focaccia, naan, paratha, pita, pitta, tortilla, wrap',
+      nl: 'platbrood, focaccia, naan, pita, tortilla, wrap',
+      variants: '🫓',
+      formOf: 'wheat',
+    },
+    {
+      id: 'cracker',
+      en: 'cracker, crispbread, breadstick, grissini, matzo, pretzel, rusk, Ritz, Tuc, Twiglets',
+      nl: 'cracker, beschuit, cracotte, knäckebröd, matze, soepstengel, zoute stokjes',
+      variants: '🥨',
+      formOf: 'wheat',
+    },
+    {
+      id: 'breadcrumbs',
+      en: 'breadcrumbs, breadcrumb, breading, crouton, crumb, panko',
+      nl: 'paneermeel, broodkruim, broodkruimels, crouton, kruim, paneermix, panko',
+      formOf: 'wheat',
+    },
+    {
+      id: 'dough',
+      en: 'dough, filo, phyllo, pie crust, pie shell, pizza base, pizza crust, pizza dough',
+      nl: 'deeg, filodeeg, pizzabodem, pizzadeeg, quichedeeg, taartbodem, taartdeeg, zanddeeg',
+      formOf: 'wheat',
+    },
+    {
+      id: 'pastry',
+      en: 'pastry, puff pastry, croissant',
+      nl: 'bladerdeeg, croissant, kaasbroodje',
+      variants: '🥐',
+      formOf: 'wheat',
+      holds: { fatty: 75 },
+    },
+    {
+      id: 'sourdough',
+      en: 'sourdough, sourdough bread, sourdough toast',
+      nl: 'zuurdesem, desem, zuurdeeg, zuurdesembrood, desembrood',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 30,
+      reason: {
+        en: 'Slow rising lowers the fructans, but a label does not say how long it took.',
+        nl: 'Lang rijzen verlaagt de fructanen, maar op een etiket staat niet hoe lang het duurde.',
+      },
+      source: 'ALBY-W',
+      holds: { wheat: 62 },
+    },
+    { id: 'spelt-sourdough', en: 'spelt sourdough', nl: 'speltdesem, speltzuurdesem', formOf: 'sourdough' },
+    { id: 'rye-bread', en: 'rye bread, pumpernickel', nl: 'roggebrood', formOf: 'rye' },
+    { id: 'rye-crispbread', en: 'rye crispbread, Ryvita', nl: 'roggeknäckebröd, Wasa', formOf: 'rye' },
+    {
+      id: 'currant-bun',
+      en: 'hot cross bun, teacake, malt loaf, Soreen, barmbrack',
+      nl: 'krentenbol, mueslibol, rozijnenbol, kramiek, stol',
+      holds: { wheat: 98, 'other-fructans': 98 },
+      madeOf: ['raisin'],
+    },
+    {
+      id: 'rice-cake',
+      en: 'rice cakes, rice cake, rice cracker, Snack a Jacks',
+      nl: 'rijstwafel, rijstcracker',
+      variants: 'rijstewafel',
+    },
+    { id: 'corn-cake', en: 'corn cakes, corn cake, corn thins', nl: 'maïswafel' },
+    { id: 'corn-tortilla', en: 'corn tortilla', nl: 'maïstortilla, maïswrap' },
+    {
+      id: 'oatcake',
+      en: 'oatcake',
+      nl: 'haverbrood, havermoutkoek, havermoutreep',
+      holds: { GOS: 35, wheat: 25 },
+      madeOf: ['oats'],
+    },
+  ]),
+  ...products('biscuit', [
+    {
+      id: 'biscuit',
+      en: 'biscuit, cookie, ladyfinger, sponge finger, wafer',
+      nl: 'koekje, koekjes, koek, biscuit, lange vingers, lange vinger',
+      variants: '🍪, bickie',
+      formOf: 'wheat',
+      holds: { lactose: 15, fatty: 35 },
+    },
+  ]),
+];

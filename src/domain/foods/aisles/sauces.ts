@@ -1,0 +1,150 @@
+import { foods, products, type FoodEntry } from '../food';
+import { SWAPS } from '../swaps';
+
+export const SAUCES: readonly FoodEntry[] = [
+  ...products('sauce', [
+    {
+      id: 'stock',
+      en: 'stock, broth, bouillon, stock cube',
+      nl: 'bouillon, fond, bouillonblokje',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 30,
+      reason: { en: 'Often made with onion or garlic.', nl: 'Vaak gemaakt met ui of knoflook.' },
+      source: 'MON21',
+      holds: { 'onion-garlic': 70 },
+      swaps: SWAPS.stock,
+    },
+    {
+      id: 'dried-vegetables',
+      en: 'dried vegetables, dehydrated vegetables, vegetable powder',
+      nl: 'gedroogde groenten, groentepoeder, soepgroenten',
+      variants: 'groentenpoeder',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 30,
+      reason: {
+        en: 'A mix that often includes onion or leek.',
+        nl: 'Een mengsel waar vaak ui of prei in zit.',
+      },
+      source: 'MON21',
+      holds: { 'onion-garlic': 70 },
+    },
+    {
+      id: 'savoury-preparation',
+      en: 'savoury sauce or mix',
+      nl: 'hartige saus of mix',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 40,
+      reason: {
+        en: 'Usually made with onion or garlic, and the label does not list its ingredients.',
+        nl: 'Meestal gemaakt met ui of knoflook, en de ingrediënten ervan staan niet op het etiket.',
+      },
+      source: 'general',
+      holds: { 'onion-garlic': 70 },
+    },
+    {
+      id: 'table-sauce',
+      en: `ketchup or Worcestershire sauce, ketchup, catsup, Worcestershire, Worcestershire sauce, Worcester sauce,
+        tomato ketchup`,
+      nl: 'ketchup of worcestersaus, ketchup, worcestersaus, worcestershiresaus, tomatenketchup',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 10,
+      reason: {
+        en: 'Often contains onion or garlic, though little in one spoonful.',
+        nl: 'Bevat vaak ui of knoflook, al is dat weinig in één lepel.',
+      },
+      source: 'SPOON2',
+      holds: { 'onion-garlic': 25 },
+    },
+    {
+      id: 'mayonnaise',
+      en: 'mayonnaise, mayo, salad cream',
+      nl: 'mayonaise, mayo, fritessaus, frietsaus',
+      holds: { fatty: 62 },
+    },
+    {
+      id: 'mustard',
+      en: 'mustard, dijon, mustard flour, mustard bran',
+      nl: 'mosterd, dijon, mosterdmeel, mosterdzemelen',
+    },
+    { id: 'fish-sauce', en: 'fish sauce, oyster sauce', nl: 'vissaus, oestersaus' },
+    { id: 'yeast-spread', en: 'Marmite, Vegemite', nl: 'Marmite' },
+  ]),
+  ...products('soySauce', [
+    {
+      id: 'soy-sauce',
+      en: 'soy sauce, soya sauce, shoyu, tamari, miso',
+      nl: 'sojasaus, ketjap, shoyu, tamari, miso',
+    },
+  ]),
+  ...foods('vinegar', [
+    {
+      id: 'vinegar',
+      en: 'vinegar, balsamic, balsamic cream, cider vinegar, apple cider vinegar',
+      nl: 'azijn, aceto, balsamico, ciderazijn, natuurazijn',
+    },
+  ]),
+  ...foods('oil', [
+    {
+      id: 'oil',
+      en: 'oil, olein, shortening, stearin',
+      nl: 'olie, oliën, vetstof, vetstoffen',
+      variants: 'fat, vet, vetten',
+    },
+    {
+      id: 'garlic-oil',
+      en: 'garlic or onion oil, garlic oil, onion oil',
+      nl: 'knoflook- of uienolie, knoflookolie, uienolie, uiolie',
+      groups: ['fructans'],
+      class: 'doubtful',
+      weight: 40,
+      reason: {
+        en: 'The oil contains no fructans, but with a comma missing this can be garlic or onion itself.',
+        nl: 'De olie bevat geen fructanen, maar als er een komma mist, kan dit knoflook of ui zelf zijn.',
+      },
+      source: 'OIL',
+    },
+    {
+      id: 'infused-oil',
+      en: `garlic-infused oil, garlic-infused extra virgin olive oil, garlic-infused olive oil,
+        garlic-infused rapeseed oil, garlic-infused sunflower oil, oil infused with garlic,
+        oil infused with onion, onion-infused oil, onion-infused olive oil`,
+      nl: 'met knoflook geïnfuseerde olie',
+    },
+  ]),
+  ...products('spread', [
+    { id: 'margarine', en: 'margarine', nl: 'margarine, halvarine', taste: 'either' },
+    { id: 'lard', en: 'lard, dripping, suet, tallow', nl: 'reuzel', taste: 'savoury' },
+    {
+      id: 'jam',
+      en: 'jam, marmalade, jelly, compote',
+      nl: 'jam, confituur, marmelade, gelei, coulis',
+      variants: 'confiture',
+      holds: { fructose: 25, sorbitol: 15 },
+    },
+    {
+      id: 'sprinkles',
+      en: 'chocolate sprinkles',
+      nl: 'hagelslag, muisjes, chocoladevlokken',
+      variants: 'sprinkles, hagel, vlokken',
+      holds: { lactose: 25 },
+    },
+    {
+      id: 'chocolate-spread',
+      en: 'chocolate spread, Nutella',
+      nl: 'chocopasta, chocoladepasta, Nutella',
+      holds: { lactose: 55, fatty: 30 },
+      madeOf: ['milk-powder', 'hazelnut'],
+    },
+    { id: 'biscuit-spread', en: 'Biscoff spread', nl: 'speculoospasta', holds: { wheat: 85 } },
+    {
+      id: 'apple-syrup',
+      en: 'apple syrup',
+      nl: 'appelstroop, perenstroop, Luikse siroop, Luikse stroop',
+      formOf: 'apple',
+    },
+  ]),
+];

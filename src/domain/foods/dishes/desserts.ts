@@ -1,0 +1,91 @@
+import { dishes, type FoodEntry } from '../food';
+
+export const DESSERTS: readonly FoodEntry[] = [
+  ...dishes('sweet', [
+    {
+      id: 'panna-cotta',
+      en: `panna cotta, crème brûlée, crème caramel, flan, rice pudding, Angel Delight, posset, fool,
+        syllabub, chocolate mousse, Eton mess, Danette`,
+      nl: 'rijstpap, rijstepap, chocolademousse, chocomousse, Danoontje',
+      variants: '🍮',
+      holds: { lactose: 85, fatty: 45 },
+    },
+    {
+      id: 'pudding',
+      en: 'pudding, pud, dessert, afters',
+      nl: 'toetje, nagerecht, toe',
+      holds: { lactose: 68, wheat: 40, fatty: 35 },
+    },
+    {
+      id: 'mousse',
+      en: 'mousse, soufflé, parfait, pavlova',
+      holds: { lactose: 50, fatty: 45, 'onion-garlic': 35 },
+    },
+    { id: 'chia-pudding', en: 'chia pudding', holds: { lactose: 30 } },
+    {
+      id: 'chocolate-bar',
+      en: 'chocolate bar, ganache, bar',
+      nl: 'chocoladereep, reep',
+      holds: { lactose: 58, fatty: 45 },
+    },
+    {
+      id: 'bonbon',
+      en: `bonbon, praline, truffles, fudge, Thorntons, After Eight, Snickers, Mars, Bounty, Milky Way,
+        M&M, Smarties, Kinder, Twirl, Wispa, Crunchie, Freddo, Celebrations, Merci, Easter egg, Creme Egg`,
+      nl: 'paaseitje, paasei, chocoladeletter',
+      holds: { lactose: 85, fatty: 50 },
+      isBought: true,
+    },
+    {
+      id: 'biscuit-bar',
+      en: 'Twix, KitKat, Maltesers, Bueno, Ferrero Rocher, Penguin',
+      nl: 'Leo',
+      holds: { lactose: 85, wheat: 80, fatty: 55 },
+      isBought: true,
+    },
+    {
+      id: 'sweets',
+      en: `sweets, sweetie, candy, Haribo, wine gum, gummy, jelly bean, jelly babies, Skittles,
+        marshmallow, nougat, Turkish delight, lolly, lollipop, Mentos, Maoam, Starburst, Fruittella,
+        Chewits, Percy Pig, Werther’s`,
+      nl: 'snoep, spekkie, zuurtje, noga, cuberdon, Red Band, tumtum',
+      variants: '🍬, 🍭',
+      holds: { fructose: 30, sorbitol: 12 },
+      isBought: true,
+    },
+    {
+      id: 'gum',
+      en: `chewing gum, gum, sugar free gum, sugar free sweets, sugar free mints, Freedent, Stimorol,
+        Smint, Fisherman’s Friend`,
+      nl: 'kauwgom, sjiek, suikervrije kauwgom, suikervrij snoep, suikervrije drop, Sportlife',
+      variants: 'kauwgum',
+      holds: { sorbitol: 88, mannitol: 40 },
+      madeOf: ['sorbitol'],
+      isBought: true,
+    },
+    {
+      id: 'mints',
+      en: 'mints, Polo, Tic Tac',
+      nl: 'pepermuntje, keelpastille',
+      holds: { sorbitol: 35 },
+      isBought: true,
+    },
+  ]),
+  ...dishes('iceCream', [
+    {
+      id: 'ice-cream-dessert',
+      en: `sundae, Magnum, Cornetto, Ben & Jerry’s, Häagen-Dazs, McFlurry, Mr Whippy, semifreddo,
+        frozen yoghurt, froyo`,
+      nl: 'ijs, ijsje, ijsco, dame blanche, crème glace, bolletje ijs, hoorntje',
+      variants: '🍦, 🍨',
+      holds: { lactose: 85, fatty: 45 },
+    },
+    {
+      id: 'sorbet',
+      en: 'sorbet, ice lolly, popsicle, granita, Calippo',
+      nl: 'sorbetijs, waterijs, raketje',
+      variants: '🍧',
+      holds: { fructose: 35, sorbitol: 20 },
+    },
+  ]),
+];

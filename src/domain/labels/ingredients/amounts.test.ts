@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readLabel } from '../readLabel';
+
+function amounts(rule: string, cases: Record<string, string>) {
+  const amountsIn = (text: string) => readLabel(text).foods.map(({ amount }) => amount);
+  test(rule, () => {
+    assert.deepEqual(
+      Object.fromEntries(Object.keys(cases).map((text) => [text, amountsIn(text).join(' ')])),
+      cases,
+    );
+  });
+}
+
+amounts('the first ingredient is main, water aside', {
+  'milk, honey': 'main usual',
+  'Ingrediënten: water, tarwemeel': 'main',
+  'natural mineral water, apple juice': 'main',
+  'salt, milk': 'usual',
+  'blorf, milk, salt': 'usual',
+  'SUGAR SALT HONEY': 'usual',
+  'dough (wheat flour, milk), ham': 'main usual',
+  'ham, sauce (milk, salt)': 'usual',
+  'sauce (peas 8%, carrots 7%), rice': 'usual',
+  'Zutaten: Milch, Zucker': 'usual',
+});
+
+amounts('a share of 30% or more is main, within that of its heading', {
+  'rice, apple 30%, pear 29,9%': 'main usual',
+  'rice, filling 10% (apple 80%, sugar)': 'usual',
+  'rice, 100% pure honey': 'usual',
+  'rice, yoghurt 40% (milk, yoghurt)': 'main',
+});
+
+amounts('a share of 2% or less is small, and place alone never is', {
+  'rice, honey (2%), 2,1% apple, 0,8% tarwebloem': 'small usual small',
+  'rice, honey (less than 1%), milk': 'small usual',
+  'rice, topping 1% (wheat flour, sugar)': 'small',
+  'rice, salt, sugar, oil, pepper, egg, vinegar, E330, honey': 'usual',
+  'rice, honey 1%, sugar, honey': 'usual',
+  'rice, honey 1%, sugar, h0ney': 'usual',
+});
+
+amounts('"2% or less of" holds to the end of its bracket or sentence', {
+  'ham, milk, contains 2% or less of: salt, honey, acid: E330, apple': 'usual small small',
+  'ham, contains less than 1% salt, honey': 'small',
+  'ham, brine (water, 2% or less of honey), milk': 'small usual',
+  'ham (water, 2% or less of salt, milk': 'usual',
+  'ham, less than 2% of salt. Milk, sugar': 'usual',
+  'ham, less than 2% of salt, icing: sugar, milk': 'usual',
+  'ham, less than 2% silicon dioxide, honey': 'usual',
+  'ham, contains less than 1% fat, honey': 'usual',
+  'ham, contains 5% or less of honey': 'usual',
+});
+
+amounts('potent foods and concentrates are never small', {
+  'rice, onion 0.1%, whey 1%, stock 1%, fructose 1%': 'usual usual usual usual',
+  'rijst, 1% appelstroop, 1% yoghurtpoeder, 1% appelpoeder': 'usual usual small',
+});
+
+amounts('a fat content, or a figure that may be another’s, is no share', {
+  'rice, milk 1.5% fat': 'usual',
+  'rice, milk (1.5% fat)': 'usual',
+  'rijst, halfvolle melk 1,5%': 'usual',
+  'rijst, slagroom 35% vet': 'usual',
+  'rice, 2% milk': 'usual',
+  'rice, milk (2%)': 'small',
+  'rice, reduced fat milk 40%': 'main',
+  'rijst, kwark 0%': 'usual',
+  'rijst, honing zout 1%': 'usual',
+  'rijst 41, 2% honing': 'usual',
+});
+
+test('only a share is shown as the percentage', () => {
+  const shown = (text: string) => readLabel(text).foods.map(({ percentage }) => percentage);
+  assert.deepEqual(shown('melk 1,5%, 0,8% honing, kwark 0%'), [null, 0.8, null]);
+});

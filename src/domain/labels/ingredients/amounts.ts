@@ -1,0 +1,93 @@
+import type { Food } from '../../foods/catalogue';
+import type { Amount } from '../../foods/weights';
+import { hasWordOf } from '../../words/term';
+import { isUnknown, type Piece } from '../tokens/piece';
+import type { Ingredient } from './groupIngredients';
+import { SMALL_UP_TO } from './twoPercentLists';
+import { CONCENTRATED_FORMS, CONCENTRATES, DRIED_FORMS, FAT_GRADES, FAT_NAMES } from './vocabulary';
+
+const MAIN_FROM = 30;
+/** Waters and mere descriptions can take the places before it. */
+const MAX_FIRST_PLACE = 5;
+/** No milk or yoghurt has more fat. */
+const MAX_FAT_CONTENT = 4;
+
+const isDairy = (food: Food | null | undefined): boolean => food?.groups[0] === 'lactose';
+
+const isWater = (word: Piece | undefined): boolean => word?.term?.id === 'water';
+
+/** Anything but water, a mere description, or "mineral" before water. */
+const takesPlace = (word: Piece, at: number, words: readonly Piece[]): boolean =>
+  (word.term?.isNoun || isUnknown(word)) &&
+  !isWater(word) &&
+  !(word.term?.role === 'plain' && at === words.length - 2 && isWater(words[at + 1]));
+
+const isMoreThanWater = ({ words, children }: Ingredient): boolean =>
+  words.some(takesPlace) || (children.length > 0 && !words.some(isWater));
+
+/** The first of its list, water aside, in a list that is itself first. */
+function isFirst(ingredient: Ingredient): boolean {
+  const { siblings, parent, percentage, position } = ingredient;
+  if (position > MAX_FIRST_PLACE) return false;
+  if (siblings.slice(0, MAX_FIRST_PLACE).find(isMoreThanWater) !== ingredient) return false;
+  return !parent || ((percentage ?? MAIN_FROM) >= MAIN_FROM && isFirst(parent));
+}
+
+function isFatContent(ingredient: Ingredient, percentage: number): boolean {
+  const { words } = ingredient;
+  const dairy = words.findIndex(({ term }) => isDairy(term?.trigger));
+  if (dairy < 0) return false;
+  if (hasWordOf(FAT_NAMES, words.slice(dairy))) return true;
+  const isPowder = CONCENTRATES.includes(words[dairy]?.term?.id ?? '');
+  return percentage <= MAX_FAT_CONTENT && !isPowder && (hasWordOf(FAT_GRADES, words) || isFirst(ingredient));
+}
+
+/** In "flour sugar 1%" a comma is lost, and the figure is that of only one of them. */
+function namesOneThing(words: readonly Piece[]): boolean {
+  const things = words.filter(
+    (word) =>
+      isUnknown(word) ||
+      ((word.term?.role === 'plain' || word.term?.role === 'trigger') && !FAT_NAMES.has(word.text)),
+  );
+  const [first] = things;
+  return things.every(
+    ({ end, term }) => end === first?.end || (!!term?.trigger && term.trigger === first?.term?.trigger),
+  );
+}
+
+/** The percentage that is printed with an ingredient, if it is its share. "100% honey" further on says how pure it is. */
+export function shareOf(ingredient: Ingredient): number | null {
+  const { percentage, words, position } = ingredient;
+  if (!percentage || (percentage === 100 && position > 1)) return null;
+  return namesOneThing(words) && !isFatContent(ingredient, percentage) ? percentage : null;
+}
+
+/** The most that an ingredient can make up by the label's figures: no more than its heading does. */
+function ceilingOf(ingredient: Ingredient): number {
+  let ceiling = 100;
+  for (let each: Ingredient | null = ingredient; each; each = each.parent) {
+    if (each.isMinor) ceiling = Math.min(ceiling, SMALL_UP_TO);
+    else if (each.percentage) ceiling = Math.min(ceiling, shareOf(each) ?? 100);
+  }
+  return ceiling;
+}
+
+/** How much the label shows of the food that `words` name in an ingredient. */
+export function amountOf(ingredient: Ingredient, words: readonly Piece[]): Amount {
+  if (ingredient.zone !== 'list') return 'usual';
+  const ceiling = ceilingOf(ingredient);
+  if (isFirst(ingredient) && words.includes(ingredient.words.find(takesPlace) as Piece)) {
+    // Nothing comes first at 2%, so that figure is misread or means something else.
+    return ceiling <= SMALL_UP_TO ? 'usual' : 'main';
+  }
+  if (ceiling >= MAIN_FROM && shareOf(ingredient) !== null) return 'main';
+  return ceiling <= SMALL_UP_TO ? 'small' : 'usual';
+}
+
+/** Potent foods and concentrates count in any amount. */
+export const canBeSmall = (food: Food, words: readonly Piece[]): boolean =>
+  food.class !== 'potent' &&
+  !CONCENTRATES.includes(food.id) &&
+  !words.some(({ term }) => CONCENTRATES.includes(term?.food?.id ?? '') && term?.trigger === food) &&
+  !hasWordOf(CONCENTRATED_FORMS, words) &&
+  !(isDairy(food) && hasWordOf(DRIED_FORMS, words));

@@ -1,0 +1,62 @@
+import { MAY_HIDE_ONION } from '../../foods/families';
+import { wordSet } from '../../words/term';
+
+// The words and ids that steer this stage, whatever else they mean in the dictionary.
+
+/** After "less than 2%", these open a list that it is said of. */
+export const OPENS_MINOR_LIST = wordSet('of, van, each');
+
+/** English leaves a shared ending without a hyphen after these: soybean and palm oil. */
+export const SHARES_ENDING = wordSet('and, or');
+
+/** Even 2% of these is a portion's worth. */
+export const CONCENTRATES: readonly string[] = [
+  'milk-powder',
+  'whey',
+  'whey-protein',
+  'lactose',
+  'fructose',
+  'fructose-syrup',
+  'glucose-fructose-syrup',
+  'agave',
+  'apple-syrup',
+  ...MAY_HIDE_ONION,
+];
+
+/** These make a concentrate of any food. */
+export const CONCENTRATED_FORMS = wordSet(
+  'syrup, concentrate, concentrated, stroop, siroop, concentraat, concentraten, geconcentreerd, diksap',
+);
+
+/** These make a concentrate of a lactose food. */
+export const DRIED_FORMS = wordSet('powder, powdered, dried, solid, poeder, gedroogd');
+
+/** After a dairy food, these show that its percentage is a fat content. */
+export const FAT_NAMES = wordSet('fat, milkfat, butterfat, vet, vetgehalte, melkvet');
+
+/** Before one, these show the same of a low percentage. */
+export const FAT_GRADES = wordSet('fat, lowfat, skim, skimmed, whole, halfvol, halfvolle, mager, vol, volle');
+
+/** After a food, these name what was made of it, and no second food: sunflower oil, wine vinegar. */
+export const MADE_OF_A_FOOD: readonly string[] = [
+  'oil',
+  'starch',
+  'vinegar',
+  'butter',
+  'cheese',
+  'lecithin',
+  'protein',
+  'gluten',
+  'glucose',
+  'pectin',
+  'yeast',
+  'culture',
+  'enzyme',
+  'rennet',
+  'colour',
+  'flavouring',
+  'sugar',
+];
+
+/** The kinds of salt and sugar, of which none of those is made. */
+export const NO_SOURCE: readonly string[] = ['water', 'salt', 'sugar'];

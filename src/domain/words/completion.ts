@@ -1,0 +1,87 @@
+import { foldText } from '../text/foldText';
+import { letterBits } from './letterBits';
+import { isOneSlipApart } from './slips';
+
+/** Something that typing can complete to. */
+export interface Completion {
+  name: string;
+  /** Among equally close names, the lowest comes first. */
+  rank: number;
+}
+
+export interface Indexed<Item extends Completion> {
+  item: Item;
+  /** The name without case, accents, spaces or signs, and the same from each later word on. */
+  starts: readonly string[];
+  letters: number;
+}
+
+export interface Completed<Item extends Completion> {
+  item: Item;
+  key: string;
+  closeness: number;
+}
+
+const CLOSENESS = { whole: 0, start: 1, laterWord: 2, inside: 3, slip: 4 };
+const MIN_LENGTH = 2;
+/** Fewer letters are inside, or one slip from, too many names. */
+const MIN_LOOSE_LENGTH = 4;
+
+const wordsOf = (text: string): string[] =>
+  foldText(text)
+    .replace(/['’]/g, '')
+    .match(/[\p{L}\d]+/gu) ?? [];
+
+export function indexed<Item extends Completion>(item: Item): Indexed<Item> {
+  const starts = wordsOf(item.name).map((_, at, words) => words.slice(at).join(''));
+  return { item, starts, letters: letterBits(starts[0] ?? '') };
+}
+
+function startsThroughSlip(key: string, typed: string): boolean {
+  // One slip leaves one of the first two letters among the name's first two.
+  if (typed[0] !== key[0] && typed[1] !== key[1] && typed[1] !== key[0] && typed[0] !== key[1]) return false;
+  for (let length = typed.length - 1; length <= Math.min(key.length, typed.length + 1); length++)
+    if (isOneSlipApart(typed, key.slice(0, length))) return true;
+  return false;
+}
+
+function closenessOf(starts: readonly string[], typed: string): number | null {
+  const key = starts[0] ?? '';
+  const at = key.indexOf(typed);
+  if (at === 0) return key === typed ? CLOSENESS.whole : CLOSENESS.start;
+  if (at > 0 && starts.some((start) => start.startsWith(typed))) return CLOSENESS.laterWord;
+  if (typed.length < MIN_LOOSE_LENGTH) return null;
+  if (at > 0) return CLOSENESS.inside;
+  for (const start of starts) if (startsThroughSlip(start, typed)) return CLOSENESS.slip;
+  return null;
+}
+
+export const byCloseness = (a: Completed<Completion>, b: Completed<Completion>): number =>
+  a.closeness - b.closeness || a.item.rank - b.item.rank || a.key.length - b.key.length;
+
+export const isSlip = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.slip;
+
+/** The `most` names closest to what is typed so far. Equal ones keep their order. */
+export function complete<Item extends Completion>(
+  text: string,
+  names: readonly Indexed<Item>[],
+  most: number,
+): Completed<Item>[] {
+  const typed = wordsOf(text).join('');
+  const best: Completed<Item>[] = [];
+  if (typed.length < MIN_LENGTH) return best;
+  const typedLetters = letterBits(typed);
+  for (const { item, starts, letters } of names) {
+    const lacking = typedLetters & ~letters;
+    // One slip explains one letter that the name lacks, and no second.
+    if (lacking & (lacking - 1)) continue;
+    const closeness = closenessOf(starts, typed);
+    if (closeness === null) continue;
+    const found = { item, key: starts[0] ?? '', closeness };
+    const worst = best[most - 1];
+    if (worst && byCloseness(found, worst) >= 0) continue;
+    best.splice(best.findLastIndex((each) => byCloseness(each, found) <= 0) + 1, 0, found);
+    best.length = Math.min(best.length, most);
+  }
+  return best;
+}
