@@ -28,13 +28,15 @@ test('a trigger shows its weight for each amount', () => {
     return [row?.weight, row?.['weight as main'], row?.['weight when small']];
   };
   assert.deepEqual(['honey', 'whey'].map(weights), [
-    ['60', '80', '10'],
+    ['60', '80', '5'],
     ['60', '80', '60'],
   ]);
 });
 
 test('free foods and cleared sources have rows of their own', () => {
-  assert.match(rows.find((row) => row.kind === 'free' && row.English === 'broccoli')?.note ?? '', /limit/);
+  const broccoli = rows.find(({ kind, id }) => kind === 'free' && id === 'broccoli');
+  assert.deepEqual([broccoli?.['low portion (g)'], broccoli?.['low in']], ['50', 'sorbitol']);
+  assert.match(broccoli?.['portion sources'] ?? '', /Yao.*https:/);
   assert.ok(
     rows.some(({ kind, id, note }) => kind === 'cleared' && id === 'soySauce' && note?.includes('wheat')),
   );

@@ -39,6 +39,12 @@ const COLUMNS = [
   'weight',
   'weight as main',
   'weight when small',
+  'low portion (g)',
+  'low portion',
+  'low in',
+  'usual portion (g)',
+  'portion sources',
+  'grams per measure',
   'holds',
   'added in a meal',
   'note',
@@ -86,6 +92,20 @@ function triggerColumns(food: Food): Row {
   };
 }
 
+function portionColumns({ lowPortion, hasNoLowPortion, measures }: Food): Row {
+  const cited = lowPortion?.sources.map((key) =>
+    [SOURCES[key].title, SOURCES[key].url ?? []].flat().join(' '),
+  );
+  return {
+    'low portion (g)': hasNoLowPortion ? 'none' : lowPortion?.grams,
+    'low portion': Object.values(lowPortion?.measure ?? {}).join(' / '),
+    'low in': listed(lowPortion?.groups ?? []),
+    'usual portion (g)': lowPortion?.usual,
+    'portion sources': cited?.join('; '),
+    'grams per measure': listed(Object.entries(measures).map((measure) => measure.join(' '))),
+  };
+}
+
 function foodRow(food: Food): Row {
   const { id, type, aisle, record } = food;
   return {
@@ -98,7 +118,7 @@ function foodRow(food: Food): Row {
     'counts as': listed(usualTriggers(food).map((trigger) => trigger.id)),
     holds: percentages(heldBy(food)),
     'added in a meal': percentages(asChances(usuallyAddedTo(food))),
-    note: record.portionLimit && 'Portion limit: no sure green.',
+    ...portionColumns(food),
     ...(food.groups.length > 0 && triggerColumns(food)),
   };
 }

@@ -78,3 +78,20 @@ test('a food is found by its id, with the name to show', () => {
 test('a food is found in its family', () => {
   assert.deepEqual(['leek', 'rye', 'milk'].map(familyOf), ['onion-garlic', 'wheat', undefined]);
 });
+
+test('a low portion has its groups, a source and a measure in both languages or neither', () => {
+  for (const { id, lowPortion, hasNoLowPortion, record } of CATALOGUE) {
+    if (!lowPortion || typeof record.lowPortion !== 'object') continue;
+    assert.ok(lowPortion.grams > 0 && lowPortion.groups.length > 0 && lowPortion.sources.length > 0, id);
+    assert.equal(!record.lowPortion.en, !record.lowPortion.nl, id);
+    assert.ok(!hasNoLowPortion, id);
+  }
+});
+
+test('a form shares the groups of its food, but not its portion', () => {
+  assert.deepEqual(foodById('oat-drink')?.lowPortion?.groups, ['GOS']);
+  assert.deepEqual(
+    ['oats', 'oat-drink', 'dough'].map((id) => foodById(id)?.lowPortion?.grams),
+    [40, 30, undefined],
+  );
+});

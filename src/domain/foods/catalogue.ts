@@ -2,7 +2,7 @@ import type { FodmapGroup } from '../fodmapGroups';
 import type { Language } from '../language';
 import { AISLES, type Aisle } from './aisles';
 import type { Percentages } from './contents';
-import type { FoodClass, FoodEntry, FoodRecord, FoodType } from './food';
+import type { FoodClass, FoodEntry, FoodRecord, FoodType, LowPortion, Measures } from './food';
 import { KINDS, type FoodKind, type Taste } from './kinds';
 import type { Swap } from './swaps';
 
@@ -25,6 +25,11 @@ export interface Food {
   holds: Percentages;
   madeOf: readonly string[];
   isBought: boolean;
+  /** Null where none is known, and where none is needed. */
+  lowPortion: LowPortion | null;
+  /** Whether even a little is known to count. */
+  hasNoLowPortion: boolean;
+  measures: Measures;
   swaps: readonly Swap[];
   record: FoodRecord;
 }
@@ -39,6 +44,12 @@ const ENTRIES = Object.entries(AISLES) as [Aisle, readonly FoodEntry[]][];
 const RECORDS = new Map(ENTRIES.flatMap(([, entries]) => entries.map(({ record }) => [record.id, record])));
 
 const firstName = (names: string): string => names.split(',', 1)[0] ?? names;
+
+function lowPortionOf({ lowPortion }: FoodRecord, base: FoodRecord): LowPortion | null {
+  if (!lowPortion || lowPortion === 'none') return null;
+  const { grams, usual, groups = base.groups ?? [], en, nl, sources } = lowPortion;
+  return { grams, usual, groups, measure: en && nl ? { en, nl } : null, sources };
+}
 
 function foodOf({ type, kind, record }: FoodEntry, aisle: Aisle): Food {
   const base = RECORDS.get(record.formOf ?? record.id) ?? record;
@@ -57,6 +68,9 @@ function foodOf({ type, kind, record }: FoodEntry, aisle: Aisle): Food {
     holds: { ...base.holds, ...record.holds },
     madeOf: record.madeOf ?? [],
     isBought: type === 'product' || !!record.isBought,
+    lowPortion: lowPortionOf(record, base),
+    hasNoLowPortion: base.class === 'potent' || record.lowPortion === 'none',
+    measures: record.measures ?? {},
     swaps: record.swaps ?? base.swaps ?? [],
     record,
   };
@@ -80,3 +94,10 @@ export const triggerOf = ({ groups, countsAs }: Food): Food | null =>
 /** The names that are offered to someone who types, the shown one first. */
 export const namesOf = ({ record }: Food, language: Language): string[] =>
   (record[language] ?? record.en).split(/,\s*/);
+
+/** Its low portion is a cautious one: measurements found almost no limit. Only a weighed amount counts. */
+const HARDLY_LIMITED = 'tomato';
+
+/** Whether it is a free food of which people usually eat more than is low: broccoli, courgette. */
+export const hasPortionLimit = ({ id, groups, lowPortion }: Food): boolean =>
+  id !== HARDLY_LIMITED && groups.length === 0 && lowPortion !== null && lowPortion.grams < lowPortion.usual;

@@ -8,6 +8,36 @@ import type { Swap } from './swaps';
 /** Potent foods count in small amounts, amount foods as a main ingredient; doubtful ones depend on form or portion. */
 export type FoodClass = 'potent' | 'amount' | 'doubtful' | 'free';
 
+/** The most of a food that is usually low in FODMAPs, in one meal. An estimate from public sources, model-labelled. */
+export interface LowPortion {
+  /** Millilitres for a drink. Pasta, couscous, bulgur and pulses are weighed cooked. */
+  grams: number;
+  /** The grams that people usually eat of it. */
+  usual: number;
+  /** The groups that a larger portion has too much of. */
+  groups: readonly FodmapGroup[];
+  /** The same amount in a household measure. */
+  measure: Record<Language, string> | null;
+  sources: readonly SourceKey[];
+}
+
+/** `en` and `nl` give the household measure. Only a free food names the groups. */
+export type LowPortionRecord = Pick<LowPortion, 'grams' | 'usual' | 'sources'> &
+  Partial<Pick<LowPortion, 'groups'> & Record<Language, string>>;
+
+/** Grams per household measure, from USDA Standard Reference, RIVM's Portie-online and general knowledge. */
+export interface Measures {
+  /** A medium one: a clove of garlic, a stick of celery. */
+  piece?: number;
+  slice?: number;
+  /** Of 240 ml. */
+  cup?: number;
+  /** Drained. */
+  tin?: number;
+  /** What one gram of the dry food weighs when it is cooked. */
+  cooked?: number;
+}
+
 /** A food or a dish, as the files in `aisles/` and `dishes/` hold it. */
 export interface FoodRecord {
   /** Stored in diaries, tests and tolerances: never change one. */
@@ -39,8 +69,9 @@ export interface FoodRecord {
   isBought?: boolean;
   /** Where it differs from that of its kind. */
   taste?: Taste;
-  /** A free food that is low only in a small portion, or in a usual one of about 75 g. */
-  portionLimit?: 'small' | 'usual';
+  /** 'none' where the sources give none, or one under 5 g. A form has its own, and a potent food never has one. */
+  lowPortion?: LowPortionRecord | 'none';
+  measures?: Measures;
   swaps?: readonly Swap[];
 }
 

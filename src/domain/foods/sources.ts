@@ -132,7 +132,48 @@ export const SOURCES = {
     title: 'Storey and others, 2007',
     url: 'https://www.nature.com/ejcn/journal/v61/n3/abs/1602532a.html',
   },
-  YAO: { title: 'Yao and others, 2014', url: 'https://suppr.wilddata.cn/browses/detail/pubmed/23909813' },
+  YAO: { title: 'Yao and others, 2014', url: 'https://pubmed.ncbi.nlm.nih.gov/23909813/' },
+
+  // For low portions. Most figures of the papers and leaflets were read in GUT's notes, and not in the original.
+  AUT: { title: 'A study of Austrian flours', url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC8074121' },
+  CHU: {
+    title: 'Chumpitazi 2018, on American foods',
+    url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC6063767',
+  },
+  CNF: {
+    title: 'Canadian Nutrient File',
+    url: 'https://food-nutrition.canada.ca/api/canadian-nutrient-file/',
+  },
+  ESP: {
+    title: 'A study of Spanish cereal products',
+    url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC11178640',
+  },
+  GLOS: {
+    title: 'Gloucestershire Hospitals, diet leaflet',
+    url: 'https://www.gloshospitals.nhs.uk/media/documents/FODMAP_dietsheet_for_website.pdf',
+  },
+  GUT: { title: 'Gut Log’s machine-assisted notes', url: 'https://github.com/jgr3go/fodmaps' },
+  LEE: { title: 'Lee 2015, on sorbitol', url: 'https://pl.scribd.com/document/271468738/Sorbitolul' },
+  LENS: { title: 'FODMAP Lens, a hobbyist’s list', url: 'https://github.com/M4n0x/fodmap-lens' },
+  LIL: { title: 'Liljebo 2020, supplement', url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC7499970' },
+  LIST: { title: 'Public food lists', url: 'https://www.ibsdiets.org/fodmap-diet/fodmap-food-list/' },
+  NA: { title: 'North American diet leaflets', url: 'https://cdhf.ca/en/understanding-the-fodmap-diet/' },
+  NAT: { title: 'Natale 2025, on prebiotics', url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC11858256' },
+  NETF: {
+    title: 'A table of net fructose',
+    url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC3471321/table/T1',
+  },
+  PEJ: { title: 'Pejcz 2024, on grains', url: 'https://www.mdpi.com/1420-3049/29/2/282' },
+  SFK: {
+    title: 'German lactose tables',
+    url: 'http://www.lac-lactosefrei.de/unvertraeglichkeiten-erklaert/lactoseintoleranz/',
+  },
+  TOR: { title: 'Torbica 2025, on pasta', url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC11853891' },
+  VAR: { title: 'Varney 2017, cut-off values', url: 'https://pubmed.ncbi.nlm.nih.gov/28244665/' },
+  WHE: {
+    title: 'Whelan 2011, fructans in bread',
+    url: 'https://figshare.com/articles/journal_contribution/Fructan_content_of_commonly_consumed_wheat_rye_and_gluten-free_breads/20774788',
+  },
 } as const satisfies Record<string, { title: string; url: string | null }>;
 
 export type SourceKey = keyof typeof SOURCES;

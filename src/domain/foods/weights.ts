@@ -1,13 +1,15 @@
 import { TRACE_WEIGHT, type Food } from './catalogue';
 
-/** Main: the first ingredient, or 30% or more. Small: 2% or less. */
-export type Amount = 'main' | 'usual' | 'small';
+/** How much a text shows of a food, from least to most. `again` is for one whose family counts in full already. */
+export const AMOUNTS = ['again', 'small', 'moderate', 'usual', 'main'] as const;
 
-const MAIN_WEIGHT = { potent: 0, amount: 80, doubtful: 40, free: 80 };
-const SMALL_WEIGHT = 10;
+export type Amount = (typeof AMOUNTS)[number];
+
+const LEAST_AS_MAIN = { potent: 80, amount: 80, doubtful: 40, free: 80 };
+const MOST = { again: 5, small: 5, moderate: 30, usual: 100 };
 
 /** In hundredths. A trace stays a trace wherever it stands. */
 export function weightOf({ weight, class: foodClass }: Food, amount: Amount): number {
-  if (amount === 'usual' || weight <= TRACE_WEIGHT) return weight;
-  return amount === 'main' ? Math.max(weight, MAIN_WEIGHT[foodClass]) : SMALL_WEIGHT;
+  if (amount !== 'main') return Math.min(weight, MOST[amount]);
+  return weight <= TRACE_WEIGHT ? weight : Math.max(weight, LEAST_AS_MAIN[foodClass]);
 }

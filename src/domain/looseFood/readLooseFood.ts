@@ -1,4 +1,4 @@
-import { TRACE_WEIGHT, triggerOf } from '../foods/catalogue';
+import { hasPortionLimit, TRACE_WEIGHT, triggerOf } from '../foods/catalogue';
 import { FODMAP_CONTENTS, LIKELY, type Chances } from '../foods/contents';
 import { contentsOfFood, heldBy } from '../foods/holdings';
 import type { Findings, FoundFood, Gap } from '../labels/labelReading';
@@ -98,7 +98,7 @@ export function readLooseFood(name: string): LooseFood {
     return { isDish, varies: true, reading: { ...findings, foods: found }, recipe, unknownWords };
   }
 
-  const hasLimit = foods.some(({ food }) => food.record.portionLimit);
+  const hasLimit = foods.some(({ food }) => hasPortionLimit(food));
   const gaps: Gap[] = hasLimit ? [{ kind: 'portionLimit', token: name.trim().toLowerCase() }] : [];
   return {
     isDish,

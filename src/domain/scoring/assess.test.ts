@@ -57,7 +57,7 @@ test('the amount picks the rule', () => {
     ]);
   assert.deepEqual(rules('milk, rice'), [['milk:lactose:main', 0.8]]);
   assert.deepEqual(rules('rice, milk'), [['milk:lactose', 0.6]]);
-  assert.deepEqual(rules('rice, milk 1%'), [['milk:lactose:small', 0.1]]);
+  assert.deepEqual(rules('rice, milk 1%'), [['milk:lactose:small', 0.05]]);
   assert.deepEqual(rules('almonds'), [['almond:GOS:main', 0.4]]);
   assert.deepEqual(rules('milk protein'), [['milk-protein:lactose:main', 0.1]]);
 });

@@ -68,7 +68,12 @@ export const result = defineStrings({
     },
     ownLevel: '{{level}} (set for this food)',
     hiddenLevel: '{{level}} (set for {{food}})',
-    amounts: { main: 'main ingredient', small: 'small amount' },
+    amounts: {
+      main: 'main ingredient',
+      small: 'small amount',
+      moderate: 'moderate amount',
+      again: 'counted with a related ingredient',
+    },
     place: {
       first: 'First ingredient',
       later: 'Ingredient {{position}}',
@@ -158,7 +163,12 @@ export const result = defineStrings({
     },
     ownLevel: '{{level}} (apart ingesteld)',
     hiddenLevel: '{{level}} (ingesteld voor {{food}})',
-    amounts: { main: 'hoofdingrediënt', small: 'kleine hoeveelheid' },
+    amounts: {
+      main: 'hoofdingrediënt',
+      small: 'kleine hoeveelheid',
+      moderate: 'matige hoeveelheid',
+      again: 'telt samen met verwante ingrediënten',
+    },
     place: {
       first: 'Eerste ingrediënt',
       later: 'Ingrediënt {{position}}',

@@ -16,6 +16,14 @@ export const DAIRY: readonly FoodEntry[] = [
       reason: { en: 'Contains lactose, the sugar in milk.', nl: 'Bevat lactose, de suiker in melk.' },
       source: 'FLIFE',
       swaps: SWAPS.milk,
+      lowPortion: {
+        grams: 20,
+        usual: 200,
+        en: '4 teaspoons',
+        nl: '4 theelepels',
+        sources: ['SFK', 'CNF', 'GLOS'],
+      },
+      measures: { cup: 245 },
     },
     {
       id: 'buttermilk',
@@ -27,6 +35,8 @@ export const DAIRY: readonly FoodEntry[] = [
       reason: REASONS.souredMilk,
       source: 'FLIFE',
       swaps: SWAPS.milk,
+      lowPortion: { grams: 25, usual: 200, en: '5 teaspoons', nl: '5 theelepels', sources: ['SFK'] },
+      measures: { cup: 245 },
     },
     {
       id: 'yoghurt',
@@ -40,6 +50,14 @@ export const DAIRY: readonly FoodEntry[] = [
       reason: REASONS.souredMilk,
       source: 'FLIFE',
       swaps: SWAPS.yoghurt,
+      lowPortion: {
+        grams: 18,
+        usual: 150,
+        en: '1 tablespoon',
+        nl: '1 eetlepel',
+        sources: ['SFK', 'CNF', 'LIST'],
+      },
+      measures: { cup: 245 },
     },
     {
       id: 'quark',
@@ -55,6 +73,7 @@ export const DAIRY: readonly FoodEntry[] = [
       source: 'KERU',
       holds: { lactose: 80 },
       swaps: SWAPS.quark,
+      lowPortion: { grams: 24, usual: 150, en: '1½ tablespoons', nl: '1½ eetlepel', sources: ['SFK', 'CNF'] },
     },
     {
       id: 'custard',
@@ -66,6 +85,7 @@ export const DAIRY: readonly FoodEntry[] = [
       reason: REASONS.madeWithMilk,
       source: 'CUH',
       swaps: SWAPS.custard,
+      lowPortion: { grams: 16, usual: 150, en: '1 tablespoon', nl: '1 eetlepel', sources: ['SFK', 'CUH'] },
     },
     {
       id: 'condensed-milk',
@@ -81,6 +101,7 @@ export const DAIRY: readonly FoodEntry[] = [
       },
       source: 'CUH',
       swaps: SWAPS.milk,
+      lowPortion: { grams: 8, usual: 8, en: '1½ teaspoons', nl: '1½ theelepel', sources: ['SFK'] },
     },
     {
       id: 'cream',
@@ -97,8 +118,23 @@ export const DAIRY: readonly FoodEntry[] = [
       taste: 'either',
       holds: { lactose: 55, fatty: 55 },
       swaps: SWAPS.cream,
+      lowPortion: {
+        grams: 28,
+        usual: 30,
+        en: '2 tablespoons',
+        nl: '2 eetlepels',
+        sources: ['SFK', 'CNF', 'LIST'],
+      },
+      measures: { cup: 240 },
     },
-    { id: 'creme-fraiche', en: 'crème fraîche', nl: 'crème fraîche', formOf: 'cream', taste: 'either' },
+    {
+      id: 'creme-fraiche',
+      en: 'crème fraîche',
+      nl: 'crème fraîche',
+      formOf: 'cream',
+      taste: 'either',
+      lowPortion: { grams: 22, usual: 30, en: '1½ tablespoons', nl: '1½ eetlepel', sources: ['SFK'] },
+    },
     {
       id: 'fresh-cheese',
       en: `fresh cheese, cream cheese, soft cheese, paneer, neufchatel, curd cheese, cheese spread,
@@ -115,14 +151,36 @@ export const DAIRY: readonly FoodEntry[] = [
       taste: 'either',
       holds: { lactose: 55, fatty: 25 },
       swaps: SWAPS.freshCheese,
+      lowPortion: {
+        grams: 25,
+        usual: 20,
+        en: '1½ tablespoons',
+        nl: '1½ eetlepel',
+        sources: ['SFK', 'CNF', 'CUH'],
+      },
+      measures: { cup: 240 },
     },
-    { id: 'cottage-cheese', en: 'cottage cheese', nl: 'hüttenkäse', formOf: 'fresh-cheese', taste: 'either' },
+    {
+      id: 'cottage-cheese',
+      en: 'cottage cheese',
+      nl: 'hüttenkäse',
+      formOf: 'fresh-cheese',
+      taste: 'either',
+      lowPortion: {
+        grams: 30,
+        usual: 40,
+        en: '2 tablespoons',
+        nl: '2 eetlepels',
+        sources: ['SFK', 'CNF', 'CUH'],
+      },
+    },
     {
       id: 'ricotta',
       en: 'ricotta, ricotta cheese',
       nl: 'ricotta, ricottakaas',
       formOf: 'fresh-cheese',
       taste: 'either',
+      lowPortion: { grams: 30, usual: 60, en: '2 tablespoons', nl: '2 eetlepels', sources: ['CUH'] },
     },
     {
       id: 'mascarpone',
@@ -130,6 +188,7 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'mascarpone',
       formOf: 'fresh-cheese',
       taste: 'either',
+      lowPortion: { grams: 25, usual: 50, en: '1½ tablespoons', nl: '1½ eetlepel', sources: ['general'] },
     },
     {
       id: 'milk-powder',
@@ -146,6 +205,7 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: 'Melkpoeder bestaat voor ongeveer de helft uit lactose.',
       },
       source: 'ADILAC',
+      lowPortion: { grams: 2, usual: 10, en: '1 teaspoon', nl: '1 theelepel', sources: ['SFK'] },
     },
     {
       id: 'whey',
@@ -267,19 +327,25 @@ export const DAIRY: readonly FoodEntry[] = [
       },
       source: 'CAT-S',
       swaps: SWAPS.soyDrink,
+      lowPortion: { grams: 50, usual: 200, en: '3 tablespoons', nl: '3 eetlepels', sources: ['CUH', 'NAT'] },
     },
     {
       id: 'oat-drink',
       en: 'oat drink, oat milk, oat cream, oat yoghurt, oat yogurt, Oatly',
       nl: 'haverdrink, havermelk, havermoutmelk, haverroom, haveryoghurt',
       formOf: 'oats',
+      lowPortion: {
+        grams: 30,
+        usual: 200,
+        en: '2 tablespoons',
+        nl: '2 eetlepels',
+        sources: ['LIST', 'GLOS'],
+      },
     },
     {
       id: 'almond-drink',
       en: 'almond drink, almond milk',
       nl: 'amandeldrink, amandelmelk',
-      formOf: 'almond',
-      holds: { GOS: 8 },
     },
     {
       id: 'coconut-milk',
@@ -287,6 +353,8 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'kokosmelk, kokosnootmelk, kokosroom, kokosyoghurt, santen',
       formOf: 'coconut',
       holds: { fatty: 35 },
+      lowPortion: { grams: 60, usual: 100, en: '4 tablespoons', nl: '4 eetlepels', sources: ['CUH', 'YAO'] },
+      measures: { cup: 240 },
     },
     { id: 'rice-drink', en: 'rice drink, rice milk', nl: 'rijstdrink, rijstmelk' },
     {

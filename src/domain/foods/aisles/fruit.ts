@@ -16,6 +16,8 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.fructoseAndSorbitol,
       source: 'MUIR09',
       swaps: SWAPS.apple,
+      lowPortion: { grams: 2, usual: 135, sources: ['VAR', 'NETF'] },
+      measures: { piece: 135 },
     },
     {
       id: 'pear',
@@ -29,6 +31,8 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.fructoseAndSorbitol,
       source: 'MUIR09',
       swaps: SWAPS.pear,
+      lowPortion: { grams: 4, usual: 180, sources: ['NETF', 'LIST'] },
+      measures: { piece: 214 },
     },
     {
       id: 'cherry',
@@ -41,6 +45,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.fructoseAndSorbitol,
       source: 'CLINIC',
       swaps: SWAPS.stoneFruit,
+      lowPortion: { grams: 9, usual: 100, en: '1 cherry', nl: '1 kers', sources: ['CNF', 'YAO'] },
     },
     {
       id: 'mango',
@@ -53,6 +58,8 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.fructose,
       source: 'MUIR09',
       swaps: SWAPS.mango,
+      lowPortion: { grams: 6, usual: 100, en: '1 cube', nl: '1 blokje', sources: ['CNF', 'LIST'] },
+      measures: { piece: 336 },
     },
     {
       id: 'fig',
@@ -64,6 +71,7 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 50,
       reason: REASONS.fructose,
       source: 'SOS-F',
+      lowPortion: 'none',
     },
     {
       id: 'watermelon',
@@ -79,6 +87,7 @@ export const FRUIT: readonly FoodEntry[] = [
       },
       source: 'SOS-F',
       swaps: SWAPS.watermelon,
+      lowPortion: { grams: 8, usual: 150, en: '1 cube', nl: '1 blokje', sources: ['NETF', 'LIST'] },
     },
     {
       id: 'apricot',
@@ -91,6 +100,13 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
+      lowPortion: {
+        grams: 16,
+        usual: 70,
+        en: 'half an apricot',
+        nl: 'een halve abrikoos',
+        sources: ['YAO', 'CNF'],
+      },
     },
     {
       id: 'peach',
@@ -103,6 +119,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
+      lowPortion: { grams: 22, usual: 150, en: '1 wedge', nl: '1 partje', sources: ['YAO', 'CNF'] },
     },
     {
       id: 'nectarine',
@@ -114,6 +131,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
+      lowPortion: { grams: 20, usual: 140, en: '1 wedge', nl: '1 partje', sources: ['YAO', 'CNF'] },
     },
     {
       id: 'plum',
@@ -125,6 +143,13 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
+      lowPortion: {
+        grams: 8,
+        usual: 66,
+        en: 'an eighth of a plum',
+        nl: 'een achtste pruim',
+        sources: ['YAO', 'CNF'],
+      },
     },
     {
       id: 'blackberry',
@@ -136,6 +161,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
+      lowPortion: { grams: 4, usual: 80, en: '1 blackberry', nl: '1 braam', sources: ['YAO', 'LIST', 'LEE'] },
     },
     {
       id: 'lychee',
@@ -146,6 +172,7 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 50,
       reason: REASONS.sorbitol,
       source: 'POLY',
+      lowPortion: { grams: 40, usual: 80, en: '4 lychees', nl: '4 lychees', sources: ['CUH'] },
     },
     {
       id: 'persimmon',
@@ -156,6 +183,13 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 50,
       reason: REASONS.fructans,
       source: 'SOS-F',
+      lowPortion: {
+        grams: 64,
+        usual: 170,
+        en: 'a third of a persimmon',
+        nl: 'een derde kaki',
+        sources: ['LIST', 'FRUCT'],
+      },
     },
     {
       id: 'cranberry',
@@ -180,6 +214,13 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 30,
       reason: REASONS.someFructose,
       source: 'general',
+      lowPortion: {
+        grams: 28,
+        usual: 100,
+        en: '6 grapes',
+        nl: '6 druiven',
+        sources: ['LENS', 'NETF', 'CHU'],
+      },
     },
     {
       id: 'strawberry',
@@ -191,6 +232,13 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 30,
       reason: REASONS.someFructose,
       source: 'ALBY-S',
+      lowPortion: {
+        grams: 65,
+        usual: 100,
+        en: '5 strawberries',
+        nl: '5 aardbeien',
+        sources: ['LIST', 'CNF', 'CHU'],
+      },
     },
     {
       id: 'banana',
@@ -205,12 +253,28 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'Een rijpe banaan bevat meer fructanen dan een stevige.',
       },
       source: 'MONRE',
+      lowPortion: {
+        grams: 28,
+        usual: 130,
+        en: 'a quarter of a ripe banana',
+        nl: 'een kwart rijpe banaan',
+        sources: ['FRUCT', 'CUH'],
+      },
+      measures: { piece: 130 },
     },
     {
       id: 'firm-banana',
       en: 'firm banana, unripe banana, green banana',
       nl: 'stevige banaan, onrijpe banaan, groene banaan',
       formOf: 'banana',
+      lowPortion: {
+        grams: 100,
+        usual: 130,
+        en: '1 small banana',
+        nl: '1 kleine banaan',
+        sources: ['LENS', 'CHU'],
+      },
+      measures: { piece: 118 },
     },
     {
       id: 'pomegranate',
@@ -224,6 +288,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'Een paar lepels bevatten weinig fructanen, een grotere portie meer.',
       },
       source: 'WHITE',
+      lowPortion: { grams: 55, usual: 80, en: 'a third of a cup', nl: 'een derde kop', sources: ['CUH'] },
     },
     {
       id: 'dried-fig',
@@ -235,6 +300,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.driedFruit,
       source: 'SOS-F',
       swaps: SWAPS.driedFruit,
+      lowPortion: { grams: 20, usual: 40, en: '1 fig', nl: '1 vijg', sources: ['general'] },
     },
     {
       id: 'prune',
@@ -249,6 +315,7 @@ export const FRUIT: readonly FoodEntry[] = [
       },
       source: 'POLY',
       swaps: SWAPS.driedFruit,
+      lowPortion: 'none',
     },
     {
       id: 'date',
@@ -261,6 +328,8 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.driedFruit,
       source: 'SOS-F',
       swaps: SWAPS.driedFruit,
+      lowPortion: { grams: 7, usual: 30, en: '1 small date', nl: '1 kleine dadel', sources: ['LIST'] },
+      measures: { piece: 7 },
     },
     {
       id: 'raisin',
@@ -273,6 +342,8 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.driedFruit,
       source: 'SOS-F',
       swaps: SWAPS.driedFruit,
+      lowPortion: { grams: 4, usual: 25, en: '1 teaspoon', nl: '1 theelepel', sources: ['LIST', 'CUH'] },
+      measures: { cup: 145 },
     },
     {
       id: 'dried-cranberry',
@@ -284,6 +355,7 @@ export const FRUIT: readonly FoodEntry[] = [
       weight: 50,
       reason: REASONS.driedFruit,
       source: 'SOS-F',
+      lowPortion: { grams: 12, usual: 25, en: '1 tablespoon', nl: '1 eetlepel', sources: ['CUH'] },
     },
     {
       id: 'goji',
@@ -300,12 +372,20 @@ export const FRUIT: readonly FoodEntry[] = [
       en: 'dried apricots, dried apricot',
       nl: 'gedroogde abrikozen, gedroogde abrikoos',
       formOf: 'apricot',
+      lowPortion: 'none',
     },
     {
       id: 'grapefruit',
       en: 'grapefruit, pomelo',
       nl: 'grapefruit, pompelmoes, pomelo',
-      portionLimit: 'small',
+      lowPortion: {
+        grams: 80,
+        usual: 150,
+        groups: ['fructans'],
+        en: 'a third of a grapefruit',
+        nl: 'een derde grapefruit',
+        sources: ['LIST', 'FRUCT'],
+      },
     },
     { id: 'orange', en: 'orange', nl: 'sinaasappel, appelsien, bloedsinaasappel', variants: '🍊, sinaas' },
     {
@@ -326,7 +406,20 @@ export const FRUIT: readonly FoodEntry[] = [
     { id: 'pineapple', en: 'pineapple', nl: 'ananas', variants: '🍍' },
     { id: 'papaya', en: 'papaya, pawpaw', nl: 'papaja' },
     { id: 'passion-fruit', en: 'passion fruit', nl: 'passievrucht, maracuja' },
-    { id: 'melon', en: 'melon, cantaloupe, honeydew', nl: 'meloen, honingmeloen', variants: '🍈' },
+    {
+      id: 'melon',
+      en: 'melon, cantaloupe, honeydew',
+      nl: 'meloen, honingmeloen',
+      variants: '🍈',
+      lowPortion: {
+        grams: 100,
+        usual: 150,
+        groups: ['fructans'],
+        en: 'two thirds of a cup',
+        nl: 'twee derde kop',
+        sources: ['FRUCT', 'HL'],
+      },
+    },
     { id: 'rhubarb', en: 'rhubarb', nl: 'rabarber' },
     {
       id: 'blueberry',

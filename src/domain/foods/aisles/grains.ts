@@ -22,8 +22,24 @@ export const GRAINS: readonly FoodEntry[] = [
       },
       source: 'MON21',
       swaps: SWAPS.grain,
+      lowPortion: { grams: 17, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT', 'FRUCT'] },
+      measures: { cup: 125 },
     },
-    { id: 'couscous', en: 'couscous', nl: 'couscous, parelcouscous', formOf: 'wheat', swaps: SWAPS.couscous },
+    {
+      id: 'couscous',
+      en: 'couscous',
+      nl: 'couscous, parelcouscous',
+      formOf: 'wheat',
+      swaps: SWAPS.couscous,
+      lowPortion: {
+        grams: 45,
+        usual: 150,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['LIL', 'PEJ'],
+      },
+      measures: { cooked: 3 },
+    },
     {
       id: 'bulgur',
       en: 'bulgur, freekeh',
@@ -31,6 +47,13 @@ export const GRAINS: readonly FoodEntry[] = [
       variants: 'bulghur, bulgar',
       formOf: 'wheat',
       swaps: SWAPS.couscous,
+      lowPortion: {
+        grams: 44,
+        usual: 150,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['LIST', 'PEJ'],
+      },
     },
     {
       id: 'rye',
@@ -56,6 +79,13 @@ export const GRAINS: readonly FoodEntry[] = [
       reason: REASONS.grain,
       source: 'MON21',
       swaps: SWAPS.grain,
+      lowPortion: {
+        grams: 20,
+        usual: 60,
+        en: '1½ tablespoons',
+        nl: '1½ eetlepel',
+        sources: ['FRUCT', 'PEJ'],
+      },
     },
     {
       id: 'spelt',
@@ -71,6 +101,7 @@ export const GRAINS: readonly FoodEntry[] = [
       },
       source: 'SPELT',
       swaps: SWAPS.grain,
+      lowPortion: { grams: 19, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT'] },
     },
     {
       id: 'kamut',
@@ -105,6 +136,8 @@ export const GRAINS: readonly FoodEntry[] = [
         nl: 'Een bescheiden portie bevat weinig GOS, een grote meer.',
       },
       source: 'OATS',
+      lowPortion: { grams: 40, usual: 40, en: 'half a cup', nl: 'een halve kop', sources: ['NA', 'NAT'] },
+      measures: { cup: 81 },
     },
     {
       id: 'malted-barley',
@@ -157,7 +190,14 @@ export const GRAINS: readonly FoodEntry[] = [
     { id: 'rice-paper', en: 'rice paper', nl: 'rijstpapier, ouwel' },
   ]),
   ...foods('flour', [
-    { id: 'flour', en: 'flour, bran', nl: 'bloem, meel, gries, griesmeel, zemelen', formOf: 'wheat' },
+    {
+      id: 'flour',
+      en: 'flour, bran',
+      nl: 'bloem, meel, gries, griesmeel, zemelen',
+      formOf: 'wheat',
+      lowPortion: { grams: 17, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT', 'FRUCT'] },
+      measures: { cup: 125 },
+    },
   ]),
   ...foods('pasta', [
     {
@@ -172,6 +212,14 @@ export const GRAINS: readonly FoodEntry[] = [
       variants: 'fettuccini, spag, spaghet, spirali',
       formOf: 'wheat',
       swaps: SWAPS.pasta,
+      lowPortion: {
+        grams: 39,
+        usual: 180,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['TOR', 'LIST'],
+      },
+      measures: { cup: 140, cooked: 2.4 },
     },
   ]),
   ...foods('noodles', [
@@ -190,7 +238,14 @@ export const GRAINS: readonly FoodEntry[] = [
     { id: 'glass-noodles', en: 'glass noodles, glass noodle, shirataki', nl: 'glasnoedels, glasnoedel' },
   ]),
   ...foods('cereal', [
-    { id: 'porridge-oats', en: 'oatmeal, porridge oats', nl: 'havermout', formOf: 'oats' },
+    {
+      id: 'porridge-oats',
+      en: 'oatmeal, porridge oats',
+      nl: 'havermout',
+      formOf: 'oats',
+      lowPortion: { grams: 40, usual: 40, en: 'half a cup', nl: 'een halve kop', sources: ['NA', 'NAT'] },
+      measures: { cup: 81 },
+    },
   ]),
   ...products('cereal', [
     {
@@ -214,6 +269,19 @@ export const GRAINS: readonly FoodEntry[] = [
     },
   ]),
   ...products('pasta', [
-    { id: 'plain-pasta', en: 'plain pasta, buttered pasta', nl: 'kale pasta', formOf: 'wheat' },
+    {
+      id: 'plain-pasta',
+      en: 'plain pasta, buttered pasta',
+      nl: 'kale pasta',
+      formOf: 'wheat',
+      lowPortion: {
+        grams: 39,
+        usual: 180,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['TOR', 'LIST'],
+      },
+      measures: { cup: 140, cooked: 2.4 },
+    },
   ]),
 ];

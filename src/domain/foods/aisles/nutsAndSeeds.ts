@@ -16,6 +16,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       source: 'SOS-F',
       holds: { fatty: 35 },
       swaps: SWAPS.nuts,
+      lowPortion: 'none',
     },
     {
       id: 'pistachio',
@@ -28,6 +29,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       source: 'SOS-F',
       holds: { fatty: 35 },
       swaps: SWAPS.nuts,
+      lowPortion: 'none',
     },
     {
       id: 'almond',
@@ -38,6 +40,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       weight: 30,
       reason: REASONS.mildNut,
       source: 'HL',
+      lowPortion: { grams: 12, usual: 25, en: '10 almonds', nl: '10 amandelen', sources: ['CUH', 'HL'] },
     },
     {
       id: 'hazelnut',
@@ -48,6 +51,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       weight: 30,
       reason: REASONS.mildNut,
       source: 'HL',
+      lowPortion: { grams: 14, usual: 25, en: '10 hazelnuts', nl: '10 hazelnoten', sources: ['CUH', 'HL'] },
     },
     {
       id: 'coconut',
@@ -67,6 +71,13 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       en: 'desiccated coconut, dried coconut',
       nl: 'kokosrasp, geraspte kokos',
       formOf: 'coconut',
+      lowPortion: {
+        grams: 33,
+        usual: 15,
+        en: 'a third of a cup',
+        nl: 'een derde kop',
+        sources: ['YAO', 'CUH'],
+      },
     },
     {
       id: 'peanut',

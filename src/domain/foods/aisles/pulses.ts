@@ -20,12 +20,22 @@ export const PULSES: readonly FoodEntry[] = [
       },
       source: 'SOS-F',
       swaps: SWAPS.beans,
+      lowPortion: {
+        grams: 45,
+        usual: 120,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['LIST', 'CUH'],
+      },
+      measures: { tin: 240, cooked: 2.4 },
     },
     {
       id: 'white-bean',
       en: 'haricot beans, haricot bean, white bean, cannellini',
       nl: 'witte bonen, witte boontjes',
       formOf: 'beans',
+      lowPortion: { grams: 22, usual: 120, en: '2 tablespoons', nl: '2 eetlepels', sources: ['VAR'] },
+      measures: { tin: 240, cooked: 2.4 },
     },
     {
       id: 'split-pea',
@@ -40,6 +50,7 @@ export const PULSES: readonly FoodEntry[] = [
       },
       source: 'SOS-F',
       swaps: SWAPS.beans,
+      lowPortion: 'none',
     },
     {
       id: 'chickpea',
@@ -52,6 +63,14 @@ export const PULSES: readonly FoodEntry[] = [
       reason: REASONS.pulse,
       source: 'MON21',
       swaps: SWAPS.lentils,
+      lowPortion: {
+        grams: 38,
+        usual: 120,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['NA', 'CUH'],
+      },
+      measures: { cup: 152, tin: 240, cooked: 2.4 },
     },
     {
       id: 'lentil',
@@ -64,8 +83,23 @@ export const PULSES: readonly FoodEntry[] = [
       reason: REASONS.pulse,
       source: 'MON21',
       swaps: SWAPS.lentils,
+      lowPortion: { grams: 23, usual: 120, en: '2 tablespoons', nl: '2 eetlepels', sources: ['CUH'] },
+      measures: { cup: 192, tin: 240, cooked: 2.4 },
     },
-    { id: 'tinned-lentil', en: 'tinned lentils, canned lentils', nl: 'linzen uit blik', formOf: 'lentil' },
+    {
+      id: 'tinned-lentil',
+      en: 'tinned lentils, canned lentils',
+      nl: 'linzen uit blik',
+      formOf: 'lentil',
+      lowPortion: {
+        grams: 44,
+        usual: 120,
+        en: 'a quarter of a cup',
+        nl: 'een kwart kop',
+        sources: ['CUH', 'NA'],
+      },
+      measures: { cup: 192, tin: 240 },
+    },
     {
       id: 'soybean',
       en: 'soybeans, soybean, soya bean, edamame',
@@ -94,6 +128,7 @@ export const PULSES: readonly FoodEntry[] = [
         nl: 'Bevat nog de GOS en fructanen van de hele boon.',
       },
       source: 'CAT-S',
+      lowPortion: { grams: 7, usual: 30, en: '1 tablespoon', nl: '1 eetlepel', sources: ['NAT'] },
     },
     {
       id: 'soy',
@@ -156,6 +191,7 @@ export const PULSES: readonly FoodEntry[] = [
       nl: 'witte bonen in tomatensaus',
       formOf: 'beans',
       holds: { 'onion-garlic': 75 },
+      lowPortion: 'none',
     },
   ]),
   ...foods('tofu', [

@@ -16,6 +16,8 @@ export const SWEETENERS: readonly FoodEntry[] = [
       reason: REASONS.fructoseSweetener,
       source: 'MON21',
       swaps: SWAPS.honey,
+      lowPortion: { grams: 3, usual: 15, en: '½ teaspoons', nl: '½ theelepels', sources: ['NETF', 'LENS'] },
+      measures: { cup: 336 },
     },
     {
       id: 'agave',
@@ -27,6 +29,7 @@ export const SWEETENERS: readonly FoodEntry[] = [
       reason: REASONS.fructoseSweetener,
       source: 'MON21',
       swaps: SWAPS.honey,
+      lowPortion: 'none',
     },
     {
       id: 'fructose',

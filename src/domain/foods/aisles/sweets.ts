@@ -26,12 +26,21 @@ export const SWEETS: readonly FoodEntry[] = [
       source: 'ADILAC',
       holds: { fatty: 50 },
       swaps: SWAPS.milkChocolate,
+      lowPortion: { grams: 10, usual: 25, en: '2 squares', nl: '2 blokjes', sources: ['SFK', 'CUH'] },
     },
     {
       id: 'dark-chocolate',
       en: 'dark chocolate',
       nl: 'pure chocolade, pure chocola, chocolade puur, zwarte chocolade',
       holds: { fatty: 40 },
+      lowPortion: {
+        grams: 28,
+        usual: 25,
+        groups: ['lactose'],
+        en: '5 squares',
+        nl: '5 blokjes',
+        sources: ['NA'],
+      },
     },
     {
       id: 'chocolate',
@@ -63,6 +72,13 @@ export const SWEETS: readonly FoodEntry[] = [
       source: 'CUH',
       holds: { fatty: 45 },
       swaps: SWAPS.iceCream,
+      lowPortion: {
+        grams: 14,
+        usual: 100,
+        en: 'a quarter of a scoop',
+        nl: 'een kwart bolletje',
+        sources: ['SFK', 'CNF', 'LIST'],
+      },
     },
   ]),
 ];

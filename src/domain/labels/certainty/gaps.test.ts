@@ -21,7 +21,7 @@ test('so is an ingredient whose contents are not named', () => {
 });
 
 test('so is a food with a portion limit, unless there is little of it', () => {
-  gives('portionLimit', ['broccoli', 'grapefruit juice', 'green beans 40%']);
+  gives('portionLimit', ['broccoli', 'grapefruit juice 50%', 'green beans 40%']);
   gives(undefined, ['broccoli 2%', 'venkelzaad', 'green beans']);
 });
 

@@ -1,3 +1,4 @@
+import { hasPortionLimit } from '../../foods/catalogue';
 import { hasWordOf } from '../../words/term';
 import { amountOf } from '../ingredients/amounts';
 import type { Ingredient } from '../ingredients/groupIngredients';
@@ -33,14 +34,17 @@ function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before
   return words.some(({ term }) => term?.id === 'dressed');
 }
 
+/** Only a main ingredient is likely to pass a low portion of this many grams. */
+const AMPLE_PORTION = 75;
+
 function exceedsPortion(ingredient: Ingredient): boolean {
   const { words, children } = ingredient;
-  const limit = words.find(({ term }) => term?.food?.record.portionLimit)?.term?.food?.record.portionLimit;
-  if (!limit) return false;
+  const portion = words.find(({ term }) => term?.food && hasPortionLimit(term.food))?.term?.food?.lowPortion;
+  if (!portion) return false;
   if (hasWordOf(SEASONING_FORMS, words) || children.some((child) => hasWordOf(SEASONING_FORMS, child.words)))
     return false;
   const amount = amountOf(ingredient, words);
-  return limit === 'small' ? amount !== 'small' : amount === 'main';
+  return portion.grams < AMPLE_PORTION ? amount !== 'small' : amount === 'main';
 }
 
 const isUnsure = (word: Piece): boolean => word.isGuess || isUnknown(word);

@@ -1,6 +1,6 @@
 import { TRACE_WEIGHT } from '../../foods/catalogue';
 import type { FoodClass } from '../../foods/food';
-import type { Amount } from '../../foods/weights';
+import { AMOUNTS } from '../../foods/weights';
 import type { Ingredient } from '../ingredients/groupIngredients';
 import type { Mention } from './findTriggers';
 import { FALSE_FRIENDS } from './vocabulary';
@@ -42,9 +42,8 @@ function subListOf(mentions: readonly Mention[], at: number): Mention[] {
 const isWithin = (ingredient: Ingredient | null, heading: Ingredient): boolean =>
   ingredient !== null && (ingredient === heading || isWithin(ingredient.parent, heading));
 
-const AMOUNT_RANK: Record<Amount, number> = { small: 0, usual: 1, main: 2 };
 const isMoreThan = (one: Mention, other: Mention): boolean =>
-  AMOUNT_RANK[one.amount] > AMOUNT_RANK[other.amount];
+  AMOUNTS.indexOf(one.amount) > AMOUNTS.indexOf(other.amount);
 
 /** A heading gives way to a sub-list that shows the same, unless only the heading is known to be more. */
 const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
