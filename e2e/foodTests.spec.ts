@@ -117,8 +117,8 @@ for (const language of LANGUAGES) {
     await moveClock(page, 7, 9);
     await button(card, foodTests.card.see).click();
 
-    const size = foodTests.sizes.small;
-    await expect(page.getByText(filled(foodTests.result.reaction, { food: onion, size }))).toBeVisible();
+    const portion = filled(foodTests.portion, { size: foodTests.sizes.small });
+    await expect(page.getByText(filled(foodTests.result.reaction, { food: onion, portion }))).toBeVisible();
     await expect(page.getByTestId('test-chart').getByRole('img')).toHaveCount(8);
     await button(page, filled(foodTests.offer.accept, { level: tolerances.levels.avoid })).click();
     await expect(page.getByText(foodTests.offer.changed_one)).toBeVisible();
@@ -136,7 +136,7 @@ for (const language of LANGUAGES) {
     await openTab(page, common.tabs.Profile);
     await button(page, new RegExp(`^${profile.summary}`)).click();
     const paper = await openOnPaper(page, await printedPage(page, summary.share));
-    const row = new RegExp(`${onion}.*${filled(foodTests.result.brief.reaction, { size })}`, 'i');
+    const row = new RegExp(`${onion}.*${filled(foodTests.result.brief.reaction, { portion })}`, 'i');
     await expect(paper.locator('.tests tbody tr')).toHaveText(row);
   });
 }

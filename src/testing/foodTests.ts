@@ -1,6 +1,7 @@
 import { DAY, HOUR, type Day } from '../domain/diary/days';
 import { PORTIONS, type DiaryEntry, type Moment } from '../domain/diary/entries';
 import { foodById } from '../domain/foods/catalogue';
+import type { Conclusion } from '../domain/foodTests/conclusion';
 import { DAYS_WITHOUT, type FoodTest } from '../domain/foodTests/foodTest';
 import { newTest } from '../domain/foodTests/standing';
 import { aMeal, aSymptom } from './builders';
@@ -49,4 +50,10 @@ export function aTestedFood({
     test: aFoodTest({ firstDay, foodId, portionMealIds, ending: isWhole ? 'finished' : null }),
     entries: [...days.flat(), ...meals].sort((a, b) => a.at - b.at),
   };
+}
+
+/** "reaction small", "noReaction", "unclear slips" */
+export function inWords(conclusion: Conclusion): string {
+  if (conclusion.result === 'reaction') return `reaction ${conclusion.fromPortion}`;
+  return conclusion.result === 'unclear' ? `unclear ${conclusion.reason}` : conclusion.result;
 }

@@ -74,6 +74,7 @@ export function aUsedPhone({
     foodTests: [
       aFoodTest({
         firstDay: 20_000,
+        amounts: { small: '½ "ui"', large: '<b>2</b> tbsp' },
         daysKept: [20_000, 20_002],
         portionMealIds: ['deleted'],
         passedOver: ['travel'],

@@ -5,8 +5,9 @@ import { deleteFoodTests, selectFoodTest, selectFoodTests, upsertFoodTests } fro
 import { upsertSettings } from '../../db/settings';
 import { dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import type { MealEntry, Moment } from '../../domain/diary/entries';
-import type { Ending, FoodTest } from '../../domain/foodTests/foodTest';
+import { amountsOf, type Amounts, type Ending, type FoodTest } from '../../domain/foodTests/foodTest';
 import {
+  answeredWithout,
   goneOn,
   newTest,
   portionEntry,
@@ -16,7 +17,7 @@ import {
   withPortion,
   type Standing,
 } from '../../domain/foodTests/standing';
-import { firstDayFor } from '../../domain/foodTests/testDays';
+import { firstDayFor, stepOn } from '../../domain/foodTests/testDays';
 import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { momentNow } from '../../stores/clock';
@@ -30,8 +31,8 @@ import { FOOD_TESTS_KEY, OPEN_TEST_KEY, selectDaysBeforeTest, selectOpenTest } f
 interface Change {
   /** Null deletes it. */
   test: FoodTest | null;
-  /** A portion that goes into the diary with it. */
-  portion?: MealEntry;
+  /** What goes into the diary with it. */
+  foods?: MealEntry[];
 }
 
 /** The card and the list show the change at once, and don't wait for the diary's other readers. */
@@ -46,11 +47,11 @@ async function save<Result>(job: (db: Database) => Promise<Result>): Promise<Res
   return result;
 }
 
-async function store(db: Database, before: FoodTest, { test, portion }: Change): Promise<Undo> {
-  const ids = portion ? [portion.id] : [];
+async function store(db: Database, before: FoodTest, { test, foods = [] }: Change): Promise<Undo> {
+  const ids = foods.map(({ id }) => id);
   const replaced = await selectEntriesById(db, ids);
   await (test ? upsertFoodTests(db, [test]) : deleteFoodTests(db, [before.id]));
-  if (portion) await upsertEntries(db, [portion]);
+  await upsertEntries(db, foods);
   return () =>
     save(async (later) => {
       await upsertFoodTests(later, [before]);
@@ -74,16 +75,21 @@ async function changeOpenTest(
 }
 
 /** False when another test still runs. One that only waits to be read gives way. */
-export async function startFoodTest(foodId: string): Promise<boolean> {
+export async function startFoodTest(foodId: string, amounts: Amounts = {}): Promise<boolean> {
   // An undo that is still on offer could bring back a second running test.
   dismissMessage();
   const now = momentNow();
   return save(async (db) => {
     const open = await selectOpenTest(db);
     if (open && standingOf(open.test, open.entries, now).step.kind !== 'over') return false;
-    const firstDay = firstDayFor(foodId, await selectDaysBeforeTest(db, dayOf(now)), dayOf(now));
+    const firstDay = firstDayFor(
+      foodId,
+      await selectDaysBeforeTest(db, dayOf(now)),
+      dayOf(now),
+      await selectFoodTests(db),
+    );
     const finished = open ? [{ ...open.test, ending: 'finished' as const }] : [];
-    await upsertFoodTests(db, [...finished, newTest(newId(), foodId, firstDay, now)]);
+    await upsertFoodTests(db, [...finished, newTest(newId(), foodId, firstDay, now, amountsOf(amounts))]);
     await upsertSettings(db, { warnedAboutTests: true });
     return true;
   });
@@ -92,12 +98,19 @@ export async function startFoodTest(foodId: string): Promise<boolean> {
 export const keepDay = (day: Day): Promise<void> =>
   changeOpenTest(i18n.t('foodTests.card.kept'), ({ test }) => ({ test: withDayKept(test, day) }));
 
+export const answerThatMealWasWithout = ({ mealId }: MealEntry): Promise<void> =>
+  changeOpenTest(i18n.t('foodTests.choices.mealCorrected'), (standing) => ({
+    test: standing.test,
+    foods: answeredWithout(standing, mealId),
+  }));
+
 /** A meal that is there already, or a new one with this name, becomes the portion that is due. */
 function addPortion(moment: Moment, meal: MealEntry | string): Promise<void> {
-  return changeOpenTest(i18n.t('foodTests.card.portionLogged'), ({ test, step }) => {
-    if (step.kind !== 'portion' || dayOf(moment) < step.dueSince) return null;
+  return changeOpenTest(i18n.t('foodTests.card.portionLogged'), ({ test, portions }) => {
+    const step = stepOn(test, portions, moment);
+    if (step.kind !== 'portion') return null;
     const eaten = typeof meal === 'string' ? portionEntry(newId(), meal, moment) : meal;
-    return { test: withPortion(test, eaten.mealId), portion: { ...eaten, portion: step.portion } };
+    return { test: withPortion(test, eaten.mealId), foods: [{ ...eaten, portion: step.portion }] };
   });
 }
 

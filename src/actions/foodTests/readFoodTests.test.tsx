@@ -16,5 +16,5 @@ test('an outcome is worked out again only after a change to the test or its days
   expect(await readTestOutcome(over)).toBe(first);
   await rate(first!.lastDay);
   expect((await readTestOutcome(over))!.result.days).not.toEqual(first!.result.days);
-  expect((await readTestOutcome({ ...over, ending: 'symptoms' }))!.result.result).toBe('unclear');
+  expect((await readTestOutcome({ ...over, ending: 'symptoms' }))!.result.result).toBe('reaction');
 });

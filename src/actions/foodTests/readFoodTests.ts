@@ -7,7 +7,7 @@ import type { DiaryEntry } from '../../domain/diary/entries';
 import type { Meal } from '../../domain/diary/meals';
 import { DAYS_WITHOUT, type FoodTest } from '../../domain/foodTests/foodTest';
 import { speaksFor } from '../../domain/foodTests/offer';
-import { outcomeOf, type TestOutcome } from '../../domain/foodTests/outcome';
+import { outcomeOf, standingResult, type TestOutcome } from '../../domain/foodTests/outcome';
 import { DAYS_BEFORE, lastDayOf } from '../../domain/foodTests/result';
 import { isUnderWay, standingOf } from '../../domain/foodTests/standing';
 import { lastPossibleDay, portionsOf, stepOn } from '../../domain/foodTests/testDays';
@@ -29,7 +29,7 @@ const selectDiaryOf = (db: Database, test: FoodTest, daysBefore: number): Promis
   selectEntriesBetween(db, test.firstDay - daysBefore, lastPossibleDay(test) + 1);
 
 export const selectDaysBeforeTest = (db: Database, today: Day): Promise<DiaryEntry[]> =>
-  selectEntriesBetween(db, today - DAYS_WITHOUT, today);
+  selectEntriesBetween(db, today - DAYS_WITHOUT - 1, today);
 
 export async function selectOpenTest(db: Database): Promise<OpenTest | null> {
   const test = await selectOpenFoodTest(db);
@@ -56,7 +56,7 @@ async function workOut(test: FoodTest, entries: DiaryEntry[], signal?: AbortSign
 export async function readTestOutcome(test: FoodTest, signal?: AbortSignal): Promise<TestOutcome | null> {
   const entries = await read((db) => selectDiaryOf(db, test, DAYS_BEFORE));
   const portions = portionsOf(test, entries);
-  if (stepOn(test, portions, dayOf(momentNow())).kind !== 'over') return null;
+  if (stepOn(test, portions, momentNow()).kind !== 'over') return null;
   const lastDay = lastDayOf(test.firstDay, portions.map(dayOf));
   return workOut(
     test,
@@ -77,16 +77,20 @@ export async function readOutcomesOfMeals(
   return outcomes.filter((outcome) => outcome !== null);
 }
 
-/** The latest clear test of a food or group, or else its latest: an unclear retest hides no earlier result. */
+/** Of the wanted tests that are over, newest first. */
+export async function readOutcomes(
+  isWanted: (test: FoodTest) => boolean,
+  signal?: AbortSignal,
+): Promise<TestOutcome[]> {
+  const outcomes: (TestOutcome | null)[] = [];
+  for (const test of (await read(selectFoodTests)).filter(isWanted))
+    outcomes.push(await readTestOutcome(test, signal));
+  return outcomes.filter((outcome) => outcome !== null);
+}
+
 export async function readTestBehind(
   subject: ToleranceSubject,
   signal?: AbortSignal,
 ): Promise<TestOutcome | null> {
-  let latest: TestOutcome | null = null;
-  for (const test of await read(selectFoodTests)) {
-    const outcome = speaksFor(test.foodId, subject) ? await readTestOutcome(test, signal) : null;
-    if (outcome && outcome.result.result !== 'unclear') return outcome;
-    latest ??= outcome;
-  }
-  return latest;
+  return standingResult(await readOutcomes(({ foodId }) => speaksFor(foodId, subject), signal)) ?? null;
 }

@@ -13,6 +13,7 @@ import { remediesAndSymptomTags } from './011-remedies-and-symptom-tags';
 import { homemadeMeals } from './012-homemade-meals';
 import { servings } from './013-servings';
 import { noListWeights } from './014-no-list-weights';
+import { testAmounts } from './015-test-amounts';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -33,6 +34,7 @@ const MIGRATIONS: readonly Migration[] = [
   homemadeMeals,
   servings,
   noListWeights,
+  testAmounts,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

@@ -34,6 +34,7 @@ export const UPGRADES: readonly Upgrade[] = [
     rows: {
       scans: () => ({ photoShows: null, servings: null }),
       taughtProducts: () => ({ photoShows: null }),
+      foodTests: () => ({ amounts: {} }),
       entries: ({ type }) => {
         if (type === 'meal') return { isHomemade: null };
         if (type === 'note') return { remedy: null };

@@ -1,27 +1,14 @@
 import { dailyMeans } from '../diary/dailyMeans';
 import { dayOf, type Day } from '../diary/days';
-import {
-  isRating,
-  SYMPTOMS,
-  symptomTotal,
-  type DiaryEntry,
-  type MealEntry,
-  type Moment,
-  type SymptomEntry,
-} from '../diary/entries';
+import { isRating, type DiaryEntry, type MealEntry, type Moment } from '../diary/entries';
 import { isGuess } from '../foods/contents';
-import { DAYS_WITHOUT, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
-import { firstDayFor, lastPossibleDay, otherHelpingsOf, type Step } from './testDays';
+import { DAYS_TO_COMPARE, DAYS_WITHOUT, PORTIONS_IN_TEST, type FoodTest } from './foodTest';
+import { isModerate } from './severity';
+import { firstDayFor, lastPossibleDay, otherHelpingsOf, stepOn, type Step } from './testDays';
 
 const LEFT_AFTER_DAYS = 7;
 /** More than a change to or from summer time. */
 const TRAVEL_MINUTES = 120;
-/** Symptoms are strong from this total, or from this level of one of them. */
-const STRONG = { total: 12, level: 7 };
-/** After a portion they must also be this far above the highest total of the days without. */
-const CLEAR_RISE = 4;
-/** A result needs check-ins on this many of the days without. */
-const DAYS_TO_COMPARE = 2;
 
 /** What is known of a running test at one moment. */
 export interface TestContext {
@@ -55,12 +42,11 @@ type Finder = (context: TestContext) => Interruption[];
 
 /** The first day without, were the test to begin again now. */
 export const freshStart = ({ test, entries, portions, now }: TestContext): Day =>
-  Math.max(firstDayFor(test.foodId, entries, dayOf(now)), ...portions.map((food) => dayOf(food) + 1));
-
-const totalOf = (rating: SymptomEntry): number => symptomTotal(rating) ?? 0;
-
-const isStrong = (rating: SymptomEntry): boolean =>
-  totalOf(rating) >= STRONG.total || SYMPTOMS.some((symptom) => (rating[symptom] ?? 0) >= STRONG.level);
+  Math.max(
+    test.firstDay,
+    firstDayFor(test.foodId, entries, dayOf(now)),
+    ...portions.map((food) => dayOf(food) + 1),
+  );
 
 const overdue: Finder = (context) => {
   const { test, step, portions, now } = context;
@@ -75,15 +61,13 @@ const overdue: Finder = (context) => {
   return [...(today - day >= LEFT_AFTER_DAYS ? [left] : []), ...(today > day && portions[0] ? [missed] : [])];
 };
 
-const strongSymptoms: Finder = (context) => {
-  const { test, entries, portions } = context;
-  const [first, food] = [portions[0], portions.at(-1)];
-  if (!first || !food) return [];
-  const ratings = entries.filter(isRating).filter((rating) => dayOf(rating) >= test.firstDay);
-  const usual = Math.max(0, ...ratings.filter(({ at }) => at < first.at).map(totalOf));
-  const followed = ratings.some(
-    (rating) => rating.at > food.at && isStrong(rating) && totalOf(rating) >= usual + CLEAR_RISE,
-  );
+/** Whatever the days without were like: a slip or a bad day there must not take away the offer to stop. */
+const symptomsAfterPortion: Finder = (context) => {
+  const food = context.portions.at(-1);
+  if (!food) return [];
+  const followed = context.entries
+    .filter(isRating)
+    .some((rating) => rating.at >= food.at && dayOf(rating) <= dayOf(food) + 1 && isModerate(rating));
   return followed
     ? [{ kind: 'symptoms', key: `symptoms:${food.mealId}`, food, shiftTo: freshStart(context) }]
     : [];
@@ -103,7 +87,7 @@ const slips: Finder = ({ test, entries, portions, step }) =>
       key: `slip:${food.mealId}`,
       food,
       guessed: isGuess(chance),
-      mayBePortion: step.kind === 'portion' && dayOf(food) >= step.dueSince,
+      mayBePortion: step.kind === 'portion' && stepOn(test, portions, food).kind === 'portion',
       shiftTo: Math.max(...[food, ...portions].map(dayOf)) + 1,
     }));
 
@@ -118,7 +102,7 @@ const poorFooting: Finder = ({ test, entries, portions, step, now }) => {
   if (step.kind !== 'portion' || portions.length > 0) return [];
   const today = dayOf(now);
   const withFirstPortionOn = (day: Day): Day => day - DAYS_WITHOUT;
-  const bad = entries.filter(isRating).findLast((rating) => dayOf(rating) >= today - 1 && isStrong(rating));
+  const bad = entries.filter(isRating).findLast((rating) => dayOf(rating) >= today - 1 && isModerate(rating));
   if (bad) {
     const day = dayOf(bad);
     return [{ kind: 'badDay', key: `badDay:${day}`, day, shiftTo: withFirstPortionOn(day + 2) }];
@@ -128,7 +112,7 @@ const poorFooting: Finder = ({ test, entries, portions, step, now }) => {
   return [{ kind: 'unrecorded', key: 'unrecorded', shiftTo: withFirstPortionOn(today + DAYS_TO_COMPARE) }];
 };
 
-const FINDERS = [overdue, strongSymptoms, deletedPortions, slips, travel, poorFooting];
+const FINDERS = [overdue, symptomsAfterPortion, deletedPortions, slips, travel, poorFooting];
 const ORDER: readonly Interruption['kind'][] = [
   'expired',
   'left',

@@ -3,15 +3,16 @@ import { readingOf } from '../scan/scanLists';
 import type { Sliced } from '../patterns/slices';
 import { assess } from '../scoring/assess';
 import type { Assessment, Verdict } from '../scoring/assessment';
-import type { ToleranceLevel, ToleranceLevels } from '../scoring/tolerances';
+import type { FoodTolerance, ToleranceLevels } from '../scoring/tolerances';
 import { foodSubject, groupSubject, membersOf, type ToleranceSubject } from '../tolerances/subjects';
-import type { FoodTestResult } from './result';
+import type { Conclusion } from './conclusion';
 import { groupTestedBy } from './testFoods';
 
-/** The level that fits a result. An unclear one offers none. */
-export function levelOffered(result: FoodTestResult): ToleranceLevel | null {
-  if (result.result === 'reaction') return result.fromPortion === 'small' ? 'avoid' : 'limited';
-  return result.result === 'noReaction' ? 'tolerates' : null;
+/** The level that fits a result. "Tolerates" takes a normal portion that went well. An unclear result offers none. */
+export function levelOffered(result: Conclusion): FoodTolerance['level'] | null {
+  if (result.result === 'unclear') return null;
+  if (result.result === 'reaction' && result.fromPortion === 'small') return 'avoid';
+  return result.wentWell === 'normal' || result.wentWell === 'large' ? 'tolerates' : 'limited';
 }
 
 /** What a test can speak for, the widest first. A food's own level would hide that of its group, so then only the food. */

@@ -5,7 +5,16 @@ import { aFoodTest, aPlainDay, aTestedFood, onDay } from '../../testing/foodTest
 import { HOUR } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
 import { TRIGGERS } from '../foods/catalogue';
-import { goneOn, isUnderWay, shifted, standingOf, withDayKept, type Standing } from './standing';
+import {
+  answeredWithout,
+  goneOn,
+  isUnderWay,
+  shifted,
+  standingOf,
+  todaysSlip,
+  withDayKept,
+  type Standing,
+} from './standing';
 import { firstDayFor, placeOf, type Step } from './testDays';
 
 type Tested = ReturnType<typeof aTestedFood>;
@@ -55,6 +64,15 @@ describe('where a test begins', () => {
     assert.equal(daysCounted([...plainDays(-1), meal(0, 'Garlic bread')]), -1);
   });
 
+  test("another test's portions, and the day after them, don't count", () => {
+    const { test: earlier, entries } = aTestedFood({ firstDay: FIRST - 8, foodId: 'milk' });
+    const later = [...entries, ...plainDays(0, 1)];
+    assert.deepEqual(
+      [-2, 0, 2].map((today) => firstDayFor('onion', later, FIRST + today, [earlier]) - FIRST),
+      [0, 0, 0],
+    );
+  });
+
   test('a usual test food leaves out its whole group, and another food only itself', () => {
     const entries = [...plainDays(-2, -1), meal(-1, 'Custard'), meal(-1, 'Pear')];
     assert.equal(daysCounted(entries, 'milk'), 0);
@@ -83,6 +101,15 @@ describe('what a day asks', () => {
         '8 after',
         '8 over',
       ],
+    );
+  });
+
+  test('a portion late in the evening is followed by the next after twelve hours', () => {
+    const late = meal(4, 'Onion', 23);
+    const tested = { test: aFoodTest({ firstDay: FIRST, portionMealIds: [late.mealId] }), entries: [late] };
+    assert.deepEqual(
+      [0.1, 10.9, 11].map((hour) => nameOf(on(5, tested, [], hour).step)),
+      ['waiting', 'waiting', 'normal'],
     );
   });
 
@@ -138,11 +165,17 @@ describe('life interferes', () => {
     });
   });
 
-  test('a day without overrules a guess, but not a food that is named', () => {
+  test('a slip counts also on a day that was ticked off, until the user says that the meal was without', () => {
     const kept = { ...begun(0), test: withDayKept(begun().test, FIRST) };
-    assert.equal(slipOf(on(0, begun(0), [meal(0, 'Curry')]))?.guessed, true);
-    assert.deepEqual(asked(on(0, kept, [meal(0, 'Curry')])), []);
-    assert.deepEqual(asked(on(0, kept, [meal(0, 'Onion soup')])), [['slip', 1]]);
+    const curry = meal(0, 'Curry');
+    const standing = on(0, kept, [curry]);
+    assert.equal(slipOf(standing)?.guessed, true);
+    assert.equal(todaysSlip(on(0, { ...kept, test: goneOn(standing) }, [curry])), curry);
+    const corrected = on(0, kept, answeredWithout(standing, curry.mealId));
+    assert.deepEqual(
+      [asked(corrected), todaysSlip(corrected), corrected.entries.length],
+      [[], undefined, standing.entries.length],
+    );
   });
 
   test('a meal with the food may be the portion only while one is due', () => {
@@ -178,10 +211,13 @@ describe('life interferes', () => {
     assert.deepEqual(asked(on(4, begun(0, 1))), []);
   });
 
-  test('strong symptoms after a portion offer to stop, unless the days without were as bad', () => {
+  test('strong symptoms after a portion offer to stop, also when a slip was as bad', () => {
     const strong = (day: number) => aSymptom({ ...onDay(FIRST + day, 20), pain: 7, bloating: 6 });
     assert.equal(on(5, after(1), [strong(4)]).interruptions[0]?.kind, 'symptoms');
-    assert.deepEqual(asked(on(5, after(1), [strong(1), strong(4)])), []);
+    assert.equal(
+      on(5, after(1), [meal(1, 'Onion'), strong(1), strong(4)]).interruptions[0]?.kind,
+      'symptoms',
+    );
   });
 
   test('travel is noticed, and summer time is not', () => {

@@ -1,10 +1,12 @@
 import { dayOf, HOUR, type Day } from '../diary/days';
 import { isRating, type DiaryEntry, type MealEntry, type Moment } from '../diary/entries';
 import { NOT_LISTED } from '../diary/listedContents';
+import { isGuess } from '../foods/contents';
 import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
-import type { FoodTest } from './foodTest';
+import type { Amounts, FoodTest } from './foodTest';
 import { interruptionsOf, type Interruption, type TestContext } from './interruptions';
-import { portionsOf, stepOn } from './testDays';
+import { otherHelpingsOf, portionsOf, stepOn } from './testDays';
+import { chanceOfLeftOut, leftOutFor } from './testFoods';
 
 const HOURS_BETWEEN_CHECK_INS = 3;
 
@@ -27,7 +29,7 @@ function nextCheckInOf({ entries, portions, now }: TestContext): Moment | null {
 
 export function standingOf(test: FoodTest, entries: readonly DiaryEntry[], now: Moment): Standing {
   const portions = portionsOf(test, entries);
-  const context = { test, entries, portions, step: stepOn(test, portions, dayOf(now)), now };
+  const context = { test, entries, portions, step: stepOn(test, portions, now), now };
   return { ...context, interruptions: interruptionsOf(context), nextCheckIn: nextCheckInOf(context) };
 }
 
@@ -35,17 +37,23 @@ export function standingOf(test: FoodTest, entries: readonly DiaryEntry[], now: 
 export const isUnderWay = ({ step, interruptions }: Standing): boolean =>
   step.kind !== 'over' && !interruptions.some(({ kind }) => kind === 'left' || kind === 'expired');
 
-export function newTest(id: string, foodId: string, firstDay: Day, now: Moment): FoodTest {
+export function newTest(
+  id: string,
+  foodId: string,
+  firstDay: Day,
+  now: Moment,
+  amounts: Amounts = {},
+): FoodTest {
   const { at: startedAt, utcOffsetMinutes } = now;
   const progress = { daysKept: [], portionMealIds: [], passedOver: [], ending: null };
-  return { id, foodId, startedAt, utcOffsetMinutes, firstDay, ...progress };
+  return { id, foodId, amounts, startedAt, utcOffsetMinutes, firstDay, ...progress };
 }
 
 /** Begins anew on that day. Portions that were eaten stay in the diary, as ordinary meals. */
 export function shifted({ test, now }: Standing, firstDay: Day): FoodTest {
-  const { id, foodId, startedAt, daysKept, passedOver } = test;
+  const { id, foodId, amounts, startedAt, daysKept, passedOver } = test;
   return {
-    ...newTest(id, foodId, firstDay, now),
+    ...newTest(id, foodId, firstDay, now, amounts),
     startedAt,
     daysKept,
     passedOver: passedOver.filter((key) => key.startsWith('slip:')),
@@ -62,6 +70,17 @@ export const withDayKept = (test: FoodTest, day: Day): FoodTest => ({
   ...test,
   daysKept: [...new Set([...test.daysKept, day])],
 });
+
+/** The meal that keeps today from being a day without, whether or not the user chose to go on after it. */
+export const todaysSlip = ({ test, entries, now }: Standing): MealEntry | undefined =>
+  otherHelpingsOf(test, entries).findLast(({ food }) => dayOf(food) === dayOf(now))?.food;
+
+/** The foods of a meal that were guessed to hold what the test leaves out, with the user's answer that they did not. */
+export const answeredWithout = ({ test, entries }: Standing, mealId: string): MealEntry[] =>
+  entries
+    .filter((entry) => entry.type === 'meal')
+    .filter((food) => food.mealId === mealId && isGuess(chanceOfLeftOut(test.foodId, food)))
+    .map((food) => ({ ...food, answers: { ...food.answers, [leftOutFor(test.foodId).key]: false } }));
 
 export const withPortion = (test: FoodTest, mealId: string): FoodTest => ({
   ...test,

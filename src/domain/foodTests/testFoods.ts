@@ -6,7 +6,7 @@ import { familyOf } from '../foods/families';
 import { contentOf } from '../foods/holdings';
 import { readMealName } from '../meals/readMealName';
 import type { TriggerMatch } from '../scoring/assessment';
-import { chanceOfTested, type Tested } from './result';
+import { chanceOfTested, type TestSubject } from './result';
 
 /** Foods that dietitians test a group with, because they hold no other. */
 export const USUAL_TEST_FOODS: Record<FodmapGroup, readonly string[]> = {
@@ -25,7 +25,7 @@ export function groupTestedBy(foodId: string): Exclude<FodmapGroup, 'fructans'> 
 }
 
 /** What the days without go without. A meal's name can't tell onion from garlic, so they go together. */
-export function leftOutFor(foodId: string): Tested {
+export function leftOutFor(foodId: string): TestSubject {
   const content = groupTestedBy(foodId) ?? familyOf(foodId);
   return content ? { kind: 'content', key: content } : { kind: 'food', key: foodId };
 }

@@ -3,6 +3,7 @@ import { readChangedVerdicts } from '../../actions/foodTests/readChangedVerdicts
 import {
   FOOD_TESTS_KEY,
   OPEN_TEST_KEY,
+  readOutcomes,
   readTestBehind,
   readTestOutcome,
   selectDaysBeforeTest,
@@ -57,8 +58,18 @@ export function useTestBehind(subject: ToleranceSubject): UseQueryResult<TestOut
   });
 }
 
+/** Of every test that is over, newest first. */
+export function useAllOutcomes(): UseQueryResult<TestOutcome[]> {
+  const today = useCurrentDay();
+  return useQuery({
+    queryKey: ['diary', 'allOutcomes', today],
+    queryFn: ({ signal }) => readOutcomes(() => true, signal),
+  });
+}
+
 export interface TestStart {
   recent: readonly DiaryEntry[];
+  earlierTests: readonly FoodTest[];
   wasWarned: boolean;
 }
 
@@ -69,6 +80,7 @@ export function useTestStart(): UseQueryResult<TestStart> {
     queryFn: () =>
       read(async (db) => ({
         recent: await selectDaysBeforeTest(db, today),
+        earlierTests: await selectFoodTests(db),
         wasWarned: (await selectSetting(db, 'warnedAboutTests')) === true,
       })),
   });

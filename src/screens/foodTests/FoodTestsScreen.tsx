@@ -24,9 +24,7 @@ function TestRow({ test }: { test: FoodTest }): ReactElement {
   const { data: outcome } = useTestOutcome(test);
   const isRunning = outcome === null;
   const name = wordTestName(test, voice);
-  const state = outcome
-    ? wordResultBriefly(outcome.result, voice)
-    : isRunning && voice.t('foodTests.list.running');
+  const state = outcome ? wordResultBriefly(outcome, voice) : isRunning && voice.t('foodTests.list.running');
   const dates = outcome && wordTestDates(outcome, voice);
 
   const openCard = useOpenCard();

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { isUnderWay } from '../../domain/foodTests/standing';
+import { passedPortions } from '../../domain/foodTests/wentWell';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
-import { useStanding } from '../../hooks/foodTests/foodTests';
+import { useAllOutcomes, useStanding } from '../../hooks/foodTests/foodTests';
 import { useVoice } from '../../hooks/useVoice';
+import { wordPassed } from '../../wording/foodTests/wordResult';
 import { wordScanDuringTest } from '../../wording/foodTests/wordTest';
 
-/** On a verdict: a product can suit the user's tolerances and still spoil the test that they are doing. */
+/** On a verdict: that a product would spoil the running test, or else how much of its foods went well in earlier ones. */
 export function LeftOutLine({ matches }: { matches: readonly TriggerMatch[] }): ReactElement | null {
   const voice = useVoice();
   const standing = useStanding();
   const text = standing && isUnderWay(standing) && wordScanDuringTest(standing.test.foodId, matches, voice);
-  return text ? <Notice icon="science" text={text} /> : null;
+  const passed = passedPortions(matches, useAllOutcomes().data ?? []);
+  if (text) return <Notice icon="science" text={text} />;
+  if (passed.length === 0) return null;
+  return <Notice icon="science" text={passed.map((each) => wordPassed(each, voice)).join(' ')} />;
 }

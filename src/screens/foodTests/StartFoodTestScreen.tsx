@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import type { Amounts } from '../../domain/foodTests/foodTest';
 import { firstDayFor } from '../../domain/foodTests/testDays';
 import { useStanding, useTestStart } from '../../hooks/foodTests/foodTests';
 import { useOpenCard } from '../../hooks/foodTests/useOpenCard';
@@ -17,10 +18,11 @@ import { useVoice } from '../../hooks/useVoice';
 import { wordTestTitle } from '../../wording/foodTests/wordResult';
 import { wordFirstPortion, wordPlan } from '../../wording/foodTests/wordTest';
 import { wordFood } from '../../wording/tolerances/wordTolerances';
+import { AmountFields } from './AmountFields';
 import { FoodChoice } from './FoodChoice';
 
 /** Without `foodIds`, it offers every usual test food. */
-type Props = StaticScreenProps<{ foodIds?: readonly string[] }>;
+type Props = StaticScreenProps<{ foodIds?: readonly string[]; amounts?: Amounts }>;
 
 export function StartFoodTestScreen({ route: { params } }: Props): ReactElement {
   const voice = useVoice();
@@ -30,12 +32,13 @@ export function StartFoodTestScreen({ route: { params } }: Props): ReactElement 
   const start = useTestStart();
   const standing = useStanding();
   const [foodId, setFoodId] = useState(params.foodIds?.[0] ?? null);
+  const [amounts, setAmounts] = useState<Amounts>(params.amounts ?? {});
   const [isStarting, setStarting] = useState(false);
 
   const begin = async (chosen: string): Promise<void> => {
     // Its own test must not flash by as the other one that is under way.
     setStarting(true);
-    if (await startFoodTest(chosen)) toDiary();
+    if (await startFoodTest(chosen, amounts)) toDiary();
     else setStarting(false);
   };
 
@@ -60,8 +63,8 @@ export function StartFoodTestScreen({ route: { params } }: Props): ReactElement 
   return (
     <Screen title={t('foodTests.start.title')} footer={footer}>
       <Loaded query={start}>
-        {({ recent, wasWarned }) => {
-          const firstDay = foodId ? firstDayFor(foodId, recent, today) : today;
+        {({ recent, earlierTests, wasWarned }) => {
+          const firstDay = foodId ? firstDayFor(foodId, recent, today, earlierTests) : today;
           return (
             <>
               {!wasWarned && (
@@ -77,6 +80,7 @@ export function StartFoodTestScreen({ route: { params } }: Props): ReactElement 
                   <AppText variant="strong">{wordFirstPortion(firstDay, today, voice)}</AppText>
                 </Card>
               )}
+              {foodId && <AmountFields amounts={amounts} onChange={setAmounts} />}
             </>
           );
         }}

@@ -40,7 +40,7 @@ export function TestBehindTolerance({
       <ListRow
         icon="science"
         title={wordTestTitle(outcome.test, voice)}
-        detail={`${wordResultBriefly(outcome.result, voice)}\n${wordTestDates(outcome, voice)}`}
+        detail={`${wordResultBriefly(outcome, voice)}\n${wordTestDates(outcome, voice)}`}
         onPress={open}
       />
     </RowGroup>

@@ -182,7 +182,7 @@ describe('the result', () => {
 
     await openScreen('Tolerances');
     await tap(/^Lactose/);
-    await screen.findByRole('button', { name: /^Test of milk. No reaction seen/ });
+    await screen.findByRole('button', { name: /^Test of milk. No reaction, up to a large portion/ });
   });
 
   test('deleting a test leaves the diary, and can be undone', async () => {

@@ -1,5 +1,5 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
-import type { Portion } from '../../domain/diary/entries';
+import type { MealEntry, Portion } from '../../domain/diary/entries';
 import { familyOf } from '../../domain/foods/families';
 import { DAYS_WITHOUT } from '../../domain/foodTests/foodTest';
 import type { Interruption } from '../../domain/foodTests/interruptions';
@@ -8,6 +8,7 @@ import { groupTestedBy, leftOutAmong } from '../../domain/foodTests/testFoods';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import { wordFood, wordGroupList } from '../tolerances/wordTolerances';
 import { nameList, quoted, type Voice } from '../voice';
+import { wordPortion } from './wordResult';
 
 /** Within this many days, a weekday says which day is meant. */
 const NEAR_DAYS = 6;
@@ -17,6 +18,14 @@ function wordLeftOut(foodId: string, voice: Voice): string {
   const [group, family] = [groupTestedBy(foodId), familyOf(foodId)];
   if (group) return wordGroupList([group], voice);
   return family ? voice.t(`foodTests.leftOut.${family}`) : wordFood(foodId, voice);
+}
+
+/** The foods behind what is left out, since "no mannitol" is no shopping list. Null where its name says it all. */
+export function wordFoodsLeftOut(foodId: string, { t }: Voice): string | null {
+  const [group, family] = [groupTestedBy(foodId), familyOf(foodId)];
+  if (group)
+    return t('foodTests.foodsLeftOut.group', { foods: t(`tolerances.foods.${group}`).toLowerCase() });
+  return family ? t(`foodTests.foodsLeftOut.${family}`) : null;
 }
 
 const wordDate = (day: Day, today: Day, { date }: Voice): string =>
@@ -42,7 +51,7 @@ export function wordPlan(foodId: string, firstDay: Day, today: Day, voice: Voice
   const group = groupTestedBy(foodId);
   const without = [t('foodTests.start.without', { leftOut: wordLeftOut(foodId, voice) })];
   if (firstDay < today) without.push(t('foodTests.start.counted', { count: today - firstDay }));
-  if (firstDay > today) without.push(t('foodTests.start.fromTomorrow'));
+  if (firstDay > today) without.push(t('foodTests.start.later', { day: wordWhen(firstDay, today, voice) }));
   return [
     without.join(' '),
     t('foodTests.start.portions', { food }),
@@ -56,14 +65,22 @@ export function wordPlan(foodId: string, firstDay: Day, today: Day, voice: Voice
 export const wordSize = (portion: Portion, { t }: Voice): string => t(`foodTests.sizes.${portion}`);
 
 /** What today asks. */
-export function wordStep({ test, step }: Standing, voice: Voice): string {
+export function wordStep({ test, step, now }: Standing, voice: Voice): string {
   const { t } = voice;
   const leftOut = wordLeftOut(test.foodId, voice);
   switch (step.kind) {
     case 'without':
-      return t(step.number === 0 ? 'foodTests.card.notYet' : 'foodTests.card.without', { leftOut });
+      return step.number === 0
+        ? t('foodTests.card.notYet', { leftOut, day: wordWhen(test.firstDay, dayOf(now), voice) })
+        : t('foodTests.card.without', { leftOut });
+    case 'waiting':
+      return t('foodTests.card.waiting', {
+        portion: wordPortion(test, step.portion, voice),
+        time: clockText(minuteOfDay(step.until)),
+      });
     case 'portion':
-      return t('foodTests.card.portion', {
+      return t(test.amounts[step.portion] ? 'foodTests.card.portionOfAmount' : 'foodTests.card.portion', {
+        amount: test.amounts[step.portion] ?? '',
         size: wordSize(step.portion, voice),
         food: wordFood(test.foodId, voice),
       });
@@ -77,6 +94,12 @@ export function wordStep({ test, step }: Standing, voice: Voice): string {
       return t(`foodTests.card.${step.kind}`, { leftOut });
   }
 }
+
+export const wordTodaysSlip = (food: MealEntry, { test }: Standing, voice: Voice): string =>
+  voice.t('foodTests.card.slipped', {
+    meal: quoted(food.mealName),
+    leftOut: wordLeftOut(test.foodId, voice),
+  });
 
 export function wordNextCheckIn({ nextCheckIn, now }: Standing, { t }: Voice): string {
   if (!nextCheckIn) return t('foodTests.card.checkIn');

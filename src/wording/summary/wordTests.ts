@@ -35,7 +35,7 @@ export function wordTests(tests: readonly TestOutcome[], voice: Voice): Table | 
     note: t('summary.tests.note'),
     columns: [{ title: t('summary.tests.food') }, { title: t('summary.tests.result') }],
     rows: tests.map((outcome) => ({
-      cells: [shortened(wordTestName(outcome.test, voice), 28), wordResultBriefly(outcome.result, voice)],
+      cells: [shortened(wordTestName(outcome.test, voice), 28), wordResultBriefly(outcome, voice)],
       detail: wordDays(daysWithFood(outcome), voice),
       emphasised: outcome.result.result === 'reaction',
     })),

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
+  answerThatMealWasWithout,
   countAsPortion,
   goOnWithTest,
-  keepDay,
   logForgottenPortion,
   shiftTest,
 } from '../../../actions/foodTests/changeFoodTest';
@@ -35,7 +35,7 @@ function Correction({ interruption, standing }: InterruptionProps): ReactElement
 
   if (interruption.kind === 'slip') {
     const { food, guessed, mayBePortion } = interruption;
-    if (guessed) return button('wasWithout', () => keepDay(dayOf(food)));
+    if (guessed) return button('wasWithout', () => answerThatMealWasWithout(food));
     return mayBePortion ? button('wasPortion', () => countAsPortion(food)) : null;
   }
   if (interruption.kind !== 'missed' || interruption.day !== dayOf(now) - 1) return null;

@@ -6,14 +6,20 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { dayOf } from '../../../domain/diary/days';
-import type { Standing } from '../../../domain/foodTests/standing';
+import { todaysSlip, type Standing } from '../../../domain/foodTests/standing';
 import { placeOf } from '../../../domain/foodTests/testDays';
 import { useEndTest } from '../../../hooks/foodTests/useEndTest';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
 import { momentNow } from '../../../stores/clock';
 import { wordTestName } from '../../../wording/foodTests/wordResult';
-import { wordNextCheckIn, wordSize, wordStep } from '../../../wording/foodTests/wordTest';
+import {
+  wordFoodsLeftOut,
+  wordNextCheckIn,
+  wordSize,
+  wordStep,
+  wordTodaysSlip,
+} from '../../../wording/foodTests/wordTest';
 
 interface StepProps {
   standing: Standing;
@@ -43,7 +49,9 @@ function StepButton({ standing }: StepProps): ReactElement | null {
     const edit = (): void => navigation.navigate('Entry', { entryId: step.food.id });
     return <Button variant="plain" icon="schedule" label={t('foodTests.card.changeTime')} onPress={edit} />;
   }
-  if (placeOf(step) === 0) return null;
+  if (step.kind === 'waiting' || placeOf(step) === 0) return null;
+  const slip = todaysSlip(standing);
+  if (slip) return <AppText className="pl-1">{wordTodaysSlip(slip, standing, voice)}</AppText>;
   if (!test.daysKept.includes(dayOf(now))) {
     return (
       <Button
@@ -95,10 +103,16 @@ function CheckIn({ standing }: StepProps): ReactElement {
 
 export function TodaysStep({ standing }: StepProps): ReactElement {
   const voice = useVoice();
-  const { step } = standing;
+  const { test, step } = standing;
+  const foods = (step.kind === 'without' || step.kind === 'after') && wordFoodsLeftOut(test.foodId, voice);
   return (
     <>
       <AppText className="pl-1">{wordStep(standing, voice)}</AppText>
+      {foods && (
+        <AppText tone="muted" className="-mt-1 pl-1">
+          {foods}
+        </AppText>
+      )}
       <StepButton standing={standing} />
       {step.kind !== 'over' && placeOf(step) > 0 && <CheckIn standing={standing} />}
     </>

@@ -13,12 +13,19 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import type { FoodTest } from '../../../domain/foodTests/foodTest';
 import { levelOffered } from '../../../domain/foodTests/offer';
-import { daysToChart, type TestOutcome } from '../../../domain/foodTests/outcome';
+import type { TestOutcome } from '../../../domain/foodTests/outcome';
+import { measureShowing } from '../../../domain/foodTests/rises';
 import { useFoodTests, useTestOutcome } from '../../../hooks/foodTests/foodTests';
 import { useAppNavigation, useLeave } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
-import { wordResult, wordTestDates, wordTestTitle } from '../../../wording/foodTests/wordResult';
+import {
+  wordGrounds,
+  wordPassed,
+  wordResult,
+  wordTestDates,
+  wordTestTitle,
+} from '../../../wording/foodTests/wordResult';
 import { TestChart } from './TestChart';
 import { ToleranceOffer } from './ToleranceOffer';
 
@@ -29,6 +36,8 @@ function Result({ outcome }: { outcome: TestOutcome }): ReactElement {
   const leave = useLeave();
   const { test, result, portionDays, lastDay } = outcome;
   const level = levelOffered(result);
+  const grounds = wordGrounds(outcome, voice);
+  const reaction = result.result === 'reaction' ? result : null;
   const lacksCheckIns = result.result === 'unclear' && result.reason === 'fewCheckIns';
 
   const addCheckIn = async (): Promise<void> =>
@@ -47,7 +56,9 @@ function Result({ outcome }: { outcome: TestOutcome }): ReactElement {
         <AppText role="heading" aria-level={2} variant="title">
           {wordResult(outcome, voice)}
         </AppText>
-        {portionDays.length > 0 && <TestChart days={daysToChart(outcome)} />}
+        {grounds && <AppText>{grounds}</AppText>}
+        {reaction?.wentWell && <AppText>{wordPassed({ test, portion: reaction.wentWell }, voice)}</AppText>}
+        {result.days.length > 0 && <TestChart days={result.days} measure={measureShowing(reaction?.rise)} />}
         {level && <AppText tone="muted">{t('foodTests.result.hedge')}</AppText>}
         {lacksCheckIns && (
           <Button variant="tonal" label={t('foodTests.result.addCheckIn')} onPress={addCheckIn} />
@@ -58,7 +69,9 @@ function Result({ outcome }: { outcome: TestOutcome }): ReactElement {
         <ListRow
           icon="replay"
           title={t('foodTests.result.again')}
-          onPress={() => navigation.navigate('StartFoodTest', { foodIds: [test.foodId] })}
+          onPress={() =>
+            navigation.navigate('StartFoodTest', { foodIds: [test.foodId], amounts: test.amounts })
+          }
         />
         <ListRow icon="menu-book" title={t('foodTests.result.showInDiary')} onPress={showInDiary} />
       </RowGroup>

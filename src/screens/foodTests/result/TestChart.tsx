@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { dateOfDay } from '../../../domain/diary/days';
-import type { TestDay } from '../../../domain/foodTests/result';
+import { HIGHEST_SCORE, MAX_LEVEL } from '../../../domain/diary/entries';
+import { looseStoolsOf, type Measure, type TestDay, worstOf } from '../../../domain/foodTests/chart';
 import { useVoice } from '../../../hooks/useVoice';
-import { wordTestDay } from '../../../wording/foodTests/wordResult';
+import { wordMeasure, wordTestDay } from '../../../wording/foodTests/wordResult';
 
 const HEIGHT = 72;
 const ROOM_FOR_FIGURE = 24;
@@ -15,16 +16,23 @@ const DOTS = { small: 6, normal: 10, large: 14 };
 /** Ten columns can't grow with the text size. A screen reader gets each day in full. */
 const FIXED = { maxFontSizeMultiplier: 1.2 };
 
-function Bar({ testDay, highest }: { testDay: TestDay; highest: number }): ReactElement {
+interface BarProps {
+  testDay: TestDay;
+  measure: Measure;
+  highest: number;
+}
+
+function Bar({ testDay, measure, highest }: BarProps): ReactElement {
   const voice = useVoice();
-  const { day, portion, slipped, symptoms } = testDay;
+  const { day, portion, slipped, ratings } = testDay;
+  const symptoms = worstOf(ratings, measure);
   const heightOf = (total: number): number => (total / Math.max(LEAST_TOP, highest)) * HEIGHT;
   const dot = portion ? DOTS[portion] : 0;
   return (
     <View
       accessible
       role="img"
-      aria-label={wordTestDay(testDay, voice)}
+      aria-label={wordTestDay(testDay, measure, voice)}
       className="flex-1 items-center gap-1"
     >
       <View
@@ -54,10 +62,30 @@ function Bar({ testDay, highest }: { testDay: TestDay; highest: number }): React
   );
 }
 
-/** The days without the food as outlined bars, and those with it as filled ones. */
-export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement {
+/** A screen reader hears these with each bar. */
+function LooseStools({ days }: { days: readonly TestDay[] }): ReactElement {
   const { t } = useVoice();
-  const highest = Math.max(...days.map(({ symptoms }) => symptoms ?? 0));
+  return (
+    <View aria-hidden className="gap-1 pb-2">
+      <AppText variant="label" tone="muted">
+        {t('foodTests.chart.looseStools')}
+      </AppText>
+      <View className="flex-row">
+        {days.map((testDay) => (
+          <AppText key={testDay.day} variant="label" tabular className="flex-1 text-center" {...FIXED}>
+            {testDay.stools.length > 0 ? looseStoolsOf(testDay).length : '–'}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The days without the food as outlined bars, and those with it as filled ones. */
+export function TestChart({ days, measure }: { days: readonly TestDay[]; measure: Measure }): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
+  const highest = Math.max(...days.map(({ ratings }) => worstOf(ratings, measure) ?? 0));
   const key = (mark: string, label: string): ReactElement => (
     <View className="max-w-full flex-row items-center gap-1.5">
       <View className={`h-3 w-3 ${mark}`} />
@@ -70,13 +98,17 @@ export function TestChart({ days }: { days: readonly TestDay[] }): ReactElement 
   return (
     <View testID="test-chart" className="gap-1">
       <AppText variant="label" tone="muted">
-        {t('foodTests.chart.title')}
+        {t('foodTests.chart.title', {
+          measure: wordMeasure(measure, voice),
+          top: measure === 'total' ? HIGHEST_SCORE : MAX_LEVEL,
+        })}
       </AppText>
       <View className="flex-row">
         {days.map((testDay) => (
-          <Bar key={testDay.day} testDay={testDay} highest={highest} />
+          <Bar key={testDay.day} testDay={testDay} measure={measure} highest={highest} />
         ))}
       </View>
+      {days.some((day) => looseStoolsOf(day).length > 0) && <LooseStools days={days} />}
       <View aria-hidden className="flex-row flex-wrap gap-x-4">
         {key('rounded-sm border border-symptom', t('foodTests.chart.phases.without'))}
         {key('rounded-sm bg-symptom', t('foodTests.chart.phases.with'))}

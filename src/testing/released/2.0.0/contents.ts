@@ -192,6 +192,7 @@ export const foodTests = [
   {
     id: 'test-over',
     foodId: 'milk',
+    amounts: {},
     startedAt: 1_790_330_000_000,
     utcOffsetMinutes: 120,
     firstDay: 20_721,
@@ -203,6 +204,7 @@ export const foodTests = [
   {
     id: 'test-running',
     foodId: 'onion',
+    amounts: {},
     startedAt: 1_791_000_000_000,
     utcOffsetMinutes: 120,
     firstDay: 20_729,

@@ -1,0 +1,3 @@
+export const testAmounts = `
+  ALTER TABLE foodTests ADD COLUMN amounts TEXT NOT NULL DEFAULT '{}';
+`;
