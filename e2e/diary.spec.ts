@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { aMeal, aNote, aScan } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';
 import { button, openTab } from './support/app';
-import { add, expectRows, rows, startDiary } from './support/diary';
+import { add, addMore, expectRows, rows, startDiary } from './support/diary';
 import { expect, test } from './support/test';
 
 const EMPTY = 'Log your first meal or how you feel';
@@ -170,7 +170,7 @@ test('typed input is never dropped without a question', async ({ page }) => {
 
 test('a note over 1,000 characters is counted and refused, not cut', async ({ page }) => {
   await startDiary(page);
-  await add(page, 'Note');
+  await addMore(page, 'Note');
   const note = page.getByRole('textbox', { name: 'Note' });
   await note.fill('a'.repeat(1001));
   await expect(page.getByText('1001 of 1000 characters')).toBeVisible();
@@ -188,7 +188,7 @@ test('the timeline scrolls to a new entry on a long day', async ({ page }) => {
 
   await button(page, 'Previous day').click();
   await button(page, 'Today').click();
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await save(page);
   await expect(button(page, /, Stress/)).toBeInViewport();
 });
@@ -200,11 +200,11 @@ test('the timeline keeps its layout under the form, or it could come back blank'
       .getByTestId('timeline')
       .evaluate((list) => [...list.innerHTML.matchAll(/["\s]height: [\d.]+px/g)].join());
   await rows(page).waitFor();
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await save(page);
   await expect(rows(page)).toHaveCount(2);
   const before = await layout();
-  await add(page, 'Note');
+  await addMore(page, 'Note');
   await page.getByRole('textbox', { name: 'Note' }).pressSequentially('Later', { delay: 50 });
   expect(await layout()).toBe(before);
 });

@@ -4,7 +4,7 @@ import { stringsIn } from '../src/i18n/strings';
 import { aMeal } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';
 import { button, openTab } from './support/app';
-import { add, expectRows, rows, startDiary } from './support/diary';
+import { add, addMore, expectRows, rows, startDiary } from './support/diary';
 import { expect, test } from './support/test';
 
 const MENU = {
@@ -125,20 +125,44 @@ for (const language of LANGUAGES) {
     await button(page, common.save).click();
     await expectRows(page, /^07:00, Toast/, `21:00, ${diary.tags['poor-sleep']}`);
 
-    await button(page, common.tabs.add).click();
+    await add(page, diary.add.more, language);
     await expect(chip(page, diary.tags['poor-sleep'])).toBeChecked();
     await button(page.getByRole('dialog'), dayReview.title).click();
     await button(page, diary.tagChoice.open).click();
     await button(page, diary.tagChoice.hide.replace('{{tag}}', diary.tags.period)).click();
     await button(page, common.done).click();
     await button(page, common.back).click();
-    await button(page, common.tabs.add).click();
-    await chip(page, diary.tags.medication).click();
+    await add(page, diary.add.more, language);
+    await chip(page, diary.tags['diet-change']).click();
     await expect(rows(page)).toHaveCount(3);
 
     await page.reload();
-    await button(page, common.tabs.add).click();
-    await expect(chip(page, diary.tags.medication)).toBeChecked();
+    await add(page, diary.add.more, language);
+    await expect(chip(page, diary.tags['diet-change'])).toBeChecked();
     await expect(chip(page, diary.tags.period)).toBeHidden();
+  });
+
+  test(`${language}: a remedy is named once and then takes one tap, in a sheet that fits a small phone`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await startDiary(page, {
+      language,
+      now: '2027-01-13T21:00:00+01:00',
+      data: { entries: usualDays(language) },
+    });
+    await addMore(page, diary.remedy.title, language);
+    await button(page, 'Macrogol').click();
+    await button(page, common.save).click();
+    await addMore(page, diary.remedy.title, language);
+    await page.getByRole('textbox', { name: diary.remedy.name }).fill('prucalopride 2mg');
+    await button(page, common.save).click();
+    await add(page, new RegExp(again('Prucalopride')), language);
+    await expect(page.getByRole('radio', { checked: true, name: /13 jan.*, 3 /i })).toBeVisible();
+
+    await button(page, common.tabs.add).click();
+    const controls = page.getByRole('dialog').getByRole('button');
+    await expect(controls).toHaveCount(16);
+    for (const control of await controls.all()) await expect(control).toBeInViewport({ ratio: 0.99 });
   });
 }

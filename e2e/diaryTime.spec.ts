@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { aMeal, aNote } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';
 import { button, openTab } from './support/app';
-import { add, expectRows, rows, startDiary } from './support/diary';
+import { add, addMore, expectRows, rows, startDiary } from './support/diary';
 import { expect, test } from './support/test';
 
 const shownDay = (page: Page, name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
@@ -28,7 +28,7 @@ test('adding on an earlier day stays on that day, but not from another tab', asy
   await startDiary(page, { data: { entries: [dinner] } });
   await page.getByRole('radio', { name: /^Monday/ }).click();
   await add(page, 'Log Curry at 18:30');
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await button(page, 'Save').click();
   await add(page, /^Feeling fine at/);
   await shownDay(page, 'Monday 11 January');
@@ -45,7 +45,7 @@ test('adding on an earlier day stays on that day, but not from another tab', asy
 test("03:00 on an earlier day follows that day's dinner, and the form asks which night", async ({ page }) => {
   await startDiary(page, { data: { entries: [dinner] } });
   await button(page, 'Previous day').click();
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await page.getByLabel('Time', { exact: true }).fill('03:00');
   await expect(page.getByRole('radio', { name: 'Tue to Wed' })).toBeChecked();
   await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-01-13');
@@ -56,7 +56,7 @@ test("03:00 on an earlier day follows that day's dinner, and the form asks which
 
 test('a time or a date that is still to come is refused', async ({ page }) => {
   await startDiary(page);
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await field(page, 'Date').fill('2027-01-14');
   await expect(page.getByRole('alert')).toContainText('That time is still to come');
   await field(page, 'Date').fill('2027-01-12');
@@ -73,7 +73,7 @@ test('a time or a date that is still to come is refused', async ({ page }) => {
 
 test('midnight turns the Diary to the new day, and leaves an open form on the old one', async ({ page }) => {
   await startDiary(page, { now: '2027-01-17T23:50:00+01:00' });
-  await add(page, 'Stress');
+  await addMore(page, 'Stress');
   await page.clock.fastForward('15:00');
   await button(page, 'Save').click();
   await shownDay(page, 'Yesterday');

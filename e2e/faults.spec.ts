@@ -146,6 +146,7 @@ test('the second half of a double tap does nothing on what comes next', async ({
 
   await openTab(page, 'Diary');
   await doubleTap(button(page, 'Add to diary'), button(page, 'Feeling fine'));
+  await button(page, 'More').click();
   await button(page, 'Note').click();
   await field(page, 'Note').fill('Once');
   await doubleTap(button(page, 'Save'), button(page, 'Undo'));

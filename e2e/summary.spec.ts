@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 import type { Backup } from '../src/domain/backup/backupFile';
 import { LANGUAGES, type Language } from '../src/domain/language';
 import { stringsIn } from '../src/i18n/strings';
+import { withWebKitScale } from '../src/services/printing/paper';
 import { aMeal, aNote, aStress, aSymptom } from '../src/testing/builders';
 import { daysAgo, onionDiary } from '../src/testing/onionDiary';
 import { button, openTab, startApp } from './support/app';
 import { crowdedDiary } from './support/crowdedDiary';
-import { openOnPaper, printedPage } from './support/insights';
+import { openOnPaper, PAPERS, printedPage } from './support/insights';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'UTC' });
@@ -89,7 +90,10 @@ for (const language of LANGUAGES) {
     await page.getByRole('radio', { name: '90', exact: true }).click();
     await page.getByRole('img', { name: /90 da/ }).first().waitFor();
 
-    const paper = await openOnPaper(page, await printedPage(page, stringsIn(language).summary.share));
+    const html = await printedPage(page, stringsIn(language).summary.share);
+    const onIos = await openOnPaper(page, withWebKitScale(html), PAPERS.webKit);
+    expect((await onIos.locator('.later').boundingBox())!.y).toBeLessThan(PAPERS.webKit.height);
+    const paper = await openOnPaper(page, html);
     const { width, height } = paper.viewportSize()!;
     expect((await paper.locator('.later').boundingBox())!.y).toBeLessThan(height);
     // What has no room there follows behind it.

@@ -40,3 +40,9 @@ export async function add(page: Page, name: string | RegExp, language: Language 
   await button(page, stringsIn(language).common.tabs.add).click();
   await button(page.getByRole('dialog'), name).click();
 }
+
+/** The same for something under the sheet's "More". */
+export async function addMore(page: Page, name: string, language: Language = 'en'): Promise<void> {
+  await add(page, stringsIn(language).diary.add.more, language);
+  await button(page.getByRole('dialog'), name).click();
+}

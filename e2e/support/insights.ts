@@ -48,10 +48,13 @@ export async function printedPage(page: Page, label = 'Share PDF'): Promise<stri
   return printing.evaluate(({ html }) => html);
 }
 
-/** Opens printed HTML in a tab of its own, as wide as the printable part of A4. */
-export async function openOnPaper(page: Page, html: string): Promise<Page> {
+/** The printable part of A4 in CSS pixels, which WebKit prints larger. */
+export const PAPERS = { chromium: { width: 697, height: 1026 }, webKit: { width: 653, height: 962 } };
+
+/** Opens printed HTML in a tab of its own. */
+export async function openOnPaper(page: Page, html: string, size = PAPERS.chromium): Promise<Page> {
   const paper = await page.context().newPage();
-  await paper.setViewportSize({ width: 697, height: 1026 });
+  await paper.setViewportSize(size);
   await paper.emulateMedia({ media: 'print' });
   await paper.setContent(html);
   return paper;

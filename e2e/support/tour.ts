@@ -178,7 +178,12 @@ const logging: Tour = async (page, language, visit) => {
   await visit('timeline', rows(page).first());
   await go.tap(common.tabs.add);
   await visit('add', go.sheet);
-  await go.tap(dayReview.title);
+  await go.tap(diary.add.more);
+  await visit('add more', go.control(diary.remedy.title));
+  await go.tap(diary.remedy.title);
+  await visit('remedy form', go.control('Macrogol'));
+  await go.back();
+  await add(page, dayReview.title, language);
   await page.getByRole('checkbox').first().click();
   await page.getByRole('checkbox', { name: dayReview.symptoms }).first().click();
   await button(page, diary.row.stool).first().click();

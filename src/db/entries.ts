@@ -36,6 +36,9 @@ export function selectLatestMeals(db: Database, count: number): Promise<MealEntr
   return selectInKitchen(db, clauses, [count]) as Promise<MealEntry[]>;
 }
 
+export const selectNotesSince = (db: Database, first: Day): Promise<DiaryEntry[]> =>
+  selectRows(db, 'entries', "WHERE type = 'note' AND day >= ?", [first]);
+
 // A match at the start of the name comes first, then one at the start of a word, then one inside a compound.
 const NAMES_HOLDING = `
   JOIN (

@@ -5,6 +5,8 @@ export const diary = defineStrings({
   en: {
     types: { meal: 'Meal', symptom: 'Symptom', stress: 'Stress', note: 'Note' },
     symptoms: { bloating: 'Bloating', pain: 'Pain', gas: 'Gas', urgency: 'Urgency' },
+    symptomTags: { nausea: 'Nausea', tiredness: 'Tiredness', 'no-stool': 'No stool' },
+    remedy: { title: 'Remedy', name: 'What did you take?', placeholder: 'Type a name, or tap one below' },
     portions: { small: 'Small', normal: 'Normal', large: 'Large' },
     tags: {
       'poor-sleep': 'Poor sleep',
@@ -73,7 +75,9 @@ export const diary = defineStrings({
     add: {
       toDay: 'Add to {{date}}',
       fineAt: 'Feeling fine at {{time}}',
-      again: 'Eat again',
+      more: 'More',
+      fine: 'Fine',
+      taken: 'Taken at {{time}}',
       againLabel: 'Log {{name}} again',
       againAt: 'Log {{name}} at {{time}}',
     },
@@ -152,6 +156,12 @@ export const diary = defineStrings({
   nl: {
     types: { meal: 'Maaltijd', symptom: 'Klachten', stress: 'Stress', note: 'Notitie' },
     symptoms: { bloating: 'Opgeblazen gevoel', pain: 'Buikpijn', gas: 'Winderigheid', urgency: 'Aandrang' },
+    symptomTags: { nausea: 'Misselijk', tiredness: 'Moe', 'no-stool': 'Geen ontlasting' },
+    remedy: {
+      title: 'Medicijn of middel',
+      name: 'Wat heb je ingenomen?',
+      placeholder: 'Typ een naam of kies hieronder',
+    },
     portions: { small: 'Klein', normal: 'Normaal', large: 'Groot' },
     tags: {
       'poor-sleep': 'Slecht geslapen',
@@ -220,7 +230,9 @@ export const diary = defineStrings({
     add: {
       toDay: 'Toevoegen aan {{date}}',
       fineAt: 'Ik voel me goed, om {{time}}',
-      again: 'Opnieuw gegeten',
+      more: 'Meer',
+      fine: 'Goed',
+      taken: 'Genomen om {{time}}',
       againLabel: '{{name}} opnieuw noteren',
       againAt: '{{name}} noteren om {{time}}',
     },

@@ -7,6 +7,7 @@ import { insights } from './insights';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { profile } from './profile';
+import { remedies } from './remedies';
 import { reminders } from './reminders';
 import { capture } from './scan/capture';
 import { food } from './scan/food';
@@ -40,6 +41,7 @@ const flows = {
   onboarding,
   premium,
   profile,
+  remedies,
   reminders,
   scan: { en: scanIn('en'), nl: scanIn('nl') },
   summary,

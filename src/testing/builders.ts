@@ -66,6 +66,9 @@ export const aNote = (fields: Partial<NoteEntry> = {}): NoteEntry => ({
   ...fields,
 });
 
+export const aRemedy = (remedy: string, fields: Partial<NoteEntry> = {}): NoteEntry =>
+  aNote({ text: '', tags: ['medication'], remedy, ...fields });
+
 export const NO_USER_DATA = forEveryTable((): never[] => []);
 
 export const aBackup = (fields: Partial<Backup> = {}): Backup => ({

@@ -4,7 +4,7 @@ import { clockText } from '../domain/diary/days';
 import { DEFAULT_REMINDERS } from '../domain/reminders/reminders';
 import { i18n } from '../i18n/i18n';
 import { showDiaryDay } from '../stores/diaryDay';
-import { aMeal, aNote, aScan, aSymptom } from './builders';
+import { aMeal, aNote, aRemedy, aScan, aSymptom } from './builders';
 import { aPlainDay, aTestedFood, onDay } from './foodTests';
 import { dayOn } from './moments';
 import { openScreen, tap } from './renderApp';
@@ -66,6 +66,7 @@ const by =
   };
 const diary = (): Control => [t('common.tabs.Diary'), 'tab'];
 const plus = (): Control => [t('common.tabs.add')];
+const more = (): Control => [t('diary.add.more')];
 const save = (): Control => [t('common.save')];
 const result = () => openScreen('ScanResult', { scanId: scan.id });
 const testResult = () => openScreen('FoodTestResult', { testId: tested.test.id });
@@ -162,14 +163,35 @@ export const WRITES: Record<string, Write> = {
     stores: { entries: [{ mealName: 'Rice' }, { bloating: 0 }] },
     times: ['13 18:30 +1, 13 22:00 +1'],
   },
+  'a day without a stool, with a remedy': {
+    data: { entries: [aRemedy('Psyllium', onDay(TODAY - 1, 8))] },
+    open: by(
+      () => openScreen('DayReview', {}),
+      async () => {
+        for (const name of [t('dayReview.noStool'), 'Psyllium']) {
+          const chip = await screen.findByRole('checkbox', { name });
+          await act(async () => fireEvent.press(chip));
+        }
+      },
+      save,
+    ),
+    stores: { entries: { length: 3 } },
+    times: ['13 22:00 +1'],
+  },
+  'a remedy taken again': {
+    data: { entries: [aRemedy('Psyllium', onDay(TODAY - 1, 8))] },
+    open: by(plus, () => [/Psyllium/]),
+    stores: { entries: [{ remedy: 'Psyllium' }, { remedy: 'Psyllium', tags: ['medication'] }] },
+    times: NOW,
+  },
   'a tag': {
-    open: by(plus, () => [t('diary.tags.poor-sleep'), 'checkbox']),
+    open: by(plus, more, () => [t('diary.tags.poor-sleep'), 'checkbox']),
     stores: { entries: [{ tags: ['poor-sleep'] }] },
     times: NOW,
   },
   'a removed tag': {
     data: { entries: [aNote({ ...onDay(TODAY, 9), text: '', tags: ['period'] })] },
-    open: by(plus, () => [t('diary.tags.period'), 'checkbox']),
+    open: by(plus, more, () => [t('diary.tags.period'), 'checkbox']),
     stores: { entries: [] },
   },
   'a hidden tag': {

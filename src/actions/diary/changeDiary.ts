@@ -25,6 +25,7 @@ import {
   eatenAgain,
   entriesOfDraft,
   newDraft,
+  remedyDraft,
   type EntryDraft,
 } from '../../domain/diary/entryDraft';
 import { nameOfMeal, type Meal } from '../../domain/diary/meals';
@@ -188,6 +189,11 @@ export async function logStool(stoolForm: StoolForm, moment: Moment): Promise<vo
   const { undo } = await addDrafts(() => [{ ...newDraft('symptom', moment), stoolForm }]);
   const form = i18n.t(`diary.stoolForms.${stoolForm}`).toLowerCase();
   offerUndo(i18n.t('diary.messages.stool', { form }), undo);
+}
+
+export async function logRemedy(name: string, moment: Moment): Promise<void> {
+  const { undo } = await addDrafts(() => [remedyDraft(name, moment)]);
+  offerUndo(i18n.t('diary.messages.logged', { name }), undo);
 }
 
 export async function logTag(tag: NoteTag, moment: Moment): Promise<void> {

@@ -1,17 +1,17 @@
 import { read } from '../../db/connection';
 import { selectEntriesBetween } from '../../db/entries';
+import { selectOpenFoodTest } from '../../db/foodTests';
 import { groupMeals } from '../../domain/diary/meals';
 import type { DayRange } from '../../domain/summary/dayRange';
+import { LEAD_IN_DAYS } from '../../domain/summary/keptDays';
 import { FOLLOW_UP_DAYS, summarise, type Summary } from '../../domain/summary/summarise';
 import { readOutcomesOfMeals } from '../foodTests/readFoodTests';
 import { runInSlices } from '../runInSlices';
 
-export async function readSummary(
-  range: DayRange,
-  withNotes: boolean,
-  signal: AbortSignal,
-): Promise<Summary> {
-  const entries = await read((db) => selectEntriesBetween(db, range.first, range.last + FOLLOW_UP_DAYS));
+export async function readSummary(range: DayRange, signal: AbortSignal): Promise<Summary> {
+  const entries = await read((db) =>
+    selectEntriesBetween(db, range.first - LEAD_IN_DAYS, range.last + FOLLOW_UP_DAYS),
+  );
   const outcomes = await readOutcomesOfMeals(groupMeals(entries), signal);
-  return runInSlices(summarise(entries, outcomes, range, withNotes), signal);
+  return runInSlices(summarise(entries, outcomes, range, await read(selectOpenFoodTest)), signal);
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { aMeal, aNote, aSymptom } from '../../testing/builders';
+import { aMeal, aNote, aRemedy, aSymptom } from '../../testing/builders';
 import { clockIn, dayOn, momentAt } from '../../testing/moments';
-import { blankAnswers, draftsOfAnswers, problemsOf, type PartAnswers } from './dayAnswers';
+import { blankAnswers, draftsOfAnswers, problemsOf, type DayAnswers, type PartAnswers } from './dayAnswers';
 import { questionsOfDay } from './dayQuestions';
 import { clockText, dayOf, minuteOfDay, offsetText } from './days';
 import { symptomTotal, UNRATED, type DiaryEntry, type NoteTag } from './entries';
@@ -24,11 +24,14 @@ function open(now: string, logged: DiaryEntry[] = [], earlier = history) {
   const context = { entries: logged, now: on(now), deviceClock: clockIn('Europe/Amsterdam') };
   const questions = questionsOfDay(context, groupMeals(earlier).reverse(), DAY);
   const answersWith = (given: Partial<PartAnswers>[], tags: NoteTag[] = []) => ({
+    ...blankAnswers(questions),
     parts: blankAnswers(questions).parts.map((part, index) => ({ ...part, ...given[index] })),
     tags,
   });
   return {
+    context,
     questions,
+    answersWith,
     offered: questions.parts.map(({ usual }) => usual.map(nameOfMeal)),
     everything: questions.parts.map(({ usual }) => ({ picked: usual.map(({ id }) => id) })),
     problems: (index: number, given: Partial<PartAnswers>) =>
@@ -231,4 +234,21 @@ test('a drink that came with a dish is offered by itself, and rejoins whichever 
 test('foods typed in one name and the same foods logged apart are offered once', () => {
   const lunches = [food('11T12:30', 'Bread, cheese'), food('12T12:30', 'Bread'), food('12T12:30', 'Cheese')];
   assert.deepEqual(open('13T22:53', [], lunches).offered[1], ['Bread, Cheese']);
+});
+
+test('"No stool today" and remedies are stored once on that date, and never beside a stool', () => {
+  const { context, questions, answersWith } = open('14T00:30');
+  const saved = (given: Partial<DayAnswers>, entries: DiaryEntry[] = []) =>
+    draftsOfAnswers({ ...context, entries }, questions, { ...answersWith([]), ...given }, []).map(
+      ({ moment, remedy, symptomTags, stoolForm }) =>
+        `${dayOf(moment) - DAY} ${remedy}${symptomTags}${stoolForm ?? ''}`,
+    );
+  assert.deepEqual(saved({ noStool: true }), ['0 no-stool']);
+  assert.deepEqual(saved({ noStool: true }, [stool('13T09:00', 2)]), []);
+  assert.deepEqual(saved({ ...answersWith([{ stools: [1] }]), noStool: true }), ['0 1']);
+
+  const remedies = { remedies: ['Psyllium'], tags: ['medication' as const], typedRemedy: ' Movicol ' };
+  assert.deepEqual(saved(remedies), ['0 Psyllium', '0 Movicol']);
+  assert.deepEqual(saved(remedies, [aRemedy('macrogol', on('13T08:00'))]), ['0 Psyllium']);
+  assert.deepEqual(saved({ ...remedies, tags: [] }), ['0 Psyllium']);
 });

@@ -1,5 +1,6 @@
+import { remediesNamed } from '../remedies/remedy';
 import { movedTo, type Clock, type DayContext } from './clocks';
-import { COMMON_TIMES, loggedIn, type DayQuestions, type PartQuestions } from './dayQuestions';
+import { COMMON_TIMES, loggedIn, loggedOfDay, type DayQuestions, type PartQuestions } from './dayQuestions';
 import { MINUTE, minuteOfDay } from './days';
 import {
   isRating,
@@ -13,11 +14,10 @@ import {
   type RememberedDish,
   type StoolForm,
 } from './entries';
-import { newDraft, type EntryDraft } from './entryDraft';
+import { newDraft, remedyDraft, type EntryDraft } from './entryDraft';
 import { BLANK_MEAL, draftToRepeat, tidyName, type MealDraft } from './mealDraft';
 import { areAmong, areLogged, menuOf } from './menus';
 import { dateOfTime, endOfPart } from './partsOfDay';
-import { tagsOn } from './tags';
 
 /** How long after a late meal or rating a check-in is suggested. */
 const MINUTES_TO_CHECK_IN = 60;
@@ -44,6 +44,11 @@ export interface DayAnswers {
   /** One for each part that is asked about. */
   parts: readonly PartAnswers[];
   tags: readonly NoteTag[];
+  noStool: boolean;
+  /** The names of the user's own remedies that were ticked. */
+  remedies: readonly string[];
+  /** Counts only with the tag `medication`. */
+  typedRemedy: string;
 }
 
 export type PartProblem = 'future' | 'nameTooLong' | 'pickedIsLogged' | 'typedIsLogged' | 'sliderUnmoved';
@@ -54,6 +59,9 @@ export function blankAnswers({ parts }: DayQuestions): DayAnswers {
   return {
     parts: parts.map(({ mealMinute, clocks }) => ({ ...food, ...belly, mealMinute, clock: clocks[0]! })),
     tags: [],
+    noStool: false,
+    remedies: [],
+    typedRemedy: '',
   };
 }
 
@@ -62,7 +70,13 @@ export const hasCheckIn = ({ belly, stools }: PartAnswers): boolean => belly !==
 export const isAnswered = (answers: PartAnswers): boolean =>
   answers.picked.length > 0 || tidyName(answers.typed) !== '' || hasCheckIn(answers);
 
-export const hasAnswers = ({ parts, tags }: DayAnswers): boolean => tags.length > 0 || parts.some(isAnswered);
+export const hasAnswers = ({ parts, tags, noStool, remedies }: DayAnswers): boolean =>
+  noStool || tags.length > 0 || remedies.length > 0 || parts.some(isAnswered);
+
+export const hasStools = ({ parts }: DayAnswers): boolean => parts.some(({ stools }) => stools.length > 0);
+
+export const typedRemedyOf = ({ tags, typedRemedy }: DayAnswers): string =>
+  tags.includes('medication') ? tidyName(typedRemedy) : '';
 
 /** A part of the day as it is filled in. */
 export interface AnsweredPart {
@@ -173,6 +187,24 @@ function draftsOfPart(
   ];
 }
 
+function draftsOfWholeDay(context: DayContext, questions: DayQuestions, answers: DayAnswers): EntryDraft[] {
+  const { loggedTags, loggedRemedies, knowsOfStools } = loggedOfDay(context.entries, questions.day);
+  // These hold for the date of their entry, so that does not follow a check-in past midnight.
+  const { day, part, clocks, askedAt } = questions.parts.at(-1)!;
+  const late = movedTo(clocks[0]!, context.deviceClock, day, COMMON_TIMES[part].checkIn);
+  const moment = { ...late, at: Math.min(late.at, askedAt) };
+
+  const typed = typedRemedyOf(answers);
+  const drafts = [...new Set([...answers.remedies, typed])]
+    .filter((name) => name !== '' && remediesNamed(name).some(({ key }) => !loggedRemedies.includes(key)))
+    .map((name) => remedyDraft(name, moment));
+  const tags = answers.tags.filter((tag) => !loggedTags.includes(tag) && !(tag === 'medication' && typed));
+  if (tags.length > 0) drafts.push({ ...newDraft('note', moment), tags });
+  if (answers.noStool && !knowsOfStools && !hasStools(answers))
+    drafts.push({ ...newDraft('symptom', moment), symptomTags: ['no-stool'] });
+  return drafts;
+}
+
 export const answeredParts = ({ parts }: DayQuestions, answers: DayAnswers): AnsweredPart[] =>
   parts.map((questions, index) => ({ questions, answers: answers.parts[index]! }));
 
@@ -184,10 +216,5 @@ export function draftsOfAnswers(
   dishes: readonly RememberedDish[],
 ): EntryDraft[] {
   const drafts = answeredParts(questions, answers).flatMap((part) => draftsOfPart(context, part, dishes));
-  const tags = answers.tags.filter((tag) => !tagsOn(context.entries, questions.day).includes(tag));
-  // A tag holds for the date of its note, so that does not follow a check-in past midnight.
-  const { day, part, clocks, askedAt } = questions.parts.at(-1)!;
-  const late = movedTo(clocks[0]!, context.deviceClock, day, COMMON_TIMES[part].checkIn);
-  const note = { ...newDraft('note', { ...late, at: Math.min(late.at, askedAt) }), tags };
-  return tags.length > 0 ? [...drafts, note] : drafts;
+  return [...drafts, ...draftsOfWholeDay(context, questions, answers)];
 }

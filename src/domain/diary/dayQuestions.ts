@@ -1,4 +1,5 @@
 import { isDrink } from '../meals/mealKind';
+import { remediesIn } from '../remedies/remedy';
 import { movedTo, readingsOf, type DayContext } from './clocks';
 import { dayOf, minuteOfDay, MINUTES_IN_DAY, type Day } from './days';
 import type { DiaryEntry, MealEntry, Moment, NoteTag } from './entries';
@@ -13,7 +14,7 @@ import {
   wakingPartOf,
   type WakingPart,
 } from './partsOfDay';
-import { tagsOn } from './tags';
+import { stoolFormsOn, symptomTagsOn, tagsOn } from './tags';
 import { usualMeals } from './usualMeals';
 
 /** In minutes of the day. A check-in falls late in its part, where it follows that part's meal. */
@@ -53,12 +54,28 @@ export interface PartQuestions {
   clocks: Moment[];
 }
 
-export interface DayQuestions {
+/** What the diary says of a day as a whole. */
+interface LoggedOfDay {
+  loggedTags: NoteTag[];
+  /** The keys of the remedies that the day has. */
+  loggedRemedies: string[];
+  /** Whether the diary already says that the day had a stool, or that it had none. */
+  knowsOfStools: boolean;
+}
+
+export interface DayQuestions extends LoggedOfDay {
   day: Day;
   /** Those that have begun. */
   parts: PartQuestions[];
-  loggedTags: NoteTag[];
 }
+
+export const loggedOfDay = (entries: readonly DiaryEntry[], day: Day): LoggedOfDay => ({
+  loggedTags: tagsOn(entries, day),
+  loggedRemedies: entries
+    .flatMap((entry) => (dayOf(entry) === day ? remediesIn(entry) : []))
+    .map(({ key }) => key),
+  knowsOfStools: stoolFormsOn(entries, day).length > 0 || symptomTagsOn(entries, day).includes('no-stool'),
+});
 
 export function loggedIn(entries: readonly DiaryEntry[], day: Day, part: WakingPart): DiaryEntry[] {
   return entries.filter((entry) => wakingDayOf(entry) === day && wakingPartOf(entry) === part);
@@ -157,6 +174,6 @@ export function questionsOfDay(context: DayContext, latestMeals: readonly Meal[]
     parts: WAKING_PARTS.filter((part) => PART_STARTS[part] <= lastMinute).map((part) =>
       questionsOfPart(context, latestMeals, day, part, lastMinute),
     ),
-    loggedTags: tagsOn(context.entries, day),
+    ...loggedOfDay(context.entries, day),
   };
 }

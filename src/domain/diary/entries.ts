@@ -126,8 +126,11 @@ export const NO_SYMPTOMS = forEverySymptom(() => 0);
 export const UNRATED = forEverySymptom(() => null);
 
 /** Whether all that an entry or a draft says of the belly is a stool form. */
-export const isStoolOnly = (said: Ratings & { stoolForm: number | null }): boolean =>
-  said.stoolForm !== null && symptomTotal(said) === null;
+export const isStoolOnly = (said: Ratings & Pick<SymptomEntry, 'stoolForm' | 'symptomTags'>): boolean =>
+  said.stoolForm !== null && symptomTotal(said) === null && said.symptomTags.length === 0;
+
+export const isFine = (entry: SymptomEntry): boolean =>
+  symptomTotal(entry) === 0 && entry.symptomTags.length === 0;
 
 export const isNormalStool = (form: number | null): boolean => form !== null && form >= 3 && form <= 5;
 

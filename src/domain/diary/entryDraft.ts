@@ -99,6 +99,12 @@ export function newDraft(type: EntryType, moment: Moment, meal: MealDraft = BLAN
   };
 }
 
+export const remedyDraft = (remedy: string, moment: Moment): EntryDraft => ({
+  ...newDraft('note', moment),
+  tags: ['medication'],
+  remedy,
+});
+
 /** Of one entry, or of the foods of one meal. */
 export function draftOfEntries(entries: readonly DiaryEntry[]): EntryDraft | null {
   const [entry] = entries;

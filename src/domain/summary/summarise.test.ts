@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { aMeal, aNote, aStress, aSymptom } from '../../testing/builders';
+import { aMeal, aNote, aRemedy, aStress, aSymptom } from '../../testing/builders';
 import { aTestedFood } from '../../testing/foodTests';
 import { BAD, daysAgo, onionDiary } from '../../testing/onionDiary';
 import { dayOf } from '../diary/days';
@@ -38,7 +38,7 @@ test('a change of diet divides the range, and so does the latest one after it', 
   ]);
 });
 
-test('without a change that has days on both sides, the first and last rated days are compared', () => {
+test('without a change that has days on both sides, the first and last days are compared', () => {
   const entries = [...rated(59, 46, 9), ...rated(45, 14, 6), ...rated(13, 0, 3)];
   for (const changes of [[], [newDiet(58)], [newDiet(1)], [newDiet(95)]])
     assert.deepEqual(parts(lastDays(90, [...entries, ...changes])), ['59-46: 9', '13-0: 3']);
@@ -61,22 +61,69 @@ test('a test with a portion in the range is listed, and its reaction is no chang
   assert.deepEqual(lastDays(7, entries, [outcome], TODAY - 4).tests, []);
 });
 
-test('stools a week count the days on which they were being logged', () => {
-  const forms = [1, 2, 3, 4, 5, 5, 6, 7].map((form, index) => stool(index, form));
-  assert.deepEqual(lastDays(90, [...rated(89, 0, 1), ...forms]).whole.stools, {
-    count: 8,
-    perWeek: (8 * 7) / 14,
-    hard: 0.25,
-    loose: 0.25,
-  });
-  assert.equal(lastDays(14, forms).whole.stools?.perWeek, 7);
-  assert.equal(lastDays(14, rated(13, 0, 1)).whole.stools, null);
+test('a change of diet that is ticked day after day keeps its date in a shorter range', () => {
+  const entries = [...rated(40, 0, 3), ...[16, 12, 8].map(newDiet)];
+  assert.deepEqual(lastDays(30, entries).dietChanges, [TODAY - 16]);
+  assert.deepEqual(lastDays(14, entries).dietChanges, []);
 });
 
-test('a day with medication is one with the tag, or with a medicine logged as a meal', () => {
-  const tagged = (back: number) => aNote({ ...daysAgo(back, 8), tags: ['medication'] });
-  const pill = (back: number) => aMeal({ ...daysAgo(back, 9), mealName: 'Paracetamol' });
-  assert.equal(lastDays(7, [tagged(1), pill(1), pill(2), tagged(3), tagged(9)]).whole.medicationDays, 3);
+test('a running test is named, and its portion days are no part of the change', () => {
+  const tested = aTestedFood({ firstDay: TODAY - 6, reacts: true });
+  const meals = tested.entries.filter(({ type }) => type === 'meal');
+  const entries = [...rated(20, 11, 8), newDiet(10), ...rated(10, 3, 0), ...rated(2, 0, 9), ...meals];
+  const open = { ...tested.test, ending: null };
+  const summary = runToEnd(summarise(entries, [], rangeEnding(TODAY, 30), open));
+  assert.deepEqual(parts(summary), ['20-11: 8', '10-3: 0']);
+  assert.deepEqual(summary.runningTest?.portionDays, [TODAY - 2, TODAY - 1, TODAY]);
+  assert.equal(runToEnd(summarise(entries, [], rangeEnding(TODAY - 7, 14), open)).runningTest, null);
+});
+
+const noStool = (back: number) => aSymptom({ ...daysAgo(back, 22), ...UNRATED, symptomTags: ['no-stool'] });
+const stoolsEvery = (step: number, from: number, to: number) =>
+  daily(from, to, (back) => stool(back, 2)).filter((_, index) => index % step === 0);
+
+test('stools a week count the days on which they were being logged', () => {
+  const rate = (stools: DiaryEntry[], length = 30) =>
+    lastDays(length, [...rated(59, 0, 1), ...stools]).whole.stoolRate;
+  assert.deepEqual(rate(stoolsEvery(1, 6, 0)), { perWeek: 7, days: 7 });
+  assert.deepEqual(rate([...stoolsEvery(1, 29, 20), ...stoolsEvery(1, 9, 0)]), { perWeek: 7, days: 20 });
+  assert.deepEqual(rate(stoolsEvery(4, 27, 0)), { perWeek: 1.75, days: 28 });
+  assert.deepEqual(rate(stoolsEvery(4, 40, 0), 28), { perWeek: 1.75, days: 28 });
+  assert.deepEqual(rate([...daily(6, 1, noStool), stool(0, 1)]), { perWeek: 1, days: 7 });
+  assert.equal(rate([stool(25, 7), stool(3, 7)]), null);
+});
+
+test('a diary that was opened only for its stools gives their forms, and no rate', () => {
+  const { whole } = lastDays(
+    30,
+    [1, 2, 3, 4, 5, 5, 6, 7].map((form, index) => stool(3 * index, form)),
+  );
+  assert.deepEqual([whole.stools, whole.stoolRate], [{ count: 8, hard: 0.25, loose: 0.25 }, null]);
+});
+
+test('tags count by the day and not in the score, and a stool that came after all overrules "no stool"', () => {
+  const sick = (hour: number) => aSymptom({ ...daysAgo(3, hour), ...UNRATED, symptomTags: ['nausea'] });
+  const { whole } = lastDays(7, [noStool(2), noStool(1), stool(1, 1), sick(9), sick(15), ...rated(3, 3, 4)]);
+  assert.deepEqual(whole.taggedDays, { nausea: 1, tiredness: 0, 'no-stool': 1 });
+  assert.equal(whole.means.symptoms, 4);
+});
+
+test('a daily remedy is compared with the two weeks before it, and one for bad moments is only counted', () => {
+  const doses = [
+    ...daily(19, 10, (back) => aRemedy('Peppermint oil', daysAgo(back, 8))),
+    ...[25, 22, 3].map((back) => aRemedy('Buscopan', daysAgo(back, 21))),
+  ];
+  const entries = [
+    ...rated(50, 34, 1),
+    ...rated(33, 20, 9),
+    ...rated(19, 10, 6),
+    ...rated(9, 0, 2),
+    ...doses,
+  ];
+  const [peppermint, buscopan] = lastDays(60, entries).remedies;
+  assert.deepEqual(peppermint?.changes[1], { measure: 'score', before: 9, after: 6, size: 1 / 3 });
+  assert.equal(peppermint?.isOngoing, false);
+  assert.deepEqual([buscopan?.days.length, buscopan?.changes], [3, []]);
 });
 
 test('the gates and the baseline are those of the range', () => {

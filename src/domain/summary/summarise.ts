@@ -1,17 +1,20 @@
 import { dailyMeans, type DailyMean } from '../diary/dailyMeans';
 import { dayOf, type Day } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
+import type { FoodTest } from '../foodTests/foodTest';
 import type { TestOutcome } from '../foodTests/outcome';
+import { portionsOf } from '../foodTests/testDays';
 import { dietChanges } from '../insights/progress';
 import type { DiaryFindings, Pattern } from '../patterns/findings';
 import { findPatternsInSlices } from '../patterns/findPatterns';
 import { outcomesOnTimeline, withFollowUps } from '../patterns/mealOutcomes';
-import { mapInSlices, type Sliced } from '../patterns/slices';
+import type { Sliced } from '../patterns/slices';
 import { buildTimeline } from '../patterns/timeline';
 import { isWithin, type DayRange } from './dayRange';
+import { diaryDaysOf, keptDaysOf, withoutTestDays, type DiaryDay } from './keptDays';
 import { comparisonOf, partOf, type Comparison, type Part } from './parts';
 import { peaksOf, type Peak } from './peaks';
-import { withMedicineHidden } from './privacy';
+import { remedyUsesOf, type RemedyUse } from './remedyUses';
 import { topPatternsOf } from './topPatterns';
 
 /** The outcome of a range's last meal can lie this many days after it, across a change of time zone. */
@@ -20,10 +23,7 @@ export const FOLLOW_UP_DAYS = 2;
 /** What the diary shows over a range of days. */
 export interface Summary {
   range: DayRange;
-  /** Without them, no meal names a medicine. */
-  withNotes: boolean;
-  /** Every day of the range, with its entries oldest first. */
-  diary: { day: Day; entries: DiaryEntry[] }[];
+  diary: DiaryDay[];
   daysWithEntries: number;
   dailyMeans: DailyMean[];
   whole: Part;
@@ -31,6 +31,11 @@ export interface Summary {
   comparison: Comparison | null;
   /** Those with a portion in the range, newest first. */
   tests: TestOutcome[];
+  /** The test that has no result yet, if it began by the end of the range. */
+  runningTest: Pick<TestOutcome, 'test' | 'portionDays'> | null;
+  /** Whether the comparisons leave out days, because a test may have provoked symptoms on them. */
+  skipsTestDays: boolean;
+  remedies: RemedyUse[];
   findings: DiaryFindings;
   topPatterns: Pattern[];
   peaks: Peak[];
@@ -38,19 +43,16 @@ export interface Summary {
   notes: DiaryEntry[];
 }
 
-/** Outside the range, only what follows its last meals counts. `outcomes` come newest first. */
+/** `stored` reaches from `LEAD_IN_DAYS` before the range to `FOLLOW_UP_DAYS` after it. `outcomes` come newest first. */
 export function* summarise(
   stored: readonly DiaryEntry[],
   outcomes: readonly TestOutcome[],
   range: DayRange,
-  withNotes: boolean = true,
+  openTest: FoodTest | null = null,
 ): Sliced<Summary> {
-  const allEntries = withNotes ? stored : yield* mapInSlices(stored, withMedicineHidden);
-  const entries = allEntries.filter((entry) => isWithin(range, dayOf(entry))).sort((a, b) => a.at - b.at);
-  const later = allEntries.filter((entry) => dayOf(entry) > range.last);
-  const means = dailyMeans(entries, range.first, range.last);
-  const diary = means.map(({ day }) => ({ day, entries: [] as DiaryEntry[] }));
-  for (const entry of entries) diary[dayOf(entry) - range.first]?.entries.push(entry);
+  const diary = diaryDaysOf(stored, range);
+  const entries = diary.flatMap((logged) => logged.entries);
+  const later = stored.filter((entry) => dayOf(entry) > range.last);
   yield;
 
   const findings = yield* findPatternsInSlices(entries, later);
@@ -58,23 +60,30 @@ export function* summarise(
   const peaks = peaksOf(yield* outcomesOnTimeline(yield* withFollowUps(timeline, later)));
   yield;
 
-  const loggedDays = means.filter((_, index) => diary[index]!.entries.length > 0);
-  const tests = outcomes.filter(({ portionDays }) => portionDays.some((day) => isWithin(range, day)));
-  // A reaction that was provoked says nothing of how the diet is going.
-  const provoked = new Set(tests.flatMap(({ portionDays }) => portionDays.flatMap((day) => [day, day + 1])));
-  const usualDays = loggedDays.filter(({ day }) => !provoked.has(day));
-  const changes = dietChanges(entries);
+  const isRunning =
+    openTest && openTest.firstDay <= range.last && !outcomes.some(({ test }) => test.id === openTest.id);
+  const runningTest = isRunning
+    ? { test: openTest, portionDays: portionsOf(openTest, stored).map(dayOf) }
+    : null;
+  const keptDays = keptDaysOf(stored, range);
+  const usualDays = withoutTestDays(
+    keptDays,
+    [...outcomes, runningTest].flatMap((each) => each?.portionDays ?? []),
+  );
+  const changes = dietChanges(stored).filter((day) => isWithin(range, day));
 
   return {
     range,
-    withNotes,
     diary,
-    daysWithEntries: loggedDays.length,
-    dailyMeans: means,
-    whole: partOf(range, loggedDays, timeline),
+    daysWithEntries: keptDays.length,
+    dailyMeans: dailyMeans(entries, range.first, range.last),
+    whole: partOf(range, keptDays),
     dietChanges: changes,
-    comparison: comparisonOf(usualDays, changes, timeline),
-    tests,
+    comparison: comparisonOf(usualDays, changes),
+    tests: outcomes.filter(({ portionDays }) => portionDays.some((day) => isWithin(range, day))),
+    runningTest,
+    skipsTestDays: usualDays.length < keptDays.length,
+    remedies: yield* remedyUsesOf(stored, usualDays, range),
     findings,
     topPatterns: topPatternsOf(findings.patterns),
     peaks,

@@ -19,6 +19,12 @@ export interface Table {
   overflow?: { shown: number; note: string };
 }
 
+export interface WordedRemedy {
+  name: string;
+  taken: string;
+  changes: { measure: string; before: string; after: string }[];
+}
+
 /** The summary in the user's language. The preview and the PDF only lay this out. All of it is plain text. */
 export interface WordedSummary {
   language: Language;
@@ -27,13 +33,16 @@ export interface WordedSummary {
   /** Before the line to write it on. The app knows no name. */
   name: string;
   logged: string;
-  /** How the symptoms changed; null when none was rated. */
+  /** What changed most, the symptoms or the stools. Null when there is nothing to say of either. */
   lead: string | null;
   /** The other findings, a line for each subject. */
   inShort: string[];
   parts: Table;
   /** Null when the range has none. */
   tests: Table | null;
+  remedies: WordedRemedy[];
+  /** The same for paper; null without any. */
+  remedyTable: Table | null;
   chart: WordedChart;
   /** Stands in for a legend that is too long for the first page. */
   legendBehind: string;

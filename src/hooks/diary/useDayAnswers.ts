@@ -7,13 +7,13 @@ import {
   checkInOf,
   hasAnswers,
   problemsOf,
+  typedRemedyOf,
   type AnsweredPart,
   type DayAnswers,
   type PartAnswers,
   type PartProblem,
 } from '../../domain/diary/dayAnswers';
-import type { Moment, NoteTag } from '../../domain/diary/entries';
-import { toggledTag } from '../../domain/diary/tags';
+import { MAX_REMEDY_NAME_LENGTH, type Moment } from '../../domain/diary/entries';
 import { useAppNavigation } from '../useAppNavigation';
 import { useUnsavedGuard } from '../useUnsavedGuard';
 
@@ -24,10 +24,11 @@ export interface PartForm extends AnsweredPart {
   onAnswer: (changes: Partial<PartAnswers>) => void;
 }
 
-interface DayForm {
+export interface DayForm {
   answers: DayAnswers;
   parts: PartForm[];
-  toggleTag: (tag: NoteTag) => void;
+  onAnswer: (changes: Partial<Omit<DayAnswers, 'parts'>>) => void;
+  isRemedyTooLong: boolean;
   /** Whether a save was tried that the problems still stand in the way of. */
   refused: boolean;
   save: () => Promise<void> | void;
@@ -42,7 +43,8 @@ export function useDayAnswers({ questions, entries }: DayReview): DayForm {
   const context = contextOf(entries);
   const parts = answeredParts(questions, answers);
   const problems = parts.map((part) => problemsOf(context, part));
-  const hasProblems = problems.flat().length > 0;
+  const isRemedyTooLong = typedRemedyOf(answers).length > MAX_REMEDY_NAME_LENGTH;
+  const hasProblems = isRemedyTooLong || problems.flat().length > 0;
 
   const saveAndLeave = async (): Promise<void> => {
     await saveDayAnswers(questions, answers);
@@ -62,7 +64,8 @@ export function useDayAnswers({ questions, entries }: DayReview): DayForm {
           parts: given.parts.map((each, at) => (at === index ? { ...each, ...changes } : each)),
         })),
     })),
-    toggleTag: (tag) => setAnswers((given) => ({ ...given, tags: toggledTag(given.tags, tag) })),
+    onAnswer: (changes) => setAnswers((given) => ({ ...given, ...changes })),
+    isRemedyTooLong,
     refused: wasTried && hasProblems,
     save: () => (hasProblems ? setWasTried(true) : saveAndLeave()),
   };

@@ -13,7 +13,7 @@ import { useVoice } from '../useVoice';
 interface ConsultationSummary {
   /** Its data is null for a range without entries. */
   query: Omit<QueryInView<Summary>, 'data'> & { data: WordedSummary | null | undefined };
-  /** Null until there is something to share for this very range and choice of notes. */
+  /** Null until there is something to share for this very range. */
   share: (() => Promise<void>) | null;
 }
 
@@ -21,8 +21,8 @@ export function useSummary({ first, last }: DayRange, withNotes: boolean): Consu
   const voice = useVoice();
   const tolerances = useTolerances((state) => state.chosen);
   const query = useQueryInView<Summary>({
-    queryKey: ['diary', 'summary', first, last, withNotes],
-    queryFn: ({ signal }) => readSummary({ first, last }, withNotes, signal),
+    queryKey: ['diary', 'summary', first, last],
+    queryFn: ({ signal }) => readSummary({ first, last }, signal),
     placeholderData: keepPreviousData,
   });
   const summary = query.data;
@@ -32,8 +32,7 @@ export function useSummary({ first, last }: DayRange, withNotes: boolean): Consu
       (summary.daysWithEntries > 0 ? wordSummary(summary, { tolerances, withNotes }, voice) : null),
     [summary, tolerances, withNotes, voice],
   );
-  const isCurrent =
-    summary?.range.first === first && summary.range.last === last && summary.withNotes === withNotes;
+  const isCurrent = summary?.range.first === first && summary.range.last === last;
 
   return {
     query: { ...query, data: worded },

@@ -32,6 +32,7 @@ test('a tag that the day has is taken off again, and what else its notes say sta
   ];
   await renderApp({ data: { entries: notes } });
   await tap('Add to diary');
+  await tap('More');
   await screen.findByRole('checkbox', { name: 'Period', checked: true });
   await tap('Period', 'checkbox');
   await screen.findByText('Removed: period');
@@ -48,6 +49,7 @@ test('an Undo waits while the sheet or a form is open', async () => {
   await tap('Add to diary');
   expect(screen.queryByText('Undo')).toBeNull();
   await act(async () => jest.advanceTimersByTime(60_000));
+  await tap('More');
   await tap('Stress');
   await screen.findByText('New entry');
   expect(screen.queryByText('Undo')).toBeNull();

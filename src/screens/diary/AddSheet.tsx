@@ -1,66 +1,55 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { logFeelingFine, logStool, logTag, removeTag, repeatMeal } from '../../actions/diary/changeDiary';
-import { momentInWakingDay, momentToAddOn } from '../../actions/diary/dayContext';
+import { View } from 'react-native';
+import { logFeelingFine, logStool } from '../../actions/diary/changeDiary';
+import { momentInWakingDay } from '../../actions/diary/dayContext';
+import type { EntryRequest } from '../../actions/diary/openDraft';
 import { AppText } from '../../components/AppText';
 import { FieldLabel } from '../../components/FieldLabel';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Tappable, type TappableProps } from '../../components/Tappable';
 import { clockText, dateOfDay, minuteOfDay } from '../../domain/diary/days';
-import { ENTRY_TYPES, type EntryType, type NoteTag } from '../../domain/diary/entries';
-import { nameOfMeal, type Meal } from '../../domain/diary/meals';
-import { tagsOn } from '../../domain/diary/tags';
-import { useUsualMeals } from '../../hooks/diary/earlierMeals';
-import { useEntriesAround } from '../../hooks/diary/useEntriesAround';
+import { isTimeForReview } from '../../domain/diary/prompt';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClock, useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
 import { dayLeftOpen } from '../../stores/diaryDay';
-import { TOUCH_TARGET, type ColorName } from '../../theme/tokens';
+import type { ColorName } from '../../theme/tokens';
+import { DayTags } from './add/DayTags';
+import { QuickRow } from './add/QuickRow';
+import { UsualRows } from './add/UsualRows';
 import { StoolScale } from './controls/StoolScale';
-import { TagChips } from './controls/TagChips';
-import { ENTRY_LOOKS, FINE_ICON, mealIcon, REVIEW_ICON } from './entryLooks';
+import { ENTRY_LOOKS, FINE_ICON, REMEDY_ICON, REVIEW_ICON } from './entryLooks';
 
-/** Of the sheet without its meals, and the system bars. */
-const OTHER_HEIGHT = 560;
-
-/** Two or three, so that what is below them stays in view. */
-function useMealsThatFit(): number {
-  const { height, fontScale } = useWindowDimensions();
-  return Math.max(2, Math.min(3, Math.floor((height / fontScale - OTHER_HEIGHT) / TOUCH_TARGET)));
-}
-
-interface QuickRowProps extends Pick<TappableProps, 'label' | 'onPress'> {
+interface TileProps extends Pick<TappableProps, 'onPress'> {
   icon: IconName;
   tone: ColorName;
   title: string;
-  aside?: string;
-  /** Opens a screen. Any other row logs at once. */
-  opens?: boolean;
+  /** For a screen reader, if not the title. */
+  label?: string;
+  isOpen?: boolean;
 }
 
-function QuickRow({ icon, tone, title, aside, opens, ...control }: QuickRowProps): ReactElement {
+function Tile({ icon, tone, title, label = title, isOpen, onPress }: TileProps): ReactElement {
   return (
-    <Tappable className="flex-row items-center gap-3 px-4 py-2" {...control}>
-      <Icon name={icon} tone={tone} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="strong" numberOfLines={2} className="shrink">
-          {title}
-        </AppText>
-        {aside ? (
-          <AppText variant="caption" tone="muted" tabular>
-            {aside}
-          </AppText>
-        ) : null}
-      </View>
-      <Icon name={opens ? 'chevron-right' : 'add'} />
+    <Tappable
+      label={label}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      className={`grow items-center gap-1.5 rounded-entry px-1 py-3 ${isOpen ? 'bg-selected' : 'bg-field'}`}
+    >
+      <Icon name={icon} tone={tone} size={24} />
+      <AppText variant="label" className="min-w-touch text-center">
+        {title}
+      </AppText>
     </Tappable>
   );
 }
 
-/** What the central "+" opens. It adds to the day that the Diary shows, and from any other tab to today. */
+/**
+ * What the central "+" opens. It adds to the day that the Diary shows, and from any other tab to today. What an
+ * ordinary day needs is in view, and "More" swaps that for the rest.
+ */
 export function AddSheet({
   onDiaryTab,
   onClose,
@@ -68,20 +57,20 @@ export function AddSheet({
   onDiaryTab: boolean;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
-  const voice = useVoice();
+  const { t, date } = useVoice();
   const navigation = useAppNavigation();
   const today = useCurrentDay();
   const minute = useClock(minuteOfDay);
   // An open sheet stays on its earlier day when the Diary goes back to today.
   const [pinnedDay] = useState(() => (onDiaryTab ? dayLeftOpen() : null));
+  const [showsMore, setShowsMore] = useState(false);
   const day = pinnedDay ?? today;
   const isEarlier = day < today;
-  const meals = useUsualMeals(minute, useMealsThatFit());
-  const tags = tagsOn(useEntriesAround(day) ?? [], day);
-  const timeIfEarlier = isEarlier ? clockText(minute) : '';
+  const adding = { day, pinnedDay, isEarlier, minute, onClose };
+  const time = clockText(minute);
+  const timed = (text: string, separator: string): string => (isEarlier ? text + separator + time : text);
 
-  const openForm = async (type: EntryType): Promise<void> => {
+  const openForm = async (type: EntryRequest['type']): Promise<void> => {
     const moment = await momentInWakingDay(pinnedDay);
     onClose();
     navigation.navigate('Entry', { type, moment });
@@ -91,81 +80,72 @@ export function AddSheet({
     onClose();
     navigation.navigate('DayReview', { day });
   };
-
-  const toggleTag = async (tag: NoteTag): Promise<void> => {
-    await (tags.includes(tag) ? removeTag(tag, day) : logTag(tag, await momentToAddOn(pinnedDay)));
-    onClose();
-  };
-
-  const mealRow = (meal: Meal): ReactElement => {
-    const words = { name: nameOfMeal(meal), time: clockText(minuteOfDay(meal)) };
-    const [food, ...others] = meal.foods;
-    const portion = food.portion === 'normal' || others.length > 0 ? '' : t(`diary.portions.${food.portion}`);
-    return (
-      <QuickRow
-        key={meal.id}
-        icon={mealIcon(meal)}
-        tone="muted"
-        title={words.name}
-        aside={[portion, isEarlier && words.time].filter(Boolean).join(' · ')}
-        label={t(isEarlier ? 'diary.add.againAt' : 'diary.add.againLabel', words)}
-        onPress={async () =>
-          repeatMeal(meal, await momentInWakingDay(pinnedDay, minuteOfDay(meal))).then(onClose)
-        }
-      />
-    );
-  };
-
-  const title = isEarlier
-    ? t('diary.add.toDay', { date: voice.date(dateOfDay(day), 'EEEE d MMMM') })
-    : t('common.tabs.add');
+  const reviewRow = <QuickRow opens icon={REVIEW_ICON} title={t('dayReview.title')} onPress={openReview} />;
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={
+        isEarlier ? t('diary.add.toDay', { date: date(dateOfDay(day), 'EEEE d MMMM') }) : t('common.tabs.add')
+      }
+      onClose={onClose}
+    >
       <View className="flex-row flex-wrap gap-2">
-        {ENTRY_TYPES.map((type) => (
-          <Tappable
+        {(['meal', 'symptom'] as const).map((type) => (
+          <Tile
             key={type}
-            label={t(`diary.types.${type}`)}
+            {...ENTRY_LOOKS[type]}
+            title={t(`diary.types.${type}`)}
             onPress={() => openForm(type)}
-            className="grow items-center gap-1.5 rounded-entry bg-selected px-1 py-3"
-          >
-            <Icon name={ENTRY_LOOKS[type].icon} tone={ENTRY_LOOKS[type].tone} size={24} />
-            <AppText variant="label">{t(`diary.types.${type}`)}</AppText>
-          </Tappable>
+          />
         ))}
-      </View>
-      {meals.length > 0 && (
-        <View className="gap-1.5">
-          <FieldLabel text={t('diary.add.again')} />
-          <View className="rounded-entry bg-field py-1">{meals.map(mealRow)}</View>
-        </View>
-      )}
-      <View className="gap-1.5">
-        <FieldLabel text={[t('diary.row.stool'), timeIfEarlier].filter(Boolean).join(' · ')} />
-        <StoolScale
-          onChoose={async (form) => logStool(form, await momentInWakingDay(pinnedDay)).then(onClose)}
-        />
-      </View>
-      <TagChips brief chosen={tags} onToggle={toggleTag} />
-      <View className="rounded-entry bg-field py-1">
-        <QuickRow
+        <Tile
           icon={FINE_ICON}
           tone="symptom"
-          title={t('diary.row.fine')}
-          aside={timeIfEarlier}
-          label={isEarlier ? t('diary.add.fineAt', { time: clockText(minute) }) : t('diary.row.fine')}
+          title={timed(t('diary.add.fine'), '\n')}
+          label={isEarlier ? t('diary.add.fineAt', { time }) : t('diary.row.fine')}
           onPress={async () => logFeelingFine(await momentInWakingDay(pinnedDay)).then(onClose)}
         />
-        <QuickRow
-          opens
-          icon={REVIEW_ICON}
+        <Tile
+          icon={showsMore ? 'expand-less' : 'more-horiz'}
           tone="muted"
-          title={t('dayReview.title')}
-          label={t('dayReview.title')}
-          onPress={openReview}
+          title={t('diary.add.more')}
+          isOpen={showsMore}
+          onPress={() => setShowsMore(!showsMore)}
         />
       </View>
+      {showsMore ? (
+        <>
+          <View className="rounded-entry bg-field py-1">
+            <QuickRow
+              opens
+              icon={REMEDY_ICON}
+              title={t('diary.remedy.title')}
+              onPress={() => openForm('remedy')}
+            />
+            {(['stress', 'note'] as const).map((type) => (
+              <QuickRow
+                key={type}
+                opens
+                icon={ENTRY_LOOKS[type].icon}
+                title={t(`diary.types.${type}`)}
+                onPress={() => openForm(type)}
+              />
+            ))}
+            {reviewRow}
+          </View>
+          <DayTags {...adding} />
+        </>
+      ) : (
+        <>
+          <UsualRows adding={adding} lastRow={(isEarlier || isTimeForReview(minute)) && reviewRow} />
+          <View className="gap-1.5">
+            <FieldLabel text={timed(t('diary.row.stool'), ' · ')} />
+            <StoolScale
+              onChoose={async (form) => logStool(form, await momentInWakingDay(pinnedDay)).then(onClose)}
+            />
+          </View>
+        </>
+      )}
     </Sheet>
   );
 }

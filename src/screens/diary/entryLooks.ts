@@ -1,8 +1,8 @@
 import type { IconName } from '../../components/Icon';
 import {
+  isFine,
   isNormalStool,
   isStoolOnly,
-  symptomTotal,
   type DiaryEntry,
   type EntryType,
   type NoteTag,
@@ -20,12 +20,13 @@ export const ENTRY_LOOKS: Record<EntryType, { icon: IconName; tone: ColorName }>
 };
 
 export const FINE_ICON: IconName = 'sentiment-satisfied-alt';
+export const REMEDY_ICON: IconName = 'medication';
 export const REVIEW_ICON: IconName = 'checklist';
 
 const TAG_ICONS: Record<NoteTag, IconName> = {
   'poor-sleep': 'bed',
   period: 'water-drop',
-  medication: 'medication',
+  medication: REMEDY_ICON,
   'diet-change': 'swap-horiz',
 };
 
@@ -73,7 +74,8 @@ export function iconOf(item: TimelineItem): IconName {
   if (item.type === 'meal') return mealIcon(item);
   if (item.type === 'note' && item.tags[0]) return TAG_ICONS[item.tags[0]];
   if (item.type === 'symptom' && isStoolOnly(item)) return 'wc';
-  if (item.type === 'symptom' && symptomTotal(item) === 0) return FINE_ICON;
+  if (item.type === 'symptom' && item.symptomTags.includes('no-stool')) return 'wc';
+  if (item.type === 'symptom' && isFine(item)) return FINE_ICON;
   return ENTRY_LOOKS[item.type].icon;
 }
 

@@ -15,21 +15,26 @@ import { LeadFindings } from './LeadFindings';
 import { NeedMoreData } from './NeedMoreData';
 import { OtherLinks } from './OtherLinks';
 import { ProgressSection } from './ProgressSection';
+import { OwnRemedySection } from './RemedySection';
 import { SummaryLink } from './SummaryLink';
 import { WhatNow } from './WhatNow';
 
 const Findings = memo(function Findings({ findings, source }: FindingsProps): ReactElement {
   if (!findings.enoughData) {
     return (
-      <RowGroup>
-        <FoodTestsRow />
-        <SummaryLink />
-      </RowGroup>
+      <>
+        <OwnRemedySection />
+        <RowGroup>
+          <FoodTestsRow />
+          <SummaryLink />
+        </RowGroup>
+      </>
     );
   }
   return (
     <>
       <LeadFindings findings={findings} source={source} />
+      {source === 'own' && <OwnRemedySection />}
       {source === 'own' && <WhatNow findings={findings} />}
       <OtherLinks findings={findings} source={source} />
     </>

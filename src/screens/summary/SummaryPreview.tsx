@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
 import { DailyChart } from '../insights/DailyChart';
+import { RemedySection } from '../insights/RemedySection';
 import { PreviewGrid } from './PreviewGrid';
 import { PreviewTable } from './PreviewTable';
 
@@ -69,6 +70,7 @@ export const SummaryPreview = memo(function SummaryPreview({
       </Section>
       <PreviewGrid {...summary.parts} />
       {summary.tests && <PreviewTable {...summary.tests} />}
+      <RemedySection remedies={summary.remedies} />
       <Card>
         <DailyChart chart={summary.chart} />
       </Card>

@@ -34,6 +34,7 @@ test('prints A4 with margins, and shares that file under a name that says what i
   // Each platform gets its margins once, in the way that it reads them.
   expect(paper.margins?.left).toBe(Platform.OS === 'ios' ? 36 : undefined);
   expect(/@page[^}]*margin: 36pt/.test(html!)).toBe(Platform.OS === 'android');
+  expect(html!.includes('font-size: 9.375pt')).toBe(Platform.OS === 'ios');
 
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(uri).toMatch(/\/Shared\/food-diary_\d{4}-\d\d-\d\d_\d{4}-\d\d-\d\d\.pdf$/);

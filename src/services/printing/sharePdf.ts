@@ -3,13 +3,17 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { fileToShare } from '../files/files';
-import { A4, MARGIN, withPageRule } from './paper';
+import { A4, MARGIN, withPageRule, withWebKitScale } from './paper';
 
 /** Prints the page to an A4 PDF of that name, and opens the share sheet. */
 export async function sharePdf(fileName: string, html: string): Promise<void> {
   const printed = await printToFileAsync(
     Platform.OS === 'ios'
-      ? { ...A4, html, margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN } }
+      ? {
+          ...A4,
+          html: withWebKitScale(html),
+          margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+        }
       : // Without `textZoom`, the phone's font size would change the layout on paper.
         { ...A4, html: withPageRule(html), textZoom: 100 },
   );

@@ -13,6 +13,7 @@ import { contentsOfMeal, nameOfMeal, noteOfMeal, type Meal } from '../../domain/
 import type { TimelineItem } from '../../domain/diary/timeline';
 import { isGuess } from '../../domain/foods/contents';
 import type { Voice } from '../voice';
+import { wordNoteTags } from './wordNoteTags';
 import { wordContent } from './wordContents';
 
 interface ItemDescription {
@@ -27,16 +28,18 @@ interface ItemDescription {
 function describeSymptoms(t: TFunction, entry: SymptomEntry): Partial<ItemDescription> {
   const total = symptomTotal(entry);
   const form = entry.stoolForm && t(`diary.stoolForms.${entry.stoolForm as StoolForm}`);
-  if (total === null) return form ? { title: t('diary.row.stool'), details: [form] } : {};
-
+  const tags = entry.symptomTags.map((tag) => t(`diary.symptomTags.${tag}`));
   const stool = form ? [t('diary.row.stoolForm', { form: form.toLowerCase() })] : [];
+  if (!total && tags.length > 0) return { title: tags.join(' · '), details: stool };
+  if (total === null) return form ? { title: t('diary.row.stool'), details: [form] } : {};
   if (total === 0) return { title: t('diary.row.fine'), details: stool };
+
   const felt = SYMPTOMS.filter((symptom) => entry[symptom]).map(
     (symptom) => `${t(`diary.symptoms.${symptom}`)}\u00a0${entry[symptom]}`,
   );
   return {
     title: t('diary.row.symptoms'),
-    details: [felt.join(' · '), ...stool],
+    details: [[...felt, ...tags].join(' · '), ...stool],
     figure: { value: total, most: HIGHEST_SCORE },
   };
 }
@@ -78,6 +81,6 @@ export function describeItem(item: TimelineItem, { t }: Voice): ItemDescription 
     case 'stress':
       return { ...plain, figure: { value: item.stressLevel, most: MAX_LEVEL } };
     case 'note':
-      return { ...plain, title: item.tags.map((tag) => t(`diary.tags.${tag}`)).join(' · ') || plain.title };
+      return { ...plain, title: wordNoteTags(item, t).join(' · ') || plain.title };
   }
 }

@@ -70,8 +70,9 @@ export function wordChart(
   voice: Voice,
   { measure = 'symptoms', marks = [] }: { measure?: GutMeasure; marks?: readonly ChartMark[] } = {},
 ): WordedChart {
+  const stress = wordPanel(days, 'stress', voice);
   return {
-    panels: [wordPanel(days, measure, voice), wordPanel(days, 'stress', voice)],
+    panels: [wordPanel(days, measure, voice), ...(stress.overview ? [stress] : [])],
     dates: days.map(({ day }) => voice.date(dateOfDay(day), 'd MMM')),
     marks: placeMarks(days, marks, voice),
     explanation: voice.t('insights.chart.explanation', { symptoms: voice.list(symptomNames(voice)) }),

@@ -8,29 +8,31 @@ import {
 } from '../../domain/diary/entries';
 import { contentsOf, isRecipeOpen } from '../../domain/diary/mealContents';
 import { groupMeals } from '../../domain/diary/meals';
-import { tagsOn } from '../../domain/diary/tags';
+import { symptomTagsOn } from '../../domain/diary/tags';
 import type { Sliced } from '../../domain/patterns/slices';
-import { isShared } from '../../domain/summary/privacy';
+import { isShared, isSharedEntry, sharedName } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
 import { symptomNames } from '../diary/symptomNames';
+import { wordNoteTags } from '../diary/wordNoteTags';
 import type { Voice } from '../voice';
 import { sentences, wordHeld } from './phrases';
 
 const timed = (moment: Moment, words: string): string[] =>
   words ? [`${clockText(minuteOfDay(moment))} · ${words}`] : [];
 
-function wordFood(food: MealEntry, voice: Voice): string {
+function wordFood(food: MealEntry, withNotes: boolean, voice: Voice): string {
   const portion = food.portion === 'normal' ? '' : `, ${voice.t(`diary.row.${food.portion}`).toLowerCase()}`;
   const { chances } = contentsOf(food);
   const held = wordHeld(chances, voice) || (isRecipeOpen(chances) ? '?' : '');
-  return `${food.mealName}${portion}${held && ` (${held})`}`;
+  return `${sharedName(food.mealName, withNotes)}${portion}${held && ` (${held})`}`;
 }
 
 function wordRating(entry: SymptomEntry, { t }: Voice): string {
   const total = symptomTotal(entry);
   return sentences(
     total !== null && `${total} (${SYMPTOMS.map((symptom) => entry[symptom] ?? 0).join('/')})`,
+    ...entry.symptomTags.map((tag) => tag !== 'no-stool' && t(`diary.symptomTags.${tag}`).toLowerCase()),
     entry.stoolForm !== null && t('summary.diary.stoolForm', { form: entry.stoolForm }),
   ).join(', ');
 }
@@ -39,17 +41,24 @@ function wordCells({ day, entries }: Summary['diary'][number], withNotes: boolea
   const { t } = voice;
   if (entries.length === 0) return [t('summary.diary.nothing'), '', ''];
   return [
-    groupMeals(entries).flatMap((meal) =>
-      timed(meal, meal.foods.map((food) => wordFood(food, voice)).join(' + ')),
+    groupMeals(entries.filter((entry) => isSharedEntry(entry, withNotes))).flatMap((meal) =>
+      timed(meal, meal.foods.map((food) => wordFood(food, withNotes, voice)).join(' + ')),
     ),
-    entries.flatMap((entry) => (entry.type === 'symptom' ? timed(entry, wordRating(entry, voice)) : [])),
+    [
+      ...entries.flatMap((entry) => (entry.type === 'symptom' ? timed(entry, wordRating(entry, voice)) : [])),
+      ...sentences(symptomTagsOn(entries, day).includes('no-stool') && t('diary.symptomTags.no-stool')),
+    ],
     [
       ...entries.flatMap((entry) =>
         entry.type === 'stress' ? timed(entry, t('summary.diary.stress', { level: entry.stressLevel })) : [],
       ),
-      ...tagsOn(entries, day)
-        .filter((tag) => isShared(tag, withNotes))
-        .map((tag) => t(`diary.tags.${tag}`)),
+      ...new Set(
+        entries
+          .filter((entry) => entry.type === 'note')
+          .flatMap(({ tags, remedy }) =>
+            wordNoteTags({ remedy, tags: tags.filter((tag) => isShared(tag, withNotes)) }, t),
+          ),
+      ),
     ],
   ].map((lines) => lines.join('\n'));
 }

@@ -1,21 +1,33 @@
 import { leadFindings, unjudgedGroups } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
-import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
-import { isShared } from '../../domain/summary/privacy';
+import type { DiaryFindings, Pattern, PatternSubject } from '../../domain/patterns/findings';
+import { isShared, sharedName } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table } from '../../domain/summary/wordedSummary';
 import { symptomNames } from '../diary/symptomNames';
-import { patternWording } from '../insights/patternWording';
+import { patternWording, type PatternWording } from '../insights/patternWording';
 import { wordGroupList } from '../tolerances/wordTolerances';
 import { nameList, shortened, type Voice } from '../voice';
 import { sentences, wordFigure } from './phrases';
 
 const MOST_SIGNS = 2;
 
-function wordFoods(findings: DiaryFindings, voice: Voice): string {
+/** A dish is named as its meals are. */
+function sharedWording(withNotes: boolean, voice: Voice): PatternWording {
+  const wording = patternWording(voice);
+  const shared = (subject: PatternSubject): PatternSubject =>
+    subject.kind === 'meal' ? { kind: 'meal', key: sharedName(subject.key, withNotes) } : subject;
+  return {
+    ...wording,
+    name: (subject) => wording.name(shared(subject)),
+    nameInSentence: (subject) => wording.nameInSentence(shared(subject)),
+  };
+}
+
+function wordFoods(findings: DiaryFindings, withNotes: boolean, voice: Voice): string {
   const { t } = voice;
   if (!findings.enoughData) return t('summary.inShort.tooFewDays');
-  const { nameInSentence } = patternWording(voice);
+  const { nameInSentence } = sharedWording(withNotes, voice);
   const leads = leadFindings(findings.patterns).map(({ lead }) => lead);
   if (leads.length === 0) return t(`summary.inShort.nothing.${whyNothingStandsOut(findings)}`);
   return sentences(
@@ -31,16 +43,23 @@ export function wordFindings(findings: DiaryFindings, withNotes: boolean, voice:
     const factors = findings.factors
       .filter(({ factor, symptoms }) => symptoms === direction && isShared(factor, withNotes))
       // The lead says what a change of diet did.
-      .flatMap(({ factor }) => (factor === 'diet-change' ? [] : t(`summary.inShort.factors.${factor}`)));
+      .flatMap(({ factor }) =>
+        factor === 'diet-change' || factor === 'medication' ? [] : t(`summary.inShort.factors.${factor}`),
+      );
     return factors.length > 0 && t(`summary.inShort.${direction}`, { factors: list(factors) });
   });
-  return sentences(wordFoods(findings, voice), ...linked).join(' ');
+  return sentences(wordFoods(findings, withNotes, voice), ...linked).join(' ');
 }
 
 /** What it was eaten with or in, and for what stands out, which signs rose. */
-function wordDetail(pattern: Pattern, all: readonly Pattern[], voice: Voice): string {
+function wordDetail(
+  pattern: Pattern,
+  all: readonly Pattern[],
+  wording: PatternWording,
+  voice: Voice,
+): string {
   const { t, list } = voice;
-  const { explainedBy, foods, nameInSentence } = patternWording(voice);
+  const { explainedBy, foods, nameInSentence } = wording;
   // A group that stands out through onion must not be read as blaming the wheat in it.
   const through = pattern.kind === 'group' && explainedBy(pattern, all);
   if (through) return t('summary.patterns.through', { foods: through });
@@ -54,9 +73,9 @@ function wordDetail(pattern: Pattern, all: readonly Pattern[], voice: Voice): st
   ).join('; ');
 }
 
-export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): Table {
+export function wordPatterns({ findings, topPatterns }: Summary, withNotes: boolean, voice: Voice): Table {
   const { t } = voice;
-  const wording = patternWording(voice);
+  const wording = sharedWording(withNotes, voice);
   const seldom = findings.patterns.length > 0 ? unjudgedGroups(findings) : [];
   const notes = sentences(
     topPatterns.length === 0 && t(findings.enoughData ? 'summary.patterns.none' : 'insights.needMore.title'),
@@ -83,7 +102,7 @@ export function wordPatterns({ findings, topPatterns }: Summary, voice: Voice): 
         wordFigure(pattern.evidence.otherMeals.meanAfter, voice),
         wording.lift(pattern.lift),
       ],
-      detail: wordDetail(pattern, findings.patterns, voice),
+      detail: wordDetail(pattern, findings.patterns, wording, voice),
       emphasised: pattern.standsOut,
     })),
   };

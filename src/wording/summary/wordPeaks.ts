@@ -1,30 +1,36 @@
 import { clockText, dateOfDay, dayOf, minuteOfDay, type Day } from '../../domain/diary/days';
 import { likelyContents } from '../../domain/diary/mealContents';
-import { nameOfMeal } from '../../domain/diary/meals';
 import { LIKELY } from '../../domain/foods/contents';
 import type { Pattern } from '../../domain/patterns/findings';
 import type { ReadMeal } from '../../domain/patterns/timeline';
 import type { Peak } from '../../domain/summary/peaks';
+import { sharedName } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
-import type { Table } from '../../domain/summary/wordedSummary';
+import type { Row, Table } from '../../domain/summary/wordedSummary';
 import { shortened, type Voice } from '../voice';
-import { sentences, withRoomFor, wordHeld, wordMoment } from './phrases';
+import { sentences, wordHeld, wordMoment } from './phrases';
 
 /** In characters: what a row has room for on the first page. */
 const LONGEST = { name: 50, line: 110, row: 280 };
-/** The lines that are left for all rows together. Food tests take some. */
-const LINES = { withTests: 8, without: 12 };
 
-function wordMeal(meal: ReadMeal, peakDay: Day, voice: Voice): string {
+function wordMeal(meal: ReadMeal, peakDay: Day, withNotes: boolean, voice: Voice): string {
   const weekday = dayOf(meal) === peakDay ? '' : `${voice.date(dateOfDay(dayOf(meal)), 'EEE')}\u00a0`;
-  const name = shortened(nameOfMeal(meal), LONGEST.name);
+  const name = shortened(
+    meal.foods.map(({ mealName }) => sharedName(mealName, withNotes)).join(', '),
+    LONGEST.name,
+  );
   const held = wordHeld(meal.chances, voice);
   const addsNothing = held === '' || held.toLowerCase() === name.toLowerCase();
   return `${weekday}${clockText(minuteOfDay(meal))}\u00a0${name}${addsNothing ? '' : ` (${held})`}`;
 }
 
 /** When not all fit, what holds something that stands out comes first, then what holds anything, then the latest. */
-function wordMeals({ meals, rating }: Peak, standingOut: readonly Pattern[], voice: Voice): string {
+function wordMeals(
+  { meals, rating }: Peak,
+  standingOut: readonly Pattern[],
+  withNotes: boolean,
+  voice: Voice,
+): string {
   const isTrigger = ({ chances, servings }: ReadMeal): boolean =>
     standingOut.some((pattern) =>
       pattern.kind === 'meal'
@@ -37,7 +43,7 @@ function wordMeals({ meals, rating }: Peak, standingOut: readonly Pattern[], voi
   const shown = new Map<ReadMeal, string>();
   let room = LONGEST.row;
   for (const meal of [...meals].sort((a, b) => weightOf(b) - weightOf(a) || b.at - a.at)) {
-    const words = wordMeal(meal, dayOf(rating), voice);
+    const words = wordMeal(meal, dayOf(rating), withNotes, voice);
     room -= words.length;
     if (room >= 0) shown.set(meal, words);
   }
@@ -47,10 +53,10 @@ function wordMeals({ meals, rating }: Peak, standingOut: readonly Pattern[], voi
   ).join(' · ');
 }
 
-export function wordPeaks({ peaks, topPatterns, range, tests }: Summary, voice: Voice): Table {
+export function wordPeaks({ peaks, topPatterns, range }: Summary, withNotes: boolean, voice: Voice): Table {
   const { t } = voice;
   const standingOut = topPatterns.filter(({ standsOut }) => standsOut);
-  const table: Table = {
+  return {
     title: t('summary.peaks.title'),
     note: t(peaks.length > 0 ? 'summary.peaks.note' : 'summary.peaks.none'),
     columns: [
@@ -63,12 +69,12 @@ export function wordPeaks({ peaks, topPatterns, range, tests }: Summary, voice: 
         wordMoment(peak.rating, voice),
         String(peak.total),
         sentences(
-          wordMeals(peak, standingOut, voice),
+          wordMeals(peak, standingOut, withNotes, voice),
           dayOf(peak.rating) > range.last && t('summary.peaks.afterRange'),
         ).join(' · '),
       ],
     })),
   };
-  const room = tests.length > 0 ? LINES.withTests : LINES.without;
-  return withRoomFor(room, table, voice, ({ cells }) => Math.ceil(cells[2]!.length / LONGEST.line));
 }
+
+export const linesOfPeak = ({ cells }: Row): number => Math.ceil(cells[2]!.length / LONGEST.line);

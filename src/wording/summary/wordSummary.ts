@@ -2,13 +2,16 @@ import { dateOfDay } from '../../domain/diary/days';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table, WordedSummary } from '../../domain/summary/wordedSummary';
 import type { ChosenTolerances } from '../../domain/tolerances/changes';
+import { wordNoteTags } from '../diary/wordNoteTags';
 import { dietMarks, wordChart } from '../insights/wordChart';
 import { type Voice, shortened } from '../voice';
+import { fittedToFirstPage } from './firstPage';
 import { sentences, wordMoment } from './phrases';
-import { wordHabits, wordLead, wordParts } from './wordChange';
+import { wordHabits, wordLeads, wordParts } from './wordChange';
 import { wordFindings, wordMethod, wordPatterns } from './wordFindings';
 import { wordPeaks } from './wordPeaks';
-import { testMarks, wordReactions, wordTests } from './wordTests';
+import { wordRemedies, wordRemedyTable } from './wordRemedies';
+import { testMarks, wordReactions, wordRunningTest, wordTests } from './wordTests';
 import { wordToleranceTable } from './wordToleranceTable';
 
 function wordNotes({ notes }: Summary, voice: Voice): Table {
@@ -22,7 +25,7 @@ function wordNotes({ notes }: Summary, voice: Voice): Table {
         entry.type === 'meal'
           ? shortened(entry.mealName)
           : entry.type === 'note'
-            ? entry.tags.map((tag) => t(`diary.tags.${tag}`)).join(', ')
+            ? wordNoteTags(entry, t).join(', ')
             : t(`diary.types.${entry.type}`),
     })),
   };
@@ -35,8 +38,16 @@ export function wordSummary(
 ): WordedSummary {
   const { t, date, language } = voice;
   const { range, findings, tests } = summary;
-  const marks = [...dietMarks(summary.dietChanges, voice), ...testMarks(tests, voice)];
-  return {
+  const marks = [...dietMarks(summary.dietChanges, voice), ...testMarks(summary, voice)];
+  const [lead = null, ...otherLeads] = wordLeads(summary, voice);
+  const inShort = sentences(
+    otherLeads.join(' '),
+    sentences(wordReactions(tests, voice), wordRunningTest(summary, voice)).join(' '),
+    wordFindings(findings, withNotes, voice),
+    wordHabits(summary.whole, voice),
+  );
+  const remedies = withNotes ? wordRemedies(summary, voice) : [];
+  const worded: WordedSummary = {
     language,
     title: t('summary.title'),
     period: t('summary.period', { first: date(dateOfDay(range.first)), last: date(dateOfDay(range.last)) }),
@@ -47,21 +58,20 @@ export function wordSummary(
       followedUp: findings.mealCounts.followedUp,
       meals: findings.mealCounts.total,
     }),
-    lead: wordLead(summary, voice),
-    inShort: sentences(
-      wordReactions(tests, voice),
-      wordFindings(findings, withNotes, voice),
-      wordHabits(summary.whole, withNotes, voice),
-    ),
-    parts: wordParts(summary, withNotes, voice),
+    lead,
+    inShort,
+    parts: wordParts(summary, voice),
+    remedies,
+    remedyTable: wordRemedyTable(remedies, voice),
     tests: wordTests(tests, voice),
     chart: wordChart(summary.dailyMeans, voice, { marks }),
     legendBehind: t('summary.legendBehind'),
-    patterns: wordPatterns(summary, voice),
-    peaks: wordPeaks(summary, voice),
+    patterns: wordPatterns(summary, withNotes, voice),
+    peaks: wordPeaks(summary, withNotes, voice),
     tolerances: wordToleranceTable(tolerances, voice),
     method: wordMethod(findings, voice),
     disclaimer: t('common.disclaimer'),
     notes: withNotes && summary.notes.length > 0 ? wordNotes(summary, voice) : null,
   };
+  return fittedToFirstPage(worded, voice);
 }

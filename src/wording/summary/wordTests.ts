@@ -1,22 +1,33 @@
 import type { TestOutcome } from '../../domain/foodTests/outcome';
 import type { ChartMark } from '../../domain/insights/wordedChart';
 import type { DayRange } from '../../domain/summary/dayRange';
+import type { Summary } from '../../domain/summary/summarise';
 import type { Table } from '../../domain/summary/wordedSummary';
 import { wordResultBriefly, wordTestName, wordTestTitle } from '../foodTests/wordResult';
 import { wordFood } from '../tolerances/wordTolerances';
 import { nameList, shortened, type Voice } from '../voice';
-import { withRoomFor, wordDays } from './phrases';
+import { withRoomFor, wordDay, wordDays } from './phrases';
 
 /** The room on the first page: lines, and characters in a line of the result. A name and its dates take two. */
 const ROOM = { lines: 12, characters: 34 };
 
-const daysWithFood = ({ portionDays }: TestOutcome): DayRange => ({
+const daysWithFood = ({ portionDays }: Pick<TestOutcome, 'portionDays'>): DayRange => ({
   first: Math.min(...portionDays),
   last: Math.max(...portionDays),
 });
 
-export const testMarks = (tests: readonly TestOutcome[], voice: Voice): ChartMark[] =>
-  tests.map((outcome) => ({ ...daysWithFood(outcome), label: wordTestTitle(outcome.test, voice) }));
+export const testMarks = ({ tests, runningTest }: Summary, voice: Voice): ChartMark[] =>
+  [...tests, ...(runningTest?.portionDays.length ? [runningTest] : [])].map((each) => ({
+    ...daysWithFood(each),
+    label: wordTestTitle(each.test, voice),
+  }));
+
+export const wordRunningTest = ({ runningTest }: Summary, voice: Voice): string | null =>
+  runningTest &&
+  voice.t('summary.inShort.runningTest', {
+    food: wordFood(runningTest.test.foodId, voice),
+    date: wordDay(runningTest.test.firstDay, voice),
+  });
 
 /** A food counts by its latest test. */
 export function wordReactions(tests: readonly TestOutcome[], voice: Voice): string | null {

@@ -4,29 +4,30 @@ import { markup, type Markup } from './markup';
 
 const MOST_IN_LEGEND = 7;
 
-// Black and greys only, and no backgrounds: printers leave those out.
+// Black and greys only, and no backgrounds: printers leave those out. Sizes are in rem, so that iOS can scale them all.
 const STYLE = markup`<style>
+  html { font-size: 10pt; }
   * { box-sizing: border-box; margin: 0; }
-  body { padding: 0 1px; font: 9pt/1.2 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
+  body { padding: 0 1px; font: 0.9rem/1.2 Helvetica, Arial, Roboto, sans-serif; color: #000; background: #fff; -webkit-text-size-adjust: none; }
   header, .byline { display: flex; justify-content: space-between; align-items: baseline; }
-  header { border-bottom: 1.5pt solid #000; }
-  h1 { font-size: 14pt; }
-  h2, header p { font-size: 9.5pt; font-weight: bold; }
+  header { border-bottom: 0.15rem solid #000; }
+  h1 { font-size: 1.4rem; }
+  h2, header p { font-size: 0.95rem; font-weight: bold; }
   h2 { break-after: avoid; }
-  section { margin-top: 7pt; }
+  section { margin-top: 0.7rem; }
   svg { display: block; width: 100%; }
-  table { width: 100%; border-collapse: collapse; font-size: 8pt; }
-  th, td { padding: 1pt 6pt 1pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid #ccc; }
+  table { width: 100%; border-collapse: collapse; font-size: 0.8rem; }
+  th, td { padding: 0.1rem 0.6rem 0.1rem 0; text-align: left; vertical-align: top; border-bottom: 0.05rem solid #ccc; }
   th { border-bottom-color: #000; vertical-align: bottom; }
   td { white-space: pre-line; }
   td:last-child, th:last-child { padding-right: 0; }
   tr, .whole { break-inside: avoid; }
-  .byline { margin-top: 9pt; }
-  .name { width: 38%; border-bottom: 0.5pt solid #000; }
-  .short { padding: 4pt 7pt; border: 0.75pt solid #000; overflow-wrap: anywhere; }
-  .short .emphasised { font-size: 10pt; }
-  .aside, th { font-size: 7.5pt; font-weight: normal; color: #333; }
-  .mark { white-space: nowrap; margin-right: 5pt; }
+  .byline { margin-top: 0.9rem; }
+  .name { width: 38%; border-bottom: 0.05rem solid #000; }
+  .short { padding: 0.4rem 0.7rem; border: 0.075rem solid #000; overflow-wrap: anywhere; }
+  .short .emphasised { font-size: 1rem; }
+  .aside, th { font-size: 0.75rem; font-weight: normal; color: #333; }
+  .mark { white-space: nowrap; margin-right: 0.5rem; }
   .figures { text-align: right; }
   td.figures { white-space: nowrap; }
   .emphasised { font-weight: bold; }
@@ -35,13 +36,17 @@ const STYLE = markup`<style>
   .beside .parts { width: 44%; }
   .parts td:first-child, .patterns td, .patterns th { white-space: nowrap; }
   .tests td:first-child { width: 46%; }
-  td .aside { margin-left: 3pt; }
+  td .aside { margin-left: 0.3rem; }
   .tests td .aside, .across td .aside { white-space: nowrap; }
   .patterns td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
   .peaks td:first-child { width: 1%; white-space: nowrap; }
   .peaks td:last-child, .notes td, .diary td { overflow-wrap: anywhere; }
   .peaks td:nth-child(2) { width: 1%; }
-  .across tbody { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); column-gap: 10pt; }
+  .remedies table { table-layout: fixed; }
+  .remedies td { overflow-wrap: anywhere; }
+  .remedies th:first-child { width: 22%; }
+  .remedies th:nth-child(2) { width: 28%; }
+  .across tbody { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); column-gap: 1rem; }
   .across tr { display: flex; }
   .across td:first-child { flex: 1; }
   .later { break-before: page; }
@@ -50,7 +55,7 @@ const STYLE = markup`<style>
   .diary th:first-child { width: 10%; }
   .diary th:nth-child(3) { width: 23%; }
   .diary th:last-child { width: 13%; }
-  .diary td { padding-top: 2pt; padding-bottom: 2pt; }
+  .diary td { padding-top: 0.2rem; padding-bottom: 0.2rem; }
 </style>`;
 
 function tableMarkup({ title, note, columns, rows }: Table, kind: string): Markup {
@@ -70,7 +75,7 @@ function tableMarkup({ title, note, columns, rows }: Table, kind: string): Marku
 }
 
 function startOf(table: Table): Table {
-  const { note, rows, overflow } = table;
+  const { note = '', rows, overflow } = table;
   return overflow
     ? { ...table, note: `${note} ${overflow.note}`, rows: rows.slice(0, overflow.shown) }
     : table;
@@ -81,7 +86,7 @@ const restOf = (table: Table | null, kind: string): Markup | undefined =>
 
 /** One page that gives the picture, then the notes and the diary. It needs no script, font or file. */
 export function summaryPage(summary: WordedSummary, diary: Table): string {
-  const { tests, tolerances, peaks, chart } = summary;
+  const { tests, remedyTable, tolerances, peaks, chart } = summary;
   const legend = legendMarkup(chart);
   const legendFits = chart.marks.length <= MOST_IN_LEGEND;
   // The tolerances stand beside the change, unless there are tests to put there.
@@ -94,12 +99,13 @@ export function summaryPage(summary: WordedSummary, diary: Table): string {
 <div class="byline"><p class="name">${summary.name}:</p><p class="aside">${summary.logged}</p></div>
 <section class="short"><p class="emphasised">${summary.lead}</p>${summary.inShort.map((line) => markup`<p>${line}</p>`)}</section>
 <div class="beside whole">${tableMarkup(summary.parts, 'parts')}${besideChange}</div>
+${remedyTable && tableMarkup(startOf(remedyTable), 'remedies whole')}
 ${chartMarkup(chart, legendFits ? legend : markup`<p class="aside">${summary.legendBehind}</p>`)}
 ${tableMarkup(summary.patterns, 'patterns')}
 ${tableMarkup(startOf(peaks), 'peaks whole')}
 ${tests && tableMarkup(startOf(tolerances), 'across whole')}
 <section class="aside whole">${summary.method} ${summary.disclaimer}</section>
-<div class="later">${!legendFits && legend}${restOf(tests, 'tests')}${restOf(peaks, 'peaks')}${restOf(tolerances, 'across')}${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
+<div class="later">${!legendFits && legend}${restOf(tests, 'tests')}${restOf(remedyTable, 'remedies')}${restOf(peaks, 'peaks')}${restOf(tolerances, 'across')}${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
 </body>
 </html>`.html;
 }

@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { ChipLine } from '../../../components/ChipLine';
 import { FieldLabel } from '../../../components/FieldLabel';
 import { IconButton } from '../../../components/IconButton';
 import { NOTE_TAGS, type NoteTag } from '../../../domain/diary/entries';
@@ -14,12 +13,14 @@ interface TagChipsProps {
   onToggle: (tag: NoteTag) => unknown;
   /** Tags not to offer here. */
   without?: readonly NoteTag[];
-  /** Only the chips, in one line. */
+  /** Only the chips. */
   brief?: boolean;
+  /** Other chips, which come before the tags. */
+  children?: ReactNode;
 }
 
 /** A chip for each tag, and a way to hide those that don't apply. A chosen tag always shows. */
-export function TagChips({ chosen, onToggle, without = [], brief }: TagChipsProps): ReactElement {
+export function TagChips({ chosen, onToggle, without = [], brief, children }: TagChipsProps): ReactElement {
   const { t } = useTranslation();
   const hidden = useSettings((settings) => settings.hiddenTags) ?? [];
   const [isHiding, setIsHiding] = useState(false);
@@ -46,11 +47,12 @@ export function TagChips({ chosen, onToggle, without = [], brief }: TagChipsProp
     />
   );
 
-  if (brief) return <ChipLine>{offered.map(tagChip)}</ChipLine>;
+  if (brief) return <View className="flex-row flex-wrap gap-x-2">{offered.map(tagChip)}</View>;
   return (
     <View>
       <FieldLabel text={t(isHiding ? 'diary.tagChoice.open' : 'diary.tagChoice.title')} />
       <View className="flex-row flex-wrap items-center gap-x-2">
+        {!isHiding && children}
         {isHiding ? NOTE_TAGS.map(hidingChip) : offered.map(tagChip)}
         <IconButton
           icon={isHiding ? 'check' : 'tune'}

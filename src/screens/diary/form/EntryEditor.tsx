@@ -12,6 +12,7 @@ import { toggledTag } from '../../../domain/diary/tags';
 import { useEntryForm } from '../../../hooks/diary/useEntryForm';
 import { LevelSlider } from '../controls/LevelSlider';
 import { wordCounter } from '../../../wording/voice';
+import { RemedyField } from '../controls/RemedyField';
 import { SaveFooter } from '../controls/SaveFooter';
 import { TagChips } from '../controls/TagChips';
 import { MealList } from './MealList';
@@ -29,15 +30,18 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
   const form = useEntryForm(opening, entryId);
   const { draft, set, problemAt, refused, save, remove } = form;
   const { type } = draft;
-  const isStool = isStoolOnly({ ...opening.ratings, stoolForm: opening.stoolForm });
+  const isStool = isStoolOnly({ ...opening.ratings, ...opening });
+  const isRemedy = opening.type === 'note' && opening.tags.join() === 'medication';
+  const isNote = type === 'note' && !isRemedy;
+  const title = entryId ? t(`diary.form.edit.${isStool ? 'stool' : type}`) : t('diary.form.add');
 
   return (
     <Screen
-      title={entryId ? t(`diary.form.edit.${isStool ? 'stool' : type}`) : t('diary.form.add')}
+      title={isRemedy ? t('diary.remedy.title') : title}
       actions={remove && <IconButton icon="delete-outline" label={t('common.delete')} onPress={remove} />}
       footer={<SaveFooter refused={refused} onSave={save} />}
     >
-      {!entryId && (
+      {!entryId && !isRemedy && (
         <Segments
           label={t('diary.form.type')}
           options={ENTRY_TYPES.map((value) => ({ value, label: t(`diary.types.${value}`) }))}
@@ -54,8 +58,15 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
       />
       {type === 'meal' && <MealList form={form} />}
       {type === 'symptom' && <SymptomFields form={form} stoolFirst={isStool} />}
-      {type === 'note' && (
+      {isNote && (
         <TagChips chosen={draft.tags} onToggle={(tag) => set('tags', toggledTag(draft.tags, tag))} />
+      )}
+      {type === 'note' && draft.tags.includes('medication') && (
+        <RemedyField
+          value={draft.remedy}
+          problem={problemAt('remedy')}
+          onChange={(name) => set('remedy', name)}
+        />
       )}
       {type === 'stress' && (
         <Card>
@@ -72,13 +83,13 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
       )}
       <TextField
         multiline
-        label={t(type === 'note' ? 'diary.form.note' : 'diary.form.optionalNote')}
-        autoFocus={type === 'note' && !entryId}
+        label={t(isNote ? 'diary.form.note' : 'diary.form.optionalNote')}
+        autoFocus={isNote && !entryId}
         value={draft.text}
         onChangeText={(text) => set('text', text)}
         error={problemAt('text')}
         hint={wordCounter(draft.text.length, MAX_ENTRY_TEXT_LENGTH, t)}
-        className={type === 'note' ? 'h-44' : 'h-24'}
+        className={isNote ? 'h-44' : 'h-24'}
       />
     </Screen>
   );

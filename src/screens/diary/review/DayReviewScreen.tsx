@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayReview } from '../../../actions/diary/dayReview';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
 import { hasAnswers } from '../../../domain/diary/dayAnswers';
@@ -14,13 +13,14 @@ import { useVoice } from '../../../hooks/useVoice';
 import { capitalised } from '../../../i18n/formats';
 import { holdMessage } from '../../../stores/overlays';
 import { SaveFooter } from '../controls/SaveFooter';
-import { TagChips } from '../controls/TagChips';
 import { PartCard } from './PartCard';
+import { WholeDayCard } from './WholeDayCard';
 
 function DayForm({ review }: { review: DayReview }): ReactElement {
   const { t, date } = useVoice();
-  const { day, loggedTags } = review.questions;
-  const { answers, parts, toggleTag, refused, save } = useDayAnswers(review);
+  const { day } = review.questions;
+  const form = useDayAnswers(review);
+  const { answers, parts, refused, save } = form;
 
   return (
     <Screen
@@ -33,9 +33,7 @@ function DayForm({ review }: { review: DayReview }): ReactElement {
       {parts.map((part) => (
         <PartCard key={part.questions.part} {...part} />
       ))}
-      <Card flush className="px-4 pb-2 pt-4">
-        <TagChips chosen={answers.tags} without={loggedTags} onToggle={toggleTag} />
-      </Card>
+      <WholeDayCard questions={review.questions} form={form} />
     </Screen>
   );
 }

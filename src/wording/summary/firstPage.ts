@@ -1,0 +1,43 @@
+import { sum } from '../../domain/statistics';
+import type { Row, Table, WordedSummary } from '../../domain/summary/wordedSummary';
+import type { Voice } from '../voice';
+import { sentences, withRoomFor } from './phrases';
+import { linesOfPeak } from './wordPeaks';
+import { linesOfRemedy } from './wordRemedies';
+
+/** Heights in lines of a table. e2e/summary.spec.ts measures a crowded page against them. */
+const LINES = {
+  /** What A4 has besides the header, the charts, the method and the headings that are always there. */
+  page: 35,
+  /** The tests or the tolerances, beside the table of averages. */
+  besideAverages: 11,
+  /** The tolerances, once tests have taken their place. */
+  tolerancesBelow: 5,
+  /** A table's title, its column heads and the space above them. */
+  heading: 3,
+};
+const CHARACTERS_IN_OPENING_LINE = 110;
+
+function freeLines({ lead, inShort, parts, tests, patterns }: WordedSummary): number {
+  const opening = sentences(lead, ...inShort).map(({ length }) =>
+    Math.ceil(length / CHARACTERS_IN_OPENING_LINE),
+  );
+  const averages = Math.max(parts.rows.length, LINES.besideAverages);
+  return LINES.page - sum([...opening, averages, patterns.rows.length, tests ? LINES.tolerancesBelow : 0]);
+}
+
+/** Hands the free lines of the first page to the tables that can go on overleaf, the most needed first. */
+export function fittedToFirstPage(summary: WordedSummary, voice: Voice): WordedSummary {
+  let left = freeLines(summary);
+  function fitted(table: Table, linesOf: (row: Row) => number): Table {
+    const start = withRoomFor(left - LINES.heading, table, voice, linesOf);
+    const shown = table.rows.slice(0, start.overflow?.shown);
+    if (shown.length > 0) left -= LINES.heading + sum(shown.map(linesOf));
+    return start;
+  }
+  return {
+    ...summary,
+    remedyTable: summary.remedyTable && fitted(summary.remedyTable, linesOfRemedy),
+    peaks: fitted(summary.peaks, linesOfPeak),
+  };
+}
