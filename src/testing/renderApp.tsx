@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { deleteEverything, replaceUserData, type UserData } from '../db/allData';
 import { read, write } from '../db/connection';
@@ -10,6 +10,9 @@ import { navigationRef } from '../navigation/AppNavigation';
 import { useOverlays } from '../stores/overlays';
 import { queryClient } from '../stores/queryClient';
 import { aBackup } from './builders';
+
+// A screen's code is compiled when it first opens, which can outlast the usual second.
+configure({ asyncUtilTimeout: 15_000 });
 
 // Queries would otherwise leave a timer running after the last test.
 queryClient.setDefaultOptions({
