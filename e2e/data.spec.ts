@@ -125,6 +125,12 @@ test('the browser is asked to keep the data when it runs short of space', async 
   await expect(page.locator('html')).toHaveAttribute('data-persist', 'asked');
 });
 
+test('a browser without storage is named as the cause', async ({ page }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'storage'));
+  await page.goto('/');
+  await expect(page.getByText(/^This browser gives the app no storage/)).toBeVisible();
+});
+
 test('a second tab says that the app is open elsewhere, and opens once the first is closed', async ({
   page,
   context,

@@ -12,7 +12,7 @@ export const DATABASE_NAME = 'fodmap-food-diary.db';
 
 /** A reason for not opening that the user can act on. */
 export class DatabaseRefusal extends Error {
-  constructor(readonly reason: 'openElsewhere' | 'newerVersion') {
+  constructor(readonly reason: 'openElsewhere' | 'noStorage' | 'newerVersion') {
     super(reason);
   }
 }

@@ -25,6 +25,8 @@ export const common = defineStrings({
       title: "Your data couldn't be opened",
       failed: 'Nothing was deleted. Check that your phone has free space, and try again.',
       openElsewhere: 'The app is already open in another tab. Close that tab, and try again.',
+      noStorage:
+        'This browser gives the app no storage. Open its https address in a recent Chrome, Firefox or Safari, outside a private window.',
       newerVersion:
         'It was saved by a newer version of this app. Update the app to open it. Nothing was deleted.',
     },
@@ -87,6 +89,8 @@ export const common = defineStrings({
       title: 'Je gegevens konden niet worden geopend',
       failed: 'Er is niets verwijderd. Kijk of je telefoon nog vrije ruimte heeft en probeer het opnieuw.',
       openElsewhere: 'De app staat al open in een ander tabblad. Sluit dat tabblad en probeer het opnieuw.',
+      noStorage:
+        'In deze browser kan de app niets opslaan. Open het https-adres in een recente Chrome, Firefox of Safari, en niet in een privévenster.',
       newerVersion:
         'Ze zijn opgeslagen met een nieuwere versie van deze app. Werk de app bij om ze te openen. Er is niets verwijderd.',
     },
