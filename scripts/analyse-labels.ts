@@ -22,7 +22,7 @@ const NO_LEVELS = levelsOf([]);
 readLabel('water');
 
 answerRows(rowSchema, ({ id, text, name, tolerances, foodTolerances }) => {
-  const { verdict, score, confidence, uncertain, banner, matches, unmatchedTokens } = assess(
+  const { verdict, score, confidence, uncertain, tag, banner, matches, unmatchedTokens } = assess(
     readLabel(text, { productName: name }),
     { ...NO_LEVELS, ...tolerances, foods: foodTolerances ?? {} },
   );
@@ -32,6 +32,7 @@ answerRows(rowSchema, ({ id, text, name, tolerances, foodTolerances }) => {
     score,
     confidence,
     uncertain,
+    tag,
     banner,
     matches: matches.map(({ ruleId, token, group, groups, certain, amount, contribution }) => ({
       ruleId,

@@ -38,7 +38,10 @@ export const tolerances = defineStrings({
     reach: {
       group: '{{foods}}. Your choice counts for all of these, unless a food has its own.',
       foods: 'Counts only for {{foods}}, whatever you set for {{groups}}.',
+      freeFood:
+        'A food can bother you for other reasons than FODMAPs. Limit or avoid {{foods}}, and it counts in your verdicts.',
     },
+    notSet: 'Not set',
     follows: 'Same as {{groups}}',
     followsHint: 'No tolerance of its own.',
     subject: 'Group or food',
@@ -83,7 +86,10 @@ export const tolerances = defineStrings({
     reach: {
       group: '{{foods}}. Je keuze geldt voor allemaal, tenzij iets een eigen tolerantie heeft.',
       foods: 'Geldt alleen voor {{foods}}, wat je ook instelt voor {{groups}}.',
+      freeFood:
+        "Eten kan ook om andere redenen dan FODMAP's last geven. Beperk of vermijd je {{foods}}, dan telt dat mee in het oordeel.",
     },
+    notSet: 'Niet ingesteld',
     follows: 'Net als {{groups}}',
     followsHint: 'Geen eigen tolerantie.',
     subject: 'Groep of voedingsmiddel',

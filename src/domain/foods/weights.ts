@@ -6,7 +6,8 @@ export const AMOUNTS = ['again', 'small', 'moderate', 'usual', 'main'] as const;
 export type Amount = (typeof AMOUNTS)[number];
 
 const LEAST_AS_MAIN = { potent: 80, amount: 80, doubtful: 40, free: 80 };
-const MOST = { again: 5, small: 5, moderate: 30, usual: 100 };
+export const AGAIN_WEIGHT = 5;
+const MOST = { again: AGAIN_WEIGHT, small: 5, moderate: 30, usual: 100 };
 
 /** In hundredths. A trace stays a trace wherever it stands. */
 export function weightOf({ weight, class: foodClass }: Food, amount: Amount): number {

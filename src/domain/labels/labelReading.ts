@@ -16,9 +16,11 @@ export interface Gap {
   kind: (typeof GAP_KINDS)[number];
   /** The ingredient as printed, lower-cased. */
   token: string;
+  /** For a portion limit, the groups that a large portion has too much of. */
+  groups?: readonly FodmapGroup[];
 }
 
-/** A trigger food found on a label, whoever reads it. */
+/** A food found on a label, whoever reads it. */
 export interface FoundFood {
   foodId: string;
   /** The record that the text names, which may be a form of that food: pasta for wheat. */
@@ -55,6 +57,8 @@ export interface Findings {
   /** Whether the text shows that a part of the list is missing. */
   looksCut: boolean;
   foods: readonly FoundFood[];
+  /** The foods without FODMAP groups. One is scored only for someone who gave it a tolerance. */
+  freeFoods?: readonly FoundFood[];
   gaps: readonly Gap[];
   unmatchedTokens: readonly string[];
   confidence: number;

@@ -35,7 +35,7 @@ const plainList = fc.array(
   fc.constantFrom(
     ...[
       'rice',
-      'zout',
+      'peper',
       'sunflower oil',
       'tarwebloem',
       'skimmed milk',
@@ -50,7 +50,7 @@ const plainList = fc.array(
 
 function outcome(text: string) {
   const { verdict, score, confidence, uncertain, matches } = assess(readLabel(text), levelsOf([]));
-  return { verdict, score, confidence, uncertain, rules: matches.map((match) => match.ruleId).sort() };
+  return { verdict, score, confidence, uncertain, foods: matches.map((match) => match.foodId).sort() };
 }
 
 test('any text gives a result, with marks in order inside the text', () => {
@@ -77,7 +77,7 @@ test('letter case changes nothing', () => {
   );
 });
 
-test('spacing, and the order of the ingredients after the first, change nothing', () => {
+test('spacing, and the order of the ingredients after the first, change nothing in a list without salt', () => {
   const shuffled = plainList.chain((list) =>
     fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
   );

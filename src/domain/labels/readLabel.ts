@@ -7,9 +7,11 @@ import { looksCut } from './certainty/missingPart';
 import { highlightsOf } from './highlights';
 import { shareOf } from './ingredients/amounts';
 import { groupIngredients } from './ingredients/groupIngredients';
+import { looksPrinted, markMinorByOrder } from './ingredients/order';
 import { cutLabel, type FoundFood, type LabelReading } from './labelReading';
 import { countOnce } from './matches/countOnce';
-import { findTriggers, type Mention } from './matches/findTriggers';
+import { findTriggers, formNamedBy, type Mention } from './matches/findTriggers';
+import { findFreeFoods } from './matches/freeFoods';
 import { printedTitle, productOf, titleOf } from './matches/productName';
 import { leaveOutProse } from './sections/directions';
 import { leaveOutOtherSections } from './sections/languages';
@@ -24,6 +26,8 @@ export interface LabelContext {
   /** That a stored text was cut short earlier. */
   wasCut?: boolean;
   productName?: string | null;
+  /** That it comes from a photo or a barcode, and so has the order of a printed list. */
+  isScanned?: boolean;
 }
 
 function foundFood(text: string, mention: Mention, shape: TextShape): FoundFood {
@@ -32,7 +36,7 @@ function foundFood(text: string, mention: Mention, shape: TextShape): FoundFood 
   const amount = shape === 'other' ? 'usual' : mention.amount;
   return {
     foodId: food.id,
-    formId: words.findLast(({ term }) => term?.trigger === food)?.term?.food?.id ?? food.id,
+    formId: formNamedBy(words, food).id,
     token: printedToken(text, words),
     groups: food.groups,
     amount,
@@ -50,7 +54,7 @@ const wordsOf = (text: string): Piece[] => recogniseWords(tokenize(text));
 /** Reads an ingredient list. */
 export function readLabel(
   fullText: string,
-  { wasCut = false, productName }: LabelContext = {},
+  { wasCut = false, productName, isScanned = false }: LabelContext = {},
 ): LabelReading {
   const { text, wasCut: isCutNow } = cutLabel(fullText);
   const pieces = wordsOf(text);
@@ -61,10 +65,11 @@ export function readLabel(
   if (!isForeign) leaveOutProse(pieces);
 
   const ingredients = groupIngredients(pieces);
+  const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
+  if (isScanned || heading || looksPrinted(list)) markMinorByOrder(pieces, list);
   const name = productName ? wordsOf(cutLabel(productName).text) : [];
   const product = productOf(name) ?? productOf(titleOf(pieces));
   const mentions = findTriggers(ingredients, product);
-  const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
   const coverage = coverageOf(text, list, mentions);
   const isUnderstood = !isForeign && coverage.isMostlyKnown;
   const shape = !isUnderstood ? 'other' : heading ? 'list' : shapeOf(pieces, list);
@@ -83,6 +88,7 @@ export function readLabel(
     title: heading ? printedTitle(text, pieces, heading) : '',
     looksCut: isList && looksCut(text, pieces, list, !!heading),
     foods: shown.map((mention) => foundFood(text, mention, shape)),
+    freeFoods: shape !== 'other' ? findFreeFoods(list).map((mention) => foundFood(text, mention, shape)) : [],
     gaps: shape !== 'other' ? gapsOf(text, list, mentions, coverage) : [],
     unmatchedTokens: coverage.unmatchedTokens,
     confidence: coverage.confidence,

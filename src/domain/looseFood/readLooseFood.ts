@@ -124,7 +124,9 @@ export function assessLooseFood({ varies, reading, recipe }: LooseFood, levels: 
     candidates.reduce((heaviest, next) => (weigh(next) > weigh(heaviest) ? next : heaviest)),
   );
   const assessment = assess({ ...reading, foods: [...reading.foods, ...parts] }, levels);
-  return varies ? { ...assessment, uncertain: true } : assessment;
+  return varies
+    ? { ...assessment, uncertain: true, tag: assessment.tag || assessment.verdict !== 'unsuitable' }
+    : assessment;
 }
 
 /** The part of the recipe that a match stands for, if it was not named. */

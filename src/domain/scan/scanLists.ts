@@ -33,7 +33,11 @@ export function readingOf({
   photoShows,
   source,
 }: IngredientList): ListReading {
-  const reading = readLabel(ingredientsText, { wasCut: textWasCut, productName });
+  const reading = readLabel(ingredientsText, {
+    wasCut: textWasCut,
+    productName,
+    isScanned: source !== 'manual',
+  });
   // Every printed list has a heading, so a photo without it has missed the top.
   const isUnconfirmed =
     source === 'ocr' &&

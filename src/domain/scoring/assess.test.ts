@@ -33,7 +33,7 @@ test('matches add up to at most 1, highest first', () => {
 
 test('exactly 0.3 is caution and exactly 0.7 unsuitable', () => {
   assert.deepEqual(scoreAndVerdict('onion, spelt', { fructans: 'tolerates' }), [0.3, 'caution']);
-  assert.deepEqual(scoreAndVerdict('rice, milk, milk protein', { lactose: 'avoid' }), [0.7, 'unsuitable']);
+  assert.deepEqual(scoreAndVerdict('rice, milk powder', { lactose: 'avoid' }), [0.7, 'unsuitable']);
 });
 
 test('a food of several groups is scored once, by the strictest', () => {
@@ -120,4 +120,63 @@ test('the banner is for doubt that matters', () => {
     const { uncertain, banner } = judge(text);
     assert.deepEqual([uncertain, banner], [true, matters.includes(text)], text);
   }
+});
+
+const rulesOf = (text: string, levels: Partial<ToleranceLevels> = {}) =>
+  judge(text, levels).matches.map(({ ruleId }) => ruleId);
+
+test('a family counts once, by the member that gives the highest score', () => {
+  assert.deepEqual(
+    scoreAndVerdict('sorbitol, xylitol, mannitol, maltitol', {
+      sorbitol: 'tolerates',
+      mannitol: 'tolerates',
+    }),
+    [0.21, 'suitable'],
+  );
+  assert.deepEqual(rulesOf('rice, onion, leek', { fructans: 'tolerates', foods: { leek: 'avoid' } }), [
+    'leek:fructans',
+    'onion:fructans:again',
+  ]);
+  for (const pair of ['wheat, spelt', 'inulin (FOS)', 'whey, yoghurt', 'garlic, stock'])
+    assert.deepEqual(
+      judge(`rice, ${pair}`).matches.map(({ amount }) => amount),
+      ['usual', 'again'],
+      pair,
+    );
+  assert.deepEqual(rulesOf('rice, apple, pear'), ['apple:fructose', 'pear:fructose']);
+});
+
+test('of equal members a certain one counts, and a guess beside it gives no banner', () => {
+  assert.deepEqual(rulesOf('rice, 0nion, garlic'), ['garlic:fructans', 'onion:fructans:again']);
+  assert.equal(judge('rice, 0nion, leek', { fructans: 'avoid' }).banner, false);
+});
+
+test('the word "uncertain" shows only where the doubt could change the verdict', () => {
+  const cases: [string, Partial<ToleranceLevels>, boolean][] = [
+    ['garlic, spices, cream', { fructans: 'avoid' }, false],
+    ['rice, spices', { fructans: 'avoid' }, true],
+    ['rice, milk, spices', { fructans: 'avoid' }, true],
+    ['rice, spices', { fructans: 'tolerates' }, false],
+    ['rice, cream', { lactose: 'limited' }, true],
+    ['rice, cream', { lactose: 'tolerates' }, false],
+    ['rice, malt extract', { fructans: 'avoid' }, false],
+    ['rice, broccoli', {}, true],
+    ['rice, broccoli', { sorbitol: 'tolerates' }, false],
+    ['rice, 0nion', {}, true],
+  ];
+  for (const [text, levels, expected] of cases) {
+    const { uncertain, tag } = judge(text, levels);
+    assert.deepEqual([uncertain, tag], [true, expected], `${text} ${JSON.stringify(levels)}`);
+  }
+});
+
+test('a free food counts only for someone who limits or avoids it', () => {
+  assert.deepEqual(scoreAndVerdict('carrots, rice', { foods: { carrot: 'avoid' } }), [0.8, 'unsuitable']);
+  assert.deepEqual(rulesOf('rijst, wortelen, peen', { foods: { carrot: 'limited' } }), ['carrot']);
+  assert.deepEqual(
+    rulesOf('rice, stock (water, carrot 1%), carrot', { foods: { carrot: 'avoid' } })[0],
+    'carrot',
+  );
+  assert.deepEqual(rulesOf('carrots, rice', { foods: { carrot: 'tolerates' } }), []);
+  assert.deepEqual(rulesOf('rice, peanut oil', { foods: { peanut: 'avoid' } }), []);
 });

@@ -11,8 +11,8 @@ export const UNSUITABLE_FROM = 0.7;
 
 export interface TriggerMatch extends FoundFood {
   ruleId: string;
-  /** Of the food's groups, the one the user tolerates least. */
-  group: FodmapGroup;
+  /** Of the food's groups, the one the user tolerates least. Null for a free food. */
+  group: FodmapGroup | null;
   /** The level that gave the factor. */
   level: ToleranceLevel;
   /** Whose level that is: the group's, the food's own, or that of the onion or garlic which it may hide. */
@@ -28,9 +28,12 @@ export interface Assessment {
   verdict: Verdict;
   score: number;
   confidence: number;
+  /** Whether there is any doubt at all. */
   uncertain: boolean;
   uncertaintyCauses: readonly UncertaintyCause[];
-  /** Whether the doubt matters to the verdict. */
+  /** Whether the word "uncertain" shows: with the banner, and where the doubt could change the verdict. */
+  tag: boolean;
+  /** Whether the verdict rests on a guess, or on a text that was not wholly read. */
   banner: boolean;
   /** Highest contribution first. An unknown verdict has none. */
   matches: readonly TriggerMatch[];

@@ -33,5 +33,5 @@ test('none is given for a green, a tolerated food or a small amount', () => {
 test('wheat is swapped as what it is used for, and alike foods share one line', () => {
   assert.match(swaps('spaghetti, salt').wheat![0]!, /^pasta or noodles/);
   assert.deepEqual(swaps('couscous').wheat, ['quinoa', 'rice']);
-  assert.deepEqual(Object.keys(swaps('onion, shallot, garlic, milk, honey')), ['onion', 'garlic', 'milk']);
+  assert.deepEqual(Object.keys(swaps('onion, shallot, garlic, milk, honey')), ['onion', 'milk', 'honey']);
 });

@@ -20,7 +20,7 @@ export function swapsFor({ verdict, matches }: Assessment, levels: ToleranceLeve
   if (verdict === 'suitable') return [];
   const offered = new Set<readonly Swap[] | string>();
   return matches
-    .filter(({ level, weight }) => level !== 'tolerates' && weight > TRACE_WEIGHT)
+    .filter(({ level, weight, potent }) => level !== 'tolerates' && (potent || weight > TRACE_WEIGHT))
     .flatMap((match) => {
       const entry = foodById(match.formId)?.swaps;
       if (!entry || offered.has(entry) || offered.has(match.foodId)) return [];

@@ -12,7 +12,7 @@ function driver(text: string, chosen: Partial<ToleranceLevels> = {}) {
 }
 
 test('names each food that reaches the verdict by itself', () => {
-  assert.deepEqual(driver('milk, onion, garlic'), ['byThemselves', 'garlic', 'onion']);
+  assert.deepEqual(driver('milk, onion, inulin'), ['byThemselves', 'inulin', 'onion']);
   assert.deepEqual(driver('milk, onion, salt'), ['byThemselves', 'onion']);
 });
 
@@ -25,9 +25,9 @@ test('names the foods that reach it only together', () => {
 });
 
 test('says so when tolerated foods add up', () => {
-  assert.deepEqual(driver('onion, garlic', { fructans: 'tolerates' }), [
+  assert.deepEqual(driver('onion, inulin', { fructans: 'tolerates' }), [
     'toleratedAddsUp',
-    'garlic',
+    'inulin',
     'onion',
   ]);
 });

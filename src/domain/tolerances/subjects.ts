@@ -1,5 +1,5 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { foodById, TRIGGERS } from '../foods/catalogue';
+import { CATALOGUE, foodById, TRIGGERS } from '../foods/catalogue';
 import { familyOf, FOOD_FAMILIES, type FoodFamily } from '../foods/families';
 import type { TriggerMatch } from '../scoring/assessment';
 import type { ToleranceLevel, ToleranceLevels } from '../scoring/tolerances';
@@ -72,7 +72,7 @@ function asException(foodId: string, levels: ToleranceLevels): ToleranceSubject 
   return family && levelOf(familySubject(family), levels) ? familySubject(family) : foodSubject(foodId);
 }
 
-/** The group's foods and families with a level of its own, in the lexicon's order. */
+/** The group's foods and families with a level of its own, in the catalogue's order. */
 export function exceptionsIn(group: FodmapGroup, levels: ToleranceLevels): ToleranceSubject[] {
   return distinct(
     TRIGGERS.filter(({ id, groups }) => levels.foods[id] && groups.includes(group)).map(({ id }) =>
@@ -80,6 +80,15 @@ export function exceptionsIn(group: FodmapGroup, levels: ToleranceLevels): Toler
     ),
   );
 }
+
+/** The foods without a FODMAP group that have a level. */
+export const freeExceptions = (levels: ToleranceLevels): ToleranceSubject[] =>
+  CATALOGUE.filter(({ id, groups }) => levels.foods[id] && groups.length === 0).map(({ id }) =>
+    foodSubject(id),
+  );
+
+export const allExceptions = (levels: ToleranceLevels): ToleranceSubject[] =>
+  distinct([...FODMAP_GROUPS.flatMap((group) => exceptionsIn(group, levels)), ...freeExceptions(levels)]);
 
 export interface SubjectChoice {
   subjects: readonly ToleranceSubject[];

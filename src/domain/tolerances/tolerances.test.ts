@@ -6,6 +6,7 @@ import { levelsOf, type ToleranceLevels } from '../scoring/tolerances';
 import { changeBack, changeTo, NOTHING_CHOSEN, withChange, type ChosenTolerances } from './changes';
 import {
   ALL_GROUPS,
+  allExceptions,
   exceptionsIn,
   foodSubject,
   groupSubject,
@@ -78,4 +79,15 @@ test('another food is named when it only tips the balance, and none when it is u
   ]);
   assert.deepEqual(holders('onion, cream', groupSubject('fructans'), {}), []);
   assert.deepEqual(holders('onion, cream', foodSubject('onion'), {}), []);
+});
+
+test('every food with a level is listed once, a free one too', () => {
+  const levels = levelsOf(
+    [],
+    ['carrot', 'apple'].map((foodId) => ({ foodId, level: 'avoid' })),
+  );
+  assert.deepEqual(
+    allExceptions(levels).map(({ key }) => key),
+    ['apple', 'carrot'],
+  );
 });

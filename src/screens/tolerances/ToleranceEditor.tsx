@@ -8,6 +8,7 @@ import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
 import {
   ALL_GROUPS,
   exceptionsIn,
+  freeExceptions,
   groupSubject,
   levelOf,
   subjectId,
@@ -52,6 +53,9 @@ export function ToleranceEditor(): ReactElement {
               </View>
             ))}
           </View>
+        ))}
+        {freeExceptions(levels).map((food) => (
+          <View key={subjectId(food)}>{row(food)}</View>
         ))}
       </RowGroup>
       {open && <ToleranceSheet subject={open} onClose={() => setOpen(null)} />}

@@ -28,7 +28,7 @@ const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
   ['rice, sugar, contains 2% or less of: honey, salt', {}, 'Only a small amount of honey.'],
   ['rice, sugar (honey 1%, salt)', {}, 'Only a small amount of honey.'],
   ['sugar, lactose', {}, 'Contains lactose.'],
-  ['sugar, wheat flour, durum wheat semolina', {}, 'Contains wheat in more than one form, and that adds up.'],
+  ['sugar, apple, apple powder', {}, 'Contains apple in more than one form, and that adds up.'],
   ['rice, cream, salt', {}, 'Contains cream. That counts only lightly.'],
   ['potatoes, oil, spices', {}, 'No clear triggers. There may be a trace in “spices”.'],
   ['rice, stock', { foods: { onion: 'avoid' } }, 'Contains “stock”, which may hide onion or garlic.'],

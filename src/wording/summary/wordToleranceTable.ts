@@ -2,12 +2,7 @@ import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
 import { levelsOf } from '../../domain/scoring/tolerances';
 import type { Row, Table } from '../../domain/summary/wordedSummary';
 import { changeBack, type ChosenTolerances } from '../../domain/tolerances/changes';
-import {
-  exceptionsIn,
-  groupSubject,
-  subjectId,
-  type ToleranceSubject,
-} from '../../domain/tolerances/subjects';
+import { allExceptions, groupSubject, type ToleranceSubject } from '../../domain/tolerances/subjects';
 import { wordSubjectTitle } from '../tolerances/wordTolerances';
 import type { Voice } from '../voice';
 import { withRoomFor } from './phrases';
@@ -30,8 +25,7 @@ export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice): Tabl
     return { cells: [wordSubjectTitle(subject, voice), level], detail: choice && date(choice.updatedAt) };
   };
 
-  const exceptions = FODMAP_GROUPS.flatMap((group) => exceptionsIn(group, levels));
-  const foods = [...new Map(exceptions.map((food) => [subjectId(food), food])).values()].sort(
+  const foods = allExceptions(levels).sort(
     (a, b) => (choiceOf(b)?.updatedAt ?? 0) - (choiceOf(a)?.updatedAt ?? 0),
   );
   const table = {

@@ -3,10 +3,9 @@ import { foodById } from '../../domain/foods/catalogue';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import type { ToleranceLevel, ToleranceLevels } from '../../domain/scoring/tolerances';
 import {
-  exceptionsIn,
+  allExceptions,
   groupsOver,
   membersOf,
-  subjectId,
   type ToleranceSubject,
 } from '../../domain/tolerances/subjects';
 import { capitalised } from '../../i18n/formats';
@@ -47,7 +46,8 @@ export function wordReach(subject: ToleranceSubject, voice: Voice): string {
   if (subject.kind === 'group')
     return t('tolerances.reach.group', { foods: t(`tolerances.foods.${subject.key}`) });
   const foods = list(membersOf(subject).foodIds.map((foodId) => wordFood(foodId, voice)));
-  return t('tolerances.reach.foods', { foods, groups: wordGroupList(groupsOver(subject), voice) });
+  const groups = wordGroupList(groupsOver(subject), voice);
+  return groups ? t('tolerances.reach.foods', { foods, groups }) : t('tolerances.reach.freeFood', { foods });
 }
 
 export function wordLevelChoice(
@@ -57,6 +57,8 @@ export function wordLevelChoice(
 ): { title: string; detail: string } {
   const { t } = voice;
   const groups = groupsOver(subject);
+  if (level === 'unknown' && subject.kind === 'food' && groups.length === 0)
+    return { title: t('tolerances.notSet'), detail: t('tolerances.followsHint') };
   return level === 'unknown' && groups.length > 0
     ? {
         title: t('tolerances.follows', { groups: wordGroupList(groups, voice) }),
@@ -67,11 +69,11 @@ export function wordLevelChoice(
 
 /** Adds the groups to a text that names these matches: "onion (fructans)", but not "lactose (lactose)". */
 export function wordWithGroups(text: string, matches: readonly TriggerMatch[], voice: Voice): string {
-  const groups = matches.map(({ group }) => wordGroupList([group], voice));
+  const groups = matches.flatMap(({ group }) => (group ? wordGroupList([group], voice) : []));
   const isSaid = matches.some(({ foodId }) =>
     groups.some((group) => wordFood(foodId, voice).includes(group)),
   );
-  return isSaid ? text : `${text} (${nameList(groups, voice)})`;
+  return isSaid || groups.length === 0 ? text : `${text} (${nameList(groups, voice)})`;
 }
 
 /** Why a change of level left the verdict as it was. */
@@ -91,6 +93,6 @@ export function wordHolders(holders: readonly TriggerMatch[], voice: Voice): str
 
 export function wordTolerancesSet(levels: ToleranceLevels, { t }: Voice): string {
   const groups = FODMAP_GROUPS.filter((group) => levels[group] !== 'unknown').length;
-  const count = new Set(FODMAP_GROUPS.flatMap((group) => exceptionsIn(group, levels).map(subjectId))).size;
+  const count = allExceptions(levels).length;
   return count > 0 ? t('tolerances.setWithExceptions', { groups, count }) : t('tolerances.set', { groups });
 }

@@ -1,4 +1,4 @@
-import { hasPortionLimit } from '../../foods/catalogue';
+import { hasPortionLimit, type Food } from '../../foods/catalogue';
 import { hasWordOf } from '../../words/term';
 import { amountOf } from '../ingredients/amounts';
 import type { Ingredient } from '../ingredients/groupIngredients';
@@ -37,14 +37,17 @@ function hasUnnamedContents({ words, children, parent, tie }: Ingredient, before
 /** Only a main ingredient is likely to pass a low portion of this many grams. */
 const AMPLE_PORTION = 75;
 
+const limitedFoodIn = (words: readonly Piece[]): Food | null | undefined =>
+  words.find(({ term }) => term?.food && hasPortionLimit(term.food))?.term?.food;
+
 function exceedsPortion(ingredient: Ingredient): boolean {
   const { words, children } = ingredient;
-  const portion = words.find(({ term }) => term?.food && hasPortionLimit(term.food))?.term?.food?.lowPortion;
-  if (!portion) return false;
+  const food = limitedFoodIn(words);
+  if (!food?.lowPortion) return false;
   if (hasWordOf(SEASONING_FORMS, words) || children.some((child) => hasWordOf(SEASONING_FORMS, child.words)))
     return false;
-  const amount = amountOf(ingredient, words);
-  return portion.grams < AMPLE_PORTION ? amount !== 'small' : amount === 'main';
+  const amount = amountOf(ingredient, words, food);
+  return food.lowPortion.grams < AMPLE_PORTION ? amount !== 'small' : amount === 'main';
 }
 
 const isUnsure = (word: Piece): boolean => word.isGuess || isUnknown(word);
@@ -80,7 +83,8 @@ export function gapsOf(
     before = ingredient;
     if (!kind) continue;
     const token = printedToken(text, words);
-    gaps.set(token, { kind, token });
+    const groups = kind === 'portionLimit' && limitedFoodIn(words)?.lowPortion?.groups;
+    gaps.set(token, groups ? { kind, token, groups } : { kind, token });
   }
   return [...gaps.values()];
 }

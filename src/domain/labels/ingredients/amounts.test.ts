@@ -21,7 +21,7 @@ amounts('the first ingredient is main, water aside', {
   'SUGAR SALT HONEY': 'usual',
   'dough (wheat flour, milk), ham': 'main usual',
   'ham, sauce (milk, salt)': 'usual',
-  'sauce (peas 8%, carrots 7%), rice': 'usual',
+  'sauce (peas 18%, carrots 7%), rice': 'usual',
   'Zutaten: Milch, Zucker': 'usual',
 });
 
@@ -32,13 +32,51 @@ amounts('a share of 30% or more is main, within that of its heading', {
   'rice, yoghurt 40% (milk, yoghurt)': 'main',
 });
 
-amounts('a share of 2% or less is small, and place alone never is', {
+amounts('a share of 2% or less is small', {
   'rice, honey (2%), 2,1% apple, 0,8% tarwebloem': 'small usual small',
   'rice, honey (less than 1%), milk': 'small usual',
   'rice, topping 1% (wheat flour, sugar)': 'small',
-  'rice, salt, sugar, oil, pepper, egg, vinegar, E330, honey': 'usual',
-  'rice, honey 1%, sugar, honey': 'usual',
-  'rice, honey 1%, sugar, h0ney': 'usual',
+
+  'rice, icing (sugar, honey 1%), honey': 'usual',
+  'rice, icing (sugar, honey 1%), h0ney': 'usual',
+});
+
+amounts('so is a share that keeps 250 g of the product within the low portion', {
+  'rice, strawberries 26%, almonds 5%': 'small usual',
+  'rice, dried strawberries 10%, pea flour 6%': 'usual usual',
+  'rice, chickpeas 10%, beans 7%': 'usual small',
+  'water, almonds 2.3%, salt': 'small',
+  'water, oats 10%, salt': 'main',
+  'almonds 2%, water': 'usual',
+});
+
+amounts('so is what a printed list names after its salt, or after a share of 2% or less', {
+  'Ingredients: rice, apple, sea salt, honey, topping (milk, sugar)': 'usual small small',
+  'rice, salt, emulsifier: lecithin, honey': 'small',
+  'rijst, cacao 1,5%, honing': 'small',
+  'rice, salt, honey': 'usual',
+  'Ingredients: salt, wheat flour, sugar': 'usual',
+  'Ingredients: water, salt, wheat flour': 'usual',
+  'Ingredients: starch, salt 12%, wheat flour': 'usual',
+  'Ingredients: rice, salt, honey, chicken 20%': 'usual',
+  'Ingredients: potato, salt and vinegar coating (wheat flour, sugar)': 'usual',
+  'Ingrediënten: suiker, salmiakzout, tarwebloem': 'usual',
+});
+
+amounts('order holds within one level of brackets, one part and one sentence', {
+  'Ingredients: rice, ham (pork, salt, honey), apple': 'small usual',
+  'Ingredients: rice, ham (pork, salt, apple, sugar': 'usual',
+  'Ingredients: rice, ham pork, salt), apple': 'usual',
+  'Ingredients: rice, salt, Sauce: milk, honey': 'usual usual',
+  'Ingredients: rice, salt. Milk, sugar': 'usual',
+  'Ingredients: 200 g rice, salt, 200 ml milk': 'usual',
+  'Ingredients:\nrice\nsalt\nmilk': 'usual',
+});
+
+test('a scanned list has an order without a heading, and a small amount is certain', () => {
+  const found = (isScanned: boolean) =>
+    readLabel('rice, salt, cream', { isScanned }).foods.map(({ amount, doubt }) => [amount, doubt]);
+  assert.deepEqual([found(true), found(false)], [[['small', null]], [['usual', 'doubtfulFood']]]);
 });
 
 amounts('"2% or less of" holds to the end of its bracket or sentence', {
@@ -55,6 +93,7 @@ amounts('"2% or less of" holds to the end of its bracket or sentence', {
 
 amounts('potent foods and concentrates are never small', {
   'rice, onion 0.1%, whey 1%, stock 1%, fructose 1%': 'usual usual usual usual',
+  'Ingredients: rice, salt, garlic, milk powder, apple concentrate': 'usual usual usual',
   'rijst, 1% appelstroop, 1% yoghurtpoeder, 1% appelpoeder': 'usual usual small',
 });
 

@@ -1,4 +1,5 @@
 import type { Food } from '../../foods/catalogue';
+import type { LowPortion } from '../../foods/food';
 import type { Amount } from '../../foods/weights';
 import { hasWordOf } from '../../words/term';
 import { isUnknown, type Piece } from '../tokens/piece';
@@ -7,6 +8,10 @@ import { SMALL_UP_TO } from './twoPercentLists';
 import { CONCENTRATED_FORMS, CONCENTRATES, DRIED_FORMS, FAT_GRADES, FAT_NAMES } from './vocabulary';
 
 const MAIN_FROM = 30;
+/** A generous serving of any product, in grams. */
+const SERVING = 250;
+/** With no more than this after its water, a drink is hardly made of that food: almond drink, but not oat drink. */
+const DILUTED_UP_TO = 5;
 /** Waters and mere descriptions can take the places before it. */
 const MAX_FIRST_PLACE = 5;
 /** No milk or yoghurt has more fat. */
@@ -26,7 +31,7 @@ const isMoreThanWater = ({ words, children }: Ingredient): boolean =>
   words.some(takesPlace) || (children.length > 0 && !words.some(isWater));
 
 /** The first of its list, water aside, in a list that is itself first. */
-function isFirst(ingredient: Ingredient): boolean {
+export function isFirst(ingredient: Ingredient): boolean {
   const { siblings, parent, percentage, position } = ingredient;
   if (position > MAX_FIRST_PLACE) return false;
   if (siblings.slice(0, MAX_FIRST_PLACE).find(isMoreThanWater) !== ingredient) return false;
@@ -72,16 +77,29 @@ function ceilingOf(ingredient: Ingredient): number {
   return ceiling;
 }
 
-/** How much the label shows of the food that `words` name in an ingredient. */
-export function amountOf(ingredient: Ingredient, words: readonly Piece[]): Amount {
+/** The highest share that keeps a serving of the product within a food's low portion. */
+function lowShareOf({ aisle, measures }: Food, { grams }: LowPortion, words: readonly Piece[]): number {
+  // The portion of a fresh food says nothing about its powder or flour.
+  const isMilled = aisle !== 'grains' && words.some(({ term }) => term?.id === 'flour');
+  if (isMilled || hasWordOf(DRIED_FORMS, words)) return 0;
+  // A label may give the dry weight of what is eaten cooked.
+  return (100 * grams) / (measures.cooked ?? 1) / SERVING;
+}
+
+/** How much the label shows of what `words` name in an ingredient. With a `food`, its low portion counts too. */
+export function amountOf(ingredient: Ingredient, words: readonly Piece[], food?: Food): Amount {
   if (ingredient.zone !== 'list') return 'usual';
   const ceiling = ceilingOf(ingredient);
+  const isSmall =
+    ceiling <= SMALL_UP_TO ||
+    (ceiling < MAIN_FROM && !!food?.lowPortion && ceiling <= lowShareOf(food, food.lowPortion, words));
   if (isFirst(ingredient) && words.includes(ingredient.words.find(takesPlace) as Piece)) {
+    if (isSmall && ceiling <= DILUTED_UP_TO && ingredient.position > 1) return 'small';
     // Nothing comes first at 2%, so that figure is misread or means something else.
     return ceiling <= SMALL_UP_TO ? 'usual' : 'main';
   }
   if (ceiling >= MAIN_FROM && shareOf(ingredient) !== null) return 'main';
-  return ceiling <= SMALL_UP_TO ? 'small' : 'usual';
+  return isSmall ? 'small' : 'usual';
 }
 
 /** Potent foods and concentrates count in any amount. */

@@ -16,7 +16,7 @@ export interface Ingredient {
   /** Place among the main ingredients, from 1. */
   position: number;
   percentage: number | null;
-  /** Whether it stands under "2% or less of". */
+  /** Whether it is 2% or less: by the words "2% or less of", or by its place in a printed list. */
   isMinor: boolean;
   /** How it is tied to the next ingredient, with which it may share an ending. */
   tie: 'hyphen' | 'and' | null;
@@ -27,7 +27,7 @@ export interface Ingredient {
 const MAX_DEPTH = 8;
 
 /** The opening brackets that are closed within their sentence, and the brackets that close them. */
-function pairedBrackets(pieces: readonly Piece[]): Set<Piece> {
+export function pairedBrackets(pieces: readonly Piece[]): Set<Piece> {
   const paired = new Set<Piece>();
   let opened: Piece[] = [];
   for (let at = 0; at < pieces.length; at++) {

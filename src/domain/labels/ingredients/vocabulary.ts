@@ -28,8 +28,10 @@ export const CONCENTRATED_FORMS = wordSet(
   'syrup, concentrate, concentrated, stroop, siroop, concentraat, concentraten, geconcentreerd, diksap',
 );
 
-/** These make a concentrate of a lactose food. */
-export const DRIED_FORMS = wordSet('powder, powdered, dried, solid, poeder, gedroogd');
+/** A food in these forms has lost its water. A lactose food is then a concentrate. */
+export const DRIED_FORMS = wordSet(
+  'powder, powdered, dried, dehydrated, solid, poeder, gedroogd, gevriesdroogd',
+);
 
 /** After a dairy food, these show that its percentage is a fat content. */
 export const FAT_NAMES = wordSet('fat, milkfat, butterfat, vet, vetgehalte, melkvet');

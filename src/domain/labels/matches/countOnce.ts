@@ -51,7 +51,7 @@ const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
     if (mention.ingredient.children.length === 0) return true;
     const subList = subListOf(mentions, at).filter(
       (below) =>
-        (isSure(below) || !isSure(mention)) && !(below.food === mention.food && isMoreThan(mention, below)),
+        (isSure(below) || !isSure(mention)) && !((below.food === mention.food || below.amount === 'small') && isMoreThan(mention, below)),
     );
     return subList.length === 0 || !isShownBy(mention, subList);
   });

@@ -120,10 +120,23 @@ function wordsAround(
   return { start, end };
 }
 
+/** The record that the words name, which may be a form of the food: pasta for wheat. */
+export const formNamedBy = (words: readonly Piece[], food: Food): Food =>
+  words.findLast(({ term }) => term?.trigger === food)?.term?.food ?? food;
+
 function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: readonly Piece[]): Mention {
-  const shown = amountOf(ingredient, words);
+  const shown = amountOf(ingredient, words, formNamedBy(words, food));
   const amount = shown === 'small' && !canBeSmall(food, words) ? 'usual' : shown;
-  return { food, ingredient, name, words, amount, doubt: doubtOf(name, food) };
+  const doubt = doubtOf(name, food);
+  // A doubtful food matters in some portions, and a small amount is none of those.
+  return {
+    food,
+    ingredient,
+    name,
+    words,
+    amount,
+    doubt: amount === 'small' && doubt === 'doubtfulFood' ? null : doubt,
+  };
 }
 
 /** Every trigger food that the ingredients name and nothing clears. `product` is what its name says it is. */

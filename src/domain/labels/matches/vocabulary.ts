@@ -123,3 +123,14 @@ export const NAMED_MORE_EXACTLY: Readonly<Record<string, string>> = {
   fig: 'dried-fig',
   plum: 'prune',
 };
+
+/** Little or nothing of a free food is left in these: sunflower oil, lemon flavouring. */
+export const LEAVES_ITS_SOURCE: readonly string[] = [
+  'oil',
+  'starch',
+  'glucose',
+  'lecithin',
+  'vinegar',
+  'flavouring',
+  'flavoured',
+];

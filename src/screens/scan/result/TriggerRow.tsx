@@ -24,16 +24,16 @@ export function TriggerRow({ match, worded, onAdjust }: TriggerRowProps): ReactE
   const { group, groups, decidedBy } = match;
   const { name, facts, reason, subject } = worded;
 
-  const groupName = t(`common.groups.${group}`);
+  const groupName = group && t(`common.groups.${group}`);
   const tolerance = wordMatchLevel(match, voice);
   const contribution = number(match.contribution, 2);
 
   return (
     <View>
       <Tappable
-        label={[name, groupName, tolerance, ...facts, t('scan.result.contribution', { contribution })].join(
-          ', ',
-        )}
+        label={[name, groupName ?? [], tolerance, ...facts, t('scan.result.contribution', { contribution })]
+          .flat()
+          .join(', ')}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         className="gap-1 py-3 pl-5 pr-3"
@@ -48,7 +48,7 @@ export function TriggerRow({ match, worded, onAdjust }: TriggerRowProps): ReactE
           <Icon name={open ? 'expand-less' : 'expand-more'} />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Tag label={groupName} />
+          {groupName !== null && <Tag label={groupName} />}
           <AppText variant="caption" tone="muted" className="shrink">
             {tolerance}
           </AppText>
