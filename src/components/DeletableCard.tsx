@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,10 +12,12 @@ import { Tappable, type TappableProps } from './Tappable';
 interface DeletableCardProps extends Pick<TappableProps, 'label' | 'onPress' | 'children'> {
   /** Should offer an undo: a swipe asks no question. */
   onDelete: () => Promise<unknown>;
+  /** An icon button in the bottom right corner, which the children must leave free. */
+  corner?: ReactNode;
 }
 
 /** A card in a list. Tap to open; swipe left, or use the screen reader's action, to delete. */
-export function DeletableCard({ label, onPress, onDelete, children }: DeletableCardProps): ReactElement {
+export function DeletableCard({ label, onPress, onDelete, corner, children }: DeletableCardProps): ReactElement {
   const { t } = useTranslation();
   const remove = (): Promise<unknown> => onDelete().catch(reportFailedSave);
   const { gesture, style, isSwiping } = useSwipeToDelete(remove);
@@ -44,6 +46,7 @@ export function DeletableCard({ label, onPress, onDelete, children }: DeletableC
             >
               {children}
             </Tappable>
+{corner ? <View className="absolute bottom-0 right-1">{corner}</View> : null}
           </View>
         </Animated.View>
       </GestureDetector>

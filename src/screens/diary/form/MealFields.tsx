@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipLine } from '../../../components/ChipLine';
 import { FieldLabel } from '../../../components/FieldLabel';
+import { IconButton } from '../../../components/IconButton';
 import { Segments } from '../../../components/Segments';
 import { TextField } from '../../../components/TextField';
 import { isSameDish } from '../../../domain/diary/dishAnswers';
 import { PORTIONS } from '../../../domain/diary/entries';
-import { completedWith, isBlank, linkedTo } from '../../../domain/diary/mealDraft';
+import { completedWith, isBlank, linkedTo, tidyName } from '../../../domain/diary/mealDraft';
 import { useCompletions } from '../../../hooks/diary/earlierMeals';
 import { useScansNamed } from '../../../hooks/diary/useLinkableScans';
 import { mealNameOfScan } from '../../../wording/scan/wordScans';
@@ -52,13 +53,15 @@ function Completions({ meal, onChange }: MealProps): ReactElement {
 interface MealFieldsProps extends MealProps {
   mealId: string | null;
   problem: string | undefined;
+  /** Left out for a meal's only food, which goes with the meal. */
+  onRemove: (() => void) | undefined;
 }
 
-export function MealFields({ meal, mealId, problem, onChange }: MealFieldsProps): ReactElement {
+export function MealFields({ meal, mealId, problem, onChange, onRemove }: MealFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <TextField
+<View className="flex-row items-end"><View className="flex-1"><TextField
         label={t('diary.meal.name')}
         placeholder={t('diary.meal.placeholder')}
         autoFocus={isBlank(meal)}
@@ -66,7 +69,7 @@ export function MealFields({ meal, mealId, problem, onChange }: MealFieldsProps)
         value={meal.mealName}
         onChangeText={(mealName) => onChange({ ...meal, mealName })}
         error={problem}
-      />
+      /></View>{onRemove && <IconButton icon="close" label={t('diary.meal.remove', { name: tidyName(meal.mealName) || t('diary.meal.unnamed') })} onPress={onRemove} />}</View>
       {meal.scanId === null ? (
         // One line, so that the fields below stay put while the completions change.
         <ChipLine>

@@ -63,6 +63,11 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
     show([...meals, fresh], fresh);
   };
 
+  const remove = (meal: MealDraft): void => {
+    const others = meals.filter((each) => each !== meal);
+    show(others, meal === openMeal ? others.at(-1)! : openMeal);
+  };
+
   return (
     <>
       {meals.map((meal, index) => (
@@ -71,6 +76,7 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
             <MealFields
               meal={meal}
               mealId={draft.mealId}
+              onRemove={meals.length > 1 ? () => remove(meal) : undefined}
               problem={problemAt(`meals.${index}`)}
               onChange={(changed) =>
                 set(
@@ -84,23 +90,12 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
               meal={meal}
               problem={problemAt(`meals.${index}`)}
               onOpen={() => show(meals, meal)}
-              onRemove={() =>
-                show(
-                  meals.filter((each) => each !== meal),
-                  openMeal,
-                )
-              }
+              onRemove={() => remove(meal)}
             />
           )}
         </View>
       ))}
-      <Button
-        variant="tonal"
-        icon="add"
-        label={t('diary.meal.another')}
-        disabled={isBlank(openMeal)}
-        onPress={addAnother}
-      />
+{!isBlank(openMeal) && <Button variant="tonal" icon="add" label={t('diary.meal.another')} onPress={addAnother} />}
     </>
   );
 }

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { removeEntry } from '../../../actions/diary/changeDiary';
 import { AppText } from '../../../components/AppText';
 import { DeletableCard } from '../../../components/DeletableCard';
+import { Icon } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
 import { Tag } from '../../../components/Tag';
+import { Tappable } from '../../../components/Tappable';
 import { clockText, minuteOfDay, offsetText } from '../../../domain/diary/days';
 import { entriesOf, type TimelineItem } from '../../../domain/diary/timeline';
 import { useHasLargeText } from '../../../hooks/screenRoom';
@@ -38,6 +40,7 @@ export const TimelineCard = memo(function TimelineCard({
   const hasLargeText = useHasLargeText();
   const { title, details, tags, figure, note } = describeItem(item, voice);
   const [entry] = entriesOf(item);
+  const isMeal = item.type === 'meal';
   const tone = toneOf(entry);
   const time = clockText(minuteOfDay(entry));
   const offset = isOnDeviceClock ? null : offsetText(entry);
@@ -56,14 +59,15 @@ export const TimelineCard = memo(function TimelineCard({
       label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
       onDelete={() => removeEntry(entry.id)}
+corner={isMeal && <Tappable label={t('diary.meal.again', { name: title })} onPress={() => navigation.navigate('Entry', { repeatOf: entry.id })} className="items-center justify-center rounded-full"><Icon name="replay" /></Tappable>}
     >
       {!hasLargeText && (
         <View className="self-start">
           <IconDisc name={iconOf(item)} tone={tone} />
         </View>
       )}
-      <View className="flex-1 gap-0.5">
-        <View className={`items-baseline gap-x-3 ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
+      <View className={`flex-1 gap-0.5 ${isMeal ? 'min-h-14 pr-9' : ''}`}>
+        <View className={`items-baseline gap-x-3 ${isMeal ? '-mr-9' : ''} ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
           <AppText variant="title" className="min-w-0 max-w-full shrink grow">
             {title}
             {figure && (
