@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { stringsIn } from '../src/i18n/strings';
 import { aMeal } from '../src/testing/builders';
 import { momentAt } from '../src/testing/moments';
-import { button } from './support/app';
+import { button, openTab } from './support/app';
 import { add, rows, startDiary } from './support/diary';
 import { expect, test } from './support/test';
 
@@ -13,8 +13,9 @@ for (const [language, dish] of [
   ['en', 'Lentil soup with bread and mushrooms'],
   ['nl', 'Linzensoep met brood en champignons'],
 ] as const) {
-  const { common, diary } = stringsIn(language);
-  const { contents, onion } = diary.meal;
+  const { common, diary, kitchen } = stringsIn(language);
+  const { contents, origin } = diary.meal;
+  const onion = contents['onion-garlic'];
   const nameField = (page: Page) => page.getByRole('textbox', { name: diary.meal.name });
   const guess = (content: string) => diary.meal.spokenGuess.replace('{{content}}', content);
 
@@ -26,9 +27,8 @@ for (const [language, dish] of [
     await expect(rows(page)).toContainText(`${contents['onion-garlic']}?`);
     await add(page, diary.types.meal, language);
     await nameField(page).fill(dish.toUpperCase());
-    await expect(choice(page, onion.probably)).toBeChecked();
     await expect(chip(page, contents.GOS)).toBeChecked();
-    await choice(page, onion.no).click();
+    await chip(page, guess(onion)).click();
     await chip(page, diary.meal.earlier_one).click();
     await button(page, common.save).click();
     await expect(rows(page)).toHaveCount(2);
@@ -36,7 +36,7 @@ for (const [language, dish] of [
 
     await add(page, diary.types.meal, language);
     await nameField(page).fill(dish);
-    await expect(choice(page, onion.no)).toBeChecked();
+    await expect(chip(page, onion)).not.toBeChecked();
   });
 
   test(`${language}: guesses are marked, and a chip answers for itself alone`, async ({ page }) => {
@@ -48,6 +48,40 @@ for (const [language, dish] of [
       await chip(page, guess(content)).click();
     await chip(page, contents.wheat).click();
     await expect(chip(page, contents.wheat)).toBeChecked();
-    await expect(choice(page, onion.probably)).toBeChecked();
+    await expect(chip(page, guess(onion))).toBeChecked();
+  });
+
+  test(`${language}: the kitchen is asked once, a bought meal is eaten again, and Profile changes the answer`, async ({
+    page,
+  }) => {
+    const earlier = aMeal({ ...momentAt('2027-01-13T07:00'), mealName: 'Risotto' });
+    const withOnion = rows(page).filter({ hasText: `${onion}?` });
+    const sheet = page.getByRole('dialog');
+    await startDiary(page, { language, data: { entries: [earlier] } });
+    await expect(withOnion).toHaveCount(1);
+    await add(page, diary.types.meal, language);
+    await nameField(page).fill('nasi gor');
+    await button(page, 'Nasi goreng').click();
+    await button(page, kitchen.no).click();
+    await button(sheet, common.save).click();
+    await expect(chip(page, onion)).not.toBeChecked();
+    await button(page, new RegExp(`^${origin.home}`)).click();
+    await expect(chip(page, guess(onion))).toBeChecked();
+    await button(page, common.save).click();
+    await expect(rows(page)).toHaveCount(2);
+    await expect(withOnion).toHaveText([/Nasi goreng/]);
+
+    await button(page, diary.meal.again.replace('{{name}}', 'Nasi goreng')).click();
+    await expect(page.getByText(origin.bought)).toBeVisible();
+    await expect(page.getByText(kitchen.question)).toBeHidden();
+    await button(page, common.save).click();
+    await expect(withOnion).toHaveCount(2);
+
+    await openTab(page, common.tabs.Profile);
+    await button(page, `${kitchen.title}. ${kitchen.without}`).click();
+    await choice(page, kitchen.yes).click();
+    await button(sheet, common.save).click();
+    await openTab(page, common.tabs.Diary);
+    await expect(withOnion).toHaveCount(3);
   });
 }

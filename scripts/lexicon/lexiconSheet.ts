@@ -7,7 +7,7 @@ import {
   WHEAT_UNLESS,
   YIELDS_TO,
 } from '../../src/domain/foods/clearings';
-import { asChances, type Chances } from '../../src/domain/foods/contents';
+import { type Chances } from '../../src/domain/foods/contents';
 import { familyOf, MAY_HIDE_ONION } from '../../src/domain/foods/families';
 import { heldBy, usualTriggers } from '../../src/domain/foods/holdings';
 import { SOURCES } from '../../src/domain/foods/sources';
@@ -21,7 +21,6 @@ import {
   SPLIT_BY_LACTASE,
 } from '../../src/domain/labels/matches/vocabulary';
 import { MEAL_WORD_LISTS } from '../../src/domain/meals/mealDictionary';
-import { usuallyAddedTo } from '../../src/domain/meals/usualAdditions';
 import type { MealWordList } from '../../src/domain/meals/words/mealWord';
 import { SHARED_LISTS } from '../../src/domain/words/sharedTerms';
 import type { Role, WordList } from '../../src/domain/words/term';
@@ -46,7 +45,6 @@ const COLUMNS = [
   'portion sources',
   'grams per measure',
   'holds',
-  'added in a meal',
   'note',
   'Dutch note',
   'source',
@@ -117,7 +115,6 @@ function foodRow(food: Food): Row {
     aisle,
     'counts as': listed(usualTriggers(food).map((trigger) => trigger.id)),
     holds: percentages(heldBy(food)),
-    'added in a meal': percentages(asChances(usuallyAddedTo(food))),
     ...portionColumns(food),
     ...(food.groups.length > 0 && triggerColumns(food)),
   };

@@ -17,7 +17,13 @@ interface DeletableCardProps extends Pick<TappableProps, 'label' | 'onPress' | '
 }
 
 /** A card in a list. Tap to open; swipe left, or use the screen reader's action, to delete. */
-export function DeletableCard({ label, onPress, onDelete, corner, children }: DeletableCardProps): ReactElement {
+export function DeletableCard({
+  label,
+  onPress,
+  onDelete,
+  corner,
+  children,
+}: DeletableCardProps): ReactElement {
   const { t } = useTranslation();
   const remove = (): Promise<unknown> => onDelete().catch(reportFailedSave);
   const { gesture, style, isSwiping } = useSwipeToDelete(remove);
@@ -46,7 +52,7 @@ export function DeletableCard({ label, onPress, onDelete, corner, children }: De
             >
               {children}
             </Tappable>
-{corner ? <View className="absolute bottom-0 right-1">{corner}</View> : null}
+            {corner ? <View className="absolute bottom-0 right-1">{corner}</View> : null}
           </View>
         </Animated.View>
       </GestureDetector>

@@ -7,7 +7,7 @@ import { deviceClock } from '../i18n/deviceClock';
 import { ENTRY_TYPES, SYMPTOM_TAGS } from '../domain/diary/entries';
 import { dishAnswersOf, entriesOfDraft, entryDraftSchema, newDraft } from '../domain/diary/entryDraft';
 import { dishTaught } from '../domain/diary/dishAnswers';
-import { BLANK_MEAL, holdingNone } from '../domain/diary/mealDraft';
+import { BLANK_MEAL, factsOf, holdingNone } from '../domain/diary/mealDraft';
 import { openScan, withAnswer } from '../domain/scan/scanLists';
 import { aBackup, aNote } from '../testing/builders';
 import { migratedDatabase } from '../testing/sqlite';
@@ -59,7 +59,8 @@ test('whatever the form or a lookup accepts can be stored, exported and restored
     list: textUpTo(3000),
   });
   const property = fc.asyncProperty(inputs, async ({ type, date, name, list, ...typed }) => {
-    const meal = holdingNone({ ...BLANK_MEAL, mealName: name }, [], true);
+    const food = { ...BLANK_MEAL, mealName: name };
+    const meal = holdingNone(food, factsOf(food, []), true);
     const draft = {
       ...newDraft(type, momentOn(deviceClock, date.getTime()), meal),
       ...typed,

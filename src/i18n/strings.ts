@@ -4,6 +4,7 @@ import { dayReview } from './dayReview';
 import { diary } from './diary';
 import { foodTests } from './foodTests';
 import { insights } from './insights';
+import { kitchen } from './kitchen';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { profile } from './profile';
@@ -38,6 +39,7 @@ const flows = {
   diary,
   foodTests,
   insights,
+  kitchen,
   onboarding,
   premium,
   profile,

@@ -112,13 +112,20 @@ export const WRITES: Record<string, Write> = {
   'a meal of two foods, and what one holds': {
     open: by(
       () => openScreen('Entry', { type: 'meal', mealName: 'Stew' }),
-      () => [t('diary.meal.onion.no'), 'radio'],
+      () => [/^Onion or garlic/, 'checkbox'],
       () => [/^Add another/],
       () => type(screen.findByPlaceholderText(/onion soup/), 'Tea'),
       save,
     ),
     stores: { entries: [{ mealName: 'Stew' }, { mealName: 'Tea' }], dishes: [{ mealName: 'Stew' }] },
     times: ['13 23:58 +1'],
+  },
+  "the kitchen's answer": {
+    open: by(
+      () => openScreen('Entry', { type: 'meal', mealName: 'Stew' }),
+      () => [t('kitchen.yes')],
+    ),
+    stores: { kitchen: [{ cooksWithOnion: true, since: null }] },
   },
   'a moved meal': {
     data: { entries: foods },

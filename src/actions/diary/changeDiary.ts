@@ -28,6 +28,7 @@ import {
   remedyDraft,
   type EntryDraft,
 } from '../../domain/diary/entryDraft';
+import { inKitchen } from '../../domain/diary/kitchen';
 import { nameOfMeal, type Meal } from '../../domain/diary/meals';
 import { toggledTag } from '../../domain/diary/tags';
 import type { Answers } from '../../domain/foods/contents';
@@ -35,6 +36,7 @@ import { i18n } from '../../i18n/i18n';
 import { newId } from '../../services/ids';
 import { showDiaryDay } from '../../stores/diaryDay';
 import { refresh } from '../../stores/queryClient';
+import { useSettings } from '../../stores/settings';
 import { offerUndo, offerUndoOfDeletion, type Undo } from '../feedback';
 import { showInWeek } from './weeks';
 
@@ -78,7 +80,7 @@ async function apply(plan: Plan): Promise<Undo> {
   });
   const { shown } = made;
   if (shown) {
-    showInWeek(dayOf(shown), made.ids, made.entries);
+    showInWeek(dayOf(shown), made.ids, inKitchen(made.entries, useSettings.getState().kitchen));
     showDiaryDay(dayOf(shown), shown.id);
   }
   void refresh('diary');

@@ -13,13 +13,13 @@ import {
   newDraft,
   type EntryDraft,
 } from './entryDraft';
-import { answered, BLANK_MEAL, type MealDraft } from './mealDraft';
+import { answered, BLANK_MEAL, factsOf, type MealDraft } from './mealDraft';
 import { groupMeals } from './meals';
 
 const now = momentAt('2027-01-13T10:15');
 const draft = (type: EntryType, fields: Partial<EntryDraft> = {}) => ({ ...newDraft(type, now), ...fields });
 const meal = (mealName: string, fields: Partial<MealDraft> = {}) => ({ ...BLANK_MEAL, mealName, ...fields });
-const withGarlic = (food: MealDraft) => answered(food, [], 'onion-garlic', true);
+const withGarlic = (food: MealDraft) => answered(food, factsOf(food, []), { 'onion-garlic': true });
 
 const problems = (value: EntryDraft, storedAt?: number) =>
   entryDraftSchema(() => now.at, storedAt)

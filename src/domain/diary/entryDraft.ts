@@ -16,6 +16,7 @@ import {
   type DiaryEntry,
   type RememberedDish,
   type EntryType,
+  type MealEntry,
   type Moment,
 } from './entries';
 import {
@@ -157,10 +158,17 @@ export function entriesOfDraft(
     type,
     mealId: draft.mealId ?? base.id,
     portion: meal.portion,
-    isHomemade: null,
     id: ids[index]!,
     text: index === 0 ? base.text : '',
   }));
+}
+
+export function draftEatenAgain(
+  foods: readonly MealEntry[],
+  moment: Moment,
+  dishes: readonly RememberedDish[],
+): EntryDraft {
+  return { ...newDraft('meal', moment), meals: foods.map((food) => draftToRepeat(food, dishes)) };
 }
 
 /** The foods of an earlier meal as a new one. `ids` are sorted, and as many as it has foods. */
@@ -170,8 +178,7 @@ export function eatenAgain(
   ids: readonly string[],
   dishes: readonly RememberedDish[],
 ): DiaryEntry[] {
-  const meals = foods.map((food) => draftToRepeat(food, dishes));
-  return entriesOfDraft({ ...newDraft('meal', moment), meals }, ids, dishes);
+  return entriesOfDraft(draftEatenAgain(foods, moment, dishes), ids, dishes);
 }
 
 /** What the user said of each dish in the form. */

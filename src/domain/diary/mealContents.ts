@@ -4,6 +4,7 @@ import {
   CONTENTS,
   FODMAP_CONTENTS,
   FRUCTAN_CONTENTS,
+  isGuess,
   LIKELY,
   type Chances,
   type Content,
@@ -14,7 +15,8 @@ import { readMealName, type MealContents } from '../meals/readMealName';
 import type { ListedContents, MealEntry } from './entries';
 
 /** All that says what a food holds. */
-export type FoodFacts = Pick<MealEntry, 'mealName' | 'scanId' | 'answers'> & ListedContents;
+export type FoodFacts = Pick<MealEntry, 'mealName' | 'scanId' | 'answers' | 'isHomemade' | 'cooksWithOnion'> &
+  ListedContents;
 
 /** Groups without a scan come from the first release, which stored what it read in a name. */
 const READ_EARLIER = 0.8;
@@ -41,7 +43,7 @@ function listedFructans(food: FoodFacts, named: Chances): Partial<Chances> {
   if (sources.length > 0) return holds;
   // Each source's chance by the name, given that there is one.
   for (const each of FRUCTAN_CONTENTS) holds[each] = either(named[each], ANY_SOURCE);
-  const any = combined([holds]).fructans;
+  const any = FRUCTAN_CONTENTS.map((each) => holds[each] ?? 0).reduce(either);
   for (const each of FRUCTAN_CONTENTS) {
     const prior = holds[each] ?? 0;
     holds[each] = prior === 1 ? chance : either(0, Math.min(MOST_GUESS, (chance * prior) / any));
@@ -65,9 +67,27 @@ function withList(food: FoodFacts, named: Chances): Partial<Chances> {
   return holds;
 }
 
-/** What a stored food holds: by the user's answers, else by its scan's list, else by its name. */
+/** What the user said, or else whether the onion that its name suggests would be the cook's own doing. */
+export function countsAsHomemade({ mealName, scanId, isHomemade }: FoodFacts): boolean {
+  const { chances, onionBesidesCook } = readMealName(mealName);
+  return scanId === null && (isHomemade ?? onionBesidesCook < chances['onion-garlic']);
+}
+
+/** Even a kitchen without onion has a stock cube or a spice mix, so this stays a guess. */
+const IN_KITCHEN_WITHOUT = 0.02;
+
+/** What the name says, in the kitchen that the food came from. */
+function namedContents({ mealName, scanId, isHomemade, cooksWithOnion }: FoodFacts): MealContents {
+  const named = readMealName(mealName);
+  const usual = named.chances['onion-garlic'];
+  if (cooksWithOnion !== false || scanId !== null || isHomemade === false || !isGuess(usual)) return named;
+  const left = Math.max(IN_KITCHEN_WITHOUT, isHomemade ? 0 : named.onionBesidesCook);
+  return { ...named, chances: combined([{ ...named.chances, 'onion-garlic': Math.min(usual, left) }]) };
+}
+
+/** What a stored food holds: by the user's answers, else by its scan's list, else by its name and their kitchen. */
 export function contentsOf(food: FoodFacts): MealContents {
-  const named = readMealName(food.mealName);
+  const named = namedContents(food);
   const { groups, answers } = food;
   if (groups === null && food.foodIds.length === 0 && Object.keys(answers).length === 0) return named;
 

@@ -1,25 +1,29 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { aMeal, aScan } from '../../testing/builders';
+import type { Content } from '../foods/contents';
 import { dishTaught, mealsAnswered, mealsCorrected } from './dishAnswers';
 import type { RememberedDish } from './entries';
 import { contentsOf, likelyContents } from './mealContents';
 import {
-  answered,
   answersGiven,
-  asksAboutOnion,
   BLANK_MEAL,
   completedWith,
   draftOfMeal,
   draftToRepeat,
   factsOf,
-  holdingNone,
   linkedTo,
-  toggled,
+  mayHideOnion,
   unlinked,
+  withOrigin,
   type MealDraft,
 } from './mealDraft';
+import * as taps from './mealDraft';
 
+const answered = (draft: MealDraft, dishes: RememberedDish[], content: Content, holds?: boolean) =>
+  taps.answered(draft, factsOf(draft, dishes), { [content]: holds });
+const toggled = (draft: MealDraft, chip: Content) => taps.toggled(draft, factsOf(draft, []), chip);
+const holdingNone = (draft: MealDraft) => taps.holdingNone(draft, factsOf(draft, []), true);
 const named = (mealName: string, draft: MealDraft = BLANK_MEAL) => ({ ...draft, mealName });
 const chancesOf = (draft: MealDraft, dishes: RememberedDish[] = []) =>
   contentsOf(factsOf(draft, dishes)).chances;
@@ -50,7 +54,7 @@ test('a name that is mended or added to keeps its answers, but a "no" hides noth
   const soup = answered(named('Soup'), [], 'onion-garlic', false);
   assert.deepEqual(likely(named('Soup with rice', soup)), []);
   assert.deepEqual(likely(named('Soup with garlic', soup)), ['onion-garlic']);
-  const none = holdingNone(named('Yoghurt'), [], true);
+  const none = holdingNone(named('Yoghurt'));
   assert.deepEqual(likely(named('Yoghurt with cake', none)), ['wheat', 'fatty']);
 });
 
@@ -76,29 +80,40 @@ test('a remembered dish counts for a typed name and a repeat, but not for a stor
 });
 
 test('a chip answers for its own content only', () => {
-  const off = toggled(named('Sandwich'), [], 'wheat');
+  const off = toggled(named('Sandwich'), 'wheat');
   assert.deepEqual(answersGiven(off), { wheat: false });
-  assert.deepEqual(answersGiven(toggled(off, [], 'wheat')), { wheat: true });
+  assert.deepEqual(answersGiven(toggled(off, 'wheat')), { wheat: true });
 });
 
 test('a chip that is tapped on and off again has had no answer, but a remembered yes can become a no', () => {
-  const on = toggled(named('Chicken stew'), [], 'coffee');
-  assert.deepEqual(factsOf(toggled(on, [], 'coffee'), []).answers, {});
-  assert.deepEqual(answersGiven(toggled(draftOfMeal(stew), [], 'lactose')), { lactose: false });
+  const on = toggled(named('Chicken stew'), 'coffee');
+  assert.deepEqual(factsOf(toggled(on, 'coffee'), []).answers, {});
+  assert.deepEqual(answersGiven(toggled(draftOfMeal(stew), 'lactose')), { lactose: false });
 });
 
-test('"None of these" leaves the answer to the question about onion alone', () => {
-  assert.deepEqual(likely(holdingNone(draftOfMeal(stew), [], true)), ['onion-garlic']);
-  assert.equal(answersGiven(holdingNone(named('Soup'), [], true))['onion-garlic'], undefined);
-  assert.deepEqual(likely(holdingNone(named('Onion soup'), [], true)), []);
+test('the onion of an open recipe can be denied, by its chip or by "None of these"', () => {
+  const salad = toggled(toggled(named('Salad'), 'onion-garlic'), 'onion-garlic');
+  assert.deepEqual(answersGiven(salad), { 'onion-garlic': false });
+  assert.deepEqual(likely(holdingNone(draftOfMeal(stew))), []);
 });
 
-test('the question is asked only of an open recipe without a list', () => {
+test('a dish stays bought when it is repeated or its name is mended, but not under another name', () => {
+  const bought = withOrigin(named('Chicken stew'), factsOf(named('Chicken stew'), []), false);
+  const repeated = draftToRepeat({ ...stew, isHomemade: false }, noOnion);
+  assert.deepEqual(
+    [named('Stew'), repeated, named('Chicken stews', bought), named('Soup', bought)].map(
+      (draft) => factsOf(draft, noOnion).isHomemade,
+    ),
+    [null, false, false, null],
+  );
+});
+
+test('only an open recipe without a list may hide onion', () => {
   const asks = ['Stew', 'Qwzx', 'Onion soup', 'Apple', 'Stew zonder ui en knoflook'].map((name) =>
-    asksAboutOnion(named(name)),
+    mayHideOnion(named(name)),
   );
   assert.deepEqual(asks, [true, true, false, false, false]);
-  assert.equal(asksAboutOnion(linkedTo(named('Stew'), aScan(), 'Rice')), false);
+  assert.equal(mayHideOnion(linkedTo(named('Stew'), aScan(), 'Rice')), false);
 });
 
 test('a dish learns what was tapped and nothing else, and forgets an answer that is taken back', () => {

@@ -12,6 +12,7 @@ export interface MealDraft {
   mealName: string;
   portion: Portion;
   scanId: string | null;
+  isHomemade: boolean | null;
   /** What a scan, a stored meal or the user's taps say, with the name that it was said of. */
   known: (RememberedDish & ListedContents) | null;
   /** What the user answered in this form, which the dish is to remember. */
@@ -23,6 +24,7 @@ export const BLANK_MEAL: MealDraft = {
   mealName: '',
   portion: 'normal',
   scanId: null,
+  isHomemade: null,
   known: null,
   tapped: [],
   appliesToEarlier: false,
@@ -35,12 +37,13 @@ export const isBlank = ({ mealName, scanId }: MealDraft): boolean =>
 
 /** The stored meal as it is: what its dish has been taught since has no say. */
 export function draftOfMeal(meal: MealEntry): MealDraft {
-  const { mealName, portion, scanId, answers, groups, doubtfulGroups, foodIds } = meal;
+  const { mealName, portion, scanId, isHomemade, answers, groups, doubtfulGroups, foodIds } = meal;
   return {
     ...BLANK_MEAL,
     mealName,
     portion,
     scanId,
+    isHomemade,
     known: { mealName, answers, groups, doubtfulGroups, foodIds },
   };
 }
@@ -86,60 +89,58 @@ function carriedOver({ mealName: before, answers }: RememberedDish, after: strin
 
 /** What is known of the food: by its scan or stored meal, else by its remembered dish. */
 export function factsOf(
-  { mealName: typed, scanId, known }: MealDraft,
+  { mealName: typed, scanId, isHomemade, known }: MealDraft,
   dishes: readonly RememberedDish[],
 ): FoodFacts {
   const mealName = tidyName(typed);
-  if (known && (scanId !== null || isSameDish(known.mealName, mealName)))
-    return { ...known, mealName, scanId };
+  const own = { mealName, scanId, isHomemade };
+  if (known && (scanId !== null || isSameDish(known.mealName, mealName))) return { ...known, ...own };
   const remembered = dishNamed(dishes, mealName)?.answers;
   if (!known || !isStillThatDish(known.mealName, mealName))
-    return { ...NOT_LISTED, mealName, scanId, answers: remembered ?? {} };
-  return { ...known, mealName, scanId, answers: { ...remembered, ...carriedOver(known, mealName) } };
+    return { ...NOT_LISTED, ...own, isHomemade: known ? null : isHomemade, answers: remembered ?? {} };
+  return { ...known, ...own, answers: { ...remembered, ...carriedOver(known, mealName) } };
 }
 
-/** Whether "Onion or garlic in it?" is worth asking: the recipe is open, and no list says. */
-export function asksAboutOnion({ mealName, scanId }: Pick<MealDraft, 'mealName' | 'scanId'>): boolean {
+/** Whether the recipe is open, and no list says. */
+export function mayHideOnion({ mealName, scanId }: MealDraft): boolean {
   return scanId === null && isRecipeOpen(readMealName(mealName).chances);
 }
 
-/** Those that have a chip. The question takes the place of onion's. */
-export const chipsOf = (draft: MealDraft): readonly Content[] =>
-  asksAboutOnion(draft) ? CONTENTS.filter((each) => each !== 'onion-garlic') : CONTENTS;
+/** For such a dish the kitchen decides whether it counts as an onion meal. */
+export const isUsuallyCookedWithOnion = (draft: MealDraft): boolean =>
+  mayHideOnion(draft) && readMealName(draft.mealName).chances['onion-garlic'] >= LIKELY;
 
-/** Records answers. An undefined one leaves that content to be guessed again. */
-function withAnswers(draft: MealDraft, { scanId: _, ...facts }: FoodFacts, given: Answers): MealDraft {
+/** Records answers, which say nothing of the other contents. An undefined one leaves its content to be guessed again. */
+export function answered(draft: MealDraft, facts: FoodFacts, given: Answers): MealDraft {
+  const { mealName, groups, doubtfulGroups, foodIds } = facts;
   const answers = mergedAnswers(facts.answers, given);
   const tapped = CONTENTS.filter((each) => each in given || draft.tapped.includes(each));
-  return { ...draft, known: { ...facts, answers }, tapped };
+  return { ...draft, known: { mealName, answers, groups, doubtfulGroups, foodIds }, tapped };
 }
 
-/** "None of these" speaks for the chips, and not for the question. */
-export function holdingNone(
-  draft: MealDraft,
-  dishes: readonly RememberedDish[],
-  holdsNone: boolean,
-): MealDraft {
-  const given = chipsOf(draft).map((each) => [each, holdsNone ? false : undefined]);
-  return withAnswers(draft, factsOf(draft, dishes), Object.fromEntries(given));
+/** Like an answer, it is said of the food as it is now named. */
+export const withOrigin = (draft: MealDraft, facts: FoodFacts, isHomemade: boolean): MealDraft => ({
+  ...answered(draft, facts, {}),
+  isHomemade,
+});
+
+export function holdingNone(draft: MealDraft, facts: FoodFacts, holdsNone: boolean): MealDraft {
+  return answered(
+    draft,
+    facts,
+    Object.fromEntries(CONTENTS.map((each) => [each, holdsNone ? false : undefined])),
+  );
 }
 
-/** An answer about one content, which says nothing of the others. */
-export function answered(
-  draft: MealDraft,
-  dishes: readonly RememberedDish[],
-  content: Content,
-  holds: boolean | undefined,
-): MealDraft {
-  return withAnswers(draft, factsOf(draft, dishes), { [content]: holds });
-}
-
-/** A tap on a chip. One that was off, and is tapped on and off again, has had no answer. */
-export function toggled(draft: MealDraft, dishes: readonly RememberedDish[], chip: Content): MealDraft {
-  const facts = factsOf(draft, dishes);
-  if (contentsOf(facts).chances[chip] < LIKELY) return answered(draft, dishes, chip, true);
+/**
+ * A tap on a chip. One that was off, and is tapped on and off again, has had no answer. The onion of an open recipe
+ * is the exception, since that is the way to say that it had none.
+ */
+export function toggled(draft: MealDraft, facts: FoodFacts, chip: Content): MealDraft {
+  if (contentsOf(facts).chances[chip] < LIKELY) return answered(draft, facts, { [chip]: true });
   const wasOff = draft.tapped.includes(chip) && contentsOf({ ...facts, answers: {} }).chances[chip] < LIKELY;
-  return answered(draft, dishes, chip, wasOff ? undefined : false);
+  const isOpen = chip === 'onion-garlic' && mayHideOnion(draft);
+  return answered(draft, facts, { [chip]: wasOff && !isOpen ? undefined : false });
 }
 
 /** What the user said in this form of the food as it is now named. Of a scanned product no dish learns. */

@@ -1,6 +1,8 @@
+import { isGuess } from '../foods/contents';
 import { combined } from '../meals/chances';
 import { mainKind } from '../meals/mealKind';
 import type { MealContents } from '../meals/readMealName';
+import { LEFT } from '../meals/ruledOut';
 import type { DiaryEntry, MealEntry, Moment } from './entries';
 import { contentsOf } from './mealContents';
 
@@ -26,7 +28,13 @@ export function groupMeals(entries: readonly DiaryEntry[]): Meal[] {
 export function contentsOfMeal({ foods }: Meal): MealContents {
   if (foods.length === 1) return contentsOf(foods[0]);
   const parts = foods.map(contentsOf);
-  const chances = combined(parts.map((part) => part.chances));
+  // The milk that is logged with cereal takes the place of the milk that is guessed on it.
+  const hasOwnMilk = parts.some(({ kind }) => kind === 'dairy' || kind === 'plantMilk');
+  const chances = combined(
+    parts.map(({ kind, chances: own }) =>
+      hasOwnMilk && kind === 'cereal' && isGuess(own.lactose) ? { ...own, lactose: own.lactose * LEFT } : own,
+    ),
+  );
   return {
     // A list can have fructans without naming their source.
     chances: {

@@ -76,3 +76,19 @@ test('letters make a food, but not a slip in a barcode or a link', () => {
   for (const text of ['', 'u', '8712 3456', '87I23456789O6', 'https://example.org/01/1'])
     assert.ok(!isFoodText(text), text);
 });
+
+test('the plain food comes first, through a plural or a slip', () => {
+  const inEnglish = (typed: string) => suggestionsFor(typed, [], 'en').map(({ name }) => name);
+  assert.equal(inEnglish('eggs')[0], 'egg');
+  assert.ok(!inEnglish('eggs').includes('Greggs'));
+  assert.equal(inEnglish('aple')[0], 'apple');
+  assert.equal(inEnglish('pot')[0], 'potato');
+});
+
+test('offers a name that can be judged by its words, and completes its last word', () => {
+  assert.deepEqual(suggested('rode ui'), ['rode ui']);
+  for (const name of ['white bread', 'red onion', 'apple pie', 'uiensoep'])
+    assert.equal(suggested(name)[0], name);
+  assert.equal(suggested('kip met rij')[0], 'kip met rijst');
+  assert.deepEqual(suggested('zorbex met rij'), []);
+});

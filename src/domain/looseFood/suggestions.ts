@@ -2,12 +2,15 @@ import { withoutFiller } from '../barcodes/barcode';
 import { cached } from '../cached';
 import { CATALOGUE, namesOf, type Food } from '../foods/catalogue';
 import { LANGUAGES, type Language } from '../language';
+import { foldName, nameWords } from '../meals/nameWords';
+import { readMealName } from '../meals/readMealName';
 import { forEachInSlices, type Sliced } from '../patterns/slices';
 import {
   byCloseness,
   complete,
   indexed,
   isSlip,
+  isWhole,
   type Completed,
   type Completion,
   type Indexed,
@@ -31,8 +34,8 @@ const MOST_SUGGESTIONS = 6;
 /** However many products a user has, some room stays for foods. */
 const MOST_PRODUCTS_BESIDE_FOODS = 3;
 
-/** A food's shown name comes before its others, and the user's language before the other. */
-const RANK = { product: 0, ownLanguage: { shown: 1, other: 2 }, otherLanguage: { shown: 2, other: 3 } };
+/** The user's products have rank 0. A food has 1, and these are added: the plain food comes first. */
+const RANKS_LATER = { otherName: 1, otherLanguage: 1, dish: 1, brand: 3 };
 
 /** The catalogue's names for a class of ingredients, which nobody eats as such. */
 const CLASS_NAME = / or | of |colouring|kleurstof/;
@@ -40,14 +43,15 @@ const CLASS_NAME = / or | of |colouring|kleurstof/;
 function indexFoods(language: Language): SuggestionIndex {
   const byKey = new Map<string, Indexed<Suggestion>>();
   for (const from of [language, ...LANGUAGES.filter((other) => other !== language)]) {
-    const ranks = from === language ? RANK.ownLanguage : RANK.otherLanguage;
     for (const food of CATALOGUE) {
       const [shown = ''] = keysOf(food.name[from]);
       for (const name of namesOf(food, from)) {
-        const entry = indexed<Suggestion>({ name, kind: 'catalogue', food, rank: ranks.other });
+        const entry = indexed<Suggestion>({ name, kind: 'catalogue', food, rank: 1 });
         const key = entry.starts[0] ?? '';
-        if (food.type !== 'dish' && (key === shown || isInflectionOf(key, shown)))
-          entry.item.rank = ranks.shown;
+        if (key !== shown && !isInflectionOf(key, shown)) entry.item.rank += RANKS_LATER.otherName;
+        if (from !== language) entry.item.rank += RANKS_LATER.otherLanguage;
+        if (food.type === 'dish') entry.item.rank += RANKS_LATER.dish;
+        if (food.type !== 'plain' && /^[A-Z]/.test(name)) entry.item.rank += RANKS_LATER.brand;
         if (!byKey.has(key) && !CLASS_NAME.test(name)) byKey.set(key, entry);
       }
     }
@@ -62,7 +66,7 @@ export const foodIndex = cached(indexFoods, LANGUAGES.length);
 export function* indexProducts(products: readonly OwnProduct[]): Sliced<SuggestionIndex> {
   const index: Indexed<Suggestion>[] = [];
   yield* forEachInSlices(products, (product) => {
-    index.push(indexed({ ...product, kind: 'product', rank: RANK.product }));
+    index.push(indexed({ ...product, kind: 'product', rank: 0 }));
   });
   return index;
 }
@@ -84,9 +88,37 @@ const isSameFood = (one: Completed<Suggestion>, other: Completed<Suggestion>): b
 const withoutRepeats = (foods: readonly Completed<Suggestion>[]): Completed<Suggestion>[] =>
   foods.filter((food, at) => !foods.slice(0, at).some((earlier) => isSameFood(earlier, food)));
 
+/** A name that the catalogue lacks, but that can be judged by its words: "red onion", "apple pie". */
+function asTyped(typed: string): Completed<Suggestion>[] {
+  const name = typed.trim().replace(/\s+/g, ' ');
+  const { isUnderstood, foods } = readMealName(name);
+  const last = foods.at(-1);
+  // It ends in its food, and so is not still being typed.
+  if (!isUnderstood || !last || last.end < foldName(name).length) return [];
+  // One word that is known but not listed is a misspelling or a stem.
+  if (nameWords(name).length === 1) return [];
+  return complete(name, [indexed<Suggestion>({ name, kind: 'catalogue', food: last.food, rank: 1 })], 1);
+}
+
+/** "Rijst met broc" completes to "rijst met broccoli". */
+function byLastWord(typed: string, language: Language): Completed<Suggestion>[] {
+  const [, before = '', word = ''] = /^(.*\s)(\S+)$/.exec(typed.trim()) ?? [];
+  if (!nameWords(before).every(({ sense, isGuess }) => sense && !isGuess)) return [];
+  return complete(word, foodIndex(language), 2 * MOST_SUGGESTIONS)
+    .filter((food) => !isSlip(food))
+    .map((food) => ({ ...food, item: { ...food.item, name: before + food.item.name } }));
+}
+
+function foodsFor(typed: string, language: Language): Completed<Suggestion>[] {
+  const listed = complete(typed, foodIndex(language), 2 * MOST_SUGGESTIONS);
+  if (listed.some(isWhole)) return listed;
+  const foods = [...asTyped(typed), ...listed];
+  return foods.every(isSlip) ? [...byLastWord(typed, language), ...foods] : foods;
+}
+
 /** Foods, dishes and the user's own products for what is typed. A slip is assumed only when nothing fits as typed. */
 export function suggestionsFor(typed: string, products: SuggestionIndex, language: Language): Suggestion[] {
-  const foods = withoutRepeats(complete(typed, foodIndex(language), 2 * MOST_SUGGESTIONS));
+  const foods = withoutRepeats(foodsFor(typed, language));
   const own = complete(typed, products, MOST_SUGGESTIONS);
   const fitsAsTyped = ![...foods, ...own].every(isSlip);
   const isOffered = (each: Completed<Suggestion>): boolean => !fitsAsTyped || !isSlip(each);

@@ -1,6 +1,5 @@
 import { once } from '../cached';
 import type { Food } from '../foods/catalogue';
-import { asChances } from '../foods/contents';
 import { heldBy } from '../foods/holdings';
 import { KINDS } from '../foods/kinds';
 import { Dictionary } from '../words/dictionary';
@@ -8,14 +7,14 @@ import { findInflected } from '../words/inflection';
 import { tellsOfTrigger } from '../words/readWord';
 import { foodTerms, wordTerms } from '../words/sharedTerms';
 import { termsOfLists, type Role, type Term } from '../words/term';
-import { usuallyAddedTo } from './usualAdditions';
 import type { MealRole, MealWord, MealWordList } from './words/mealWord';
 import { MEDICINES } from './words/medicines';
+import { ORIGINS } from './words/origins';
 import { SMALL_WORDS } from './words/smallWords';
 import { STYLES } from './words/styles';
 
 /** The words that only a meal's name has. */
-export const MEAL_WORD_LISTS: readonly MealWordList[] = [...SMALL_WORDS, ...STYLES, ...MEDICINES];
+export const MEAL_WORD_LISTS: readonly MealWordList[] = [...SMALL_WORDS, ...STYLES, ...ORIGINS, ...MEDICINES];
 
 /** How a meal's word is inflected and compounded. The rest are small words, which are neither. */
 const WORD_ROLES: Partial<Record<MealRole, Role>> = {
@@ -38,21 +37,23 @@ function isTelling(term: Term, text: string, word: string): boolean {
   if (tellsOfTrigger(term, text, word)) return true;
   if (!term.food || text.length < MIN_TELLING_LENGTH) return false;
   if (text.length >= MIN_INNER_LENGTH || word.endsWith(text)) return true;
-  return word.startsWith(text) && KINDS[term.food.kind].course !== 'drink';
+  return word.startsWith(text) && term.language === 'nl' && KINDS[term.food.kind].course !== 'drink';
 }
+
+const saysNothing = (word: MealWord | undefined): boolean =>
+  word?.role === 'filler' && word.isHomemade === undefined;
 
 const ownTerms = once(() => {
   const terms = termsOfLists(
     MEAL_WORD_LISTS.map(({ word, names }, at) => ({
       id: listId(at),
-      role: WORD_ROLES[word.role] ?? 'glue',
+      role: WORD_ROLES[word.role] ?? (word.isHomemade === undefined ? 'glue' : 'descriptor'),
       en: names,
     })),
   );
   // A filler that labels know too keeps its endings, and its place in a compound.
   for (const [key, { id }] of terms)
-    if (BY_LIST.get(id)?.role === 'filler' && (wordTerms().get(key)?.role ?? 'dish') !== 'dish')
-      terms.delete(key);
+    if (saysNothing(BY_LIST.get(id)) && (wordTerms().get(key)?.role ?? 'dish') !== 'dish') terms.delete(key);
   return terms;
 });
 
@@ -61,7 +62,7 @@ export const mealDictionary = once(
   () =>
     new Dictionary([wordTerms(), foodTerms(), ownTerms()], {
       isTelling,
-      needsCloseSlip: ({ trigger }) => !trigger,
+      needsCloseSlip: () => true,
     }),
 );
 
@@ -77,7 +78,7 @@ function wordOfFood(food: Food): MealWord {
     kind,
     taste,
     frees: kind === 'plantMilk' ? ['lactose'] : undefined,
-    holds: { ...asChances(usuallyAddedTo(food)), ...heldBy(food) },
+    holds: heldBy(food),
     food,
   };
   foodWords.set(food, word);

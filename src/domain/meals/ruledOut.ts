@@ -1,9 +1,10 @@
 import { CONTENTS, type Chances, type Content } from '../foods/contents';
 import { KINDS, type FoodKind } from '../foods/kinds';
-import type { NameWord } from './nameWords';
+import { isJoiner, phrasesOf } from './phrases';
+import { isFood, type NameWord } from './words/mealWord';
 
 /** What is left of a guess that the name rules out. */
-const LEFT = 0.03;
+export const LEFT = 0.03;
 /** "Zonder ui" leaves the garlic open, and "zonder knoflook" the onion. */
 const LEFT_OF_ONION_OR_GARLIC = 0.2;
 
@@ -19,7 +20,7 @@ const SUBSTANCES = new Map(
 );
 
 /** By id, what takes the place of milk in the word beside it: oat latte, soy yoghurt. */
-const MILK_SUBSTITUTES = ['almond', 'coconut', 'soy', 'oats', 'rice'];
+const MILK_SUBSTITUTES = ['almond', 'coconut', 'soy', 'soybean', 'oats', 'rice'];
 
 interface Exclusion {
   contents: readonly Content[];
@@ -33,18 +34,23 @@ interface Exclusion {
 const roleOf = (word: NameWord | undefined): string | undefined => word?.sense?.role;
 const substanceOf = (word: NameWord | undefined): Content | undefined =>
   SUBSTANCES.get(word?.term?.key ?? '');
-const isFood = (word: NameWord): boolean => roleOf(word) === 'dish' || roleOf(word) === 'ingredient';
-const isJoiner = (word: NameWord | undefined): boolean => roleOf(word) === 'and' || roleOf(word) === 'with';
 const certainIn = (word: NameWord | undefined): Content[] =>
   CONTENTS.filter((content) => word?.sense?.holds[content] === 1 || substanceOf(word) === content);
 
-/** The words between two joiners, and the clause before if they name no food: "pizza, glutenvrij". */
-function clauseAround(words: readonly NameWord[], at: number): NameWord[] {
-  let to = at;
-  while (to < words.length && !isJoiner(words[to])) to++;
-  let from = at;
-  while (from > 0 && !(isJoiner(words[from - 1]) && words.slice(from, to).some(isFood))) from--;
-  return words.slice(from, to);
+/**
+ * The words that "free from" speaks of: its own phrase if that names a food, and otherwise the nearest one that
+ * holds the content, as in "ice cream, vanilla, lactose free".
+ */
+function reachOf(words: readonly NameWord[], cue: NameWord, contents: readonly Content[]): NameWord[] {
+  const phrases = phrasesOf(words);
+  const at = phrases.findIndex((phrase) => phrase.includes(cue));
+  const own = phrases[at] ?? [];
+  const foodsOf = (phrase: NameWord[]): NameWord[] =>
+    phrase.filter((word) => isFood(word.sense) && !substanceOf(word));
+  const holds = (phrase: NameWord[]): boolean =>
+    foodsOf(phrase).some(({ sense }) => contents.some((content) => sense?.holds[content]));
+  if (foodsOf(own).length > 0) return own;
+  return phrases.slice(0, at).findLast(holds) ?? phrases.slice(at).find(holds) ?? [];
 }
 
 const LISTED_KINDS: readonly FoodKind[] = ['vegetable', 'potato', 'pulse', 'dairy', 'cheese'];
@@ -119,7 +125,7 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
       exclusions.push({
         contents,
         left: contents.includes('onion-garlic') ? LEFT_OF_ONION_OR_GARLIC : LEFT,
-        reaches: substanceOf(absent) ? clauseAround(words, at) : [],
+        reaches: substanceOf(absent) ? reachOf(words, word, contents) : [],
         spares: role === 'insteadOf' ? words[at - 1] : undefined,
       });
     }
@@ -127,9 +133,21 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
       exclusions.push({
         contents: frees,
         left: LEFT,
-        reaches: role === 'diet' ? clauseAround(words, at) : [],
+        reaches:
+          role === 'diet'
+            ? reachOf(words, word, frees)
+            : food?.kind === 'plantMilk'
+              ? words.slice(at + 1, at + 2)
+              : [],
       });
-    if (food && MILK_SUBSTITUTES.includes(food.id)) exclusions.push(...replacedMilk(words, at));
+    if (
+      food?.id === 'water' &&
+      roleOf(words[at - 1]) === 'with' &&
+      words.some(({ sense }) => sense?.kind === 'cereal')
+    )
+      exclusions.push({ contents: ['lactose'], left: LEFT, reaches: [] });
+    const isNutMilk = food?.kind === 'nut' && words[at + 1]?.term?.id === 'milk';
+    if (isNutMilk || MILK_SUBSTITUTES.includes(food?.id ?? '')) exclusions.push(...replacedMilk(words, at));
   });
 
   const lowered = (holds: Partial<Chances>, word?: NameWord): Partial<Chances> => {

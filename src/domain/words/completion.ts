@@ -1,4 +1,5 @@
 import { foldText } from '../text/foldText';
+import { isInflectionOf } from './inflection';
 import { letterBits } from './letterBits';
 import { isOneSlipApart } from './slips';
 
@@ -22,10 +23,13 @@ export interface Completed<Item extends Completion> {
   closeness: number;
 }
 
-const CLOSENESS = { whole: 0, start: 1, laterWord: 2, inside: 3, slip: 4 };
+const CLOSENESS = { whole: 0, start: 1, laterWord: 2, inside: 3, wholeButSlip: 4, slip: 5 };
 const MIN_LENGTH = 2;
 /** Fewer letters are inside, or one slip from, too many names. */
 const MIN_LOOSE_LENGTH = 4;
+
+/** What stands before it in a compound is a word too: there is no "aple" in "maple". */
+const MIN_FIRST_PART_LENGTH = 3;
 
 const wordsOf = (text: string): string[] =>
   foldText(text)
@@ -51,15 +55,20 @@ function closenessOf(starts: readonly string[], typed: string): number | null {
   if (at === 0) return key === typed ? CLOSENESS.whole : CLOSENESS.start;
   if (at > 0 && starts.some((start) => start.startsWith(typed))) return CLOSENESS.laterWord;
   if (typed.length < MIN_LOOSE_LENGTH) return null;
-  if (at > 0) return CLOSENESS.inside;
-  for (const start of starts) if (startsThroughSlip(start, typed)) return CLOSENESS.slip;
-  return null;
+  if (at >= MIN_FIRST_PART_LENGTH) return CLOSENESS.inside;
+  if (key.length < typed.length && isInflectionOf(typed, key)) return CLOSENESS.whole;
+  if (!starts.some((start) => startsThroughSlip(start, typed))) return null;
+  const isNear =
+    key[0] === typed[0] && Math.abs(key.length - typed.length) <= 1 && isOneSlipApart(typed, key);
+  return isNear ? CLOSENESS.wholeButSlip : CLOSENESS.slip;
 }
 
 export const byCloseness = (a: Completed<Completion>, b: Completed<Completion>): number =>
   a.closeness - b.closeness || a.item.rank - b.item.rank || a.key.length - b.key.length;
 
-export const isSlip = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.slip;
+export const isSlip = ({ closeness }: Completed<Completion>): boolean => closeness >= CLOSENESS.wholeButSlip;
+
+export const isWhole = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.whole;
 
 /** The `most` names closest to what is typed so far. Equal ones keep their order. */
 export function complete<Item extends Completion>(

@@ -9,12 +9,6 @@ import { useOwnProducts } from '../scan/storedScans';
 export const MOST_LINKABLE_SCANS = 15;
 /** Leaves room for products that have no list yet. */
 const PRODUCTS_READ = 60;
-const SCANS_SUGGESTED = 3;
-
-/** By the name that History shows: most products have none but what their list gives. */
-function useScanIdsNamed(mealName: string, most: number): string[] {
-  return scanIdsNamedLike(mealName, useOwnProducts(mealName !== '') ?? [], most);
-}
 
 async function selectInOrder(db: Database, ids: readonly string[]): Promise<Scan[]> {
   return (await selectScansById(db, ids)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
@@ -31,9 +25,7 @@ async function selectLinkable(db: Database, firstIds: readonly string[]): Promis
   return [...(await selectInOrder(db, firstIds)), ...others].slice(0, MOST_LINKABLE_SCANS);
 }
 
-/** The scanned products whose name holds what was typed. */
-export function useScansNamed(mealName: string): Scan[] {
-  const ids = useScanIdsNamed(mealName, SCANS_SUGGESTED);
+export function useScansById(ids: readonly string[]): Scan[] {
   const { data } = useQuery({
     queryKey: ['scans', 'named', ids],
     queryFn: () => read((db) => selectInOrder(db, ids)),
@@ -45,7 +37,7 @@ export function useScansNamed(mealName: string): Scan[] {
 
 /** Each scanned product once: those named like the meal, then the latest. */
 export function useLinkableScans(mealName: string): UseQueryResult<Scan[]> {
-  const ids = useScanIdsNamed(mealName, MOST_LINKABLE_SCANS);
+  const ids = scanIdsNamedLike(mealName, useOwnProducts(mealName !== '') ?? [], MOST_LINKABLE_SCANS);
   return useQuery({
     queryKey: ['scans', 'linkable', ids],
     queryFn: () => read((db) => selectLinkable(db, ids)),

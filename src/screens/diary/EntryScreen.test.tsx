@@ -84,7 +84,7 @@ test('a failed save keeps what was typed, and the retry stores it once', async (
   await openScreen('Entry', { type: 'meal' });
   const name = await screen.findByPlaceholderText(/onion soup/);
   await act(async () => fireEvent.changeText(name, 'Qwzx'));
-  await tap('Yes', 'radio');
+  await tap('Onion or garlic', 'checkbox');
   await setDiskFull(true);
   await tap('Save');
   expect(await screen.findByText(/couldn't be saved/)).toBeTruthy();

@@ -24,7 +24,7 @@ test('an answer is remembered, goes to the other meals when asked, and is undone
   ];
   await renderApp({ data: { entries } });
   await openScreen('Entry', { type: 'meal', mealName: 'Stew' });
-  await tap('No', 'radio');
+  await tap(/^Onion or garlic/, 'checkbox');
   await tap('Also for the 3 other times', 'checkbox');
   await tap('Save');
   expect((await stored()).map((entry) => entry.type === 'meal' && entry.answers['onion-garlic'])).toEqual([
@@ -86,10 +86,11 @@ test('typing offers a product by the name that its list gives it, and an old one
 });
 
 test('foods saved together are edited, eaten again and deleted as one', async () => {
-  const foods = ['Toast', 'Egg', 'Tea'].map((mealName) => aMeal({ ...on(10), mealId: 'm', mealName }));
+  const foods = ['Toast', 'Egg', 'Tea', 'Jam'].map((mealName) => aMeal({ ...on(10), mealId: 'm', mealName }));
   const names = async () => (await stored()).map((entry) => entry.type === 'meal' && entry.mealName);
   await renderApp({ data: { entries: foods } });
   await openScreen('Entry', { entryId: foods[1]!.id });
+  await tap('Remove Jam');
   await tap('Remove Egg');
   await tap('Save');
   expect(await names()).toEqual(['Toast', 'Tea']);

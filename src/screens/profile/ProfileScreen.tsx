@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { useTolerances } from '../../stores/tolerances';
 import { wordTolerancesSet } from '../../wording/tolerances/wordTolerances';
+import { KitchenRow } from '../kitchen/KitchenRow';
 import { PremiumSettings } from '../premium/PremiumSettings';
 import { RemindersRow } from '../reminders/RemindersRow';
 import { ExportRow } from './ExportRow';
@@ -31,6 +32,7 @@ export function ProfileScreen(): ReactElement {
           detail={wordTolerancesSet(levels, voice)}
           onPress={() => navigate('Tolerances')}
         />
+        <KitchenRow />
         <RemindersRow />
         <ListRow
           icon="description"

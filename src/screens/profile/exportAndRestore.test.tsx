@@ -65,14 +65,18 @@ test('an export is saved in the folder that the user chooses, and then counts as
 });
 
 test('notes that were left out of the summary stay out on a new phone, and after an older file', async () => {
-  const choices = { summaryOmitsNotes: true, hiddenTags: ['period'] } as const;
+  const choices = {
+    summaryOmitsNotes: true,
+    hiddenTags: ['period'],
+    kitchen: [{ cooksWithOnion: false, since: 20_000 }],
+  } as const;
   await act(() => saveSettings(choices));
   await exportBy(/^Save to a folder/);
   await screen.findByText(/^Last exported/);
   const reading = backupFile.readBackup(await (folder.list()[0] as File).text());
   if (!('backup' in reading)) throw new Error('The export was refused');
 
-  await act(() => saveSettings({ summaryOmitsNotes: null, hiddenTags: null }));
+  await act(() => saveSettings({ summaryOmitsNotes: null, hiddenTags: null, kitchen: null }));
   for (const backup of [reading.backup, aBackup()]) {
     await act(() => restoreBackup(backup));
     expect(useSettings.getState()).toMatchObject(choices);

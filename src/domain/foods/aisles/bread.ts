@@ -32,7 +32,8 @@ export const BREAD: readonly FoodEntry[] = [
     },
     {
       id: 'cracker',
-      en: 'cracker, crispbread, breadstick, grissini, matzo, pretzel, rusk, Ritz, Tuc, Twiglets',
+      en: `cracker, crispbread, breadstick, grissini, matzo, pretzel, rusk, Ritz, Tuc, Twiglets,
+        cream cracker`,
       nl: 'cracker, beschuit, cracotte, knäckebröd, matze, soepstengel, zoute stokjes',
       variants: '🥨',
       formOf: 'wheat',
@@ -74,7 +75,7 @@ export const BREAD: readonly FoodEntry[] = [
     },
     {
       id: 'spelt-sourdough',
-      en: 'spelt sourdough',
+      en: 'spelt sourdough, sourdough spelt',
       nl: 'speltdesem, speltzuurdesem',
       formOf: 'sourdough',
       lowPortion: { grams: 56, usual: 70, en: '2 slices', nl: '2 sneden', sources: ['NA', 'CUH'] },

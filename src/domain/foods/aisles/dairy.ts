@@ -105,7 +105,7 @@ export const DAIRY: readonly FoodEntry[] = [
     },
     {
       id: 'cream',
-      en: 'cream, buttercream, sweetcream, creamer, clotted cream',
+      en: 'cream, buttercream, sweetcream, creamer, clotted cream, coffee creamer, half and half',
       nl: 'room, slagroom, kookroom, koffieroom',
       groups: ['lactose'],
       class: 'doubtful',
@@ -290,7 +290,7 @@ export const DAIRY: readonly FoodEntry[] = [
       holds: { fatty: 35 },
     },
     { id: 'feta', en: 'feta', nl: 'feta', holds: { fatty: 35 } },
-    { id: 'mozzarella', en: 'mozzarella', nl: 'mozzarella', holds: { fatty: 35 } },
+    { id: 'mozzarella', en: 'mozzarella, buffalo mozzarella', nl: 'mozzarella', holds: { fatty: 35 } },
     { id: 'halloumi', en: 'halloumi', nl: 'halloumi', holds: { fatty: 35 } },
     { id: 'goat-cheese', en: 'goat’s cheese, goat cheese', nl: 'geitenkaas', holds: { fatty: 35 } },
     { id: 'raclette', en: 'raclette', nl: 'raclette', holds: { fatty: 96 } },

@@ -40,7 +40,7 @@ export const DRINKS: readonly FoodEntry[] = [
     { id: 'rooibos', en: 'rooibos, honeybush', nl: 'rooibos, honingbos' },
     {
       id: 'mint-tea',
-      en: 'mint tea, peppermint tea, ginger tea, herbal tea',
+      en: 'mint tea, peppermint tea, ginger tea, herbal tea, rose tea',
       nl: 'muntthee, gemberthee, kruidenthee',
     },
     { id: 'mate', en: 'yerba mate', nl: 'maté', variants: 'yerba, mate' },
@@ -93,9 +93,9 @@ export const DRINKS: readonly FoodEntry[] = [
     {
       id: 'soft-drink',
       en: `Fanta, Sprite, soda, soft drink, fizzy drink, lemonade, tonic, ginger ale, ginger beer,
-        root beer, Irn-Bru, Dr Pepper, cordial, Ribena, Vimto, Robinsons, orange squash, iced tea, ice tea,
-        Lucozade, mocktail, bitter lemon, Aquarius, drink, ginger shot, Tango, Oasis, Capri-Sun, Schweppes,
-        Mountain Dew, Fruit Shoot, grenadine`,
+        root beer, Irn-Bru, Dr Pepper, cordial, Ribena, Vimto, Robinsons, orange squash, iced tea,
+        ice tea, Lucozade, mocktail, bitter lemon, Aquarius, drink, ginger shot, Tango, Oasis,
+        Capri-Sun, Schweppes, Mountain Dew, Fruit Shoot, grenadine, fruit punch`,
       nl: `fris, frisdrank, limonade, ranja, sinas, ijsthee, Rivella, sportdrank, drank, gembershot,
         Crystal Clear, Roosvicee, Karvan Cévitam, Wicky, Fuze Tea, Sisi, Sourcy, aanmaaklimonade`,
       variants: '🥤',

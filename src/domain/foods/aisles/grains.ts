@@ -169,7 +169,7 @@ export const GRAINS: readonly FoodEntry[] = [
     },
     {
       id: 'rice',
-      en: 'rice, arborio, basmati',
+      en: 'rice, arborio, basmati, cream of rice',
       nl: 'rijst, basmati, pandanrijst, zilvervliesrijst, jasmijnrijst, lontong',
       variants: '🍚, zilvervlies, pandan, rijste',
     },
@@ -256,7 +256,8 @@ export const GRAINS: readonly FoodEntry[] = [
     },
     {
       id: 'cornflakes',
-      en: 'cornflakes, Rice Krispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut',
+      en: `cornflakes, Rice Krispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut, rice cereal,
+        corn cereal`,
       holds: { wheat: 8 },
     },
     { id: 'breakfast-cereal', en: 'cereal', nl: 'ontbijtgranen', variants: '🥣', holds: { wheat: 58 } },

@@ -17,7 +17,7 @@ export const HERBS_AND_SPICES: readonly FoodEntry[] = [
     },
     {
       id: 'curry-powder',
-      en: 'curry powder, garam masala, ras el hanout, za’atar, baharat, dukkah',
+      en: `curry powder, garam masala, ras el hanout, za’atar, baharat, dukkah, chili powder, chilli powder`,
       nl: 'kerrie, currypoeder',
       variants: 'curried',
       formOf: 'spices',
@@ -51,9 +51,9 @@ export const HERBS_AND_SPICES: readonly FoodEntry[] = [
     { id: 'pepper', en: 'pepper, peppercorn', nl: 'peper, peperbollen, peperkorrel' },
     {
       id: 'chilli-pepper',
-      en: `chilli pepper, chillies, chilli flakes, chile, anaheim, ancho, arbol, banana pepper,
-        bird’s eye, cascabel, cayenne, cherry pepper, guajillo, habanero, jalapeño, peperoncini, pimento,
-        pimiento, poblano, scotch bonnet, chipotle`,
+      en: `chilli pepper, chillies, chilli flakes, chile, anaheim, ancho, arbol, banana pepper, bird’s eye,
+        cascabel, cayenne, cherry pepper, guajillo, habanero, jalapeño, peperoncini, pimento, pimiento,
+        poblano, scotch bonnet, chipotle, chili flakes, green chili, green chilli, red chili, red chilli`,
       nl: `chilipeper, chilivlokken, chilipasta, cayenne, jalapeño, madame jeanette, peperoni,
         peperpasta, pepertje, rawit, rode peper, Spaanse peper`,
       variants: 'piri',

@@ -46,7 +46,12 @@ export const MEAT: readonly FoodEntry[] = [
       nl: 'wildbraad, hert, ree, konijn, fazant, kwartel, parelhoen, wild zwijn',
       holds: { fatty: 30 },
     },
-    { id: 'offal', en: 'liver, kidney, tripe', nl: 'lever, niertjes, bloed', holds: { fatty: 30 } },
+    {
+      id: 'offal',
+      en: 'liver, kidney, tripe, sweetbread',
+      nl: 'lever, niertjes, bloed',
+      holds: { fatty: 30 },
+    },
     {
       id: 'mince',
       en: 'mince, minced beef, ground beef',

@@ -14,7 +14,7 @@ export const SWEETS: readonly FoodEntry[] = [
     {
       id: 'milk-chocolate',
       en: 'milk chocolate, white chocolate, Dairy Milk, Cadbury, Galaxy, Lindt, Milka, Toblerone',
-      nl: 'melkchocolade, melkchocola, witte chocolade, witte chocola, Tony’s, Chocolonely',
+      nl: 'melkchocolade, melkchocola, witte chocolade, witte chocola, Chocolonely, Tony’s Chocolonely',
       variants: 'Côte d’Or',
       groups: ['lactose'],
       class: 'amount',

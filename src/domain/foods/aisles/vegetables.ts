@@ -510,7 +510,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     { id: 'cucumber', en: 'cucumber', nl: 'komkommer', variants: '🥒' },
     {
       id: 'lettuce',
-      en: 'lettuce, iceberg, little gem, lollo rosso, romaine, mizuna',
+      en: 'lettuce, iceberg, little gem, lollo rosso, romaine, mizuna, butter lettuce',
       nl: 'sla, bindsla, eikenbladsla, ijsbergsla, kropsla, veldsla',
       variants: '🥬',
     },
@@ -570,7 +570,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     },
   ]),
   ...products('vegetable', [
-    { id: 'gherkin', en: 'gherkin', nl: 'augurk' },
+    { id: 'gherkin', en: 'gherkin, pickle', nl: 'augurk' },
     {
       id: 'mixed-vegetables',
       en: 'vegetables, veg, veggies, greens',

@@ -4,15 +4,15 @@ export const BAKING: readonly FoodEntry[] = [
   ...dishes('cake', [
     {
       id: 'cake',
-      en: `cake, cupcake, muffin, sponge, gateau, bundt, drizzle, scone, madeleine, Battenberg,
-        Mr Kipling, millefeuille, Swiss roll, red velvet, Victoria sponge, petit four`,
+      en: `cake, cupcake, muffin, sponge, gateau, bundt, drizzle, scone, madeleine, Battenberg, Mr Kipling,
+        millefeuille, Swiss roll, red velvet, Victoria sponge, petit four, torte, kuchen, buckle`,
       nl: 'gebak, tulband, cakeje, kek',
       variants: '🍰, 🎂, 🧁',
-      holds: { wheat: 93, lactose: 35, fatty: 55, 'onion-garlic': 35 },
+      holds: { wheat: 93, lactose: 42, fatty: 55, 'onion-garlic': 35 },
     },
     {
       id: 'tart',
-      en: 'tart, tartlet, tarte, tatin, galette, pastries, strudel, turnover, crumble, cobbler',
+      en: `tart, tartlet, tarte, tatin, galette, pastries, strudel, turnover, crumble, cobbler, crostata`,
       nl: 'apfelstrudel, taart, vlaai, flap',
       holds: { wheat: 94, lactose: 35, fatty: 62, 'onion-garlic': 90 },
     },
@@ -28,7 +28,8 @@ export const BAKING: readonly FoodEntry[] = [
     {
       id: 'shortbread',
       en: `shortbread, digestive, Hobnob, Oreo, Rich Tea, bourbon biscuit, custard cream, Jaffa Cake,
-        Jammie Dodger, gingerbread, biscotti, cantuccini, speculoos, Biscoff, Lotus`,
+        Jammie Dodger, gingerbread, biscotti, cantuccini, speculoos, Biscoff, Lotus, snickerdoodle,
+        pizzelle, s’mores`,
       nl: `speculaas, kruidnoot, kruidnoten, pepernoot, stroopwafel, stroopkoek, sprits, krakeling,
         bokkenpoot, eierkoek, kletskop, Bastogne, mariakaakje, kaakje, café noir, jodenkoek, Prince`,
       holds: { wheat: 95, lactose: 15, fatty: 35, 'onion-garlic': 25 },

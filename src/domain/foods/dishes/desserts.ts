@@ -24,10 +24,11 @@ export const DESSERTS: readonly FoodEntry[] = [
     { id: 'chia-pudding', en: 'chia pudding', holds: { lactose: 30 } },
     {
       id: 'chocolate-bar',
-      en: 'chocolate bar, ganache, bar',
+      en: 'chocolate bar, ganache',
       nl: 'chocoladereep, reep',
       holds: { lactose: 58, fatty: 45 },
     },
+    { id: 'snack-bar', en: 'bar', holds: { wheat: 48, lactose: 32, fatty: 30 }, isBought: true },
     {
       id: 'bonbon',
       en: `bonbon, praline, truffles, fudge, Thorntons, After Eight, Snickers, Mars, Bounty, Milky Way,
@@ -82,7 +83,7 @@ export const DESSERTS: readonly FoodEntry[] = [
     },
     {
       id: 'sorbet',
-      en: 'sorbet, ice lolly, popsicle, granita, Calippo',
+      en: 'sorbet, ice lolly, popsicle, granita, Calippo, sherbet',
       nl: 'sorbetijs, waterijs, raketje',
       variants: '🍧',
       holds: { fructose: 35, sorbitol: 20 },

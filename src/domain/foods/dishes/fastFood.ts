@@ -11,10 +11,11 @@ export const FAST_FOOD: readonly FoodEntry[] = [
     },
     {
       id: 'burger',
-      en: 'burger, hamburger, cheeseburger, beefburger, slider, hot dog, sloppy joe',
+      en: 'burger, hamburger, cheeseburger, beefburger, slider, sloppy joe',
       variants: '🍔, 🌭',
       holds: { 'onion-garlic': 72, wheat: 85, fatty: 78 },
     },
+    { id: 'hot-dog', en: 'hot dog', holds: { 'onion-garlic': 48, wheat: 75, fatty: 78 }, isBought: true },
     {
       id: 'fast-food',
       en: `fast food, Big Mac, Whopper, Quarter Pounder, McChicken, McDonald’s, Maccies, Maccy D’s,
@@ -71,6 +72,7 @@ export const FAST_FOOD: readonly FoodEntry[] = [
       en: 'samosa, spring roll, egg roll, prawn toast',
       nl: 'loempia, vlammetje',
       holds: { 'onion-garlic': 88, wheat: 92, fatty: 82, spicy: 30 },
+      isBought: true,
     },
     {
       id: 'summer-roll',
@@ -92,7 +94,7 @@ export const FAST_FOOD: readonly FoodEntry[] = [
     },
     {
       id: 'taco',
-      en: 'taco, tostada, carnitas, burrito bowl',
+      en: 'taco, tostada, carnitas, burrito bowl, tamale',
       variants: '🌮',
       holds: { 'onion-garlic': 90, wheat: 40, GOS: 35, spicy: 50, fatty: 40 },
     },
@@ -167,8 +169,9 @@ export const FAST_FOOD: readonly FoodEntry[] = [
       id: 'pizza',
       en: `pizza, calzone, pinsa, margherita, quattro formaggi, quattro stagioni, Domino’s, Pizza Hut,
         Papa John’s, New York Pizza, Ristorante`,
-      variants: 'margharita, 🍕',
+      variants: 'margharita, 🍕, margarita pizza, pizza margarita',
       holds: { 'onion-garlic': 72, wheat: 97, lactose: 15, fatty: 72 },
+      isBought: true,
     },
     {
       id: 'flammkuchen',

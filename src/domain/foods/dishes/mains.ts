@@ -30,7 +30,7 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'oven-dish',
-      en: 'oven dish, sheet pan, skillet, hash, tian, strata, pan haggerty, boulangère, hasselback',
+      en: 'oven dish, sheet pan, skillet, hash, tian, pan haggerty, boulangère, hasselback',
       nl: 'ovenschotel, schotel, plaatgerecht, bakplaat, pannetje, ovengerecht, eenpansgerecht, filosoof',
       variants: '🥘',
       holds: { 'onion-garlic': 78, lactose: 35, fatty: 35, wheat: 20 },
@@ -76,9 +76,9 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'quiche',
-      en: 'quiche, lorraine',
+      en: 'quiche, lorraine, strata',
       nl: 'hartige taart, plaattaart',
-      holds: { 'onion-garlic': 72, wheat: 96, lactose: 65, fatty: 78 },
+      holds: { 'onion-garlic': 72, wheat: 96, lactose: 78, fatty: 78 },
     },
     {
       id: 'toad-in-the-hole',
@@ -87,7 +87,7 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'yorkshire-pudding',
-      en: 'Yorkshire pudding, Yorkshires, Yorkie',
+      en: 'Yorkshire pudding, Yorkshires, Yorkie, popover',
       holds: { wheat: 97, lactose: 80, fatty: 40 },
     },
     {
@@ -122,7 +122,7 @@ export const MAINS: readonly FoodEntry[] = [
       id: 'barbecue',
       en: 'barbecue, BBQ, braai, mixed grill, teppanyaki, tapas, mezze, meze, antipasti, pinchos',
       nl: 'gourmet, gourmetten, steengrill',
-      holds: { 'onion-garlic': 78, wheat: 55, fatty: 80 },
+      holds: { 'onion-garlic': 78, wheat: 35, fatty: 80 },
     },
     {
       id: 'fondue',
@@ -166,15 +166,16 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'patty',
-      en: 'patty, rissole, latke, arancini, potato cake, okonomiyaki, tikki',
+      en: 'rissole, latke, arancini, potato cake, okonomiyaki, tikki',
       nl: 'aardappelkoekje, maïskoekje, groentekoekje, groenteschijf, kaasschijf',
       holds: { 'onion-garlic': 75, wheat: 70, fatty: 60 },
     },
+    { id: 'meat-patty', en: 'patty', holds: { 'onion-garlic': 45, wheat: 40, fatty: 55 } },
     {
       id: 'hash-brown',
       en: 'hash brown, wedges, patatas bravas',
       nl: 'rösti, aardappelpartjes',
-      holds: { 'onion-garlic': 50, fatty: 65 },
+      holds: { 'onion-garlic': 45, fatty: 65 },
     },
     {
       id: 'jacket-potato',
@@ -219,15 +220,16 @@ export const MAINS: readonly FoodEntry[] = [
       en: 'fritter',
       nl: 'beignet',
       taste: 'either',
-      holds: { 'onion-garlic': 60, wheat: 80, fatty: 70 },
+      holds: { 'onion-garlic': 60, wheat: 80, fatty: 70, lactose: 35 },
     },
     {
       id: 'skewer',
-      en: 'skewer, parcel, roulade, balls, bites, dish',
+      en: 'skewer, parcel, roulade, dish, kabob',
       nl: 'spies, spiezen, pakketje, gerecht',
       taste: 'either',
       holds: { 'onion-garlic': 55 },
     },
-    { id: 'puree', en: 'puree', taste: 'either', holds: { 'onion-garlic': 20, lactose: 50 } },
+    { id: 'bites', en: 'balls, bites', holds: { 'onion-garlic': 45, wheat: 45 }, taste: 'either' },
+    { id: 'puree', en: 'puree', taste: 'either', holds: { 'onion-garlic': 20, lactose: 30 } },
   ]),
 ];

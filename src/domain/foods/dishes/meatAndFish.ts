@@ -39,6 +39,16 @@ export const MEAT_AND_FISH: readonly FoodEntry[] = [
       holds: { 'onion-garlic': 25, wheat: 95, fatty: 72 },
     },
     {
+      id: 'chicken-parmesan',
+      en: 'chicken parmesan, chicken parm, chicken parmigiana, veal parmesan, eggplant parmesan',
+      holds: { 'onion-garlic': 75, wheat: 88, fatty: 65 },
+    },
+    {
+      id: 'chicken-marsala',
+      en: 'chicken marsala, veal marsala, Swiss steak, Salisbury steak',
+      holds: { 'onion-garlic': 70, wheat: 82, mannitol: 55, fatty: 40 },
+    },
+    {
       id: 'chicken-kiev',
       en: 'chicken kiev, chicken kyiv, kiev, kyiv',
       holds: { 'onion-garlic': 98, wheat: 95, fatty: 80 },
@@ -47,7 +57,7 @@ export const MEAT_AND_FISH: readonly FoodEntry[] = [
       id: 'ribs',
       en: 'ribs, spare rib, wings',
       nl: 'ribbetje, kippenvleugel, kipkluifje',
-      holds: { 'onion-garlic': 75, fatty: 78, spicy: 25 },
+      holds: { 'onion-garlic': 65, fatty: 78, spicy: 25 },
     },
     {
       id: 'steak-tartare',
@@ -90,10 +100,11 @@ export const MEAT_AND_FISH: readonly FoodEntry[] = [
       holds: { 'onion-garlic': 88, mannitol: 45 },
     },
     { id: 'ceviche', en: 'ceviche, pil pil, al ajillo', holds: { 'onion-garlic': 90, spicy: 40 } },
+    { id: 'scampi', en: 'shrimp scampi', holds: { 'onion-garlic': 95, wheat: 45, fatty: 60 } },
     {
       id: 'prawn-cocktail',
-      en: 'prawn cocktail',
-      nl: 'garnalencocktail, garnaalcocktail, tomaat garnaal, tomate crevette',
+      en: 'prawn cocktail, shrimp cocktail, seafood cocktail, cocktail sauce',
+      nl: 'garnalencocktail, garnaalcocktail, tomaat garnaal, tomate crevette, cocktailsaus',
       holds: { 'onion-garlic': 20, fatty: 50 },
     },
     { id: 'sashimi', en: 'sashimi, gravadlax, gravlax, tataki', holds: { 'onion-garlic': 12 } },

@@ -22,8 +22,7 @@ export const MIXED_DRINKS: readonly FoodEntry[] = [
   ...dishes('wine', [
     {
       id: 'sangria',
-      en: `sangria, mulled wine, glühwein, mojito, piña colada, daiquiri, Pimm’s, cocktail, punch,
-        Breezer`,
+      en: 'sangria, mulled wine, glühwein, mojito, piña colada, daiquiri, Pimm’s, cocktail, Breezer',
       nl: 'baco',
       variants: '🍹',
       holds: { alcohol: 100, fructose: 50 },
@@ -39,7 +38,7 @@ export const MIXED_DRINKS: readonly FoodEntry[] = [
     { id: 'baileys', en: 'Baileys, eggnog', holds: { alcohol: 100, lactose: 60 } },
     {
       id: 'drinks',
-      en: 'drinks, night out, shots',
+      en: 'drinks, night out, shots, punch',
       nl: 'borrel, vrijmibo, drankjes',
       holds: { alcohol: 82 },
     },

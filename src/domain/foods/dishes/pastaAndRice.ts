@@ -29,7 +29,7 @@ export const PASTA_AND_RICE: readonly FoodEntry[] = [
     { id: 'cacio-e-pepe', en: 'cacio e pepe', holds: { 'onion-garlic': 8, wheat: 96, fatty: 55 } },
     {
       id: 'lasagne',
-      en: 'lasagne, lasagna, cannelloni',
+      en: 'lasagne, lasagna, cannelloni, manicotti, tetrazzini',
       holds: { 'onion-garlic': 93, wheat: 97, lactose: 78, fatty: 65 },
     },
     {
@@ -78,6 +78,7 @@ export const PASTA_AND_RICE: readonly FoodEntry[] = [
       en: 'sushi, maki, nigiri, onigiri, California roll',
       variants: '🍣, 🍱, 🍙',
       holds: { 'onion-garlic': 16, wheat: 15, sorbitol: 20 },
+      isBought: true,
     },
   ]),
   ...dishes('noodles', [
@@ -96,10 +97,17 @@ export const PASTA_AND_RICE: readonly FoodEntry[] = [
     },
     {
       id: 'dumpling',
-      en: 'dumpling, gyoza, dim sum, wonton, wantan, bao, momo, siu mai, manti',
+      en: 'gyoza, dim sum, wonton, wantan, bao, momo, siu mai, manti',
       nl: 'pangsit, bapao',
       variants: '🥟',
       holds: { 'onion-garlic': 90, wheat: 93, fatty: 35 },
+      isBought: true,
+    },
+    {
+      id: 'plain-dumpling',
+      en: 'dumpling',
+      holds: { 'onion-garlic': 80, wheat: 93, lactose: 30, fatty: 35 },
+      taste: 'either',
     },
   ]),
 ];

@@ -7,7 +7,7 @@ export const SALADS: readonly FoodEntry[] = [
       en: 'salad',
       nl: 'salade, slaatje, rauwkost',
       variants: '🥗',
-      holds: { 'onion-garlic': 42 },
+      holds: { 'onion-garlic': 48 },
     },
     {
       id: 'buddha-bowl',
@@ -32,7 +32,7 @@ export const SALADS: readonly FoodEntry[] = [
       id: 'coleslaw',
       en: 'coleslaw, slaw, potato salad, coronation',
       nl: 'koolsalade, aardappelsalade, huzarensalade, rundvleessalade',
-      holds: { 'onion-garlic': 62, fatty: 55 },
+      holds: { 'onion-garlic': 68, fatty: 55 },
     },
     {
       id: 'tuna-salad',

@@ -9,6 +9,7 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
       variants: 'humous, humus',
       holds: { 'onion-garlic': 90, GOS: 100 },
       madeOf: ['chickpea'],
+      isBought: true,
     },
     {
       id: 'gravy',
@@ -33,12 +34,13 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
     },
     {
       id: 'tomato-sauce',
-      en: `tomato sauce, pasta sauce, red sauce, Dolmio, marinade, rub, salsa, pico de gallo,
-        salsa verde, sofrito, soffritto, romesco, ajvar, muhammara`,
+      en: `tomato sauce, pasta sauce, red sauce, Dolmio, salsa, pico de gallo, salsa verde, sofrito,
+        soffritto, romesco, ajvar, muhammara, spaghetti sauce, pizza sauce`,
       nl: 'tomatensaus, pastasaus, rode saus, woksaus, zigeunersaus',
       holds: { 'onion-garlic': 90 },
     },
-    { id: 'dressing', en: 'dressing, vinaigrette, dip', holds: { 'onion-garlic': 42, fatty: 25 } },
+    { id: 'marinade', en: 'marinade, rub', holds: { 'onion-garlic': 72 } },
+    { id: 'dressing', en: 'dressing, vinaigrette, dip', holds: { 'onion-garlic': 48, fatty: 25 } },
     {
       id: 'pan-juices',
       en: 'pan juices',
@@ -50,8 +52,14 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
       en: 'aioli, allioli, herb butter, rouille, toum, chimichurri, gremolata, persillade, mojo',
       nl: 'kruidenboter',
       holds: { 'onion-garlic': 97, fatty: 55 },
+      isBought: true,
     },
-    { id: 'pesto', en: 'pesto, pistou, tapenade, rempah', holds: { 'onion-garlic': 90, fatty: 45, GOS: 25 } },
+    {
+      id: 'pesto',
+      en: 'pesto, pistou, tapenade, rempah',
+      holds: { 'onion-garlic': 90, fatty: 45, GOS: 25 },
+      isBought: true,
+    },
     { id: 'baba-ganoush', en: 'baba ganoush, baba ganouj, moutabal', holds: { 'onion-garlic': 92 } },
     {
       id: 'guacamole',
@@ -61,10 +69,11 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
     },
     {
       id: 'tzatziki',
-      en: 'tzatziki, cacik, ranch',
+      en: 'tzatziki, cacik',
       holds: { 'onion-garlic': 88, lactose: 80 },
       madeOf: ['yoghurt'],
     },
+    { id: 'ranch', en: 'ranch', holds: { 'onion-garlic': 85, lactose: 45, fatty: 55 }, isBought: true },
     { id: 'raita', en: 'raita', holds: { 'onion-garlic': 35, lactose: 88 }, madeOf: ['yoghurt'] },
     {
       id: 'bechamel',
@@ -81,9 +90,14 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
     },
     {
       id: 'hollandaise',
-      en: 'hollandaise, béarnaise, beurre blanc, tartare sauce, tartar sauce, remoulade',
+      en: 'hollandaise',
+      holds: { 'onion-garlic': 10, fatty: 85 },
+    },
+    {
+      id: 'tartare-sauce',
+      en: 'béarnaise, beurre blanc, tartare sauce, tartar sauce, remoulade',
       nl: 'ravigote',
-      holds: { 'onion-garlic': 55, fatty: 85 },
+      holds: { 'onion-garlic': 62, fatty: 85 },
     },
     {
       id: 'andalouse',
@@ -107,16 +121,23 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
     },
     {
       id: 'chutney',
-      en: 'chutney, relish, pickle, Branston, piccalilli',
+      en: 'chutney, relish, Branston, piccalilli',
       nl: 'atjar',
       holds: { 'onion-garlic': 75, fructose: 40 },
+      isBought: true,
     },
     {
       id: 'hot-sauce',
-      en: `hot sauce, sriracha, harissa, gochujang, kimchi, chilli sauce, chili sauce, Tabasco,
-        chilli oil, chili crisp, zhoug, curry paste, chermoula`,
+      en: `sriracha, harissa, gochujang, kimchi, chilli sauce, chili sauce, chili crisp, zhoug,
+        curry paste, chermoula`,
       nl: 'sambal, currypasta',
       holds: { 'onion-garlic': 80, spicy: 92 },
+      isBought: true,
+    },
+    {
+      id: 'pepper-sauce',
+      en: 'hot sauce, Tabasco, chilli oil, chili oil',
+      holds: { 'onion-garlic': 40, spicy: 92 },
       isBought: true,
     },
     {

@@ -57,10 +57,11 @@ export const SOUPS: readonly FoodEntry[] = [
     },
     {
       id: 'soto',
-      en: 'bouillabaisse, gumbo, pozole',
+      en: 'bouillabaisse, pozole, posole',
       nl: 'soto, saoto, soto ajam',
       holds: { 'onion-garlic': 95, spicy: 25 },
     },
+    { id: 'gumbo', en: 'gumbo', holds: { 'onion-garlic': 95, wheat: 70, spicy: 35 } },
     { id: 'miso-soup', en: 'miso soup', nl: 'misosoep', holds: { 'onion-garlic': 60, GOS: 20 } },
   ]),
 ];

@@ -18,13 +18,18 @@ export const STEWS_AND_CURRIES: readonly FoodEntry[] = [
     },
     {
       id: 'stew',
-      en: `stew, casserole, hotpot, pot roast, scouse, carbonnade, goulash, stifado, osso buco, daube,
-        navarin, cacciatore, pot au feu, kleftiko, adobo, kalops, bigos, paprikash, pörkölt, birria,
-        ropa vieja, cocido, güveç, khoresh, maafe, coddle`,
+      en: `stew, hotpot, pot roast, scouse, carbonnade, goulash, stifado, osso buco, daube, navarin,
+        cacciatore, pot au feu, kleftiko, adobo, kalops, bigos, paprikash, pörkölt, birria, ropa vieja,
+        cocido, güveç, khoresh, maafe, coddle`,
       nl: `stoofpot, stoofschotel, stoofpotje, stoverij, stoofvlees, stoofkarbonade, zuurvlees,
         zoervleis, goelasj, jachtschotel, hutsepot, stobá, sudderpot, potjie, tafelspitz, hazenpeper,
         wildstoof`,
       holds: { 'onion-garlic': 93, wheat: 30, mannitol: 25, fatty: 25 },
+    },
+    {
+      id: 'casserole',
+      en: 'casserole',
+      holds: { 'onion-garlic': 74, wheat: 55, lactose: 45, mannitol: 25, fatty: 35 },
     },
     {
       id: 'hachee',
@@ -48,7 +53,7 @@ export const STEWS_AND_CURRIES: readonly FoodEntry[] = [
     {
       id: 'stroganoff',
       en: 'stroganoff, blanquette, fricassee',
-      holds: { 'onion-garlic': 92, mannitol: 75, lactose: 65, fatty: 55, wheat: 35 },
+      holds: { 'onion-garlic': 92, mannitol: 75, lactose: 65, fatty: 55, wheat: 70 },
       madeOf: ['mushroom'],
     },
     {

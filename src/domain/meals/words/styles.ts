@@ -1,6 +1,6 @@
 import { words, type MealWordList } from './mealWord';
 
-/** Cuisines, ways of cooking and places to eat. Their onion and heat count only in a savoury meal. */
+/** Cuisines, ways of cooking and other signs of a recipe. Their onion and heat count only in a savoury meal. */
 export const STYLES: readonly MealWordList[] = [
   ...words('style', {}, [
     [
@@ -37,19 +37,13 @@ export const STYLES: readonly MealWordList[] = [
       `braised, stewed, slow cooked, slow cooker, one pot, one pan, pulled, smothered, loaded,
       gestoofd, gesmoord, eenpans, stoof, sticky, marinated, gemarineerd, seasoned, gekruid, kruidig`,
     ],
-    [
-      { 'onion-garlic': 50 },
-      'stuffed, filled, gevuld, gevulde, barbecued, smoky, glazed, geglaceerd, gelakt, hearty',
-    ],
+    [{ 'onion-garlic': 70, wheat: 35 }, 'stuffed, filled, gevuld, gevulde'],
+    [{ 'onion-garlic': 48 }, 'barbecued, smoky, glazed, geglaceerd, gelakt, hearty'],
     [
       { 'onion-garlic': 30 },
-      `roast, roasted, baked, grilled, griddled, chargrilled, charred, sautéed, seared, pan fried, oven,
+      `roast, roasted, baked, grilled, broiled, griddled, chargrilled, charred, sautéed, seared, pan fried, oven,
       air fryer, geroosterd, gegrild, grill, gebraden, gebakken, gepoft, gesauteerd, veggie,
       vegetarian, vega, vegetarisch, caramelised, gekarameliseerd, pickled, ingelegd, herby, herbed`,
-    ],
-    [
-      { 'onion-garlic': 8 },
-      'boiled, steamed, poached, smoked, toasted, gekookt, gestoomd, gepocheerd, gerookt',
     ],
     [{ 'onion-garlic': 45, spicy: 30 }, 'spiced, fragrant, aromatic, geurig'],
     [
@@ -57,28 +51,22 @@ export const STYLES: readonly MealWordList[] = [
       `spicy, fiery, devilled, deviled, diavola, diablo, pittig, pikant, heet, hete, scherp, pedis, pedas,
       piri piri, peri peri, pili pili, jerk, buffalo, hot and sour, 🌶`,
     ],
-    [{ 'onion-garlic': 45, lactose: 72, fatty: 50 }, 'creamy, creamed, romig, à la crème'],
-    [{ 'onion-garlic': 25, lactose: 20, fatty: 55 }, 'cheesy, gegratineerd, au gratin, buttery'],
+    [{ 'onion-garlic': 60, lactose: 72, fatty: 50 }, 'creamy, creamed, romig, à la crème'],
+    [{ 'onion-garlic': 25, lactose: 20, fatty: 55 }, 'cheesy, gegratineerd, buttery'],
     [{ 'onion-garlic': 25, wheat: 40, fatty: 45 }, 'crispy, crunchy, crusted, krokant, knapperig, korst'],
     [
       { 'onion-garlic': 20, wheat: 92, fatty: 70 },
       'breaded, battered, crumbed, gepaneerd, beslag, beer battered',
     ],
-    [{ 'onion-garlic': 20, fatty: 55 }, 'fried'],
+    [{ 'onion-garlic': 20, wheat: 35, fatty: 55 }, 'fried'],
+    [{ 'onion-garlic': 55, wheat: 60, lactose: 78, fatty: 60 }, 'scalloped, au gratin, à la king'],
     [{ 'onion-garlic': 20, wheat: 45, fatty: 95 }, 'deep fried, greasy, gefrituurd, frituur, vettig, vette'],
     [
-      { 'onion-garlic': 72, wheat: 35, fatty: 50 },
-      `takeaway, takeout, delivery, Deliveroo, Just Eat, Uber Eats, restaurant, eating out, meal out, ate out,
-      pub, pub lunch, carvery, Wetherspoons, buffet, ready meal, microwave meal, afhaal, Thuisbezorgd,
-      bezorgd, besteld, uit eten, etentje, eetcafé, kant en klaar, magnetronmaaltijd, traiteur`,
-    ],
-    [
-      { 'onion-garlic': 75 },
-      'HelloFresh, Gousto, Marley Spoon, maaltijdbox, verspakket, Knorr, Honig, Maggi, Conimex, wereldgerecht',
-    ],
-    [
-      { 'onion-garlic': 35, wheat: 30 },
-      'canteen, cafeteria, kantine, bedrijfsrestaurant, Pret, Subway, La Place, Panos',
+      {},
+      `easy, quick, simple, best, ultimate, classic, perfect, recipe, style, favourite, favorite, mum, mom, dad,
+      nan, gran, grandma, christmas, easter, party, no bake, makkelijk, snel, snelle, simpel, lekkerste, klassiek,
+      recept, oma, mama, moeder, kerst, paas, heerlijk, feestelijk, luxe, delicious, tasty, good, zesty, tangy,
+      deluxe, luxury, old fashioned, skinny, healthy, chewy, fluffy, potted, candied, whipped, mashed, treat, delight`,
     ],
     [{ sorbitol: 35 }, 'sugar free, no added sugar, suikervrij, zonder suiker toegevoegd'],
   ]),

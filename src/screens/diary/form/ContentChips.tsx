@@ -4,26 +4,29 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { FieldLabel } from '../../../components/FieldLabel';
-import { contentsOf } from '../../../domain/diary/mealContents';
-import { asksAboutOnion, chipsOf, factsOf, holdingNone, toggled } from '../../../domain/diary/mealDraft';
-import { isGuess, LIKELY } from '../../../domain/foods/contents';
+import { contentsOf, type FoodFacts } from '../../../domain/diary/mealContents';
+import { holdingNone, mayHideOnion, toggled } from '../../../domain/diary/mealDraft';
+import { CONTENTS, isGuess, LIKELY } from '../../../domain/foods/contents';
 import { wordContent } from '../../../wording/diary/wordContents';
-import type { DishProps } from './mealProps';
+import type { MealProps } from './mealProps';
 
 /** What the food likely holds, each one tap from being corrected. */
-export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElement {
+export function ContentChips({ meal, facts, onChange }: MealProps & { facts: FoodFacts }): ReactElement {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const facts = factsOf(meal, dishes);
   const { chances } = contentsOf(facts);
   const unanswered = contentsOf({ ...facts, answers: {} }).chances;
-  const asks = asksAboutOnion(meal);
-  const offered = chipsOf(meal);
   // What was tapped away keeps its chip, so that it can be tapped back.
-  const shown = offered.filter((each) => showsAll || chances[each] >= LIKELY || unanswered[each] >= LIKELY);
+  const shown = CONTENTS.filter(
+    (each) =>
+      showsAll ||
+      (each === 'onion-garlic' && mayHideOnion(meal)) ||
+      chances[each] >= LIKELY ||
+      unanswered[each] >= LIKELY,
+  );
   const guesses = shown.filter((each) => chances[each] >= LIKELY && isGuess(chances[each]));
-  const holdsNone = offered.every((each) => facts.answers[each] === false);
-  const label = t(asks ? 'diary.meal.alsoHolds' : 'diary.meal.holds');
+  const holdsNone = CONTENTS.every((each) => facts.answers[each] === false);
+  const label = t('diary.meal.holds');
   const sources = [
     meal.scanId !== null && facts.groups !== null && t('diary.meal.sources.scan'),
     guesses.length > 0 && t('diary.meal.sources.guess'),
@@ -45,7 +48,7 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
             }
             tentative={guesses.includes(each)}
             checked={chances[each] >= LIKELY}
-            onPress={() => onChange(toggled(meal, dishes, each))}
+            onPress={() => onChange(toggled(meal, facts, each))}
           />
         ))}
         {(showsAll || holdsNone) && (
@@ -53,10 +56,10 @@ export function ContentChips({ meal, dishes, onChange }: DishProps): ReactElemen
             icon="block"
             label={t('diary.meal.none')}
             checked={holdsNone}
-            onPress={() => onChange(holdingNone(meal, dishes, !holdsNone))}
+            onPress={() => onChange(holdingNone(meal, facts, !holdsNone))}
           />
         )}
-        {shown.length < offered.length && (
+        {shown.length < CONTENTS.length && (
           <Chip
             icon="more-horiz"
             label={t(shown.length > 0 || holdsNone ? 'diary.meal.more' : 'diary.meal.add')}

@@ -4,66 +4,77 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { FieldLabel } from '../../../components/FieldLabel';
-import { Segments } from '../../../components/Segments';
-import { contentsOf } from '../../../domain/diary/mealContents';
-import { answered, asksAboutOnion, factsOf } from '../../../domain/diary/mealDraft';
-import { LIKELY } from '../../../domain/foods/contents';
+import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
+import type { Day } from '../../../domain/diary/days';
+import { cooksWithOnionOn } from '../../../domain/diary/kitchen';
+import { contentsOf, countsAsHomemade } from '../../../domain/diary/mealContents';
+import { factsOf, isUsuallyCookedWithOnion, mayHideOnion, withOrigin } from '../../../domain/diary/mealDraft';
 import { useDishesNamed, useEarlierMealCount } from '../../../hooks/diary/earlierMeals';
+import { useSettings } from '../../../stores/settings';
+import { KitchenQuestion } from '../../kitchen/KitchenQuestion';
 import { ContentChips } from './ContentChips';
-import type { DishProps, MealProps } from './mealProps';
+import type { MealProps } from './mealProps';
 
-const ANSWERS = { yes: true, no: false, open: undefined } as const;
-
-function OnionQuestion({ meal, dishes, onChange }: DishProps): ReactElement {
+function OriginSwitch({ isHomemade, onPress }: { isHomemade: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const facts = factsOf(meal, dishes);
-  const answer = facts.answers['onion-garlic'];
-  const isLikely = contentsOf({ ...facts, answers: {} }).chances['onion-garlic'] >= LIKELY;
+  const [shown, other] = [isHomemade, !isHomemade].map((each) =>
+    t(`diary.meal.origin.${each ? 'home' : 'bought'}`),
+  );
   return (
-    <View className="gap-1.5 pb-2">
-      <FieldLabel text={t('diary.meal.onion.question')} />
-      <Segments<keyof typeof ANSWERS>
-        label={t('diary.meal.onion.question')}
-        options={[
-          { value: 'yes', label: t('diary.meal.onion.yes') },
-          { value: 'no', label: t('diary.meal.onion.no') },
-          { value: 'open', label: t(isLikely ? 'diary.meal.onion.probably' : 'diary.meal.onion.unsure') },
-        ]}
-        value={answer === undefined ? 'open' : answer ? 'yes' : 'no'}
-        onChange={(value) => onChange(answered(meal, dishes, 'onion-garlic', ANSWERS[value]))}
-      />
-    </View>
+    <Tappable
+      label={t('diary.meal.origin.spoken', { shown, other })}
+      onPress={onPress}
+      className="-mb-2 flex-row items-center gap-2"
+    >
+      <Icon name={isHomemade ? 'home' : 'storefront'} size={18} />
+      <AppText tone="muted" className="flex-1">
+        {shown}
+      </AppText>
+      <AppText variant="strong">{t('diary.meal.origin.change')}</AppText>
+    </Tappable>
   );
 }
 
-/** What one food of the meal holds: the one question, the chips, and whether the answers go back in time. */
+/** What one food of the meal holds, where it was made, and whether the answers go back in time. */
 export function ContentsCard({
   meal,
   mealId,
+  day,
   onChange,
-}: MealProps & { mealId: string | null }): ReactElement {
+}: MealProps & { mealId: string | null; day: Day }): ReactElement {
   const { t } = useTranslation();
   const dishes = useDishesNamed(meal.mealName);
   const earlier = useEarlierMealCount(meal, mealId);
-  const props = { meal, dishes, onChange };
+  const cooksWithOnion = useSettings(({ kitchen }) => cooksWithOnionOn(kitchen, day));
+  const facts = { ...factsOf(meal, dishes), cooksWithOnion };
+  const isHomemade = countsAsHomemade(facts);
+  const isOnionGuessed = mayHideOnion(meal) && facts.answers['onion-garlic'] === undefined;
 
-  if (meal.scanId === null && contentsOf(factsOf(meal, dishes)).kind === 'medicine')
+  if (meal.scanId === null && contentsOf(facts).kind === 'medicine')
     return <AppText tone="muted">{t('diary.meal.medicine')}</AppText>;
   return (
-    <Card flush className="gap-1 p-4">
-      {asksAboutOnion(meal) && <OnionQuestion {...props} />}
-      <ContentChips {...props} />
-      {earlier > 0 && (
-        <View className="flex-row">
-          <Chip
-            icon="history"
-            label={t('diary.meal.earlier', { count: earlier })}
-            checked={meal.appliesToEarlier}
-            onPress={() => onChange({ ...meal, appliesToEarlier: !meal.appliesToEarlier })}
+    <>
+      <Card flush className="gap-1 p-4">
+        <ContentChips meal={meal} facts={facts} onChange={onChange} />
+        {isOnionGuessed && cooksWithOnion === false && (
+          <OriginSwitch
+            isHomemade={isHomemade}
+            onPress={() => onChange(withOrigin(meal, facts, !isHomemade))}
           />
-        </View>
-      )}
-    </Card>
+        )}
+        {earlier > 0 && (
+          <View className="flex-row">
+            <Chip
+              icon="history"
+              label={t('diary.meal.earlier', { count: earlier })}
+              checked={meal.appliesToEarlier}
+              onPress={() => onChange({ ...meal, appliesToEarlier: !meal.appliesToEarlier })}
+            />
+          </View>
+        )}
+      </Card>
+      {isHomemade && isUsuallyCookedWithOnion(meal) && <KitchenQuestion />}
+    </>
   );
 }

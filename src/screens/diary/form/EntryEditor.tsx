@@ -41,7 +41,7 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
       actions={remove && <IconButton icon="delete-outline" label={t('common.delete')} onPress={remove} />}
       footer={<SaveFooter refused={refused} onSave={save} />}
     >
-      {!entryId && !isRemedy && (
+      {!entryId && !isRemedy && opening.type !== 'meal' && (
         <Segments
           label={t('diary.form.type')}
           options={ENTRY_TYPES.map((value) => ({ value, label: t(`diary.types.${value}`) }))}

@@ -7,6 +7,7 @@ import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
+import { dayOf } from '../../../domain/diary/days';
 import { BLANK_MEAL, isBlank, tidyName, type MealDraft } from '../../../domain/diary/mealDraft';
 import type { EntryForm } from '../../../hooks/diary/useEntryForm';
 import { MealFields } from './MealFields';
@@ -76,6 +77,7 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
             <MealFields
               meal={meal}
               mealId={draft.mealId}
+              day={dayOf(draft.moment)}
               onRemove={meals.length > 1 ? () => remove(meal) : undefined}
               problem={problemAt(`meals.${index}`)}
               onChange={(changed) =>
@@ -95,7 +97,9 @@ export function MealList({ form: { draft, set, problemAt } }: { form: EntryForm 
           )}
         </View>
       ))}
-{!isBlank(openMeal) && <Button variant="tonal" icon="add" label={t('diary.meal.another')} onPress={addAnother} />}
+      {!isBlank(openMeal) && (
+        <Button variant="tonal" icon="add" label={t('diary.meal.another')} onPress={addAnother} />
+      )}
     </>
   );
 }

@@ -59,7 +59,17 @@ export const TimelineCard = memo(function TimelineCard({
       label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
       onDelete={() => removeEntry(entry.id)}
-corner={isMeal && <Tappable label={t('diary.meal.again', { name: title })} onPress={() => navigation.navigate('Entry', { repeatOf: entry.id })} className="items-center justify-center rounded-full"><Icon name="replay" /></Tappable>}
+      corner={
+        isMeal && (
+          <Tappable
+            label={t('diary.meal.again', { name: title })}
+            onPress={() => navigation.navigate('Entry', { repeatOf: entry.id })}
+            className="items-center justify-center rounded-full"
+          >
+            <Icon name="replay" />
+          </Tappable>
+        )
+      }
     >
       {!hasLargeText && (
         <View className="self-start">
@@ -67,7 +77,9 @@ corner={isMeal && <Tappable label={t('diary.meal.again', { name: title })} onPre
         </View>
       )}
       <View className={`flex-1 gap-0.5 ${isMeal ? 'min-h-14 pr-9' : ''}`}>
-        <View className={`items-baseline gap-x-3 ${isMeal ? '-mr-9' : ''} ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
+        <View
+          className={`items-baseline gap-x-3 ${isMeal ? '-mr-9' : ''} ${hasLargeText ? 'flex-col-reverse' : 'flex-row'}`}
+        >
           <AppText variant="title" className="min-w-0 max-w-full shrink grow">
             {title}
             {figure && (

@@ -1,0 +1,124 @@
+import { CONTENT_FACTS, CONTENTS, type Chances } from '../foods/contents';
+import { PRODUCT_WORDS } from '../words/madeProduct';
+import { scaled } from './chances';
+import { isDrink } from './mealKind';
+import { phrasesOf } from './phrases';
+import { isFood, isUnknown, type MealKind, type NameWord } from './words/mealWord';
+
+// What a course may hold beyond the words of its name.
+
+/** A meal of which the name tells nothing. */
+export const ANY_MEAL: Partial<Chances> = Object.fromEntries(
+  CONTENTS.map((content) => [content, CONTENT_FACTS[content].inAnyMeal]),
+);
+
+/** Unknown words between commas, beside foods that are known, are mostly a brand or a description. */
+const UNKNOWN_COURSE = scaled(ANY_MEAL, 0.15);
+/** What comes after "with" or "and" is a food. */
+const UNKNOWN_SIDE = scaled(ANY_MEAL, 0.6);
+
+const ANY_SAVOURY_RECIPE: Partial<Chances> = {
+  'onion-garlic': 0.1,
+  wheat: 0.15,
+  lactose: 0.1,
+  GOS: 0.04,
+  fructose: 0.02,
+  sorbitol: 0.02,
+  mannitol: 0.05,
+  fatty: 0.08,
+  spicy: 0.03,
+  'other-fructans': 0.03,
+};
+const ANY_OTHER_RECIPE: Partial<Chances> = {
+  'onion-garlic': 0.03,
+  wheat: 0.08,
+  lactose: 0.08,
+  fructose: 0.05,
+  sorbitol: 0.03,
+  'other-fructans': 0.03,
+};
+
+/** Bread and ham differ by brand. */
+const ANY_PRODUCT: Partial<Chances> = { wheat: 0.02, lactose: 0.03 };
+const ANY_MIXED_DRINK: Partial<Chances> = { lactose: 0.03, fructose: 0.05 };
+
+/** How often a food is cooked with onion or garlic once it is part of a recipe that the name doesn't give. */
+const COOKED_WITH_ONION: Partial<Record<MealKind, number>> = {
+  meat: 0.45,
+  fish: 0.4,
+  tofu: 0.45,
+  pulse: 0.45,
+  pasta: 0.45,
+  noodles: 0.45,
+  vegetable: 0.4,
+  potato: 0.35,
+  herb: 0.25,
+  grain: 0.2,
+  egg: 0.15,
+};
+/** "Salmon with potatoes" is as often two plain foods as it is a recipe. */
+const SIDE_BY_SIDE = 0.5;
+/** Pasta with meat or vegetables has a sauce, even when the name leaves it out. */
+const IN_PASTA_SAUCE = 0.7;
+const IN_A_SAUCE: readonly (MealKind | undefined)[] = ['meat', 'fish', 'vegetable'];
+
+/** The milk that goes on cereal. Oats are also made with water. */
+const WITH_MILK = { product: 0.68, plain: 0.4 };
+
+const isTelling = (word: NameWord): boolean =>
+  isFood(word.sense) ||
+  word.sense?.role === 'style' ||
+  isUnknown(word) ||
+  PRODUCT_WORDS.has(word.term?.key ?? '');
+
+/** Words that only describe leave a food plain: "raw spinach", "canned chickpeas". */
+const isRecipe = (phrase: readonly NameWord[]): boolean =>
+  phrase.some(({ sense }) => sense?.role === 'dish') || phrase.filter(isTelling).length > 1;
+
+const kindsIn = (words: readonly NameWord[]): MealKind[] =>
+  words.flatMap(({ sense }) => (sense?.role === 'ingredient' && sense.kind) || []);
+
+/** "Potato chips" and "rice pasta" are one thing from a pack. */
+function isProduct(phrase: readonly NameWord[]): boolean {
+  const head = phrase.findLast(({ sense }) => isFood(sense))?.sense;
+  return head?.role === 'ingredient' && head.food?.type !== 'plain';
+}
+
+function onionInPan(course: readonly NameWord[]): number {
+  const kinds = kindsIn(course);
+  const isPasta = kinds.includes('pasta') || kinds.includes('noodles');
+  if (isPasta && kinds.some((kind) => IN_A_SAUCE.includes(kind))) return IN_PASTA_SAUCE;
+  const most = Math.max(0, ...kinds.map((kind) => COOKED_WITH_ONION[kind] ?? 0));
+  const phrases = phrasesOf(course);
+  if (phrases.some((phrase) => isRecipe(phrase) && !isProduct(phrase)))
+    return course.some(({ sense }) => sense?.kind === 'bread') ? most * SIDE_BY_SIDE : most;
+  const cooked = phrases.filter((phrase) => kindsIn(phrase).some((kind) => kind in COOKED_WITH_ONION));
+  return cooked.length > 1 ? most * SIDE_BY_SIDE : 0;
+}
+
+function milkOnCereal(course: readonly NameWord[]): number {
+  const cereal = course.findLast(
+    ({ sense }) => sense?.kind === 'cereal' || sense?.food?.type === 'product' || sense?.role === 'dish',
+  )?.sense?.food;
+  return cereal?.kind === 'cereal' && cereal.type !== 'dish' ? WITH_MILK[cereal.type] : 0;
+}
+
+/** A plain food by itself gets nothing. */
+export function unnamedParts(course: readonly NameWord[]): Partial<Chances>[] {
+  const foods = course.flatMap(({ sense }) => (sense && isFood(sense) ? sense : []));
+  const hasUnknown = course.some(isUnknown);
+  if (foods.length === 0) return hasUnknown ? [UNKNOWN_COURSE] : [];
+  const added = { 'onion-garlic': onionInPan(course), lactose: milkOnCereal(course) };
+  const isOpen =
+    hasUnknown ||
+    (foods.length > 1 && foods.some(({ kind }) => kind && kind in COOKED_WITH_ONION)) ||
+    phrasesOf(course).some(isRecipe);
+  if (foods.every(({ kind }) => isDrink(kind))) return isOpen ? [ANY_MIXED_DRINK] : [];
+  if (!isOpen) return foods.some(({ food }) => food?.type === 'product') ? [added, ANY_PRODUCT] : [added];
+  const hasUnknownSide = phrasesOf(course).some((phrase) => phrase.every(isUnknown));
+  return [
+    added,
+    foods.some(({ taste }) => taste === 'savoury') ? ANY_SAVOURY_RECIPE : ANY_OTHER_RECIPE,
+    hasUnknownSide ? UNKNOWN_SIDE : {},
+  ];
+}

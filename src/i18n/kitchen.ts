@@ -1,0 +1,46 @@
+import { defineStrings } from './defineStrings';
+
+export const kitchen = defineStrings({
+  en: {
+    title: 'Your kitchen',
+    question: 'Do you cook with onion or garlic?',
+    reasons: {
+      first: 'Then the app can guess better what you make at home.',
+      corrections: 'You have corrected this guess for several dishes.',
+    },
+    yes: 'Yes',
+    no: 'No',
+    yesMeans: 'A dish that you make follows its usual recipe.',
+    noMeans: 'A dish that you make has none, unless its name says so.',
+    since: 'Since when?',
+    always: 'Before this diary',
+    fromDate: 'From a date',
+    date: 'First day',
+    unanswered: 'Say whether you cook with onion or garlic',
+    with: 'With onion or garlic',
+    without: 'Without onion and garlic',
+    stateSince: '{{state}} since {{date}}',
+    changed: 'Kitchen changed',
+  },
+  nl: {
+    title: 'Je keuken',
+    question: 'Kook je met ui of knoflook?',
+    reasons: {
+      first: 'Dan kan de app beter inschatten wat je thuis maakt.',
+      corrections: 'Je hebt deze inschatting bij meerdere gerechten aangepast.',
+    },
+    yes: 'Ja',
+    no: 'Nee',
+    yesMeans: 'Wat je zelf maakt, volgt het gewone recept.',
+    noMeans: 'In wat je zelf maakt zit het niet, tenzij de naam het zegt.',
+    since: 'Sinds wanneer?',
+    always: 'Al vóór dit dagboek',
+    fromDate: 'Vanaf een datum',
+    date: 'Eerste dag',
+    unanswered: 'Geef aan of je met ui of knoflook kookt',
+    with: 'Met ui of knoflook',
+    without: 'Zonder ui en knoflook',
+    stateSince: '{{state}} sinds {{date}}',
+    changed: 'Keuken aangepast',
+  },
+});
