@@ -44,7 +44,7 @@ for (const language of LANGUAGES) {
     await typeIngredients(page, words.bread, { language });
     await expect(page.getByTestId('verdict')).toContainText(words.avoided);
 
-    await page.getByRole('button', { expanded: false }).click();
+    await page.getByRole('button', { expanded: false }).first().click();
     await button(page, /^(Adjust wheat|Tolerantie voor tarwe aanpassen)$/).click();
     await choose(words.family);
     await choose(tolerances.levels.tolerates);

@@ -5,6 +5,7 @@ import { colors, type ColorName } from '../theme/tokens';
 const VARIANTS = {
   display: 'text-display font-bold',
   headline: 'text-headline font-bold',
+  statement: 'text-headline font-regular',
   title: 'text-title font-semibold',
   lead: 'text-title font-regular',
   strong: 'text-body font-semibold',

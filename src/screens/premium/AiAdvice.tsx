@@ -27,13 +27,13 @@ function Named({ name, children }: { name: string; children: ReactNode }): React
 export function AiAdvice({ scan, result }: { scan: Scan; result: AiResult }): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
-  const { verdict, uncertain } = useAssessment(scan).assessment;
+  const { verdict, tag } = useAssessment(scan).assessment;
 
   return (
     <Section title={t('premium.ai.title')}>
       <Card testID="ai-advice">
         <Named name={t('premium.ai.ruleVerdict')}>
-          <VerdictBadge verdict={verdict} uncertain={uncertain} />
+          <VerdictBadge verdict={verdict} uncertain={tag} />
         </Named>
         <Named name={t('premium.ai.advice')}>
           <VerdictBadge verdict={result.verdict} uncertain />

@@ -79,7 +79,7 @@ export function ToleranceSheet({
                 }
                 checked={checked}
                 onPress={() => choose(subject, level)}
-                extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.uncertain} />}
+                extra={outcome && <VerdictBadge verdict={outcome.verdict} uncertain={outcome.tag} />}
               />
               {checked && held && (
                 <AppText aria-live="polite" className="px-4 pb-1">

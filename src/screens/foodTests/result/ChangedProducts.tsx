@@ -30,7 +30,7 @@ function ProductRow({ scan, was, now }: ChangedVerdict): ReactElement {
         <AppText variant="strong" numberOfLines={2}>
           {title}
         </AppText>
-        <VerdictBadge verdict={now.verdict} uncertain={now.uncertain} />
+        <VerdictBadge verdict={now.verdict} uncertain={now.tag} />
         <AppText variant="caption" tone="hint">
           {earlier}
         </AppText>

@@ -48,7 +48,11 @@ export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>)
           />
         </Section>
       )}
-      <TriggerList scorer={scorer} matches={matches} word={(match) => wordLooseMatch(food, match, voice)} />
+      <TriggerList
+        scorer={scorer}
+        assessment={assessment}
+        word={(match) => wordLooseMatch(food, match, voice)}
+      />
       <UsedInstead assessment={assessment} />
       {(food.varies || !food.reading.isList) && (
         <Button

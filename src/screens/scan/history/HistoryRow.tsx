@@ -37,13 +37,13 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = voice;
   const navigation = useAppNavigation();
   const { reading, assessment } = useAssessment(scan);
-  const { verdict, uncertain } = assessment;
+  const { verdict, tag } = assessment;
   const when = wordScanTime(scan.createdAt, today, voice);
   const title = scanTitle(scan, reading);
   const isStarred = useIsStarred(scan);
   const { status } = scan;
   const state = t(status === 'ready' ? `common.verdicts.${verdict}` : `scan.history.${status}`);
-  const doubt = status === 'ready' && uncertain && verdict !== 'unknown' ? t('scan.history.uncertain') : null;
+  const doubt = status === 'ready' && tag && verdict !== 'unknown' ? t('scan.history.uncertain') : null;
 
   const open = (): void => {
     cacheScan(scan);
@@ -69,7 +69,7 @@ export const HistoryRow = memo(function HistoryRow({
             </View>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               {status === 'ready' ? (
-                <VerdictBadge verdict={verdict} uncertain={uncertain} />
+                <VerdictBadge verdict={verdict} uncertain={tag} />
               ) : (
                 <View className="max-w-full flex-row items-center gap-1 py-0.5">
                   <Icon name={STATUS_ICONS[status]} size={16} />

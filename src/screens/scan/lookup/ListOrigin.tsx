@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { needsRecheck } from '../../../actions/scan/taughtProducts';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
@@ -9,9 +8,8 @@ import type { Scan } from '../../../domain/scan/scan';
 import { useTaughtProduct } from '../../../hooks/scan/storedScans';
 import { useVoice } from '../../../hooks/useVoice';
 import { ListOriginSheet } from './ListOriginSheet';
-import { RecheckNotice } from './RecheckNotice';
 
-/** One line under the verdict: where a barcode's list came from, and the way to change that. */
+/** Where a barcode's list came from, and the way to change that. */
 export function ListOrigin({ scan }: { scan: Scan }): ReactElement | null {
   const { t } = useTranslation();
   const voice = useVoice();
@@ -27,15 +25,13 @@ export function ListOrigin({ scan }: { scan: Scan }): ReactElement | null {
       <Tappable
         label={`${text}. ${t('scan.lookup.origin.correct')}`}
         onPress={() => setIsOpen(true)}
-        className="-my-2 flex-row items-center gap-2 px-1 py-1"
+        className="-my-2 flex-row items-center gap-2 py-1 pl-5 pr-3"
       >
-        <Icon name={product ? 'bookmark-border' : 'info-outline'} />
         <AppText tone="muted" className="flex-1">
           {text}
         </AppText>
         <Icon name="chevron-right" />
       </Tappable>
-      {product && needsRecheck(product) && <RecheckNotice scan={scan} product={product} />}
       {isOpen && (
         <ListOriginSheet
           scanId={scan.id}

@@ -2,11 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View, type TextStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
-import { Section } from '../../../components/Section';
 import type { LabelMark, LabelReading } from '../../../domain/labels/labelReading';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { colors, fonts } from '../../../theme/tokens';
 
 const HIGHLIGHTED: TextStyle = {
@@ -23,48 +19,31 @@ const MARK_STYLES: Record<LabelMark['kind'], TextStyle> = {
   leftOut: { color: colors.hint, textDecorationLine: 'line-through' },
 };
 
-export const MarkedLabel = memo(function MarkedLabel({
-  scanId,
-  reading,
-}: {
-  scanId: string;
-  reading: LabelReading;
-}): ReactElement {
+export const MarkedLabel = memo(function MarkedLabel({ reading }: { reading: LabelReading }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { text, marks } = reading;
   const kinds = [...new Set(marks.map((mark) => mark.kind))];
-  const edit = (
-    <IconButton
-      icon="edit"
-      label={t('scan.result.editText')}
-      onPress={() => navigation.navigate('ListEditor', { scanId })}
-      className="-my-3"
-    />
-  );
 
   return (
-    <Section title={t('scan.result.label')} action={edit}>
-      <Card>
-        <AppText tone="muted" selectable>
-          {marks.map(({ kind, start, end }, index) => (
-            <Fragment key={start}>
-              {text.slice(marks[index - 1]?.end ?? 0, start)}
-              <Text style={MARK_STYLES[kind]}>{text.slice(start, end)}</Text>
-            </Fragment>
+    <>
+      <AppText tone="muted" selectable>
+        {marks.map(({ kind, start, end }, index) => (
+          <Fragment key={start}>
+            {text.slice(marks[index - 1]?.end ?? 0, start)}
+            <Text style={MARK_STYLES[kind]}>{text.slice(start, end)}</Text>
+          </Fragment>
+        ))}
+        {text.slice(marks.at(-1)?.end ?? 0)}
+      </AppText>
+      {kinds.some((kind) => kind !== 'trigger') && (
+        <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-divider pt-3">
+          {kinds.map((kind) => (
+            <AppText key={kind} variant="caption" style={MARK_STYLES[kind]}>
+              {t(`scan.result.marks.${kind}`)}
+            </AppText>
           ))}
-          {text.slice(marks.at(-1)?.end ?? 0)}
-        </AppText>
-        {kinds.some((kind) => kind !== 'trigger') && (
-          <View aria-hidden className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-divider pt-3">
-            {kinds.map((kind) => (
-              <AppText key={kind} variant="caption" style={MARK_STYLES[kind]}>
-                {t(`scan.result.marks.${kind}`)}
-              </AppText>
-            ))}
-          </View>
-        )}
-      </Card>
-    </Section>
+        </View>
+      )}
+    </>
   );
 });

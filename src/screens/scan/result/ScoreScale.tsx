@@ -26,16 +26,11 @@ export function ScoreScale({ score, verdict }: { score: number; verdict: Verdict
   });
 
   return (
-    <View accessible role="img" aria-label={spoken} className="gap-1 pt-1">
-      <View className="flex-row justify-between">
-        <AppText variant="label" tone="muted">
-          {t('scan.result.score')}
-        </AppText>
-        <AppText variant="label" tabular>
-          {shown}
-        </AppText>
-      </View>
-      <View className="h-5 flex-row items-center gap-0.5">
+    <View accessible role="img" aria-label={spoken} className="flex-row items-center gap-3 pt-1">
+      <AppText variant="label" tone="muted">
+        {t('scan.result.score')}
+      </AppText>
+      <View className="h-5 flex-1 flex-row items-center gap-0.5">
         {BANDS.map((band) => (
           <View
             key={band.verdict}
@@ -52,20 +47,9 @@ export function ScoreScale({ score, verdict }: { score: number; verdict: Verdict
           style={{ left: `${score * 100}%` }}
         />
       </View>
-      <View className="flex-row">
-        {BANDS.map(({ from, to }) => (
-          <View key={from} className="flex-row justify-between" style={{ flex: to - from }}>
-            <AppText variant="caption" tone="hint" tabular className={from > 0 ? '-ml-2' : 'ml-0'}>
-              {number(from)}
-            </AppText>
-            {to === 1 && (
-              <AppText variant="caption" tone="hint" tabular>
-                1
-              </AppText>
-            )}
-          </View>
-        ))}
-      </View>
+      <AppText variant="label" tabular>
+        {shown}
+      </AppText>
     </View>
   );
 }

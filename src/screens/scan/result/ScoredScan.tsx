@@ -1,4 +1,5 @@
 import { type ReactElement, useDeferredValue } from 'react';
+import { CONFIDENT_FROM } from '../../../domain/labels/labelReading';
 import type { Scan } from '../../../domain/scan/scan';
 import { assess } from '../../../domain/scoring/assess';
 import type { Scorer } from '../../../domain/scoring/assessment';
@@ -10,14 +11,14 @@ import { wordVerdict } from '../../../wording/scan/wordVerdict';
 import { LeftOutLine } from '../../foodTests/LeftOutLine';
 import { AiAnalysisPanel } from '../../premium/AiAnalysisPanel';
 import { ListOrigin } from '../lookup/ListOrigin';
+import { RecheckNotice } from '../lookup/RecheckNotice';
 import { DiaryLine } from './DiaryLine';
-import { MarkedLabel } from './MarkedLabel';
+import { LabelRows } from './LabelRows';
 import { NextProduct } from './NextProduct';
 import { ProductScreen } from './ProductScreen';
 import { ResultActions } from './ResultActions';
 import { ResultEnd } from './ResultEnd';
 import { TriggerList } from './TriggerList';
-import { UnmatchedIngredients } from './UnmatchedIngredients';
 import { UsedInstead } from './UsedInstead';
 import { VerdictCard } from './VerdictCard';
 
@@ -25,7 +26,7 @@ export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning:
   const voice = useVoice();
   const navigation = useAppNavigation();
   const { reading, assessment } = useAssessment(scan);
-  const { matches, unmatchedTokens, uncertain } = assessment;
+  const { matches } = assessment;
   const scorer: Scorer = (levels) => assess(reading, levels);
   // The verdict is painted first. What lies below it, mostly off the screen, follows a frame later.
   const showsDetail = useDeferredValue(true, false);
@@ -37,20 +38,19 @@ export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning:
       <VerdictCard
         assessment={assessment}
         worded={wordVerdict(assessment, voice)}
-        onCheckList={reading.isUnconfirmed ? edit : undefined}
+        onCheckList={reading.isUnconfirmed || !reading.isList ? edit : undefined}
       />
       <LeftOutLine matches={matches} />
       <DiaryLine scan={scan} />
-      <ListOrigin scan={scan} />
+      <RecheckNotice scan={scan} />
       {keepsScanning && <NextProduct barcode={scan.barcode} />}
       {showsDetail && (
         <>
-          <TriggerList scorer={scorer} matches={matches} word={(match) => wordMatch(match, voice)} />
+          <TriggerList scorer={scorer} assessment={assessment} word={(match) => wordMatch(match, voice)} />
           <UsedInstead assessment={assessment} />
-          {unmatchedTokens.length > 0 && <UnmatchedIngredients tokens={unmatchedTokens} />}
-          {uncertain && <AiAnalysisPanel scan={scan} />}
-          <MarkedLabel scanId={scan.id} reading={reading} />
-          {!uncertain && <AiAnalysisPanel scan={scan} quiet />}
+          <LabelRows reading={reading} onEdit={edit} />
+          <ListOrigin scan={scan} />
+          <AiAnalysisPanel scan={scan} quiet={assessment.confidence >= CONFIDENT_FROM} />
           <ResultEnd scan={scan} />
         </>
       )}

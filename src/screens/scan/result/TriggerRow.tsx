@@ -1,14 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { Tag } from '../../../components/Tag';
-import { Tappable } from '../../../components/Tappable';
+import { FoldingRow } from '../../../components/FoldingRow';
 import type { TriggerMatch } from '../../../domain/scoring/assessment';
 import type { ToleranceSubject } from '../../../domain/tolerances/subjects';
 import { useVoice } from '../../../hooks/useVoice';
-import { wordMatchLevel, type WordedMatch } from '../../../wording/scan/wordMatch';
+import { capitalised } from '../../../i18n/formats';
+import { wordMatchLevel, wordShortLevel, type WordedMatch } from '../../../wording/scan/wordMatch';
 import { wordGroupList, wordSubject } from '../../../wording/tolerances/wordTolerances';
 
 interface TriggerRowProps {
@@ -20,61 +19,38 @@ interface TriggerRowProps {
 export function TriggerRow({ match, worded, onAdjust }: TriggerRowProps): ReactElement {
   const voice = useVoice();
   const { t, number } = voice;
-  const [open, setOpen] = useState(false);
   const { group, groups, decidedBy } = match;
-  const { name, facts, reason, subject } = worded;
+  const { name, quantity, facts, reason, subject } = worded;
 
   const groupName = group && t(`common.groups.${group}`);
   const tolerance = wordMatchLevel(match, voice);
   const contribution = number(match.contribution, 2);
+  const adds = t('scan.result.contribution', { contribution });
 
   return (
-    <View>
-      <Tappable
-        label={[name, groupName ?? [], tolerance, ...facts, t('scan.result.contribution', { contribution })]
-          .flat()
-          .join(', ')}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        className="gap-1 py-3 pl-5 pr-3"
-      >
-        <View className="flex-row items-center gap-2">
-          <AppText variant="strong" className="min-w-0 flex-1">
-            {name}
-          </AppText>
-          <AppText variant="strong" tabular>
-            +{contribution}
-          </AppText>
-          <Icon name={open ? 'expand-less' : 'expand-more'} />
-        </View>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {groupName !== null && <Tag label={groupName} />}
-          <AppText variant="caption" tone="muted" className="shrink">
-            {tolerance}
-          </AppText>
-        </View>
-        {facts.length > 0 && (
-          <AppText variant="caption" tone="hint">
-            {facts.join(' · ')}
+    <FoldingRow
+      title={[capitalised(name), quantity].filter(Boolean).join(' · ')}
+      detail={[groupName, wordShortLevel(match, voice)].filter(Boolean).join(' · ')}
+      value={`+${contribution}`}
+      spoken={[name, groupName, tolerance, ...facts, quantity, adds].filter(Boolean).join(', ')}
+    >
+      <View className="items-start gap-2 px-5 pb-4">
+        {reason ? <AppText>{reason}</AppText> : null}
+        {groups.length > 1 && 'group' in decidedBy && (
+          <AppText tone="muted">
+            {t('scan.result.alsoHolds', { groups: wordGroupList(groups, voice) })}
           </AppText>
         )}
-      </Tappable>
-      {open && (
-        <View className="items-start gap-2 px-5 pb-4">
-          <AppText>{reason}</AppText>
-          {groups.length > 1 && 'group' in decidedBy && (
-            <AppText tone="muted">
-              {t('scan.result.alsoHolds', { groups: wordGroupList(groups, voice) })}
-            </AppText>
-          )}
-          <Button
-            variant="tonal"
-            icon="tune"
-            label={t('scan.result.adjustFood', { food: wordSubject(subject, voice) })}
-            onPress={() => onAdjust(subject)}
-          />
-        </View>
-      )}
-    </View>
+        <AppText variant="caption" tone="hint">
+          {[...facts, tolerance].join(' · ')}
+        </AppText>
+        <Button
+          variant="tonal"
+          icon="tune"
+          label={t('scan.result.adjustFood', { food: wordSubject(subject, voice) })}
+          onPress={() => onAdjust(subject)}
+        />
+      </View>
+    </FoldingRow>
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { Tag } from '../../../components/Tag';
 import { VerdictBadge } from '../../../components/VerdictBadge';
 import type { Assessment } from '../../../domain/scoring/assessment';
+import { useHasRoomForPictures } from '../../../hooks/screenRoom';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { WordedVerdict } from '../../../wording/scan/wordVerdict';
 import { ScoreScale } from './ScoreScale';
@@ -15,30 +16,27 @@ import { ScoreScale } from './ScoreScale';
 interface VerdictCardProps {
   assessment: Assessment;
   worded: WordedVerdict;
-  /** Offered in the banner, when the user can take the doubt away. */
+  /** Offered when the user can take the doubt away. */
   onCheckList?: () => void;
 }
 
-/** Doubt is said once: in a banner above the card when it matters, else in a tag and small print. */
+/** Doubt is said once: in a banner under the card when it matters, else in a tag and small print. */
 export function VerdictCard({ assessment, worded, onCheckList }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
-  const { verdict, uncertain, score } = assessment;
+  const { verdict, tag, score } = assessment;
   const { sentence, caveat, doubt, banner } = worded;
   useAnnouncement(t(`common.verdicts.${verdict}`));
-  const isQuiet = uncertain && !banner && verdict !== 'unknown';
+  const hasRoom = useHasRoomForPictures();
+  const isQuiet = tag && !banner && verdict !== 'unknown';
+  const checkList = onCheckList && (
+    <Button variant="tonal" label={t('scan.result.uncertain.checkList')} onPress={onCheckList} />
+  );
 
   return (
     <>
-      {banner && (
-        <Notice icon="help-outline" title={t('scan.result.uncertain.title')} text={doubt}>
-          {onCheckList && (
-            <Button variant="tonal" label={t('scan.result.uncertain.checkList')} onPress={onCheckList} />
-          )}
-        </Notice>
-      )}
       <Card testID="verdict" aria-live="polite">
-        <VerdictBadge size="large" verdict={verdict} uncertain={uncertain} />
-        <AppText variant="lead">{sentence}</AppText>
+        <VerdictBadge size="large" verdict={verdict} uncertain={tag} />
+        <AppText variant={hasRoom ? 'statement' : 'lead'}>{sentence}</AppText>
         {caveat && <AppText tone="muted">{caveat}</AppText>}
         {isQuiet && (
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -49,7 +47,13 @@ export function VerdictCard({ assessment, worded, onCheckList }: VerdictCardProp
           </View>
         )}
         {verdict !== 'unknown' && <ScoreScale score={score} verdict={verdict} />}
+        {!banner && checkList}
       </Card>
+      {banner && (
+        <Notice icon="help-outline" title={t('scan.result.uncertain.title')} text={doubt}>
+          {checkList}
+        </Notice>
+      )}
     </>
   );
 }

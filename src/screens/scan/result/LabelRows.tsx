@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { FoldingRow } from '../../../components/FoldingRow';
+import { RowGroup } from '../../../components/RowGroup';
+import type { LabelReading } from '../../../domain/labels/labelReading';
+import { MarkedLabel } from './MarkedLabel';
+
+/** The text that was judged, and what was not recognised in it. */
+export function LabelRows({ reading, onEdit }: { reading: LabelReading; onEdit: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { unmatchedTokens } = reading;
+  return (
+    <View className="pt-2">
+      <RowGroup>
+        {unmatchedTokens.length > 0 && (
+          <FoldingRow title={t('scan.result.unmatched')} detail={unmatchedTokens.join(', ')}>
+            <AppText className="px-5 pb-4">{t('scan.result.unmatchedHint')}</AppText>
+          </FoldingRow>
+        )}
+        <FoldingRow title={t('scan.result.label')}>
+          <View className="gap-3 px-5 pb-4">
+            <MarkedLabel reading={reading} />
+            <Button
+              variant="tonal"
+              icon="edit"
+              label={t('scan.result.editText')}
+              onPress={onEdit}
+              className="self-start"
+            />
+          </View>
+        </FoldingRow>
+      </RowGroup>
+    </View>
+  );
+}
