@@ -42,7 +42,7 @@ export const summary = defineStrings({
     },
     measures: {
       score: 'Score on rated days',
-      symptomDays: 'Days with symptoms',
+      symptomDays: 'Days with symptoms logged',
       hard: 'Hard stools',
       loose: 'Loose stools',
       perWeek: 'Stools a week',
@@ -177,7 +177,7 @@ export const summary = defineStrings({
     },
     measures: {
       score: 'Genoteerde score',
-      symptomDays: 'Dagen met klachten',
+      symptomDays: 'Dagen met genoteerde klachten',
       hard: 'Harde ontlasting',
       loose: 'Dunne ontlasting',
       perWeek: 'Ontlasting per week',

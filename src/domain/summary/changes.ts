@@ -1,4 +1,5 @@
 import { LEAST_DAYS } from '../insights/progress';
+import { isMostlyKept } from './keptDays';
 import type { Part } from './parts';
 
 /** What can differ between two parts. */
@@ -18,7 +19,7 @@ const shareOfStools =
 const MEASURES: Record<ChangeMeasure, { valueIn: (part: Part) => number | null; noticeable: number }> = {
   score: { valueIn: (part) => (part.ratedDays >= LEAST_DAYS ? part.means.symptoms : null), noticeable: 1 },
   symptomDays: {
-    valueIn: (part) => (part.keptDays >= LEAST_DAYS ? part.daysWithSymptoms / part.keptDays : null),
+    valueIn: (part) => (isMostlyKept(part, part.keptDays) ? part.daysWithSymptoms / part.keptDays : null),
     noticeable: 0.25,
   },
   hard: { valueIn: shareOfStools('hard'), noticeable: 0.25 },

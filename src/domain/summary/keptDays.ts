@@ -8,8 +8,11 @@ import { isWithin, lengthOf, type DayRange } from './dayRange';
 
 /** A gap between stools of this many times the usual one, within these bounds in days, is a pause in logging them. */
 const PAUSE = { timesUsual: 3, from: WEEK, to: 2 * WEEK };
-/** With more days missing, the diary may have been opened only for the stools, which would then seem daily. */
 const LEAST_KEPT_SHARE = 0.75;
+
+/** With many days missing, the diary may have been opened only for a stool or for pain, which would then seem daily. */
+export const isMostlyKept = (range: DayRange, keptDays: number): boolean =>
+  keptDays >= LEAST_KEPT_SHARE * lengthOf(range);
 
 /** These days before a range tell whether a diet, a remedy or the logging of stools had already begun. */
 export const LEAD_IN_DAYS = PAUSE.to;
@@ -66,9 +69,7 @@ export function keptDaysOf(entries: readonly DiaryEntry[], range: DayRange): Kep
   const spells = spellsOfLoggingStools(
     told.map(({ day }) => day),
     range.last,
-  ).filter(
-    (spell) => kept.filter(({ day }) => isWithin(spell, day)).length >= LEAST_KEPT_SHARE * lengthOf(spell),
-  );
+  ).filter((spell) => isMostlyKept(spell, kept.filter(({ day }) => isWithin(spell, day)).length));
   return kept
     .filter(({ day }) => isWithin(range, day))
     .map((each) => ({ ...each, countsStools: spells.some((spell) => isWithin(spell, each.day)) }));

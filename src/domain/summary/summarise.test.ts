@@ -126,6 +126,15 @@ test('a daily remedy is compared with the two weeks before it, and one for bad m
   assert.deepEqual([buscopan?.days.length, buscopan?.changes], [3, []]);
 });
 
+test('a remedy gets no credit for making someone open the diary on good days too', () => {
+  const badDays = rated(27, 0, 6).filter((_, index) => index % 3 === 0);
+  const [remedy] = lastDays(28, [
+    ...badDays,
+    ...daily(13, 0, (back) => aRemedy('Psyllium', daysAgo(back, 8))),
+  ]).remedies;
+  assert.deepEqual(remedy?.changes, [{ measure: 'score', before: 6, after: 6, size: 0 }]);
+});
+
 test('the gates and the baseline are those of the range', () => {
   const entries = [...onionDiary(), aSymptom({ ...daysAgo(20, 9), ...BAD })];
   const fortnight = lastDays(14, entries);

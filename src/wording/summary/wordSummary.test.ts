@@ -91,7 +91,7 @@ test('leads with the stools when they changed most, and gives each remedy one ro
   assert.deepEqual(
     remedies.map(({ name, changes }) => [name, changes.map(({ measure }) => measure)]),
     [
-      ['Psyllium', ['Days with symptoms', 'Score on rated days', 'Hard stools', 'Stools a week']],
+      ['Psyllium', ['Days with symptoms logged', 'Score on rated days', 'Hard stools', 'Stools a week']],
       ['Buscopan (hyoscine)', []],
     ],
   );
