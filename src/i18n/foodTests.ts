@@ -23,7 +23,7 @@ export const foodTests = defineStrings({
       food: 'Food to test',
       foods: 'Foods',
       search: 'Choose one below, or search',
-      notFound: 'You can test one food with FODMAPs, such as apple. Not coffee, alcohol or a dish.',
+      notFound: 'You can test one food, such as apple or broccoli. Not coffee, alcohol or a dish.',
       without: 'Four days without {{leftOut}}.',
       counted_one: 'Your diary already shows one of them.',
       counted_other: 'Your diary already shows {{count}} of them.',
@@ -197,7 +197,7 @@ export const foodTests = defineStrings({
       foods: 'Voedingsmiddelen',
       search: 'Kies hieronder, of zoek',
       notFound:
-        "Je kunt één voedingsmiddel met FODMAP's testen, zoals appel. Geen koffie, alcohol of gerecht.",
+        'Je kunt één voedingsmiddel testen, zoals appel of broccoli. Geen koffie, alcohol of gerecht.',
       without: 'Vier dagen zonder {{leftOut}}.',
       counted_one: 'Eén daarvan staat al in je dagboek.',
       counted_other: 'Daarvan staan er al {{count}} in je dagboek.',

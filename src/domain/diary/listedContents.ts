@@ -1,4 +1,5 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
+import { canBeTested, foodById } from '../foods/catalogue';
 import { CONFIDENT_FROM, type FoundFood } from '../labels/labelReading';
 import type { Scan } from '../scan/scan';
 import { readingOf } from '../scan/scanLists';
@@ -6,9 +7,16 @@ import type { ListedContents } from './entries';
 
 export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], foodIds: [] };
 
+/** A small amount is none. Of the free foods, the diary keeps those that a food test can be about. */
+function isExposure({ foodId, amount }: FoundFood): boolean {
+  const food = foodById(foodId);
+  return amount !== 'small' && !!food && canBeTested(food);
+}
+
 /** What a scan's list says of a meal. It rules out what it doesn't show only if it is whole and understood. */
 export function listedIn(scan: Scan): ListedContents {
-  const { foods, isList, confidence, wasCut, looksCut } = readingOf(scan);
+  const { foods: triggers, freeFoods = [], isList, confidence, wasCut, looksCut } = readingOf(scan);
+  const foods = [...triggers, ...freeFoods].filter(isExposure);
   const holding = (group: FodmapGroup): FoundFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
   const isWhole = !wasCut && !looksCut;

@@ -33,7 +33,7 @@ test('a list settles the FODMAPs, and the name the rest', () => {
   assert.deepEqual([chances['onion-garlic'], chances.wheat, chances.fructans], [0, 1, 1]);
   assert.deepEqual(likelyContents(chances), ['wheat', 'lactose', 'spicy']);
   assert.ok(isGuess(chances.lactose));
-  assert.deepEqual(foodIds, ['wheat', 'cream']);
+  assert.deepEqual(foodIds, ['wheat', 'cream', 'tomato']);
   assert.ok(isGuess(chancesOf(scanned('Crackers', 'wheat flour, stock'))['onion-garlic']));
   assert.equal(chancesOf({ ...meal, answers: { wheat: false } }).fructans, 0);
 });
@@ -91,4 +91,11 @@ test('foods saved together are one meal', () => {
     [['onion-garlic', 'alcohol'], 'soup', ['beer', 'onion']],
   );
   assert.equal(noteOfMeal(dinner!), 'Out\nLate');
+});
+
+test('a small amount on a label is no exposure', () => {
+  const { chances } = contentsOf(
+    aMeal(scanned('Bread', 'Ingredients: wheat flour, water, salt, soya flour')),
+  );
+  assert.deepEqual([chances.wheat, chances.GOS], [1, 0]);
 });

@@ -51,6 +51,12 @@ function listedFructans(food: FoodFacts, named: Chances): Partial<Chances> {
   return holds;
 }
 
+/** False for a food whose contents the user ruled out, and for one that the catalogue no longer has. */
+function mayBeIn(chances: Chances, foodId: string): boolean {
+  const groups = foodById(foodId)?.groups;
+  return groups?.length === 0 || !!groups?.some((group) => chances[contentOf(foodId, group)] > 0);
+}
+
 const hasWholeList = ({ scanId, groups }: FoodFacts): boolean => scanId !== null && groups !== null;
 
 function withList(food: FoodFacts, named: Chances): Partial<Chances> {
@@ -103,7 +109,7 @@ export function contentsOf(food: FoodFacts): MealContents {
     chances: hasUnnamedFructans
       ? { ...chances, fructans: Math.max(chances.fructans, listedChance(food, 'fructans')) }
       : chances,
-    foodIds: foodIds.filter((id) => foodById(id)?.groups.some((group) => chances[contentOf(id, group)] > 0)),
+    foodIds: foodIds.filter((id) => mayBeIn(chances, id)),
     kind: named.kind,
   };
 }

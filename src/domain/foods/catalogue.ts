@@ -101,3 +101,10 @@ const HARDLY_LIMITED = 'tomato';
 /** Whether it is a free food of which people usually eat more than is low: broccoli, courgette. */
 export const hasPortionLimit = ({ id, groups, lowPortion }: Food): boolean =>
   id !== HARDLY_LIMITED && groups.length === 0 && lowPortion !== null && lowPortion.grams < lowPortion.usual;
+
+/** A meal's name seldom shows these, so a test could not tell the days with them from those without. */
+const IN_ANY_MEAL: readonly FoodKind[] = ['water', 'salt', 'oil', 'sugar', 'vinegar', 'herb', 'spice'];
+
+/** A trigger food, or any other plain food but coffee. */
+export const canBeTested = ({ groups, type, kind }: Food): boolean =>
+  groups.length > 0 || (type === 'plain' && kind !== 'coffee' && !IN_ANY_MEAL.includes(kind));

@@ -32,11 +32,11 @@ export const HIDDEN_ONION = 'savoury-preparation';
 /** A label must name wheat and milk. So a dish that doesn't counts for them only from this percentage on. */
 const UNNAMED_ALLERGEN_FROM = 75;
 
-/** The trigger foods that a dish or product stands for where its ingredients are not given. */
-export function usualTriggers({ madeOf, holds, groups }: Food): Food[] {
-  if (groups.length > 0) return [];
+/** The trigger foods that a dish or product stands for where its ingredients are not given, besides itself. */
+export function usualTriggers(food: Food): Food[] {
+  const { madeOf, holds } = food;
   const named = madeOf.flatMap((id) => foodById(id) ?? []);
-  const shown = named.flatMap(contentsOfFood);
+  const shown = [food, ...named].flatMap(contentsOfFood);
   const standIn = (content: Content, from: number, id: string): Food | [] =>
     ((holds[content] ?? 0) >= from && !shown.includes(content) && foodById(id)) || [];
   return named.concat(

@@ -1,4 +1,4 @@
-/** What the lexicon rests on. A food without a published source cites `general`. */
+/** What the catalogue rests on. A food without a published source cites `general`. */
 export const SOURCES = {
   general: { title: 'General knowledge', url: null },
   ADILAC: { title: 'ADILAC, where lactose is found', url: 'https://lactosa.org/adilac/where-is-lactose/' },

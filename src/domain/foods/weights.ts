@@ -1,6 +1,6 @@
 import { TRACE_WEIGHT, type Food } from './catalogue';
 
-/** How much a text shows of a food, from least to most. `again` is for one whose family counts in full already. */
+/** How much a text shows of a food, from least to most. With `again`, another food of its family counts in full. */
 export const AMOUNTS = ['again', 'small', 'moderate', 'usual', 'main'] as const;
 
 export type Amount = (typeof AMOUNTS)[number];

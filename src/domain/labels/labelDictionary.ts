@@ -9,7 +9,7 @@ import { STATEMENT_CUES } from './sections/statementCues';
 /** The words that only a label has. */
 export const LABEL_LISTS = [...STATEMENT_CUES, ...FOREIGN_WORDS];
 
-/** A label's own word comes before a food of that name: "juice" is a form, and "gum" an additive. */
+/** Where a word list and the catalogue share a name, the list wins: "juice" is a form, and "gum" an additive. */
 export const labelDictionary = once(
   () =>
     new Dictionary([foodTerms(), termsOfLists(LABEL_LISTS), wordTerms()], {

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { CATALOGUE, namesOf, triggerOf } from '../foods/catalogue';
+import { usualTriggers } from '../foods/holdings';
 import { assess } from '../scoring/assess';
 import { levelsOf } from '../scoring/tolerances';
 import { labelDictionary } from './labelDictionary';
@@ -190,7 +191,7 @@ test('every name of every trigger food is read as that food, among other ingredi
     if (id === 'garlic-oil') continue;
     for (const name of [...namesOf(food, 'en'), ...namesOf(food, 'nl')]) {
       const found = readLabel(`chicken, ${name}, water`).foods.map((food) => food.foodId);
-      assert.deepEqual(found, [id], name);
+      assert.deepEqual(found, [id, ...usualTriggers(food).map((trigger) => trigger.id)], name);
     }
   }
 });

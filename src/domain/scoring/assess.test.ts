@@ -178,5 +178,5 @@ test('a free food counts only for someone who limits or avoids it', () => {
     'carrot',
   );
   assert.deepEqual(rulesOf('carrots, rice', { foods: { carrot: 'tolerates' } }), []);
-  assert.deepEqual(rulesOf('rice, peanut oil', { foods: { peanut: 'avoid' } }), []);
+  assert.deepEqual(rulesOf('rice, peanut oil, oil (peanut)', { foods: { peanut: 'avoid' } }), []);
 });

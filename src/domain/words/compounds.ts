@@ -19,11 +19,11 @@ const PART_COST = 4;
 const LINK_COST = 1;
 const UNKNOWN_LETTER_COST = 20;
 
-/** Short English words, short dishes and small words turn up inside too many others to be parts, but for a few. */
+/** Short names and small words occur inside too many other words, so of those only `SHORT_PARTS` can be parts. */
 function canBePart({ key, role, language, isNoun, isBrand, food }: Term): boolean {
   if (key.length <= SHORT_LENGTH && SHORT_PARTS.has(key)) return true;
   if (language === 'foreign') return role === 'trigger' && key.length >= MIN_FOREIGN_LENGTH;
-  // So do the short names of a dish's foreign variants: "chole" in cholesterol.
+  // The same goes for a dish's short foreign names: cholesterol holds no "chole".
   if (role === 'dish' && food && language !== 'nl' && key.length < MIN_FOREIGN_LENGTH)
     return key === food.id && key.length > SHORT_LENGTH;
   if (isBrand || key.length < (language === 'en' || role === 'dish' ? 4 : SHORT_LENGTH)) return false;

@@ -6,20 +6,20 @@ const START_LENGTH = 4;
 
 /** Groups names for a search by some part of their key. */
 export function groupByKey<Part, Name extends { key: string }>(
-  names: Iterable<Name>,
+  names: readonly Name[],
   partOf: (key: string) => Part,
 ): Map<Part, Name[]> {
   const groups = new Map<Part, Name[]>();
-  for (const name of names) {
+  names.forEach((name) => {
     const part = partOf(name.key);
     const group = groups.get(part);
     if (group) group.push(name);
     else groups.set(part, [name]);
-  }
+  });
   return groups;
 }
 
-/** How boldly a reader guesses. A label is printed in known words, and a meal is typed in any. */
+/** When a reader may guess at an unknown word. Labels and meal names have different kinds of errors. */
 export interface Guessing {
   /** Whether a part of a word that is otherwise unknown is worth a guess. */
   isTelling: (term: Term, text: string, word: string) => boolean;
@@ -54,7 +54,7 @@ export class Dictionary {
 
   /** The names that start with these `HEAD_LENGTH` letters. */
   withHead(head: string): readonly Term[] {
-    this.byHead ??= groupByKey(this.terms.values(), (key) => key.slice(0, HEAD_LENGTH));
+    this.byHead ??= groupByKey([...this.terms.values()], (key) => key.slice(0, HEAD_LENGTH));
     return this.byHead.get(head) ?? [];
   }
 

@@ -54,7 +54,7 @@ export function knownParts(dictionary: Dictionary, word: string): WordPart[] | u
   return parts.length > 0 ? parts : undefined;
 }
 
-/** Shorter parts turn up by chance, apart from endings such as "sap". */
+/** Whether a part is long enough to be no coincidence. An ending such as "sap" may be shorter. */
 const isFirm = (part: WordPart | undefined): boolean =>
   !!part?.term && (part.term.key.length >= 4 || part.term.role === 'form');
 const lengthOf = (parts: readonly WordPart[]): number =>
@@ -72,8 +72,8 @@ function repairBetween(
     (text.length < MIN_REPAIR_LENGTH ? repairLookAlike(dictionary, text) : undefined) ??
     repairSlip(dictionary, text) ??
     repairTwoSlips(dictionary, text);
-  // A short name fits too many stretches, unless the rest says what was made of it: "tarve|bloem".
-  // A potent food is worth the risk.
+  // A short food name is guessed only if the rest says what was made of it ("tarve|bloem"),
+  // or if the food is potent, since missing one of those does more harm than a wrong guess.
   const isMadeInto = tail[0]?.term?.role === 'form' || tail[0]?.term?.role === 'generic';
   if (
     !term ||

@@ -34,7 +34,7 @@ function joinPhrase(dictionary: Dictionary, words: Word[], from: number): void {
     if (word?.type !== 'word') break;
     key += word.text;
     limit ??= dictionary.longestLike(key);
-    // Shorter names put together from fragments are chance.
+    // Fragments that make a name under four letters do so by coincidence.
     if (limit === undefined || key.length > limit + MAX_ENDING_LENGTH) continue;
     const term = dictionary.find(key);
     if (!term) continue;

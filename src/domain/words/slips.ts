@@ -42,7 +42,7 @@ interface NamesOfLength {
 
 function canBeMeant({ key, role, language, trigger, isBrand }: Term): boolean {
   if (role === 'other' || isBrand || NEVER_GUESSED.has(key)) return false;
-  // A weak guess at a doubtful food is doubt upon doubt.
+  // A short name is easily guessed wrong, and a doubtful food is not worth that risk.
   if (key.length === MIN_REPAIR_LENGTH && trigger?.class === 'doubtful') return false;
   return language !== 'foreign' || role === 'heading' || role === 'cue';
 }
@@ -61,7 +61,7 @@ function indexNames(terms: readonly Term[], length: number): NamesOfLength {
 
 /** Each length is indexed when a word first needs it. */
 const namesByLength = perDictionary(({ terms }) => {
-  const byLength = groupByKey(terms.values(), (key) => key.length);
+  const byLength = groupByKey([...terms.values()], (key) => key.length);
   const indexed: NamesOfLength[] = [];
   return (length: number) => (indexed[length] ??= indexNames(byLength.get(length) ?? [], length));
 });
@@ -116,7 +116,7 @@ const isCloseSlip = (word: string, { key }: Term): boolean =>
   word[0] === key[0] &&
   (word.length !== key.length || word.length >= WRONG_LETTER_FROM || letterBits(word) === letterBits(key));
 
-/** The one reading that the terms agree on. Which plain word it was makes no difference, and a dish comes last. */
+/** A repair is made only if all the near names mean the same trigger, or none. An ingredient goes before a dish. */
 function agreedTerm({ guessing }: Dictionary, word: string, near: readonly Term[]): Term | undefined {
   const isMeant = (term: Term): boolean => !guessing.needsCloseSlip(term) || isCloseSlip(word, term);
   const ingredients = near.filter(({ id }) => id !== 'dish');

@@ -76,7 +76,7 @@ export function addTerms(terms: Terms, meaning: Meaning, names: string, language
   const printed = food && /[A-Z]/.test(names) ? names.split(',') : [];
   keysOf(names).forEach((key, at) => {
     const known = terms.get(key);
-    const isBrand = !!food && BRAND[food.type].test(printed[at] ?? '');
+    const isBrand = !!food && printed.length > 0 && BRAND[food.type].test(printed[at] ?? '');
     if (!known) terms.set(key, { id, role, food, trigger, key, language, isNoun, isBrand });
     else if (known.language !== language) known.language = 'shared';
   });

@@ -66,7 +66,7 @@ test('typing offers earlier foods and scanned products, and both keep the chosen
   await tap('Save');
   expect((await stored()).slice(1)).toMatchObject([
     { mealName: 'Tomato salad', portion: 'small' },
-    { mealName: 'Tomato soup', portion: 'large', scanId: scan.id, foodIds: ['onion'] },
+    { mealName: 'Tomato soup', portion: 'large', scanId: scan.id, foodIds: ['onion', 'tomato'] },
   ]);
 });
 
@@ -126,7 +126,7 @@ test("a corrected list corrects its logged meal and keeps the user's answers", a
   await enter('rice, onion');
   expect(await stored()).toEqual([meal]);
   await enter('rice, milk');
-  expect(await stored()).toEqual([{ ...meal, groups: ['lactose'], foodIds: ['milk'] }]);
+  expect(await stored()).toEqual([{ ...meal, groups: ['lactose'], foodIds: ['milk', 'rice'] }]);
   await tap('Undo');
-  expect(await stored()).toMatchObject([{ groups: ['fructans'], foodIds: ['onion'] }]);
+  expect(await stored()).toMatchObject([{ groups: ['fructans'], foodIds: ['onion', 'rice'] }]);
 });

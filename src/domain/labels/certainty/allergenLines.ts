@@ -11,7 +11,8 @@ function declaredWords(pieces: readonly Piece[]): Piece[] {
   return pieces.filter((piece, at) => {
     if (piece.zone !== 'statement' || piece.type === 'stop') cue = undefined;
     else if (piece.term?.role === 'cue') {
-      // Every cue of the sentence must declare: "allergy advice: may contain" and "made in a factory that contains" don't.
+      // Every cue in the sentence must say that the allergen is in the product.
+      // "allergy advice: may contain" and "made in a factory that contains" do not.
       declares = DECLARING_CUES.has(piece.term.key) && (!cue || declares);
       cue = piece;
     }

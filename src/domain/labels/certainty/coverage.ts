@@ -20,7 +20,7 @@ const MAX_CHANCE_LENGTH = 3;
 const isExactName = ({ term }: Piece): boolean =>
   !!term?.isNoun && term.role !== 'dish' && term.role !== 'form';
 
-/** Whether it explains itself, whatever stands around it. */
+/** Whether the word is known and needs no sub-list to say what it holds. */
 const isClear = ({ term }: Piece): boolean => !!term && term.role !== 'other' && term.role !== 'dish';
 
 /** Unknown words, and dishes or mere "sauce" whose recipe the label does not give. */
@@ -51,7 +51,7 @@ function isMostlyKnown(list: readonly Ingredient[], unmatched: ReadonlySet<Ingre
       const opensWord = start !== previousStart;
       previousStart = start;
       if (!term || term.role === 'other') unknown++;
-      // Among unknown words, a short known one is chance.
+      // A short known word among unknown ones is probably a coincidence, so it does not count.
       else if (term.role !== 'glue' && !(end - start <= MAX_CHANCE_LENGTH && unmatched.has(ingredient))) {
         hasIngredient ||= term.role === 'plain' || !!term.trigger;
         if (opensWord && !isENumber(word)) known++;

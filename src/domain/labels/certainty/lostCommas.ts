@@ -9,7 +9,7 @@ const WORD = /[\p{L}\p{M}][\p{L}\p{M}_-]*/gu;
 /** A word beside a line break, without a hyphen between them. */
 const BESIDE_LINE_BREAK = /(?<!\p{L})\p{L}+(?=[ \t]*[\r\n])|(?<=[^-\s][ \t]*[\r\n]\s{0,9})\p{L}+/gu;
 
-/** One slip in a long list says little about its other names. */
+/** The share of ingredients without a comma between them from which the other names are doubted too. */
 const RUN_TOGETHER_FROM = 1 / 5;
 
 const termsOf = (printed: string, pattern: RegExp): Term[] =>

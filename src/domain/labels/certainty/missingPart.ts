@@ -20,7 +20,7 @@ function hasUnpairedBracket(pieces: readonly Piece[]): boolean {
 const OPEN_ENDS: readonly PieceType[] = ['comma', 'colon', 'dash', 'openHyphen', 'minorList'];
 const FILLERS: readonly PieceType[] = ['word', 'number', 'percentage'];
 
-/** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all wait for more. In a recipe, "1 egg, beaten" does not. */
+/** "salt,", "pepper and", "zout, gedroogde" and "zout, 2%" all stop before their last ingredient is complete. "1 egg, beaten" is complete. */
 function endsOpen(pieces: readonly Piece[]): boolean {
   const last = pieces.findLast(({ type }) => type !== 'lineBreak' && type !== 'stop');
   const end = pieces.findLast(({ type }) => type !== 'lineBreak');
@@ -79,7 +79,10 @@ const PRINTED = /\n|\.$/;
 const hasKind = ({ words }: Ingredient, kinds: readonly string[]): boolean =>
   words.some(({ term }) => kinds.includes(term?.id ?? ''));
 
-/** A list goes from most to least, so its first share is about the mean or more, and no additive leads it. */
+/**
+ * Whether the text starts too far down a list. A list runs from most to least, so it can't start with an additive,
+ * or with a share so small that all its ingredients together would stay under `MIN_TOTAL`.
+ */
 function opensWithItsTail(text: string, list: readonly Ingredient[]): boolean {
   const [first] = list;
   if (!first || first.siblings.length === 1) return false;

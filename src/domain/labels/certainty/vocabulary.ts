@@ -5,7 +5,7 @@ import { wordSet } from '../../words/term';
 /** A pack's front gives its contents in these. */
 export const PACK_UNITS = wordSet('g, gr, gram, kg, ml, cl, l, liter, litre, oz, lb, fl, ge, mle');
 
-/** Open names that only say what kind of thing the word before them is: "citrus fruit", "kemirinoten". */
+/** General names that only say what kind of thing the word before them is: "citrus fruit", "kemirinoten". */
 export const CLASS_NAMES = wordSet(
   'nut, fruit, berries, cereal, noot, noten, vrucht, vruchten, graan, granen, bar, reep, salad',
 );

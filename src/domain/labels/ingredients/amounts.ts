@@ -12,7 +12,7 @@ const MAIN_FROM = 30;
 const SERVING = 250;
 /** With no more than this after its water, a drink is hardly made of that food: almond drink, but not oat drink. */
 const DILUTED_UP_TO = 5;
-/** Waters and mere descriptions can take the places before it. */
+/** The first real ingredient is sought this far into a list, past water and loose descriptions. */
 const MAX_FIRST_PLACE = 5;
 /** No milk or yoghurt has more fat. */
 const MAX_FAT_CONTENT = 4;

@@ -5,7 +5,7 @@ import type { Piece } from '../tokens/piece';
 import { RECIPE_STAPLES } from '../vocabulary';
 import { BEFORE_PRODUCT, ENDS_A_CLAIM, PLAIN_SOURCES, SHARED_ENDINGS } from './vocabulary';
 
-/** How far a word's meaning reaches in a run of words that lost its commas. */
+/** How many words away a neighbour can still change a word's meaning. It limits the harm of lost commas. */
 const REACH = 4;
 const MAX_NOTE_LENGTH = 12;
 

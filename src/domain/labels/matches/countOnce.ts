@@ -7,7 +7,7 @@ import { FALSE_FRIENDS } from './vocabulary';
 
 const RANK: Record<FoodClass, number> = { free: 0, doubtful: 0, amount: 1, potent: 2 };
 
-/** Whether the other mentions already say all that this one does. Only its own name stands in for a potent food. */
+/** Whether other mentions cover all the groups of this one. A potent food is covered only by another mention of itself. */
 function isShownBy({ food }: Mention, others: readonly Mention[]): boolean {
   if (others.some((other) => other.food === food)) return true;
   const peers = others.filter((other) => RANK[other.food.class] >= RANK[food.class]);
@@ -45,18 +45,19 @@ const isWithin = (ingredient: Ingredient | null, heading: Ingredient): boolean =
 const isMoreThan = (one: Mention, other: Mention): boolean =>
   AMOUNTS.indexOf(one.amount) > AMOUNTS.indexOf(other.amount);
 
-/** A heading gives way to a sub-list that shows the same, unless only the heading is known to be more. */
+/** Drops the "custard" of "custard (milk)", whose sub-list shows the same group, unless it has the larger amount. */
 const withoutShownHeadings = (mentions: readonly Mention[]): Mention[] =>
   mentions.filter((mention, at) => {
     if (mention.ingredient.children.length === 0) return true;
     const subList = subListOf(mentions, at).filter(
       (below) =>
-        (isSure(below) || !isSure(mention)) && !((below.food === mention.food || below.amount === 'small') && isMoreThan(mention, below)),
+        (isSure(below) || !isSure(mention)) &&
+        !((below.food === mention.food || below.amount === 'small') && isMoreThan(mention, below)),
     );
     return subList.length === 0 || !isShownBy(mention, subList);
   });
 
-/** Outside the list, a section in another language only adds what is too weighty to lose. */
+/** Whether a trigger from the title, or from a section in another language, weighs enough to be counted. */
 function isWorthKeeping({ food, name }: Mention): boolean {
   if (food.class === 'potent') return true;
   if (name.isGuess || name.term?.language === 'foreign') return false;
@@ -80,7 +81,7 @@ export function countOnce(mentions: readonly Mention[]): Mention[] {
   const candidates = withoutShownHeadings(mentions);
   const counted = new Map<string, Mention>();
   for (const mention of candidates) if (isFirm(mention)) count(counted, mention);
-  // A guess adds nothing to a food that is sure, unless that is only a small amount of it.
+  // A guessed mention is dropped when the same food was read for sure in more than a small amount.
   const foods = new Set(
     [...counted.values()].filter(({ amount }) => amount !== 'small').map(({ food }) => food),
   );

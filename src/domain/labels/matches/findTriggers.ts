@@ -84,7 +84,9 @@ function foodsOf(name: Piece, ingredient: Ingredient, at: number): Food[] {
   const { food, trigger } = name.term as Term;
   if (!trigger) return food ? dishFoods(name, food, ingredient, at) : [];
   const colouring = COLOURINGS[trigger.id];
-  return [(colouring && isColouring(ingredient) && foodById(colouring)) || trigger];
+  const own = (colouring && isColouring(ingredient) && foodById(colouring)) || trigger;
+  // Baked beans are beans, and come in a sauce.
+  return food?.type === 'product' ? [own, ...dishFoods(name, food, ingredient, at)] : [own];
 }
 
 function doubtOf({ isGuess, term, zone }: Piece, food: Food): Doubt | null {

@@ -1,5 +1,6 @@
 import { amountOf } from '../ingredients/amounts';
 import type { Ingredient } from '../ingredients/groupIngredients';
+import { headOf } from './clearedWords';
 import type { Mention } from './findTriggers';
 import { LEAVES_ITS_SOURCE } from './vocabulary';
 
@@ -7,7 +8,8 @@ import { LEAVES_ITS_SOURCE } from './vocabulary';
 export function findFreeFoods(list: readonly Ingredient[]): Mention[] {
   const mentions = new Map<string, Mention>();
   for (const ingredient of list) {
-    const { words } = ingredient;
+    const { words, parent } = ingredient;
+    if (parent && LEAVES_ITS_SOURCE.includes(headOf(parent.words)?.id ?? '')) continue;
     words.forEach((name, at) => {
       const food = name.term?.role === 'plain' && name.term.food;
       if (!food || (mentions.get(food.id)?.amount ?? 'small') !== 'small') return;

@@ -37,7 +37,7 @@ export function printedTitle(text: string, pieces: readonly Piece[], heading: Pi
     .join('\n');
 }
 
-/** The sources in the list of a product that its making leaves low. The list must open as its recipe does. */
+/** The soybeans and wheat in the list of a product named soy sauce, if the list starts as soy sauce's would. */
 export function sourcesOfProduct(product: Term | null, ingredients: readonly Ingredient[]): Piece[] {
   const sources = product && LOW_BY_NAME.includes(product.id) ? CLEARINGS[product.id]?.inRecipe : undefined;
   if (!product || !sources) return [];

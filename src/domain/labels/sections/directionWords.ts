@@ -1,5 +1,5 @@
 // Ingredient lists have no verbs, articles or pronouns, so these words tell running text from a list. They
-// are compared as printed. Each is also a name in the lexicon, so that none is repaired into a food.
+// are compared as printed. Each is also a name in the dictionary, so that none is repaired into a food.
 
 /** Words of advice: the foods named with them are not in the product. */
 export const ADVICE_WORDS = `add, alternative, arrange, bake, beat, blend, boil, bring, brush, chop, combine, cook, cover, cut, dip, drain, drizzle, empty, fry,

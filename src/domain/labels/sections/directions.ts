@@ -60,7 +60,7 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
 export function isRunningText(sentence: readonly Piece[], followsProse: boolean): boolean {
   if (!sentence.some(signalOf)) return false;
   const first = sentence.findIndex(({ type }) => type === 'word');
-  // Directions go on in sentences that have few signs of their own.
+  // A sentence after directions is probably directions too, so it gets a head start.
   let count = followsProse ? OPENING_ADVICE : 0;
   let nouns = 0;
   sentence.forEach((piece, at) => {

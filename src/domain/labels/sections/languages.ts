@@ -42,7 +42,7 @@ function languageOf(votes: Votes, heading: TermLanguage | null): SectionLanguage
   const others = votes.foreign + votes.unknown;
   if (heading === 'foreign' && votes[own] <= (others - MIN_VOTES) * OWN_WORDS_AGAINST_HEADING)
     return 'foreign';
-  // With no word of our own, one foreign word is enough.
+  // Without any Dutch or English word, one foreign word makes the segment foreign.
   if (votes[own] === 0 && votes.foreign > 0 && others >= MIN_VOTES) return 'foreign';
   const language = votes.foreign > votes[own] ? 'foreign' : own;
   return votes[language] >= MIN_VOTES ? language : null;
@@ -65,7 +65,7 @@ function segmentFrom(text: string, pieces: readonly Piece[], from: number): Segm
     const isHeading = piece.term?.role === 'heading';
     if (to > from && (isHeading || isLanguageCode(piece, pieces[to + 1]))) break;
     if (piece.zone === 'list') size++;
-    // A compound votes once.
+    // The parts of a compound count as one word.
     if (piece.start === wordStart) continue;
     wordStart = piece.start;
     const language = languageOfWord(text, piece);
@@ -75,7 +75,7 @@ function segmentFrom(text: string, pieces: readonly Piece[], from: number): Segm
   return { from, to, size, language: languageOf(votes, heading) };
 }
 
-/** A segment that shows no language goes on in that of the one before it, unless it opens a new list. */
+/** A segment that shows no language takes the language of the one before it, unless it opens a new list. */
 function segmentsOf(text: string, pieces: readonly Piece[]): Segment[] {
   const segments: Segment[] = [];
   let language: SectionLanguage | null = null;

@@ -17,7 +17,7 @@ import {
 } from './vocabulary';
 
 // A statement opens with a cue and runs to the end of its sentence at most. Full stops get lost, so each kind
-// also ends where the words stop sounding like it: no statement may swallow a list.
+// of statement also ends at the first word that does not fit it. Otherwise it could hide the ingredients after it.
 
 /** The pieces from a cue up to the end of its sentence, its bracket or the next cue. */
 interface Sentence {
@@ -98,7 +98,7 @@ function freeFromLength(sentence: Sentence): number {
   return length < 0 ? pieces.length : length;
 }
 
-/** Serving advice names foods freely, so only staples such as salt and sugar betray a list behind it. */
+/** Serving advice names foods freely, so only staples such as salt and sugar show that a list follows it. */
 function servingLength({ pieces, standsAlone }: Sentence): number {
   const rest = firstBreak(pieces);
   const turnsIntoList = pieces.slice(rest).some((piece) => LIST_STAPLES.includes(piece.term?.id ?? ''));

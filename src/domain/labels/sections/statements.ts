@@ -72,7 +72,7 @@ function claimedFoodsStart(pieces: readonly Piece[], claim: number): number | un
     if (type === 'stop') return at + 1;
     if (type === 'comma' && isTied) hasComma = true;
     else if (type !== 'openHyphen' && (type !== 'word' || !term || term.role === 'heading')) return undefined;
-    // Between commas, salt or sugar betrays a list.
+    // Between commas, salt or sugar shows that this is a list and no claim.
     if (hasComma && !term?.trigger && isOtherThanAllergen(pieces[at] as Piece)) return undefined;
   }
   return hasComma ? undefined : 0;
@@ -113,11 +113,11 @@ export function leaveOutStatements(pieces: readonly Piece[]): void {
       if (start !== undefined) leaveOut(pieces, start, at + 1);
     }
     if (term.role !== 'cue' || opensNote(pieces, at, isInBrackets)) continue;
-    // These two hide any food, which a guess may not.
+    // These cues can leave out any food, so a word that was only guessed to be one is ignored.
     if (isGuess && (term.id === 'without' || term.id === 'serving')) continue;
 
     const start = sentenceStart(pieces, at);
-    // A second cue of one statement stands where the first stood.
+    // A second cue in the same statement stands alone, or inside a list, as the first one did.
     if (start === undefined || pieces[start - 1]?.zone !== 'statement') {
       const isListed = pieces[at - 1]?.type === 'comma' || pieces[at - 1]?.type === 'open';
       standsAlone = start !== undefined || (term.id === 'notice' && !isListed);

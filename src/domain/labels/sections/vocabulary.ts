@@ -40,7 +40,7 @@ export const LANGUAGE_CODES = wordSet('nl, be, en, gb, uk, fr, de, es, it, pt, p
 /** How the two words of a Latin species name end: "Penaeus monodon". */
 export const LATIN_ENDING = /(?:[aeiou]s|um|a|o|on|[ae]r|ii|ae|ei|[aeiy]x|ops|yi|ri|ss|ns|spp)$/;
 
-/** Letters that Dutch and English words lack, or have only in loans that the lexicon knows. */
+/** Letters that Dutch and English words lack, or have only in loans that the dictionary knows. */
 export const FOREIGN_LETTERS = /[àáâãäåæçèéêìíîñòóôõøùúûýßąćčęěğıłńřśşšźżžő]/i;
 
 /** Headings that French shares with English, but for its accent. */

@@ -15,7 +15,7 @@ export const MINOR_LIST = `(?:${LESS_THAN})\\s*${PERCENTAGE}|${PERCENTAGE}\\s*or
 /** French articles, and abbreviations whose full stops end no sentence. */
 export const FILLER = `[dl]'(?=[a-z]{2})|o\\.a\\.|e\\.g\\.`;
 
-/** What is read as one word of the lexicon, however it is printed. */
+/** What is read as one word of the dictionary, however it is printed. */
 export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
   {
     word: 'lactosevrij',
@@ -25,16 +25,16 @@ export const SPELLED_OUT: readonly { word: string; pattern: string }[] = [
     word: 'lactosevrij',
     pattern: '(?:zonder|without)(?<=(?:m[ei]lk|urt|kwark|room|cream) +[a-z]+) +lactose',
   },
-  // What a jam must state.
+  // The fruit and sugar content that the law makes a jam state.
   {
     word: 'fruitcontent',
     pattern: '(?:bereid met|prepared with|made with) \\d+ ?g(?:ram)? (?:of )?(?:vruchten|fruit)\\b',
   },
   // The fat content of American milk.
   { word: 'lowfat', pattern: '[12] ?%(?= +milk\\b(?! +(?:pow|sol|pro)))' },
-  // "El" is also Spanish, and the full stop ends no sentence.
+  // A spoon, as in "2 el.": otherwise "el" would count as Spanish, and its full stop would end the sentence.
   { word: 'lepel', pattern: '(?:[etk]l|eetl|theel|koffiel|tbsp?|tsp)\\b(?<=[\\d½¼¾] {0,3}[a-z]+)\\.?' },
-  // A jug, and no "may".
+  // After a number, the Dutch "kan" is a jug and not the "may" of "may contain".
   { word: 'beker', pattern: 'kan\\b(?<=\\b[1-9] {1,3}kan)' },
   { word: 'without', pattern: 'w/o\\b' },
   { word: 'and', pattern: '&(?:amp;)?' },

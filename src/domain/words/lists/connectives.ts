@@ -43,7 +43,7 @@ export const CONNECTIVES: readonly WordList[] = [
       wat, weinig, wel, worden, wordt, zak, zakje, zeer, zich, zijn, zoals`,
   },
   {
-    // With the forms that a cropped photo leaves.
+    // This includes what is left of the word when a photo cuts off its start.
     id: 'heading',
     role: 'heading',
     en: 'gredients, ingredient, ingredients, redients',

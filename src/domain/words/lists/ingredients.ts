@@ -101,7 +101,7 @@ export const INGREDIENTS: readonly WordList[] = [
   },
   // On a label this is the pepper, and in a diary the stew.
   { id: 'herb', role: 'plain', en: 'chili, chilli', nl: 'chili, chilli, pili pili' },
-  // Names that hold a trigger's.
+  // Harmless things with a trigger's name inside their own.
   {
     id: 'look-alike',
     role: 'plain',

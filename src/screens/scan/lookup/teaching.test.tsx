@@ -151,8 +151,8 @@ describe('a product that was eaten 200 days ago', () => {
   });
 
   test.each([
-    [/^The recipe has changed/, [OLD, NEW], ['onion']],
-    [/^The old list had a mistake/, [NEW], []],
+    [/^The recipe has changed/, [OLD, NEW], ['onion', 'rice']],
+    [/^The old list had a mistake/, [NEW], ['rice', 'carrot']],
   ])('an edit without a barcode asks why first: %s', async (answer, scans, foodIds) => {
     await start({ ...old, barcode: null }, []);
     openScreen('ListEditor', { scanId: old.id });
@@ -170,7 +170,7 @@ describe('a product that was eaten 200 days ago', () => {
     await tap(/^Add/);
     await tap(/Lunch/);
     const scanId = (await storedScans())[1]!.id;
-    expect(await storedRows('entries')).toMatchObject([meal, { scanId, foodIds: [] }]);
+    expect(await storedRows('entries')).toMatchObject([meal, { scanId, foodIds: ['rice', 'carrot'] }]);
   });
 
   test('teaching it again after it was forgotten asks too', async () => {
