@@ -78,7 +78,7 @@ test('a list that runs off the photo gives no sure green until the user says tha
 }) => {
   const list =
     'Ingredients: tomatoes, water, carrot, sugar, sunflower oil, rice flour, salt, basil, black pepper, citric acid';
-  await holdUp(label(list, 400));
+  await holdUp(label(list, 445));
   await startApp(page);
   await chooseMode(page, 'list');
   await button(page, scan.photo.take).click();

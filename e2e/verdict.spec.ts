@@ -7,7 +7,7 @@ import { expect, test } from './support/test';
 const WORDS = {
   en: {
     bread: 'wheat flour, water, yeast, salt',
-    avoided: 'Mostly wheat, which you avoid.',
+    avoided: 'Contains wheat, which you avoid.',
     family: 'Wheat and its relatives',
     slip: 'califlower',
     food: 'Cauliflower',
@@ -16,7 +16,7 @@ const WORDS = {
   },
   nl: {
     bread: 'tarwebloem, water, gist, zout',
-    avoided: 'Bestaat vooral uit tarwe, en dat vermijd je.',
+    avoided: 'Bevat tarwe, en dat vermijd je.',
     family: 'Tarwe en verwante granen',
     slip: 'blomkool',
     food: 'Bloemkool',

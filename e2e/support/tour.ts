@@ -144,7 +144,7 @@ const shopping: Tour = async (page, language, visit) => {
   await field(page, scan.typed.label).fill('lasagn');
   await visit('food suggestions', go.control('Lasagne'));
   await go.tap('Lasagne');
-  await visit('food result', go.heading(scan.result.usedInstead));
+  await visit('food result', go.heading(scan.result.alternatives));
   await go.back();
   await chooseMode(page, 'list', language);
   await visit('list camera', go.control(scan.photo.take));

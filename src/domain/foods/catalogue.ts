@@ -4,7 +4,7 @@ import { AISLES, type Aisle } from './aisles';
 import type { Percentages } from './contents';
 import type { FoodClass, FoodEntry, FoodRecord, FoodType, LowPortion, Measures } from './food';
 import { KINDS, type FoodKind, type Taste } from './kinds';
-import type { Swap } from './swaps';
+import { swapsOfKind, type Swap } from './swaps';
 
 /** A record, with what it leaves out filled in. */
 export interface Food {
@@ -71,7 +71,7 @@ function foodOf({ type, kind, record }: FoodEntry, aisle: Aisle): Food {
     lowPortion: lowPortionOf(record, base),
     hasNoLowPortion: base.class === 'potent' || record.lowPortion === 'none',
     measures: record.measures ?? {},
-    swaps: record.swaps ?? base.swaps ?? [],
+    swaps: record.swaps ?? swapsOfKind(kind, type === 'dish') ?? (type === 'plain' ? base.swaps : null) ?? [],
     record,
   };
 }

@@ -1,82 +1,109 @@
 import type { Language } from '../language';
+import type { Content } from './contents';
+import { KINDS, type FoodKind } from './kinds';
 
-/** Something that is often used in place of a trigger food. */
+/** Something that is often used in place of a food or a product. */
 export interface Swap {
-  /** In lower case, to stand inside a sentence. */
-  name: Record<Language, string>;
-  /** The trigger food that it is made of, in a low form or portion. Who avoids that food is not offered it. */
-  madeOf?: string;
+  /** In lower case, to stand inside a sentence. Left out where that of its food will do. */
+  name?: Record<Language, string>;
+  /** The food that it is, or is a low form or portion of. Who avoids that food is not offered it. */
+  foodId?: string;
+  /** All that it differs in. It is no help where something else is the trouble. */
+  lacks?: Content;
 }
 
-const swap = (en: string, nl: string, madeOf?: string): Swap => ({ name: { en, nl }, madeOf });
+const plain = (...foodIds: string[]): Swap[] => foodIds.map((foodId) => ({ foodId }));
+const swap = (en: string, nl: string, foodId?: string): Swap => ({ name: { en, nl }, foodId });
 
-const RICE = swap('rice', 'rijst');
-const QUINOA = swap('quinoa', 'quinoa');
-const OATS = swap('a small portion of oats', 'een kleine portie havermout', 'oats');
-const ALMOND_DRINK = swap('almond drink', 'amandeldrink', 'almond');
-const RICE_DRINK = swap('rice drink', 'rijstdrink');
-const ORANGE = swap('orange', 'sinaasappel');
-const PINEAPPLE = swap('pineapple', 'ananas');
-const SUGAR = swap('sugar', 'suiker');
-const GREEN_BEANS = swap('green beans', 'sperziebonen');
-const TOFU = swap('firm tofu', 'stevige tofu');
+const lactoseFree = (en: string, nl: string): Swap => ({ name: { en, nl }, lacks: 'lactose' });
+const wheatFree = (en: string, nl: string): Swap => ({ name: { en, nl }, lacks: 'wheat' });
+const onionFree = (en: string, nl: string): Swap => ({
+  name: { en: `${en} without onion or garlic`, nl: `${nl} zonder ui of knoflook` },
+  lacks: 'onion-garlic',
+});
+
+const TOFU = swap('firm tofu', 'stevige tofu', 'tofu');
 const CANNED_LENTILS = swap(
   'a small portion of canned lentils',
   'een kleine portie linzen uit blik',
   'lentil',
 );
+const RICE_CAKES = swap('plain rice cakes', 'naturel rijstwafels', 'rice-cake');
 
 /** The sets that records name. Model-labelled, from public lists of foods that are low in FODMAPs. */
 export const SWAPS = {
-  onion: [
-    swap('the green of spring onion', 'het groen van bosui'),
-    swap('chives', 'bieslook'),
-    swap('asafoetida', 'asafoetida'),
+  onion: [swap('the green of spring onion', 'het groen van bosui', 'onion-greens'), ...plain('chive')],
+  garlic: [
+    swap('shop-bought garlic oil', 'knoflookolie uit de winkel', 'infused-oil'),
+    ...plain('asafoetida'),
   ],
-  garlic: [swap('shop-bought garlic oil', 'knoflookolie uit de winkel'), swap('chives', 'bieslook')],
-  leek: [swap('its green leaves', 'het groene blad ervan')],
-  stock: [swap('stock without onion or garlic', 'bouillon zonder ui of knoflook')],
-  milk: [swap('lactose-free milk', 'lactosevrije melk'), ALMOND_DRINK],
-  yoghurt: [swap('lactose-free yoghurt', 'lactosevrije yoghurt')],
-  quark: [swap('lactose-free quark', 'lactosevrije kwark')],
-  cream: [swap('lactose-free cream', 'lactosevrije room')],
-  custard: [swap('lactose-free custard', 'lactosevrije vla')],
-  iceCream: [swap('lactose-free ice cream', 'lactosevrij ijs'), swap('lemon sorbet', 'citroensorbet')],
-  milkChocolate: [swap('dark chocolate', 'pure chocolade')],
-  freshCheese: [swap('feta', 'feta'), swap('hard cheese', 'harde kaas')],
-  soyDrink: [ALMOND_DRINK, RICE_DRINK],
-  pasta: [
-    swap('pasta or noodles made of rice, corn or quinoa', 'pasta of noedels van rijst, maïs of quinoa'),
+  leek: [swap('its green leaves', 'het groene blad ervan', 'leek-leaves')],
+  stock: [onionFree('stock', 'bouillon')],
+  soup: [onionFree('soup', 'soep')],
+  tomatoSauce: [swap('plain passata with herbs', 'gezeefde tomaten met kruiden', 'tomato')],
+  dressing: [swap('oil and vinegar', 'olie en azijn', 'vinegar')],
+  milk: [lactoseFree('lactose-free milk', 'lactosevrije melk'), ...plain('almond-drink')],
+  yoghurt: [lactoseFree('lactose-free yoghurt', 'lactosevrije yoghurt')],
+  quark: [lactoseFree('lactose-free quark', 'lactosevrije kwark')],
+  cream: [lactoseFree('lactose-free cream', 'lactosevrije room')],
+  custard: [lactoseFree('lactose-free custard', 'lactosevrije vla')],
+  iceCream: [
+    lactoseFree('lactose-free ice cream', 'lactosevrij ijs'),
+    swap('lemon sorbet', 'citroensorbet', 'lemon'),
   ],
-  couscous: [QUINOA, RICE],
-  bread: [
-    swap('spelt sourdough', 'speltzuurdesem', 'spelt'),
-    swap('gluten-free bread (check its label)', 'glutenvrij brood (kijk op het etiket)'),
+  milkChocolate: [{ foodId: 'dark-chocolate', lacks: 'lactose' }],
+  freshCheese: plain('feta', 'hard-cheese'),
+  soyDrink: plain('almond-drink', 'rice-drink'),
+  pasta: [wheatFree('rice or corn pasta', 'rijst- of maïspasta')],
+  noodles: plain('rice-noodles'),
+  couscous: plain('quinoa', 'rice'),
+  bread: [wheatFree('gluten-free bread', 'glutenvrij brood'), { foodId: 'spelt-sourdough', lacks: 'wheat' }],
+  flatbread: plain('corn-tortilla'),
+  cracker: [RICE_CAKES],
+  biscuit: [wheatFree('gluten-free biscuits', 'glutenvrije koekjes')],
+  glutenFree: [wheatFree('a gluten-free kind', 'een glutenvrije soort')],
+  cereal: [...plain('cornflakes'), swap('a small portion of oats', 'een kleine portie havermout', 'oats')],
+  flour: [swap('rice flour', 'rijstmeel', 'rice'), swap('buckwheat flour', 'boekweitmeel', 'buckwheat')],
+  grain: plain('rice', 'buckwheat', 'quinoa'),
+  crisps: [
+    swap('salted crisps', 'naturel chips', 'potato'),
+    swap('salted popcorn', 'zoute popcorn', 'popcorn'),
   ],
-  grain: [RICE, swap('corn', 'maïs'), QUINOA, OATS],
-  rye: [swap('rice cakes', 'rijstwafels')],
-  apple: [ORANGE, swap('kiwi', 'kiwi')],
-  pear: [PINEAPPLE, swap('firm banana', 'een stevige banaan', 'banana')],
-  mango: [swap('papaya', 'papaja'), PINEAPPLE],
-  watermelon: [swap('cantaloupe', 'cantaloupemeloen')],
-  stoneFruit: [swap('raspberries', 'frambozen'), swap('rhubarb', 'rabarber')],
+  apple: plain('orange', 'kiwi'),
+  pear: plain('pineapple', 'firm-banana'),
+  mango: plain('papaya', 'pineapple'),
+  watermelon: [swap('cantaloupe', 'cantaloupemeloen', 'melon')],
+  stoneFruit: plain('raspberry', 'rhubarb'),
   driedFruit: [swap('a spoonful of dried cranberries', 'een lepel gedroogde cranberry’s', 'dried-cranberry')],
-  honey: [swap('maple syrup', 'ahornsiroop'), SUGAR],
-  polyol: [swap('a kind sweetened with sugar', 'een soort met gewone suiker')],
-  beans: [
-    TOFU,
-    CANNED_LENTILS,
-    swap('a small portion of canned chickpeas', 'een kleine portie kikkererwten uit blik', 'chickpea'),
-  ],
-  lentils: [TOFU, CANNED_LENTILS],
-  nuts: [swap('peanuts', 'pinda’s'), swap('walnuts', 'walnoten'), swap('macadamias', 'macadamia’s')],
+  honey: plain('maple-syrup', 'sugar'),
+  polyol: [swap('a kind sweetened with sugar', 'een soort met gewone suiker', 'sugar')],
+  beans: [TOFU, CANNED_LENTILS],
+  soy: [TOFU, ...plain('tempeh')],
+  nuts: plain('peanut', 'walnut', 'macadamia'),
   mushroom: [
-    swap('oyster mushrooms', 'oesterzwammen'),
+    ...plain('oyster-mushroom'),
     swap('canned button mushrooms', 'champignons uit blik', 'mushroom'),
   ],
-  cauliflower: [swap('broccoli', 'broccoli'), swap('celeriac', 'knolselderij')],
-  greenVegetable: [GREEN_BEANS],
-  cabbage: [swap('kale', 'boerenkool'), swap('endive', 'andijvie')],
-  beetroot: [swap('carrot', 'wortel'), swap('parsnip', 'pastinaak')],
-  herbalTea: [swap('peppermint tea', 'pepermuntthee')],
+  cauliflower: plain('broccoli', 'celeriac'),
+  greenVegetable: plain('green-bean', 'spinach'),
+  cabbage: plain('kale', 'endive'),
+  beetroot: plain('carrot', 'parsnip'),
+  herbalTea: [swap('peppermint tea', 'pepermuntthee', 'mint-tea')],
 } as const;
+
+const BY_KIND: Partial<Record<FoodKind, readonly Swap[]>> = {
+  soup: SWAPS.soup,
+  bread: SWAPS.bread,
+  biscuit: SWAPS.biscuit,
+  // A set of its own, since records that share a set can stand in for each other.
+  cake: [...SWAPS.glutenFree],
+  flour: SWAPS.flour,
+  pasta: SWAPS.pasta,
+  noodles: SWAPS.noodles,
+  cocoa: SWAPS.milkChocolate,
+  iceCream: SWAPS.iceCream,
+};
+
+/** For a record that names no set of its own. A lasagne is more than its pasta, and gets none. */
+export const swapsOfKind = (kind: FoodKind, isDish: boolean): readonly Swap[] | undefined =>
+  isDish && KINDS[kind].course === 'staple' ? undefined : BY_KIND[kind];

@@ -70,6 +70,8 @@ export interface LabelReading extends Findings {
   text: string;
   /** Whether it only names a product, as a pack's front does. */
   isFront: boolean;
+  /** Whether it comes from a pack, and not from someone's own kitchen. */
+  isPrinted: boolean;
   /** Where the word "Ingredients" that opens the list stands in the text. */
   headingAt: number | null;
   /** The lines before that heading, without claims and advice. */

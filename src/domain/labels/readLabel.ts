@@ -66,7 +66,8 @@ export function readLabel(
 
   const ingredients = groupIngredients(pieces);
   const list = ingredients.filter((ingredient) => ingredient.zone === 'list');
-  if (isScanned || heading || looksPrinted(list)) markMinorByOrder(pieces, list);
+  const isPrinted = isScanned || !!heading || looksPrinted(list);
+  if (isPrinted) markMinorByOrder(pieces, list);
   const name = productName ? wordsOf(cutLabel(productName).text) : [];
   const product = productOf(name) ?? productOf(titleOf(pieces));
   const mentions = findTriggers(ingredients, product);
@@ -84,6 +85,7 @@ export function readLabel(
     wasCut: wasCut || isCutNow,
     isList,
     isFront: shape === 'front',
+    isPrinted,
     headingAt: heading?.start ?? null,
     title: heading ? printedTitle(text, pieces, heading) : '',
     looksCut: isList && looksCut(text, pieces, list, !!heading),

@@ -1,14 +1,17 @@
-import { useQuery, type UseQueryResult, useIsFetching } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult, useIsFetching } from '@tanstack/react-query';
 import { lookupKey } from '../../actions/scan/lookups';
+import { readOwnAlternatives } from '../../actions/scan/readOwnAlternatives';
 import { readOwnProducts } from '../../actions/scan/readOwnProducts';
 import { scanKey, taughtKey } from '../../actions/scan/scanCache';
 import { read } from '../../db/connection';
 import { selectScan } from '../../db/scans';
 import { selectStarredKeys } from '../../db/stars';
 import { selectTaughtProduct } from '../../db/taughtProducts';
+import type { Food } from '../../domain/foods/catalogue';
 import type { SuggestionIndex } from '../../domain/looseFood/suggestions';
 import { productKeyOf } from '../../domain/scan/productKey';
 import type { Scan, TaughtProduct } from '../../domain/scan/scan';
+import { useTolerances } from '../../stores/tolerances';
 
 /** Null once the scan is deleted, and for no id. */
 export function useScan(id: string | null): UseQueryResult<Scan | null> {
@@ -38,6 +41,16 @@ export function useIsStarred(scan: Scan): boolean {
     select: (keys) => keys.includes(productKeyOf(scan)),
   });
   return data ?? false;
+}
+
+/** The user's suitable products that could replace this one. */
+export function useOwnAlternatives(product: Food | null, ownKey: string | null): readonly Scan[] {
+  const levels = useTolerances((state) => state.levels);
+  const { data } = useQuery({
+    queryKey: ['scans', 'alternatives', product?.id, ownKey, levels],
+    queryFn: product ? ({ signal }) => readOwnAlternatives(product, ownKey, levels, signal) : skipToken,
+  });
+  return data ?? [];
 }
 
 /** The user's products to complete a name from. Undefined until they are wanted and read. */

@@ -1,4 +1,5 @@
-import type { Assessment, UncertaintyCause } from '../../domain/scoring/assessment';
+import { TRACE_WEIGHT } from '../../domain/foods/catalogue';
+import type { Assessment, TriggerMatch, UncertaintyCause } from '../../domain/scoring/assessment';
 import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
 import { nameList, quoted, type Voice } from '../voice';
 
@@ -12,21 +13,27 @@ export const wordTokens = (named: readonly { token: string }[], voice: Voice): s
 function isSaidAlready(cause: UncertaintyCause, assessment: Assessment): boolean {
   if (cause === 'notAList') return assessment.verdict === 'unknown';
   if (cause === 'unknownWord') return assessment.uncertaintyCauses.includes('lowConfidence');
-  return cause === 'doubtfulFood' && verdictDriverOf(assessment).kind === 'traces';
+  if (cause !== 'doubtfulFood') return false;
+  return assessment.uncertaintyCauses.length > 1 || verdictDriverOf(assessment).kind === 'traces';
+}
+
+/** Traces are named only when there is nothing else. */
+function weightiest(matches: readonly TriggerMatch[]): readonly TriggerMatch[] {
+  const substantial = matches.filter(({ weight }) => weight > TRACE_WEIGHT);
+  return substantial.length > 0 ? substantial : matches;
 }
 
 /** Why a result is uncertain. Empty when nothing is left to say. */
 export function wordUncertainty(assessment: Assessment, voice: Voice): string {
   const { uncertaintyCauses, matches, gaps, confidence } = assessment;
-  // The tag is enough for a warning that stands whatever the doubt. Each trigger's row has its own.
-  if (assessment.verdict !== 'suitable' && !assessment.banner) return '';
+  if (!assessment.tag) return '';
   const percent = Math.floor(confidence * 100);
   return uncertaintyCauses
     .filter((cause) => !isSaidAlready(cause, assessment))
     .map((cause) => {
       if (cause === 'lowConfidence' && percent === 0) return voice.t('scan.result.uncertain.noneRecognised');
       const concerned = [
-        ...matches.filter(({ doubt }) => doubt === cause),
+        ...weightiest(matches.filter(({ doubt }) => doubt === cause)),
         ...gaps.filter(({ kind }) => kind === cause),
       ];
       return voice.t(`scan.result.uncertain.${cause}`, { percent, tokens: wordTokens(concerned, voice) });

@@ -6,7 +6,7 @@ import { assess } from '../../domain/scoring/assess';
 import { levelsOf, type ToleranceLevels } from '../../domain/scoring/tolerances';
 import { FORMATS } from '../../i18n/formats';
 import { i18n } from '../../i18n/i18n';
-import { wordVerdict } from './wordVerdict';
+import { wordReason, wordVerdict } from './wordVerdict';
 
 const worded = (text: string, levels: Partial<ToleranceLevels> = {}, language: Language = 'en') =>
   wordVerdict(assess(readLabel(text), { ...levelsOf([]), ...levels }), {
@@ -15,14 +15,26 @@ const worded = (text: string, levels: Partial<ToleranceLevels> = {}, language: L
   });
 
 const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
-  ['milk, sugar', { lactose: 'avoid' }, 'Mostly milk, which you avoid.'],
-  ['milk, sugar', { lactose: 'limited' }, 'Mostly milk, of which you tolerate only a little.'],
-  ['milk, sugar', { lactose: 'tolerates' }, 'Mostly milk, which you tolerate.'],
-  ['milk, sugar', {}, 'Mostly milk (lactose).'],
-  ['water, milk, sugar', {}, 'Made mainly with milk (lactose).'],
+  ['milk, sugar', { lactose: 'avoid' }, 'Contains milk, which you avoid.'],
+  ['milk, sugar', { lactose: 'limited' }, 'Contains milk, of which you tolerate only a little.'],
+  ['milk, sugar', { lactose: 'tolerates' }, 'Contains milk, which you tolerate.'],
+  ['milk, sugar', {}, 'Contains milk (lactose).'],
+  ['garlic bread, salt', { foods: { wheat: 'tolerates' } }, 'Contains garlic (fructans).'],
+  ['coffee, roasted chicory 38%', {}, 'Contains 38% roasted chicory (fructans).'],
+  ['rice, sauce (water, onion 40%)', {}, 'Contains onion (fructans).'],
+  ['rice, dried roasted red onion pieces 4%', {}, 'Contains onion (fructans).'],
+  ['rice, garlc 4%', {}, 'Seems to contain garlic (fructans).'],
+  ['sugar, shortbread', {}, 'Seems to contain wheat (fructans).'],
+  ['rice, garlc, inulin', {}, 'Contains inulin (fructans).'],
+  [
+    'kidney beans',
+    { GOS: 'tolerates', fructans: 'avoid' },
+    'Contains beans, and so fructans, which you avoid.',
+  ],
+  ['kidney beans', { foods: { beans: 'avoid' } }, 'Contains beans, which you avoid.'],
   ['honey 35%, sugar, rice', { fructose: 'avoid' }, 'Contains 35% honey, which you avoid.'],
-  ['wheat flour, onion, salt', { fructans: 'avoid' }, 'Mostly wheat, plus onion, which you avoid.'],
-  ['wheat flour, sugar, milk', {}, 'Mostly wheat, plus milk. Together they add up.'],
+  ['wheat flour, onion, salt', { fructans: 'avoid' }, 'Contains onion and wheat, which you avoid.'],
+  ['wheat flour, sugar, milk', {}, 'Contains wheat and milk. Together they add up.'],
   ['sugar, wheat flour, milk', {}, 'Contains wheat and milk. Together they add up.'],
   ['rice, sugar, honey 0.8%', { fructose: 'avoid' }, 'Only 0.8% honey.'],
   ['rice, sugar, contains 2% or less of: honey, salt', {}, 'Only a small amount of honey.'],
@@ -44,10 +56,7 @@ for (const [text, levels, sentence] of SENTENCES)
     assert.equal(worded(text, levels).sentence, sentence));
 
 test('Dutch has its own sentences and a decimal comma', () => {
-  assert.equal(
-    worded('melk, suiker', { lactose: 'avoid' }, 'nl').sentence,
-    'Bestaat vooral uit melk, en dat vermijd je.',
-  );
+  assert.equal(worded('melk, suiker', { lactose: 'avoid' }, 'nl').sentence, 'Bevat melk, en dat vermijd je.');
   assert.equal(worded('rijst, suiker, 0,8% honing', {}, 'nl').sentence, 'Maar 0,8% honing.');
 });
 
@@ -60,6 +69,20 @@ test('doubt that leaves a red as it is gets no banner and no sentence', () => {
   const { banner, doubt } = worded('tomato, onion, spices');
   assert.equal(banner, false);
   assert.equal(doubt, '');
+});
+
+test('a warning has a short reason, and a green none', () => {
+  const reasons = ['tomato, onion 44%, garlic', 'sugar, wheat flour, milk', 'rice, garlc', 'rice, cream'].map(
+    (text) => wordReason(assess(readLabel(text), levelsOf([])), { t: i18n.getFixedT('en'), ...FORMATS.en }),
+  );
+  assert.deepEqual(reasons, ['44% onion', 'wheat, milk', 'garlic?', '']);
+});
+
+test('a tag on an amber says why, without naming traces', () => {
+  assert.equal(
+    worded('rice, mushrooms, stock, cranberries').doubt,
+    'For “stock”, it depends on the kind or the amount.',
+  );
 });
 
 test('a doubt is said once', () => {

@@ -1,7 +1,8 @@
+import { foodById } from '../../domain/foods/catalogue';
 import { MAY_HIDE_ONION } from '../../domain/foods/families';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
 import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
-import { wordFood, wordWithGroups } from '../tolerances/wordTolerances';
+import { wordFood, wordGroupList, wordWithGroups } from '../tolerances/wordTolerances';
 import { nameList, quoted, type Voice } from '../voice';
 import { wordTokens, wordUncertainty } from './wordUncertainty';
 
@@ -15,11 +16,13 @@ export interface WordedVerdict {
   banner: boolean;
 }
 
+/** A longer token is a run of badly read text more often than one ingredient. */
+const MOST_WORDS_WITH_SHARE = 4;
+const MOST_REASONS = 3;
+
 const mayHideOnion = ({ foodId }: TriggerMatch): boolean => MAY_HIDE_ONION.includes(foodId);
 
-const isOneFood = (matches: Matches): boolean => matches.every(({ foodId }) => foodId === matches[0]?.foodId);
-
-/** The lexicon's name for a sauce or a mix is only a class, so the label's own words say more. */
+/** The catalogue's name for a sauce or a mix is only a class, so the label's own words say more. */
 const nameOf = (match: TriggerMatch, voice: Voice): string =>
   mayHideOnion(match) ? quoted(match.token) : wordFood(match.foodId, voice);
 
@@ -29,49 +32,47 @@ const namesOf = (matches: Matches, voice: Voice): string =>
     voice,
   );
 
-const namesBeside = (main: TriggerMatch, matches: Matches, voice: Voice): string =>
-  namesOf(
-    matches.filter((match) => nameOf(match, voice) !== nameOf(main, voice)),
-    voice,
-  );
+/** Whether the text does not name it: its spelling is guessed, it stands outside the list, or a dish implies it. */
+const isPresumed = ({ doubt, foodId }: TriggerMatch): boolean =>
+  doubt === 'doubtfulFood' ? foodById(foodId)?.class !== 'doubtful' : doubt !== null;
 
-/** Inside a sub-list, a percentage may be a share of that ingredient only. */
-const shareOf = ({ percentage, inSubList }: TriggerMatch): number | null => (inSubList ? null : percentage);
+/**
+ * "38% roasted chicory". A share is that of the printed ingredient, and not of the trigger in it, so it keeps the
+ * label's words. Inside a sub-list it may be a share of that part only, and is not said.
+ */
+function wordShare(match: TriggerMatch, { number }: Voice): string | null {
+  const { percentage, inSubList, token } = match;
+  if (percentage === null || inSubList || isPresumed(match)) return null;
+  return token.split(' ').length <= MOST_WORDS_WITH_SHARE ? `${number(percentage)}% ${token}` : null;
+}
 
-/** How a sentence starts: "Mostly milk", "Contains 12% honey", "Contains onion and garlic". */
+const wordOnlyShare = ([match, another]: Matches, voice: Voice): string | null =>
+  match && !another ? wordShare(match, voice) : null;
+
+/** How a sentence starts. Never "mostly": a first ingredient is often less than half of a product. */
 function wordFound(matches: Matches, voice: Voice): string {
-  const { t, number } = voice;
-  const foods = namesOf(matches, voice);
-  const [first] = matches;
-  if (!first || !isOneFood(matches)) {
-    const main = matches.find(({ amount }) => amount === 'main');
-    if (!main) return t('scan.result.found.contains', { foods });
-    return t('scan.result.found.plus', {
-      found: wordFound([main], voice),
-      foods: namesBeside(main, matches, voice),
-    });
-  }
-  const share = shareOf(first);
-  if (share !== null && share <= 50 && matches.length === 1)
-    return t('scan.result.found.share', { foods, percent: number(share) });
-  if (first.amount !== 'main') return t('scan.result.found.contains', { foods });
-  const leads = share === null ? first.position === 1 && !first.inSubList : share > 50;
-  return t(leads ? 'scan.result.found.mostly' : 'scan.result.found.mainly', { foods });
+  const foods = wordOnlyShare(matches, voice) ?? namesOf(matches, voice);
+  return voice.t(`scan.result.found.${matches.some(isPresumed) ? 'presumed' : 'contains'}`, { foods });
 }
 
 /** Names the foods that share the heaviest one's level, so that one clause is true of them all. */
 function wordWithLevel(matches: Matches, voice: Voice): string {
+  const { t } = voice;
   const named = matches.filter((match) => !mayHideOnion(match));
-  const level = named[0]?.level;
-  if (!level) {
+  const lead = named.find((match) => !isPresumed(match)) ?? named[0];
+  if (!lead) {
     const kind = matches.every((match) => match.level === 'tolerates') ? 'light' : 'mayHide';
-    return voice.t(`scan.result.drivers.${kind}`, { foods: namesOf(matches, voice) });
+    return t(`scan.result.drivers.${kind}`, { foods: namesOf(matches, voice) });
   }
-  const alike = named.filter((match) => match.level === level);
+  const { level } = lead;
+  const alike = named.filter((match) => match.level === level && isPresumed(match) === isPresumed(lead));
   const found = wordFound(alike, voice);
-  return level === 'unknown'
-    ? `${wordWithGroups(found, alike, voice)}.`
-    : voice.t(`scan.result.withLevel.${level}`, { found });
+  if (level === 'unknown') return `${wordWithGroups(found, alike, voice)}.`;
+  // Someone who tolerates GOS does not avoid beans as such, but their fructans.
+  const needsGroup = alike.some(({ groups, decidedBy }) => groups.length > 1 && 'group' in decidedBy);
+  if (level === 'tolerates' || !needsGroup) return t(`scan.result.withLevel.${level}`, { found });
+  const groups = alike.flatMap(({ decidedBy }) => ('group' in decidedBy ? decidedBy.group : []));
+  return t(`scan.result.withGroup.${level}`, { found, groups: wordGroupList(groups, voice) });
 }
 
 function wordSum(kind: 'addsUp' | 'toleratedAddsUp', matches: Matches, voice: Voice): string {
@@ -83,12 +84,10 @@ function wordSum(kind: 'addsUp' | 'toleratedAddsUp', matches: Matches, voice: Vo
 }
 
 function wordSmall(matches: Matches, voice: Voice): string {
-  const [first] = matches;
-  const share = first && matches.length === 1 ? shareOf(first) : null;
-  const foods = namesOf(matches, voice);
-  return share === null
-    ? voice.t('scan.result.drivers.small', { foods })
-    : voice.t('scan.result.drivers.smallShare', { foods, percent: voice.number(share) });
+  const share = wordOnlyShare(matches, voice);
+  return share
+    ? voice.t('scan.result.drivers.smallShare', { share })
+    : voice.t('scan.result.drivers.small', { foods: namesOf(matches, voice) });
 }
 
 function wordDriver(assessment: Assessment, voice: Voice): string {
@@ -115,6 +114,15 @@ function wordPotent({ verdict, matches }: Assessment, voice: Voice): string | nu
   return verdict === 'suitable' && potent.length > 0
     ? voice.t('scan.result.potent', { foods: namesOf(potent, voice) })
     : null;
+}
+
+/** A warning's reason in a few words, to compare products by: "44% onion, wheat". */
+export function wordReason(assessment: Assessment, voice: Voice): string {
+  if (assessment.verdict === 'suitable') return '';
+  const reasons = verdictDriverOf(assessment).matches.map(
+    (match) => wordShare(match, voice) ?? nameOf(match, voice) + (isPresumed(match) ? '?' : ''),
+  );
+  return [...new Set(reasons)].slice(0, MOST_REASONS).join(', ');
 }
 
 /** What brought a label's verdict about. */

@@ -12,7 +12,6 @@ export const BREAD: readonly FoodEntry[] = [
         Turks brood, waldkorn, witbrood`,
       variants: '🍞, 🥖, 🥯',
       formOf: 'wheat',
-      swaps: SWAPS.bread,
       lowPortion: { grams: 28, usual: 70, en: '1 thin slice', nl: '1 dunne snee', sources: ['VAR', 'WHE'] },
       measures: { slice: 35 },
     },
@@ -29,6 +28,7 @@ export const BREAD: readonly FoodEntry[] = [
       nl: 'platbrood, focaccia, naan, pita, tortilla, wrap',
       variants: '🫓',
       formOf: 'wheat',
+      swaps: SWAPS.flatbread,
     },
     {
       id: 'cracker',
@@ -37,18 +37,21 @@ export const BREAD: readonly FoodEntry[] = [
       nl: 'cracker, beschuit, cracotte, knäckebröd, matze, soepstengel, zoute stokjes',
       variants: '🥨',
       formOf: 'wheat',
+      swaps: SWAPS.cracker,
     },
     {
       id: 'breadcrumbs',
       en: 'breadcrumbs, breadcrumb, breading, crouton, crumb, panko',
       nl: 'paneermeel, broodkruim, broodkruimels, crouton, kruim, paneermix, panko',
       formOf: 'wheat',
+      swaps: SWAPS.glutenFree,
     },
     {
       id: 'dough',
       en: 'dough, filo, phyllo, pie crust, pie shell, pizza base, pizza crust, pizza dough',
       nl: 'deeg, filodeeg, pizzabodem, pizzadeeg, quichedeeg, taartbodem, taartdeeg, zanddeeg',
       formOf: 'wheat',
+      swaps: SWAPS.glutenFree,
     },
     {
       id: 'pastry',
@@ -57,6 +60,7 @@ export const BREAD: readonly FoodEntry[] = [
       variants: '🥐',
       formOf: 'wheat',
       holds: { fatty: 75 },
+      swaps: SWAPS.glutenFree,
     },
     {
       id: 'sourdough',
@@ -93,6 +97,7 @@ export const BREAD: readonly FoodEntry[] = [
       nl: 'roggeknäckebröd, Wasa',
       formOf: 'rye',
       lowPortion: { grams: 9, usual: 20, en: '1 piece', nl: '1 stuk', sources: ['LIL'] },
+      swaps: SWAPS.cracker,
     },
     {
       id: 'currant-bun',
@@ -106,15 +111,17 @@ export const BREAD: readonly FoodEntry[] = [
       en: 'rice cakes, rice cake, rice cracker, Snack a Jacks',
       nl: 'rijstwafel, rijstcracker',
       variants: 'rijstewafel',
+      swaps: SWAPS.cracker,
     },
-    { id: 'corn-cake', en: 'corn cakes, corn cake, corn thins', nl: 'maïswafel' },
-    { id: 'corn-tortilla', en: 'corn tortilla', nl: 'maïstortilla, maïswrap' },
+    { id: 'corn-cake', en: 'corn cakes, corn cake, corn thins', nl: 'maïswafel', swaps: SWAPS.cracker },
+    { id: 'corn-tortilla', en: 'corn tortilla', nl: 'maïstortilla, maïswrap', swaps: SWAPS.flatbread },
     {
       id: 'oatcake',
       en: 'oatcake',
       nl: 'haverbrood, havermoutkoek, havermoutreep',
       holds: { GOS: 35, wheat: 25 },
       madeOf: ['oats'],
+      swaps: SWAPS.cracker,
     },
   ]),
   ...products('biscuit', [

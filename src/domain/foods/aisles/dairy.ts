@@ -263,6 +263,7 @@ export const DAIRY: readonly FoodEntry[] = [
       nl: 'kruidenkaas, kruidenroomkaas, Paturain, heksenkaas',
       holds: { lactose: 55, fatty: 45, 'onion-garlic': 85 },
       madeOf: ['fresh-cheese'],
+      swaps: SWAPS.freshCheese,
     },
   ]),
   ...foods('cheese', [
@@ -341,11 +342,13 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: '2 eetlepels',
         sources: ['LIST', 'GLOS'],
       },
+      swaps: SWAPS.soyDrink,
     },
     {
       id: 'almond-drink',
       en: 'almond drink, almond milk',
       nl: 'amandeldrink, amandelmelk',
+      swaps: SWAPS.soyDrink,
     },
     {
       id: 'coconut-milk',
@@ -356,12 +359,13 @@ export const DAIRY: readonly FoodEntry[] = [
       lowPortion: { grams: 60, usual: 100, en: '4 tablespoons', nl: '4 eetlepels', sources: ['CUH', 'YAO'] },
       measures: { cup: 240 },
     },
-    { id: 'rice-drink', en: 'rice drink, rice milk', nl: 'rijstdrink, rijstmelk' },
+    { id: 'rice-drink', en: 'rice drink, rice milk', nl: 'rijstdrink, rijstmelk', swaps: SWAPS.soyDrink },
     {
       id: 'plant-drink',
       en: `plant milk, plant cream, nut milk, hemp milk, macadamia milk, peanut milk, quinoa milk,
         tiger nut milk`,
       nl: 'plantaardige melk, plantaardige room, plantaardige yoghurt, notenmelk, hennepmelk',
+      swaps: SWAPS.soyDrink,
     },
   ]),
 ];

@@ -21,9 +21,9 @@ export const GRAINS: readonly FoodEntry[] = [
         nl: 'Bevat fructanen, die vooral meetellen als tarwe een hoofdingrediënt is.',
       },
       source: 'MON21',
-      swaps: SWAPS.grain,
       lowPortion: { grams: 17, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT', 'FRUCT'] },
       measures: { cup: 125 },
+      swaps: SWAPS.flour,
     },
     {
       id: 'couscous',
@@ -65,7 +65,7 @@ export const GRAINS: readonly FoodEntry[] = [
       weight: 60,
       reason: REASONS.grain,
       source: 'MON21',
-      swaps: SWAPS.rye,
+      swaps: SWAPS.flour,
     },
     {
       id: 'barley',
@@ -100,8 +100,8 @@ export const GRAINS: readonly FoodEntry[] = [
         nl: 'Bevat fructanen, ongeveer de helft van wat in tarwe zit.',
       },
       source: 'SPELT',
-      swaps: SWAPS.grain,
       lowPortion: { grams: 19, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT'] },
+      swaps: SWAPS.flour,
     },
     {
       id: 'kamut',
@@ -211,7 +211,6 @@ export const GRAINS: readonly FoodEntry[] = [
         spirelli, tagliatelle, vermicelli, vlindertjes`,
       variants: 'fettuccini, spag, spaghet, spirali',
       formOf: 'wheat',
-      swaps: SWAPS.pasta,
       lowPortion: {
         grams: 39,
         usual: 180,
@@ -228,7 +227,6 @@ export const GRAINS: readonly FoodEntry[] = [
       en: 'noodles, noodle, egg noodle, soba, udon',
       nl: 'noedels, noedel, mie, eiermie, mienestjes',
       formOf: 'wheat',
-      swaps: SWAPS.pasta,
     },
     {
       id: 'rice-noodles',
@@ -253,20 +251,30 @@ export const GRAINS: readonly FoodEntry[] = [
       en: 'Weetabix, Shredded Wheat, bran flakes, All-Bran, Cheerios, Shreddies, Special K',
       nl: 'Brinta, Bambix, griesmeelpap',
       holds: { wheat: 97 },
+      swaps: SWAPS.cereal,
     },
     {
       id: 'cornflakes',
       en: `cornflakes, Rice Krispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut, rice cereal,
         corn cereal`,
       holds: { wheat: 8 },
+      swaps: SWAPS.cereal,
     },
-    { id: 'breakfast-cereal', en: 'cereal', nl: 'ontbijtgranen', variants: '🥣', holds: { wheat: 58 } },
+    {
+      id: 'breakfast-cereal',
+      en: 'cereal',
+      nl: 'ontbijtgranen',
+      variants: '🥣',
+      holds: { wheat: 58 },
+      swaps: SWAPS.cereal,
+    },
     {
       id: 'muesli',
       en: 'muesli, granola',
       nl: 'cruesli, krokante muesli',
       holds: { GOS: 35, wheat: 55, 'other-fructans': 50, fructose: 20 },
       madeOf: ['oats'],
+      swaps: SWAPS.cereal,
     },
   ]),
   ...products('pasta', [

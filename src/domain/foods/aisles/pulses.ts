@@ -62,7 +62,6 @@ export const PULSES: readonly FoodEntry[] = [
       weight: 60,
       reason: REASONS.pulse,
       source: 'MON21',
-      swaps: SWAPS.lentils,
       lowPortion: {
         grams: 38,
         usual: 120,
@@ -71,6 +70,7 @@ export const PULSES: readonly FoodEntry[] = [
         sources: ['NA', 'CUH'],
       },
       measures: { cup: 152, tin: 240, cooked: 2.4 },
+      swaps: SWAPS.beans,
     },
     {
       id: 'lentil',
@@ -82,9 +82,9 @@ export const PULSES: readonly FoodEntry[] = [
       weight: 60,
       reason: REASONS.pulse,
       source: 'MON21',
-      swaps: SWAPS.lentils,
       lowPortion: { grams: 23, usual: 120, en: '2 tablespoons', nl: '2 eetlepels', sources: ['CUH'] },
       measures: { cup: 192, tin: 240, cooked: 2.4 },
+      swaps: SWAPS.beans,
     },
     {
       id: 'tinned-lentil',
@@ -112,7 +112,7 @@ export const PULSES: readonly FoodEntry[] = [
         nl: 'Hele sojabonen bevatten GOS en fructanen.',
       },
       source: 'CAT-S',
-      swaps: SWAPS.beans,
+      swaps: SWAPS.soy,
     },
     {
       id: 'soy-flour',

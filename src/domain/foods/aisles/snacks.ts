@@ -1,4 +1,5 @@
 import { products, type FoodEntry } from '../food';
+import { SWAPS } from '../swaps';
 
 export const SNACKS: readonly FoodEntry[] = [
   ...products('snack', [
@@ -7,14 +8,22 @@ export const SNACKS: readonly FoodEntry[] = [
       en: 'crisps, chips, Walkers, Kettle, ready salted',
       nl: 'chips, ribbelchips, naturel chips, chips naturel, zoute chips, Lay’s, Croky',
       holds: { fatty: 85 },
+      swaps: SWAPS.crisps,
     },
-    { id: 'tortilla-chips', en: 'tortilla chips, corn chips', nl: 'tortillachips', holds: { fatty: 85 } },
+    {
+      id: 'tortilla-chips',
+      en: 'tortilla chips, corn chips',
+      nl: 'tortillachips',
+      holds: { fatty: 85 },
+      swaps: SWAPS.crisps,
+    },
     {
       id: 'flavoured-crisps',
       en: 'Doritos, Pringles, Monster Munch, Wotsits, Quavers, Hula Hoops, Cheetos, Bugles, Bombay mix',
       nl: 'paprikachips, chips paprika, bolognesechips, Wokkels, Nibbit, Hamka’s, borrelnoot',
       taste: 'savoury',
       holds: { 'onion-garlic': 80, fatty: 85, wheat: 25, lactose: 15 },
+      swaps: SWAPS.crisps,
     },
     { id: 'popcorn', en: 'popcorn', nl: 'popcorn', variants: '🍿', holds: { fatty: 25 } },
     {

@@ -1,6 +1,5 @@
 import { foods, products, type FoodEntry } from '../food';
 import { REASONS } from '../reasons';
-import { SWAPS } from '../swaps';
 
 export const SWEETS: readonly FoodEntry[] = [
   ...foods('cocoa', [
@@ -25,7 +24,6 @@ export const SWEETS: readonly FoodEntry[] = [
       },
       source: 'ADILAC',
       holds: { fatty: 50 },
-      swaps: SWAPS.milkChocolate,
       lowPortion: { grams: 10, usual: 25, en: '2 squares', nl: '2 blokjes', sources: ['SFK', 'CUH'] },
     },
     {
@@ -71,7 +69,6 @@ export const SWEETS: readonly FoodEntry[] = [
       reason: REASONS.madeWithMilk,
       source: 'CUH',
       holds: { fatty: 45 },
-      swaps: SWAPS.iceCream,
       lowPortion: {
         grams: 14,
         usual: 100,

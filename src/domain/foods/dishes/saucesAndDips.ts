@@ -1,4 +1,5 @@
 import { dishes, type FoodEntry } from '../food';
+import { SWAPS } from '../swaps';
 
 export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
   ...dishes('sauce', [
@@ -38,9 +39,15 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
         soffritto, romesco, ajvar, muhammara, spaghetti sauce, pizza sauce`,
       nl: 'tomatensaus, pastasaus, rode saus, woksaus, zigeunersaus',
       holds: { 'onion-garlic': 90 },
+      swaps: SWAPS.tomatoSauce,
     },
     { id: 'marinade', en: 'marinade, rub', holds: { 'onion-garlic': 72 } },
-    { id: 'dressing', en: 'dressing, vinaigrette, dip', holds: { 'onion-garlic': 48, fatty: 25 } },
+    {
+      id: 'dressing',
+      en: 'dressing, vinaigrette, dip',
+      holds: { 'onion-garlic': 48, fatty: 25 },
+      swaps: SWAPS.dressing,
+    },
     {
       id: 'pan-juices',
       en: 'pan juices',

@@ -15,7 +15,7 @@ import { wordLooseFood, wordLooseMatch } from '../../../wording/scan/wordLooseFo
 import { LeftOutLine } from '../../foodTests/LeftOutLine';
 import { ResultActions } from '../result/ResultActions';
 import { TriggerList } from '../result/TriggerList';
-import { UsedInstead } from '../result/UsedInstead';
+import { FoodAlternatives } from '../result/Alternatives';
 import { VerdictCard } from '../result/VerdictCard';
 import { SuggestionRows } from './SuggestionRows';
 
@@ -53,7 +53,7 @@ export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>)
         assessment={assessment}
         word={(match) => wordLooseMatch(food, match, voice)}
       />
-      <UsedInstead assessment={assessment} />
+      <FoodAlternatives name={name} assessment={assessment} />
       {(food.varies || !food.reading.isList) && (
         <Button
           variant="plain"

@@ -38,7 +38,7 @@ test('the user’s products complete by their name, by the name of their list, a
   await type('zorbx');
   await screen.findByRole('button', { name: 'Zorbex bar. Your product' });
   await tap('Zorbex drink. Your product');
-  expect(await screen.findByText('Mostly milk (lactose).')).toBeTruthy();
+  expect(await screen.findByText('Contains milk (lactose).')).toBeTruthy();
 });
 
 test('a mistyped food is not judged, and offers what was meant', async () => {

@@ -13,6 +13,8 @@ import { useIsStarred } from '../../../hooks/scan/storedScans';
 import { useAssessment } from '../../../hooks/scan/useAssessment';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
+import { capitalised } from '../../../i18n/formats';
+import { wordReason } from '../../../wording/scan/wordVerdict';
 import { scanTitle, wordScanTime } from '../../../wording/scan/wordScans';
 
 const STATUS_ICONS = { pending: 'schedule', notFound: 'playlist-add' } as const;
@@ -40,6 +42,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { verdict, tag } = assessment;
   const when = wordScanTime(scan.createdAt, today, voice);
   const title = scanTitle(scan, reading);
+  const reason = capitalised(wordReason(assessment, voice));
   const isStarred = useIsStarred(scan);
   const { status } = scan;
   const state = t(status === 'ready' ? `common.verdicts.${verdict}` : `scan.history.${status}`);
@@ -54,7 +57,7 @@ export const HistoryRow = memo(function HistoryRow({
     <View className="flex-row items-center gap-2 pb-2">
       <View className="flex-1">
         <DeletableCard
-          label={[title, state, doubt, when, isStarred && t('scan.history.starred')]
+          label={[title, state, reason, doubt, when, isStarred && t('scan.history.starred')]
             .filter(Boolean)
             .join(', ')}
           onPress={open}
@@ -67,6 +70,11 @@ export const HistoryRow = memo(function HistoryRow({
               </AppText>
               {isStarred && <Icon name="star" size={18} tone="ink" />}
             </View>
+            {reason ? (
+              <AppText tone="muted" numberOfLines={2} className="-mt-1.5">
+                {reason}
+              </AppText>
+            ) : null}
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
               {status === 'ready' ? (
                 <VerdictBadge verdict={verdict} uncertain={tag} />

@@ -72,7 +72,7 @@ test('a food gets its own tolerance from its row, with a preview and undo', asyn
   await tap(/^wheat flour, Fructans/);
   await tap('Adjust wheat');
   await tap(/^I tolerate it.*becomes: Suitable$/, 'radio');
-  await verdictShown('Mostly wheat, which you tolerate.');
+  await verdictShown('Contains wheat, which you tolerate.');
   expect(await read(selectChosenTolerances)).toMatchObject({
     tolerances: [{ group: 'fructans', level: 'avoid' }],
     foodTolerances: [{ foodId: 'wheat', level: 'tolerates' }],
@@ -95,7 +95,23 @@ test('a red with harmless doubt has neither tag nor banner, and shows what is us
   await openResult({ ingredientsText: 'tomato, onion, spices' });
   expect(screen.queryByText('Uncertain')).toBeNull();
   expect(screen.queryByText('This result is uncertain')).toBeNull();
-  expect(screen.getByText(/^The green of spring onion, chives/)).toBeTruthy();
+  expect(screen.getByText(/^The green of spring onion, chive/)).toBeTruthy();
+});
+
+test("the user's own suitable products of that kind come before the general advice", async () => {
+  const [wheat, ...others] = [
+    ['White bread', 'wheat flour, water, yeast'],
+    ['Rice bread', 'rice flour, water, yeast'],
+    ['Fibre bread', 'rice flour, inulin'],
+    ['Odd bread', 'rice flour, water, salt, zorbex'],
+    ['Crisps', 'potatoes, oil'],
+  ].map(([productName, ingredientsText]) => aScan({ productName, ingredientsText }));
+  await renderApp({ data: { scans: [wheat!, ...others] } });
+  openScreen('ScanResult', { scanId: wheat!.id });
+  await screen.findByText('Rice bread');
+  expect(screen.getByTestId('swaps')).toHaveTextContent(/^Rice breadYour product\W*Gluten-free bread/);
+  await tap(/^Rice bread/);
+  await screen.findByText('No FODMAP triggers found.');
 });
 
 test('the uncertain banner names each cause', async () => {

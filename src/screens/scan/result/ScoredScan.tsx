@@ -19,7 +19,7 @@ import { ProductScreen } from './ProductScreen';
 import { ResultActions } from './ResultActions';
 import { ResultEnd } from './ResultEnd';
 import { TriggerList } from './TriggerList';
-import { UsedInstead } from './UsedInstead';
+import { ScanAlternatives } from './Alternatives';
 import { VerdictCard } from './VerdictCard';
 
 export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning: boolean }): ReactElement {
@@ -47,7 +47,7 @@ export function ScoredScan({ scan, keepsScanning }: { scan: Scan; keepsScanning:
       {showsDetail && (
         <>
           <TriggerList scorer={scorer} assessment={assessment} word={(match) => wordMatch(match, voice)} />
-          <UsedInstead assessment={assessment} />
+          <ScanAlternatives scan={scan} reading={reading} assessment={assessment} />
           <LabelRows reading={reading} onEdit={edit} />
           <ListOrigin scan={scan} />
           <AiAnalysisPanel scan={scan} quiet={assessment.confidence >= CONFIDENT_FROM} />
