@@ -2,6 +2,7 @@ import { defineStrings } from './defineStrings';
 
 export const meal = defineStrings({
   en: {
+    new: 'New meal',
     name: 'What did you eat or drink?',
     placeholder: 'For example: onion soup',
     portion: 'Portion',
@@ -58,6 +59,7 @@ export const meal = defineStrings({
     unnamedScan: 'Product with {{ingredients}}',
   },
   nl: {
+    new: 'Nieuwe maaltijd',
     name: 'Wat heb je gegeten of gedronken?',
     placeholder: 'Bijvoorbeeld: uiensoep',
     portion: 'Portie',

@@ -118,7 +118,7 @@ export const likelyContents = (chances: Chances): Content[] =>
   CONTENTS.filter((each) => chances[each] >= LIKELY);
 
 /** Below this, a guess of onion is not worth a question. */
-const WORTH_ASKING = 0.15;
+const WORTH_ASKING = 0.25;
 
 /** Whether the meal may well hold onion or garlic, and nothing has said so yet. */
 export const isRecipeOpen = ({ 'onion-garlic': chance }: Chances): boolean =>

@@ -1,5 +1,6 @@
 import { withoutFiller } from '../barcodes/barcode';
 import { cached } from '../cached';
+import { isKnownWord } from '../diary/foodNames';
 import { CATALOGUE, namesOf, type Food } from '../foods/catalogue';
 import { LANGUAGES, type Language } from '../language';
 import { foldName, nameWords } from '../meals/nameWords';
@@ -8,6 +9,7 @@ import { forEachInSlices, type Sliced } from '../patterns/slices';
 import {
   byCloseness,
   complete,
+  completeAsTyped,
   indexed,
   isSlip,
   isWhole,
@@ -100,13 +102,17 @@ function asTyped(typed: string): Completed<Suggestion>[] {
   return complete(name, [indexed<Suggestion>({ name, kind: 'catalogue', food: last.food, rank: 1 })], 1);
 }
 
+/** It is asked of the same words at each letter of the next one. */
+const isKnown = cached(isKnownWord, 10);
+
 /** "Rijst met broc" completes to "rijst met broccoli". */
 function byLastWord(typed: string, language: Language): Completed<Suggestion>[] {
   const [, before = '', word = ''] = /^(.*\s)(\S+)$/.exec(typed.trim()) ?? [];
-  if (!nameWords(before).every(({ sense, isGuess }) => sense && !isGuess)) return [];
-  return complete(word, foodIndex(language), 2 * MOST_SUGGESTIONS)
-    .filter((food) => !isSlip(food))
-    .map((food) => ({ ...food, item: { ...food.item, name: before + food.item.name } }));
+  if (!isKnown(before)) return [];
+  return completeAsTyped(word, foodIndex(language), 2 * MOST_SUGGESTIONS).map((food) => ({
+    ...food,
+    item: { ...food.item, name: before + food.item.name },
+  }));
 }
 
 function foodsFor(typed: string, language: Language): Completed<Suggestion>[] {

@@ -1,5 +1,6 @@
 import { CONTENT_FACTS, CONTENTS, type Chances } from '../foods/contents';
 import { PRODUCT_WORDS } from '../words/madeProduct';
+import { hasWordOf, wordSet } from '../words/term';
 import { scaled } from './chances';
 import { isDrink } from './mealKind';
 import { phrasesOf } from './phrases';
@@ -15,7 +16,7 @@ export const ANY_MEAL: Partial<Chances> = Object.fromEntries(
 /** Unknown words between commas, beside foods that are known, are mostly a brand or a description. */
 const UNKNOWN_COURSE = scaled(ANY_MEAL, 0.15);
 /** What comes after "with" or "and" is a food. */
-const UNKNOWN_SIDE = scaled(ANY_MEAL, 0.6);
+const UNKNOWN_SIDE = scaled(ANY_MEAL, 0.7);
 
 const ANY_SAVOURY_RECIPE: Partial<Chances> = {
   'onion-garlic': 0.1,
@@ -58,6 +59,9 @@ const COOKED_WITH_ONION: Partial<Record<MealKind, number>> = {
 };
 /** "Salmon with potatoes" is as often two plain foods as it is a recipe. */
 const SIDE_BY_SIDE = 0.5;
+/** "Chicken" is now and then seasoned without saying so. What is raw or from a tin is not. */
+const BY_ITSELF = 0.02;
+const AS_IT_CAME = wordSet('raw, fresh, plain, canned, tinned, rauw, rauwe, vers, verse, naturel, blik');
 /** Pasta with meat or vegetables has a sauce, even when the name leaves it out. */
 const IN_PASTA_SAUCE = 0.7;
 const IN_A_SAUCE: readonly (MealKind | undefined)[] = ['meat', 'fish', 'vegetable'];
@@ -93,7 +97,9 @@ function onionInPan(course: readonly NameWord[]): number {
   if (phrases.some((phrase) => isRecipe(phrase) && !isProduct(phrase)))
     return course.some(({ sense }) => sense?.kind === 'bread') ? most * SIDE_BY_SIDE : most;
   const cooked = phrases.filter((phrase) => kindsIn(phrase).some((kind) => kind in COOKED_WITH_ONION));
-  return cooked.length > 1 ? most * SIDE_BY_SIDE : 0;
+  if (cooked.length > 1) return most * SIDE_BY_SIDE;
+  const isSavoury = course.some(({ sense }) => sense?.taste === 'savoury');
+  return isSavoury && !hasWordOf(AS_IT_CAME, course) ? Math.min(most, BY_ITSELF) : 0;
 }
 
 function milkOnCereal(course: readonly NameWord[]): number {
@@ -103,7 +109,6 @@ function milkOnCereal(course: readonly NameWord[]): number {
   return cereal?.kind === 'cereal' && cereal.type !== 'dish' ? WITH_MILK[cereal.type] : 0;
 }
 
-/** A plain food by itself gets nothing. */
 export function unnamedParts(course: readonly NameWord[]): Partial<Chances>[] {
   const foods = course.flatMap(({ sense }) => (sense && isFood(sense) ? sense : []));
   const hasUnknown = course.some(isUnknown);

@@ -49,14 +49,18 @@ function startsThroughSlip(key: string, typed: string): boolean {
   return false;
 }
 
-function closenessOf(starts: readonly string[], typed: string): number | null {
+function closenessAsTyped(starts: readonly string[], typed: string): number | null {
   const key = starts[0] ?? '';
   const at = key.indexOf(typed);
   if (at === 0) return key === typed ? CLOSENESS.whole : CLOSENESS.start;
   if (at > 0 && starts.some((start) => start.startsWith(typed))) return CLOSENESS.laterWord;
   if (typed.length < MIN_LOOSE_LENGTH) return null;
   if (at >= MIN_FIRST_PART_LENGTH) return CLOSENESS.inside;
-  if (key.length < typed.length && isInflectionOf(typed, key)) return CLOSENESS.whole;
+  return key.length < typed.length && isInflectionOf(typed, key) ? CLOSENESS.whole : null;
+}
+
+function closenessThroughSlip(starts: readonly string[], typed: string): number | null {
+  const key = starts[0] ?? '';
   if (!starts.some((start) => startsThroughSlip(start, typed))) return null;
   const isNear =
     key[0] === typed[0] && Math.abs(key.length - typed.length) <= 1 && isOneSlipApart(typed, key);
@@ -70,27 +74,78 @@ export const isSlip = ({ closeness }: Completed<Completion>): boolean => closene
 
 export const isWhole = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.whole;
 
-/** The `most` names closest to what is typed so far. Equal ones keep their order. */
-export function complete<Item extends Completion>(
-  text: string,
+const byPair = new WeakMap<object, Map<string, readonly Indexed<Completion>[]>>();
+
+/** The names that hold these two letters side by side. Each pair is looked for once, when it is first typed. */
+function namesWith<Item extends Completion>(
+  pair: string,
+  names: readonly Indexed<Item>[],
+): readonly Indexed<Item>[] {
+  if (!byPair.has(names)) byPair.set(names, new Map());
+  const known = byPair.get(names) as Map<string, readonly Indexed<Item>[]>;
+  if (!known.has(pair)) {
+    const bits = letterBits(pair);
+    known.set(
+      pair,
+      names.filter((name) => (name.letters & bits) === bits && name.starts[0]?.includes(pair)),
+    );
+  }
+  return known.get(pair) ?? [];
+}
+
+/** A name that is one slip away holds one of these pairs. The last is for a swap of the second and third letter. */
+const pairsDespiteSlip = (typed: string): string[] => [
+  typed.slice(0, 2),
+  typed.slice(2, 4),
+  `${typed[2]}${typed[1]}`,
+];
+
+function closest<Item extends Completion>(
+  typed: string,
   names: readonly Indexed<Item>[],
   most: number,
+  slips: 0 | 1,
 ): Completed<Item>[] {
-  const typed = wordsOf(text).join('');
   const best: Completed<Item>[] = [];
-  if (typed.length < MIN_LENGTH) return best;
   const typedLetters = letterBits(typed);
-  for (const { item, starts, letters } of names) {
-    const lacking = typedLetters & ~letters;
-    // One slip explains one letter that the name lacks, and no second.
+  for (const name of names) {
+    const lacking = typedLetters & ~name.letters;
+    // A slip or an ending explains one letter that the name lacks, and no second.
     if (lacking & (lacking - 1)) continue;
-    const closeness = closenessOf(starts, typed);
+    const closeness = slips ? closenessThroughSlip(name.starts, typed) : closenessAsTyped(name.starts, typed);
     if (closeness === null) continue;
-    const found = { item, key: starts[0] ?? '', closeness };
+    const found = { item: name.item, key: name.starts[0] ?? '', closeness };
     const worst = best[most - 1];
     if (worst && byCloseness(found, worst) >= 0) continue;
     best.splice(best.findLastIndex((each) => byCloseness(each, found) <= 0) + 1, 0, found);
     best.length = Math.min(best.length, most);
   }
   return best;
+}
+
+/** The `most` names that hold what is typed so far, the closest first. Equal ones keep their order. */
+export function completeAsTyped<Item extends Completion>(
+  text: string,
+  names: readonly Indexed<Item>[],
+  most: number,
+): Completed<Item>[] {
+  const typed = wordsOf(text).join('');
+  return typed.length < MIN_LENGTH ? [] : closest(typed, namesWith(typed.slice(0, 2), names), most, 0);
+}
+
+/** The same, or if there are none, those that are one slip away. */
+export function complete<Item extends Completion>(
+  text: string,
+  names: readonly Indexed<Item>[],
+  most: number,
+): Completed<Item>[] {
+  const typed = wordsOf(text).join('');
+  const asTyped = completeAsTyped(typed, names, most);
+  if (asTyped.length > 0 || typed.length < MIN_LOOSE_LENGTH) return asTyped;
+  const pairs = pairsDespiteSlip(typed);
+  const near = pairs.flatMap((pair) => closest(typed, namesWith(pair, names), most, 1));
+  return near
+    .filter(({ item }, at) => near.findIndex((each) => each.item === item) === at)
+    .sort(byCloseness)
+    .slice(0, most);
 }

@@ -35,7 +35,7 @@ export const STYLES: readonly MealWordList[] = [
     [
       { 'onion-garlic': 70 },
       `braised, stewed, slow cooked, slow cooker, one pot, one pan, pulled, smothered, loaded,
-      gestoofd, gesmoord, eenpans, stoof, sticky, marinated, gemarineerd, seasoned, gekruid, kruidig`,
+      gestoofd, gesmoord, eenpans, stoof, sticky, marinated, gemarineerd, seasoned, blackened, gekruid, kruidig`,
     ],
     [{ 'onion-garlic': 70, wheat: 35 }, 'stuffed, filled, gevuld, gevulde'],
     [{ 'onion-garlic': 48 }, 'barbecued, smoky, glazed, geglaceerd, gelakt, hearty'],

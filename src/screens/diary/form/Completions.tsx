@@ -32,10 +32,10 @@ export function Completions({ meal, onChange }: MealProps): ReactElement {
     (scan) =>
       !earlier.some(({ mealName, scanId }) => scanId !== null && isSameDish(mealName, mealNameOfScan(scan))),
   );
-  const foods = found
+  const isComplete = found.some(({ name }) => isSameDish(name, typed));
+  const foods = (isComplete ? [] : found)
     .filter(
-      ({ kind, name }) =>
-        kind === 'catalogue' && ![meal, ...earlier].some(({ mealName }) => isSameDish(mealName, name)),
+      ({ kind, name }) => kind === 'catalogue' && !earlier.some(({ mealName }) => isSameDish(mealName, name)),
     )
     .slice(0, Math.max(0, ENOUGH - earlier.length - products.length))
     .map(({ name }) => capitalised(name));

@@ -33,7 +33,9 @@ export function EntryEditor({ opening, entryId }: EntryEditorProps): ReactElemen
   const isStool = isStoolOnly({ ...opening.ratings, ...opening });
   const isRemedy = opening.type === 'note' && opening.tags.join() === 'medication';
   const isNote = type === 'note' && !isRemedy;
-  const title = entryId ? t(`diary.form.edit.${isStool ? 'stool' : type}`) : t('diary.form.add');
+  const title = entryId
+    ? t(`diary.form.edit.${isStool ? 'stool' : type}`)
+    : t(opening.type === 'meal' ? 'diary.meal.new' : 'diary.form.add');
 
   return (
     <Screen

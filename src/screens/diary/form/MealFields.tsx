@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipLine } from '../../../components/ChipLine';
 import { FieldLabel } from '../../../components/FieldLabel';
@@ -9,6 +8,8 @@ import { TextField } from '../../../components/TextField';
 import type { Day } from '../../../domain/diary/days';
 import { PORTIONS } from '../../../domain/diary/entries';
 import { isBlank, tidyName } from '../../../domain/diary/mealDraft';
+import { foodIndex } from '../../../domain/looseFood/suggestions';
+import { useVoice } from '../../../hooks/useVoice';
 import { Completions } from './Completions';
 import { ContentsCard } from './ContentsCard';
 import type { MealProps } from './mealProps';
@@ -30,7 +31,7 @@ export function MealFields({
   onChange,
   onRemove,
 }: MealFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useVoice();
   return (
     <>
       <View className="flex-row items-end">
@@ -39,6 +40,7 @@ export function MealFields({
             label={t('diary.meal.name')}
             placeholder={t('diary.meal.placeholder')}
             autoFocus={isBlank(meal)}
+            onFocus={() => foodIndex(language)}
             returnKeyType="done"
             value={meal.mealName}
             onChangeText={(mealName) => onChange({ ...meal, mealName })}
