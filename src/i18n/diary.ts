@@ -6,7 +6,7 @@ export const diary = defineStrings({
     types: { meal: 'Meal', symptom: 'Symptom', stress: 'Stress', note: 'Note' },
     symptoms: { bloating: 'Bloating', pain: 'Pain', gas: 'Gas', urgency: 'Urgency' },
     symptomTags: { nausea: 'Nausea', tiredness: 'Tiredness', 'no-stool': 'No stool' },
-    remedy: { title: 'Remedy', name: 'What did you take?', placeholder: 'Type a name, or tap one below' },
+    remedy: { title: 'Remedy', name: 'What did you take?', placeholder: 'Or type a name' },
     portions: { small: 'Small', normal: 'Normal', large: 'Large' },
     tags: {
       'poor-sleep': 'Poor sleep',
@@ -160,7 +160,7 @@ export const diary = defineStrings({
     remedy: {
       title: 'Medicijn of middel',
       name: 'Wat heb je ingenomen?',
-      placeholder: 'Typ een naam of kies hieronder',
+      placeholder: 'Of typ een naam',
     },
     portions: { small: 'Klein', normal: 'Normaal', large: 'Groot' },
     tags: {
