@@ -27,3 +27,9 @@ export async function storeToleranceChange(db: Database, change: ToleranceChange
   await replaceRows(db, 'tolerances', groups, change.tolerances);
   await replaceRows(db, 'foodTolerances', foodIds, change.foodTolerances);
 }
+
+export async function replaceChosenTolerances(db: Database, chosen: ChosenTolerances): Promise<void> {
+  await db.execAsync('DELETE FROM tolerances; DELETE FROM foodTolerances;');
+  await upsertRows(db, 'tolerances', chosen.tolerances);
+  await upsertRows(db, 'foodTolerances', chosen.foodTolerances);
+}

@@ -6,6 +6,7 @@ import { foodTests } from './foodTests';
 import { insights } from './insights';
 import { kitchen } from './kitchen';
 import { onboarding } from './onboarding';
+import { plan } from './plan';
 import { premium } from './premium';
 import { profile } from './profile';
 import { remedies } from './remedies';
@@ -38,6 +39,7 @@ const flows = {
   dayReview,
   diary,
   foodTests,
+  plan,
   insights,
   kitchen,
   onboarding,

@@ -8,6 +8,9 @@ import { AllPatternsScreen } from '../screens/insights/AllPatternsScreen';
 import { EvidenceScreen } from '../screens/insights/evidence/EvidenceScreen';
 import { ExampleInsightsScreen } from '../screens/insights/ExampleInsightsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { OwnDietScreen } from '../screens/plan/OwnDietScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { StartPlanScreen } from '../screens/plan/StartPlanScreen';
 import { AccountScreen } from '../screens/premium/AccountScreen';
 import { BreathingScreen } from '../screens/premium/BreathingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
@@ -57,6 +60,9 @@ export const RootStack = createNativeStackNavigator({
         FoodTests: FoodTestsScreen,
         StartFoodTest: StartFoodTestScreen,
         FoodTestResult: FoodTestResultScreen,
+        StartPlan: StartPlanScreen,
+        Plan: PlanScreen,
+        OwnDiet: OwnDietScreen,
         Summary: SummaryScreen,
         Tolerances: TolerancesScreen,
         Reminders: RemindersScreen,

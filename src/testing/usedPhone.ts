@@ -1,6 +1,7 @@
 import type { Backup } from '../domain/backup/backupFile';
 import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from './builders';
 import { aFoodTest } from './foodTests';
+import { aPlan } from './plans';
 
 const HOUR = 3_600_000;
 const AWKWARD_TEXT = `Crème "brûlée", 100% <b>bold</b>'); DROP TABLE entries; -- \\ \n 🧅 _%`;
@@ -79,6 +80,20 @@ export function aUsedPhone({
         portionMealIds: ['deleted'],
         passedOver: ['travel'],
         ending: 'symptoms',
+      }),
+    ],
+    plans: [
+      aPlan({
+        firstDay: 19_950,
+        setAside: {
+          tolerances: [{ group: 'GOS', level: 'limited', updatedAt: now - HOUR }],
+          foodTolerances: [{ foodId: 'honey', level: 'tolerates', updatedAt: now }],
+        },
+        pauses: [{ from: 19_960, until: 19_963 }],
+        warnedOfLength: true,
+        testingFrom: 19_998,
+        skipped: ['GOS'],
+        end: { kind: 'stopped', day: 20_010, at: 20_010 * 24 * HOUR },
       }),
     ],
     dishes: [{ mealName: 'Curry', answers: { 'onion-garlic': true, spicy: false } }],

@@ -1,10 +1,13 @@
 import { read } from '../../db/connection';
 import { selectEntriesBetween } from '../../db/entries';
+import { selectFoodTests } from '../../db/foodTests';
 import type { Day } from '../../domain/diary/days';
+import { findingsBesideTests } from '../../domain/foodTests/findingsBesideTests';
 import { type Course, courseOf } from '../../domain/insights/course';
 import { DAYS_BEHIND_PROGRESS } from '../../domain/insights/progress';
 import type { DiaryFindings } from '../../domain/patterns/findings';
 import { findPatternsInSlices } from '../../domain/patterns/findPatterns';
+import { readOutcomes } from '../foodTests/readFoodTests';
 import { runInSlices } from '../runInSlices';
 import { readWholeDiary } from './readWholeDiary';
 
@@ -19,5 +22,7 @@ export async function readCourse(today: Day): Promise<Course> {
 }
 
 export async function readFindings(today: Day, signal: AbortSignal): Promise<DiaryFindings> {
-  return runInSlices(findPatternsInSlices(await readWholeDiary(today + MOST_DAYS_AHEAD, signal)), signal);
+  const diary = await readWholeDiary(today + MOST_DAYS_AHEAD, signal);
+  const findings = await runInSlices(findPatternsInSlices(diary), signal);
+  return findingsBesideTests(findings, await read(selectFoodTests), await readOutcomes(() => true, signal));
 }

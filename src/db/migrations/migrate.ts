@@ -14,6 +14,7 @@ import { homemadeMeals } from './012-homemade-meals';
 import { servings } from './013-servings';
 import { noListWeights } from './014-no-list-weights';
 import { testAmounts } from './015-test-amounts';
+import { plans } from './016-plans';
 
 /** SQL, or a function for what SQL can't work out. */
 export type Migration = string | ((db: Database) => Promise<void>);
@@ -35,6 +36,7 @@ const MIGRATIONS: readonly Migration[] = [
   servings,
   noListWeights,
   testAmounts,
+  plans,
 ];
 
 export async function migrate(db: Database, migrations: readonly Migration[] = MIGRATIONS): Promise<void> {

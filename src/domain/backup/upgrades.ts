@@ -30,7 +30,7 @@ export const UPGRADES: readonly Upgrade[] = [
     },
   },
   {
-    parts: { kitchen: null },
+    parts: { plans: [], kitchen: null },
     rows: {
       scans: () => ({ photoShows: null, servings: null }),
       taughtProducts: () => ({ photoShows: null }),

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { dayOf } from '../diary/days';
 import { diaryEntrySchema, rememberedDishSchema } from '../diary/entries';
+import { planSchema } from '../plan/plan';
 import { productKeyOf } from '../scan/productKey';
 import { foodTestSchema } from '../foodTests/foodTest';
 import { scanSchema, starSchema, taughtProductSchema } from '../scan/scan';
@@ -48,6 +49,7 @@ export const USER_TABLES = {
     derived: { mealKey: (dish) => foldText(dish.mealName) },
   }),
   foodTests: table(foodTestSchema, { key: 'id', order: ['startedAt', 'id'] }),
+  plans: table(planSchema, { key: 'id', order: ['startedAt', 'id'] }),
 };
 
 export type TableName = keyof typeof USER_TABLES;

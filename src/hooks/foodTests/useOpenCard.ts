@@ -6,6 +6,6 @@ export function useOpenCard(): () => void {
   const navigation = useAppNavigation();
   return () => {
     showToday();
-    navigation.popTo('Tabs', { screen: 'Diary' });
+    navigation.navigate('Tabs', { screen: 'Diary' }, { pop: true });
   };
 }

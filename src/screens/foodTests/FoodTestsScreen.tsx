@@ -12,11 +12,16 @@ import { ListCell } from '../../components/ListCell';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import type { FoodTest } from '../../domain/foodTests/foodTest';
+import { phaseOf } from '../../domain/plan/plan';
 import { useFoodTests, useTestOutcome } from '../../hooks/foodTests/foodTests';
 import { useOpenCard } from '../../hooks/foodTests/useOpenCard';
+import { usePlanReport, useRunningPlan } from '../../hooks/plan/plan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
 import { wordResultBriefly, wordTestDates, wordTestName } from '../../wording/foodTests/wordResult';
+import { Checklist } from '../plan/Checklist';
+import { NextTestButton } from '../plan/NextTestButton';
+import { PlanRow } from '../plan/PlanRow';
 
 function TestRow({ test }: { test: FoodTest }): ReactElement {
   const voice = useVoice();
@@ -57,24 +62,47 @@ function TestRow({ test }: { test: FoodTest }): ReactElement {
 export function FoodTestsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const footer = (
+  const plan = useRunningPlan();
+  const { data: report } = usePlanReport(plan && phaseOf(plan) === 'testing' ? plan : null);
+  const onChecklist = report?.checklist.flatMap(
+    ({ state, outcome }) => (state === 'running' ? report.running : outcome?.test)?.id ?? [],
+  );
+  const { data, isError, refetch } = useFoodTests();
+  const others = data?.filter(({ id }) => !onChecklist?.includes(id));
+  const footer = report ? (
+    <NextTestButton report={report} />
+  ) : (
     <Button label={t('foodTests.start.title')} onPress={() => navigation.navigate('StartFoodTest', {})} />
   );
   return (
     <Screen title={t('foodTests.title')} scroll={false} footer={footer}>
-      <Loaded query={useFoodTests()}>
+      <Loaded query={{ data: others, isError, refetch }}>
         {(tests) => (
           <FlashList
             data={tests}
             renderItem={({ item }) => <TestRow key={item.id} test={item} />}
             keyExtractor={({ id }) => id}
             CellRendererComponent={ListCell}
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <View className="gap-3 pb-3">
+                <PlanRow />
+                {report && <Checklist checklist={report.checklist} />}
+                {report && tests.length > 0 && (
+                  <AppText role="heading" aria-level={2} variant="title">
+                    {t('plan.checklist.otherTests')}
+                  </AppText>
+                )}
+              </View>
+            }
             ListEmptyComponent={
-              <EmptyState
-                icon="science"
-                title={t('foodTests.list.emptyTitle')}
-                text={t('foodTests.list.emptyText')}
-              />
+              report ? null : (
+                <EmptyState
+                  icon="science"
+                  title={t('foodTests.list.emptyTitle')}
+                  text={t('foodTests.list.emptyText')}
+                />
+              )
             }
           />
         )}

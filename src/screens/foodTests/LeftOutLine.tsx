@@ -4,6 +4,7 @@ import { isUnderWay } from '../../domain/foodTests/standing';
 import { passedPortions } from '../../domain/foodTests/wentWell';
 import type { TriggerMatch } from '../../domain/scoring/assessment';
 import { useAllOutcomes, useStanding } from '../../hooks/foodTests/foodTests';
+import { useRunningPlan } from '../../hooks/plan/plan';
 import { useVoice } from '../../hooks/useVoice';
 import { wordPassed } from '../../wording/foodTests/wordResult';
 import { wordScanDuringTest } from '../../wording/foodTests/wordTest';
@@ -14,7 +15,10 @@ export function LeftOutLine({ matches }: { matches: readonly TriggerMatch[] }): 
   const standing = useStanding();
   const text = standing && isUnderWay(standing) && wordScanDuringTest(standing.test.foodId, matches, voice);
   const passed = passedPortions(matches, useAllOutcomes().data ?? []);
+  const plan = useRunningPlan();
   if (text) return <Notice icon="science" text={text} />;
   if (passed.length === 0) return null;
-  return <Notice icon="science" text={passed.map((each) => wordPassed(each, voice)).join(' ')} />;
+  const sentences = passed.map((each) => wordPassed(each, voice));
+  if (plan) sentences.push(voice.t('plan.steps.staysOut'));
+  return <Notice icon="science" text={sentences.join(' ')} />;
 }

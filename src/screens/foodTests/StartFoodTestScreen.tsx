@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import type { Amounts } from '../../domain/foodTests/foodTest';
 import { firstDayFor } from '../../domain/foodTests/testDays';
+import type { Challenge } from '../../domain/plan/plan';
 import { useStanding, useTestStart } from '../../hooks/foodTests/foodTests';
 import { useOpenCard } from '../../hooks/foodTests/useOpenCard';
 import { useCurrentDay } from '../../hooks/useClock';
@@ -18,11 +19,12 @@ import { useVoice } from '../../hooks/useVoice';
 import { wordTestTitle } from '../../wording/foodTests/wordResult';
 import { wordFirstPortion, wordPlan } from '../../wording/foodTests/wordTest';
 import { wordFood } from '../../wording/tolerances/wordTolerances';
+import { SkipButton } from '../plan/SkipButton';
 import { AmountFields } from './AmountFields';
 import { FoodChoice } from './FoodChoice';
 
-/** Without `foodIds`, it offers every usual test food. */
-type Props = StaticScreenProps<{ foodIds?: readonly string[]; amounts?: Amounts }>;
+/** Without `foodIds`, it offers every usual test food. A `challenge` of the plan can be skipped. */
+type Props = StaticScreenProps<{ foodIds?: readonly string[]; amounts?: Amounts; challenge?: Challenge }>;
 
 export function StartFoodTestScreen({ route: { params } }: Props): ReactElement {
   const voice = useVoice();
@@ -81,6 +83,7 @@ export function StartFoodTestScreen({ route: { params } }: Props): ReactElement 
                 </Card>
               )}
               {foodId && <AmountFields amounts={amounts} onChange={setAmounts} />}
+              {params.challenge && <SkipButton challenge={params.challenge} />}
             </>
           );
         }}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclaimer } from '../../components/Disclaimer';
 import { Screen } from '../../components/Screen';
+import { PlanCard } from '../plan/PlanCard';
 import { InsightsBody } from './InsightsBody';
 
 export function InsightsScreen(): ReactElement {
@@ -9,6 +10,7 @@ export function InsightsScreen(): ReactElement {
 
   return (
     <Screen title={t('common.tabs.Insights')}>
+      <PlanCard />
       <InsightsBody source="own" />
       <Disclaimer />
     </Screen>

@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { nextStep } from '../../domain/insights/nextStep';
 import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
 import { useOpenEvidence } from '../../hooks/insights/useOpenEvidence';
+import { usePlan } from '../../hooks/plan/plan';
 import { HAS_REMINDERS } from '../../hooks/reminders/reminders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';
@@ -93,6 +94,9 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
   const { navigate } = useAppNavigation();
   const passed = useSettings((settings) => settings.passedDishes) ?? [];
   const next = nextStep(findings, passed);
+  // A running plan has its own next step, and whoever has had one has a dietitian.
+  const { data: plan } = usePlan();
+  const isLeftToPlan = plan && (!plan.end || next.step === 'dietitian');
 
   function content(): ReactElement {
     switch (next.step) {
@@ -124,7 +128,7 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
 
   return (
     <Section title={t('insights.next.title')}>
-      {content()}
+      {!isLeftToPlan && content()}
       <RowGroup>
         <FoodTestsRow />
         <SummaryLink />

@@ -9,6 +9,7 @@ const LINES = {
   taughtProducts: ['taughtProducts'],
   tolerances: ['tolerances', 'foodTolerances'],
   foodTests: ['foodTests'],
+  plans: ['plans'],
 } satisfies Record<string, TableName[]>;
 
 export interface RestoreCount {
@@ -18,7 +19,11 @@ export interface RestoreCount {
 }
 
 export function countsOf(file: UserData, phone: Record<TableName, number>, { t }: Voice): RestoreCount[] {
-  return (Object.keys(LINES) as (keyof typeof LINES)[]).map((line) => ({
+  // Someone who never started a plan is not told of one.
+  const lines = (Object.keys(LINES) as (keyof typeof LINES)[]).filter(
+    (line) => line !== 'plans' || file.plans.length + phone.plans > 0,
+  );
+  return lines.map((line) => ({
     label: t(`profile.restore.counts.${line}`),
     inFile: sum(LINES[line].map((name) => file[name].length)),
     onPhone: sum(LINES[line].map((name) => phone[name])),

@@ -6,11 +6,11 @@ import { useStanding } from '../../../hooks/foodTests/foodTests';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { saveSettings } from '../../../stores/settings';
 import { TestCard } from '../../foodTests/card/TestCard';
+import { PlanLine } from '../../plan/PlanLine';
 import { FollowUpCard } from './FollowUpCard';
 import { PromptCard } from './PromptCard';
 
-/** What stands above today's entries: never more than one card. */
-export function DiaryPrompt(): ReactElement | null {
+function Question(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const prompt = usePrompt();
@@ -34,5 +34,15 @@ export function DiaryPrompt(): ReactElement | null {
         onPress={() => navigation.navigate('DayReview', { day })}
       />
     </PromptCard>
+  );
+}
+
+/** What stands above today's entries: the line of a plan, and never more than one question. */
+export function DiaryPrompt(): ReactElement {
+  return (
+    <>
+      <PlanLine />
+      <Question />
+    </>
   );
 }

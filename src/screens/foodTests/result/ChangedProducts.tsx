@@ -40,20 +40,23 @@ function ProductRow({ scan, was, now }: ChangedVerdict): ReactElement {
   );
 }
 
-export function ChangedProducts({
-  before,
-  after,
-}: Record<'before' | 'after', ToleranceLevels>): ReactElement {
+interface ChangedProductsProps extends Record<'before' | 'after', ToleranceLevels> {
+  onlyGreen?: boolean;
+}
+
+export function ChangedProducts({ before, after, onlyGreen }: ChangedProductsProps): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  const { data, isError, refetch } = useChangedVerdicts(before, after);
+  const wanted = data?.filter(({ now }) => !onlyGreen || now.verdict === 'suitable');
   return (
-    <Loaded query={useChangedVerdicts(before, after)}>
+    <Loaded query={{ data: wanted, isError, refetch }}>
       {(changed) => (
         <View className="gap-2">
           <AppText tone="muted">
             {changed.length > 0
-              ? t('foodTests.offer.changed', { count: changed.length })
-              : t('foodTests.offer.noneChanged')}
+              ? t(onlyGreen ? 'foodTests.offer.green' : 'foodTests.offer.changed', { count: changed.length })
+              : t(onlyGreen ? 'foodTests.offer.noneGreen' : 'foodTests.offer.noneChanged')}
           </AppText>
           {changed.slice(0, shown).map((product) => (
             <ProductRow key={product.scan.id} {...product} />

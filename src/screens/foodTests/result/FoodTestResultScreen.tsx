@@ -15,7 +15,9 @@ import type { FoodTest } from '../../../domain/foodTests/foodTest';
 import { levelOffered } from '../../../domain/foodTests/offer';
 import type { TestOutcome } from '../../../domain/foodTests/outcome';
 import { measureShowing } from '../../../domain/foodTests/rises';
+import { phaseOf } from '../../../domain/plan/plan';
 import { useFoodTests, useTestOutcome } from '../../../hooks/foodTests/foodTests';
+import { usePlanReport, useRunningPlan } from '../../../hooks/plan/plan';
 import { useAppNavigation, useLeave } from '../../../hooks/useAppNavigation';
 import { useVoice } from '../../../hooks/useVoice';
 import { showDiaryDay } from '../../../stores/diaryDay';
@@ -26,6 +28,7 @@ import {
   wordTestDates,
   wordTestTitle,
 } from '../../../wording/foodTests/wordResult';
+import { NextTestButton } from '../../plan/NextTestButton';
 import { TestChart } from './TestChart';
 import { ToleranceOffer } from './ToleranceOffer';
 
@@ -36,6 +39,9 @@ function Result({ outcome }: { outcome: TestOutcome }): ReactElement {
   const leave = useLeave();
   const { test, result, portionDays, lastDay } = outcome;
   const level = levelOffered(result);
+  // A plan applies its results together, so that none turns a food green in the middle of another test.
+  const plan = useRunningPlan();
+  const { data: report } = usePlanReport(plan);
   const grounds = wordGrounds(outcome, voice);
   const reaction = result.result === 'reaction' ? result : null;
   const lacksCheckIns = result.result === 'unclear' && result.reason === 'fewCheckIns';
@@ -64,7 +70,9 @@ function Result({ outcome }: { outcome: TestOutcome }): ReactElement {
           <Button variant="tonal" label={t('foodTests.result.addCheckIn')} onPress={addCheckIn} />
         )}
       </Card>
-      {level && <ToleranceOffer foodId={test.foodId} level={level} />}
+      {level && !plan && <ToleranceOffer foodId={test.foodId} level={level} />}
+      {level && level !== 'avoid' && plan && <AppText tone="muted">{t('plan.steps.staysOut')}</AppText>}
+      {report && phaseOf(report.plan) === 'testing' && <NextTestButton report={report} />}
       <RowGroup>
         <ListRow
           icon="replay"
