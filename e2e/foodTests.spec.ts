@@ -1,16 +1,14 @@
-import type { Page } from '@playwright/test';
 import { LANGUAGES, type Language } from '../src/domain/language';
 import { stringsIn } from '../src/i18n/strings';
 import { aMeal, aScan } from '../src/testing/builders';
 import { aPlainDay, onDay } from '../src/testing/foodTests';
-import { dayOn } from '../src/testing/moments';
 import { button, openTab, verdictBadge } from './support/app';
 import { rows, startDiary } from './support/diary';
+import { filled, FIRST, moveClock } from './support/foodTests';
 import { openOnPaper, printedPage } from './support/insights';
 import { typeBarcode } from './support/scanning';
 import { expect, test } from './support/test';
 
-const FIRST = dayOn('2027-01-13');
 const WORDS = {
   en: {
     onion: 'onion',
@@ -23,9 +21,6 @@ const WORDS = {
 };
 const SAUCE = { barcode: '09521234567899', ingredientsText: 'tomaten, ui, zout' };
 const BREAD = { barcode: '09529999999993', ingredientsText: 'tarwebloem, water, gist, zout' };
-
-const filled = (text: string, values: Record<string, string | number>) =>
-  text.replace(/\{\{(\w+)\}\}/g, (_, name) => String(values[name]));
 
 /** Two weeks in which onion soup was followed by a bad afternoon, for someone who thought that fructans were fine. */
 function twoWeeks(language: Language) {
@@ -53,11 +48,6 @@ function twoWeeks(language: Language) {
       confirmedAt: at,
     })),
   };
-}
-
-async function moveClock(page: Page, day: number, hour: number) {
-  await page.clock.setSystemTime(onDay(FIRST + day, hour).at);
-  await page.clock.fastForward('01:00');
 }
 
 for (const language of LANGUAGES) {

@@ -1,8 +1,10 @@
 import { read } from '../../db/connection';
 import { selectEntriesBetween } from '../../db/entries';
 import { selectFoodTests } from '../../db/foodTests';
+import { selectPlans } from '../../db/plans';
 import { dayOf, type Day } from '../../domain/diary/days';
 import { portionsOf } from '../../domain/foodTests/testDays';
+import { WEEK } from '../../domain/insights/progress';
 import { checklistOf, isPartOf } from '../../domain/plan/checklist';
 import { BASELINE_DAYS, periodsOf } from '../../domain/plan/periods';
 import type { Plan } from '../../domain/plan/plan';
@@ -30,4 +32,13 @@ export async function readPlanReport(plan: Plan, upTo: Day, signal?: AbortSignal
     outcomes,
     running,
   };
+}
+
+/** The plan that ran on that day, or had lately ended. One that was stopped before it came to anything is left out. */
+export async function readPlanAsOf(day: Day, signal: AbortSignal): Promise<PlanReport | null> {
+  const plan = (await read(selectPlans)).find(
+    ({ firstDay, end }) =>
+      firstDay <= day && (!end || (end.day >= firstDay + WEEK && day <= end.day + DAYS_FOLLOWED)),
+  );
+  return plan ? readPlanReport(plan, day, signal) : null;
 }

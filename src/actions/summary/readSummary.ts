@@ -4,8 +4,9 @@ import { selectOpenFoodTest } from '../../db/foodTests';
 import { groupMeals } from '../../domain/diary/meals';
 import type { DayRange } from '../../domain/summary/dayRange';
 import { LEAD_IN_DAYS } from '../../domain/summary/keptDays';
-import { FOLLOW_UP_DAYS, summarise, type Summary } from '../../domain/summary/summarise';
+import { FOLLOW_UP_DAYS, summarise, withPlan, type Summary } from '../../domain/summary/summarise';
 import { readOutcomesOfMeals } from '../foodTests/readFoodTests';
+import { readPlanAsOf } from '../plan/readPlan';
 import { runInSlices } from '../runInSlices';
 
 export async function readSummary(range: DayRange, signal: AbortSignal): Promise<Summary> {
@@ -13,5 +14,10 @@ export async function readSummary(range: DayRange, signal: AbortSignal): Promise
     selectEntriesBetween(db, range.first - LEAD_IN_DAYS, range.last + FOLLOW_UP_DAYS),
   );
   const outcomes = await readOutcomesOfMeals(groupMeals(entries), signal);
-  return runInSlices(summarise(entries, outcomes, range, await read(selectOpenFoodTest)), signal);
+  const summary = await runInSlices(
+    summarise(entries, outcomes, range, await read(selectOpenFoodTest)),
+    signal,
+  );
+  const plan = await readPlanAsOf(range.last, signal);
+  return plan ? withPlan(summary, plan) : summary;
 }

@@ -1,44 +1,19 @@
-import { dailyMeans } from '../diary/dailyMeans';
 import type { Day } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
-import { LEAST_DAYS, WEEK } from '../insights/progress';
-import { LEAST_LOOSE_FORM } from '../patterns/mealOutcomes';
-import { mean } from '../statistics';
-import { daysFrom, type Plan, withoutPauses } from './plan';
+import { WEEK } from '../insights/progress';
+import { type Change, changesBetween } from '../summary/changes';
+import type { DayRange } from '../summary/dayRange';
+import { keptDaysOf, withoutTestDays } from '../summary/keptDays';
+import { type Part, partOf } from '../summary/parts';
+import { daysFrom, isPausedOn, type Plan } from './plan';
 
 export const BASELINE_DAYS = 2 * WEEK;
 /** Trials of IBS treatments count a fall of 30% as a response. */
 const RESPONSE = 0.3;
-/** Under this many points, no one would notice the difference. */
-const LEAST_FALL = 1;
 
-export interface Figures {
-  /** The mean of the days' mean totals; null with too few rated days. */
-  score: number | null;
-  days: number;
-  ratedDays: number;
-  /** The days with a logged stool, and those of them with a loose one. */
-  stoolDays: number;
-  looseDays: number;
-}
-
-export interface Period extends Figures {
+export interface Period extends DayRange {
   kind: 'baseline' | 'leavingOut' | 'testing' | 'ownDiet' | 'stopped';
-  first: Day;
-  last: Day;
-}
-
-function figuresOn(days: readonly Day[], entries: readonly DiaryEntry[]): Figures {
-  const means = dailyMeans(entries, days[0] ?? 0, days.at(-1) ?? 0).filter(({ day }) => days.includes(day));
-  const scores = means.flatMap(({ symptoms }) => symptoms ?? []);
-  const stools = means.flatMap((day) => day.stools ?? []);
-  return {
-    score: scores.length >= LEAST_DAYS ? mean(scores) : null,
-    days: days.length,
-    ratedDays: scores.length,
-    stoolDays: stools.length,
-    looseDays: stools.filter((form) => form >= LEAST_LOOSE_FORM).length,
-  };
+  figures: Part;
 }
 
 /**
@@ -58,36 +33,34 @@ export function periodsOf(
   ];
   if (testingFrom !== null) starts.push({ kind: 'testing', first: testingFrom });
   if (end) starts.push({ kind: end.kind, first: end.day });
+  const kept = keptDaysOf(entries, { first: firstDay - BASELINE_DAYS, last: lastDay });
+  const counted = withoutTestDays(kept, portionDays).filter(({ day }) => !isPausedOn(plan, day));
   return starts.flatMap(({ kind, first }, index) => {
     const last = Math.min(lastDay, (starts[index + 1]?.first ?? Infinity) - 1);
-    const days = withoutPauses(plan, daysFrom(first, last)).filter(
-      (day) => !portionDays.includes(day) && !portionDays.includes(day - 1),
-    );
-    const counted = kind === 'leavingOut' ? days.slice(-BASELINE_DAYS) : days;
-    return last < first ? [] : { kind, first, last, ...figuresOn(counted, entries) };
+    if (last < first) return [];
+    const unpaused = daysFrom(first, last).filter((day) => !isPausedOn(plan, day));
+    const from = (kind === 'leavingOut' && unpaused.at(-BASELINE_DAYS)) || first;
+    return { kind, first, last, figures: partOf({ first: from, last }, counted) };
   });
 }
 
-export type Effect = 'fewerSymptoms' | 'firmerStools' | 'noFewer' | 'unknown';
-
-const hasFallen = (before: number, after: number): boolean => after <= (1 - RESPONSE) * before;
+export interface Effect {
+  /** `fewerDays` may be the improvement of someone who rates only when it hurts, or only less logging. */
+  kind: 'fewerSymptoms' | 'betterStools' | 'fewerDays' | 'noFewer' | 'unknown';
+  /** What that rests on. */
+  change: Change | undefined;
+}
 
 /** Did leaving out help? */
-export function effectOf(periods: readonly Period[]): Effect {
-  const [before, after] = periods;
-  if (!before || after?.kind !== 'leavingOut') return 'unknown';
-  const isComparable = before.score !== null && after.score !== null;
-  const fall = isComparable ? before.score! - after.score! : 0;
-  if (fall >= LEAST_FALL && hasFallen(before.score!, after.score!)) return 'fewerSymptoms';
-  const wereLoose = before.looseDays >= LEAST_DAYS && after.stoolDays >= LEAST_DAYS;
-  if (
-    wereLoose &&
-    fall > -LEAST_FALL &&
-    hasFallen(before.looseDays / before.stoolDays, after.looseDays / after.stoolDays)
-  )
-    return 'firmerStools';
-  // For someone who rates only when it hurts, fewer rated days may be the very improvement.
-  return isComparable && !hasFallen(before.ratedDays / before.days, after.ratedDays / after.days)
-    ? 'noFewer'
-    : 'unknown';
+export function effectOf([before, after]: readonly Period[]): Effect {
+  if (!before || after?.kind !== 'leavingOut') return { kind: 'unknown', change: undefined };
+  const changes = changesBetween(before.figures, after.figures, ['score', 'loose', 'hard', 'symptomDays']);
+  const score = changes.find(({ measure }) => measure === 'score');
+  const clear = changes.filter(({ size }) => size >= RESPONSE);
+  const hasFallen = (change: Change): boolean => change.after < change.before;
+  const [change] = clear;
+  if (change && change === score && hasFallen(change)) return { kind: 'fewerSymptoms', change };
+  if (change && clear.every(hasFallen))
+    return { kind: change.measure === 'symptomDays' ? 'fewerDays' : 'betterStools', change };
+  return { kind: score ? 'noFewer' : 'unknown', change: score };
 }

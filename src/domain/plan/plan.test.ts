@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { aSymptom } from '../../testing/builders';
+import { aMeal, aSymptom } from '../../testing/builders';
 import { aFoodTest, aTestedFood, onDay } from '../../testing/foodTests';
 import { aPlan } from '../../testing/plans';
-import type { SymptomEntry } from '../diary/entries';
+import type { DiaryEntry, SymptomEntry } from '../diary/entries';
 import { FODMAP_GROUPS } from '../fodmapGroups';
 import { outcomeOf } from '../foodTests/outcome';
 import { runToEnd } from '../patterns/slices';
@@ -61,7 +61,8 @@ describe('leaving out', () => {
 describe('the figures', () => {
   const rated = (first: number, last: number, fields: Partial<SymptomEntry>) =>
     daysFrom(first, last).map((day) => aSymptom({ ...onDay(FIRST + day, 20), ...fields }));
-  const effect = (...entries: SymptomEntry[][]) => effectOf(periodsOf(PLAN, entries.flat(), [], FIRST + 27));
+  const effect = (...entries: DiaryEntry[][]) =>
+    effectOf(periodsOf(PLAN, entries.flat(), [], FIRST + 27)).kind;
   const before = rated(-14, -1, { pain: 10 });
 
   test('it helped when the last two weeks were 30% and a point better than the two before the start', () => {
@@ -77,13 +78,20 @@ describe('the figures', () => {
     const loose = rated(-14, -1, { pain: 2, stoolForm: 6 });
     assert.deepEqual(
       [2, 5].map((pain) => effect(loose, rated(0, 27, { pain, stoolForm: 4 }))),
-      ['firmerStools', 'noFewer'],
+      ['betterStools', 'noFewer'],
     );
   });
 
-  test("the diary can't tell without a baseline, or when far fewer days were rated", () => {
+  test("the diary can't tell without a baseline, and counts the days of someone who rates only when it hurts", () => {
     assert.equal(effect(rated(-2, -1, { pain: 10 }), rated(0, 27, { pain: 1 })), 'unknown');
-    assert.equal(effect(before, rated(20, 23, { pain: 10 })), 'unknown');
+    assert.equal(
+      effect(
+        before,
+        rated(20, 23, { pain: 10 }),
+        daysFrom(0, 27).map((day) => aMeal(onDay(FIRST + day, 8))),
+      ),
+      'fewerDays',
+    );
   });
 
   test('each phase has its dates, and counts no pause or provoked day', () => {
@@ -99,8 +107,8 @@ describe('the figures', () => {
       ...rated(32, 33, { pain: 9 }),
     ];
     assert.deepEqual(
-      periodsOf(plan, entries, [FIRST + 32], FIRST + 45).map(({ kind, first, last, score }) =>
-        [kind, first - FIRST, last - FIRST, score].join(' '),
+      periodsOf(plan, entries, [FIRST + 32], FIRST + 45).map(({ kind, first, last, figures }) =>
+        [kind, first - FIRST, last - FIRST, figures.means.symptoms].join(' '),
       ),
       ['baseline -14 -1 10', 'leavingOut 0 27 2', 'testing 28 39 2', 'ownDiet 40 45 2'],
     );

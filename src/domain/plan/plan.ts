@@ -69,15 +69,12 @@ export const isPaused = ({ pauses }: Plan): boolean => pauses.some(({ until }) =
 export const daysFrom = (first: Day, last: Day): Day[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
-export const withoutPauses = ({ pauses }: Plan, days: readonly Day[]): Day[] =>
-  days.filter((day) => !pauses.some(({ from, until }) => day >= from && day < (until ?? Infinity)));
+export const isPausedOn = ({ pauses }: Plan, day: Day): boolean =>
+  pauses.some(({ from, until }) => day >= from && day < (until ?? Infinity));
 
-/** The whole days of leaving out so far. A pause does not count. */
-export const daysLeftOut = (plan: Plan, today: Day): Day[] =>
-  withoutPauses(
-    plan,
-    daysFrom(plan.firstDay, Math.min(today, plan.testingFrom ?? plan.end?.day ?? today) - 1),
-  );
+/** The whole days so far. A pause does not count. */
+const daysLeftOut = (plan: Plan, today: Day): Day[] =>
+  daysFrom(plan.firstDay, today - 1).filter((day) => !isPausedOn(plan, day));
 
 /** From 1. It runs on past the weeks that were planned. */
 export const weekOf = (plan: Plan, today: Day): number =>

@@ -10,6 +10,7 @@ import { findPatternsInSlices } from '../patterns/findPatterns';
 import { outcomesOnTimeline, withFollowUps } from '../patterns/mealOutcomes';
 import type { Sliced } from '../patterns/slices';
 import { buildTimeline } from '../patterns/timeline';
+import type { PlanReport } from '../plan/report';
 import { isWithin, type DayRange } from './dayRange';
 import { diaryDaysOf, keptDaysOf, withoutTestDays, type DiaryDay } from './keptDays';
 import { comparisonOf, partOf, type Comparison, type Part } from './parts';
@@ -29,7 +30,8 @@ export interface Summary {
   whole: Part;
   dietChanges: Day[];
   comparison: Comparison | null;
-  /** Those with a portion in the range, newest first. */
+  plan: PlanReport | null;
+  /** Those of the plan, and those with a portion in the range. Newest first. */
   tests: TestOutcome[];
   /** The test that has no result yet, if it began by the end of the range. */
   runningTest: Pick<TestOutcome, 'test' | 'portionDays'> | null;
@@ -81,6 +83,7 @@ export function* summarise(
     dietChanges: changes,
     comparison: comparisonOf(usualDays, changes),
     tests: outcomes.filter(({ portionDays }) => portionDays.some((day) => isWithin(range, day))),
+    plan: null,
     runningTest,
     skipsTestDays: usualDays.length < keptDays.length,
     remedies: yield* remedyUsesOf(stored, usualDays, range),
@@ -89,4 +92,14 @@ export function* summarise(
     peaks,
     notes: entries.filter(({ text }) => text.trim() !== ''),
   };
+}
+
+/** A plan is shown whole, also where it began before the range. */
+export function withPlan(summary: Summary, plan: PlanReport): Summary {
+  const earlier = plan.outcomes.filter(
+    ({ test, portionDays }) =>
+      portionDays.some((day) => day <= summary.range.last) &&
+      !summary.tests.some((shown) => shown.test.id === test.id),
+  );
+  return { ...summary, plan, tests: [...summary.tests, ...earlier] };
 }

@@ -38,6 +38,8 @@ export interface WordedSummary {
   /** The other findings, a line for each subject. */
   inShort: string[];
   parts: Table;
+  /** Those of a plan, which take the place of `parts`. */
+  phases: Table | null;
   /** Null when the range has none. */
   tests: Table | null;
   remedies: WordedRemedy[];

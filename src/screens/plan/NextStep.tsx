@@ -10,22 +10,24 @@ import { useStopPlan } from '../../hooks/plan/plan';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDay } from '../../hooks/useClock';
 import { useVoice } from '../../hooks/useVoice';
+import { wordEffect } from '../../wording/plan/wordPlan';
 import { NextTestButton } from './NextTestButton';
 import { PeriodFigures } from './PeriodFigures';
 
 /** The diary's answer decides which step leads. The choice is the user's. */
 function DidItHelp({ plan, periods }: PlanReport): ReactElement {
-  const { t } = useVoice();
+  const voice = useVoice();
+  const { t } = voice;
   const navigation = useAppNavigation();
   const stop = useStopPlan();
   const isDue = areWeeksOver(plan, useCurrentDay());
   const effect = effectOf(periods);
-  const helped = effect === 'fewerSymptoms' || effect === 'firmerStools';
+  const helped = effect.kind === 'fewerSymptoms' || effect.kind === 'betterStools';
   return (
     <>
       <View accessible className="gap-0.5">
         <AppText variant="strong">{t(isDue ? 'plan.effect.question' : 'plan.effect.soFar')}</AppText>
-        <AppText>{t(`plan.effect.${effect}`)}</AppText>
+        <AppText>{wordEffect(effect, voice)}</AppText>
       </View>
       <PeriodFigures periods={periods} />
       {isDue ? (
@@ -40,7 +42,7 @@ function DidItHelp({ plan, periods }: PlanReport): ReactElement {
           />
           {!helped && (
             <Button
-              variant={effect === 'noFewer' ? 'main' : 'tonal'}
+              variant={effect.kind === 'noFewer' ? 'main' : 'tonal'}
               label={t('plan.stop.title')}
               onPress={stop}
             />

@@ -68,7 +68,7 @@ export const SummaryPreview = memo(function SummaryPreview({
           <AppText variant="caption" tone="muted">{`${summary.period}. ${summary.logged}`}</AppText>
         </Card>
       </Section>
-      <PreviewGrid {...summary.parts} />
+      {summary.phases ? <PreviewTable {...summary.phases} /> : <PreviewGrid {...summary.parts} />}
       {summary.tests && <PreviewTable {...summary.tests} />}
       <RemedySection remedies={summary.remedies} />
       <Card>

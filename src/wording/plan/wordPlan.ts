@@ -1,11 +1,14 @@
 import { dateOfDay, type Day } from '../../domain/diary/days';
 import { FODMAP_GROUPS } from '../../domain/fodmapGroups';
+import { LEAST_DAYS } from '../../domain/insights/progress';
 import { type ChecklistItem, countDone } from '../../domain/plan/checklist';
-import type { Period } from '../../domain/plan/periods';
+import type { Effect, Period } from '../../domain/plan/periods';
 import { areWeeksOver, type Challenge, isPaused, phaseOf, weekOf } from '../../domain/plan/plan';
 import type { PlanReport } from '../../domain/plan/report';
 import { capitalised } from '../../i18n/formats';
 import { wordResultBriefly } from '../foodTests/wordResult';
+import { wordDay, wordDays, wordFigure } from '../summary/phrases';
+import { wordChange } from '../summary/wordChange';
 import { wordFood, wordGroupList } from '../tolerances/wordTolerances';
 import type { Voice } from '../voice';
 
@@ -41,17 +44,28 @@ export function wordChecklistItem(
   };
 }
 
+/** `basis` says which days its figure rests on. */
 export function wordPeriod(
   period: Period,
-  { t, date, number }: Voice,
+  voice: Voice,
 ): Record<'name' | 'dates' | 'score' | 'basis', string> {
-  const { kind, first, last, score, days, ratedDays, looseDays } = period;
-  const isEndOnly = kind === 'leavingOut' && days <= last - first;
-  const rated = t(isEndOnly ? 'plan.figures.ratedOfLast' : 'plan.figures.rated', { ratedDays, days });
+  const { kind, first, figures } = period;
+  const count = figures.ratedDays;
   return {
-    name: t(`plan.phases.${kind}`),
-    dates: [...new Set([first, last])].map((day) => date(dateOfDay(day), 'd MMM')).join(' – '),
-    score: score === null ? '–' : number(score, 1),
-    basis: looseDays > 0 ? `${rated}, ${t('plan.figures.loose', { looseDays })}` : rated,
+    name: voice.t(`plan.phases.${kind}`),
+    dates: wordDays(period, voice),
+    score: wordFigure(count >= LEAST_DAYS ? figures.means.symptoms : null, voice),
+    basis:
+      figures.first > first
+        ? voice.t('plan.figures.ratedSince', { count, date: wordDay(figures.first, voice) })
+        : voice.t('plan.figures.rated', { count }),
   };
+}
+
+/** The scores stand beside it, so only another measure brings its own figures. */
+export function wordEffect({ kind, change }: Effect, voice: Voice): string {
+  const answer = voice.t(`plan.effect.${kind}`);
+  return change && change.measure !== 'score'
+    ? `${answer} ${voice.t('plan.effect.change', wordChange(change, voice))}`
+    : answer;
 }

@@ -3,6 +3,7 @@ import type { Row, Table, WordedSummary } from '../../domain/summary/wordedSumma
 import type { Voice } from '../voice';
 import { sentences, withRoomFor } from './phrases';
 import { linesOfPeak } from './wordPeaks';
+import { linesOfPlanTest } from './wordPlanSummary';
 import { linesOfRemedy } from './wordRemedies';
 
 /** Heights in lines of a table. e2e/summary.spec.ts measures a crowded page against them. */
@@ -18,10 +19,11 @@ const LINES = {
 };
 const CHARACTERS_IN_OPENING_LINE = 110;
 
-function freeLines({ lead, inShort, parts, tests, patterns }: WordedSummary): number {
+function freeLines({ lead, inShort, parts, phases, tests, patterns }: WordedSummary): number {
   const opening = sentences(lead, ...inShort).map(({ length }) =>
     Math.ceil(length / CHARACTERS_IN_OPENING_LINE),
   );
+  if (phases) return LINES.page - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
   const averages = Math.max(parts.rows.length, LINES.besideAverages);
   return LINES.page - sum([...opening, averages, patterns.rows.length, tests ? LINES.tolerancesBelow : 0]);
 }
@@ -37,6 +39,10 @@ export function fittedToFirstPage(summary: WordedSummary, voice: Voice): WordedS
   }
   return {
     ...summary,
+    ...(summary.phases && {
+      tests: summary.tests && fitted(summary.tests, linesOfPlanTest),
+      patterns: fitted(summary.patterns, () => 1),
+    }),
     remedyTable: summary.remedyTable && fitted(summary.remedyTable, linesOfRemedy),
     peaks: fitted(summary.peaks, linesOfPeak),
   };

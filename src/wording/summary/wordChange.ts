@@ -8,7 +8,7 @@ import { wordMeasure } from '../insights/wordChart';
 import type { Voice } from '../voice';
 import { NO_FIGURE, sentences, wordDay, wordDays, wordFigure } from './phrases';
 
-const percentage = (share: number): string => `${Math.round(share * 100)}%`;
+export const percentage = (share: number): string => `${Math.round(share * 100)}%`;
 
 export function wordChange(
   { measure, before, after }: Change,

@@ -10,6 +10,7 @@ import { sentences, wordMoment } from './phrases';
 import { wordHabits, wordLeads, wordParts } from './wordChange';
 import { wordFindings, wordMethod, wordPatterns } from './wordFindings';
 import { wordPeaks } from './wordPeaks';
+import { wordPhases, wordPlanLead, wordPlanTests } from './wordPlanSummary';
 import { wordRemedies, wordRemedyTable } from './wordRemedies';
 import { testMarks, wordReactions, wordRunningTest, wordTests } from './wordTests';
 import { wordToleranceTable } from './wordToleranceTable';
@@ -37,9 +38,10 @@ export function wordSummary(
   voice: Voice,
 ): WordedSummary {
   const { t, date, language } = voice;
-  const { range, findings, tests } = summary;
+  const { range, findings, tests, plan } = summary;
   const marks = [...dietMarks(summary.dietChanges, voice), ...testMarks(summary, voice)];
-  const [lead = null, ...otherLeads] = wordLeads(summary, voice);
+  const planLead = plan && wordPlanLead(plan, voice);
+  const [lead = null, ...otherLeads] = planLead ? [planLead] : wordLeads(summary, voice);
   const inShort = sentences(
     otherLeads.join(' '),
     sentences(wordReactions(tests, voice), wordRunningTest(summary, voice)).join(' '),
@@ -63,7 +65,8 @@ export function wordSummary(
     parts: wordParts(summary, voice),
     remedies,
     remedyTable: wordRemedyTable(remedies, voice),
-    tests: wordTests(tests, voice),
+    phases: plan && wordPhases(plan, voice),
+    tests: plan ? wordPlanTests(plan.checklist, tests, voice) : wordTests(tests, voice),
     chart: wordChart(summary.dailyMeans, voice, { marks }),
     legendBehind: t('summary.legendBehind'),
     patterns: wordPatterns(summary, withNotes, voice),

@@ -11,7 +11,7 @@ import { withRoomFor, wordDay, wordDays } from './phrases';
 /** The room on the first page: lines, and characters in a line of the result. A name and its dates take two. */
 const ROOM = { lines: 12, characters: 34 };
 
-const daysWithFood = ({ portionDays }: Pick<TestOutcome, 'portionDays'>): DayRange => ({
+export const daysWithFood = ({ portionDays }: Pick<TestOutcome, 'portionDays'>): DayRange => ({
   first: Math.min(...portionDays),
   last: Math.max(...portionDays),
 });

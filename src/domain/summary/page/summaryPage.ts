@@ -37,7 +37,11 @@ const STYLE = markup`<style>
   .parts td:first-child, .patterns td, .patterns th { white-space: nowrap; }
   .tests td:first-child { width: 46%; }
   td .aside { margin-left: 0.3rem; }
-  .tests td .aside, .across td .aside { white-space: nowrap; }
+  .phases td:last-child { font-weight: bold; }
+  .challenges table { table-layout: fixed; overflow-wrap: anywhere; }
+  .challenges th:nth-child(2) { width: 29%; }
+  .challenges th:last-child { width: 38%; }
+  .tests td .aside, .challenges td .aside, .across td .aside { white-space: nowrap; }
   .patterns td:first-child { width: 100%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
   .peaks td:first-child { width: 1%; white-space: nowrap; }
   .peaks td:last-child, .notes td, .diary td { overflow-wrap: anywhere; }
@@ -86,11 +90,15 @@ const restOf = (table: Table | null, kind: string): Markup | undefined =>
 
 /** One page that gives the picture, then the notes and the diary. It needs no script, font or file. */
 export function summaryPage(summary: WordedSummary, diary: Table): string {
-  const { tests, remedyTable, tolerances, peaks, chart } = summary;
+  const { phases, tests, patterns, remedyTable, tolerances, peaks, chart } = summary;
   const legend = legendMarkup(chart);
   const legendFits = chart.marks.length <= MOST_IN_LEGEND;
   // The tolerances stand beside the change, unless there are tests to put there.
   const besideChange = tests ? tableMarkup(startOf(tests), 'tests') : tableMarkup(startOf(tolerances), '');
+  const testsKind = phases ? 'challenges' : 'tests';
+  const course = phases
+    ? markup`${tableMarkup(phases, 'phases whole')}${tests && tableMarkup(startOf(tests), testsKind)}`
+    : markup`<div class="beside whole">${tableMarkup(summary.parts, 'parts')}${besideChange}</div>`;
   return markup`<!doctype html>
 <html lang="${summary.language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${summary.title}, ${summary.period}</title>${STYLE}</head>
@@ -98,14 +106,14 @@ export function summaryPage(summary: WordedSummary, diary: Table): string {
 <header><h1>${summary.title}</h1><p>${summary.period}</p></header>
 <div class="byline"><p class="name">${summary.name}:</p><p class="aside">${summary.logged}</p></div>
 <section class="short"><p class="emphasised">${summary.lead}</p>${summary.inShort.map((line) => markup`<p>${line}</p>`)}</section>
-<div class="beside whole">${tableMarkup(summary.parts, 'parts')}${besideChange}</div>
+${course}
 ${remedyTable && tableMarkup(startOf(remedyTable), 'remedies whole')}
 ${chartMarkup(chart, legendFits ? legend : markup`<p class="aside">${summary.legendBehind}</p>`)}
-${tableMarkup(summary.patterns, 'patterns')}
+${tableMarkup(startOf(patterns), 'patterns')}
 ${tableMarkup(startOf(peaks), 'peaks whole')}
-${tests && tableMarkup(startOf(tolerances), 'across whole')}
+${(tests ?? phases) && tableMarkup(startOf(tolerances), 'across whole')}
 <section class="aside whole">${summary.method} ${summary.disclaimer}</section>
-<div class="later">${!legendFits && legend}${restOf(tests, 'tests')}${restOf(remedyTable, 'remedies')}${restOf(peaks, 'peaks')}${restOf(tolerances, 'across')}${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
+<div class="later">${!legendFits && legend}${restOf(tests, testsKind)}${restOf(patterns, 'patterns')}${restOf(remedyTable, 'remedies')}${restOf(peaks, 'peaks')}${restOf(tolerances, 'across')}${summary.notes && tableMarkup(summary.notes, 'notes')}${tableMarkup(diary, 'diary')}</div>
 </body>
 </html>`.html;
 }
