@@ -39,7 +39,7 @@ async function startPlan(page: Page, language: Language, rise: number) {
   await tap(plan.title);
   await tap(plan.start.begin);
   await see(filled(plan.position.leavingOut, { week: 1, weeks: 4 }));
-  return { ...strings, tap, see, onPaper, back: () => button(page, common.back).click() };
+  return { ...strings, tap, see, onPaper, back: () => button(page, common.back).click({ delay: 500 }) };
 }
 
 for (const language of LANGUAGES) {
@@ -81,6 +81,7 @@ for (const language of LANGUAGES) {
     await tap(plan.steps.nextTest);
     await tap(plan.checklist.skip);
     await see(filled(plan.position.testing, { done: 2, all: 9 }));
+    await back();
     await back();
 
     await openTab(page, common.tabs.Scan);

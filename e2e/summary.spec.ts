@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { Backup } from '../src/domain/backup/backupFile';
+import { dayOf } from '../src/domain/diary/days';
 import { LANGUAGES, type Language } from '../src/domain/language';
 import { stringsIn } from '../src/i18n/strings';
 import { withWebKitScale } from '../src/services/printing/paper';
 import { aMeal, aNote, aStress, aSymptom } from '../src/testing/builders';
 import { daysAgo, onionDiary } from '../src/testing/onionDiary';
+import { aPlan } from '../src/testing/plans';
 import { button, openTab, startApp } from './support/app';
 import { crowdedDiary } from './support/crowdedDiary';
 import { openOnPaper, PAPERS, printedPage } from './support/insights';
@@ -103,3 +105,19 @@ for (const language of LANGUAGES) {
     expect(await paper.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
   });
 }
+
+test('a crowded page with a plan keeps its phases and tests on page one', async ({ page }) => {
+  const crowded = crowdedDiary('nl');
+  const amounts = { small: '1 eetlepel', normal: '2 eetlepels', large: '3 eetlepels' };
+  const [firstDay, testingFrom] = [dayOf(daysAgo(130, 12)), dayOf(daysAgo(89, 12))];
+  const foodTests = crowded.foodTests.slice(0, 9).map((each) => ({ ...each, amounts }));
+  await openSummary(page, { ...crowded, foodTests, plans: [aPlan({ firstDay, testingFrom })] }, 'nl');
+  await page.getByRole('radio', { name: '90', exact: true }).click();
+  await page.getByRole('img', { name: /90 da/ }).first().waitFor();
+
+  const html = await printedPage(page, stringsIn('nl').summary.share);
+  const paper = await openOnPaper(page, withWebKitScale(html), PAPERS.webKit);
+  expect((await paper.locator('.later').boundingBox())!.y).toBeLessThan(PAPERS.webKit.height);
+  await expect(paper.locator('.phases tbody tr')).toHaveCount(3);
+  await expect(paper.locator('body > .challenges tbody tr')).toHaveCount(9);
+});

@@ -6,6 +6,7 @@ import { exampleDiary } from '../../src/domain/patterns/exampleDiary';
 import { stringsIn } from '../../src/i18n/strings';
 import { aBackup, aMeal, aNote, aScan, aStress, aSymptom } from '../../src/testing/builders';
 import { aTestedFood } from '../../src/testing/foodTests';
+import { aPlan } from '../../src/testing/plans';
 import { button, chooseFile, openTab, startApp } from './app';
 import { add, NOW, rows } from './diary';
 import { knownProduct, UNKNOWN_BARCODE } from './products';
@@ -251,6 +252,29 @@ const testing: Tour = async (page, language, visit) => {
   await visit('food tests', page.getByText(foodTests.result.brief.reaction.split('{{')[0]!));
 };
 
+const dieting: Tour = async (page, language, visit) => {
+  const { common, plan, ...go } = guide(page, language);
+  const { test, entries } = aTestedFood({ firstDay: today - 10, foodId: 'milk' });
+  await startApp(page, {
+    language,
+    data: { plans: [aPlan({ firstDay: today - 45 })], foodTests: [test], entries },
+  });
+  await openTab(page, common.tabs.Diary);
+  await visit('past six weeks', go.control(plan.diary.nextStep));
+  await go.tap(plan.diary.nextStep);
+  await visit('plan', go.control(plan.steps.beginTests));
+  await go.tap(plan.steps.beginTests);
+  await visit('checklist', go.control(plan.steps.nextTest));
+  await go.back();
+  await go.tap(plan.steps.finishEarly);
+  await visit('own diet', page.getByText(plan.ownDiet.preview));
+  await go.tap(plan.ownDiet.apply);
+  await visit('what came back', go.heading(plan.ownDiet.tolerates));
+  await go.back();
+  await go.tap(plan.start.again);
+  await visit('start a plan', go.control(plan.start.begin));
+};
+
 const settings: Tour = async (page, language, visit) => {
   const { common, profile, tolerances, premium, reminders, ...go } = guide(page, language);
   await startApp(page, { language });
@@ -289,4 +313,4 @@ const settings: Tour = async (page, language, visit) => {
 };
 
 /** They expect the clock at `NOW`, and a camera that is allowed. */
-export const TOURS = { firstLaunch, shopping, logging, reading, testing, settings };
+export const TOURS = { firstLaunch, shopping, logging, reading, testing, dieting, settings };

@@ -7,6 +7,7 @@ import { showDiaryDay } from '../stores/diaryDay';
 import { aMeal, aNote, aRemedy, aScan, aSymptom } from './builders';
 import { aPlainDay, aTestedFood, onDay } from './foodTests';
 import { dayOn } from './moments';
+import { aPlan } from './plans';
 import { openScreen, tap } from './renderApp';
 
 export const TODAY = dayOn('2027-01-13');
@@ -290,6 +291,30 @@ export const WRITES: Record<string, Write> = {
     data: afterTest,
     open: by(testResult, () => [/^Delete/]),
     stores: { foodTests: [] },
+  },
+  'the start of a plan': {
+    open: by(
+      () => openScreen('StartPlan'),
+      () => [t('plan.start.begin')],
+    ),
+    stores: { plans: [{ firstDay: TODAY }], tolerances: { length: 6 }, entries: [{ tags: ['diet-change'] }] },
+  },
+  'a pause in a plan': {
+    data: { plans: [aPlan({ firstDay: TODAY - 3 })] },
+    open: by(
+      () => openScreen('Plan'),
+      () => [startingWith(t('plan.steps.pause'))],
+    ),
+    stores: { plans: [{ pauses: [{ from: TODAY }] }] },
+  },
+  'the last step of a plan': {
+    data: { ...afterTest, plans: [aPlan({ firstDay: TODAY - 50, testingFrom: TODAY - 20 })] },
+    open: by(
+      () => openScreen('OwnDiet'),
+      () => screen.findByText(t('plan.ownDiet.preview')),
+      () => [t('plan.ownDiet.apply')],
+    ),
+    stores: { plans: [{ end: { kind: 'ownDiet' } }], tolerances: [{ group: 'lactose', level: 'tolerates' }] },
   },
   reminders: { open: by(reminders, turnOn), stores: { reminders: { isOn: true } } },
   'a removed reminder': {

@@ -99,6 +99,12 @@ describe('when the model would clear the food', () => {
     assert.equal(said([rated(2, 15, 24)], CLEARS), 'unclear unsettled');
   });
 
+  test('a last check-in right after the large portion is too early', () => {
+    const until = (hour: number) =>
+      said([rated(LARGE, hour, 0)], { ...CLEARS, ratedDays: ALL_DAYS.slice(0, LARGE) });
+    assert.deepEqual([until(13), until(14)], ['unclear fewCheckIns', 'noReaction']);
+  });
+
   test('portions that were logged after their symptoms ask for the right time', () => {
     assert.equal(said(onEach(16, 22), { ...CLEARS, hours: [22, 22, 22] }), 'unclear beganBefore');
     assert.equal(said(onEach(16, 13), { ...CLEARS, hours: [22, 22, 22] }), 'unclear beganBefore');

@@ -1,5 +1,7 @@
+import { HOUR } from '../diary/days';
 import { type MealEntry, type Portion, PORTIONS, type SymptomEntry } from '../diary/entries';
 import { LIKELY } from '../foods/contents';
+import { OUTCOME_WINDOW_HOURS } from '../patterns/mealOutcomes';
 import { mean } from '../statistics';
 import { type TestDay, valueOf, worstOf } from './chart';
 import { DAYS_TO_COMPARE, PORTIONS_IN_TEST } from './foodTest';
@@ -59,6 +61,9 @@ const ratingsWithFood = ({ days }: Observations): SymptomEntry[] =>
   ratingsOn(days.filter(({ phase }) => phase !== 'without'));
 const ratingsAfter = (portion: MealEntry | undefined, seen: Observations): SymptomEntry[] =>
   ratingsWithFood(seen).filter((rating) => portionBefore(rating, seen.portions) === portion);
+/** A check-in right after eating is too early to say that a portion went well. */
+const isFollowed = (portion: MealEntry, seen: Observations): boolean =>
+  ratingsAfter(portion, seen).some(({ at }) => at >= portion.at + OUTCOME_WINDOW_HOURS.from * HOUR);
 const largestOf = (portions: readonly MealEntry[]): Portion | null =>
   PORTIONS.findLast((size) => portions.some(({ portion }) => portion === size)) ?? null;
 const portionsWith = (rises: readonly Rise[]): number => new Set(rises.map(({ portion }) => portion)).size;
@@ -79,8 +84,7 @@ function flawOfDaysWithout(seen: Observations): UnclearReason | null {
 
 const hasFewCheckIns = (seen: Observations): boolean =>
   seen.portions.flatMap((portion) => ratingsAfter(portion, seen)).length <
-    LEAST_CHECK_INS_PER_PORTION * seen.portions.length ||
-  ratingsAfter(seen.portions.at(-1), seen).length === 0;
+    LEAST_CHECK_INS_PER_PORTION * seen.portions.length || !isFollowed(seen.portions.at(-1)!, seen);
 
 function isReaction(rises: readonly Rise[], seen: Observations): boolean {
   const { days, stoppedForSymptoms, probabilities } = seen;
@@ -97,9 +101,7 @@ function isCleared(rises: readonly Rise[], seen: Observations): boolean {
   const { portions, stoppedForSymptoms, probabilities } = seen;
   const ratings = ratingsWithFood(seen);
   const isWhole =
-    !stoppedForSymptoms &&
-    portions.length >= PORTIONS_IN_TEST &&
-    ratingsAfter(portions.at(-1), seen).length > 0;
+    !stoppedForSymptoms && portions.length >= PORTIONS_IN_TEST && isFollowed(portions.at(-1)!, seen);
   const showsSymptoms =
     ratings.some(isStrong) ||
     rises.some(isSteep) ||
@@ -126,7 +128,7 @@ export function conclude(seen: Observations): Conclusion {
   const { days, portions } = seen;
   const rises = risesIn(days, portions);
   const rise = beginningOf(rises, portions);
-  const followed = portions.filter((portion) => ratingsAfter(portion, seen).length > 0);
+  const followed = portions.filter((portion) => isFollowed(portion, seen));
   if (rise && isReaction(rises, seen)) {
     const fromPortion = rise.portion.portion;
     const calmAndSmaller = followed.filter(

@@ -23,7 +23,10 @@ export type Amounts = z.infer<typeof amountsSchema>;
 
 export const amountsOf = (typed: Amounts): Amounts =>
   Object.fromEntries(
-    PORTIONS.map((size) => [size, typed[size]?.trim().replace(/\s+/g, ' ')]).filter(([, amount]) => amount),
+    PORTIONS.map((size) => [
+      size,
+      typed[size]?.trim().replace(/\s+/g, ' ').slice(0, MAX_AMOUNT_LENGTH),
+    ]).filter(([, amount]) => amount),
   );
 
 /** What the user chose. A test stores neither its step nor its result: both follow from the diary. */

@@ -71,9 +71,11 @@ export function ownDiet(
   return diet;
 }
 
-/** The foods that leaving out took away, and that are now at this level. */
+/** The foods that leaving out took away, and that are now at this level. No one misses an additive. */
 export const foodsAt = (level: ToleranceLevel, levels: ToleranceLevels): string[] =>
-  TRIGGERS.filter((food) => food.class !== 'doubtful')
+  TRIGGERS.filter(
+    (food) => food.class !== 'doubtful' && food.kind !== 'sweetener' && food.kind !== 'additive',
+  )
     .filter(
       ({ id, groups }) => (levels.foods[id] ?? strictestOf(groups.map((group) => levels[group]))) === level,
     )

@@ -1,6 +1,7 @@
 import { dailyMeans, type DailyMean } from '../diary/dailyMeans';
 import { dayOf, type Day } from '../diary/days';
 import type { DiaryEntry } from '../diary/entries';
+import { findingsBesideTests } from '../foodTests/findingsBesideTests';
 import type { FoodTest } from '../foodTests/foodTest';
 import type { TestOutcome } from '../foodTests/outcome';
 import { portionsOf } from '../foodTests/testDays';
@@ -57,7 +58,8 @@ export function* summarise(
   const later = stored.filter((entry) => dayOf(entry) > range.last);
   yield;
 
-  const findings = yield* findPatternsInSlices(entries, later);
+  const allTests = [...outcomes.map(({ test }) => test), ...(openTest ? [openTest] : [])];
+  const findings = findingsBesideTests(yield* findPatternsInSlices(entries, later), allTests, outcomes);
   const timeline = yield* buildTimeline(entries);
   const peaks = peaksOf(yield* outcomesOnTimeline(yield* withFollowUps(timeline, later)));
   yield;

@@ -82,8 +82,8 @@ export function StartFoodTestScreen({ route: { params } }: Props): ReactElement 
                   <AppText variant="strong">{wordFirstPortion(firstDay, today, voice)}</AppText>
                 </Card>
               )}
-              {foodId && <AmountFields amounts={amounts} onChange={setAmounts} />}
               {params.challenge && <SkipButton challenge={params.challenge} />}
+              {foodId && <AmountFields foodId={foodId} amounts={amounts} onChange={setAmounts} />}
             </>
           );
         }}

@@ -52,8 +52,16 @@ describe('starting', () => {
     fireEvent.changeText(screen.getByLabelText('Food to test'), ' APPEL ');
     await tap('Apple', 'radio');
     screen.getByText('Four days without apple. Your diary already shows 2 of them.');
+    for (const [size, typed] of Object.entries({ Small: '½', Normal: ' 1,5', Large: 'two  big ones ' }))
+      fireEvent.changeText(screen.getByLabelText(`${size} portion`), typed);
+    await tap('pieces');
     await tap('Start the test');
     await screen.findByText('Day 3 of 8');
+    expect((await storedTests())[0]!.amounts).toEqual({
+      small: '½ piece',
+      normal: '1,5 pieces',
+      large: 'two big ones',
+    });
 
     await openScreen('StartFoodTest', { foodIds: ['milk'] });
     await screen.findByText('One test at a time');

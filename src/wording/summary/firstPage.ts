@@ -23,7 +23,9 @@ function freeLines({ lead, inShort, parts, phases, tests, patterns }: WordedSumm
   const opening = sentences(lead, ...inShort).map(({ length }) =>
     Math.ceil(length / CHARACTERS_IN_OPENING_LINE),
   );
-  if (phases) return LINES.page - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
+  // Beside a plan the patterns give way too, and then pay for their own heading.
+  if (phases)
+    return LINES.page + LINES.heading - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
   const averages = Math.max(parts.rows.length, LINES.besideAverages);
   return LINES.page - sum([...opening, averages, patterns.rows.length, tests ? LINES.tolerancesBelow : 0]);
 }

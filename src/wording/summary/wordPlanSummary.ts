@@ -13,7 +13,7 @@ import { percentage, wordChange } from './wordChange';
 import { daysWithFood } from './wordTests';
 
 /** In each column of the tests. The dates stand in the first one too. */
-const CHARACTERS_IN_LINE = [24, 34, 46];
+const CHARACTERS_IN_LINE = [26, 38, 46];
 
 export const linesOfPlanTest = ({ cells }: Row): number =>
   Math.max(...cells.map(({ length }, column) => Math.ceil(length / CHARACTERS_IN_LINE[column]!)));
@@ -35,7 +35,10 @@ export function wordPhases({ periods }: PlanReport, voice: Voice): Table {
     const { name, dates, score, basis } = wordPeriod(period, voice);
     const { daysWithSymptoms, keptDays, stools } = period.figures;
     const shares = forms.map((form) => (stools ? percentage(stools[form]) : NO_FIGURE));
-    return { cells: [name, basis, `${daysWithSymptoms}/${keptDays}`, ...shares, score], detail: dates };
+    return {
+      cells: [name, basis, keptDays > 0 ? `${daysWithSymptoms}/${keptDays}` : NO_FIGURE, ...shares, score],
+      detail: dates,
+    };
   };
   const figures = [
     ...(['symptomDays', ...forms] as const).map((measure) => t(`summary.measures.${measure}`)),

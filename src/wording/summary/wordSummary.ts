@@ -71,7 +71,7 @@ export function wordSummary(
     legendBehind: t('summary.legendBehind'),
     patterns: wordPatterns(summary, withNotes, voice),
     peaks: wordPeaks(summary, withNotes, voice),
-    tolerances: wordToleranceTable(tolerances, voice),
+    tolerances: wordToleranceTable(tolerances, voice, plan !== null),
     method: wordMethod(findings, voice),
     disclaimer: t('common.disclaimer'),
     notes: withNotes && summary.notes.length > 0 ? wordNotes(summary, voice) : null,

@@ -7,10 +7,11 @@ import { wordSubjectTitle } from '../tolerances/wordTolerances';
 import type { Voice } from '../voice';
 import { withRoomFor } from './phrases';
 
-const FOODS_ON_FIRST_PAGE = 3;
+/** A plan ends with four: wheat, onion, garlic and one more. */
+const FOODS_ON_FIRST_PAGE = { usual: 3, withPlan: 6 };
 
 /** Each group's level and when it was chosen, then the foods with a level of their own, the latest first. */
-export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice): Table {
+export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice, hasPlan: boolean = false): Table {
   const { t, date } = voice;
   const levels = levelsOf(chosen.tolerances, chosen.foodTolerances);
   const choiceOf = (
@@ -33,5 +34,9 @@ export function wordToleranceTable(chosen: ChosenTolerances, voice: Voice): Tabl
     note: t(foods.length > 0 ? 'summary.tolerances.noteWithFoods' : 'summary.tolerances.note'),
     rows: [...FODMAP_GROUPS.map(groupSubject), ...foods].map(rowOf),
   };
-  return withRoomFor(FODMAP_GROUPS.length + FOODS_ON_FIRST_PAGE, table, voice);
+  return withRoomFor(
+    FODMAP_GROUPS.length + FOODS_ON_FIRST_PAGE[hasPlan ? 'withPlan' : 'usual'],
+    table,
+    voice,
+  );
 }
