@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
 import { foodById } from '../src/domain/foods/catalogue';
-import { readLabel } from '../src/domain/labels/readLabel';
+import { readList } from '../src/domain/recipes/readList';
+import { MAX_SERVINGS } from '../src/domain/recipes/recipe';
 import { assess } from '../src/domain/scoring/assess';
 import { levelsOf, TOLERANCE_LEVELS } from '../src/domain/scoring/tolerances';
 import { answerRows } from './answerRows';
@@ -12,6 +13,7 @@ const rowSchema = z.object({
   id: z.union([z.string(), z.number()]).optional(),
   text: z.string(),
   name: z.string().nullish(),
+  servings: z.int().min(1).max(MAX_SERVINGS).nullish(),
   foodTolerances: z.record(foodId, z.enum(TOLERANCE_LEVELS)).nullish(),
   tolerances: z.partialRecord(z.enum(FODMAP_GROUPS), z.enum(TOLERANCE_LEVELS)).nullish(),
 });
@@ -19,11 +21,11 @@ const rowSchema = z.object({
 const NO_LEVELS = levelsOf([]);
 
 // The lexicon is indexed on first use, which is start-up and no part of a row's time.
-readLabel('water');
+readList('water');
 
-answerRows(rowSchema, ({ id, text, name, tolerances, foodTolerances }) => {
+answerRows(rowSchema, ({ id, text, name, servings, tolerances, foodTolerances }) => {
   const { verdict, score, confidence, uncertain, tag, banner, matches, unmatchedTokens } = assess(
-    readLabel(text, { productName: name }),
+    readList(text, { productName: name, servings }),
     { ...NO_LEVELS, ...tolerances, foods: foodTolerances ?? {} },
   );
   return {

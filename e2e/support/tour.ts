@@ -147,6 +147,10 @@ const shopping: Tour = async (page, language, visit) => {
   await go.tap('Lasagne');
   await visit('food result', go.heading(scan.result.alternatives));
   await go.back();
+  await field(page, scan.typed.label).fill('150 g couscous');
+  await page.keyboard.press('Enter');
+  await visit('food amount', page.getByRole('radiogroup', { name: scan.amounts.food.howMuch }));
+  await go.back();
   await chooseMode(page, 'list', language);
   await visit('list camera', go.control(scan.photo.take));
   await go.tap(scan.history.title);

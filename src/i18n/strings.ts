@@ -11,6 +11,7 @@ import { premium } from './premium';
 import { profile } from './profile';
 import { remedies } from './remedies';
 import { reminders } from './reminders';
+import { amounts } from './scan/amounts';
 import { capture } from './scan/capture';
 import { food } from './scan/food';
 import { history } from './scan/history';
@@ -26,12 +27,14 @@ const scanIn = (
   result: typeof result.en;
   history: typeof history.en;
   food: typeof food.en;
+  amounts: typeof amounts.en;
 } => ({
   ...capture[language],
   lookup: lookup[language],
   result: result[language],
   history: history[language],
   food: food[language],
+  amounts: amounts[language],
 });
 
 const flows = {

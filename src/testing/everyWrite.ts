@@ -80,6 +80,11 @@ export const WRITES: Record<string, Write> = {
     open: by(result, () => [t('scan.shelf.star'), 'switch']),
     stores: { stars: [{}] },
   },
+  "a recipe's servings": {
+    data: { scans: [{ ...scan, ingredientsText: 'Serves 2\n40 g oats\n1 egg' }] },
+    open: by(result, () => [t('scan.amounts.recipe.fewer')]),
+    stores: { scans: [{ servings: 1 }] },
+  },
   'a new name': {
     data: { scans: [scan] },
     open: by(

@@ -4,7 +4,7 @@ import { selectDishesNamed } from '../../db/dishes';
 import { selectEntriesSavedWith } from '../../db/entries';
 import { withPresentRecipes } from '../../db/presentRecipes';
 import { selectScan } from '../../db/scans';
-import type { EntryType, Moment } from '../../domain/diary/entries';
+import type { EntryType, MealEntry, Moment } from '../../domain/diary/entries';
 import {
   draftEatenAgain,
   draftOfEntries,
@@ -23,6 +23,7 @@ export type EntryRequest = {
   type?: EntryType | 'remedy';
   scanId?: string;
   mealName?: string;
+  portion?: MealEntry['portion'];
   /** An entry of a meal that is eaten again. */
   repeatOf?: string;
   /** Now, when left out. */
@@ -44,6 +45,7 @@ export async function openDraft({
   type = 'meal',
   scanId,
   mealName = '',
+  portion = BLANK_MEAL.portion,
   repeatOf,
   moment,
 }: EntryRequest): Promise<EntryDraft | null> {
@@ -51,6 +53,6 @@ export async function openDraft({
   if (entryId) return draftOfEntries(await read((db) => selectEntriesSavedWith(db, entryId)));
   if (type === 'remedy') return remedyDraft('', moment ?? momentNow());
   const scan = scanId ? await read((db) => selectScan(db, scanId)) : null;
-  const meal = { ...BLANK_MEAL, mealName };
+  const meal = { ...BLANK_MEAL, mealName, portion };
   return newDraft(type, moment ?? momentNow(), scan ? linkedTo(meal, scan, mealNameOfScan(scan)) : meal);
 }

@@ -33,6 +33,19 @@ export async function saveAiResult(ingredientsText: string, aiResult: AiResult):
   showWritten({ scans });
 }
 
+export async function saveServings(id: string, servings: number): Promise<void> {
+  const scans = await write(async (db) => {
+    const stored = await selectScansById(db, [id]);
+    return upsertScans(
+      db,
+      stored.map((scan) => ({ ...scan, servings })),
+    );
+  });
+  showWritten({ scans });
+  // Logged meals follow their scan.
+  void refresh('diary');
+}
+
 /** The barcode of a scan without a list may have been read or taught since it was deleted. */
 async function asRestored(db: Database, scan: Scan): Promise<Scan[]> {
   if (scan.barcode === null || scan.status === 'ready') return [scan];

@@ -3,6 +3,7 @@ import { canBeTested, foodById } from '../foods/catalogue';
 import { CONFIDENT_FROM, type FoundFood } from '../labels/labelReading';
 import type { Scan } from '../scan/scan';
 import { readingOf } from '../scan/scanLists';
+import { withStacking } from '../scoring/stacking';
 import type { ListedContents } from './entries';
 
 export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], foodIds: [] };
@@ -15,8 +16,17 @@ function isExposure({ foodId, amount }: FoundFood): boolean {
 
 /** What a scan's list says of a meal. It rules out what it doesn't show only if it is whole and understood. */
 export function listedIn(scan: Scan): ListedContents {
-  const { foods: triggers, freeFoods = [], isList, confidence, wasCut, looksCut } = readingOf(scan);
-  const foods = [...triggers, ...freeFoods].filter(isExposure);
+  const {
+    foods: triggers,
+    freeFoods = [],
+    limitedFoods = [],
+    isList,
+    confidence,
+    wasCut,
+    looksCut,
+  } = readingOf(scan);
+  // What a meal holds does not depend on tolerances, so all foods stack alike.
+  const foods = [...withStacking(triggers, limitedFoods, () => 1), ...freeFoods].filter(isExposure);
   const holding = (group: FodmapGroup): FoundFood[] => foods.filter((food) => food.groups.includes(group));
   const groups = FODMAP_GROUPS.filter((group) => holding(group).length > 0);
   const isWhole = !wasCut && !looksCut;

@@ -5,9 +5,11 @@ export const AMOUNTS = ['again', 'small', 'moderate', 'usual', 'main'] as const;
 
 export type Amount = (typeof AMOUNTS)[number];
 
+export const MODERATE_WEIGHT = 30;
+
 const LEAST_AS_MAIN = { potent: 80, amount: 80, doubtful: 40, free: 80 };
 export const AGAIN_WEIGHT = 5;
-const MOST = { again: AGAIN_WEIGHT, small: 5, moderate: 30, usual: 100 };
+const MOST = { again: AGAIN_WEIGHT, small: 5, moderate: MODERATE_WEIGHT, usual: 100 };
 
 /** In hundredths. A trace stays a trace wherever it stands. */
 export function weightOf({ weight, class: foodClass }: Food, amount: Amount): number {

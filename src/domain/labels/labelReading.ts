@@ -40,6 +40,8 @@ export interface FoundFood {
   inSubList: boolean;
   /** The share printed with it. A fat content is none. */
   percentage: number | null;
+  /** What one serving holds, where a recipe or the user says. `lowPortions` is null for a food that doesn't stack. */
+  serving?: { grams: number; lowPortions: number | null };
 }
 
 /** A stretch of `LabelReading.text` to mark. Marks are in order and never overlap. */
@@ -59,6 +61,8 @@ export interface Findings {
   foods: readonly FoundFood[];
   /** The foods without FODMAP groups. One is scored only for someone who gave it a tolerance. */
   freeFoods?: readonly FoundFood[];
+  /** Only where amounts are weighed: the free foods that are low only up to a portion, such as broccoli. */
+  limitedFoods?: readonly FoundFood[];
   gaps: readonly Gap[];
   unmatchedTokens: readonly string[];
   confidence: number;

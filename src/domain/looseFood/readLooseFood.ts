@@ -1,18 +1,29 @@
-import { hasPortionLimit, TRACE_WEIGHT, triggerOf } from '../foods/catalogue';
+import { hasPortionLimit, TRACE_WEIGHT, triggerOf, type Food } from '../foods/catalogue';
 import { FODMAP_CONTENTS, LIKELY, type Chances } from '../foods/contents';
 import { contentsOfFood, heldBy } from '../foods/holdings';
 import type { Findings, FoundFood, Gap } from '../labels/labelReading';
 import { foldName, nameWords, type NameWord } from '../meals/nameWords';
 import { readMealName, type NameReading } from '../meals/readMealName';
+import { withoutAmount } from '../quantities/amountsInName';
 import { assess } from '../scoring/assess';
 import type { Assessment } from '../scoring/assessment';
+import { weighed } from '../scoring/portions';
 import type { ToleranceLevels } from '../scoring/tolerances';
 import { namesMadeProduct } from '../words/madeProduct';
 import { foundFood, IN_SOME_RECIPES, recipeOf, type RecipePart } from './recipe';
 
+export interface SingleFood {
+  food: Food;
+  /** Whether the name has a quantity, which may be one without a weight: "a bowl of". */
+  hasAmount: boolean;
+  grams: number | null;
+}
+
 /** A typed food or dish, before any tolerance is applied. */
 export interface LooseFood {
   isDish: boolean;
+  /** Null for a dish, or several foods. */
+  single: SingleFood | null;
   /** Whether it is made from a recipe, which a food such as bread or ham is too. */
   varies: boolean;
   /** The foods that the name itself shows. `isList` is false when a word of it is not known. */
@@ -62,11 +73,12 @@ function unknownWordsOf(name: string, words: readonly NameWord[]): string[] {
 /** As the ingredients of a label, of which the first is the main one. */
 function asIngredients(name: string, foods: readonly NamedFood[]): FoundFood[] {
   const found = new Map<string, FoundFood>();
-  foods.forEach(({ food, isGuess, start, end }, at) => {
-    const token = foods.length === 1 ? name.trim().toLowerCase() : foldName(name).slice(start, end);
+  foods.forEach(({ food, grams, isGuess, start, end }, at) => {
+    const token = foods.length === 1 ? withoutAmount(name).toLowerCase() : foldName(name).slice(start, end);
     const doubt = isGuess ? 'guessedSpelling' : food.class === 'doubtful' ? 'doubtfulFood' : null;
-    if (!found.has(food.countsAs))
-      found.set(food.countsAs, foundFood(food, token, at === 0 ? 'main' : 'usual', doubt));
+    const named = foundFood(food, token, at === 0 ? 'main' : 'usual', doubt);
+    const next = grams === null ? named : weighed(named, food, grams);
+    if (next.weight > (found.get(food.countsAs)?.weight ?? 0)) found.set(food.countsAs, next);
   });
   return [...found.values()];
 }
@@ -95,20 +107,44 @@ export function readLooseFood(name: string): LooseFood {
       shown,
       foods.flatMap(({ food }) => food.madeOf),
     );
-    return { isDish, varies: true, reading: { ...findings, foods: found }, recipe, unknownWords };
+    return {
+      isDish,
+      single: null,
+      varies: true,
+      reading: { ...findings, foods: found },
+      recipe,
+      unknownWords,
+    };
   }
 
-  const hasLimit = foods.some(({ food }) => hasPortionLimit(food));
-  const gaps: Gap[] = hasLimit ? [{ kind: 'portionLimit', token: name.trim().toLowerCase() }] : [];
+  const triggers = foods.filter(({ food }) => food.groups.length > 0);
+  const ingredients = asIngredients(name, foods);
+  const isTrigger = ({ formId }: FoundFood): boolean => triggers.some(({ food }) => food.id === formId);
+  const groups = foods.flatMap(({ food, grams }) =>
+    grams === null && hasPortionLimit(food) ? (food.lowPortion?.groups ?? []) : [],
+  );
+  const gaps: Gap[] =
+    groups.length > 0 ? [{ kind: 'portionLimit', token: name.trim().toLowerCase(), groups }] : [];
+  const [first, second] = foods;
   return {
     isDish,
+    single:
+      first && !second && isList
+        ? { food: first.food, grams: first.grams, hasAmount: withoutAmount(name) !== name }
+        : null,
     varies:
       isPrepared(words) ||
       namesMadeProduct(words) ||
       words.some(({ term }) => term?.food?.type === 'product'),
     reading: {
       ...findings,
-      foods: asIngredients(name, foods).filter(({ groups }) => groups.length > 0),
+      foods: ingredients.filter(isTrigger),
+      limitedFoods: ingredients.filter((food) => !isTrigger(food) && food.serving?.lowPortions),
+      // A free food that the user avoids counts in any amount.
+      freeFoods: asIngredients(
+        name,
+        foods.map((food) => ({ ...food, grams: null })),
+      ).filter((food) => !isTrigger(food)),
       gaps,
     },
     recipe: [],

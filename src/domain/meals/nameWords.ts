@@ -1,3 +1,4 @@
+import { findQuantities } from '../quantities/findQuantities';
 import { foldText } from '../text/foldText';
 import { readWords } from '../words/readWords';
 import { withDosesRead } from './doses';
@@ -16,7 +17,7 @@ const SIGN = /^(?:\s.\s|[,;/()+|])$/;
 
 /** The text in which a word's `start` and `end` count. */
 export const foldName = (name: string): string =>
-  foldText(name.replace(/[\n\r\t]/g, ','))
+  foldText(name.replace(/[\n\r\t]/g, ',').replace(/(?<=\d)[¼-¾⅐-⅞]/g, ' $&'))
     .replace(/\p{Cf}|['‘’´`]/gu, '')
     .replace(/(?<![\d.,])0(?:[.,]0(?!\d)|\s?%)/g, ' nulpuntnul ')
     .replace(/\bw\/o(?:ut)?\b/g, ' without ')
@@ -47,11 +48,21 @@ function tokensOf(name: string): NameWord[] {
   });
 }
 
+/** The "ons" of "2 ons champignons" is no unknown food. */
+function withoutMeasures(name: string, words: NameWord[]): NameWord[] {
+  const isUnsure = ({ type, sense, isGuess }: NameWord): boolean => type === 'word' && (!sense || isGuess);
+  if (!words.some(isUnsure)) return words;
+  const quantities = findQuantities(foldName(name));
+  return words.filter(
+    (word) => !isUnsure(word) || !quantities.some(({ start, end }) => start <= word.start && word.end <= end),
+  );
+}
+
 /** The words of a typed name, each with what it means there. */
 export function nameWords(name: string): NameWord[] {
   const tokens = readWords(mealDictionary(), tokensOf(name));
   for (const token of tokens) token.sense = token.term ? senseOf(token.term) : undefined;
-  const words = withDosesRead(tokens).filter(
+  const words = withoutMeasures(name, withDosesRead(tokens)).filter(
     // The comma in "spring onion, green part" separates nothing.
     ({ type, isSign }, at) => type === 'word' && !(isSign && tokens[at + 1]?.term?.id === 'green-part'),
   );

@@ -3,10 +3,12 @@ import type { Food } from '../foods/catalogue';
 import type { Chances } from '../foods/contents';
 import { MAY_HIDE_ONION } from '../foods/families';
 import { contentsOfFood } from '../foods/holdings';
+import { gramsInName } from '../quantities/amountsInName';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
+import { isLowAt } from '../scoring/portions';
 import { combined, scaled } from './chances';
 import { kindOf } from './mealKind';
-import { nameWords } from './nameWords';
+import { foldName, nameWords } from './nameWords';
 import { phrasesOf, splitAt } from './phrases';
 import { ruledOut, type RuledOut } from './ruledOut';
 import { seasoned, shareByTaste, shareOfStyle } from './seasoning';
@@ -25,7 +27,7 @@ export interface MealContents {
 
 export interface NameReading extends MealContents {
   /** The words of the foods and dishes that were eaten, without those that the name rules out. */
-  foods: readonly (NameWord & { food: Food })[];
+  foods: readonly (NameWord & { food: Food; grams: number | null })[];
   /** Whether the name holds a food, and no word that is unknown or was repaired. */
   isUnderstood: boolean;
   /** The chance of onion that is left when the cook adds none: what is named, and what was bought ready. */
@@ -79,13 +81,19 @@ function idsShownBy({ type, countsAs, madeOf, holds }: Food): readonly string[] 
   return Object.values(holds).includes(100) ? madeOf : [];
 }
 
-function foodsLeftIn(words: readonly NameWord[], lowered: RuledOut['lowered']): NameReading['foods'] {
-  return words.flatMap((word) => {
+function foodsLeftIn(
+  name: string,
+  words: readonly NameWord[],
+  lowered: RuledOut['lowered'],
+): NameReading['foods'] {
+  const foods = words.flatMap((word) => {
     if (!word.sense?.food) return [];
     const { food, holds } = word.sense;
     const rest = lowered(holds, word);
     return contentsOfFood(food).every((each) => rest[each] === holds[each]) ? { ...word, food } : [];
   });
+  const grams = foods.some(({ food }) => food.lowPortion) ? gramsInName(foldName(name), foods) : [];
+  return foods.map((food, at) => ({ ...food, grams: grams[at] ?? null }));
 }
 
 function read(name: string): NameReading {
@@ -113,10 +121,15 @@ function read(name: string): NameReading {
   if (!tellsAnything)
     parts.push({ holds: lowered(seasoned(ANY_MEAL, shareByTaste(senses))), isUpToCook: isHomemade ?? true });
 
-  const foods = foodsLeftIn(words, lowered);
+  const foods = foodsLeftIn(name, words, lowered);
+  // A small amount is no exposure.
+  const small = foods.filter(({ food, grams }) => grams !== null && isLowAt(food, grams));
+  const counts = (word?: NameWord): boolean => !small.some(({ start }) => start === word?.start);
   return {
-    chances: combined(parts.map(({ holds }) => holds)),
-    foodIds: [...new Set(foods.flatMap(({ food, isGuess }) => (isGuess ? [] : idsShownBy(food))))],
+    chances: combined(parts.flatMap(({ holds, word }) => (counts(word) ? holds : []))),
+    foodIds: [
+      ...new Set(foods.filter(counts).flatMap(({ food, isGuess }) => (isGuess ? [] : idsShownBy(food)))),
+    ],
     foods,
     kind,
     isUnderstood,

@@ -24,7 +24,7 @@ const RANGE = '(?: ?-? ?(?:to|tot|or|of|a) | ?- ?)';
 const COUNT = new RegExp(`${ABOUT}(${NUMBER})(?:${RANGE}(?!(?:an?|een) )(${NUMBER}))?`, 'y');
 /** With a plural in brackets, and the full stop of an abbreviation: "teen(tjes)", "fl. oz.". */
 const NEXT_WORD =
-  /[ -]{0,3}((?:fl\.? ?|fluid )?[a-z]+)(?:\([a-z]{1,4}\))?\.?(?!-[a-z]{6}|['a-z]| (?:choi|choy|soi)\b)/y;
+  /[ -]{0,3}((?:fluid |fl\.? ?)?[a-z]+)(?:\([a-z]{1,4}\))?\.?(?!-[a-z]{6}|['a-z]| (?:choi|choy|soi)\b)/y;
 const WORD_START = /[a-z]+|\.?\d[\d.,]*|[¼-¾⅐-⅞]/g;
 
 /** Names and figures that only look like a count: "half-and-half", "five spice", "2% milk", "20 minutes". */
@@ -52,9 +52,9 @@ const unitNamed = (word: string): ReturnType<typeof UNIT_NAMES.get> =>
   UNIT_NAMES.get(word.replace(/s$/, '')) ??
   UNIT_NAMES.get(word.replace(/(?<=[hsx])es$/, ''));
 
-function measureAt(line: string, start: number): Measure | null {
+function measureAt(line: string, start: number, first: string): Measure | null {
   const number = matchAt(COUNT, line, start);
-  if (!number && !opensClause(line, start)) return null;
+  if (!number && !((STANDS_FOR_ONE.test(first) || SIZES.has(first)) && opensClause(line, start))) return null;
   // Of a range the upper end counts.
   let count = number ? Math.max(valueOf(number[1] ?? ''), number[2] ? valueOf(number[2]) : 0) : 1;
   let end = start + (number?.[0].length ?? 0);
@@ -101,10 +101,10 @@ function complete(line: string, quantity: Quantity): void {
 /** The quantities in one line of text that has no capitals or accents. */
 export function findQuantities(line: string): Quantity[] {
   const quantities: Quantity[] = [];
-  for (const { index } of line.matchAll(WORD_START)) {
+  for (const { index, 0: word } of line.matchAll(WORD_START)) {
     const last = quantities.at(-1);
     if (last && index < last.end) continue;
-    const measure = measureAt(line, index);
+    const measure = measureAt(line, index, word);
     if (!measure) continue;
     const before = last?.measures.at(-1);
     const gap = line.slice(last?.end, index);

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { cutLabel, type LabelReading } from '../labels/labelReading';
-import { readLabel } from '../labels/readLabel';
+import { readList } from '../recipes/readList';
+import type { Recipe } from '../recipes/recipe';
 import { missesASide } from './checkList';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
@@ -23,6 +24,7 @@ export interface ScanChange {
 export interface ListReading extends LabelReading {
   /** Whether it comes from a photo that may show only a part, and counts as one until the user says otherwise. */
   isUnconfirmed: boolean;
+  recipe?: Recipe;
 }
 
 /** The name counts too: it can say that the product is soy sauce or tofu. */
@@ -32,8 +34,10 @@ export function readingOf({
   productName,
   photoShows,
   source,
-}: IngredientList): ListReading {
-  const reading = readLabel(ingredientsText, {
+  servings,
+}: IngredientList & Partial<Pick<Scan, 'servings'>>): ListReading {
+  const reading = readList(ingredientsText, {
+    servings,
     wasCut: textWasCut,
     productName,
     isScanned: source !== 'manual',

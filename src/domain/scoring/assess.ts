@@ -10,6 +10,7 @@ import {
   type Verdict,
 } from './assessment';
 import { countFamiliesOnce } from './families';
+import { withStacking } from './stacking';
 import type { ToleranceLevel, ToleranceLevels } from './tolerances';
 
 /** In tenths. Weights are in hundredths, so a score is a whole number of thousandths. */
@@ -64,12 +65,18 @@ const matchesOf = (foods: readonly FoundFood[], levels: ToleranceLevels): Trigge
     matchOf(food, levels),
   );
 
-/** The trigger foods, and the free foods that the user limits or avoids. */
-function scoredFoods({ foods, freeFoods = [] }: Findings, levels: ToleranceLevels): readonly FoundFood[] {
+/** The trigger foods, and the free foods that the user limits or avoids or that a serving has too much of. */
+function scoredFoods(
+  { foods, freeFoods = [], limitedFoods }: Findings,
+  levels: ToleranceLevels,
+): readonly FoundFood[] {
   const isRestricted = ({ foodId }: FoundFood): boolean =>
     (levels.foods[foodId] === 'limited' || levels.foods[foodId] === 'avoid') &&
     !foods.some((food) => food.foodId === foodId);
-  return foods.concat(freeFoods.filter(isRestricted));
+  const restricted = freeFoods.filter(isRestricted);
+  if (!limitedFoods) return foods.concat(restricted);
+  const limited = limitedFoods.filter((food) => !isRestricted(food));
+  return withStacking(foods, limited, (food) => FACTOR[toleranceFor(food, levels).level]).concat(restricted);
 }
 
 function scoreOf(matches: readonly TriggerMatch[]): number {

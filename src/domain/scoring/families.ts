@@ -17,6 +17,9 @@ const FAMILIES: readonly (readonly string[])[] = [
 
 const FAMILY_OF = new Map(FAMILIES.flatMap((family) => family.map((id) => [id, family])));
 
+export const areOneFamily = (one: FoundFood, other: FoundFood): boolean =>
+  FAMILY_OF.get(one.foodId)?.includes(other.foodId) ?? false;
+
 const weightAgain = ({ weight }: FoundFood): number => Math.min(weight, AGAIN_WEIGHT);
 
 /** Of each family, only the member that gives the highest score keeps its weight. Of equals, a certain one does. */

@@ -1,5 +1,5 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { CATALOGUE, foodById, TRIGGERS } from '../foods/catalogue';
+import { CATALOGUE, foodById, TRIGGERS, type Food } from '../foods/catalogue';
 import { familyOf, FOOD_FAMILIES, type FoodFamily } from '../foods/families';
 import type { TriggerMatch } from '../scoring/assessment';
 import type { ToleranceLevel, ToleranceLevels } from '../scoring/tolerances';
@@ -96,12 +96,20 @@ export interface SubjectChoice {
   subject: ToleranceSubject;
 }
 
-/** What can change a score: its groups and the exceptions that apply, starting with what weighs most. */
-export function subjectsBehind(matches: readonly TriggerMatch[], levels: ToleranceLevels): SubjectChoice {
+/**
+ * What can change a score: its groups and the exceptions that apply, starting with what weighs most. A free food
+ * that was looked up has no match, and can still be singled out.
+ */
+export function subjectsBehind(
+  matches: readonly TriggerMatch[],
+  levels: ToleranceLevels,
+  lookedUp?: Food,
+): SubjectChoice {
   const groups = FODMAP_GROUPS.filter((group) => matches.some((match) => match.groups.includes(group)));
   const deciding = matches.map(({ decidedBy }) =>
     'foodId' in decidedBy ? asException(decidedBy.foodId, levels) : groupSubject(decidedBy.group),
   );
+  if (lookedUp?.class === 'free') deciding.push(foodSubject(lookedUp.id));
   return {
     subjects: distinct([...(groups.length > 0 ? groups : FODMAP_GROUPS).map(groupSubject), ...deciding]),
     subject: deciding[0] ?? groupSubject(FODMAP_GROUPS[0]),

@@ -5,9 +5,11 @@ import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
 import { foodSubject, groupSubject, type ToleranceSubject } from '../../domain/tolerances/subjects';
 import { wordFood, wordSubject } from '../tolerances/wordTolerances';
 import { nameList, quoted, type Voice } from '../voice';
+import { wordAmountEaten, wordWeight } from './wordAmounts';
 import { wordMatch, type WordedMatch } from './wordMatch';
+import { wordWeighedVerdict } from './wordRecipe';
 import { wordUncertainty } from './wordUncertainty';
-import { wordVerdict, type WordedVerdict } from './wordVerdict';
+import type { WordedVerdict } from './wordVerdict';
 
 type Sentences = Pick<WordedVerdict, 'sentence' | 'caveat'>;
 
@@ -32,14 +34,17 @@ function wordDish({ reading, recipe }: LooseFood, voice: Voice): Sentences {
 }
 
 /** One food says its reason and its tolerance. Several are worded as a label's are. */
-function wordFoods(assessment: Assessment, voice: Voice): Sentences {
+function wordFoods({ single }: LooseFood, assessment: Assessment, voice: Voice): Sentences {
   const [match, another] = assessment.matches;
-  if (!match) return { sentence: voice.t('scan.food.none'), caveat: null };
-  if (another) return wordVerdict(assessment, voice);
+  const amount = single && match?.group !== null ? wordAmountEaten(single, voice) : null;
+  if (!match) return { sentence: amount ?? voice.t('scan.food.none'), caveat: null };
+  if (another) return wordWeighedVerdict(assessment, voice);
   const { foodId, level, decidedBy } = match;
+  const sentence = amount ?? foodById(foodId)?.reason?.[voice.language];
+  if (!sentence) return wordWeighedVerdict(assessment, voice);
   const subject = 'group' in decidedBy ? groupSubject(decidedBy.group) : foodSubject(decidedBy.foodId);
   return {
-    sentence: foodById(foodId)?.reason?.[voice.language] ?? '',
+    sentence,
     caveat: voice.t(`scan.food.level.${level}`, { subject: wordSubject(subject, voice) }),
   };
 }
@@ -55,9 +60,11 @@ export function wordLooseFood(food: LooseFood, assessment: Assessment, voice: Vo
       banner: false,
     };
 
-  const sentences = food.isDish ? wordDish(food, voice) : wordFoods(assessment, voice);
+  const sentences = food.isDish ? wordDish(food, voice) : wordFoods(food, assessment, voice);
   if (words) return { ...sentences, doubt: t('scan.food.partlyUnknown', { words }), banner: true };
   if (food.varies) return { ...sentences, doubt: t('scan.food.recipe.differs'), banner: false };
+  if (food.single?.food.lowPortion?.measure)
+    return { ...sentences, doubt: t('scan.amounts.food.depends'), banner: false };
   // A doubtful food's reason says its doubt.
   const doubt =
     assessment.matches.length === 1 && assessment.gaps.length === 0 ? '' : wordUncertainty(assessment, voice);
@@ -74,7 +81,12 @@ function subjectOf({ content, group }: RecipePart): ToleranceSubject {
 export function wordLooseMatch(food: LooseFood, match: TriggerMatch, voice: Voice): WordedMatch {
   const { t } = voice;
   const worded = wordMatch(match, voice);
-  if (!food.isDish) return { ...worded, facts: [] };
+  if (!food.isDish)
+    return {
+      ...worded,
+      facts: [],
+      quantity: match.serving && wordWeight(match.serving.grams, match.formId, voice),
+    };
   const part = recipePartOf(food, match.foodId);
   if (!part)
     return { ...worded, name: wordFood(match.foodId, voice), facts: [t('scan.food.recipe.isNamed')] };

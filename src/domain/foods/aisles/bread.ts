@@ -76,6 +76,7 @@ export const BREAD: readonly FoodEntry[] = [
       source: 'ALBY-W',
       holds: { wheat: 62 },
       lowPortion: { grams: 28, usual: 70, en: '1 slice', nl: '1 snee', sources: ['NA'] },
+      measures: { slice: 28 },
     },
     {
       id: 'spelt-sourdough',
@@ -83,6 +84,7 @@ export const BREAD: readonly FoodEntry[] = [
       nl: 'speltdesem, speltzuurdesem',
       formOf: 'sourdough',
       lowPortion: { grams: 56, usual: 70, en: '2 slices', nl: '2 sneden', sources: ['NA', 'CUH'] },
+      measures: { slice: 28 },
     },
     {
       id: 'rye-bread',
@@ -90,6 +92,7 @@ export const BREAD: readonly FoodEntry[] = [
       nl: 'roggebrood',
       formOf: 'rye',
       lowPortion: { grams: 15, usual: 50, en: 'half a slice', nl: 'een halve snee', sources: ['WHE', 'LIL'] },
+      measures: { slice: 32 },
     },
     {
       id: 'rye-crispbread',
@@ -98,6 +101,7 @@ export const BREAD: readonly FoodEntry[] = [
       formOf: 'rye',
       lowPortion: { grams: 9, usual: 20, en: '1 piece', nl: '1 stuk', sources: ['LIL'] },
       swaps: SWAPS.cracker,
+      measures: { piece: 9 },
     },
     {
       id: 'currant-bun',
@@ -133,6 +137,7 @@ export const BREAD: readonly FoodEntry[] = [
       formOf: 'wheat',
       holds: { lactose: 15, fatty: 35 },
       lowPortion: { grams: 24, usual: 30, en: '2 biscuits', nl: '2 koekjes', sources: ['ESP'] },
+      measures: { piece: 12 },
     },
   ]),
 ];

@@ -23,7 +23,6 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: '4 theelepels',
         sources: ['SFK', 'CNF', 'GLOS'],
       },
-      measures: { cup: 245 },
     },
     {
       id: 'buttermilk',
@@ -36,7 +35,6 @@ export const DAIRY: readonly FoodEntry[] = [
       source: 'FLIFE',
       swaps: SWAPS.milk,
       lowPortion: { grams: 25, usual: 200, en: '5 teaspoons', nl: '5 theelepels', sources: ['SFK'] },
-      measures: { cup: 245 },
     },
     {
       id: 'yoghurt',
@@ -57,7 +55,6 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: '1 eetlepel',
         sources: ['SFK', 'CNF', 'LIST'],
       },
-      measures: { cup: 245 },
     },
     {
       id: 'quark',
@@ -125,7 +122,6 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: '2 eetlepels',
         sources: ['SFK', 'CNF', 'LIST'],
       },
-      measures: { cup: 240 },
     },
     {
       id: 'creme-fraiche',
@@ -158,7 +154,6 @@ export const DAIRY: readonly FoodEntry[] = [
         nl: '1½ eetlepel',
         sources: ['SFK', 'CNF', 'CUH'],
       },
-      measures: { cup: 240 },
     },
     {
       id: 'cottage-cheese',
@@ -206,6 +201,7 @@ export const DAIRY: readonly FoodEntry[] = [
       },
       source: 'ADILAC',
       lowPortion: { grams: 2, usual: 10, en: '1 teaspoon', nl: '1 theelepel', sources: ['SFK'] },
+      measures: { cup: 128 },
     },
     {
       id: 'whey',
@@ -357,7 +353,6 @@ export const DAIRY: readonly FoodEntry[] = [
       formOf: 'coconut',
       holds: { fatty: 35 },
       lowPortion: { grams: 60, usual: 100, en: '4 tablespoons', nl: '4 eetlepels', sources: ['CUH', 'YAO'] },
-      measures: { cup: 240 },
     },
     { id: 'rice-drink', en: 'rice drink, rice milk', nl: 'rijstdrink, rijstmelk', swaps: SWAPS.soyDrink },
     {

@@ -17,7 +17,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'MUIR09',
       swaps: SWAPS.apple,
       lowPortion: { grams: 2, usual: 135, sources: ['VAR', 'NETF'] },
-      measures: { piece: 135 },
+      measures: { piece: 135, cup: 125 },
     },
     {
       id: 'pear',
@@ -46,6 +46,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'CLINIC',
       swaps: SWAPS.stoneFruit,
       lowPortion: { grams: 9, usual: 100, en: '1 cherry', nl: '1 kers', sources: ['CNF', 'YAO'] },
+      measures: { piece: 8 },
     },
     {
       id: 'mango',
@@ -88,6 +89,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.watermelon,
       lowPortion: { grams: 8, usual: 150, en: '1 cube', nl: '1 blokje', sources: ['NETF', 'LIST'] },
+      measures: { slice: 280 },
     },
     {
       id: 'apricot',
@@ -107,6 +109,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'een halve abrikoos',
         sources: ['YAO', 'CNF'],
       },
+      measures: { piece: 35 },
     },
     {
       id: 'peach',
@@ -120,6 +123,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
       lowPortion: { grams: 22, usual: 150, en: '1 wedge', nl: '1 partje', sources: ['YAO', 'CNF'] },
+      measures: { piece: 150 },
     },
     {
       id: 'nectarine',
@@ -132,6 +136,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
       lowPortion: { grams: 20, usual: 140, en: '1 wedge', nl: '1 partje', sources: ['YAO', 'CNF'] },
+      measures: { piece: 140 },
     },
     {
       id: 'plum',
@@ -150,6 +155,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'een achtste pruim',
         sources: ['YAO', 'CNF'],
       },
+      measures: { piece: 66 },
     },
     {
       id: 'blackberry',
@@ -162,6 +168,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'POLY',
       swaps: SWAPS.stoneFruit,
       lowPortion: { grams: 4, usual: 80, en: '1 blackberry', nl: '1 braam', sources: ['YAO', 'LIST', 'LEE'] },
+      measures: { piece: 4 },
     },
     {
       id: 'lychee',
@@ -173,6 +180,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.sorbitol,
       source: 'POLY',
       lowPortion: { grams: 40, usual: 80, en: '4 lychees', nl: '4 lychees', sources: ['CUH'] },
+      measures: { piece: 10 },
     },
     {
       id: 'persimmon',
@@ -190,6 +198,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'een derde kaki',
         sources: ['LIST', 'FRUCT'],
       },
+      measures: { piece: 170 },
     },
     {
       id: 'cranberry',
@@ -221,6 +230,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: '6 druiven',
         sources: ['LENS', 'NETF', 'CHU'],
       },
+      measures: { piece: 5 },
     },
     {
       id: 'strawberry',
@@ -239,6 +249,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: '5 aardbeien',
         sources: ['LIST', 'CNF', 'CHU'],
       },
+      measures: { piece: 12 },
     },
     {
       id: 'banana',
@@ -260,7 +271,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'een kwart rijpe banaan',
         sources: ['FRUCT', 'CUH'],
       },
-      measures: { piece: 130 },
+      measures: { piece: 130, cup: 225 },
     },
     {
       id: 'firm-banana',
@@ -274,7 +285,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: '1 kleine banaan',
         sources: ['LENS', 'CHU'],
       },
-      measures: { piece: 118 },
+      measures: { piece: 118, cup: 225 },
     },
     {
       id: 'pomegranate',
@@ -289,6 +300,7 @@ export const FRUIT: readonly FoodEntry[] = [
       },
       source: 'WHITE',
       lowPortion: { grams: 55, usual: 80, en: 'a third of a cup', nl: 'een derde kop', sources: ['CUH'] },
+      measures: { piece: 160, cup: 174 },
     },
     {
       id: 'dried-fig',
@@ -301,6 +313,7 @@ export const FRUIT: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.driedFruit,
       lowPortion: { grams: 20, usual: 40, en: '1 fig', nl: '1 vijg', sources: ['general'] },
+      measures: { piece: 20 },
     },
     {
       id: 'prune',
@@ -356,6 +369,7 @@ export const FRUIT: readonly FoodEntry[] = [
       reason: REASONS.driedFruit,
       source: 'SOS-F',
       lowPortion: { grams: 12, usual: 25, en: '1 tablespoon', nl: '1 eetlepel', sources: ['CUH'] },
+      measures: { cup: 160 },
     },
     {
       id: 'goji',
@@ -386,6 +400,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'een derde grapefruit',
         sources: ['LIST', 'FRUCT'],
       },
+      measures: { piece: 250 },
     },
     { id: 'orange', en: 'orange', nl: 'sinaasappel, appelsien, bloedsinaasappel', variants: '🍊, sinaas' },
     {
@@ -419,6 +434,7 @@ export const FRUIT: readonly FoodEntry[] = [
         nl: 'twee derde kop',
         sources: ['FRUCT', 'HL'],
       },
+      measures: { piece: 550 },
     },
     { id: 'rhubarb', en: 'rhubarb', nl: 'rabarber' },
     {

@@ -54,6 +54,7 @@ export const GRAINS: readonly FoodEntry[] = [
         nl: 'een kwart kop',
         sources: ['LIST', 'PEJ'],
       },
+      measures: { cooked: 3 },
     },
     {
       id: 'rye',
@@ -102,6 +103,7 @@ export const GRAINS: readonly FoodEntry[] = [
       source: 'SPELT',
       lowPortion: { grams: 19, usual: 50, en: '2 tablespoons', nl: '2 eetlepels', sources: ['AUT'] },
       swaps: SWAPS.flour,
+      measures: { cup: 120 },
     },
     {
       id: 'kamut',

@@ -41,6 +41,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       reason: REASONS.mildNut,
       source: 'HL',
       lowPortion: { grams: 12, usual: 25, en: '10 almonds', nl: '10 amandelen', sources: ['CUH', 'HL'] },
+      measures: { piece: 1.2 },
     },
     {
       id: 'hazelnut',
@@ -52,6 +53,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
       reason: REASONS.mildNut,
       source: 'HL',
       lowPortion: { grams: 14, usual: 25, en: '10 hazelnuts', nl: '10 hazelnoten', sources: ['CUH', 'HL'] },
+      measures: { piece: 1.4 },
     },
     {
       id: 'coconut',
@@ -78,6 +80,7 @@ export const NUTS_AND_SEEDS: readonly FoodEntry[] = [
         nl: 'een derde kop',
         sources: ['YAO', 'CUH'],
       },
+      measures: { cup: 93 },
     },
     {
       id: 'peanut',

@@ -129,6 +129,7 @@ export const PULSES: readonly FoodEntry[] = [
       },
       source: 'CAT-S',
       lowPortion: { grams: 7, usual: 30, en: '1 tablespoon', nl: '1 eetlepel', sources: ['NAT'] },
+      measures: { cup: 105 },
     },
     {
       id: 'soy',

@@ -68,7 +68,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.leek,
       lowPortion: { grams: 7, usual: 100, en: '1 slice', nl: '1 ring', sources: ['FRUCT'] },
-      measures: { piece: 89 },
+      measures: { piece: 89, cup: 89 },
     },
     {
       id: 'spring-onion',
@@ -115,6 +115,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       reason: REASONS.fructansAndFructose,
       source: 'SOS-F',
       lowPortion: { grams: 3, usual: 120, sources: ['FRUCT'] },
+      measures: { piece: 120, cup: 168 },
     },
     {
       id: 'asparagus',
@@ -133,6 +134,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een halve asperge',
         sources: ['FRUCT', 'CNF'],
       },
+      measures: { piece: 16, cup: 134 },
     },
     {
       id: 'beetroot',
@@ -148,7 +150,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.beetroot,
       lowPortion: { grams: 25, usual: 150, en: '2 slices', nl: '2 plakjes', sources: ['CUH', 'FRUCT'] },
-      measures: { piece: 82 },
+      measures: { piece: 82, cup: 136, slice: 12 },
     },
     {
       id: 'savoy-cabbage',
@@ -162,6 +164,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.cabbage,
       lowPortion: { grams: 35, usual: 150, en: 'half a cup', nl: 'een halve kop', sources: ['LIST', 'CUH'] },
+      measures: { cup: 70, piece: 800 },
     },
     {
       id: 'brussels-sprouts',
@@ -175,6 +178,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'SOS-F',
       swaps: SWAPS.cabbage,
       lowPortion: { grams: 38, usual: 150, en: '2 sprouts', nl: '2 spruitjes', sources: ['LIST', 'FRUCT'] },
+      measures: { piece: 19, cup: 88 },
     },
     {
       id: 'mushroom',
@@ -213,7 +217,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'driekwart kop',
         sources: ['LIST'],
       },
-      measures: { piece: 588 },
+      measures: { piece: 588, cup: 107 },
     },
     {
       id: 'celery',
@@ -232,7 +236,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een derde stengel',
         sources: ['YAO', 'CUH', 'CNF'],
       },
-      measures: { piece: 40 },
+      measures: { piece: 40, cup: 101 },
     },
     {
       id: 'snow-pea',
@@ -245,6 +249,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'POLY',
       swaps: SWAPS.greenVegetable,
       lowPortion: { grams: 16, usual: 80, en: '5 pods', nl: '5 peultjes', sources: ['YAO', 'CUH'] },
+      measures: { piece: 3.4, cup: 98 },
     },
     {
       id: 'sugar-snap',
@@ -257,6 +262,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       source: 'FLIFE',
       swaps: SWAPS.greenVegetable,
       lowPortion: { grams: 20, usual: 80, en: '7 pods', nl: '7 peulen', sources: ['CUH'] },
+      measures: { piece: 3, cup: 98 },
     },
     {
       id: 'pea',
@@ -291,6 +297,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een kwart kop',
         sources: ['LIST', 'YAO', 'CUH'],
       },
+      measures: { piece: 1000, cup: 140 },
     },
     {
       id: 'sweetcorn',
@@ -312,6 +319,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: '1 eetlepel',
         sources: ['CUH', 'YAO', 'CHU'],
       },
+      measures: { piece: 100, cup: 150 },
     },
     {
       id: 'tomato-paste',
@@ -326,7 +334,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       },
       source: 'general',
       lowPortion: { grams: 30, usual: 20, en: '2 tablespoons', nl: '2 eetlepels', sources: ['LIST'] },
-      measures: { cup: 256 },
+      measures: { cup: 256, tin: 70 },
     },
     {
       id: 'sauerkraut',
@@ -363,7 +371,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een achtste avocado',
         sources: ['NA', 'LIST'],
       },
-      measures: { piece: 180 },
+      measures: { piece: 180, cup: 150 },
     },
     {
       id: 'broccoli',
@@ -378,7 +386,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een halve kop',
         sources: ['YAO', 'LIST', 'CHU'],
       },
-      measures: { cup: 91 },
+      measures: { cup: 91, piece: 400 },
     },
     {
       id: 'tenderstem',
@@ -392,6 +400,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: '1 stengel',
         sources: ['GUT', 'CUH'],
       },
+      measures: { piece: 21 },
     },
     {
       id: 'fennel',
@@ -405,7 +414,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een kwart knol',
         sources: ['CUH', 'LIST'],
       },
-      measures: { piece: 234 },
+      measures: { piece: 234, cup: 87 },
     },
     {
       id: 'courgette',
@@ -419,7 +428,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een halve kop',
         sources: ['LIST', 'VAR'],
       },
-      measures: { piece: 196 },
+      measures: { piece: 196, cup: 124 },
     },
     {
       id: 'sweet-pepper',
@@ -434,7 +443,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een derde paprika',
         sources: ['LIST', 'YAO', 'CNF'],
       },
-      measures: { piece: 119 },
+      measures: { piece: 119, cup: 149 },
     },
     {
       id: 'aubergine',
@@ -449,7 +458,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: '1 kop',
         sources: ['LIST'],
       },
-      measures: { piece: 300 },
+      measures: { piece: 300, cup: 82 },
     },
     {
       id: 'cabbage',
@@ -463,6 +472,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: '1 kop',
         sources: ['LIST', 'YAO'],
       },
+      measures: { piece: 900, cup: 75 },
     },
     {
       id: 'green-bean',
@@ -477,6 +487,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: '15 boontjes',
         sources: ['LIST', 'CHU'],
       },
+      measures: { piece: 5, cup: 100 },
     },
     {
       id: 'tomato',
@@ -492,7 +503,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
         nl: 'een halve tomaat',
         sources: ['LIST', 'CNF', 'CHU'],
       },
-      measures: { piece: 123 },
+      measures: { piece: 123, cup: 180, tin: 400, slice: 20 },
     },
     {
       id: 'carrot',

@@ -83,7 +83,7 @@ const foldToSameLength = cached(
 const TO_FOLD = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f\u4e00-\u9fff\uac00-\ud7a3]/g;
 
 /** Folds case, accents and Unicode forms and keeps every character in its place, so that marks fit the original. */
-const foldInPlace = (text: string): string => text.replace(TO_FOLD, foldToSameLength).toLowerCase();
+export const foldInPlace = (text: string): string => text.replace(TO_FOLD, foldToSameLength).toLowerCase();
 
 const cleanWord = cached((word) => foldText(word).replace(/[_']/g, '').replace(/ß/g, 'ss'), CACHE_SIZE);
 

@@ -80,7 +80,10 @@ interface ScanAlternativesProps {
 }
 
 export function ScanAlternatives({ scan, reading, assessment }: ScanAlternativesProps): ReactElement {
-  const product = useMemo(() => productOf(scan.productName, reading), [scan.productName, reading]);
+  const product = useMemo(
+    () => (reading.recipe ? null : productOf(scan.productName, reading)),
+    [scan.productName, reading],
+  );
   const isPack = reading.isPrinted || product !== null;
   return (
     <Alternatives assessment={assessment} product={product} productKey={productKeyOf(scan)} isPack={isPack} />

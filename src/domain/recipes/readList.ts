@@ -1,0 +1,10 @@
+import type { LabelReading } from '../labels/labelReading';
+import { readLabel, type LabelContext } from '../labels/readLabel';
+import { readRecipe, type RecipeContext } from './readRecipe';
+import type { Recipe } from './recipe';
+
+/** Reads any list of ingredients: as a recipe if it gives quantities, and else as a label. */
+export const readList = (
+  text: string,
+  context: LabelContext & RecipeContext = {},
+): LabelReading & { recipe?: Recipe } => readRecipe(text, context) ?? readLabel(text, context);

@@ -1,0 +1,68 @@
+import { defineStrings } from '../defineStrings';
+
+export const amounts = defineStrings({
+  en: {
+    cooked: '{{amount}} cooked',
+    recipe: {
+      servings_one: '{{count}} serving',
+      servings_other: '{{count}} servings',
+      fewer: 'Fewer servings',
+      more: 'More servings',
+      ask: 'How many does it make?',
+      perServing: 'Judged per serving',
+      notWeighed: 'Amount not known',
+      little: 'Only a little per serving',
+      stacked: '{{foods}} are each low, but add up.',
+      passedOver: 'The recipe gives a choice: this is without {{foods}}.',
+    },
+    change: {
+      less: 'Suitable with less {{food}}: up to {{amount}} in the whole recipe.',
+      greenPart: 'Suitable if you use only the green part of the {{foods}}.',
+      without: 'Suitable without the {{foods}}.',
+    },
+    food: {
+      howMuch: 'How much?',
+      low: 'Up to about {{amount}} ({{measure}}) is usually low in {{groups}}. That is an estimate.',
+      none: 'It has no low portion: even a little can count.',
+      notKnown: 'The app knows no low portion for it.',
+      choices: { double: 'Twice that', usual: 'Usual portion', large: 'Large portion' },
+      small: '{{amount}} counts as a low portion.',
+      moderate: '{{amount}} is more than a low portion.',
+      main: '{{amount}} is far more than a low portion.',
+      depends: 'It depends on how much you eat.',
+      unreadable: "The app can't tell what that amount weighs. Choose one below.",
+    },
+  },
+  nl: {
+    cooked: '{{amount}} gekookt',
+    recipe: {
+      servings_one: '{{count}} portie',
+      servings_other: '{{count}} porties',
+      fewer: 'Minder porties',
+      more: 'Meer porties',
+      ask: 'Hoeveel maak je ervan?',
+      perServing: 'Beoordeeld per portie',
+      notWeighed: 'Hoeveelheid onbekend',
+      little: 'Maar een beetje per portie',
+      stacked: '{{foods}} bevatten elk weinig, maar tellen bij elkaar op.',
+      passedOver: 'Het recept laat je kiezen: dit is zonder {{foods}}.',
+    },
+    change: {
+      less: 'Geschikt met minder {{food}}: hooguit {{amount}} in het hele recept.',
+      greenPart: 'Geschikt als je alleen het groen van de {{foods}} gebruikt.',
+      without: 'Geschikt zonder {{foods}}.',
+    },
+    food: {
+      howMuch: 'Hoeveel?',
+      low: 'Tot ongeveer {{amount}} ({{measure}}) bevat meestal weinig {{groups}}. Dat is een schatting.',
+      none: 'Er is geen FODMAP-arme portie van: ook een beetje kan meetellen.',
+      notKnown: 'De app kent er geen FODMAP-arme portie van.',
+      choices: { double: 'Het dubbele', usual: 'Gewone portie', large: 'Grote portie' },
+      small: '{{amount}} telt als een FODMAP-arme portie.',
+      moderate: '{{amount}} is meer dan een FODMAP-arme portie.',
+      main: '{{amount}} is veel meer dan een FODMAP-arme portie.',
+      depends: 'Het hangt ervan af hoeveel je eet.',
+      unreadable: 'De app weet niet wat die hoeveelheid weegt. Kies er hieronder een.',
+    },
+  },
+});
