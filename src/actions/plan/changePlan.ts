@@ -31,21 +31,27 @@ import { PLAN_KEY } from './readPlan';
 
 type Revert = (db: Database) => Promise<void>;
 
-async function save<Result>(job: (db: Database) => Promise<Result>): Promise<Result> {
+/** What a change reaches besides the plan, so that nothing else is read or drawn again. */
+type Reach = 'plan' | 'tolerances' | 'diary';
+
+async function save<Result>(reach: Reach, job: (db: Database) => Promise<Result>): Promise<Result> {
   const [result, plan] = await write(async (db) => [await job(db), await selectLatestPlan(db)] as const);
-  await loadTolerances();
+  if (reach !== 'plan') await loadTolerances();
   queryClient.setQueryData(PLAN_KEY, plan);
-  void refresh('diary');
+  void (reach === 'diary'
+    ? refresh('diary')
+    : queryClient.invalidateQueries({ queryKey: ['diary', 'summary'] }));
   return result;
 }
 
 /** A change without a message takes away the last undo, which would overwrite it. */
 async function saveWithUndo(
+  reach: Reach,
   message: string | null,
   job: (db: Database) => Promise<Revert | null>,
 ): Promise<void> {
-  const revert = await save(job);
-  if (revert && message) offerUndo(message, () => save(revert));
+  const revert = await save(reach, job);
+  if (revert && message) offerUndo(message, () => save(reach, revert));
   else if (revert) dismissMessage();
 }
 
@@ -60,7 +66,7 @@ export async function startPlan(firstDay: Day, weeks: Plan['weeks']): Promise<vo
     remedy: null,
     text: '',
   };
-  await saveWithUndo(i18n.t('plan.done.started'), async (db) => {
+  await saveWithUndo('diary', i18n.t('plan.done.started'), async (db) => {
     if ((await selectLatestPlan(db))?.end === null) return null;
     const chosen = await selectChosenTolerances(db);
     const { strict, setAside } = leavingOut(chosen, startedAt);
@@ -83,7 +89,7 @@ function changeRunningPlan(
   change: (plan: Plan, now: Moment) => Plan,
   tolerancesAfter?: (plan: Plan, chosen: ChosenTolerances) => ChosenTolerances,
 ): Promise<void> {
-  return saveWithUndo(message, async (db) => {
+  return saveWithUndo(tolerancesAfter ? 'tolerances' : 'plan', message, async (db) => {
     const plan = await selectLatestPlan(db);
     if (!plan || plan.end) return null;
     const chosen = await selectChosenTolerances(db);

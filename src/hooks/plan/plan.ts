@@ -1,10 +1,11 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { stopPlan } from '../../actions/plan/changePlan';
-import { PLAN_KEY, readPlanReport } from '../../actions/plan/readPlan';
+import { PLAN_KEY, readPlanDiary } from '../../actions/plan/readPlan';
 import { read } from '../../db/connection';
 import { selectLatestPlan } from '../../db/plans';
 import type { Plan } from '../../domain/plan/plan';
-import type { PlanReport } from '../../domain/plan/report';
+import { lastDayFollowed, type PlanDiary, type PlanReport, reportOf } from '../../domain/plan/report';
 import { askToConfirm } from '../../stores/overlays';
 import { useCurrentDay } from '../useClock';
 import { useVoice } from '../useVoice';
@@ -18,14 +19,16 @@ export function useRunningPlan(): Plan | null {
   return plan && !plan.end ? plan : null;
 }
 
-/** A change to the plan shows at once, and its figures follow. */
-export function usePlanReport(plan: Plan | null): UseQueryResult<PlanReport> {
+/** A change to the plan itself needs no new reading of the diary. */
+export function usePlanReport(plan: Plan | null): UseQueryResult<PlanReport | undefined> {
   const today = useCurrentDay();
+  const lastDay = plan ? lastDayFollowed(plan, today) : today;
   return useQuery({
-    queryKey: ['diary', 'planReport', plan, today],
-    queryFn: plan ? ({ signal }) => readPlanReport(plan, today, signal) : skipToken,
-    placeholderData: (previous) =>
-      previous && plan?.id === previous.plan.id ? { ...previous, plan } : undefined,
+    queryKey: ['diary', 'planDiary', plan?.firstDay, lastDay],
+    queryFn: plan ? ({ signal }) => readPlanDiary(plan.firstDay, lastDay, signal) : skipToken,
+    select: useCallback((diary: PlanDiary) => (plan ? reportOf(plan, diary) : undefined), [plan]),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
   });
 }
 

@@ -23,9 +23,7 @@ function freeLines({ lead, inShort, parts, phases, tests, patterns }: WordedSumm
   const opening = sentences(lead, ...inShort).map(({ length }) =>
     Math.ceil(length / CHARACTERS_IN_OPENING_LINE),
   );
-  // Beside a plan the patterns give way too, and then pay for their own heading.
-  if (phases)
-    return LINES.page + LINES.heading - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
+  if (phases) return LINES.page - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
   const averages = Math.max(parts.rows.length, LINES.besideAverages);
   return LINES.page - sum([...opening, averages, patterns.rows.length, tests ? LINES.tolerancesBelow : 0]);
 }
@@ -33,8 +31,8 @@ function freeLines({ lead, inShort, parts, phases, tests, patterns }: WordedSumm
 /** Hands the free lines of the first page to the tables that can go on overleaf, the most needed first. */
 export function fittedToFirstPage(summary: WordedSummary, voice: Voice): WordedSummary {
   let left = freeLines(summary);
-  function fitted(table: Table, linesOf: (row: Row) => number): Table {
-    const start = withRoomFor(left - LINES.heading, table, voice, linesOf);
+  function fitted(table: Table, linesOf: (row: Row) => number, borrowed: number = 0): Table {
+    const start = withRoomFor(left + borrowed - LINES.heading, table, voice, linesOf);
     const shown = table.rows.slice(0, start.overflow?.shown);
     if (shown.length > 0) left -= LINES.heading + sum(shown.map(linesOf));
     return start;
@@ -42,7 +40,8 @@ export function fittedToFirstPage(summary: WordedSummary, voice: Voice): WordedS
   return {
     ...summary,
     ...(summary.phases && {
-      tests: summary.tests && fitted(summary.tests, linesOfPlanTest),
+      // The tests of a plan come first, and may take the lines that are kept for the patterns' heading.
+      tests: summary.tests && fitted(summary.tests, linesOfPlanTest, LINES.heading),
       patterns: fitted(summary.patterns, () => 1),
     }),
     remedyTable: summary.remedyTable && fitted(summary.remedyTable, linesOfRemedy),
