@@ -4,7 +4,7 @@ import type { RememberedDish } from './entries';
 import type { Kitchen } from './kitchen';
 
 /** One or two dishes can be exceptions. This many are a habit. */
-const SEVERAL = 3;
+export const SEVERAL_DISHES = 3;
 
 /** How many home-made dishes the user has corrected to what the other kind of kitchen would have given. */
 export function countKitchenDoubts(dishes: readonly RememberedDish[], kitchen: Kitchen | null): number {
@@ -22,6 +22,6 @@ export function reasonToAsk(
   doubts: number,
   doubtsSeen: number | null,
 ): 'first' | 'corrections' | null {
-  if (doubts >= (doubtsSeen ?? 0) + SEVERAL) return 'corrections';
+  if (doubts >= (doubtsSeen ?? 0) + SEVERAL_DISHES) return 'corrections';
   return kitchen === null && doubtsSeen === null ? 'first' : null;
 }

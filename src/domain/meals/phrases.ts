@@ -223,7 +223,7 @@ const onlyQualifies: Rule = (sense, phrase, at) => {
     return SERVED_WITH.has(term?.key ?? '')
       ? { ...sense, holds: scaled(sense.holds, QUALIFYING.servedWith) }
       : undefined;
-  const isBaked = BAKED.includes(head?.kind) || term?.key === 'pie' || SERVED_WITH.has(term?.key ?? '');
+  const isBaked = BAKED.includes(head?.kind) || head?.role === 'dish';
   return isBaked ? { ...sense, holds: scaled(sense.holds, QUALIFYING.baked) } : undefined;
 };
 

@@ -75,9 +75,17 @@ const isTelling = (word: NameWord): boolean =>
   isUnknown(word) ||
   PRODUCT_WORDS.has(word.term?.key ?? '');
 
+/** "Shiitake mushrooms" and "beef steak" each name one thing twice. */
+function subjectOf({ sense, text }: NameWord): string {
+  return sense?.kind === 'meat' || sense?.kind === 'fish' ? sense.kind : (sense?.food?.id ?? text);
+}
+
+const subjectsIn = (words: readonly NameWord[]): number =>
+  new Set(words.filter(isTelling).map(subjectOf)).size;
+
 /** Words that only describe leave a food plain: "raw spinach", "canned chickpeas". */
 const isRecipe = (phrase: readonly NameWord[]): boolean =>
-  phrase.some(({ sense }) => sense?.role === 'dish') || phrase.filter(isTelling).length > 1;
+  phrase.some(({ sense }) => sense?.role === 'dish') || subjectsIn(phrase) > 1;
 
 const kindsIn = (words: readonly NameWord[]): MealKind[] =>
   words.flatMap(({ sense }) => (sense?.role === 'ingredient' && sense.kind) || []);
@@ -116,7 +124,7 @@ export function unnamedParts(course: readonly NameWord[]): Partial<Chances>[] {
   const added = { 'onion-garlic': onionInPan(course), lactose: milkOnCereal(course) };
   const isOpen =
     hasUnknown ||
-    (foods.length > 1 && foods.some(({ kind }) => kind && kind in COOKED_WITH_ONION)) ||
+    (subjectsIn(course) > 1 && foods.some(({ kind }) => kind && kind in COOKED_WITH_ONION)) ||
     phrasesOf(course).some(isRecipe);
   if (foods.every(({ kind }) => isDrink(kind))) return isOpen ? [ANY_MIXED_DRINK] : [];
   if (!isOpen) return foods.some(({ food }) => food?.type === 'product') ? [added, ANY_PRODUCT] : [added];

@@ -6,8 +6,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { SEVERAL_DISHES } from '../../domain/diary/kitchenDoubts';
 import { nextStep } from '../../domain/insights/nextStep';
 import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
+import { useKitchenQuestion } from '../../hooks/diary/useKitchenQuestion';
 import { useOpenEvidence } from '../../hooks/insights/useOpenEvidence';
 import { usePlan } from '../../hooks/plan/plan';
 import { HAS_REMINDERS } from '../../hooks/reminders/reminders';
@@ -18,6 +20,7 @@ import { patternWording } from '../../wording/insights/patternWording';
 import { quoted } from '../../wording/voice';
 import { FoodTestsRow } from '../foodTests/FoodTestsRow';
 import { StartTestButton } from '../foodTests/StartTestButton';
+import { KitchenQuestion } from '../kitchen/KitchenQuestion';
 import { SummaryLink } from './SummaryLink';
 
 function Step({
@@ -97,12 +100,15 @@ export function WhatNow({ findings }: { findings: DiaryFindings }): ReactElement
   // A running plan has its own next step, and whoever has had one has a dietitian.
   const { data: plan } = usePlan();
   const isLeftToPlan = plan && (!plan.end || next.step === 'dietitian');
+  // Its one answer may settle them all.
+  const asksKitchen = useKitchenQuestion() !== null && findings.unknownOnion.length >= SEVERAL_DISHES;
 
   function content(): ReactElement {
     switch (next.step) {
       case 'dietitian':
         return <AppText tone="muted">{t('insights.next.dietitian')}</AppText>;
       case 'onion':
+        if (asksKitchen) return <KitchenQuestion />;
         return (
           <OnionQuestion
             {...next.dish}
