@@ -148,12 +148,13 @@ test('a swipe and an edit can both be undone', async ({ page }) => {
 
 test('typed input is never dropped without a question', async ({ page }) => {
   await startDiary(page);
-  await add(page, 'Meal');
+  await add(page, 'Symptom');
   await page.getByRole('radio', { name: 'Stress' }).click();
   await button(page, 'Back').click();
   await expect(page.getByText(EMPTY)).toBeVisible();
 
-  await add(page, 'Meal');
+  await add(page, 'Symptom');
+  await page.getByRole('radio', { name: 'Meal' }).click();
   await nameField(page).fill('Pancakes');
   await page.getByRole('radio', { name: 'Stress' }).click();
   await save(page);

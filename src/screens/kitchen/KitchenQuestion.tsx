@@ -27,6 +27,7 @@ export function KitchenQuestion(): ReactElement | null {
       title={t('kitchen.question')}
       text={t(`kitchen.reasons.${reason}`)}
       onDismiss={passKitchenQuestion}
+      dismissLabel={t('kitchen.skip')}
     >
       <View className="flex-row gap-2">
         <Button variant="tonal" label={t('kitchen.yes')} onPress={() => answer(true)} className="grow" />

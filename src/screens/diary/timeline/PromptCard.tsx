@@ -8,11 +8,19 @@ interface PromptCardProps {
   title: string;
   text: string;
   onDismiss: () => Promise<void>;
+  /** For a question that does not come back tomorrow. */
+  dismissLabel?: string;
   children: ReactNode;
 }
 
 /** A question above the day's entries, which can be waved away. */
-export function PromptCard({ title, text, onDismiss, children }: PromptCardProps): ReactElement {
+export function PromptCard({
+  title,
+  text,
+  onDismiss,
+  dismissLabel,
+  children,
+}: PromptCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="mb-2 gap-2 rounded-entry border border-outline/40 p-3">
@@ -23,7 +31,7 @@ export function PromptCard({ title, text, onDismiss, children }: PromptCardProps
         </View>
         <IconButton
           icon="close"
-          label={t('diary.dismissPrompt')}
+          label={dismissLabel ?? t('diary.dismissPrompt')}
           onPress={onDismiss}
           className="-mr-3 -mt-2"
         />
