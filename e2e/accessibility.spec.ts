@@ -33,13 +33,14 @@ function layoutFaults(target: number): string[] {
     (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
 
   return shown.flatMap((element) => {
-    const { left, right, width, height } = element.getBoundingClientRect();
+    const { left, right, bottom, width, height } = element.getBoundingClientRect();
     const isControl = element.matches(controls);
     const isText = element.matches('[dir=auto]') && !isControl;
     const faults = {
       'too small': isControl && Math.round(Math.min(width, height)) < target,
       unlabelled: isControl && !element.ariaLabel,
       'off the side': (isControl || isText) && (left < 0 || right > innerWidth) && !scrollsSideways(element),
+      'out of view in its sheet': element.matches('[role=dialog] [role=radio]') && bottom > innerHeight,
       'cut off': isText && element.scrollWidth > element.clientWidth + 1,
     };
     return Object.entries(faults).flatMap(([fault, found]) =>

@@ -201,7 +201,10 @@ const logging: Tour = async (page, language, visit) => {
   await go.tap(diary.meal.link);
   await visit('link a scan', go.control('Dip'));
   await go.close();
-  await go.choose(diary.types.symptom);
+  await go.back();
+  await visit('discard question', go.heading(common.discard.title));
+  await go.tap(common.discard.confirm);
+  await add(page, diary.types.symptom, language);
   await visit('symptom form', page.getByRole('slider').first());
   await go.tap(diary.symptom.stool);
   await visit('stool form', go.sheet);
@@ -211,8 +214,6 @@ const logging: Tour = async (page, language, visit) => {
   await go.choose(diary.types.note);
   await go.tap(common.save);
   await visit('refused note', page.getByRole('alert').first());
-  await go.back();
-  await visit('discard question', go.heading(common.discard.title));
 };
 
 const reading: Tour = async (page, language, visit) => {

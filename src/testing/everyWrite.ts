@@ -158,7 +158,7 @@ export const WRITES: Record<string, Write> = {
       diary,
       () => act(async () => showDiaryDay(TODAY - 2)),
       plus,
-      () => [/Toast, Egg/],
+      () => [t('diary.add.againAt', { name: 'Toast, Egg', time: '20:00' })],
     ),
     stores: { entries: { length: 4 } },
     times: ['11 20:00 +1'],

@@ -10,6 +10,7 @@ import { levelsOf, type ToleranceLevel } from '../../domain/scoring/tolerances';
 import { changeTo, withChange } from '../../domain/tolerances/changes';
 import { levelOf, relatedSubjects, subjectId, type ToleranceSubject } from '../../domain/tolerances/subjects';
 import { verdictHolders } from '../../domain/tolerances/verdictHolders';
+import { useHasRoomForPictures } from '../../hooks/screenRoom';
 import { useToleranceChoice } from '../../hooks/tolerances/useToleranceChoice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useVoice } from '../../hooks/useVoice';
@@ -48,6 +49,8 @@ export function ToleranceSheet({
   const { choose, last } = useToleranceChoice();
   const name = wordSubjectTitle(subject, voice);
   const switches = subjects.length > 1;
+  // On a short screen a level's verdict takes the place of its hint, so that all four stay in view.
+  const showsHints = useHasRoomForPictures() || !scorer;
 
   const outcomeOf = (level: ToleranceLevel): Assessment | undefined => {
     const { tolerances, foodTolerances } = withChange(chosen, changeTo(subject, level, 0));
@@ -69,11 +72,13 @@ export function ToleranceSheet({
       <View role="radiogroup" aria-label={name} className="gap-1.5">
         {LEVELS_IN_ORDER.map((level) => {
           const outcome = outcomeOf(level);
+          const { title, detail } = wordLevelChoice(subject, level, voice);
           const checked = levelOf(subject, levels) === level;
           return (
             <Fragment key={level}>
               <ChoiceRow
-                {...wordLevelChoice(subject, level, voice)}
+                title={title}
+                detail={showsHints ? detail : undefined}
                 spokenExtra={
                   outcome && t('tolerances.wouldGive', { verdict: t(`common.verdicts.${outcome.verdict}`) })
                 }
