@@ -151,3 +151,11 @@ test('stress that was never logged has no chart and no caption', () => {
     ['Symptoms'],
   );
 });
+
+test('a diary with stools and no ratings gets a chart of the stools', () => {
+  const { panels } = worded([aSymptom({ ...daysAgo(2, 7), ...UNRATED, stoolForm: 2 })]).chart;
+  assert.deepEqual(
+    panels.map(({ title }) => title),
+    ['Stool'],
+  );
+});

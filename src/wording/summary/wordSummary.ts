@@ -49,6 +49,7 @@ export function wordSummary(
     wordHabits(summary.whole, voice),
   );
   const remedies = withNotes ? wordRemedies(summary, voice) : [];
+  const hasOnlyStools = summary.whole.ratedDays === 0 && summary.whole.stools !== null;
   const worded: WordedSummary = {
     language,
     title: t('summary.title'),
@@ -67,7 +68,7 @@ export function wordSummary(
     remedyTable: wordRemedyTable(remedies, voice),
     phases: plan && wordPhases(plan, voice),
     tests: plan ? wordPlanTests(plan.checklist, tests, voice) : wordTests(tests, voice),
-    chart: wordChart(summary.dailyMeans, voice, { marks }),
+    chart: wordChart(summary.dailyMeans, voice, { marks, measure: hasOnlyStools ? 'stools' : 'symptoms' }),
     legendBehind: t('summary.legendBehind'),
     patterns: wordPatterns(summary, withNotes, voice),
     peaks: wordPeaks(summary, withNotes, voice),
