@@ -16,6 +16,8 @@ const LINES = {
   tolerancesBelow: 5,
   /** A table's title, its column heads and the space above them. */
   heading: 3,
+  /** A phase of the plan, whose dates may wrap. */
+  phase: 2,
 };
 const CHARACTERS_IN_OPENING_LINE = 110;
 
@@ -23,7 +25,7 @@ function freeLines({ lead, inShort, parts, phases, tests, patterns }: WordedSumm
   const opening = sentences(lead, ...inShort).map(({ length }) =>
     Math.ceil(length / CHARACTERS_IN_OPENING_LINE),
   );
-  if (phases) return LINES.page - sum([...opening, phases.rows.length, LINES.tolerancesBelow]);
+  if (phases) return LINES.page - sum([...opening, LINES.phase * phases.rows.length, LINES.tolerancesBelow]);
   const averages = Math.max(parts.rows.length, LINES.besideAverages);
   return LINES.page - sum([...opening, averages, patterns.rows.length, tests ? LINES.tolerancesBelow : 0]);
 }

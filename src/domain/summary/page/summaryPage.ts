@@ -80,9 +80,9 @@ function tableMarkup({ title, note, columns, rows }: Table, kind: string): Marku
 
 function startOf(table: Table): Table {
   const { note = '', rows, overflow } = table;
-  return overflow
-    ? { ...table, note: `${note} ${overflow.note}`, rows: rows.slice(0, overflow.shown) }
-    : table;
+  if (!overflow) return table;
+  const { shown } = overflow;
+  return { ...table, note: `${shown > 0 ? note : ''} ${overflow.note}`, rows: rows.slice(0, shown) };
 }
 
 const restOf = (table: Table | null, kind: string): Markup | undefined =>
