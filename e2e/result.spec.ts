@@ -59,7 +59,7 @@ test('a green with an unknown word has its banner under an outlined badge', asyn
   await typeIngredients(page, 'potatoes, sunflower oil, salt, zorbex');
   await expect(verdictBadge(page)).toHaveAccessibleName('Suitable, uncertain');
   await expect(verdictBadge(page)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
-  const banner = await page.getByText('This result is uncertain').boundingBox();
+  const banner = await page.getByText('Uncertain result').boundingBox();
   expect(banner!.y).toBeGreaterThan((await verdictBadge(page).boundingBox())!.y);
 });
 

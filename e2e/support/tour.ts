@@ -142,6 +142,9 @@ const shopping: Tour = async (page, language, visit) => {
   await typeBarcode(page, SHOP_CODE, { language });
   await visit('still the same', go.control(scan.lookup.stillSame.yes));
   await go.back();
+  await field(page, scan.typed.label).click();
+  await go.tap(scan.fit.sections.fruit);
+  await visit('foods that fit', go.heading(scan.fit.title));
   await field(page, scan.typed.label).fill('lasagn');
   await visit('food suggestions', go.control('Lasagne'));
   await go.tap('Lasagne');

@@ -61,6 +61,10 @@ export const selectNewestScans = (db: Database, productKeys: readonly string[]):
     toSqlJson(productKeys),
   ]);
 
+/** The newest scan of each starred product. */
+export const selectStarredProducts = (db: Database): Promise<Scan[]> =>
+  selectScans(db, `WHERE ${IS_STARRED} AND ${IS_NEWEST} ORDER BY createdAt DESC`, []);
+
 /** `instr` has no wildcards, so `%` and `_` are text. */
 const holdsAll = (terms: readonly Term[]): string =>
   terms

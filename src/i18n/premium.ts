@@ -56,8 +56,6 @@ export const premium = defineStrings({
       title: 'AI analysis',
       benefit:
         'A second reading of labels that the app is unsure about, up to {{most}} a day. Needs an account.',
-      offer: 'Unsure about this label? Ask AI for a second reading. Only the ingredient list is sent.',
-      offerWithPremium: 'Unsure about this label? With Premium, AI gives it a second reading.',
       consent: {
         title: 'Send this ingredient list?',
         body: "Only the ingredient text and your language go to the AI on our server, which doesn't keep them. The barcode, the product name, your tolerances and your diary stay on this phone.",
@@ -169,8 +167,6 @@ export const premium = defineStrings({
       title: 'AI-analyse',
       benefit:
         'Een tweede blik op etiketten waarover de app twijfelt, tot {{most}} per dag. Je hebt er een account voor nodig.',
-      offer: 'Twijfel je over dit etiket? Laat AI meekijken. Alleen de ingrediëntenlijst wordt verstuurd.',
-      offerWithPremium: 'Twijfel je over dit etiket? Met Premium kijkt AI met je mee.',
       consent: {
         title: 'Deze ingrediëntenlijst versturen?',
         body: 'Alleen de ingrediëntentekst en je taal gaan naar de AI op onze server, die ze niet bewaart. De barcode, de productnaam, je toleranties en je dagboek blijven op deze telefoon.',

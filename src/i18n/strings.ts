@@ -13,6 +13,7 @@ import { remedies } from './remedies';
 import { reminders } from './reminders';
 import { amounts } from './scan/amounts';
 import { capture } from './scan/capture';
+import { fit } from './scan/fit';
 import { food } from './scan/food';
 import { history } from './scan/history';
 import { lookup } from './scan/lookup';
@@ -28,6 +29,7 @@ const scanIn = (
   history: typeof history.en;
   food: typeof food.en;
   amounts: typeof amounts.en;
+  fit: typeof fit.en;
 } => ({
   ...capture[language],
   lookup: lookup[language],
@@ -35,6 +37,7 @@ const scanIn = (
   history: history[language],
   food: food[language],
   amounts: amounts[language],
+  fit: fit[language],
 });
 
 const flows = {

@@ -20,6 +20,7 @@ import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { RestoreScreen } from '../screens/profile/RestoreScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { FoodResultScreen } from '../screens/scan/food/FoodResultScreen';
+import { FoodsThatFitScreen } from '../screens/scan/food/FoodsThatFitScreen';
 import { ScanHistoryScreen } from '../screens/scan/history/ScanHistoryScreen';
 import { ListEditorScreen } from '../screens/scan/ListEditorScreen';
 import { ListPhotoScreen } from '../screens/scan/ListPhotoScreen';
@@ -49,6 +50,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ScanResult: ScanResultScreen,
         FoodResult: FoodResultScreen,
+        FoodsThatFit: FoodsThatFitScreen,
         ScanHistory: ScanHistoryScreen,
         ListEditor: ListEditorScreen,
         ListPhoto: ListPhotoScreen,

@@ -48,6 +48,7 @@ const ROUTES: Record<string, Params[]> = {
   Tabs: TABS.map((tab) => ({ screen: tab })),
   ScanResult: [...used.scans.slice(0, 4), taught, notFound].map(({ id }) => ({ scanId: id })),
   FoodResult: ['cauliflower', 'lasagne', 'brocoli zorbex'].map((name) => ({ name })),
+  FoodsThatFit: [undefined],
   ScanHistory: [undefined],
   ListEditor: [{}, { photo: { ...PHOTO, runsToEdge: true } }, { scanId: taught.id }],
   ListPhoto: [{ scanId: notFound.id }],

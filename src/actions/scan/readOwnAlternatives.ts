@@ -1,5 +1,5 @@
 import { read } from '../../db/connection';
-import { selectHistoryPage } from '../../db/scans';
+import { selectHistoryPage, selectStarredProducts } from '../../db/scans';
 import { canStandIn, productNamed, productOf } from '../../domain/alternatives/productOf';
 import type { Food } from '../../domain/foods/catalogue';
 import { mapInSlices } from '../../domain/patterns/slices';
@@ -10,7 +10,7 @@ import { assess } from '../../domain/scoring/assess';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
 import { runInSlices } from '../runInSlices';
 
-/** Of the starred products and of all. Each verdict repeats this search, so it must not grow with History. */
+/** Besides the starred ones. Each verdict repeats this search, so it must not grow with History. */
 const LATEST_PRODUCTS = 200;
 const MOST_OFFERED = 2;
 
@@ -23,7 +23,7 @@ export async function readOwnAlternatives(
 ): Promise<Scan[]> {
   const request = { terms: [], after: null, size: LATEST_PRODUCTS, perProduct: true };
   const scans = await read(async (db) => [
-    ...(await selectHistoryPage(db, { ...request, starred: true })),
+    ...(await selectStarredProducts(db)),
     ...(await selectHistoryPage(db, request)),
   ]);
   const products = new Map(scans.map((scan) => [productKeyOf(scan), scan]));

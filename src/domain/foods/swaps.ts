@@ -22,7 +22,6 @@ const onionFree = (en: string, nl: string): Swap => ({
   lacks: 'onion-garlic',
 });
 
-const TOFU = swap('firm tofu', 'stevige tofu', 'tofu');
 const CANNED_LENTILS = swap(
   'a small portion of canned lentils',
   'een kleine portie linzen uit blik',
@@ -77,8 +76,8 @@ export const SWAPS = {
   driedFruit: [swap('a spoonful of dried cranberries', 'een lepel gedroogde cranberry’s', 'dried-cranberry')],
   honey: plain('maple-syrup', 'sugar'),
   polyol: [swap('a kind sweetened with sugar', 'een soort met gewone suiker', 'sugar')],
-  beans: [TOFU, CANNED_LENTILS],
-  soy: [TOFU, ...plain('tempeh')],
+  beans: [...plain('tofu'), CANNED_LENTILS],
+  soy: plain('tofu', 'tempeh'),
   nuts: plain('peanut', 'walnut', 'macadamia'),
   mushroom: [
     ...plain('oyster-mushroom'),

@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hasIngredients, parseBarcode, type Barcode } from '../../domain/barcodes/barcode';
@@ -6,14 +7,18 @@ import { tidyName } from '../../domain/diary/mealDraft';
 import { MAX_PRODUCT_NAME_LENGTH } from '../../domain/scan/scanLists';
 import { foldText } from '../../domain/text/foldText';
 import { useAppNavigation } from '../useAppNavigation';
+import { useBackKey } from '../useBackKey';
 import { useVoice } from '../useVoice';
 import { useOwnProducts } from './storedScans';
 
 export interface TypedLookup {
   typed: string;
   change: (text: string) => void;
-  /** Indexes the names, which only typing needs, while the keyboard rises. */
-  prepare: () => void;
+  /** Whether the search has taken the camera's place. */
+  isOpen: boolean;
+  /** Also indexes the names, which only typing needs, while the keyboard rises. */
+  open: () => void;
+  close: () => void;
   error: string | undefined;
   /** Null unless a food is being typed. */
   suggestions: readonly Suggestion[] | null;
@@ -27,9 +32,9 @@ export function useTypedLookup(onBarcode: (barcode: Barcode) => Promise<void>): 
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
-  const [isPrepared, setPrepared] = useState(false);
+  const [isOpen, setOpen] = useState(false);
   const isFood = isFoodText(typed);
-  const products = useOwnProducts(isPrepared || isFood);
+  const products = useOwnProducts(isOpen);
   const suggestions = useMemo(
     () => (isFood ? suggestionsFor(typed, products ?? [], language) : null),
     [isFood, typed, products, language],
@@ -37,17 +42,23 @@ export function useTypedLookup(onBarcode: (barcode: Barcode) => Promise<void>): 
 
   const change = (text: string): void => {
     setTyped(text);
+    if (text !== '') setOpen(true);
     setError(undefined);
   };
-  const prepare = (): void => {
-    setPrepared(true);
+  const open = (): void => {
+    setOpen(true);
     foodIndex(language);
   };
-  const finish = (): void => {
+  const close = (): void => {
     Keyboard.dismiss();
-    setPrepared(false);
+    setOpen(false);
     change('');
   };
+  useBackKey(useIsFocused() && isOpen ? close : undefined);
+
+  // Whoever comes back from another tab expects the camera.
+  const isOnScanTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Scan');
+  if (isOpen && !isOnScanTab && typed === '') setOpen(false);
 
   const openBarcode = (text: string): unknown => {
     const code = parseBarcode(text);
@@ -56,19 +67,19 @@ export function useTypedLookup(onBarcode: (barcode: Barcode) => Promise<void>): 
       return setError(t(`scan.typed.${code.fault}`, { digitCount }));
     }
     if (!hasIngredients(code.kind)) return setError(t(`scan.notFood.${code.kind}`));
-    return onBarcode(code).then(finish);
+    return onBarcode(code).then(close);
   };
 
   const openFood = (name: string): void => {
     navigation.navigate('FoodResult', { name });
-    finish();
+    close();
   };
 
   const choose = (suggestion: Suggestion): unknown => {
     if (suggestion.kind !== 'product') return openFood(suggestion.name);
     if (!suggestion.scanId) return openBarcode(suggestion.barcode ?? '');
     navigation.navigate('ScanResult', { scanId: suggestion.scanId });
-    return finish();
+    return close();
   };
 
   const submit = (): unknown => {
@@ -82,5 +93,5 @@ export function useTypedLookup(onBarcode: (barcode: Barcode) => Promise<void>): 
     return own ? choose(own) : openFood(name);
   };
 
-  return { typed, change, prepare, error, suggestions, choose, submit };
+  return { typed, change, isOpen, open, close, error, suggestions, choose, submit };
 }

@@ -3,7 +3,6 @@ import { defineStrings } from '../defineStrings';
 export const food = defineStrings({
   en: {
     suggestions: 'Suggestions',
-    clear: 'Clear the field',
     tooLong: 'That is too long for a name. For a list, choose Ingredient list.',
     kinds: { dish: 'Dish', product: 'Your product' },
     noSuggestions: 'No food, dish or product of yours has that name. You can still look it up.',
@@ -42,7 +41,6 @@ export const food = defineStrings({
   },
   nl: {
     suggestions: 'Suggesties',
-    clear: 'Veld leegmaken',
     tooLong: 'Dat is te lang voor een naam. Kies Ingrediëntenlijst voor een lijst.',
     kinds: { dish: 'Gerecht', product: 'Jouw product' },
     noSuggestions: 'Geen voedingsmiddel, gerecht of eigen product heet zo. Je kunt het toch opzoeken.',

@@ -38,7 +38,7 @@ export const result = defineStrings({
     scoreSpoken:
       'Score {{score}} out of 1. Caution from {{caution}}, probably not suitable from {{unsuitable}}.',
     uncertain: {
-      title: 'This result is uncertain',
+      title: 'Uncertain result',
       textCut: 'The text was cut at 3000 characters, so the end was not read.',
       tag: 'Uncertain',
       notAList: "This doesn't read as a whole Dutch or English ingredient list, so there may be more in it.",
@@ -104,6 +104,7 @@ export const result = defineStrings({
     logAsEaten: 'Log as eaten',
     delete: 'Delete scan',
     deleted: 'Scan deleted',
+    disclaimer: 'Not medical advice or an allergy check. Discuss symptoms with your doctor or dietitian.',
   },
   nl: {
     title: 'Scanresultaat',
@@ -142,7 +143,7 @@ export const result = defineStrings({
     scoreSpoken:
       'Score {{score}} van 1. Voorzichtig vanaf {{caution}}, waarschijnlijk niet geschikt vanaf {{unsuitable}}.',
     uncertain: {
-      title: 'Dit resultaat is onzeker',
+      title: 'Onzeker resultaat',
       textCut: 'De tekst is afgekapt op 3000 tekens, dus het einde is niet gelezen.',
       tag: 'Onzeker',
       notAList: 'Dit lijkt geen hele Nederlandse of Engelse ingrediëntenlijst, dus er kan meer in zitten.',
@@ -213,5 +214,6 @@ export const result = defineStrings({
     logAsEaten: 'Noteren als gegeten',
     delete: 'Scan verwijderen',
     deleted: 'Scan verwijderd',
+    disclaimer: 'Geen medisch advies of allergiecontrole. Bespreek klachten met je huisarts of diëtist.',
   },
 });

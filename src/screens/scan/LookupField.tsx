@@ -9,7 +9,7 @@ import { useGuardedAction } from '../../hooks/useGuardedAction';
 
 export function LookupField({ lookup }: { lookup: TypedLookup }): ReactElement {
   const { t } = useTranslation();
-  const { typed, change, prepare, error, submit, suggestions } = lookup;
+  const { typed, change, isOpen, open, close, error, submit } = lookup;
   const { run } = useGuardedAction(submit);
 
   return (
@@ -22,7 +22,7 @@ export function LookupField({ lookup }: { lookup: TypedLookup }): ReactElement {
             placeholder={t('scan.typed.label')}
             value={typed}
             onChangeText={change}
-            onFocus={prepare}
+            onFocus={open}
             onSubmitEditing={run}
             returnKeyType="search"
             submitBehavior="submit"
@@ -31,7 +31,7 @@ export function LookupField({ lookup }: { lookup: TypedLookup }): ReactElement {
             autoCorrect={false}
           />
         </View>
-        {suggestions && <IconButton icon="close" label={t('scan.food.clear')} onPress={() => change('')} />}
+        {isOpen && <IconButton icon="close" label={t('scan.fit.close')} onPress={close} />}
         <IconButton
           icon="arrow-forward"
           label={t('scan.typed.lookUp')}

@@ -35,6 +35,7 @@ export function ScanScreen(): ReactElement {
 
   const changeTarget = (chosen: ScanTarget): void => {
     choose(chosen);
+    lookup.close();
     scanning.resume();
   };
 
@@ -60,7 +61,7 @@ export function ScanScreen(): ReactElement {
 
   return (
     <CameraScreen title={t('common.tabs.Scan')} actions={history} controls={controls}>
-      {wantsBarcode && lookup.suggestions ? (
+      {wantsBarcode && lookup.isOpen ? (
         <Suggestions lookup={lookup} />
       ) : (
         <Viewfinder

@@ -196,7 +196,7 @@ export const PULSES: readonly FoodEntry[] = [
     },
   ]),
   ...foods('tofu', [
-    { id: 'tofu', en: 'tofu, bean curd', nl: 'tofu, tahoe' },
+    { id: 'tofu', en: 'firm tofu, tofu, bean curd', nl: 'stevige tofu, tofu, tahoe' },
     { id: 'tempeh', en: 'tempeh', nl: 'tempé, tempeh' },
   ]),
 ];

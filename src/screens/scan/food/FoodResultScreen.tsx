@@ -81,7 +81,7 @@ export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>)
           onPress={() => navigation.navigate('ListEditor', {})}
         />
       )}
-      <Disclaimer />
+      <Disclaimer brief />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
@@ -54,4 +55,17 @@ test('a pasted list is sent to the other mode, and stays in the field', async ()
   await type('water, sugar, '.repeat(30));
   await tap('Look up');
   expect(screen.getByText(/too long for a name/)).toBeTruthy();
+});
+
+test('the empty search lists what fits, hands it to the share sheet, and closes with its tab', async () => {
+  const share = jest.spyOn(Share, 'share').mockRejectedValueOnce(new Error('No sheet'));
+  await renderApp();
+  fireEvent(await screen.findByLabelText('Type a barcode or a food'), 'focus');
+  await tap('Share as a shopping list');
+  expect(await screen.findByText(/couldn't be shared/)).toBeTruthy();
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Leave on the shelf: onion') });
+
+  await tap('Profile', 'tab');
+  await tap('Scan', 'tab');
+  expect(screen.queryByText('Foods that fit you')).toBeNull();
 });

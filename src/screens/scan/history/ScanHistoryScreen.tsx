@@ -13,6 +13,7 @@ import { useHistory } from '../../../hooks/scan/useHistory';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentDay } from '../../../hooks/useClock';
 import { colors } from '../../../theme/tokens';
+import { ShareListButton } from '../food/ShareListButton';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
 import { HistorySearch } from './HistorySearch';
@@ -56,16 +57,19 @@ export function ScanHistoryScreen(): ReactElement {
     );
   }
 
-  const toggle = (
-    <Button
-      variant="plain"
-      label={t(deleting ? 'common.done' : 'scan.history.edit')}
-      onPress={() => setDeleting(!deleting)}
-    />
+  const actions = (
+    <>
+      {narrowing.starred && !!query.data?.length && <ShareListButton extent="starred" />}
+      <Button
+        variant="plain"
+        label={t(deleting ? 'common.done' : 'scan.history.edit')}
+        onPress={() => setDeleting(!deleting)}
+      />
+    </>
   );
 
   return (
-    <Screen title={t('scan.history.title')} actions={toggle} scroll={false}>
+    <Screen title={t('scan.history.title')} actions={actions} scroll={false}>
       <HistorySearch search={search} onChange={setSearch} />
       <HistoryFilters narrowing={narrowing} onChange={setNarrowing} />
       <Loaded query={query}>

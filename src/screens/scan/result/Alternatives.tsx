@@ -84,7 +84,7 @@ export function ScanAlternatives({ scan, reading, assessment }: ScanAlternatives
     () => (reading.recipe ? null : productOf(scan.productName, reading)),
     [scan.productName, reading],
   );
-  const isPack = reading.isPrinted || product !== null;
+  const isPack = !reading.recipe && (reading.isPrinted || product !== null);
   return (
     <Alternatives assessment={assessment} product={product} productKey={productKeyOf(scan)} isPack={isPack} />
   );

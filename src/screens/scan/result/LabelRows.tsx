@@ -16,8 +16,11 @@ export function LabelRows({ reading, onEdit }: { reading: LabelReading; onEdit: 
     <View className="pt-2">
       <RowGroup>
         {unmatchedTokens.length > 0 && (
-          <FoldingRow title={t('scan.result.unmatched')} detail={unmatchedTokens.join(', ')}>
-            <AppText className="px-5 pb-4">{t('scan.result.unmatchedHint')}</AppText>
+          <FoldingRow title={t('scan.result.unmatched')} preview={unmatchedTokens.join(', ')}>
+            <View className="gap-2 px-5 pb-4">
+              <AppText>{unmatchedTokens.join(', ')}</AppText>
+              <AppText tone="muted">{t('scan.result.unmatchedHint')}</AppText>
+            </View>
           </FoldingRow>
         )}
         <FoldingRow title={t('scan.result.label')}>

@@ -18,7 +18,7 @@ export function ResultEnd({ scan }: { scan: Scan }): ReactElement {
   return (
     <>
       <Button variant="plain" icon="delete-outline" label={t('scan.result.delete')} onPress={remove} />
-      <Disclaimer />
+      <Disclaimer brief />
     </>
   );
 }

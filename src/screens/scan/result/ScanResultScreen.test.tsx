@@ -94,7 +94,7 @@ test('a change that leaves the verdict as it was names what holds it', async () 
 test('a red with harmless doubt has neither tag nor banner, and shows what is used instead', async () => {
   await openResult({ ingredientsText: 'tomato, onion, spices' });
   expect(screen.queryByText('Uncertain')).toBeNull();
-  expect(screen.queryByText('This result is uncertain')).toBeNull();
+  expect(screen.queryByText('Uncertain result')).toBeNull();
   expect(screen.getByText(/^The green of spring onion, chive/)).toBeTruthy();
 });
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { CONFIDENT_FROM } from '../../../domain/labels/labelReading';
 import type { Scan } from '../../../domain/scan/scan';
 import { assess } from '../../../domain/scoring/assess';
 import type { Scorer } from '../../../domain/scoring/assessment';
@@ -70,7 +69,7 @@ export function ScoredScan({
           <ScanAlternatives scan={scan} reading={reading} assessment={assessment} />
           <LabelRows reading={reading} onEdit={edit} />
           <ListOrigin scan={scan} />
-          <AiAnalysisPanel scan={scan} quiet={assessment.confidence >= CONFIDENT_FROM} />
+          <AiAnalysisPanel scan={scan} />
           <ResultEnd scan={scan} />
         </>
       )}

@@ -1,0 +1,58 @@
+import { defineStrings } from '../defineStrings';
+
+export const fit = defineStrings({
+  en: {
+    title: 'Foods that fit you',
+    close: 'Back to the camera',
+    sections: {
+      vegetables: 'Vegetables',
+      fruit: 'Fruit',
+      grains: 'Bread and grains',
+      protein: 'Meat, fish and pulses',
+      dairy: 'Dairy and eggs',
+      nuts: 'Nuts and seeds',
+      cupboard: 'Cupboard',
+    },
+    upToAPortion: 'Up to a portion',
+    upTo: '{{food}}, up to about {{amount}}',
+    estimate: 'These are plain foods. Portions are estimates, for one meal.',
+    notSet: "The list is careful with any group that you haven't set.",
+    share: 'Share as a shopping list',
+    copied: 'The list is copied. Paste it into a message.',
+    notShared: "The list couldn't be shared. Try again.",
+    list: {
+      title: 'Foods that fit me',
+      starred: 'My products',
+      leave: 'Leave on the shelf: {{foods}}.',
+      inPacks: 'Leave anything that has {{foods}} on its label.',
+      or: '{{some}} or {{last}}',
+    },
+  },
+  nl: {
+    title: 'Wat bij je past',
+    close: 'Terug naar de camera',
+    sections: {
+      vegetables: 'Groente',
+      fruit: 'Fruit',
+      grains: 'Brood en granen',
+      protein: 'Vlees, vis en peulvruchten',
+      dairy: 'Zuivel en eieren',
+      nuts: 'Noten en zaden',
+      cupboard: 'Voorraadkast',
+    },
+    upToAPortion: 'In een beperkte portie',
+    upTo: '{{food}}, tot ongeveer {{amount}}',
+    estimate: 'Dit geldt voor de naturel variant. Porties zijn schattingen, per maaltijd.',
+    notSet: 'De lijst is voorzichtig met groepen die je nog niet hebt ingesteld.',
+    share: 'Delen als boodschappenlijst',
+    copied: 'De lijst is gekopieerd. Plak hem in een bericht.',
+    notShared: 'Delen is niet gelukt. Probeer het opnieuw.',
+    list: {
+      title: 'Wat bij mij past',
+      starred: 'Mijn producten',
+      leave: 'Laat in het schap: {{foods}}.',
+      inPacks: 'Laat alles staan met {{foods}} op het etiket.',
+      or: '{{some}} of {{last}}',
+    },
+  },
+});
