@@ -84,6 +84,7 @@ const SHEETS: Record<string, [route: string, params: Params, control: () => stri
   StopSheet: ['Tabs', { screen: 'Diary' }, () => t('foodTests.card.options')],
   SampleSheet: ['Tabs', { screen: 'Scan' }, () => t('scan.sample')],
   ExportRow: ['Tabs', { screen: 'Profile' }, () => startingWith(t('profile.export.title'))],
+  KitchenSheet: ['Tabs', { screen: 'Profile' }, () => startingWith(t('kitchen.title'))],
   ToleranceSheet: ['ScanResult', { scanId: used.scans[1]!.id }, () => t('scan.result.adjust')],
   ListOriginSheet: ['ScanResult', { scanId: taught.id }, () => new RegExp(t('scan.lookup.origin.correct'))],
   ReasonSheet: ['ListEditor', { scanId: used.scans[0]!.id, photo: PHOTO }, () => t('scan.editor.analyse')],

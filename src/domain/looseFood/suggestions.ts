@@ -98,7 +98,7 @@ function asTyped(typed: string): Completed<Suggestion>[] {
   // It ends in its food, and so is not still being typed.
   if (!isUnderstood || !last || last.end < foldName(name).length) return [];
   // One word that is known but not listed is a misspelling or a stem.
-  if (nameWords(name).length === 1) return [];
+  if (last.start === 0 && nameWords(name).length === 1) return [];
   return complete(name, [indexed<Suggestion>({ name, kind: 'catalogue', food: last.food, rank: 1 })], 1);
 }
 

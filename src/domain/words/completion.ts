@@ -93,12 +93,11 @@ function namesWith<Item extends Completion>(
   return known.get(pair) ?? [];
 }
 
-/** A name that is one slip away holds one of these pairs. The last is for a swap of the second and third letter. */
-const pairsDespiteSlip = (typed: string): string[] => [
-  typed.slice(0, 2),
-  typed.slice(2, 4),
-  `${typed[2]}${typed[1]}`,
-];
+/** A name that is one slip away holds one of these pairs, since a slip touches at most two letters side by side. */
+function pairsDespiteSlip(typed: string): string[] {
+  const later = typed.length > 4 ? [typed.slice(3, 5)] : [typed.slice(2), `${typed[2]}${typed[1]}`];
+  return [typed.slice(0, 2), ...later];
+}
 
 function closest<Item extends Completion>(
   typed: string,
