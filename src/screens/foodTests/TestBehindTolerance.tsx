@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { canBeTested, foodById } from '../../domain/foods/catalogue';
 import type { ToleranceSubject } from '../../domain/tolerances/subjects';
 import { useTestBehind } from '../../hooks/foodTests/foodTests';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -28,8 +29,11 @@ export function TestBehindTolerance({
   const isOnboarded = useSettings((settings) => settings.onboardedAt !== null);
   const { data: outcome } = useTestBehind(subject);
   if (!isOnboarded) return null;
+  const food = subject.kind === 'food' && foodById(subject.key);
   if (!outcome)
-    return offersTest ? <StartTestButton subject={subject} variant="plain" onLeave={onLeave} /> : null;
+    return offersTest && (!food || canBeTested(food)) ? (
+      <StartTestButton subject={subject} variant="plain" onLeave={onLeave} />
+    ) : null;
 
   const open = (): void => {
     onLeave();

@@ -217,3 +217,10 @@ test('reminders follow a test, name no food, and lead to its card', async () => 
   await tap('Stop the test');
   await waitFor(() => expect(bodies()).toEqual(['Tap to note it in your diary.']));
 });
+
+test('during the test of a free food, a product that holds it says so', async () => {
+  const scan = aScan({ ingredientsText: 'rice, carrots, salt' });
+  await renderApp({ data: { foodTests: [{ ...running(0).test, foodId: 'carrot' }], scans: [scan] } });
+  await openScreen('ScanResult', { scanId: scan.id });
+  expect(await screen.findByText('Holds carrot, which your test leaves out.')).toBeTruthy();
+});

@@ -56,7 +56,7 @@ export function FoodResultScreen({ route }: StaticScreenProps<{ name: string }>)
     >
       <VerdictCard assessment={assessment} worded={wordLooseFood(food, assessment, voice)} />
       {single && <FoodAmount single={single} onChoose={choose} />}
-      <LeftOutLine matches={matches} />
+      <LeftOutLine scorer={scorer} matches={matches} />
       {alike.length > 0 && (
         <Section title={t('scan.food.didYouMean')}>
           <SuggestionRows

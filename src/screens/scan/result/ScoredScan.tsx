@@ -55,7 +55,7 @@ export function ScoredScan({
         onCheckList={reading.isUnconfirmed || !reading.isList ? edit : undefined}
       />
       {recipe && <ServingsStepper recipe={recipe} onChange={chooseServings} />}
-      <LeftOutLine matches={matches} />
+      <LeftOutLine scorer={scorer} matches={matches} />
       <DiaryLine scan={scan} />
       <RecheckNotice scan={scan} />
       {keepsScanning && <NextProduct barcode={scan.barcode} />}
