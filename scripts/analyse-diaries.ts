@@ -13,7 +13,7 @@ import {
   tagsSchema,
 } from '../src/domain/diary/entries';
 import { FODMAP_GROUPS } from '../src/domain/fodmapGroups';
-import { SUSPECT_CONTENTS } from '../src/domain/foods/contents';
+import { SUSPECT_CONTENTS, groupOf } from '../src/domain/foods/contents';
 import { foodTestResult } from '../src/domain/foodTests/result';
 import { readMealName } from '../src/domain/meals/readMealName';
 import { findPatterns } from '../src/domain/patterns/findPatterns';
@@ -113,7 +113,7 @@ answerRows(rowSchema, ({ id, cooksWithOnion, entries, test }) => {
     enoughData,
     patterns: patterns.map(
       ({ kind, key, exposures, meanAfter, baseline, lift, possibleLink, standsOut }) => ({
-        kind,
+        kind: kind !== 'content' ? kind : groupOf(key) ? 'food' : 'other',
         key,
         exposures,
         meanAfter,

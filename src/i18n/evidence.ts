@@ -15,7 +15,6 @@ export const evidence = defineStrings({
       notJudged: 'You ate this on too few recent days to say anything either way.',
       noLink: 'That can change as your diary grows.',
     },
-    delay: 'You usually logged it about {{count}} hours later.',
     comparison: 'Symptoms afterwards',
     theseMeals: 'After these meals ({{total}})',
     portions: {
@@ -27,7 +26,9 @@ export const evidence = defineStrings({
     barsNote: 'The highest score 2 to 24 hours later, out of {{highestScore}}.',
     lift: 'Your average moment is {{baseline}}, which makes the lift {{lift}}.',
     sharedHours: 'The bars can be close: they add up all symptoms, and meals on one day share those hours.',
-    rises: 'What rises',
+    rises: 'What rises, {{from}} to {{to}} hours later',
+    risesSoon: 'What rises within {{to}} hours',
+    badMoments: 'A bad moment follows',
     looseStools: 'Loose stool',
     rise: '{{after}} instead of {{otherwise}}',
     dishes: 'Most often in',
@@ -53,7 +54,6 @@ export const evidence = defineStrings({
       notJudged: 'Je at dit de laatste tijd op te weinig dagen om er iets over te zeggen.',
       noLink: 'Dat kan veranderen als je dagboek groeit.',
     },
-    delay: 'Meestal noteerde je die zo’n {{count}} uur later.',
     comparison: 'Klachten erna',
     theseMeals: 'Na deze maaltijden ({{total}})',
     portions: {
@@ -66,7 +66,9 @@ export const evidence = defineStrings({
     lift: 'Je gemiddelde moment is {{baseline}}, dus de factor is {{lift}}.',
     sharedHours:
       'De balken kunnen dicht bij elkaar liggen: ze tellen alle klachten op, en maaltijden op één dag delen die uren.',
-    rises: 'Wat toeneemt',
+    rises: 'Wat toeneemt, {{from}} tot {{to}} uur later',
+    risesSoon: 'Wat binnen {{to}} uur toeneemt',
+    badMoments: 'Er volgen klachten',
     looseStools: 'Dunne ontlasting',
     rise: '{{after}} in plaats van {{otherwise}}',
     dishes: 'Het vaakst in',

@@ -7,7 +7,7 @@ export const insights = defineStrings({
     needMore: {
       title: 'Need at least 7 days with meals and symptoms',
       progress: '{{days}} of {{needed}} days so far',
-      text: 'A day counts once it has a meal and a rating of how you feel. “Feeling fine” counts too.',
+      text: 'A day counts once it has a meal and a rating of how you feel. “Feeling fine” or a stool counts too.',
     },
     example: {
       open: 'See an example',
@@ -16,8 +16,20 @@ export const insights = defineStrings({
     },
     progress: {
       title: 'How am I doing?',
-      unit: 'out of {{top}}\nSymptoms, last 7 days',
+      unit: 'out of {{top}}\n{{measure}}, last 7 days',
+      unitOfSomeDays: 'out of {{top}}\n{{measure}}, rated on {{days}} of the last 7 days',
       none: 'No symptoms rated in the last 7 days',
+      earlierDays: '{{change}} (rated on {{days}} days)',
+      stools: {
+        unit_one: 'of 1 day with a stool\nHard or loose, last 7 days',
+        unit_other: 'of {{count}} days with a stool\nHard or loose, last 7 days',
+        none: 'No stool logged in the last 7 days',
+        weekBefore: { lower: 'Less often than the week before', higher: 'More often than the week before' },
+        beforeDiet: {
+          lower: 'Less often than before your change of diet',
+          higher: 'More often than before your change of diet',
+        },
+      },
       weekBefore: {
         lower: '{{points}} lower than the week before',
         same: 'About the same as the week before',
@@ -40,7 +52,6 @@ export const insights = defineStrings({
       spicy: 'spicy food',
     },
     signs: {
-      symptoms: 'symptoms',
       bloating: 'bloating',
       pain: 'pain',
       gas: 'gas',
@@ -56,6 +67,7 @@ export const insights = defineStrings({
       allGuessed_one: '{{count}} meal, guessed',
       allGuessed_other: '{{count}} meals, all guessed',
       reaction: 'You tend to have more {{signs}} afterwards.',
+      badMoments: 'You have a bad moment more often afterwards.',
       mostlyFrom: 'Mostly from {{foods}}.',
       mostOftenIn: 'Most often in {{dishes}}.',
       itsGroup: 'Its FODMAP group',
@@ -66,10 +78,6 @@ export const insights = defineStrings({
       stress: { more: 'More symptoms with more stress', fewer: 'Fewer symptoms with more stress' },
       'poor-sleep': { more: 'More symptoms after poor sleep', fewer: 'Fewer symptoms after poor sleep' },
       period: { more: 'More symptoms during your period', fewer: 'Fewer symptoms during your period' },
-      medication: {
-        more: 'More symptoms on days with medication',
-        fewer: 'Fewer symptoms on days with medication',
-      },
       'diet-change': {
         more: 'More symptoms since your change of diet',
         fewer: 'Fewer symptoms since your change of diet',
@@ -79,9 +87,9 @@ export const insights = defineStrings({
       chance: 'No food stands out so far',
       noSymptoms: 'No symptoms to link to a food',
       fewFollowUps: 'Too few ratings after meals to tell',
-      fewGoodMoments: 'Too few good moments to tell',
       nothingToCompare: 'No food has been eaten often enough to compare',
     },
+    silence: 'You often log when it hurts, so hours without a complaint count as calm.',
     seldom: 'Not enough meals to tell: {{groups}}.',
     next: {
       title: 'What now?',
@@ -103,19 +111,12 @@ export const insights = defineStrings({
         title: 'Check in after you eat',
         text: 'A meal counts once you log how you feel 2 to 24 hours later.',
       },
-      goodMoments: {
-        title: 'Log good moments too',
-        text: 'Nearly all your ratings have symptoms, so there is little to compare them with.',
-      },
       keepLogging: { title: 'Keep going as you are', text: 'Each week of diary gives a clearer picture.' },
       reminders: 'Set reminders',
     },
     possibleLink: 'Possible link',
-    links: {
-      only: 'Possible links',
-      other: 'Other possible links',
-      note: 'Often chance, so no reason to leave out a food. The figure is the lift: your worst moment after a meal, divided by your average. For all your meals it is {{lift}}.',
-    },
+    linksNote:
+      'Possible links by their lift alone, so no reason to leave out a food. Lift is your worst moment after a meal, divided by your average. For all your meals it is {{lift}}.',
     basis_one: 'Based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
     basis_other: 'Based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
     basisAll_one: 'Based on 1 meal.',
@@ -144,7 +145,7 @@ export const insights = defineStrings({
     needMore: {
       title: 'Minstens 7 dagen met maaltijden en klachten nodig',
       progress: 'Tot nu toe {{days}} van de {{needed}} dagen',
-      text: 'Een dag telt mee als je een maaltijd noteert en aangeeft hoe je je voelt. Geen klachten telt ook.',
+      text: 'Een dag telt mee als je een maaltijd noteert en aangeeft hoe je je voelt. Geen klachten of alleen ontlasting telt ook.',
     },
     example: {
       open: 'Voorbeeld bekijken',
@@ -153,17 +154,29 @@ export const insights = defineStrings({
     },
     progress: {
       title: 'Hoe gaat het met me?',
-      unit: 'van de {{top}}\nKlachten, laatste 7 dagen',
+      unit: 'van de {{top}}\n{{measure}}, laatste 7 dagen',
+      unitOfSomeDays: 'van de {{top}}\n{{measure}}, genoteerd op {{days}} van de laatste 7 dagen',
       none: 'Geen klachtenscore in de laatste 7 dagen',
+      earlierDays: '{{change}} (genoteerd op {{days}} dagen)',
+      stools: {
+        unit_one: 'van 1 dag met ontlasting\nHard of dun, laatste 7 dagen',
+        unit_other: 'van de {{count}} dagen met ontlasting\nHard of dun, laatste 7 dagen',
+        none: 'Geen ontlasting genoteerd in de laatste 7 dagen',
+        weekBefore: { lower: 'Minder vaak dan de week ervoor', higher: 'Vaker dan de week ervoor' },
+        beforeDiet: {
+          lower: 'Minder vaak dan voordat je anders ging eten',
+          higher: 'Vaker dan voordat je anders ging eten',
+        },
+      },
       weekBefore: {
         lower: '{{points}} lager dan de week ervoor',
         same: 'Ongeveer gelijk aan de week ervoor',
         higher: '{{points}} hoger dan de week ervoor',
       },
       beforeDiet: {
-        lower: '{{points}} lager dan voor je andere dieet',
-        same: 'Ongeveer als voor je andere dieet',
-        higher: '{{points}} hoger dan voor je andere dieet',
+        lower: '{{points}} lager dan voordat je anders ging eten',
+        same: 'Ongeveer hetzelfde als voordat je anders ging eten',
+        higher: '{{points}} hoger dan voordat je anders ging eten',
       },
     },
     chart: chart.nl,
@@ -177,7 +190,6 @@ export const insights = defineStrings({
       spicy: 'pittig eten',
     },
     signs: {
-      symptoms: 'je buik',
       bloating: 'een opgeblazen gevoel',
       pain: 'buikpijn',
       gas: 'winderigheid',
@@ -193,6 +205,7 @@ export const insights = defineStrings({
       allGuessed_one: '{{count}} maaltijd, geschat',
       allGuessed_other: '{{count}} maaltijden, allemaal geschat',
       reaction: 'Hierna heb je vaak meer last van {{signs}}.',
+      badMoments: 'Hierna heb je vaker klachten.',
       mostlyFrom: 'Vooral via {{foods}}.',
       mostOftenIn: 'Het vaakst in {{dishes}}.',
       itsGroup: 'De FODMAP-groep',
@@ -204,22 +217,18 @@ export const insights = defineStrings({
       stress: { more: 'Meer klachten bij meer stress', fewer: 'Minder klachten bij meer stress' },
       'poor-sleep': { more: 'Meer klachten na slecht slapen', fewer: 'Minder klachten na slecht slapen' },
       period: { more: 'Meer klachten als je ongesteld bent', fewer: 'Minder klachten als je ongesteld bent' },
-      medication: {
-        more: 'Meer klachten op dagen met medicijnen',
-        fewer: 'Minder klachten op dagen met medicijnen',
-      },
       'diet-change': {
-        more: 'Meer klachten sinds je andere dieet',
-        fewer: 'Minder klachten sinds je andere dieet',
+        more: 'Meer klachten sinds je anders eet',
+        fewer: 'Minder klachten sinds je anders eet',
       },
     },
     nothing: {
       chance: 'Aan je eten valt nog niets op',
       noSymptoms: 'Geen klachten om met eten te vergelijken',
       fewFollowUps: 'Te weinig scores na het eten om iets te zeggen',
-      fewGoodMoments: 'Te weinig goede momenten om iets te zeggen',
       nothingToCompare: 'Nog niets vaak genoeg gegeten om te vergelijken',
     },
+    silence: 'Je noteert vaak als je last hebt, dus uren zonder klacht tellen als rustig.',
     seldom: 'Te weinig maaltijden om iets te zeggen over {{groups}}.',
     next: {
       title: 'Wat nu?',
@@ -241,19 +250,12 @@ export const insights = defineStrings({
         title: 'Noteer na het eten hoe het gaat',
         text: 'Een maaltijd telt mee als je 2 tot 24 uur later noteert hoe je je voelt.',
       },
-      goodMoments: {
-        title: 'Noteer ook goede momenten',
-        text: 'Je noteert bijna alleen klachten, dus er is weinig om ze mee te vergelijken.',
-      },
       keepLogging: { title: 'Ga zo door', text: 'Elke week dagboek geeft een duidelijker beeld.' },
       reminders: 'Herinneringen instellen',
     },
     possibleLink: 'Mogelijk verband',
-    links: {
-      only: 'Mogelijke verbanden',
-      other: 'Andere mogelijke verbanden',
-      note: 'Vaak toeval, dus geen reden om iets te laten staan. Het getal is de factor: je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Voor al je maaltijden is die {{lift}}.',
-    },
+    linksNote:
+      'Mogelijke verbanden, maar alleen door hun factor: geen reden om iets te laten staan. De factor is je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Voor al je maaltijden is die {{lift}}.',
     basis_one: 'Op basis van {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
     basis_other:
       'Op basis van {{followedUp}} van de {{count}} maaltijden: die met 2 tot 24 uur later een score.',

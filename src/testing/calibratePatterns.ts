@@ -1,7 +1,7 @@
 import { PORTIONS } from '../domain/diary/entries';
 import { FRUCTAN_CONTENTS, type Content } from '../domain/foods/contents';
 import { foodTestResult } from '../domain/foodTests/result';
-import type { PatternSubject } from '../domain/patterns/findings';
+import type { PatternSubject } from '../domain/patterns/subjects';
 import { findPatterns } from '../domain/patterns/findPatterns';
 import { type MenuItem, type Person, simulateDiary } from '../domain/patterns/simulation/simulateDiary';
 import { FIRST_SIMULATED_DAY, simulatedDiary, simulatedPerson, type World } from './simulatedPeople';

@@ -62,6 +62,49 @@ const everyday =
 
 const NEW_DIET_FROM = 14;
 
+/** Calm, but for a bad few hours on about one day in four. */
+function episodes(random: SeededRandom): Person['rhythm'] {
+  const starts: number[] = [];
+  return (day, hour) => {
+    const start = (starts[day] ??= random.chance(0.25) ? random.between(6, 22) : Infinity);
+    return hour >= start && hour < start + 4.5 ? 14 : 0;
+  };
+}
+
+/** A steady swell, attacks out of a calm day, a threshold with a ceiling, and a reaction a day or more later. */
+const BODIES: World[] = [
+  () => ({}),
+  (random) => ({
+    usualTotal: -3,
+    noise: 1,
+    rhythm: episodes(random),
+    feels: (points) => (points > 5 ? 16 : 0),
+  }),
+  (random) => ({
+    course: plateau(random.between(3, 6), 12),
+    feels: (points) => Math.min(15, 1.6 * Math.max(0, points - 4)),
+  }),
+  (random) => ({ course: plateau(random.between(18, 28), 28) }),
+];
+
+/** Any of the bodies, with one way of keeping the diary. */
+const keptBy = (habit: World): World =>
+  everyday((random) => ({
+    reactsWithBowels: false,
+    chanceToLogStool: 0,
+    ...random.oneOf(BODIES)(random),
+    ...habit(random),
+  }));
+
+/** The worse it is, the sooner they act. */
+function whenItHurts(random: SeededRandom): NonNullable<Person['complains']> {
+  const bearable = random.between(8, 13);
+  return { chanceAt: (total) => Math.min(0.7, (total - bearable) / 8), rates: true };
+}
+
+const onlyComplaints: World = (random) => ({ checkInHours: around(), complains: whenItHurts(random) });
+const threeADay = around(8.5, 15.5, 21.5);
+
 export const WORLDS = {
   ordinary: () => ({}),
   'long, strong spells': () => ({ spells: { size: 5, days: 8 } }),
@@ -102,6 +145,38 @@ export const WORLDS = {
           !holds.some((each) => ['onion-garlic', 'wheat', 'lactose'].includes(each)),
       ),
     rhythm: (day) => (day < NEW_DIET_FROM ? 5 : 0),
+  })),
+  'kept with three check-ins a day': keptBy(() => ({ checkInHours: threeADay })),
+  'kept only when it hurts': keptBy(onlyComplaints),
+  'kept when it hurts, and some evenings': keptBy((random) => ({
+    complains: whenItHurts(random),
+    checkInHours: () => around(21)(random).filter(() => random.chance(0.6)),
+  })),
+  'kept when it hurts, with gaps of days': keptBy((random) => ({
+    ...onlyComplaints(random),
+    keepsDiaryOn: (day) => day % 17 < 12,
+  })),
+  'kept at bedtime, for the worst of the day': keptBy(() => ({
+    checkInHours: around(22.5),
+    looksBack: true,
+  })),
+  'kept with meals written down in hindsight': keptBy((random) => ({
+    complains: whenItHurts(random),
+    checkInHours: around(8.5, 21),
+    recalls: (hour, hurtLater) => (hurtLater ? 1 : hour > 15 ? 0.45 : 0.8),
+  })),
+  'kept with plain food whenever it hurts': keptBy((random) => ({
+    checkInHours: threeADay,
+    complains: {
+      ...whenItHurts(random),
+      rates: false,
+      eats: { mealName: random.oneOf(['rusk', 'appelmoes', 'pretzels', 'kamillethee']), holds: [] },
+    },
+  })),
+  'kept with stools only': everyday(() => ({
+    reactsWithBowels: true,
+    chanceToLogSymptoms: () => 0,
+    chanceToLogStool: 0.7,
   })),
 } satisfies Record<string, World>;
 

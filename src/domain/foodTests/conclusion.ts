@@ -18,7 +18,7 @@ import {
 import { isMild, isModerate, isStrong } from './severity';
 
 /** The model's probabilities at which a result is clear. Set by simulation. */
-export const CLEAR = { reaction: 0.35, noReaction: 0.19 };
+export const CLEAR = { reaction: 0.57, noReaction: 0.35 };
 /** Days whose mean total reaches this were not calm. */
 const UNSETTLED_TOTAL = 10;
 const LEAST_CHECK_INS_PER_PORTION = 1.5;

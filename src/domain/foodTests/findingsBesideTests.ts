@@ -1,4 +1,5 @@
-import { type DiaryFindings, MIN_EXPOSURES, type PatternSubject } from '../patterns/findings';
+import { type DiaryFindings, MIN_EXPOSURES } from '../patterns/findings';
+import type { PatternSubject } from '../patterns/subjects';
 import type { FoodTest } from './foodTest';
 import type { TestOutcome } from './outcome';
 import { testFoodsFor } from './testFoods';

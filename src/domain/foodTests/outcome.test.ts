@@ -130,11 +130,11 @@ describe('test foods', () => {
 
   test('a pattern or a tolerance leads to its foods, and a dish or coffee to none', () => {
     const foods = (kind: string, key: string) => testFoodsFor({ kind, key });
-    assert.deepEqual(foods('food', 'onion-garlic'), ['onion', 'garlic']);
+    assert.deepEqual(foods('content', 'onion-garlic'), ['onion', 'garlic']);
     assert.deepEqual(foods('family', 'wheat'), ['wheat']);
     assert.deepEqual(foods('group', 'lactose'), ['milk', 'yoghurt']);
     assert.deepEqual(
-      [foods('meal', 'apple'), foods('other', 'coffee'), foods('allGroups', 'all')],
+      [foods('meal', 'apple'), foods('content', 'coffee'), foods('allGroups', 'all')],
       [[], [], []],
     );
   });

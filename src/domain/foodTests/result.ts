@@ -2,12 +2,12 @@ import { type Day, dayOf } from '../diary/days';
 import type { DiaryEntry, MealEntry } from '../diary/entries';
 import { type Content, CONTENTS, LIKELY } from '../foods/contents';
 import type { Helping } from '../patterns/exposures';
+import { judgeTrial, type Trial } from '../patterns/model/judge';
 import { runToEnd, type Sliced } from '../patterns/slices';
 import { buildTimeline, type Serving, type Timeline } from '../patterns/timeline';
 import { mean } from '../statistics';
 import { chartDays, type TestDay } from './chart';
-import { CLEAR, conclude, type Conclusion } from './conclusion';
-import { type TestMeals, testProbabilities } from './resultProbability';
+import { conclude, type Conclusion } from './conclusion';
 
 /** The diary of this many days before a test shows the user's usual days and other triggers. */
 export const DAYS_BEFORE = 28;
@@ -36,7 +36,7 @@ export const lastDayOf = (firstDay: Day, portionDays: readonly Day[]): Day =>
 export const chanceOfTested = (tested: TestSubject, { chances, foodIds }: Serving['contents']): number =>
   tested.kind === 'content' ? chances[tested.key] : Number(foodIds.includes(tested.key));
 
-function testMealsOf({ meals }: Timeline, { tested, firstDay, portionIds }: TestFacts): TestMeals {
+function testMealsOf({ meals }: Timeline, { tested, firstDay, portionIds }: TestFacts): Trial {
   const portions: Helping[] = [];
   const others: Helping[] = [];
   meals.forEach((meal, place) => {
@@ -85,7 +85,7 @@ export function* foodTestResultInSlices(
   const wasDisturbed =
     timeline.stress.some((entry) => portionDays.includes(dayOf(entry)) && entry.stressLevel >= HIGH_STRESS) ||
     timeline.tags.some(({ day }) => portionDays.includes(day));
-  const { food, alongside } = yield* testProbabilities(timeline, meals, Object.values(CLEAR));
+  const { food, alongside } = yield* judgeTrial(timeline, meals);
   const probabilities = { food, alongside: hasRival(timeline, days, portions) ? alongside : 0 };
   return {
     ...conclude({ days, portions, stoppedForSymptoms: stoppedEarly, wasDisturbed, probabilities }),

@@ -43,8 +43,8 @@ export function chanceInPortion(foodId: string): number {
 /** The foods to test a pattern's or a tolerance's subject with. None for a dish, coffee and the like. */
 export function testFoodsFor({ kind, key }: { kind: string; key: string }): readonly string[] {
   if (kind === 'group') return USUAL_TEST_FOODS[key as FodmapGroup];
-  if (kind !== 'food' && kind !== 'family') return [];
-  return foodById(key) ? [key] : USUAL_TEST_FOODS.fructans.filter((foodId) => familyOf(foodId) === key);
+  if (kind === 'food') return foodById(key) ? [key] : [];
+  return kind === 'meal' ? [] : USUAL_TEST_FOODS.fructans.filter((foodId) => familyOf(foodId) === key);
 }
 
 /** What a product shows of that which a test leaves out: the foods it holds, or else those that may hide it. */

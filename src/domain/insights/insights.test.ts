@@ -19,6 +19,7 @@ const aPattern = (kind: string, key: string, fields: object = {}) =>
     possibleLink: true,
     judged: true,
     standsOut: false,
+    reaction: {},
     evidence: {
       meals: [contentsOf(aMeal(typedMeal(key)))],
       otherMeals: { count: 5, meanAfter: 8 },
@@ -47,7 +48,7 @@ test('what was not judged is neither chance nor cleared, and what stands out lea
 });
 
 test('a dish is explained by the food that stands out, and not by the rest of its group', () => {
-  const onion = [standingOut('food', 'onion-garlic'), standingOut('group', 'fructans')];
+  const onion = [standingOut('content', 'onion-garlic'), standingOut('group', 'fructans')];
   assert.equal(tierOf(aPattern('meal', 'Onion soup'), onion), 'explained');
   assert.equal(tierOf(aPattern('meal', 'Bread'), onion), 'couldBeChance');
   assert.equal(tierOf(aPattern('meal', 'Bread'), [standingOut('group', 'fructans')]), 'explained');
@@ -58,7 +59,7 @@ test('a food leads, with its group and its dishes behind it', () => {
     standingOut('meal', 'Onion soup'),
     standingOut('meal', 'Rice'),
     standingOut('group', 'fructans'),
-    standingOut('food', 'onion-garlic'),
+    standingOut('content', 'onion-garlic'),
   ]);
   assert.deepEqual(
     found.map(({ lead, followers }) => keysOf([lead, ...followers])),
@@ -66,10 +67,10 @@ test('a food leads, with its group and its dishes behind it', () => {
   );
 });
 
-test('dishes never push a group out of view, and what is milder than other meals is not put forward', () => {
+test('only three other links are put forward, and none that is milder than other meals', () => {
   const dishes = [...'abcde'].map((key) => aPattern('meal', key));
   const groups = [aPattern('group', 'GOS'), aPattern('group', 'lactose', { meanAfter: 7 })];
-  assert.deepEqual(keysOf(otherLinks([...dishes, ...groups])), ['GOS', 'a', 'b', 'c']);
+  assert.deepEqual(keysOf(otherLinks([...groups, ...dishes])), ['GOS', 'a', 'b']);
   assert.deepEqual(
     inTiers([...dishes, ...groups]).map(({ tier, patterns }) => [tier, ...keysOf(patterns)]),
     [
@@ -109,7 +110,7 @@ test('a diary that could not have shown a pattern gets its reason, not reassuran
   assert.equal(reasonFor(13, mixed, twoDishes), 'fewFollowUps');
   assert.equal(
     reasonFor(17, () => BAD, twoDishes),
-    'fewGoodMoments',
+    'chance',
   );
   assert.equal(
     reasonFor(17, mixed, (day) => `Dish ${day}`),
@@ -123,12 +124,12 @@ test('a diary that could not have shown a pattern gets its reason, not reassuran
 
 function findingsWith(fields: object) {
   return {
-    baseline: 5,
+    hasSymptoms: true,
     mealCounts: { total: 40, followedUp: 40 },
     checkInsPerDay: 2,
     suspects: [],
     unknownOnion: [],
-    patterns: [aPattern('group', 'lactose'), aPattern('food', 'onion-garlic')],
+    patterns: [aPattern('group', 'lactose'), aPattern('content', 'onion-garlic')],
     ...fields,
   } as unknown as DiaryFindings;
 }
@@ -142,15 +143,15 @@ test('the next step is the one that would help most', () => {
   const suspect = (kind: string, key: string, worthTesting = true) => [{ kind, key, worthTesting }];
 
   assert.equal(step({}), 'keepLogging');
-  assert.equal(step({ tooFewGoodMoments: true, unknownOnion }), 'goodMoments');
+  assert.equal(step({ tookSilenceForCalm: true, checkInsPerDay: 1 }), 'keepLogging');
   assert.equal(step({ checkInsPerDay: 1.1 }), 'secondCheckIn');
   assert.equal(step({ checkInsPerDay: 1.1, unknownOnion }), 'onion');
   assert.equal(step({ checkInsPerDay: 1.1, unknownOnion }, ['Curry']), 'secondCheckIn');
   assert.equal(step({ unknownOnion, suspects: suspect('group', 'lactose') }), 'suspect');
-  assert.equal(step({ unknownOnion, suspects: suspect('food', 'onion-garlic') }), 'onion');
-  assert.equal(step({ suspects: suspect('food', 'onion-garlic') }), 'suspect');
+  assert.equal(step({ unknownOnion, suspects: suspect('content', 'onion-garlic') }), 'onion');
+  assert.equal(step({ suspects: suspect('content', 'onion-garlic') }), 'suspect');
   assert.equal(step({ suspects: suspect('group', 'lactose', false) }), 'keepLogging');
   assert.equal(step({ unknownOnion, mealCounts: { total: 40, followedUp: 2 } }), 'followUps');
-  assert.equal(step({ unknownOnion, baseline: 0 }), 'keepLogging');
+  assert.equal(step({ unknownOnion, hasSymptoms: false }), 'keepLogging');
   assert.equal(step({ unknownOnion, patterns: [standingOut('group', 'GOS')] }), 'dietitian');
 });

@@ -11,13 +11,15 @@ const LEAST_CHECK_INS = 1.5;
 export type NextStep =
   | { step: 'onion'; dish: DiaryFindings['unknownOnion'][number] }
   | { step: 'suspect'; pattern: Pattern }
-  | { step: 'dietitian' | 'followUps' | 'goodMoments' | 'secondCheckIn' | 'keepLogging' };
+  | { step: 'dietitian' | 'followUps' | 'secondCheckIn' | 'keepLogging' };
 
 /** When nothing stands out: the one thing that is likely enough to be put as a question. */
 export function likeliestSuspect({ suspects, patterns }: DiaryFindings): Pattern | undefined {
   if (patterns.some(({ standsOut }) => standsOut)) return undefined;
   const suspect = suspects.find(({ worthTesting }) => worthTesting);
-  return patterns.find(({ kind, key }) => kind === suspect?.kind && key === suspect.key);
+  return patterns.find(
+    ({ kind, key, reaction }) => kind === suspect?.kind && key === suspect.key && reaction,
+  );
 }
 
 /** The one step that would help most. `passedDishes` are those that the user couldn't answer for. */
@@ -35,8 +37,8 @@ export function nextStep(findings: DiaryFindings, passedDishes: readonly string[
   // A minute of answers may settle a suspicion of onion, where a test takes a week.
   const restsOnRecipes = pattern?.key === 'onion-garlic' || pattern?.key === 'fructans';
   if (pattern && !(dish && restsOnRecipes)) return { step: 'suspect', pattern };
-  if (reason === 'fewGoodMoments') return { step: 'goodMoments' };
   // Answers come before new habits, since they improve the days that are already logged.
   if (dish) return { step: 'onion', dish };
-  return { step: (findings.checkInsPerDay ?? 0) < LEAST_CHECK_INS ? 'secondCheckIn' : 'keepLogging' };
+  const checksInOnce = !findings.tookSilenceForCalm && (findings.checkInsPerDay ?? 0) < LEAST_CHECK_INS;
+  return { step: checksInOnce ? 'secondCheckIn' : 'keepLogging' };
 }

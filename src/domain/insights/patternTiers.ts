@@ -2,7 +2,7 @@ import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
 import { foodById, type Food } from '../foods/catalogue';
 import { LIKELY } from '../foods/contents';
 import { POSSIBLE_LINK_LIFT, type DiaryFindings, type Pattern } from '../patterns/findings';
-import { isFoodOf } from '../patterns/subjects';
+import { isPartOf } from '../patterns/subjects';
 
 const PATTERN_TIERS = ['standsOut', 'explained', 'couldBeChance', 'milder', 'notJudged', 'noLink'] as const;
 
@@ -13,7 +13,7 @@ const isDish = ({ kind }: Pattern): boolean => kind === 'meal';
 
 /** The foods that stand out and are part of this group. */
 export const foodsThatExplain = (group: Pattern, all: readonly Pattern[]): Pattern[] =>
-  all.filter((food) => food.standsOut && isFoodOf(food, group));
+  all.filter((food) => food.standsOut && isPartOf(food, group));
 
 /**
  * What stands out and is in most of a dish's meals. Onion soup must not be put down to chance on the page that
@@ -41,7 +41,7 @@ export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
 
 /** Most meals reach the lift of a possible link, even some after which the user feels better than usual. */
 const isMilder = ({ meanAfter, evidence }: Pattern): boolean =>
-  meanAfter < (evidence.otherMeals.meanAfter ?? 0);
+  (meanAfter ?? 0) < (evidence.otherMeals.meanAfter ?? 0);
 
 /** There are few contents, and many dishes must not bury them. */
 const contentsFirst = (patterns: readonly Pattern[]): Pattern[] => [
@@ -75,14 +75,14 @@ export function leadFindings(all: readonly Pattern[]): Finding[] {
     .map((lead) => ({ lead, followers: standingOut.filter((pattern) => leadOf(pattern) === lead) }));
 }
 
-/** A page full of dishes would read as a list of foods to fear. */
-const MOST_DISHES = 3;
+/** A longer list would read as foods to fear. */
+const MOST_OTHER_LINKS = 3;
 
-/** The possible links that are shown unasked: every content, and the dishes with the highest lift. */
-export function otherLinks(all: readonly Pattern[]): Pattern[] {
-  const links = all.filter((pattern) => pattern.possibleLink && !pattern.standsOut && !isMilder(pattern));
-  return [...links.filter((link) => !isDish(link)), ...links.filter(isDish).slice(0, MOST_DISHES)];
-}
+/** The possible links that are shown unasked: those with the highest lift, of all that could be chance. */
+export const otherLinks = (all: readonly Pattern[]): Pattern[] =>
+  all
+    .filter((pattern) => pattern.possibleLink && tierOf(pattern, all) === 'couldBeChance')
+    .slice(0, MOST_OTHER_LINKS);
 
 /** The groups of which the diary says nothing either way. */
 export const unjudgedGroups = ({ patterns }: DiaryFindings): FodmapGroup[] =>

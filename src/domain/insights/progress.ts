@@ -1,7 +1,8 @@
 import { dailyMeans } from '../diary/dailyMeans';
 import { type Day, dayOf } from '../diary/days';
-import type { DiaryEntry } from '../diary/entries';
+import { type DiaryEntry, isNormalStool } from '../diary/entries';
 import { mean } from '../statistics';
+import type { GutMeasure } from './dailySeries';
 
 export const WEEK = 7;
 /** Fewer rated days than this make no week to compare. */
@@ -11,11 +12,16 @@ const DIET = { newFor: 8 * WEEK, daysBefore: 2 * WEEK };
 /** No entry that is more days old bears on the progress. */
 export const DAYS_BEHIND_PROGRESS = DIET.newFor + DIET.daysBefore;
 
-/** How the last seven days went. A score is the mean of the days' means, so that each day counts once. */
-export interface Progress {
+/** Each rated day counts once. The score is the mean of their means, or for stools their share with a hard or loose one. */
+interface Period {
   score: number;
+  ratedDays: number;
+}
+
+/** How the last seven days went, by one measure. */
+export interface Progress extends Period {
   /** Null when either side has too few rated days. */
-  earlier: { score: number; when: 'weekBefore' | 'beforeDiet' } | null;
+  earlier: (Period & { when: 'weekBefore' | 'beforeDiet' }) | null;
 }
 
 /** The days on which the diet changed, oldest first. Tagging the days after it too makes no new change. */
@@ -28,10 +34,12 @@ export function dietChanges(entries: readonly DiaryEntry[]): Day[] {
 }
 
 /** Null when the last seven days have no rating. */
-export function progressOf(entries: readonly DiaryEntry[], today: Day): Progress | null {
+export function progressOf(entries: readonly DiaryEntry[], today: Day, measure: GutMeasure): Progress | null {
   const days = dailyMeans(entries, today - DAYS_BEHIND_PROGRESS, today);
   const scoresIn = (first: Day, length: number): number[] =>
-    days.flatMap(({ day, symptoms }) => (day >= first && day < first + length ? (symptoms ?? []) : []));
+    days
+      .flatMap(({ day, [measure]: value }) => (day >= first && day < first + length ? (value ?? []) : []))
+      .map((value) => (measure === 'stools' ? Number(!isNormalStool(value)) : value));
 
   const weekStart = today - WEEK + 1;
   const week = scoresIn(weekStart, WEEK);
@@ -45,5 +53,9 @@ export function progressOf(entries: readonly DiaryEntry[], today: Day): Progress
   const when = beforeDiet.length >= LEAST_DAYS ? 'beforeDiet' : 'weekBefore';
   const before = when === 'beforeDiet' ? beforeDiet : scoresIn(weekStart - WEEK, WEEK);
   const isComparable = Math.min(week.length, before.length) >= LEAST_DAYS;
-  return { score, earlier: isComparable ? { score: mean(before)!, when } : null };
+  return {
+    score,
+    ratedDays: week.length,
+    earlier: isComparable ? { score: mean(before)!, ratedDays: before.length, when } : null,
+  };
 }

@@ -1,15 +1,8 @@
 import { dayOf } from '../diary/days';
 import { isRecipeOpen } from '../diary/mealContents';
 import type { DiaryFindings } from './findings';
-import { checkInsOf } from './judgement/series';
+import { checkInsOf } from './checkIns';
 import type { Timeline } from './timeline';
-
-/** A good moment has a symptom total of at most this, and a diary needs this share of them. */
-const GOOD_MOMENTS = { highestTotal: 4, leastShare: 0.1 };
-
-export const lacksGoodMoments = ({ ratings }: Timeline): boolean =>
-  ratings.filter(({ total }) => total <= GOOD_MOMENTS.highestTotal).length <
-  GOOD_MOMENTS.leastShare * ratings.length;
 
 export const checkInsPerDay = ({ ratings }: Timeline): number | null =>
   ratings.length === 0 ? null : checkInsOf(ratings).length / new Set(ratings.map(dayOf)).size;

@@ -1,7 +1,6 @@
 import { LIKELY } from '../foods/contents';
-import type { PatternSubject } from './findings';
 import { forEachInSlices, type Sliced } from './slices';
-import { CONTENT_SUBJECTS } from './subjects';
+import { CONTENT_SUBJECTS, type PatternSubject } from './subjects';
 import { likeliestServing, type ReadMeal, type Serving } from './timeline';
 
 /** A meal that may hold a subject. */
@@ -39,7 +38,3 @@ export function* listEaten(meals: readonly ReadMeal[], leastChance: number = LIK
   });
   return [...contents, ...dishes.values()].filter(({ subject }) => subject.key !== '');
 }
-
-/** The variance of the number of these meals that hold the subject. */
-export const doubtIn = (helpings: readonly Pick<Helping, 'chance'>[]): number =>
-  helpings.reduce((total, { chance }) => total + chance * (1 - chance), 0);

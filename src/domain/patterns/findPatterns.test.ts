@@ -57,8 +57,8 @@ test('a week worked by hand', () => {
     checkInsPerDay: 1,
     factors: [],
     unknownOnion: [],
-    tooFewGoodMoments: false,
-    seldomEatenGroups: ['fructose', 'lactose', 'GOS', 'sorbitol', 'mannitol'],
+    hasSymptoms: true,
+    tookSilenceForCalm: false,
   });
   assert.deepEqual(
     patterns.map((one) => [one.key, one.exposures, one.meanAfter, one.baseline, one.lift, one.possibleLink]),
@@ -81,12 +81,6 @@ test('a week worked by hand', () => {
       large: { count: 1, meanAfter: 9 },
     },
     otherMeals: { count: 4, meanAfter: 1.5 },
-    rises: [
-      { sign: 'bloating', after: 14 / 3, otherwise: 1 },
-      { sign: 'gas', after: 4, otherwise: 0.5 },
-      { sign: 'pain', after: 7 / 3, otherwise: 0 },
-    ],
-    usualDelayHours: 3,
     foods: [
       { foodId: 'onion', count: 2 },
       { foodId: 'wheat', count: 1 },
@@ -106,9 +100,9 @@ test('a lift of exactly 1.3 is a possible link, and just under it is not', () =>
   assert.equal(patternIn(diaryOf([...soupDays, [RICE, 3]]), 'Soup')?.possibleLink, false);
 });
 
-test('patterns need seven days that have both a meal and a rated symptom', () => {
+test('patterns need seven days that have both a meal and a rating or a stool', () => {
   const sixDays = diaryOf(repeat(6, SOUP, 9));
-  const unrated = { bloating: null, pain: null, gas: null, urgency: null, stoolForm: 4 };
+  const unrated = { bloating: null, pain: null, gas: null, urgency: null, text: 'Hm' };
   const halves = [
     aMeal(on(10, '12:00')),
     aSymptom({ ...on(10, '15:00'), ...unrated }),
@@ -116,6 +110,8 @@ test('patterns need seven days that have both a meal and a rated symptom', () =>
   ];
   const { enoughData, loggedDays, patterns } = findPatterns([...sixDays, ...halves]);
   assert.deepEqual([enoughData, loggedDays, patterns], [false, 6, []]);
+  const stool = aSymptom({ ...on(10, '16:00'), ...unrated, stoolForm: 4 });
+  assert.equal(findPatterns([...sixDays, ...halves, stool]).enoughData, true);
   assert.equal(findPatterns(diaryOf(repeat(7, SOUP, 9))).patterns.length, 4);
 });
 

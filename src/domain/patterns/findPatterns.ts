@@ -1,9 +1,8 @@
 import { type Day, dayOf } from '../diary/days';
-import type { DiaryEntry } from '../diary/entries';
-import { FODMAP_GROUPS } from '../fodmapGroups';
+import type { DiaryEntry, Moment } from '../diary/entries';
 import { sum } from '../statistics';
-import { checkInsPerDay, dishesWithUnknownOnion, lacksGoodMoments } from './diaryGaps';
-import { gatherEvidence, type Tally, tallyOf } from './evidence';
+import { checkInsPerDay, dishesWithUnknownOnion } from './diaryGaps';
+import { gatherEvidence, meanOf, type Tally } from './evidence';
 import { listEaten } from './exposures';
 import {
   type DiaryFindings,
@@ -13,26 +12,46 @@ import {
   type Pattern,
   POSSIBLE_LINK_LIFT,
 } from './findings';
-import { judge } from './judgement/judge';
-import { outcomesOnTimeline, withFollowUps } from './mealOutcomes';
+import { LEAST_LOOSE_FORM, outcomesOnTimeline, withFollowUps } from './mealOutcomes';
+import { judgeDiary, type Judgement } from './model/judge';
+import { risesAfter } from './rises';
 import { forEachInSlices, runToEnd, type Sliced } from './slices';
-import { subjectId } from './subjects';
+import { type PatternSubject, subjectId } from './subjects';
 import { buildTimeline, lastRatedDays, type Timeline } from './timeline';
 
 /** Habits are told from this many rated days. */
 const RECENT_DAYS = 14;
 
 const inDisplayOrder = (a: Pattern, b: Pattern): number =>
-  Number(b.standsOut) - Number(a.standsOut) || b.lift - a.lift;
+  Number(b.standsOut) - Number(a.standsOut) || (b.lift ?? 0) - (a.lift ?? 0);
 
-function* countLoggedDays({ meals, ratings }: Timeline): Sliced<number> {
+function* countLoggedDays({ meals, ratings, stools }: Timeline): Sliced<number> {
   const mealDays = new Set<Day>();
   let loggedDays = 0;
   yield* forEachInSlices(meals, (meal) => mealDays.add(dayOf(meal)));
-  yield* forEachInSlices(ratings, (rating) => {
-    if (mealDays.delete(dayOf(rating))) loggedDays += 1;
+  yield* forEachInSlices<Moment>([...ratings, ...stools], (entry) => {
+    if (mealDays.delete(dayOf(entry))) loggedDays += 1;
   });
   return loggedDays;
+}
+
+/** Nothing stands out on the model's word alone: the diary must show a rise after its meals. */
+function judgementOn(
+  subject: PatternSubject,
+  { verdicts, badMoments }: Judgement,
+  judged: Timeline,
+): Pick<Pattern, 'judged' | 'standsOut' | 'inseparableFrom' | 'reaction'> {
+  const verdict = verdicts.get(subjectId(subject));
+  const hours = verdict?.reactionHours;
+  const rises = hours ? risesAfter(verdict.meals, hours, judged, badMoments) : [];
+  return hours && rises.length > 0
+    ? {
+        judged: true,
+        standsOut: verdict.standsOut,
+        inseparableFrom: verdict.inseparableFrom,
+        reaction: { hours, rises },
+      }
+    : { judged: verdict !== undefined, standsOut: false, inseparableFrom: [], reaction: null };
 }
 
 /**
@@ -44,60 +63,63 @@ export function* findPatternsInSlices(
   later: readonly DiaryEntry[] = [],
 ): Sliced<DiaryFindings> {
   const timeline = yield* buildTimeline(entries);
-  const { meals, ratings } = timeline;
+  const { meals, ratings, stools } = timeline;
   const loggedDays = yield* countLoggedDays(timeline);
-  const outcomes = yield* outcomesOnTimeline(yield* withFollowUps(timeline, later));
-  const afterAll = tallyOf(outcomes);
-  yield;
+  const followedUp = yield* outcomesOnTimeline(yield* withFollowUps(timeline, later));
+  const afterAll = { count: followedUp.length, sum: sum(followedUp.map(({ outcome }) => outcome)) };
   const recent = yield* lastRatedDays(timeline, JUDGED_DAYS);
   const allPoints = sum(ratings.map(({ total }) => total));
-  const baseline = allPoints / ratings.length;
   // One division of whole numbers, so that a lift of exactly 1.3 is not rounded to just below it.
-  const liftOf = (after: Tally): number => (after.sum * ratings.length) / (allPoints * after.count);
+  const liftOf = (after: Tally): number | null =>
+    after.count > 0 && allPoints > 0 ? (after.sum * ratings.length) / (allPoints * after.count) : null;
   const overview: DiaryFindings = {
     enoughData: loggedDays >= MIN_LOGGED_DAYS,
     loggedDays,
-    baseline: ratings.length > 0 ? baseline : null,
-    allMealsLift: afterAll.count > 0 && allPoints > 0 ? liftOf(afterAll) : null,
-    mealCounts: { total: meals.length, followedUp: outcomes.length },
+    hasSymptoms: allPoints > 0 || stools.some(({ form }) => form >= LEAST_LOOSE_FORM),
+    baseline: ratings.length > 0 ? allPoints / ratings.length : null,
+    allMealsLift: liftOf(afterAll),
+    mealCounts: { total: meals.length, followedUp: followedUp.length },
     checkInsPerDay: checkInsPerDay(yield* lastRatedDays(recent, RECENT_DAYS)),
+    tookSilenceForCalm: false,
     factors: [],
     suspects: [],
     unknownOnion: dishesWithUnknownOnion(recent),
-    tooFewGoodMoments: false,
-    seldomEatenGroups: [],
     patterns: [],
   };
-  if (!overview.enoughData || allPoints === 0) return overview;
+  if (!overview.enoughData || !overview.hasSymptoms) return overview;
 
-  const { verdicts, suspects, factors } = yield* judge(recent);
+  const judgement = yield* judgeDiary(recent);
+  let next = 0;
+  const outcomes = meals.map((meal) =>
+    followedUp[next]?.meal === meal ? followedUp[next++]! : { meal, outcome: null },
+  );
   const patterns: Pattern[] = [];
-  for (const eaten of yield* listEaten(outcomes.map(({ meal }) => meal))) {
-    if (eaten.helpings.length < MIN_EXPOSURES) continue;
-    const { after, evidence } = yield* gatherEvidence(eaten, outcomes, afterAll);
-    const verdict = verdicts.get(subjectId(eaten.subject));
-    const lift = liftOf(after);
+  for (const { subject, helpings: all } of yield* listEaten(meals)) {
+    const counted = all.filter(({ place }) => outcomes[place]!.outcome !== null);
+    const hasFigures = counted.length >= MIN_EXPOSURES;
+    const judged = judgementOn(subject, judgement, recent);
+    // What stands out by the stools or the first hour alone is shown with all its meals, and without figures.
+    if (!hasFigures && !judged.standsOut) continue;
+    const helpings = hasFigures ? counted : all;
+    const { after, evidence } = yield* gatherEvidence({ subject, helpings }, outcomes, afterAll);
+    const lift = hasFigures ? liftOf(after) : null;
     patterns.push({
-      ...eaten.subject,
-      exposures: after.count,
-      meanAfter: after.sum / after.count,
-      baseline,
+      ...subject,
+      ...judged,
+      exposures: helpings.length,
+      meanAfter: hasFigures ? meanOf(after).meanAfter : null,
+      baseline: overview.baseline,
       lift,
-      possibleLink: lift >= POSSIBLE_LINK_LIFT,
-      judged: verdict !== undefined,
-      standsOut: verdict?.standsOut ?? false,
-      inseparableFrom: verdict?.inseparableFrom ?? [],
+      possibleLink: lift !== null && lift >= POSSIBLE_LINK_LIFT,
       evidence,
     });
   }
+  const { factors, suspects, badMoments } = judgement;
   return {
     ...overview,
     factors,
     suspects,
-    tooFewGoodMoments: lacksGoodMoments(recent) && !patterns.some(({ standsOut }) => standsOut),
-    seldomEatenGroups: FODMAP_GROUPS.filter(
-      (group) => !patterns.some(({ kind, key }) => kind === 'group' && key === group),
-    ),
+    tookSilenceForCalm: badMoments !== null,
     patterns: patterns.sort(inDisplayOrder),
   };
 }

@@ -1,24 +1,15 @@
 import type { MealEntry, NoteTag, Portion, Symptom, SymptomEntry } from '../diary/entries';
 import type { Meal } from '../diary/meals';
-import type { FodmapGroup } from '../fodmapGroups';
 import type { Chances } from '../foods/contents';
+import type { ContentSubject, PatternSubject } from './subjects';
 
 /** A pattern needs this many meals with an outcome. */
 export const MIN_EXPOSURES = 3;
-/** Patterns need this many days that have both a meal and a rated symptom entry. */
+/** Patterns need this many days that have both a meal and a rating or a stool. */
 export const MIN_LOGGED_DAYS = 7;
 export const POSSIBLE_LINK_LIFT = 1.3;
-/** "Stands out" is judged on the last this many days that have a rating. */
+/** "Stands out" is judged on the last this many days that have a rating or a stool. */
 export const JUDGED_DAYS = 180;
-
-/** Something that meals can hold. Both foods are part of the group fructans. */
-export type ContentSubject =
-  | { kind: 'group'; key: FodmapGroup }
-  | { kind: 'food'; key: 'onion-garlic' | 'wheat' }
-  | { kind: 'other'; key: 'coffee' | 'alcohol' | 'fatty' | 'spicy' };
-
-/** What a pattern is about. A meal's key is the name of a dish, as the user last typed it. */
-export type PatternSubject = ContentSubject | { kind: 'meal'; key: string };
 
 export interface MealOutcome {
   meal: Meal;
@@ -32,7 +23,10 @@ export interface MealOutcome {
 }
 
 /** A meal that counts for a pattern. */
-export interface Exposure extends MealOutcome {
+export interface Exposure {
+  meal: Meal;
+  /** Null only in a pattern without figures. */
+  outcome: number | null;
   /** The food of the meal that is the dish, or is likeliest to hold the content. Its portion counts. */
   food: MealEntry;
   /** What that food holds. */
@@ -47,7 +41,20 @@ export interface MeanAfter {
   meanAfter: number | null;
 }
 
-export type Sign = Symptom | 'looseStools';
+export type Sign = Symptom | 'looseStools' | 'badMoments';
+
+/** After a meal. */
+export type Hours = Record<'from' | 'to', number>;
+
+/**
+ * A symptom has its mean level, and loose stools their share of the stools, in the hours after these meals and at
+ * other times. Bad moments have the share of these meals that one followed, and of the other meals.
+ */
+export interface Rise {
+  sign: Sign;
+  after: number;
+  otherwise: number;
+}
 
 export interface PatternEvidence {
   /** The pattern's exposures, newest first. */
@@ -56,25 +63,19 @@ export interface PatternEvidence {
   byPortion: Record<Portion, MeanAfter>;
   /** Every other meal with an outcome. */
   otherMeals: MeanAfter;
-  /**
-   * What is clearly higher after these meals than after the others, symptoms first and the clearest of them
-   * first. A symptom has its mean level at the peak, and loose stools their share of meals, from 0 to 1.
-   */
-  rises: readonly { sign: Sign; after: number; otherwise: number }[];
-  /** The median of the meals' `delayHours`, in whole hours; null when no symptoms followed. */
-  usualDelayHours: number | null;
-  /** The lexicon's trigger foods that these meals are known to hold, as far as they bear on it. Most eaten first. */
+  /** The catalogue's trigger foods that these meals are known to hold, as far as they bear on it. Most eaten first. */
   foods: readonly { foodId: string; count: number }[];
   /** The names of these meals, most eaten first, each with how many of them are guessed. */
   dishes: readonly { name: string; count: number; guessed: number }[];
 }
 
 export type Pattern = PatternSubject & {
-  /** Meals with an outcome. */
+  /** Meals with an outcome. What stands out with fewer than `MIN_EXPOSURES` of those has all its meals, and no figures. */
   exposures: number;
-  meanAfter: number;
-  baseline: number;
-  lift: number;
+  meanAfter: number | null;
+  baseline: number | null;
+  /** Also null when the baseline is zero. */
+  lift: number | null;
   /** The lift is at least `POSSIBLE_LINK_LIFT`. */
   possibleLink: boolean;
   /** False when it was eaten on under three of the judged days. It is then neither chance nor cleared. */
@@ -83,6 +84,8 @@ export type Pattern = PatternSubject & {
   standsOut: boolean;
   /** For what stands out: what was nearly always eaten with it. Never a dish with its own contents, or kin. */
   inseparableFrom: readonly PatternSubject[];
+  /** What rose after it, the clearest first. What stands out always has one, and an unlikely trigger never. */
+  reaction: { hours: Hours; rises: readonly Rise[] } | null;
   evidence: PatternEvidence;
 };
 
@@ -93,8 +96,8 @@ export type Suspect = ContentSubject & {
   worthTesting: boolean;
 };
 
-/** What moves symptoms and is no food. */
-export type Factor = 'stress' | NoteTag;
+/** What moves symptoms and is no food. Medication follows symptoms, and is never named as their cause. */
+export type Factor = 'stress' | Exclude<NoteTag, 'medication'>;
 
 export interface FactorLink {
   factor: Factor;
@@ -105,8 +108,10 @@ export interface FactorLink {
 export interface DiaryFindings {
   /** `loggedDays` is at least `MIN_LOGGED_DAYS`. */
   enoughData: boolean;
-  /** Days with both a meal and a rated symptom entry. */
+  /** Days with both a meal and a rating or a stool. */
   loggedDays: number;
+  /** A rating above zero or a loose stool. Without one there are no patterns. */
+  hasSymptoms: boolean;
   /** The mean of all symptom totals; null without any. */
   baseline: number | null;
   /** The lift of all meals together, to hold a pattern's lift against; null without outcomes or symptoms. */
@@ -116,14 +121,12 @@ export interface DiaryFindings {
   checkInsPerDay: number | null;
   /** Those that go with symptoms beyond chance, and beyond what the foods explain. */
   factors: readonly FactorLink[];
-  /** Every group, food and other, the likeliest trigger first. A food that explains its group comes before it. */
+  /** Every group and content, the likeliest trigger first. A content that explains its group comes before it. */
   suspects: readonly Suspect[];
   /** Dishes eaten more than once whose onion is a guess, the one whose answer would help most first. */
   unknownOnion: readonly { name: string; count: number; chance: number }[];
-  /** Nothing stands out and hardly any calm moment was logged, so there is little to compare the bad ones with. */
-  tooFewGoodMoments: boolean;
-  /** Groups with not enough meals to tell. Empty while `enoughData` is false. */
-  seldomEatenGroups: readonly FodmapGroup[];
+  /** The user rates when it hurts, so the judgement took their other waking hours for calm. */
+  tookSilenceForCalm: boolean;
   /** Those that stand out first, then the other possible links, then the rest; each by falling lift. */
   patterns: readonly Pattern[];
 }

@@ -12,6 +12,8 @@ import { contentsOf } from '../diary/mealContents';
 import { contentsOfMeal, groupMeals, type Meal } from '../diary/meals';
 import type { Chances } from '../foods/contents';
 import { readMealName, type MealContents } from '../meals/readMealName';
+import { remediesTaken } from '../remedies/remediesTaken';
+import { remediesIn } from '../remedies/remedy';
 import { foldText } from '../text/foldText';
 import { forEachInSlices, mapInSlices, type Sliced } from './slices';
 
@@ -44,6 +46,8 @@ export interface Timeline {
   stools: Stool[];
   stress: StressEntry[];
   tags: { day: Day; tag: NoteTag }[];
+  /** The stretches in which a remedy was taken daily. */
+  remedyCourses: { first: Day; last: Day }[];
 }
 
 const QUARTER = 91 * DAY;
@@ -91,9 +95,11 @@ function mealReader(): (meal: Meal) => ReadMeal {
 const NAMES_PER_SLICE = 40;
 
 export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline> {
-  const timeline: Timeline = { meals: [], ratings: [], stools: [], stress: [], tags: [] };
+  const timeline: Timeline = { meals: [], ratings: [], stools: [], stress: [], tags: [], remedyCourses: [] };
   const foods: MealEntry[] = [];
+  const doses: DiaryEntry[] = [];
   function place(entry: DiaryEntry): void {
+    if (remediesIn(entry).length > 0) doses.push(entry);
     if (entry.type === 'symptom') {
       const { at, utcOffsetMinutes, stoolForm } = entry;
       const total = symptomTotal(entry);
@@ -112,32 +118,40 @@ export function* buildTimeline(entries: readonly DiaryEntry[]): Sliced<Timeline>
     yield* forEachInSlices(quarter, place, NAMES_PER_SLICE);
     yield* forEachInSlices(groupMeals(foods.splice(0)), (meal) => timeline.meals.push(read(meal)));
   }
-  return timeline;
+  return { ...timeline, remedyCourses: remediesTaken(doses).flatMap(({ course }) => course ?? []) };
 }
 
-/** A meal can bear on a rating this many days later. */
-const DAYS_OF_REACH = 2;
+/** Further than this many days from any symptom entry, the user was not keeping the diary of their symptoms. */
+const DAYS_OF_REACH = 5;
 
-/** The part that bears on the last `count` days that have a rating. */
-export function* lastRatedDays(
-  { meals, ratings, stools, stress, tags }: Timeline,
-  count: number,
-): Sliced<Timeline> {
-  const rated = new Set<Day>();
-  for (let place = ratings.length - 1; place >= 0 && rated.size < count; place -= 1)
-    rated.add(dayOf(ratings[place]!));
-  const reaching = new Set([...rated].flatMap((day) => [day - DAYS_OF_REACH, day - 1, day]));
+/** The part that bears on the last `count` days that have a rating or a stool. */
+export function* lastRatedDays(timeline: Timeline, count: number): Sliced<Timeline> {
+  function lastDaysOf(items: readonly Moment[]): Day[] {
+    const days = new Set<Day>();
+    for (let place = items.length - 1; place >= 0 && days.size < count; place -= 1)
+      days.add(dayOf(items[place]!));
+    return [...days];
+  }
   function* on<Item extends Moment>(days: Set<Day>, items: readonly Item[]): Sliced<Item[]> {
     const kept: Item[] = [];
     yield* forEachInSlices(items, (item) => days.has(dayOf(item)) && kept.push(item));
     return kept;
   }
+  const { meals, ratings, stools, stress } = timeline;
+  const either = new Set([...lastDaysOf(ratings), ...lastDaysOf(stools)]);
+  const rated = new Set([...either].sort((a, b) => b - a).slice(0, count));
+  const inReach = new Set<Day>();
+  // Where the diary is cut, the meals before the cut would seem to have passed without symptoms.
+  const first = rated.size < count ? -Infinity : Math.min(...rated);
+  for (const day of rated)
+    for (let near = Math.max(first, day - DAYS_OF_REACH); near <= day + DAYS_OF_REACH; near += 1)
+      inReach.add(near);
   return {
-    meals: yield* on(reaching, meals),
-    ratings: yield* on(rated, ratings),
-    stools: yield* on(reaching, stools),
-    stress: yield* on(reaching, stress),
-    tags,
+    ...timeline,
+    meals: yield* on(inReach, meals),
+    ratings: yield* on(inReach, ratings),
+    stools: yield* on(inReach, stools),
+    stress: yield* on(inReach, stress),
   };
 }
 

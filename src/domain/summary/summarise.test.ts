@@ -141,7 +141,7 @@ test('the gates and the baseline are those of the range', () => {
   assert.equal(fortnight.findings.baseline, (5 * 24 + 5 * 1) / 20);
   assert.deepEqual(
     fortnight.topPatterns.map(({ key, exposures }) => `${key} ${exposures}`),
-    ['onion-garlic 5', 'fructans 5', 'Onion soup 5'],
+    ['onion-garlic 5', 'fructans 5'],
   );
 
   const week = lastDays(7, entries);

@@ -7,7 +7,7 @@ const MOST_PATTERNS = 5;
 const LEAST_DIFFERENCE = 1;
 
 const scoresWorse = ({ meanAfter, evidence }: Pattern): boolean =>
-  meanAfter - (evidence.otherMeals.meanAfter ?? Infinity) >= LEAST_DIFFERENCE;
+  (meanAfter ?? 0) - (evidence.otherMeals.meanAfter ?? Infinity) >= LEAST_DIFFERENCE;
 
 /** What stands out, then the groups that it belongs to, then the possible links that score worse than other meals. */
 export function topPatternsOf(patterns: readonly Pattern[]): Pattern[] {

@@ -53,9 +53,11 @@ export function useEntryForm(opening: EntryDraft, entryId: string | undefined): 
     JSON.stringify({ ...draft, type: opening.type }) !== JSON.stringify(opening),
   );
 
-  const backToDiary = (): void => {
+  // The diary shows what was saved, but a meal that was opened from a pattern returns to that pattern.
+  const leave = (): void => {
     allowLeaving();
-    navigation.popTo('Tabs', { screen: 'Diary' });
+    if (navigation.getState().routes.at(-2)?.name === 'Evidence') navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Diary' });
   };
 
   const agreesToDrop = (): Promise<boolean> =>
@@ -83,8 +85,8 @@ export function useEntryForm(opening: EntryDraft, entryId: string | undefined): 
     save: handleSubmit(async (valid) => {
       if (hasInputForOtherType(valid) && !(await agreesToDrop())) return;
       await saveDraft(valid, entryId);
-      backToDiary();
+      leave();
     }),
-    remove: entryId ? () => removeEntry(entryId).then(backToDiary) : null,
+    remove: entryId ? () => removeEntry(entryId).then(leave) : null,
   };
 }

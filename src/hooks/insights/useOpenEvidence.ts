@@ -1,4 +1,4 @@
-import type { PatternSubject } from '../../domain/patterns/findings';
+import type { PatternSubject } from '../../domain/patterns/subjects';
 import { useAppNavigation } from '../useAppNavigation';
 import type { DiarySource } from './useInsights';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { testFoodsFor } from '../../domain/foodTests/testFoods';
-import type { PatternSubject } from '../../domain/patterns/findings';
+import type { PatternSubject } from '../../domain/patterns/subjects';
 import type { ToleranceSubject } from '../../domain/tolerances/subjects';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVoice } from '../../hooks/useVoice';

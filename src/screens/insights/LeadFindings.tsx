@@ -50,6 +50,11 @@ export function LeadFindings({ findings, source }: FindingsProps): ReactElement 
           ))}
         </Card>
       )}
+      {findings.tookSilenceForCalm && (
+        <AppText variant="caption" tone="hint">
+          {t('insights.silence')}
+        </AppText>
+      )}
       {unjudged.length > 0 && (
         <AppText variant="caption" tone="hint">
           {t('insights.seldom', { groups: wordGroupList(unjudged, voice) })}

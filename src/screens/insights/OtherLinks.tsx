@@ -19,14 +19,13 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
   const { patterns, allMealsLift, mealCounts, loggedDays } = findings;
   const { distinct, lift } = patternWording(voice);
   const shown = distinct(otherLinks(patterns));
-  const follows = patterns.some(({ standsOut }) => standsOut);
 
   return (
     <>
       {shown.length > 0 && allMealsLift !== null && (
-        <Section title={t(follows ? 'insights.links.other' : 'insights.links.only')}>
+        <Section title={t('insights.tiers.couldBeChance')}>
           <AppText variant="caption" tone="muted">
-            {t('insights.links.note', { lift: lift(allMealsLift) })}
+            {t('insights.linksNote', { lift: lift(allMealsLift) })}
           </AppText>
           <RowGroup>
             {shown.map((pattern) => (

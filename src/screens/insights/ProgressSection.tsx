@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { CHART_LENGTHS, type Course } from '../../domain/insights/course';
+import { CHART_LENGTHS, type Course, openingMeasure } from '../../domain/insights/course';
 import { GUT_MEASURES, hasValues, type GutMeasure } from '../../domain/insights/dailySeries';
 import type { Progress } from '../../domain/insights/progress';
 import { useVoice } from '../../hooks/useVoice';
@@ -19,8 +19,13 @@ import { DailyFigures } from './DailyFigures';
 
 const ARROWS = { lower: 'south-east', same: 'east', higher: 'north-east' } as const;
 
-function LeadFigure({ progress }: { progress: Progress }): ReactElement {
-  const { figure, unit, change } = wordProgress(progress, useVoice());
+function LeadFigure({ progress, measure }: { progress: Progress | null; measure: GutMeasure }): ReactElement {
+  const voice = useVoice();
+  if (!progress) {
+    const none = measure === 'stools' ? 'insights.progress.stools.none' : 'insights.progress.none';
+    return <AppText variant="strong">{voice.t(none)}</AppText>;
+  }
+  const { figure, unit, change } = wordProgress(progress, measure, voice);
   return (
     <View accessible className="gap-0.5">
       <View className="flex-row items-center gap-3">
@@ -43,13 +48,16 @@ function LeadFigure({ progress }: { progress: Progress }): ReactElement {
   );
 }
 
-function ChartWithControls({ days, dietChanges }: Pick<Course, 'days' | 'dietChanges'>): ReactElement {
+type ChartView = { length: number; measure: GutMeasure };
+
+function ChartWithControls({
+  days,
+  dietChanges,
+  view,
+  setView,
+}: Course & { view: ChartView; setView: (view: ChartView) => void }): ReactElement {
   const voice = useVoice();
   const { t } = voice;
-  const [view, setView] = useState<{ length: number; measure: GutMeasure }>({
-    length: CHART_LENGTHS[0],
-    measure: 'symptoms',
-  });
   const [listed, setListed] = useState(false);
   const { length, measure } = useDeferredValue(view);
   const chart = useMemo(
@@ -100,21 +108,18 @@ function ChartWithControls({ days, dietChanges }: Pick<Course, 'days' | 'dietCha
 }
 
 /** How am I doing: the last week in one figure, then the days. */
-export const ProgressSection = memo(function ProgressSection({
-  progress,
-  days,
-  dietChanges,
-}: Course): ReactElement {
+export const ProgressSection = memo(function ProgressSection(course: Course): ReactElement {
   const { t } = useVoice();
+  const [chosen, setView] = useState<ChartView>();
+  const view = useMemo(
+    () => chosen ?? { length: CHART_LENGTHS[0], measure: openingMeasure(course) },
+    [chosen, course],
+  );
   return (
     <Section title={t('insights.progress.title')}>
       <Card>
-        {progress ? (
-          <LeadFigure progress={progress} />
-        ) : (
-          <AppText variant="strong">{t('insights.progress.none')}</AppText>
-        )}
-        {hasValues(days) && <ChartWithControls days={days} dietChanges={dietChanges} />}
+        <LeadFigure progress={course.progress[view.measure]} measure={view.measure} />
+        {hasValues(course.days) && <ChartWithControls {...course} view={view} setView={setView} />}
       </Card>
     </Section>
   );

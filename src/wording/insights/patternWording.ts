@@ -1,4 +1,3 @@
-import { SYMPTOMS } from '../../domain/diary/entries';
 import {
   contentsThatExplain,
   foodsBehind,
@@ -6,7 +5,8 @@ import {
   roundedLift,
   tierOf,
 } from '../../domain/insights/patternTiers';
-import type { Pattern, PatternSubject } from '../../domain/patterns/findings';
+import type { Pattern } from '../../domain/patterns/findings';
+import type { PatternSubject } from '../../domain/patterns/subjects';
 import { sum } from '../../domain/statistics';
 import { capitalised } from '../../i18n/formats';
 import { nameList, quoted, type Voice } from '../voice';
@@ -20,13 +20,16 @@ export interface PatternWording {
   nameInSentence: (subject: PatternSubject) => string;
   /** The first of each name: a dish called "coffee" says nothing more than coffee does. */
   distinct: (patterns: readonly Pattern[]) => Pattern[];
-  lift: (lift: number) => string;
+  /** A dash where there is none. */
+  lift: (lift: number | null) => string;
   /** The name of its tier, such as "Stands out". */
   judgement: (pattern: Pattern, all: readonly Pattern[]) => string;
   /** "18 meals, 11 of them a guess" */
   meals: (count: number, guessed: number) => string;
   /** For what stands out: "More bloating and gas afterwards." */
   reaction: (pattern: Pattern) => string;
+  /** The symptoms and stools that rose after it, the clearest first. */
+  signs: (pattern: Pattern) => string[];
   /** What stands out and explains this group or dish, as a list; empty when nothing does. */
   explainedBy: (pattern: Pattern, all: readonly Pattern[]) => string;
   /** The most eaten foods behind it; empty when none is known. */
@@ -51,6 +54,8 @@ export function patternWording(voice: Voice): PatternWording {
         .slice(0, MOST_NAMED)
         .map(({ food }) => food.name[language]),
     );
+  const signsOf = ({ reaction }: Pattern): string[] =>
+    (reaction?.rises ?? []).flatMap(({ sign }) => (sign === 'badMoments' ? [] : t(`insights.signs.${sign}`)));
 
   return {
     name,
@@ -59,7 +64,8 @@ export function patternWording(voice: Voice): PatternWording {
       const names = patterns.map((pattern) => name(pattern).toLowerCase());
       return patterns.filter((_, index) => names.indexOf(names[index]!) === index);
     },
-    lift: (lift) => t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
+    lift: (lift) =>
+      lift === null ? '–' : t('insights.pattern.lift', { lift: number(roundedLift(lift), 1) }),
     judgement: (pattern, all) => t(`insights.tiers.${tierOf(pattern, all)}`),
     meals: (count, guessed) => {
       if (guessed === 0) return t('insights.pattern.meals', { count });
@@ -68,17 +74,13 @@ export function patternWording(voice: Voice): PatternWording {
         guessed,
       });
     },
-    reaction: ({ evidence: { rises } }) => {
-      const symptoms = rises.filter(({ sign }) => sign !== 'looseStools');
-      const isGeneral = rises.length === 0 || symptoms.length >= SYMPTOMS.length - 1;
-      const signs = [
-        ...(isGeneral ? [t('insights.signs.symptoms')] : []),
-        ...rises
-          .filter((rise) => !isGeneral || !symptoms.includes(rise))
-          .map(({ sign }) => t(`insights.signs.${sign}`)),
-      ];
-      return t('insights.pattern.reaction', { signs: list(signs) });
+    reaction: (pattern) => {
+      const signs = signsOf(pattern);
+      return signs.length > 0
+        ? t('insights.pattern.reaction', { signs: list(signs) })
+        : t('insights.pattern.badMoments');
     },
+    signs: signsOf,
     explainedBy: (pattern, all) => {
       const contents = [...foodsThatExplain(pattern, all), ...contentsThatExplain(pattern, all)];
       const others = contents.filter(({ key }) => key !== 'onion-garlic').map(nameInSentence);

@@ -1,7 +1,12 @@
 import { PORTIONS } from '../../domain/diary/entries';
 import { likeliestSuspect } from '../../domain/insights/nextStep';
 import { tierOf } from '../../domain/insights/patternTiers';
-import { POSSIBLE_LINK_LIFT, type DiaryFindings, type Pattern } from '../../domain/patterns/findings';
+import {
+  type DiaryFindings,
+  type Pattern,
+  POSSIBLE_LINK_LIFT,
+  type Rise,
+} from '../../domain/patterns/findings';
 import { capitalised } from '../../i18n/formats';
 import type { Voice } from '../voice';
 import { patternWording } from './patternWording';
@@ -18,15 +23,18 @@ export interface ScoreBar {
 export interface WordedEvidence {
   heading: string;
   text: string;
+  /** Empty for a pattern without a lift. */
   bars: ScoreBar[];
   barsNote: string;
   /** Empty unless the pattern is worth attention: any two sets of meals differ in something. */
   rises: { name: string; figure: string }[];
+  risesTitle: string;
   /** The dishes that most often held it. Empty for a dish. */
   dishes: { name: string; figure: string }[];
 }
 
-function wordBars({ exposures, meanAfter, evidence }: Pattern, { t }: Voice): ScoreBar[] {
+function wordBars({ exposures, meanAfter, lift, evidence }: Pattern, { t }: Voice): ScoreBar[] {
+  if (meanAfter === null || lift === null) return [];
   const portions = PORTIONS.flatMap((portion): ScoreBar[] => {
     const { count, meanAfter: score } = evidence.byPortion[portion];
     const label = t(`insights.evidence.portions.${portion}`, { total: count });
@@ -51,34 +59,24 @@ function wordBars({ exposures, meanAfter, evidence }: Pattern, { t }: Voice): Sc
 function wordBarsNote(pattern: Pattern, voice: Voice): string {
   const { t, number } = voice;
   const others = pattern.evidence.otherMeals.meanAfter;
-  const delay = pattern.evidence.usualDelayHours;
-  const looksSlight = others !== null && pattern.meanAfter < others * POSSIBLE_LINK_LIFT;
+  const looksSlight = others !== null && (pattern.meanAfter ?? 0) < others * POSSIBLE_LINK_LIFT;
   return [
     t('insights.evidence.barsNote'),
-    ...(pattern.standsOut && delay !== null ? [t('insights.evidence.delay', { count: delay })] : []),
     t('insights.evidence.lift', {
-      baseline: number(pattern.baseline, 1),
+      baseline: number(pattern.baseline ?? 0, 1),
       lift: patternWording(voice).lift(pattern.lift),
     }),
     ...(pattern.standsOut && looksSlight ? [t('insights.evidence.sharedHours')] : []),
   ].join(' ');
 }
 
-function wordRises({ evidence }: Pattern, { t, number }: Voice): WordedEvidence['rises'] {
-  return evidence.rises.map(({ sign, after, otherwise }) =>
-    sign === 'looseStools'
-      ? {
-          name: t('insights.evidence.looseStools'),
-          figure: t('insights.evidence.rise', {
-            after: `${Math.round(after * 100)}%`,
-            otherwise: `${Math.round(otherwise * 100)}%`,
-          }),
-        }
-      : {
-          name: t(`diary.symptoms.${sign}`),
-          figure: t('insights.evidence.rise', { after: number(after, 1), otherwise: number(otherwise, 1) }),
-        },
-  );
+function wordRise({ sign, after, otherwise }: Rise, { t, number }: Voice): WordedEvidence['rises'][number] {
+  const isShare = sign === 'looseStools' || sign === 'badMoments';
+  const shown = (value: number): string => (isShare ? `${Math.round(value * 100)}%` : number(value, 1));
+  return {
+    name: isShare ? t(`insights.evidence.${sign}`) : t(`diary.symptoms.${sign}`),
+    figure: t('insights.evidence.rise', { after: shown(after), otherwise: shown(otherwise) }),
+  };
 }
 
 export function wordEvidence(pattern: Pattern, findings: DiaryFindings, voice: Voice): WordedEvidence {
@@ -88,19 +86,22 @@ export function wordEvidence(pattern: Pattern, findings: DiaryFindings, voice: V
   const tier = tierOf(pattern, findings.patterns);
   const contents = wording.explainedBy(pattern, findings.patterns);
   const reading = isSuspect ? 'suspect' : contents && pattern.standsOut ? 'through' : tier;
+  const reaction = pattern.standsOut || isSuspect ? pattern.reaction : null;
 
   return {
     heading: t(isSuspect ? 'insights.evidence.suspect' : `insights.tiers.${tier}`),
     text: [
       reading === 'standsOut' && wording.reaction(pattern),
-
       t(`insights.evidence.reading.${reading}`, { contents }),
     ]
       .filter(Boolean)
       .join(' '),
     bars: wordBars(pattern, voice),
     barsNote: wordBarsNote(pattern, voice),
-    rises: pattern.standsOut || isSuspect ? wordRises(pattern, voice) : [],
+    rises: reaction?.rises.map((rise) => wordRise(rise, voice)) ?? [],
+    risesTitle: reaction
+      ? t(`insights.evidence.${reaction.hours.from > 0 ? 'rises' : 'risesSoon'}`, reaction.hours)
+      : '',
     dishes: (pattern.kind === 'meal' ? [] : pattern.evidence.dishes.slice(0, MOST_DISHES)).map(
       ({ name, count, guessed }) => ({ name: capitalised(name), figure: wording.meals(count, guessed) }),
     ),

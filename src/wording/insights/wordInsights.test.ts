@@ -14,9 +14,28 @@ import { wordProgress } from './wordProgress';
 
 const voice = { t: i18n.getFixedT('en'), ...FORMATS.en };
 
+const progress = (score: number, before: number, ratedDays = 7) => ({
+  score,
+  ratedDays,
+  earlier: { score: before, ratedDays: 7, when: 'weekBefore' as const },
+});
+
+test('the lead figure names its measure, and says when it rests on some days only', () => {
+  assert.deepEqual(wordProgress(progress(6, 6, 3), 'gas', voice), {
+    figure: '6.0',
+    unit: 'out of 10\nGas, rated on 3 of the last 7 days',
+    change: { direction: 'same', text: 'About the same as the week before (rated on 7 days)' },
+  });
+  assert.deepEqual(wordProgress(progress(0.2, 1, 5), 'stools', voice), {
+    figure: '1',
+    unit: 'of 5 days with a stool\nHard or loose, last 7 days',
+    change: { direction: 'lower', text: 'Less often than the week before' },
+  });
+});
+
 test('a change adds up with the figures as shown, and a small one is none', () => {
   const change = (score: number, before: number) =>
-    wordProgress({ score, earlier: { score: before, when: 'weekBefore' } }, voice).change!.text;
+    wordProgress(progress(score, before), 'symptoms', voice).change!.text;
   assert.equal(change(3.44, 9.16), '5.8 lower than the week before');
   assert.equal(change(5, 4), '1.0 higher than the week before');
   assert.equal(change(4.9, 4), 'About the same as the week before');
@@ -42,14 +61,17 @@ test('a tag on day after day is one span, so that its letters do not collide', (
   ]);
 });
 
-test('a reaction names the symptoms that rise, unless nearly all do', () => {
+test('a reaction names the symptoms that rose, and no others', () => {
   const reaction = (...signs: string[]) =>
     patternWording(voice).reaction({
-      evidence: { rises: signs.map((sign) => ({ sign })) },
+      reaction: { rises: signs.map((sign) => ({ sign })) },
     } as unknown as Pattern);
   assert.match(reaction('urgency', 'looseStools'), /more urgency and loose stools /);
-  assert.match(reaction('gas', 'pain', 'bloating', 'looseStools'), /more symptoms and loose stools /);
-  assert.match(reaction(), /more symptoms afterwards/);
+  assert.match(
+    reaction('gas', 'pain', 'bloating', 'looseStools'),
+    /more gas, pain, bloating,? and loose stools /,
+  );
+  assert.match(reaction('badMoments'), /a bad moment more often/);
 });
 
 test('the evidence parts the portions, and tells guessed meals from known ones', () => {
@@ -84,7 +106,7 @@ test('a group is "mostly from" its named foods only when most of its meals name 
 
 test('a dish that is named as its content is listed once', () => {
   const [coffee, dish, latte] = [
-    { kind: 'other', key: 'coffee' },
+    { kind: 'content', key: 'coffee' },
     { kind: 'meal', key: 'coffee' },
     { kind: 'meal', key: 'Latte' },
   ] as Pattern[];

@@ -2,15 +2,18 @@ import type { Pattern } from '../../domain/patterns/findings';
 import type { Voice } from '../voice';
 import { patternWording } from './patternWording';
 
-function spokenRow(pattern: Pattern, all: readonly Pattern[], voice: Voice): string {
+function wordFacts({ possibleLink, exposures, evidence, lift }: Pattern, voice: Voice): string[] {
   const wording = patternWording(voice);
   return [
-    wording.name(pattern),
-    wording.judgement(pattern, all),
-    ...(pattern.possibleLink ? [voice.t('insights.possibleLink')] : []),
-    wording.meals(pattern.exposures, pattern.evidence.guessedMeals),
-    voice.t('insights.pattern.namedLift', { lift: wording.lift(pattern.lift) }),
-  ].join(', ');
+    ...(possibleLink ? [voice.t('insights.possibleLink')] : []),
+    wording.meals(exposures, evidence.guessedMeals),
+    ...(lift === null ? [] : [voice.t('insights.pattern.namedLift', { lift: wording.lift(lift) })]),
+  ];
+}
+
+function spokenRow(pattern: Pattern, all: readonly Pattern[], voice: Voice): string {
+  const wording = patternWording(voice);
+  return [wording.name(pattern), wording.judgement(pattern, all), ...wordFacts(pattern, voice)].join(', ');
 }
 
 /** The row of what stands out. */
@@ -19,16 +22,11 @@ export function wordLeadRow(
   all: readonly Pattern[],
   voice: Voice,
 ): Record<'name' | 'text' | 'facts' | 'spoken', string> {
-  const { t } = voice;
   const wording = patternWording(voice);
   const text = [wording.reaction(pattern), wording.sources(pattern), wording.inseparable(pattern)]
     .filter(Boolean)
     .join(' ');
-  const facts = [
-    ...(pattern.possibleLink ? [t('insights.possibleLink')] : []),
-    wording.meals(pattern.exposures, pattern.evidence.guessedMeals),
-    t('insights.pattern.namedLift', { lift: wording.lift(pattern.lift) }),
-  ].join(' · ');
+  const facts = wordFacts(pattern, voice).join(' · ');
   return { name: wording.name(pattern), text, facts, spoken: `${spokenRow(pattern, all, voice)}. ${text}` };
 }
 

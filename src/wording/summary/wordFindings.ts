@@ -1,6 +1,7 @@
 import { leadFindings, unjudgedGroups } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
-import type { DiaryFindings, Pattern, PatternSubject } from '../../domain/patterns/findings';
+import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
+import type { PatternSubject } from '../../domain/patterns/subjects';
 import { isShared, sharedName } from '../../domain/summary/privacy';
 import type { Summary } from '../../domain/summary/summarise';
 import type { Table } from '../../domain/summary/wordedSummary';
@@ -43,9 +44,7 @@ export function wordFindings(findings: DiaryFindings, withNotes: boolean, voice:
     const factors = findings.factors
       .filter(({ factor, symptoms }) => symptoms === direction && isShared(factor, withNotes))
       // The lead says what a change of diet did.
-      .flatMap(({ factor }) =>
-        factor === 'diet-change' || factor === 'medication' ? [] : t(`summary.inShort.factors.${factor}`),
-      );
+      .flatMap(({ factor }) => (factor === 'diet-change' ? [] : t(`summary.inShort.factors.${factor}`)));
     return factors.length > 0 && t(`summary.inShort.${direction}`, { factors: list(factors) });
   });
   return sentences(wordFoods(findings, withNotes, voice), ...linked).join(' ');
@@ -64,7 +63,7 @@ function wordDetail(
   const through = pattern.kind === 'group' && explainedBy(pattern, all);
   if (through) return t('summary.patterns.through', { foods: through });
 
-  const signs = pattern.evidence.rises.slice(0, MOST_SIGNS).map(({ sign }) => t(`insights.signs.${sign}`));
+  const signs = wording.signs(pattern).slice(0, MOST_SIGNS);
   const companions = pattern.inseparableFrom.map(nameInSentence);
   return sentences(
     companions.length > 0 && t('summary.patterns.eatenWith', { names: nameList(companions, voice) }),

@@ -24,21 +24,26 @@ function wordMeal(meal: ReadMeal, peakDay: Day, withNotes: boolean, voice: Voice
   return `${weekday}${clockText(minuteOfDay(meal))}\u00a0${name}${addsNothing ? '' : ` (${held})`}`;
 }
 
-/** When not all fit, what holds something that stands out comes first, then what holds anything, then the latest. */
+/** When not all fit, what most surely holds something that stands out comes first, then what holds anything, then the latest. */
 function wordMeals(
   { meals, rating }: Peak,
   standingOut: readonly Pattern[],
   withNotes: boolean,
   voice: Voice,
 ): string {
-  const isTrigger = ({ chances, servings }: ReadMeal): boolean =>
-    standingOut.some((pattern) =>
-      pattern.kind === 'meal'
-        ? servings.some(({ dish }) => dish.name === pattern.key)
-        : chances[pattern.key] >= LIKELY,
+  const chanceOfTrigger = ({ chances, servings }: ReadMeal): number =>
+    Math.max(
+      0,
+      ...standingOut.map((pattern) =>
+        pattern.kind === 'meal'
+          ? Number(servings.some(({ dish }) => dish.name === pattern.key))
+          : chances[pattern.key],
+      ),
     );
   const weightOf = (meal: ReadMeal): number =>
-    isTrigger(meal) ? 2 : Math.sign(likelyContents(meal.chances).length);
+    chanceOfTrigger(meal) >= LIKELY
+      ? 1 + chanceOfTrigger(meal)
+      : Math.sign(likelyContents(meal.chances).length);
 
   const shown = new Map<ReadMeal, string>();
   let room = LONGEST.row;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dayOf } from '../../domain/diary/days';
 import { NOTE_TAGS, UNRATED, type DiaryEntry } from '../../domain/diary/entries';
+import { CONTENTS } from '../../domain/foods/contents';
 import { runToEnd } from '../../domain/patterns/slices';
 import { rangeEnding } from '../../domain/summary/dayRange';
 import { summaryPage } from '../../domain/summary/page/summaryPage';
@@ -138,7 +139,12 @@ test('without notes no remedy is named anywhere, and the figures stay the same',
 
 test('without notes, a dish that is a pattern loses its unknown words too', () => {
   const { patterns, page } = worded(
-    onionDiary({ onionMeal: () => ({ mealName: 'Onion soup, Biktarvy' }) }),
+    onionDiary({
+      onionMeal: () => ({
+        mealName: 'Onion soup, Biktarvy',
+        answers: Object.fromEntries(CONTENTS.map((content) => [content, false])),
+      }),
+    }),
     false,
   );
   assert.match(patterns.rows.map(({ cells }) => cells[0]).join(), /Onion soup, …/);

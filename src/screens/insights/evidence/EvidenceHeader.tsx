@@ -26,7 +26,10 @@ export function EvidenceHeader({
   const { t } = voice;
   const worded = wordEvidence(pattern, findings, voice);
   const inseparable = patternWording(voice).inseparable(pattern);
-  const isCorrectable = source === 'own' && pattern.evidence.guessedMeals > 0;
+  const notes = [
+    ...(pattern.lift === null ? [] : [t('insights.evidence.mealsNote')]),
+    ...(source === 'own' && pattern.evidence.guessedMeals > 0 ? [t('insights.evidence.guessNote')] : []),
+  ];
 
   return (
     <>
@@ -36,21 +39,18 @@ export function EvidenceHeader({
           <AppText role="heading" aria-level={2} variant="headline" className="shrink">
             {worded.heading}
           </AppText>
-          {pattern.possibleLink && <Tag label={t('insights.possibleLink')} />}
+          {pattern.possibleLink && !pattern.standsOut && <Tag label={t('insights.possibleLink')} />}
         </View>
         <AppText>{worded.text}</AppText>
         {inseparable && <Notice icon="link" text={inseparable} />}
         {source === 'own' && <StartTestButton subject={pattern} />}
       </Card>
-      <FigureList title={t('insights.evidence.rises')} rows={worded.rises} />
-      <Comparison {...worded} />
+      <FigureList title={worded.risesTitle} rows={worded.rises} />
+      {worded.bars.length > 0 && <Comparison {...worded} />}
       <FigureList title={t('insights.evidence.dishes')} rows={worded.dishes} />
       {source === 'own' && <ToleranceLinks pattern={pattern} />}
       <Section title={t('insights.evidence.meals')}>
-        <AppText tone="muted">
-          {t('insights.evidence.mealsNote')}
-          {isCorrectable && ` ${t('insights.evidence.guessNote')}`}
-        </AppText>
+        {notes.length > 0 && <AppText tone="muted">{notes.join(' ')}</AppText>}
       </Section>
     </>
   );

@@ -6,7 +6,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListCell } from '../../../components/ListCell';
 import { Loaded } from '../../../components/Loaded';
 import { Screen } from '../../../components/Screen';
-import type { Pattern, PatternSubject } from '../../../domain/patterns/findings';
+import type { Pattern } from '../../../domain/patterns/findings';
+import type { PatternSubject } from '../../../domain/patterns/subjects';
 import { useFindings, type DiarySource, type FindingsProps } from '../../../hooks/insights/useInsights';
 import { useVoice } from '../../../hooks/useVoice';
 import { patternWording } from '../../../wording/insights/patternWording';
@@ -19,7 +20,9 @@ function Evidence({ pattern, findings, source }: FindingsProps & { pattern: Patt
       data={pattern.evidence.meals}
       CellRendererComponent={ListCell}
       keyExtractor={({ meal }) => meal.id}
-      renderItem={({ item }) => <FollowedMealRow exposure={item} source={source} />}
+      renderItem={({ item }) => (
+        <FollowedMealRow exposure={item} isScored={pattern.lift !== null} source={source} />
+      )}
       ListHeaderComponent={
         <View className="gap-3 pb-2">
           <EvidenceHeader pattern={pattern} findings={findings} source={source} />

@@ -17,9 +17,11 @@ const ROW = 'mb-2 flex-row items-center gap-2 rounded-entry bg-card px-4 py-3';
 /** Opens the meal on top of the pattern, unless it is only an example. */
 export const FollowedMealRow = memo(function FollowedMealRow({
   exposure,
+  isScored,
   source,
 }: {
   exposure: Exposure;
+  isScored: boolean;
   source: DiarySource;
 }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export const FollowedMealRow = memo(function FollowedMealRow({
     nameOfMeal(meal),
     ...(guessed ? [t('insights.evidence.guess')] : []),
     ...details,
-    t('insights.evidence.mealScore', { score: outcome }),
+    ...(isScored ? [t('insights.evidence.mealScore', { score: outcome })] : []),
   ].join('. ');
 
   const content = (
@@ -48,9 +50,11 @@ export const FollowedMealRow = memo(function FollowedMealRow({
         </AppText>
       </View>
       {guessed && <Tag label={t('insights.evidence.guess')} />}
-      <AppText variant="title" tone="symptom" tabular className="min-w-6 text-right">
-        {outcome}
-      </AppText>
+      {isScored && (
+        <AppText variant="title" tone="symptom" tabular className="min-w-6 text-right">
+          {outcome}
+        </AppText>
+      )}
     </>
   );
   if (source === 'example') {

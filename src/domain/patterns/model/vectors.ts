@@ -1,3 +1,5 @@
+import { mean } from '../../statistics';
+
 /** One number for each observation. */
 export type Vector = number[];
 
@@ -14,7 +16,7 @@ export function dot(a: Vector, b: Vector): number {
 
 /** Adds `factor` times `source` to `target`, in place. */
 export function addScaled(target: Vector, source: Vector, factor: number): void {
-  for (let index = 0, end = target.length; index < end; index += 1) target[index]! += factor * source[index]!;
+  for (let index = 0, end = source.length; index < end; index += 1) target[index]! += factor * source[index]!;
 }
 
 export function logSumExp(logs: readonly number[]): number {
@@ -30,6 +32,11 @@ export function logNormalCdf(z: number): number {
   return -softplus(-logit);
 }
 
-/** The places of the scores. */
-export const highestFirst = (scores: number[]): number[] =>
-  [...scores.keys()].sort((a, b) => scores[b]! - scores[a]!);
+/** The mean of the values' distances from their mean, to a power: 2 gives their variance. */
+export function centralMoment(values: Vector, power: number): number {
+  const centre = mean(values) ?? 0;
+  return mean(values.map((value) => (value - centre) ** power)) ?? 0;
+}
+
+export const quantile = (values: Vector, share: number): number =>
+  Float64Array.from(values).sort()[Math.floor(share * values.length)]!;
