@@ -7,13 +7,14 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.transformer.assetPlugins = [require.resolve('./scripts/web/flattenAssets')];
 
-// Metro bundles all that a library's index names. The app uses none of these parts, which weigh over 500 kB.
+// Metro bundles all that a library's index names. The app uses none of these parts, which weigh over 600 kB.
 const UNUSED = [
-  /\/zod\/.*\/(locales\/index|from-json-schema)\.c?js$/,
+  /\/zod\/.*\/(locales\/index|from-json-schema|compile|serialize)\.c?js$/,
   /\/gifted-charts-core\/dist\/((Bar|Bubble|CandleStick|Pie|Radar)Chart|PopulationPyramid|LineChart\/LineChartBiColor)/,
 ];
 const UNUSED_ON_WEB = [
   ...UNUSED,
+  /\/react-native-gesture-handler\/.*\/web_hammer\//,
   /\/react-native-reanimated\/.*\/layoutReanimation\/default(Animations|Transitions)\//,
 ];
 
