@@ -17,8 +17,8 @@ import {
   type Completion,
   type Indexed,
 } from '../words/completion';
-import { isInflectionOf } from '../words/inflection';
-import { keysOf } from '../words/term';
+import { isInflectionOf, stemsOf } from '../words/inflection';
+import { searchTextOf } from '../words/nameSearch';
 
 /** Without a scan it is opened by its barcode. */
 export interface OwnProduct {
@@ -46,19 +46,23 @@ function indexFoods(language: Language): SuggestionIndex {
   const byKey = new Map<string, Indexed<Suggestion>>();
   for (const from of [language, ...LANGUAGES.filter((other) => other !== language)]) {
     for (const food of CATALOGUE) {
-      const [shown = ''] = keysOf(food.name[from]);
+      let shown: string | undefined;
       for (const name of namesOf(food, from)) {
         const entry = indexed<Suggestion>({ name, kind: 'catalogue', food, rank: 1 });
         const key = entry.starts[0] ?? '';
+        shown ??= key;
+        if (byKey.has(key) || CLASS_NAME.test(name)) continue;
         if (key !== shown && !isInflectionOf(key, shown)) entry.item.rank += RANKS_LATER.otherName;
         if (from !== language) entry.item.rank += RANKS_LATER.otherLanguage;
         if (food.type === 'dish') entry.item.rank += RANKS_LATER.dish;
         if (food.type !== 'plain' && /^[A-Z]/.test(name)) entry.item.rank += RANKS_LATER.brand;
-        if (!byKey.has(key) && !CLASS_NAME.test(name)) byKey.set(key, entry);
+        byKey.set(key, entry);
       }
     }
   }
-  return [...byKey.values()];
+  const index = [...byKey.values()];
+  searchTextOf(index);
+  return index;
 }
 
 /** Every food and dish that the app knows by name. Built on first use. */
@@ -84,11 +88,17 @@ export function scanIdsNamedLike(typed: string, products: SuggestionIndex, most:
 export const isFoodText = (typed: string): boolean =>
   typed.trim().length > 1 && /\p{L}/u.test(typed) && !/\d{6}|:\/\//.test(withoutFiller(typed));
 
-const isSameFood = (one: Completed<Suggestion>, other: Completed<Suggestion>): boolean =>
-  isInflectionOf(one.key, other.key) || isInflectionOf(other.key, one.key);
-
-const withoutRepeats = (foods: readonly Completed<Suggestion>[]): Completed<Suggestion>[] =>
-  foods.filter((food, at) => !foods.slice(0, at).some((earlier) => isSameFood(earlier, food)));
+/** A plural and its singular are one food. */
+function withoutRepeats(foods: readonly Completed<Suggestion>[]): Completed<Suggestion>[] {
+  const [keys, singulars]: [string[], string[]] = [[], []];
+  return foods.filter(({ key }) => {
+    const stems = stemsOf(key);
+    const isRepeat = singulars.includes(key) || stems.some((stem) => keys.includes(stem));
+    keys.push(key);
+    singulars.push(...stems);
+    return !isRepeat;
+  });
+}
 
 /** A name that the catalogue lacks, but that can be judged by its words: "red onion", "apple pie". */
 function asTyped(typed: string): Completed<Suggestion>[] {

@@ -63,6 +63,7 @@ export const mealDictionary = once(
     new Dictionary([wordTerms(), foodTerms(), ownTerms()], {
       isTelling,
       needsCloseSlip: () => true,
+      trustsInitial: true,
     }),
 );
 

@@ -1,4 +1,7 @@
+const BEYOND_ASCII = /[^ -~]/;
+
 /** The form in which names are compared and searched: no case, accents or extra spaces. */
 export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
+  const plain = BEYOND_ASCII.test(text) ? text.normalize('NFKD').replace(/\p{M}/gu, '') : text;
+  return plain.toLowerCase().replace(/\s+/g, ' ').trim();
 }

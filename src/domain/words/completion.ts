@@ -1,6 +1,6 @@
 import { foldText } from '../text/foldText';
-import { isInflectionOf } from './inflection';
-import { letterBits } from './letterBits';
+import { stemsOf } from './inflection';
+import { atWordStart, namesHolding } from './nameSearch';
 import { isOneSlipApart } from './slips';
 
 /** Something that typing can complete to. */
@@ -14,7 +14,6 @@ export interface Indexed<Item extends Completion> {
   item: Item;
   /** The name without case, accents, spaces or signs, and the same from each later word on. */
   starts: readonly string[];
-  letters: number;
 }
 
 export interface Completed<Item extends Completion> {
@@ -31,14 +30,22 @@ const MIN_LOOSE_LENGTH = 4;
 /** What stands before it in a compound is a word too: there is no "aple" in "maple". */
 const MIN_FIRST_PART_LENGTH = 3;
 
-const wordsOf = (text: string): string[] =>
-  foldText(text)
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\d]+/gu) ?? [];
+/** Most names are written so, and need no folding. */
+const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/i;
+
+function wordsOf(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
+  return (
+    foldText(text)
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\d]+/gu) ?? []
+  );
+}
 
 export function indexed<Item extends Completion>(item: Item): Indexed<Item> {
-  const starts = wordsOf(item.name).map((_, at, words) => words.slice(at).join(''));
-  return { item, starts, letters: letterBits(starts[0] ?? '') };
+  const starts = wordsOf(item.name);
+  for (let at = starts.length - 2; at >= 0; at--) starts[at] += starts[at + 1]!;
+  return { item, starts };
 }
 
 function startsThroughSlip(key: string, typed: string): boolean {
@@ -49,14 +56,14 @@ function startsThroughSlip(key: string, typed: string): boolean {
   return false;
 }
 
-function closenessAsTyped(starts: readonly string[], typed: string): number | null {
+function closenessAsTyped(starts: readonly string[], typed: string, stems: readonly string[]): number | null {
   const key = starts[0] ?? '';
   const at = key.indexOf(typed);
   if (at === 0) return key === typed ? CLOSENESS.whole : CLOSENESS.start;
   if (at > 0 && starts.some((start) => start.startsWith(typed))) return CLOSENESS.laterWord;
   if (typed.length < MIN_LOOSE_LENGTH) return null;
   if (at >= MIN_FIRST_PART_LENGTH) return CLOSENESS.inside;
-  return key.length < typed.length && isInflectionOf(typed, key) ? CLOSENESS.whole : null;
+  return stems.includes(key) ? CLOSENESS.whole : null;
 }
 
 function closenessThroughSlip(starts: readonly string[], typed: string): number | null {
@@ -74,44 +81,14 @@ export const isSlip = ({ closeness }: Completed<Completion>): boolean => closene
 
 export const isWhole = ({ closeness }: Completed<Completion>): boolean => closeness === CLOSENESS.whole;
 
-const byPair = new WeakMap<object, Map<string, readonly Indexed<Completion>[]>>();
-
-/** The names that hold these two letters side by side. Each pair is looked for once, when it is first typed. */
-function namesWith<Item extends Completion>(
-  pair: string,
-  names: readonly Indexed<Item>[],
-): readonly Indexed<Item>[] {
-  if (!byPair.has(names)) byPair.set(names, new Map());
-  const known = byPair.get(names) as Map<string, readonly Indexed<Item>[]>;
-  if (!known.has(pair)) {
-    const bits = letterBits(pair);
-    known.set(
-      pair,
-      names.filter((name) => (name.letters & bits) === bits && name.starts[0]?.includes(pair)),
-    );
-  }
-  return known.get(pair) ?? [];
-}
-
-/** A name that is one slip away holds one of these pairs, since a slip touches at most two letters side by side. */
-function pairsDespiteSlip(typed: string): string[] {
-  const later = typed.length > 4 ? [typed.slice(3, 5)] : [typed.slice(2), `${typed[2]}${typed[1]}`];
-  return [typed.slice(0, 2), ...later];
-}
-
 function closest<Item extends Completion>(
-  typed: string,
-  names: readonly Indexed<Item>[],
+  names: ReadonlySet<Indexed<Item>>,
   most: number,
-  slips: 0 | 1,
+  closenessOf: (starts: readonly string[]) => number | null,
 ): Completed<Item>[] {
   const best: Completed<Item>[] = [];
-  const typedLetters = letterBits(typed);
   for (const name of names) {
-    const lacking = typedLetters & ~name.letters;
-    // A slip or an ending explains one letter that the name lacks, and no second.
-    if (lacking & (lacking - 1)) continue;
-    const closeness = slips ? closenessThroughSlip(name.starts, typed) : closenessAsTyped(name.starts, typed);
+    const closeness = closenessOf(name.starts);
     if (closeness === null) continue;
     const found = { item: name.item, key: name.starts[0] ?? '', closeness };
     const worst = best[most - 1];
@@ -129,7 +106,18 @@ export function completeAsTyped<Item extends Completion>(
   most: number,
 ): Completed<Item>[] {
   const typed = wordsOf(text).join('');
-  return typed.length < MIN_LENGTH ? [] : closest(typed, namesWith(typed.slice(0, 2), names), most, 0);
+  if (typed.length < MIN_LENGTH) return [];
+  const isLoose = typed.length >= MIN_LOOSE_LENGTH;
+  const stems = isLoose ? stemsOf(typed) : [];
+  const fragments = [typed, ...stems].map(atWordStart).concat(isLoose ? typed : []);
+  return closest(namesHolding(fragments, names), most, (starts) => closenessAsTyped(starts, typed, stems));
+}
+
+/** One slip leaves a half of the text whole, unless it swaps the two letters in the middle. */
+function fragmentsDespiteSlip(typed: string): string[] {
+  const half = Math.floor(typed.length / 2);
+  const swapped = `${typed.slice(0, half - 1)}${typed[half]}${typed[half - 1]}`;
+  return [atWordStart(typed.slice(0, half)), typed.slice(half), atWordStart(swapped)];
 }
 
 /** The same, or if there are none, those that are one slip away. */
@@ -141,10 +129,7 @@ export function complete<Item extends Completion>(
   const typed = wordsOf(text).join('');
   const asTyped = completeAsTyped(typed, names, most);
   if (asTyped.length > 0 || typed.length < MIN_LOOSE_LENGTH) return asTyped;
-  const pairs = pairsDespiteSlip(typed);
-  const near = pairs.flatMap((pair) => closest(typed, namesWith(pair, names), most, 1));
-  return near
-    .filter(({ item }, at) => near.findIndex((each) => each.item === item) === at)
-    .sort(byCloseness)
-    .slice(0, most);
+  return closest(namesHolding(fragmentsDespiteSlip(typed), names), most, (starts) =>
+    closenessThroughSlip(starts, typed),
+  );
 }

@@ -3,6 +3,7 @@ import type { Term } from './term';
 
 export const HEAD_LENGTH = 2;
 const START_LENGTH = 4;
+const SECOND_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Groups names for a search by some part of their key. */
 export function groupByKey<Part, Name extends { key: string }>(
@@ -25,24 +26,23 @@ export interface Guessing {
   isTelling: (term: Term, text: string, word: string) => boolean;
   /** Whether only a slip of typing is repaired into a name, and not any misread letter. */
   needsCloseSlip: (term: Term) => boolean;
+  /** Whether a word's first letter is taken to be right, as in typed text. */
+  trustsInitial?: boolean;
 }
 
 /** All the names that one reader knows. */
 export class Dictionary {
   readonly terms: ReadonlyMap<string, Term>;
   readonly guessing: Guessing;
+  private readonly byHead: ReadonlyMap<string, Term[]>;
+  private readonly measuredHeads = new Set<string>();
   private readonly longestByStart = new Map<string, number>();
-  private byHead: Map<string, Term[]> | undefined;
 
   /** A name that is in several of the sources has the meaning of the last. */
   constructor(sources: readonly ReadonlyMap<string, Term>[], guessing: Guessing) {
     const terms = new Map<string, Term>();
-    for (const source of sources)
-      source.forEach((term, key) => {
-        terms.set(key, term);
-        const start = key.slice(0, START_LENGTH);
-        if (key.length > (this.longestByStart.get(start) ?? 0)) this.longestByStart.set(start, key.length);
-      });
+    for (const source of sources) source.forEach((term, key) => terms.set(key, term));
+    this.byHead = groupByKey([...terms.values()], (key) => key.slice(0, HEAD_LENGTH));
     this.terms = terms;
     this.guessing = guessing;
   }
@@ -54,13 +54,31 @@ export class Dictionary {
 
   /** The names that start with these `HEAD_LENGTH` letters. */
   withHead(head: string): readonly Term[] {
-    this.byHead ??= groupByKey([...this.terms.values()], (key) => key.slice(0, HEAD_LENGTH));
     return this.byHead.get(head) ?? [];
+  }
+
+  withInitial(letter: string): Term[] {
+    const terms: Term[] = [];
+    for (const second of SECOND_LETTERS) terms.push(...this.withHead(letter + second));
+    return terms;
   }
 
   /** The length of the longest name that starts as this key does. Undefined for a key that is too short to tell. */
   longestLike(key: string): number | undefined {
-    return key.length < START_LENGTH ? undefined : (this.longestByStart.get(key.slice(0, START_LENGTH)) ?? 0);
+    if (key.length < START_LENGTH) return undefined;
+    const start = key.slice(0, START_LENGTH);
+    return this.longestByStart.get(start) ?? this.measure(key.slice(0, HEAD_LENGTH)).get(start) ?? 0;
+  }
+
+  /** The names with a head are measured when a word first has it. */
+  private measure(head: string): ReadonlyMap<string, number> {
+    if (this.measuredHeads.has(head)) return this.longestByStart;
+    this.measuredHeads.add(head);
+    this.withHead(head).forEach(({ key }) => {
+      const start = key.slice(0, START_LENGTH);
+      if (key.length > (this.longestByStart.get(start) ?? 0)) this.longestByStart.set(start, key.length);
+    });
+    return this.longestByStart;
   }
 }
 

@@ -60,10 +60,11 @@ export function findInflected(word: string, terms: ReadonlyMap<string, Term>): T
   return undefined;
 }
 
-/** Whether the word is a plural or a diminutive of the key. */
+/** What the word could be a plural or a diminutive of. */
+export const stemsOf = (word: string): string[] =>
+  (endingsOf(word) ?? [])
+    .filter(({ ending, fits }) => fits !== isAdjective && ending.test(word))
+    .map(({ ending, stem }) => word.replace(ending, stem));
+
 export const isInflectionOf = (word: string, key: string): boolean =>
-  word[0] === key[0] &&
-  word !== key &&
-  !!endingsOf(word)?.some(
-    ({ ending, stem, fits }) => fits !== isAdjective && word.replace(ending, stem) === key,
-  );
+  word[0] === key[0] && word.length > key.length && stemsOf(word).includes(key);

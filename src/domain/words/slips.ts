@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { cached } from '../cached';
 import { Dictionary, groupByKey, perDictionary } from './dictionary';
 import { letterBits } from './letterBits';
 import { LOOK_ALIKE_LETTERS, LOOK_ALIKE_SIGNS, NEVER_GUESSED, SHORT_LOOK_ALIKE_LETTERS } from './spelling';
@@ -59,12 +60,17 @@ function indexNames(terms: readonly Term[], length: number): NamesOfLength {
   };
 }
 
-/** Each length is indexed when a word first needs it. */
-const namesByLength = perDictionary(({ terms }) => {
-  const byLength = groupByKey([...terms.values()], (key) => key.length);
-  const indexed: NamesOfLength[] = [];
-  return (length: number) => (indexed[length] ??= indexNames(byLength.get(length) ?? [], length));
-});
+const MOST_INITIALS = 100;
+
+/** The names with an initial, or all names for ''. Each length is indexed when a word first needs it. */
+const namesByLength = perDictionary((dictionary) =>
+  cached((initial) => {
+    const terms = initial ? dictionary.withInitial(initial) : [...dictionary.terms.values()];
+    const byLength = groupByKey(terms, (key) => key.length);
+    const indexed: NamesOfLength[] = [];
+    return (length: number) => (indexed[length] ??= indexNames(byLength.get(length) ?? [], length));
+  }, MOST_INITIALS),
+);
 
 /** One letter wrong, missing, extra, or swapped with its neighbour. Far cheaper than a full edit distance. */
 export function isOneSlipApart(word: string, key: string): boolean {
@@ -89,7 +95,7 @@ function addNear(near: Term[], word: string, letters: number, slips: 1 | 2, name
 
 function termsWithin(dictionary: Dictionary, word: string, slips: 1 | 2): Term[] {
   const near: Term[] = [];
-  const namesOf = namesByLength(dictionary);
+  const namesOf = namesByLength(dictionary)(dictionary.guessing.trustsInitial ? word.charAt(0) : '');
   const letters = letterBits(word);
   let start = '';
   let end = '';
