@@ -3,7 +3,8 @@ import { foldText } from '../text/foldText';
 import { readWords } from '../words/readWords';
 import { withDosesRead } from './doses';
 import { mealDictionary, senseOf } from './mealDictionary';
-import { phrasesOf, sensesIn } from './phrases';
+import { phrasesOf } from './phrases';
+import { sensesIn } from './senses/sensesIn';
 import type { NameWord } from './words/mealWord';
 
 export type { NameWord };

@@ -91,6 +91,7 @@ test('a free-from word reaches its own food and every guess, but no other named 
     'tosti van glutenvrij brood': '',
     'cappuccino met lactosevrije melk': 'coffee',
     'glutenvrij brood en een cracker': 'wheat',
+    'oat latte and Blorf yoghurt': 'lactose coffee',
     'low FODMAP garlic bread': '',
     'decaf latte': 'lactose',
     'Heineken 0,0': '',
@@ -218,6 +219,79 @@ test('what takes the place of garlic or milk rules it out', () => {
     'coconut milk ice cream': '',
     'Custard, vanilla, lactose free': '',
     'Schär, Blorf, white bread': '',
+  });
+});
+
+test('a food that only lends its name is not eaten, in Dutch compounds too', () => {
+  holds({
+    amandelpasta: '',
+    volkorenpasta: 'wheat',
+    bierkaas: '',
+    wijnbladeren: '',
+    sojavla: '',
+    'rye whisky': 'alcohol',
+    'hot dog bun': 'wheat',
+    'collard wrap': '',
+    'butter for toast': '',
+    'rice for dinner': '',
+    'buckwheat chia crepe': 'lactose',
+    'chocolate muffin': 'wheat fatty',
+  });
+});
+
+test('bread, pasta and milk are only likely beside an unknown brand, or what they are imitated with', () => {
+  for (const name of ['Blorf bread', 'courgette pasta', 'almond crackers', 'bloemkoolcouscous'])
+    assert.equal(chance(name, 'wheat'), 0.9, name);
+  for (const name of ['Blorf yoghurt', 'banana ice cream']) assert.equal(chance(name, 'lactose'), 0.9, name);
+  for (const name of ['white bread', 'onion bagel', 'tuna pasta'])
+    assert.equal(chance(name, 'wheat'), 1, name);
+});
+
+test('the name of a preparation, a cut or a repaired word leaves the recipe open', () => {
+  for (const name of ['coconut squares', 'orange dream', 'apricot chops', 'bananna', 'blorf tea', 'potatoes'])
+    assert.ok(chance(name, 'wheat') > 0 && chance(name, 'lactose') > 0, name);
+  assert.ok(onion('crackers') > 0);
+  for (const name of ['apple slices', 'frozen mango', 'groene thee'])
+    assert.equal(chance(name, 'lactose'), 0, name);
+  holds({ 'hot cocoa': 'lactose', 'milky tea': 'lactose', 'hot chocolate with water': '' });
+  assert.ok(onion('salmon with dill') > onion('salmon with potatoes'));
+});
+
+test('a description after a comma belongs to the food before it', () => {
+  holds({
+    'bagel, seasoned': 'wheat',
+    'dark chocolate, Mexican style': '',
+    'chicken, marinated': 'onion-garlic',
+  });
+});
+
+test('light, mild and alcohol-free speak of their own food alone', () => {
+  holds({
+    'light mayo': '',
+    'halfvolle mayonaise': '',
+    'magere ham en friet': 'fatty',
+    'mild cheddar, vindaloo': 'onion-garlic spicy',
+  });
+});
+
+test('a free-from range, or a leading gluten-free, reaches the food that it is said of', () => {
+  holds({
+    'Tesco free from bread': '',
+    'gluten-free lemon and basil penne': '',
+    'gluten-free oats and toast': 'wheat',
+  });
+  assert.equal(readMealName('free from bread').kind, 'bread');
+});
+
+test('a dish from someone else’s kitchen keeps its onion, whatever the user cooks', () => {
+  readsAs((name) => readMealName(name).onionBesidesCook >= LIKELY, {
+    "Blorf's marinara sauce": true,
+    'Mum’s lasagne': true,
+    'soep bij vrienden': true,
+    falafel: true,
+    "shepherd's pie": false,
+    "taco's met kip": false,
+    "homemade Blorf's soup": false,
   });
 });
 

@@ -50,7 +50,29 @@ const saysHomemade = (words: readonly NameWord[]): boolean | undefined =>
 const isUsuallyHomemade = (food: Food | undefined): boolean =>
   !food || !food.isBought || MAY_HIDE_ONION.includes(food.id);
 
-/** A course is what stands between two commas. `isHomemade` is what the name says of the whole meal. */
+/** A course is what stands between two commas. One that only describes belongs to the last: "bagel, seasoned". */
+function coursesOf(words: readonly NameWord[]): NameWord[][] {
+  const courses: NameWord[][] = [];
+  for (const course of splitAt(words, ({ isSign }) => isSign)) {
+    const last = courses.at(-1);
+    if (last && course.every(({ sense }) => sense && !isFood(sense))) last.push(...course);
+    else courses.push(course);
+  }
+  return courses;
+}
+
+const POSSESSIVE = /\S{1,30}['’]s /;
+/** In Dutch the same ending makes the plural of a food: "pizza's". */
+function namesAnotherCook(name: string, words: readonly NameWord[]): boolean {
+  const owner = POSSESSIVE.exec(name);
+  if (!owner) return false;
+  const at = foldName(name).indexOf(foldName(owner[0]));
+  return words.some(
+    ({ start, sense, isGuess }) => start === at && (!sense || isGuess || sense.role === 'style'),
+  );
+}
+
+/** `isHomemade` is what the name says of the whole meal. */
 function partsOf(course: readonly NameWord[], lowered: RuledOut['lowered'], isHomemade?: boolean): Part[] {
   const senses = sensesOf(course);
   const byTaste = shareByTaste(senses);
@@ -97,7 +119,8 @@ function foodsLeftIn(
 }
 
 function read(name: string): NameReading {
-  const { eaten, lowered } = ruledOut(nameWords(name.slice(0, MAX_PRODUCT_NAME_LENGTH)));
+  const cut = name.slice(0, MAX_PRODUCT_NAME_LENGTH);
+  const { eaten, lowered } = ruledOut(nameWords(cut));
   const namesFood = eaten.some(({ sense }) => isFood(sense));
   const words = eaten.filter(({ sense }) => !namesFood || sense?.role !== 'occasion');
   const senses = sensesOf(words);
@@ -106,15 +129,14 @@ function read(name: string): NameReading {
   if (kind === 'medicine')
     return { chances: combined([]), foodIds: [], foods: [], kind, isUnderstood, onionBesidesCook: 0 };
 
-  // "Soup, canned" was bought, but "soup with canned tomatoes" was not.
-  const isHomemade = saysHomemade(
-    phrasesOf(words)
-      .filter((phrase) => !sensesOf(phrase).some(isFood))
-      .flat(),
-  );
-  const parts = splitAt(words, ({ isSign }) => isSign).flatMap((course) =>
-    partsOf(course, lowered, isHomemade),
-  );
+  // "Soup, canned" was bought, but "soup with canned tomatoes" was not. "Mum's soup" is from another kitchen.
+  const isHomemade =
+    saysHomemade(
+      phrasesOf(words)
+        .filter((phrase) => !sensesOf(phrase).some(isFood))
+        .flat(),
+    ) ?? (namesAnotherCook(cut, words) ? false : undefined);
+  const parts = coursesOf(words).flatMap((course) => partsOf(course, lowered, isHomemade));
   const tellsAnything = words.some(
     (word) => !isUnknown(word) && (isFood(word.sense) || word.sense?.kind || word.sense?.role === 'occasion'),
   );

@@ -1,5 +1,6 @@
-import { CONTENTS, type Chances, type Content } from '../foods/contents';
+import { CONTENTS, groupOf, type Chances, type Content } from '../foods/contents';
 import { KINDS, type FoodKind } from '../foods/kinds';
+import { senseOf } from './mealDictionary';
 import { isJoiner, phrasesOf } from './phrases';
 import { isFood, type NameWord } from './words/mealWord';
 
@@ -29,11 +30,16 @@ interface Exclusion {
   reaches: readonly NameWord[];
   /** "Pizza instead of pasta" still holds wheat. */
   spares?: NameWord;
+  /** Who avoids gluten does so in the whole meal, but lean ham says nothing of the chips beside it. */
+  isLocal?: boolean;
 }
 
 const roleOf = (word: NameWord | undefined): string | undefined => word?.sense?.role;
 const substanceOf = (word: NameWord | undefined): Content | undefined =>
   SUBSTANCES.get(word?.term?.key ?? '');
+/** By the word alone: its phrase may have made it less sure, but it is no guess about a recipe. */
+const namesOutright = (word: NameWord | undefined, content: Content): boolean =>
+  !!word?.term && senseOf(word.term)?.holds[content] === 1;
 const certainIn = (word: NameWord | undefined): Content[] =>
   CONTENTS.filter((content) => word?.sense?.holds[content] === 1 || substanceOf(word) === content);
 
@@ -49,7 +55,14 @@ function reachOf(words: readonly NameWord[], cue: NameWord, contents: readonly C
     phrase.filter((word) => isFood(word.sense) && !substanceOf(word));
   const holds = (phrase: NameWord[]): boolean =>
     foodsOf(phrase).some(({ sense }) => contents.some((content) => sense?.holds[content]));
-  if (foodsOf(own).length > 0) return own;
+  // "Gluten-free lemon and basil penne".
+  const runsOn =
+    own[0] === cue &&
+    contents.includes('wheat') &&
+    !holds(own) &&
+    words[words.indexOf(own.at(-1)!) + 1]?.isSign === false &&
+    foodsOf(own).every(({ sense }) => sense?.food?.type === 'plain' && sense.food.aisle !== 'grains');
+  if (foodsOf(own).length > 0) return runsOn ? own.concat(phrases[at + 1] ?? []) : own;
   return phrases.slice(0, at).findLast(holds) ?? phrases.slice(at).find(holds) ?? [];
 }
 
@@ -133,6 +146,7 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
       exclusions.push({
         contents: frees,
         left: LEFT,
+        isLocal: !frees.some(groupOf),
         reaches:
           role === 'diet'
             ? reachOf(words, word, frees)
@@ -143,7 +157,7 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
     if (
       food?.id === 'water' &&
       roleOf(words[at - 1]) === 'with' &&
-      words.some(({ sense }) => sense?.kind === 'cereal')
+      words.some(({ sense }) => sense?.kind === 'cereal' || sense?.food?.id === 'hot-chocolate')
     )
       exclusions.push({ contents: ['lactose'], left: LEFT, reaches: [] });
     const isNutMilk = food?.kind === 'nut' && words[at + 1]?.term?.id === 'milk';
@@ -153,11 +167,12 @@ export function ruledOut(words: readonly NameWord[]): RuledOut {
   const lowered = (holds: Partial<Chances>, word?: NameWord): Partial<Chances> => {
     if (exclusions.length === 0) return holds;
     const rest = { ...holds };
-    for (const { contents, left, reaches, spares } of exclusions) {
-      if (word && word === spares) continue;
+    for (const { contents, left, reaches, spares, isLocal } of exclusions) {
+      if (word && (word === spares || (isLocal && !reaches.includes(word)))) continue;
       for (const content of contents) {
         const chance = rest[content];
-        if (chance && (chance < 1 || (word && reaches.includes(word)))) rest[content] = chance * left;
+        if (chance && (!namesOutright(word, content) || (word && reaches.includes(word))))
+          rest[content] = chance * left;
       }
     }
     return rest;

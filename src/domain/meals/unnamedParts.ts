@@ -40,7 +40,9 @@ const ANY_OTHER_RECIPE: Partial<Chances> = {
 };
 
 /** Bread and ham differ by brand. */
-const ANY_PRODUCT: Partial<Chances> = { wheat: 0.02, lactose: 0.03 };
+const ANY_PRODUCT: Partial<Chances> = { 'onion-garlic': 0.02, wheat: 0.02, lactose: 0.03 };
+/** What has to be cooked now and then gets some flour or milk. */
+const ANY_COOKING: Partial<Chances> = { wheat: 0.02, lactose: 0.02 };
 const ANY_MIXED_DRINK: Partial<Chances> = { lactose: 0.03, fructose: 0.05 };
 
 /** How often a food is cooked with onion or garlic once it is part of a recipe that the name doesn't give. */
@@ -53,8 +55,8 @@ const COOKED_WITH_ONION: Partial<Record<MealKind, number>> = {
   noodles: 0.45,
   vegetable: 0.4,
   potato: 0.35,
-  herb: 0.25,
-  grain: 0.2,
+  herb: 0.4,
+  grain: 0.3,
   egg: 0.15,
 };
 /** "Salmon with potatoes" is as often two plain foods as it is a recipe. */
@@ -69,11 +71,17 @@ const IN_A_SAUCE: readonly (MealKind | undefined)[] = ['meat', 'fish', 'vegetabl
 /** The milk that goes on cereal. Oats are also made with water. */
 const WITH_MILK = { product: 0.68, plain: 0.4 };
 
+/** After a food these name something that was made of it: "coconut squares". */
+const MADE_SHAPES = wordSet(
+  'square, bark, blossom, ribbon, ring, stick, star, swirl, shell, grit, freeze, snack',
+);
+
+/** An everyday word that neither measures nor describes is a recipe's own name: "orange dream". */
+const namesPreparation = ({ term }: NameWord): boolean =>
+  !!term && (term.role === 'other' || PRODUCT_WORDS.has(term.key) || MADE_SHAPES.has(term.key));
+
 const isTelling = (word: NameWord): boolean =>
-  isFood(word.sense) ||
-  word.sense?.role === 'style' ||
-  isUnknown(word) ||
-  PRODUCT_WORDS.has(word.term?.key ?? '');
+  isFood(word.sense) || word.sense?.role === 'style' || isUnknown(word) || namesPreparation(word);
 
 /** "Shiitake mushrooms" and "beef steak" each name one thing twice. */
 function subjectOf({ sense, text }: NameWord): string {
@@ -96,6 +104,12 @@ function isProduct(phrase: readonly NameWord[]): boolean {
   return head?.role === 'ingredient' && head.food?.type !== 'plain';
 }
 
+const FLAVOURS: readonly MealKind[] = ['herb', 'spice', 'vinegar', 'soySauce'];
+
+/** Nobody eats these beside a food, so "fish with dill" is a recipe. So is pasta with anything savoury. */
+const isCookedTogether = (kinds: readonly MealKind[]): boolean =>
+  kinds.some((kind) => FLAVOURS.includes(kind) || kind === 'pasta' || kind === 'noodles');
+
 function onionInPan(course: readonly NameWord[]): number {
   const kinds = kindsIn(course);
   const isPasta = kinds.includes('pasta') || kinds.includes('noodles');
@@ -105,7 +119,7 @@ function onionInPan(course: readonly NameWord[]): number {
   if (phrases.some((phrase) => isRecipe(phrase) && !isProduct(phrase)))
     return course.some(({ sense }) => sense?.kind === 'bread') ? most * SIDE_BY_SIDE : most;
   const cooked = phrases.filter((phrase) => kindsIn(phrase).some((kind) => kind in COOKED_WITH_ONION));
-  if (cooked.length > 1) return most * SIDE_BY_SIDE;
+  if (cooked.length > 1) return isCookedTogether(kinds) ? most : most * SIDE_BY_SIDE;
   const isSavoury = course.some(({ sense }) => sense?.taste === 'savoury');
   return isSavoury && !hasWordOf(AS_IT_CAME, course) ? Math.min(most, BY_ITSELF) : 0;
 }
@@ -122,12 +136,16 @@ export function unnamedParts(course: readonly NameWord[]): Partial<Chances>[] {
   const hasUnknown = course.some(isUnknown);
   if (foods.length === 0) return hasUnknown ? [UNKNOWN_COURSE] : [];
   const added = { 'onion-garlic': onionInPan(course), lactose: milkOnCereal(course) };
+  const isUnsure = course.some(({ sense, isGuess }) => !sense || isGuess);
   const isOpen =
-    hasUnknown ||
+    isUnsure ||
     (subjectsIn(course) > 1 && foods.some(({ kind }) => kind && kind in COOKED_WITH_ONION)) ||
     phrasesOf(course).some(isRecipe);
-  if (foods.every(({ kind }) => isDrink(kind))) return isOpen ? [ANY_MIXED_DRINK] : [];
-  if (!isOpen) return foods.some(({ food }) => food?.type === 'product') ? [added, ANY_PRODUCT] : [added];
+  if (!isUnsure && foods.every(({ kind }) => isDrink(kind))) return isOpen ? [ANY_MIXED_DRINK] : [];
+  if (!isOpen) {
+    if (foods.some(({ food }) => food?.type === 'product')) return [added, ANY_PRODUCT];
+    return added['onion-garlic'] > 0 ? [added, ANY_COOKING] : [added];
+  }
   const hasUnknownSide = phrasesOf(course).some((phrase) => phrase.every(isUnknown));
   return [
     added,

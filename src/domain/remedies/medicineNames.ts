@@ -57,7 +57,8 @@ const OTHER_MEDICINES = `painkiller, laxative, antibiotic, antacid, antihistamin
   antibioticum, maagtablet, ibuprofen, Nurofen, Advil, naproxen, diclofenac, aspirin, aspirine, codeine, omeprazole,
   omeprazol, pantoprazol, lansoprazole, Rennie, Gaviscon, Maalox, Tums, Andrews, Dulcolax, bisacodyl, senna,
   lactulose, Norit, Pepto-Bismol, Silicolgel, Enterosgel, Motilium, domperidon, Spasmomen, sertraline, citalopram,
-  metformin, metformine, cetirizine, melatonin, melatonine, iron tablet, ijzertablet, Lemsip, Strepsils`;
+  metformin, metformine, cetirizine, melatonin, melatonine, iron tablet, ijzertablet, Lemsip, Strepsils,
+  Kyolic, aged garlic extract, odourless garlic, odorless garlic, knoflookdragee`;
 
 /** Every word by which a medicine is known in the name of a meal, comma-separated. */
 export const MEDICINE_NAMES = [

@@ -96,7 +96,7 @@ export const DRINKS: readonly FoodEntry[] = [
         root beer, Irn-Bru, Dr Pepper, cordial, Ribena, Vimto, Robinsons, orange squash, iced tea,
         ice tea, Lucozade, mocktail, bitter lemon, Aquarius, drink, ginger shot, Tango, Oasis,
         Capri-Sun, Schweppes, Mountain Dew, Fruit Shoot, grenadine, fruit punch`,
-      nl: `fris, frisdrank, limonade, ranja, sinas, ijsthee, Rivella, sportdrank, drank, gembershot,
+      nl: `fris, gemberbier, frisdrank, limonade, ranja, sinas, ijsthee, Rivella, sportdrank, drank, gembershot,
         Crystal Clear, Roosvicee, Karvan Cévitam, Wicky, Fuze Tea, Sisi, Sourcy, aanmaaklimonade`,
       variants: '🥤',
       holds: { fructose: 25 },

@@ -257,7 +257,7 @@ export const GRAINS: readonly FoodEntry[] = [
     },
     {
       id: 'cornflakes',
-      en: `cornflakes, Rice Krispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut, rice cereal,
+      en: `cornflakes, Rice Krispies, Rice Crispies, Coco Pops, Weetos, Krave, Frosties, Crunchy Nut, rice cereal,
         corn cereal`,
       holds: { wheat: 8 },
       swaps: SWAPS.cereal,

@@ -86,7 +86,7 @@ export const MEAT: readonly FoodEntry[] = [
       en: 'cold cuts, corned beef, pastrami',
       nl: 'vleeswaren, rosbief, rookvlees, fricandeau',
     },
-    { id: 'jerky', en: 'jerky, biltong', nl: 'gedroogd vlees' },
+    { id: 'jerky', en: 'jerky, biltong', nl: 'gedroogd vlees', holds: { 'onion-garlic': 45 } },
     {
       id: 'salami',
       en: 'salami, pepperoni, mortadella, fuet',

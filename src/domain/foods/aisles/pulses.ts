@@ -32,6 +32,7 @@ export const PULSES: readonly FoodEntry[] = [
     {
       id: 'white-bean',
       en: 'haricot beans, haricot bean, white bean, cannellini',
+      variants: 'cannelloni bean',
       nl: 'witte bonen, witte boontjes',
       formOf: 'beans',
       lowPortion: { grams: 22, usual: 120, en: '2 tablespoons', nl: '2 eetlepels', sources: ['VAR'] },

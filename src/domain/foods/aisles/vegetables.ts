@@ -491,8 +491,8 @@ export const VEGETABLES: readonly FoodEntry[] = [
     },
     {
       id: 'tomato',
-      en: 'tomato, cherry tomato, grape tomato, plum tomato, passata, tomatillo',
-      nl: `tomaat, tomaten, tomaatjes, cherrytomaat, cherrytomaten, kerstomaat, kerstomaatjes,
+      en: 'tomato, cherry tomato, cocktail tomato, grape tomato, plum tomato, passata, tomatillo',
+      nl: `tomaat, tomaten, tomaatjes, cherrytomaat, cherrytomaten, cocktailtomaat, kerstomaat, kerstomaatjes,
         kerstomaten, pruimtomaat, pruimtomaten, snoeptomaat, passata`,
       variants: '🍅',
       lowPortion: {
@@ -581,7 +581,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
     },
   ]),
   ...products('vegetable', [
-    { id: 'gherkin', en: 'gherkin, pickle', nl: 'augurk' },
+    { id: 'gherkin', en: 'gherkin, pickle', nl: 'augurk', variants: 'bread and butter pickle' },
     {
       id: 'mixed-vegetables',
       en: 'vegetables, veg, veggies, greens',

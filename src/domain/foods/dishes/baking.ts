@@ -18,13 +18,20 @@ export const BAKING: readonly FoodEntry[] = [
     },
     {
       id: 'carrot-cake',
-      en: `carrot cake, pumpkin pie, courgette cake, coffee cake, brownie, blondie, rocky road, tiffin,
-        cornbread, key lime pie, pecan pie, lemon pie, millionaire’s shortbread, caramel slice,
+      en: `carrot cake, courgette cake, coffee cake, brownie, blondie, rocky road, tiffin,
+        pecan pie, lemon pie, millionaire’s shortbread, caramel slice,
         ginger cake, Dundee cake`,
       nl: `worteltaart, worteltjestaart, wortelcake, boterkoek, arretjescake, spekkoek, suikerbrood,
-        maïsbrood, roze koek, mergpijp, schuimtaart`,
+        roze koek, mergpijp, schuimtaart`,
       holds: { wheat: 94, lactose: 25, fatty: 55 },
     },
+    {
+      id: 'cornbread',
+      en: 'cornbread, spoon bread, soda bread',
+      nl: 'maïsbrood, sodabrood',
+      holds: { wheat: 88, lactose: 70, fatty: 30 },
+    },
+    { id: 'pumpkin-pie', en: 'pumpkin pie, key lime pie', holds: { wheat: 94, lactose: 85, fatty: 55 } },
     {
       id: 'shortbread',
       en: `shortbread, digestive, Hobnob, Oreo, Rich Tea, bourbon biscuit, custard cream, Jaffa Cake,

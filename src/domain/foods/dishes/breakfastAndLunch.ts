@@ -69,6 +69,7 @@ export const BREAKFAST_AND_LUNCH: readonly FoodEntry[] = [
       en: 'scotch egg',
       nl: 'eierbal',
       holds: { 'onion-garlic': 45, wheat: 95, fatty: 88 },
+      isBought: true,
     },
   ]),
   ...dishes('cereal', [

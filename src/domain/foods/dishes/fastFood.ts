@@ -59,12 +59,14 @@ export const FAST_FOOD: readonly FoodEntry[] = [
       en: 'falafel',
       variants: '🧆',
       holds: { 'onion-garlic': 97, GOS: 98, fatty: 60, wheat: 35 },
+      isBought: true,
       madeOf: ['chickpea'],
     },
     {
       id: 'bhaji',
       en: 'bhaji, bhajee, pakora',
       holds: { 'onion-garlic': 95, GOS: 85, fatty: 88, spicy: 45 },
+      isBought: true,
       madeOf: ['chickpea'],
     },
     {
@@ -94,7 +96,7 @@ export const FAST_FOOD: readonly FoodEntry[] = [
     },
     {
       id: 'taco',
-      en: 'taco, tostada, carnitas, burrito bowl, tamale',
+      en: 'taco, tostada, taquito, carnitas, carne asada, barbacoa, burrito bowl, tamale',
       variants: '🌮',
       holds: { 'onion-garlic': 90, wheat: 40, GOS: 35, spicy: 50, fatty: 40 },
     },

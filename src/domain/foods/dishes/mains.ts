@@ -67,12 +67,18 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'pot-pie',
-      en: `pot pie, steak and ale pie, steak and kidney, pork pie, meat pie, pasty, pasties, steak bake,
+      en: `pot pie, steak and ale pie, steak and kidney, meat pie,
         wellington, empanada, börek, burek, spanakopita, pastilla, croûte, nut roast, nut loaf, homity pie,
         coulibiac, bridie, gözleme, pirog`,
       nl: 'pastei',
-      variants: 'pastie',
       holds: { 'onion-garlic': 90, wheat: 97, fatty: 85 },
+    },
+    {
+      id: 'pasty',
+      en: 'pasty, pasties, pork pie, steak bake',
+      variants: 'pastie',
+      holds: { 'onion-garlic': 85, wheat: 97, fatty: 85 },
+      isBought: true,
     },
     {
       id: 'quiche',
@@ -185,7 +191,7 @@ export const MAINS: readonly FoodEntry[] = [
     },
     {
       id: 'courgetti',
-      en: 'courgetti, zoodles, zucchini noodles, courgette noodles, courgette spaghetti',
+      en: 'courgetti, zoodles, zucchini noodles, courgette noodles, courgette spaghetti, zucchini spaghetti, kelp noodles',
       nl: 'courgettenoedels',
       holds: { 'onion-garlic': 50 },
     },

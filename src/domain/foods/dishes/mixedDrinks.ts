@@ -7,7 +7,7 @@ export const MIXED_DRINKS: readonly FoodEntry[] = [
       en: `cappuccino, latte, flat white, mocha, frappuccino, frappé, café au lait, café latte,
         caffè latte, latte macchiato, white coffee`,
       nl: 'cappu, koffie verkeerd, lait russe, Wiener melange',
-      variants: 'cappuchino',
+      variants: 'cappuchino, coffee white',
       holds: { coffee: 100, lactose: 95 },
     },
     {
@@ -35,7 +35,8 @@ export const MIXED_DRINKS: readonly FoodEntry[] = [
       variants: '🍸',
       holds: { alcohol: 100 },
     },
-    { id: 'baileys', en: 'Baileys, eggnog', holds: { alcohol: 100, lactose: 60 } },
+    { id: 'baileys', en: 'Baileys', holds: { alcohol: 100, lactose: 60 } },
+    { id: 'eggnog', en: 'eggnog', holds: { alcohol: 65, lactose: 94 } },
     {
       id: 'drinks',
       en: 'drinks, night out, shots, punch',
@@ -51,10 +52,15 @@ export const MIXED_DRINKS: readonly FoodEntry[] = [
     },
     {
       id: 'milkshake',
-      en: `milkshake, hot chocolate, hot choc, chocolate milk, Horlicks, Ovaltine, lassi, ayran, Yakult,
-        Actimel`,
-      nl: `chocolademelk, chocomelk, Chocomel, Cécémel, warme chocolade, warme choco, Fristi, Optimel,
-        anijsmelk`,
+      en: 'milkshake, chocolate milk, lassi, ayran, Yakult, Actimel',
+      nl: 'chocolademelk, chocomelk, Chocomel, Cécémel, Fristi, Optimel, anijsmelk',
+      holds: { lactose: 94 },
+    },
+    {
+      id: 'hot-chocolate',
+      en: 'hot chocolate, hot choc, hot cocoa, Horlicks, Ovaltine',
+      nl: 'warme chocolade, warme choco, warme cacao',
+      variants: 'mug of cocoa, kop cacao, beker cacao',
       holds: { lactose: 94 },
     },
     { id: 'shake', en: 'shake, protein shake', nl: 'eiwitshake, proteïneshake', holds: { lactose: 55 } },

@@ -25,7 +25,14 @@ export const SALADS: readonly FoodEntry[] = [
       id: 'caesar-salad',
       en: 'Caesar salad, Caesar, panzanella, fattoush',
       nl: 'caesarsalade',
+      variants: 'ceasar',
       holds: { 'onion-garlic': 85, wheat: 82, fatty: 50 },
+    },
+    {
+      id: 'pasta-salad',
+      en: 'pasta salad, macaroni salad',
+      nl: 'pastasalade',
+      holds: { 'onion-garlic': 70, wheat: 97 },
     },
     { id: 'tabbouleh', en: 'tabbouleh', nl: 'tabouleh, taboulé', holds: { 'onion-garlic': 80, wheat: 96 } },
     {

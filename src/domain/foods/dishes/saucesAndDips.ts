@@ -25,7 +25,13 @@ export const SAUCES_AND_DIPS: readonly FoodEntry[] = [
       taste: 'either',
       holds: { 'onion-garlic': 62, lactose: 18, wheat: 18 },
     },
-    { id: 'spread', en: 'spread', nl: 'smeersel', taste: 'either', holds: { 'onion-garlic': 35, fatty: 25 } },
+    {
+      id: 'spread',
+      en: 'spread',
+      nl: 'smeersel, broodbeleg, beleg',
+      taste: 'either',
+      holds: { 'onion-garlic': 35, fatty: 25 },
+    },
     {
       id: 'filling',
       en: 'filling, topping',

@@ -28,6 +28,11 @@ export const ORIGINS: readonly MealWordList[] = [
     ],
     [
       {},
+      `at friends, at a friends, at my parents, at a party, wedding, hotel, bij vrienden, bij oma, bij mijn ouders,
+      bij mijn moeder, op visite, op een feestje, bruiloft`,
+    ],
+    [
+      {},
       `AH, Albert Heijn, Jumbo, Lidl, Aldi, Hema, Colruyt, Delhaize, Tesco, Sainsbury, Asda, Morrisons,
       Waitrose, M&S, Campina, Arla, Danone, Kellogg, Heinz, Unox, Calvé, Lu, Verkade, McVities,
       Quaker, Jordans, Jacob’s, Becel, Zonnatura, De Ruijter, Venz, Melkunie, Milbona, Nestlé, Iglo,

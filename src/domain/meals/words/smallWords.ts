@@ -30,7 +30,8 @@ export const SMALL_WORDS: readonly MealWordList[] = [
     [
       {},
       `gf, gv, glutenvrij, gluten free, wheat free, tarwevrij, Schär, flourless, coeliac, keto, paleo,
-      low carb, koolhydraatarm, Genius, bunless, crustless, grain free, Udi’s, Glutino, Canyon Bakehouse, BFree, Nutrifree`,
+      low carb, koolhydraatarm, Genius, bunless, crustless, grain free, Udi’s, Glutino, Canyon Bakehouse, BFree, Nutrifree,
+      Consenza, Juvela, Glutafin, Promise, Schnitzer, Proceli, Orgran, Kinnikinnick, Tinkyada, Banza, Le Poole`,
     ],
   ]),
   ...words('diet', { frees: ['lactose'] }, [
@@ -54,7 +55,7 @@ export const SMALL_WORDS: readonly MealWordList[] = [
     [
       {},
       `low fat, reduced fat, half fat, less fat, lower fat, non fat, fat trimmed, fat removed, no visible fat,
-      lean, lite, mager, vetarm`,
+      lean, lite, light, mager, halfvol, halfvolle, vetarm`,
     ],
   ]),
   ...words('diet', { frees: ['spicy'] }, [[{}, 'mild, not spicy, niet pittig, niet pikant, niet heet']]),
@@ -99,7 +100,7 @@ export const SMALL_WORDS: readonly MealWordList[] = [
       `a, an, the, lacto, fizzy, of, in, at, from, for, to, my, some, bit, few, half, whole, slice, piece,
       bowl, plate, cup, mug, glass, bottle, bag, pack, portion, handful, scoop, spoon, small, large, big,
       little, mini, extra, double, more, another, second, usual, same, again, today, yesterday, last night,
-      morning, afternoon, evening, night, late, work, office, home, light, fresh, new, baby, mushy, plain,
+      morning, afternoon, evening, night, late, work, office, home, fresh, new, baby, mushy, plain,
       warm, cold, iced, hot, raw, ripe, free range, organic, next level, speedy, summer, winter, spring,
       autumn, ever, regular, medium, diet, super, family, proper, authentic, indulgent, giant, mega,
       farmhouse, seeded, fruity, nutty, salty, midweek, weeknight, budget, cheat, no cook, twist, minute,

@@ -9,7 +9,7 @@ export const STYLES: readonly MealWordList[] = [
       Balinese, Surinaams, Mexican, Mexicaans, Tex Mex, Korean, Koreaans, Malaysian, Maleisisch, Sri Lankan,
       Sri Lankaans, Pakistani, Goan, Keralan, Punjabi, Bengali, Bombay, Nepalese, Szechuan, Sichuan, Cajun,
       Creole, Creools, Caribbean, Caribisch, Antilliaans, Jamaican, Jamaicaans, Ethiopian, Ethiopisch,
-      Singapore, Singaporean, Burmese, Toko, Siam, Bali, Manis`,
+      Kashmiri, Mongolian, Singapore, Singaporean, Burmese, Toko, Siam, Bali, Manis`,
     ],
     [
       { 'onion-garlic': 80, spicy: 15 },
@@ -17,7 +17,7 @@ export const STYLES: readonly MealWordList[] = [
       Vietnamees, Moroccan, Marokkaans, Turkish, Turks, Lebanese, Libanees, Libanese, Persian, Perzisch,
       Middle Eastern, Midden-Oosters, Arabisch, Syrian, Syrisch, Tunisian, Tunesisch, African, Afrikaans,
       Israeli, Egyptian, Egyptisch, Afghan, Afghaans, Peruvian, Peruaans, Brazilian, Braziliaans, Cuban,
-      Cubaans, Argentijns, Filipino, Hungarian, Hongaars, Ottolenghi, Balkan`,
+      Cubaans, Argentijns, Filipino, Hungarian, Hongaars, Ottolenghi, Balkan, Bulgarian`,
     ],
     [
       { 'onion-garlic': 68 },
@@ -49,14 +49,14 @@ export const STYLES: readonly MealWordList[] = [
     [
       { 'onion-garlic': 70, spicy: 92 },
       `spicy, fiery, devilled, deviled, diavola, diablo, pittig, pikant, heet, hete, scherp, pedis, pedas,
-      piri piri, peri peri, pili pili, jerk, buffalo, hot and sour, 🌶`,
+      piri piri, peri peri, pili pili, jerk, buffalo, firecracker, hot and sour, 🌶`,
     ],
     [{ 'onion-garlic': 60, lactose: 72, fatty: 50 }, 'creamy, creamed, romig, à la crème'],
     [{ 'onion-garlic': 25, lactose: 20, fatty: 55 }, 'cheesy, gegratineerd, buttery'],
     [{ 'onion-garlic': 25, wheat: 40, fatty: 45 }, 'crispy, crunchy, crusted, krokant, knapperig, korst'],
     [
       { 'onion-garlic': 20, wheat: 92, fatty: 70 },
-      'breaded, battered, crumbed, gepaneerd, beslag, beer battered',
+      'breaded, battered, crumbed, gepaneerd, beslag, beer battered, beer batter',
     ],
     [{ 'onion-garlic': 20, wheat: 35, fatty: 55 }, 'fried'],
     [{ 'onion-garlic': 55, wheat: 60, lactose: 78, fatty: 60 }, 'scalloped, au gratin, à la king'],
@@ -68,6 +68,7 @@ export const STYLES: readonly MealWordList[] = [
       recept, oma, mama, moeder, kerst, paas, heerlijk, feestelijk, luxe, delicious, tasty, good, zesty, tangy,
       deluxe, luxury, old fashioned, skinny, healthy, chewy, fluffy, potted, candied, whipped, mashed, treat, delight`,
     ],
+    [{ lactose: 85 }, 'milky'],
     [{ sorbitol: 35 }, 'sugar free, no added sugar, suikervrij, zonder suiker toegevoegd'],
   ]),
   ...words('style', { taste: 'savoury' }, [[{ 'onion-garlic': 50 }, 'savoury, savory, hartig']]),
