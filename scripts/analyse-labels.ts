@@ -22,6 +22,7 @@ const NO_LEVELS = levelsOf([]);
 
 // The lexicon is indexed on first use, which is start-up and no part of a row's time.
 readList('water');
+readList('2 eggs\n1 cup water');
 
 answerRows(rowSchema, ({ id, text, name, servings, tolerances, foodTolerances }) => {
   const { verdict, score, confidence, uncertain, tag, banner, matches, unmatchedTokens } = assess(

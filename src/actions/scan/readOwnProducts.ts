@@ -1,6 +1,6 @@
 import { read } from '../../db/connection';
 import { selectOwnProducts } from '../../db/ownProducts';
-import { readLabel } from '../../domain/labels/readLabel';
+import { readList } from '../../domain/recipes/readList';
 import { indexProducts, type SuggestionIndex } from '../../domain/looseFood/suggestions';
 import { mapInSlices } from '../../domain/patterns/slices';
 import { nameFromList } from '../../wording/scan/wordScans';
@@ -15,8 +15,7 @@ export async function readOwnProducts(signal: AbortSignal): Promise<SuggestionIn
   let unnamed = 0;
   const products = await runInSlices(
     mapInSlices(rows, ({ productName, ingredientsText, scanId, barcode }) => {
-      const name =
-        productName ?? (++unnamed > MOST_UNNAMED ? null : nameFromList(readLabel(ingredientsText)));
+      const name = productName ?? (++unnamed > MOST_UNNAMED ? null : nameFromList(readList(ingredientsText)));
       return name ? [{ name, scanId, barcode }] : [];
     }),
     signal,

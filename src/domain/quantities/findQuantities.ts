@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { NUMBER, valueOf } from './numbers';
 import { SIZES, STANDS_FOR_ONE, UNIT_NAMES, type Unit } from './units';
 
@@ -52,6 +53,14 @@ const unitNamed = (word: string): ReturnType<typeof UNIT_NAMES.get> =>
   UNIT_NAMES.get(word.replace(/s$/, '')) ??
   UNIT_NAMES.get(word.replace(/(?<=[hsx])es$/, ''));
 
+const CACHE_SIZE = 5000;
+
+/** Most words open no measure, which is quicker to remember than to find out. */
+const mayOpenMeasure = cached(
+  (word) => !!matchAt(COUNT, `${word} 1`, 0) || word === 'up' || STANDS_FOR_ONE.test(word) || SIZES.has(word),
+  CACHE_SIZE,
+);
+
 function measureAt(line: string, start: number, first: string): Measure | null {
   const number = matchAt(COUNT, line, start);
   if (!number && !((STANDS_FOR_ONE.test(first) || SIZES.has(first)) && opensClause(line, start))) return null;
@@ -103,7 +112,7 @@ export function findQuantities(line: string): Quantity[] {
   const quantities: Quantity[] = [];
   for (const { index, 0: word } of line.matchAll(WORD_START)) {
     const last = quantities.at(-1);
-    if (last && index < last.end) continue;
+    if ((last && index < last.end) || !mayOpenMeasure(word)) continue;
     const measure = measureAt(line, index, word);
     if (!measure) continue;
     const before = last?.measures.at(-1);

@@ -2,9 +2,13 @@ import { numericQuantity } from 'numeric-quantity';
 
 const counted = (words: string): [string, number][] => words.split(' ').map((word, at) => [word, at + 1]);
 
+const COUNTING = [
+  'one two three four five six seven eight nine ten eleven twelve',
+  'een twee drie vier vijf zes zeven acht negen tien elf twaalf',
+];
+
 const NUMBER_WORDS = new Map([
-  ...counted('one two three four five six seven eight nine ten eleven twelve'),
-  ...counted('een twee drie vier vijf zes zeven acht negen tien elf twaalf'),
+  ...COUNTING.flatMap(counted),
   ...Object.entries({
     a: 1,
     an: 1,
@@ -26,8 +30,9 @@ const NUMBER_WORDS = new Map([
   }),
 ]);
 
-const FRACTION = '(?:[¼-¾⅐-⅞]|\\d{1,2} ?[/⁄] ?\\d{1,2}(?!\\d))';
-const FIGURE = `\\d{1,3}(?: (?:and|&|en) | {1,2}|-|(?=\\D))${FRACTION}|${FRACTION}|\\d{1,5}(?:[.,]\\d{1,3})?|\\.\\d{1,3}`;
+// V8 unrolls a repeat of up to three, which makes an expression far slower to compile.
+const FRACTION = '(?:[¼-¾⅐-⅞]|\\d{1,4} ?[/⁄] ?\\d{1,4}(?!\\d))';
+const FIGURE = `\\d{1,4}(?: (?:and|&|en) | {1,4}|-|(?=\\D))${FRACTION}|${FRACTION}|\\d{1,5}(?:[.,]\\d{1,4})?|\\.\\d{1,4}`;
 const WORD = `(?:${[...NUMBER_WORDS.keys()].join('|')})\\b`;
 const AND_A_HALF = / (?:and a half|en een hal(?:f|ve))/;
 const TIMES = ' (?:dozen|dozijn|half|halve|thirds?|derde|quarters?|kwart)\\b';
@@ -35,12 +40,15 @@ const TIMES = ' (?:dozen|dozijn|half|halve|thirds?|derde|quarters?|kwart)\\b';
 /** A regular expression for a number as cooks write it: 1½, 1 1/2, 0,5, three quarters, anderhalve. */
 export const NUMBER = `(?:${FIGURE}|${WORD})(?:${AND_A_HALF.source}|(?: a)?${TIMES})?`;
 
+export const WHOLE_NUMBER = `\\d+|(?:${COUNTING.join(' ').replaceAll(' ', '|')})\\b`;
+
 /** Both languages mark thousands and decimals, each with the other's sign, so the digits decide. */
 const withDecimalPoint = (figure: string): string =>
   figure.replace(/^([1-9]\d?)[.,](\d{3})$/, '$1$2').replace(',', '.');
 
 /** The value of a text that `NUMBER` matches. */
 export function valueOf(number: string): number {
+  if (/^\d+$/.test(number)) return Number(number);
   if (AND_A_HALF.test(number)) return valueOf(number.replace(AND_A_HALF, '')) + 0.5;
   const plain = number.replace(/ (?:and|&|en) |-/, ' ');
   if (!/[a-z]/.test(plain)) return numericQuantity(withDecimalPoint(plain));

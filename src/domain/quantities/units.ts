@@ -47,7 +47,7 @@ export const UNIT_NAMES = new Map(
 
 /** These mean one of them when no number is given: "pinch of salt", "blik tomaten". */
 export const STANDS_FOR_ONE =
-  /^(?:pinch|snu|mespunt|dash|splash|drizzle|dollop|scheut|hand[fjv]|glas|glaasje|cup$|kopje|schaaltje|beker|mug|slice$|snee|plakje$|tin$|can$|blik|bunch|bosje|sprig|takje|knob|klont|t[a-z]+spoon$|[a-z]+lepel$)/;
+  /^(?:pinch|snu|mespunt|dash|splash|drizzle|dollop|scheut|hand[fjv]|glas|glaasje|cup$|kom$|bowl|bord$|plate$|kopje|schaaltje|beker|mug|slice$|snee|plakje$|tin$|can$|blik|bunch|bosje|sprig|takje|knob|klont|t[a-z]+spoon$|[a-z]+lepel$)/;
 
 const sized = (factor: number, words: string): [string, number][] =>
   words.split(' ').map((word) => [word, factor]);

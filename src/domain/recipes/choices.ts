@@ -15,13 +15,19 @@ const TAKES_OUT: Record<Claim, (mention: Mention) => boolean> = {
   lowFodmap: (mention) => [hidesOnion, hasLactose, isWheat, isOfDish].some((is) => is(mention)),
   noOnion: (mention) =>
     hidesOnion(mention) || (isOfDish(mention) && familyOf(mention.food.id) === 'onion-garlic'),
-  greenOnly: ({ food }) => LOW_WHEN_GREEN.includes(food.id),
+  // In Australia a shallot with a green top is a spring onion.
+  greenOnly: ({ food }) => LOW_WHEN_GREEN.includes(food.id) || food.id === 'shallot',
   noLactose: hasLactose,
   noWheat: isWheat,
 };
 
-export const isClaimedAway = (mention: Mention, { claims }: Item): boolean =>
-  claims.some((claim) => TAKES_OUT[claim](mention));
+/** A burger bun holds no burger. */
+const saysWhatFor = (mention: Mention, { name }: Item): boolean =>
+  mention.name.term?.food?.kind === 'fastFood' && name.findLast(namesFood)?.term?.food?.kind === 'bread';
+
+/** Whether the rest of its item shows that a trigger is not there. */
+export const isRuledOut = (mention: Mention, item: Item): boolean =>
+  saysWhatFor(mention, item) || item.claims.some((claim) => TAKES_OUT[claim](mention));
 
 /** "Chicken or vegetable stock" offers no chicken: both are stock. */
 function sharesEnding(item: Item, last: Item): boolean {

@@ -8,7 +8,7 @@ export interface Note extends Span {
   claim: Claim | null;
 }
 
-export const ALLIUM =
+const ALLIUM =
   '(?:garlic|onions?|shallots?|scallions?|leeks?|knoflook|look|ui(?:en|tjes?)?|ajuin|sjalot(?:ten|jes?)?|prei)';
 const ALLIUMS = `${ALLIUM}(?:[- ]*(?:and|or|en|of|[&/,]) *${ALLIUM})?`;
 const INFUSED = '(?:infused|flavou?red|geinfuseerde?|geinfundeerde?|gearomatiseerde?)';
@@ -24,6 +24,13 @@ const WITH_WHITE =
 
 const NO_GREEN =
   /\b(?:discard|remove|verwijder)[a-z]* (?:the |het )?(?:dark |donker)?gr[eo]en|gr[eo]en[a-z]*(?: [a-z]+)? (?:removed|discarded|trimmed off|verwijderd|weg|niet)\b/;
+
+/** "Green part only" settles it, whatever the rest of the line does with the white. */
+function usesTheWhite(line: string, green: number): boolean {
+  const clause = `${/[^,;()]*$/.exec(line.slice(0, green))}${/[^,;()]*/.exec(line.slice(green))}`;
+  const said = /\b(?:only|alleen|enkel)\b/.test(clause) ? clause : line;
+  return NO_GREEN.test(said) || WITH_WHITE.test(said.replace(NO_WHITE, ''));
+}
 
 interface Rule {
   claim: Claim | null;
@@ -52,6 +59,10 @@ const RULES: readonly Rule[] = [
     /oil\b|olie\b|\bghee\b|\bevoo\b/,
   ),
   rule(null, [`${ALLIUMS}(?: powder|poeder)?[- ]?(?:replacers?|replacement|substitute|vervangers?)`]),
+  rule(null, ['garlic(?= chives?)']),
+  rule(null, [`${ALLIUMS}(?:[- ]like)?[- ]?(?:flavou?r|taste|smaak)`], /asaf|\bhing\b|chives|bieslook/),
+  // The word before it has already said what they are made of.
+  rule(null, ['(?:noodles|pasta)(?<=(?:vermicelli|soba|spaghetti|penne) [a-z]+)']),
   rule('noOnion', [`${ALLIUMS}[- ]?(?:free|vrije?)`]),
   rule('lowFodmap', [
     'low[- ]?fod(?:map)?s?',
@@ -66,7 +77,9 @@ const RULES: readonly Rule[] = [
     `(?:dark[- ])?green (?:leafy )?${GREEN_PART}`,
     '(?:greens?|tops) only',
     '(?:only|just) the (?:dark )?(?:greens?|tops)',
-    `(?<=${ALLIUM}[ ,(]+)greens`,
+    `greens(?<=${ALLIUM}[ ,(]+greens)`,
+    `tops(?<=${ALLIUM} tops)`,
+    'groen(?= van)',
     '(?<=[(,] ?)(?:dark )?(?:green|groen)(?= *(?:\\)|$))',
     '(?:donker)?groene? (?:deel|delen|gedeeltes?|stuk|stukken|blad|bladeren|loof|toppen|uiteinden?|stengels?)',
     '(?:het|alleen|enkel) (?:donker)?(?:groen|loof)',
@@ -75,13 +88,21 @@ const RULES: readonly Rule[] = [
 
 /** After these, a line names what is not in it. */
 const RULES_OUT =
-  'no|not|without|free (?:of|from)|instead of|in place of|to replace|replaces|zonder|geen|niet|vrij van|in plaats van|i\\.?p\\.?v';
+  "no|(?:that |which )?(?:do|does) not|not|(?:do|does)n'?t|without|free (?:of|from)|instead of|in place of|to replace|replaces|zonder|geen|niet|vrij van|in plaats van|i\\.?p\\.?v";
 const ADVISES =
-  'check|make sure|ensure|be sure|watch|avoid|look for|beware|let op|let erop|controleer|kijk|zorg';
-export const NAMES_WHAT_IS_ABSENT = new RegExp(`\\b(?:(${ADVISES})|${RULES_OUT})\\b(?!-)`, 'g');
+  'check|choose one|make sure|ensure|be sure|watch|avoid|look for|beware|let op|let erop|controleer|kijk|zorg';
+const NAMES_WHAT_IS_ABSENT = new RegExp(`\\b(?:(${ADVISES})|${RULES_OUT})\\b(?!-)`, 'g');
 const NAMES_ALLIUM = new RegExp(`\\b${ALLIUM}\\b`);
 /** These describe the food after them: "no salt added stock". */
 const DESCRIBES = /^[a-z]+ (?:salt|sugar|added|boil|bake|cook|fat|too|te)\b/;
+
+/** "Without onion, garlic or leek" */
+const ABSENT_ALLIUMS = new RegExp(`^[a-z ]+ ${ALLIUM}, [a-z]+,? (?:or|of|and|en) `);
+const ENDS = {
+  advice: /\)|$/,
+  list: /\)|\b(?:with|met|but|maar)\b|$/,
+  clause: /[,;()]|\b(?:with|met|but|maar)\b|$/,
+};
 
 function claimOf(absent: string): Claim | null {
   if (/^n.*(?:free|vrij)/.test(absent)) return null;
@@ -97,11 +118,7 @@ function absences(line: string, quantities: readonly Quantity[]): Note[] {
     );
     if (!advice && DESCRIBES.test(rest) && !NAMES_ALLIUM.test(rest.split(' ', 3).join(' '))) return [];
     const isInBrackets = line.lastIndexOf('(', start) > line.lastIndexOf(')', start);
-    const ending = advice
-      ? /\)|$/
-      : isInBrackets
-        ? /\)|\b(?:with|met|but|maar)\b|$/
-        : /[,;()]|\b(?:with|met|but|maar)\b|$/;
+    const ending = advice ? ENDS.advice : isInBrackets || ABSENT_ALLIUMS.test(rest) ? ENDS.list : ENDS.clause;
     const said = rest.slice(0, rest.search(ending));
     return { start, end: start + said.length, claim: claimOf(said) };
   });
@@ -109,12 +126,10 @@ function absences(line: string, quantities: readonly Quantity[]): Note[] {
 
 /** The notes in a folded ingredient line. */
 export function findNotes(line: string, quantities: readonly Quantity[]): Note[] {
-  const notes = absences(line, quantities);
+  const notes = line.search(NAMES_WHAT_IS_ABSENT) < 0 ? [] : absences(line, quantities);
   const ruledOut = [...notes];
   for (const { claim, pattern, needs } of RULES) {
     if (line.search(pattern) < 0 || needs?.test(line) === false) continue;
-    const isUndone =
-      claim === 'greenOnly' && (NO_GREEN.test(line) || WITH_WHITE.test(line.replace(NO_WHITE, '')));
     for (const { index: start, 0: said } of line.matchAll(pattern)) {
       // "Not gluten-free" and "without the green tops" claim nothing.
       const isDenied = ruledOut.some(
@@ -123,6 +138,7 @@ export function findNotes(line: string, quantities: readonly Quantity[]): Note[]
           start < note.end &&
           /^(?:no|without|zonder|niet|geen)/.test(line.slice(note.start)),
       );
+      const isUndone = claim === 'greenOnly' && usesTheWhite(line, start);
       notes.push({ claim: isDenied || isUndone ? null : claim, start, end: start + said.length });
     }
   }

@@ -30,9 +30,9 @@ export interface Item {
 }
 
 /** "ui(en)", "tomato(es)" */
-const OPTIONAL_PLURAL = /(?<=[a-z])\((?:'?s|es|e?n|[a-z]?en|eren|t?jes?)\)/g;
+const OPTIONAL_PLURAL = /\((?<=[a-z].)(?:'?s|es|e?n|[a-z]?en|eren|t?jes?)\)/g;
 
-const COUNT_AFTER_WORD = /(?<=[a-z]) (?=[1-9]\d? (?!to\b)[a-z])/g;
+const COUNT_AFTER_WORD = / (?=[1-9]\d? (?!to\b)[a-z])(?<=[a-z] )/g;
 
 /** A photo of two columns runs lines together, and "100 g rice 200 ml milk" is no rice milk. */
 const withLostBreaks = ({ text, quantities }: Line): string =>

@@ -9,7 +9,7 @@ const KITCHEN_WORDS = wordSet(
   fingerling, flaky, frying, good, greasing, homemade, inch, inches, julienne, least, like, lukewarm, matchsticks,
   miniature, necessary, new, nonstick, note, notes, nutritional, off, omit, possible, prefer, quality, recipe, reserve,
   roasting, rolling, round, rounds, season, shop, size, sized, spray, sprigs, sprinkling, spun, such, superfine, temp,
-  temperature, tips, torn, tough, used, well, wide, afgespoeld, bakken, believen, bestrooien, bestuiven, bijv, blokken,
+  temperature, tips, too, torn, tough, used, well, wide, afgespoeld, bakken, believen, bestrooien, bestuiven, bijv, blokken,
   dun, dunne, erbij, evt, fijngehakt, fijngesneden, garneren, gebruikte, ik, indien, ingevet, invetten, kruimige, kwarten, lauwwarm,
   lengte, liefst, optie, recept, repen, ringen, ringetjes, stukken, vastkokende, vetten, voorkeur, wens`,
 );

@@ -46,13 +46,13 @@ const wordsIn = (text: string): string[] => text.match(/[a-z]+/g) ?? [];
 const without = (pattern: RegExp, text: string): string =>
   text.replace(pattern, (said) => ' '.repeat(said.length));
 
-export const opensWithQuantity = ({ text, quantities }: Line): boolean =>
+const opensWithQuantity = ({ text, quantities }: Line): boolean =>
   !!quantities[0] && !/[a-z]/.test(text.slice(0, quantities[0].start));
 
 /** "Fruit de ui" and "Roast for an hour.", but not "fruit" or "roast beef". */
 function isSentence({ text, quantities }: Line): boolean {
-  const words = wordsIn(text);
   if (quantities[0]?.measures[0]?.isBare === false && /^ *[^a-z ]/.test(text)) return false;
+  const words = wordsIn(text);
   const readsOn = /[.!] *$/.test(text) || words.slice(1, 4).some((word) => SMALL_WORDS.has(word));
   if (OPENERS.has(words[0] ?? '') && words.length >= MIN_SENTENCE_WORDS && readsOn) return true;
   const outsideBrackets = wordsIn(text.replace(/\([^)]*\)/g, ''));
@@ -68,6 +68,11 @@ const resumesList = (line: Line): boolean =>
   opensWithQuantity(line) &&
   /^ *[^a-z ][^.]*$/.test(line.text) &&
   !/\b(?:the|then|until|into|de|het|toe|erbij|erdoor)\b/.test(line.text.split(/[,(]/, 1)[0] ?? '');
+
+/** Before the heading, such a line shows that the list has begun: a cake mix's own, above its "You will need". */
+const listsIngredients = (line: Line): boolean =>
+  (resumesList(line) && !line.quantities[0]?.measures[0]?.isBare) ||
+  (line.text.split(',').length > 3 && !FACTS.test(line.text) && !isSentence(line));
 
 /** Most of a recipe's text, and not worth searching for quantities. */
 const PARAGRAPH = /^ *[a-z][^\d:]{20}.{60,}[.!] *$/;
@@ -87,13 +92,14 @@ function unwrapped(lines: readonly Line[]): Line[] {
   const whole: Line[] = [];
   lines.forEach((line, at) => {
     const previous = lines[at - 1];
+    const ending = previous?.text.trimEnd().slice(-2) ?? '';
     const goesOn =
       previous &&
       (isOnlyQuantity(quantitiesFollow ? line : previous) ||
-        /[a-z]- *$/.test(previous.text) ||
+        /[a-z]-/.test(ending) ||
         /^ *\(/.test(line.text) ||
         (/\([^)]*$/.test(previous.text) && /^[^(]*\)/.test(line.text)) ||
-        (/, *$/.test(previous.text) && !opensWithQuantity(line)));
+        (ending.endsWith(',') && !opensWithQuantity(line)));
     const last = whole.at(-1);
     if (goesOn && last) last.text = last.text.padEnd(line.start - last.start) + line.text;
     else whole.push({ ...line });
@@ -129,10 +135,7 @@ export function layoutOf(text: string, folded: string, servings: readonly Span[]
   );
   const lines = unwrapped(printed.map(({ index, 0: text }) => lineOf(index, text)));
   const listAt = lines.findIndex(({ text }) => INGREDIENTS.test(text));
-  const firstWeighed = lines.findIndex(
-    (line) => resumesList(line) && !line.quantities[0]?.measures[0]?.isBare,
-  );
-  const introEnd = firstWeighed >= 0 && firstWeighed < listAt ? -1 : listAt;
+  const introEnd = lines.slice(0, Math.max(0, listAt)).some(listsIngredients) ? -1 : listAt;
   let section: LineRole = 'ingredient';
   let hasList = false;
 
@@ -140,7 +143,9 @@ export function layoutOf(text: string, folded: string, servings: readonly Span[]
     const { text } = line;
     const opening = [INGREDIENTS, DIRECTIONS, NOTES, FACTS, PART].find((pattern) => pattern.test(text));
     const isAlone = !!opening && !/[a-z]/.test(without(opening, text));
-    if (at < introEnd) line.role = at === 0 ? 'announcedTitle' : 'note';
+    const next = lines[at + 1];
+    if (opening === PART && isAlone && next && resumesList(next)) section = 'ingredient';
+    if (at < introEnd) line.role = at === 0 ? 'announcedTitle' : resumesList(line) ? 'direction' : 'note';
     else if (opening === FACTS) line.role = 'note';
     else if (opening === DIRECTIONS || opening === NOTES) {
       line.role = opening === NOTES ? 'note' : 'direction';

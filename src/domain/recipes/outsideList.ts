@@ -1,7 +1,7 @@
 import { familyOf } from '../foods/families';
 import { groupIngredients } from '../labels/ingredients/groupIngredients';
 import { findTriggers, type Mention } from '../labels/matches/findTriggers';
-import { isClaimedAway } from './choices';
+import { isRuledOut } from './choices';
 import { itemsOf, namesFood, readLine, type ReadLine } from './items';
 import type { Line } from './layout';
 
@@ -13,7 +13,7 @@ function mentionsIn(line: Line): Mention[] {
   const read = readLine(line);
   const items = itemsOf(read);
   return findTriggers(groupIngredients(read.pieces)).filter(
-    (mention) => !items.some((item) => item.words.includes(mention.name) && isClaimedAway(mention, item)),
+    (mention) => !items.some((item) => item.words.includes(mention.name) && isRuledOut(mention, item)),
   );
 }
 
@@ -43,8 +43,11 @@ function unlistedInTitle(title: Line, list: readonly ReadLine[]): Mention[] {
   const listed = new Set(list.flatMap(({ pieces }) => pieces.map(({ term }) => term?.trigger)));
   return mentionsIn(title).filter(({ food, name, ingredient }) => {
     const standsAlone = ingredient.words.filter(namesFood).length === 1;
-    if (!name.term?.trigger) return standsAlone && name.term?.food?.kind === 'sauce';
+    if (!name.term?.trigger)
+      return title.role === 'title' && standsAlone && name.term?.food?.kind === 'sauce';
     if (listed.has(food)) return false;
+    if (title.role === 'announcedTitle')
+      return standsAlone && ingredient.siblings.length === 1 && name.term.role === 'trigger';
     return (
       standsAlone || !(name.term.role === 'generic' || list.some(({ text }) => text.includes(name.text)))
     );
@@ -57,7 +60,7 @@ export function namedOutsideList(layout: readonly Line[], list: readonly ReadLin
   const prose = layout.filter(({ role }) => role === 'direction' || role === 'announcedTitle');
   const [first] = layout;
   return [
-    ...(first?.role === 'title' ? unlistedInTitle(first, list) : []),
+    ...(first?.role === 'title' || first?.role === 'announcedTitle' ? unlistedInTitle(first, list) : []),
     ...forgottenAlliums(prose, listed),
   ];
 }

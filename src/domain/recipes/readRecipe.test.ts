@@ -48,6 +48,7 @@ describe('what is a recipe', () => {
     '12 g sugar\n1 g salt': false,
     'Halfvolle melk 1 L\nvers': false,
     '8 oranges (74%), 1 apple': false,
+    '8 oranges (74%)\n1 apple (26%)': false,
     '200 g Mehl\n2 Zwiebeln\n3 Eier': false,
   });
 });
@@ -127,6 +128,10 @@ describe('cooks’ notes', () => {
   findsInLine('the green part is low, and any of the white is not', {
     '4 scallions (dark green parts only), sliced': '',
     '1 leek, greens only, white part discarded': '',
+    '1 leek, green parts only (save the white for someone else)': '',
+    '1 leek, white and pale green parts only': 'leek',
+    '1 cup leek tops': '',
+    '2 shallots (green tops only)': '',
     'green tops of 3 spring onions': '',
     '2 spring onions,\ngreen tops only': '',
     '2 spring onions, white and green parts': 'spring-onion',
@@ -142,6 +147,8 @@ describe('cooks’ notes', () => {
     '1 tbsp shallot-infused vegetable oil': '',
     '1 tbsp garlic olive oil': '',
     '1 tsp garlic replacer': '',
+    '2 tbsp garlic chives': '',
+    '1 pinch asafoetida (for an onion flavour)': '',
     '1 tbsp garlic-infused oil or 1 clove garlic': 'garlic',
     '2 cloves garlic in oil': 'garlic',
     '1 tsp garlic-flavoured salt': 'garlic',
@@ -152,6 +159,11 @@ describe('cooks’ notes', () => {
     '500 ml stock (made with a low-FODMAP stock cube)': '',
     '500 ml onion- and garlic-free broth': '',
     '500 ml stock (check for onion, garlic or leek)': '',
+    '500 ml broth, without onion, garlic or celery': '',
+    "500 ml stock (one that doesn't have onion)": '',
+    '4 gluten-free burger buns': '',
+    '200 g rice vermicelli noodles': '',
+    '200 g vermicelli noodles': 'wheat',
     '2 slices low FODMAP bread (wheat or spelt)': '',
     '1 cup milk (lactose free if required)': '',
     '200 g pasta, gluten-free': '',
@@ -211,8 +223,19 @@ describe('around the list', () => {
     [`${list}\nBereiding:\nBak het deeg. Lekker met knoflooksaus.`]: '',
   });
 
+  table((text) => readRecipe(text)?.recipe.name)(
+    'a recipe goes by its title, or else by its first ingredients',
+    {
+      [`Curry (serves 4)\n${list}`]: 'Curry',
+      [list]: 'rice flour, eggs',
+    },
+  );
+
   finds('no ingredient is lost to them', {
     [`milk\n${list}`]: 'milk',
+    [`Greek Yoghurt\n${list}`]: 'yoghurt',
+    [`${list}\nEquipment\nwhisk\nFor the sauce\n1 apple`]: 'apple',
+    [`Cake\nflour, sugar, cocoa, salt\nYou will need:\n${list}`]: 'wheat',
     [`Chicken stock\n${list}`]: 'stock',
     [`milk\n\n200 g rice\n\n2 eggs`]: 'milk',
     [`${list}\nFor the sauce: 1 apple`]: 'apple',

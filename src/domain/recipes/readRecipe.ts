@@ -1,15 +1,15 @@
 import { coverageOf } from '../labels/certainty/coverage';
 import { gapsOf } from '../labels/certainty/gaps';
-import { highlightsOf } from '../labels/highlights';
 import { groupIngredients } from '../labels/ingredients/groupIngredients';
 import { cutLabel, type LabelReading } from '../labels/labelReading';
 import { findTriggers, type Mention } from '../labels/matches/findTriggers';
 import { findFreeFoods } from '../labels/matches/freeFoods';
 import { createPiece, printedToken, type Piece } from '../labels/tokens/piece';
 import { foldInPlace } from '../labels/tokens/tokenize';
-import { isClaimedAway, passedOver } from './choices';
+import { isRuledOut, passedOver } from './choices';
+import { marksOf, nameOf } from './display';
 import { itemsOf, readDutchOr, readLine, type Item, type ReadLine } from './items';
-import { layoutOf, type Line } from './layout';
+import { layoutOf } from './layout';
 import { namedOutsideList } from './outsideList';
 import type { Recipe } from './recipe';
 import { isRecipe, mayBeRecipe } from './recognise';
@@ -37,11 +37,6 @@ function piecesOf({ pieces, start, text }: ReadLine): Piece[] {
   ];
 }
 
-const leftOut = ({ start, text }: Line): Piece => ({
-  ...createPiece('word', '', start, start + text.trimEnd().length),
-  zone: 'statement',
-});
-
 /** Whoever picks the onion from "chives or onion" must not have seen a green. */
 const countsAsAnOption = ({ food }: Mention): boolean => food.class === 'potent';
 
@@ -63,12 +58,12 @@ export function readRecipe(fullText: string, context: RecipeContext = {}): Recip
   const items = lines.flatMap(itemsOf);
   if (!isRecipe(layout, items, stated.servings !== null)) return null;
 
-  const itemOf = new Map(items.flatMap((item) => item.words.map((word) => [word, item] as const)));
+  const itemOf = new Map<Piece, Item>();
+  for (const item of items) for (const word of item.words) itemOf.set(word, item);
   const itemNaming = ({ name }: Mention): Item => itemOf.get(name) as Item;
   const ingredients = groupIngredients(pieces);
   const named = findTriggers(ingredients).filter(
-    (mention) =>
-      itemNaming(mention).name.includes(mention.name) && !isClaimedAway(mention, itemNaming(mention)),
+    (mention) => itemNaming(mention).name.includes(mention.name) && !isRuledOut(mention, itemNaming(mention)),
   );
   const unused = passedOver(items, (item) => named.some((mention) => itemNaming(mention) === item));
   const mentions = named.filter(
@@ -90,12 +85,6 @@ export function readRecipe(fullText: string, context: RecipeContext = {}): Recip
     used,
     servings,
   );
-  const around = layout.filter(({ role }) => role !== 'ingredient');
-  const outsideWords = outside.flatMap(({ words }) => words);
-  const silent = around
-    .map(leftOut)
-    .filter(({ start, end }) => !outsideWords.some((word) => word.start >= start && word.start < end));
-  const title = around.find(({ role }) => role === 'title' || role === 'announcedTitle');
   return {
     text,
     wasCut: wasCut || !!context.wasCut,
@@ -103,7 +92,7 @@ export function readRecipe(fullText: string, context: RecipeContext = {}): Recip
     isFront: false,
     isPrinted: false,
     headingAt: /ingredi|benodigd/.exec(folded)?.index ?? null,
-    title: title ? text.slice(title.start, title.start + title.text.trimEnd().length) : '',
+    title: '',
     looksCut: false,
     ...found,
     gaps: gapsOf(text, list, mentions, coverage).filter(
@@ -113,12 +102,9 @@ export function readRecipe(fullText: string, context: RecipeContext = {}): Recip
     ),
     unmatchedTokens: coverage.unmatchedTokens,
     confidence: coverage.confidence,
-    marks: highlightsOf(
-      [...pieces, ...outsideWords, ...silent].sort((a, b) => a.start - b.start),
-      [...mentions, ...outside],
-      coverage.unexplained,
-    ),
+    marks: marksOf(layout, pieces, mentions, outside, coverage.unexplained),
     recipe: {
+      name: nameOf(text, layout, items),
       servings,
       statedServings: stated.servings,
       passedOver: [

@@ -7,21 +7,25 @@ import type { Line } from './layout';
 /** Of a recipe's ingredients, at least this share has a quantity. */
 const MEASURED_FROM = 1 / 3;
 
-/** A recipe has a "70% chocolate" or two at most. */
-const MAX_SHARES = 3;
-const OPENS_WITH_FIGURE = /(?:^|[^\d][,:;] )[^\p{L}\d]*[\d¼-¾⅐-⅞](?![\d.,]* ?%)/u;
+const LEADING_QUANTITY =
+  /(?:^|\D[,:;] )[^a-z\d\n]{0,9}(?:[\d¼-¾⅐-⅞](?![\d.,]* ?[%)])|(?:half|halve|one|two|three|een|twee|drie|hand[fjv][a-z]+) )/im;
+const TRAILING_QUANTITY = /\d ?[a-z]{0,12}[.)]?[ \t]*$/gim;
 
 /** Spares most labels a second reading. */
-export const mayBeRecipe = (text: string): boolean =>
-  /[\r\n]/.test(text) || (!text.includes('%') && OPENS_WITH_FIGURE.test(text));
+export function mayBeRecipe(text: string): boolean {
+  if (!/[\r\n]/.test(text)) return !text.includes('%') && LEADING_QUANTITY.test(text);
+  return LEADING_QUANTITY.test(text) || (text.match(TRAILING_QUANTITY)?.length ?? 0) > 1;
+}
 
 const FOREIGN_FROM = 1 / 4;
 
 const isForeign = ({ name }: Item): boolean => name.some(({ term }) => term?.language === 'foreign');
 
+/** A mere article is found in any sentence. */
 const isLedByQuantity = ({ measures: [first], name, line }: Item): boolean =>
   !!first &&
   line.start + first.start < ((name.find(namesFood) ?? name[0])?.start ?? 0) &&
+  !(first.isBare && /^(?:an?|een) /.test(line.text.slice(first.start))) &&
   opensClause(line.text, first.start);
 
 /** "Milk: 200 ml". A pack's front and a table's row look the same, so one of these proves nothing. */
@@ -35,14 +39,15 @@ export function isRecipe(layout: readonly Line[], items: readonly Item[], states
   const rows = lines.filter(
     (text) => /\d ?m?g\b/.test(text) && TABLE_ROW_NAMES.has(/[a-z]{3,}/.exec(text)?.[0] ?? ''),
   );
-  if (rows.length > 1 || /\bper 100/.test(listText) || (listText.match(/\d ?%/g)?.length ?? 0) > MAX_SHARES)
-    return false;
+  if (rows.length > 1 || /\bper 100/.test(listText)) return false;
   if (items.filter(isForeign).length >= items.length * FOREIGN_FROM) return false;
   const listed = items.filter(({ isAlternative, isInBrackets }) => !isAlternative && !isInBrackets);
   const led = listed.filter(isLedByQuantity);
   const measured = listed.filter((item) => led.includes(item) || endsInQuantity(item));
   const foods = measured.filter(({ name }) => !name.some(isNutrient));
   if (foods.length === 0 || measured.length < listed.length * MEASURED_FROM) return false;
+  // A label has more shares than quantities, and a recipe a "70% chocolate" or two at most.
+  if ((listText.match(/\d ?%/g)?.length ?? 0) * 2 > measured.length) return false;
   const opensText = led[0] === listed[0] && led[0]?.line.start === layout[0]?.start;
   return statesServings || opensText || led.length > 1 || foods.length > 1;
 }

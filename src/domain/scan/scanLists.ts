@@ -1,7 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { cutLabel, type LabelReading } from '../labels/labelReading';
-import { readList } from '../recipes/readList';
-import type { Recipe } from '../recipes/recipe';
+import { cutLabel } from '../labels/labelReading';
+import { readList, type AnyReading } from '../recipes/readList';
 import { missesASide } from './checkList';
 import type { LookupAnswer } from './productLookup';
 import type { Scan, TaughtProduct } from './scan';
@@ -21,10 +20,9 @@ export interface ScanChange {
   after: Scan;
 }
 
-export interface ListReading extends LabelReading {
+export interface ListReading extends AnyReading {
   /** Whether it comes from a photo that may show only a part, and counts as one until the user says otherwise. */
   isUnconfirmed: boolean;
-  recipe?: Recipe;
 }
 
 /** The name counts too: it can say that the product is soy sauce or tofu. */

@@ -47,8 +47,7 @@ export function wordAmountEaten({ food, grams }: SingleFood, voice: Voice): stri
   });
 }
 
-export function wordChoice({ kind, grams }: PortionChoice, food: Food, voice: Voice): string {
+export function wordChoice({ kind }: PortionChoice, food: Food, voice: Voice): string {
   const measure = food.lowPortion?.measure?.[voice.language] ?? '';
-  const name = kind === 'low' ? capitalised(measure) : voice.t(`scan.amounts.food.choices.${kind}`);
-  return `${name} · ${wordGrams(grams, food, voice)}`;
+  return kind === 'low' ? capitalised(measure) : voice.t(`scan.amounts.food.choices.${kind}`);
 }

@@ -37,7 +37,11 @@ function wordDish({ reading, recipe }: LooseFood, voice: Voice): Sentences {
 function wordFoods({ single }: LooseFood, assessment: Assessment, voice: Voice): Sentences {
   const [match, another] = assessment.matches;
   const amount = single && match?.group !== null ? wordAmountEaten(single, voice) : null;
-  if (!match) return { sentence: amount ?? voice.t('scan.food.none'), caveat: null };
+  if (!match)
+    return {
+      sentence: amount ?? voice.t(single?.food.lowPortion ? 'scan.amounts.food.limited' : 'scan.food.none'),
+      caveat: null,
+    };
   if (another) return wordWeighedVerdict(assessment, voice);
   const { foodId, level, decidedBy } = match;
   const sentence = amount ?? foodById(foodId)?.reason?.[voice.language];

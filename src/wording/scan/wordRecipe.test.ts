@@ -35,7 +35,11 @@ test('the verdict names the one change that makes a recipe suitable, if there is
     assert.equal(plain(worded(lines).caveat), change, lines);
 });
 
-test('a verdict that comes from stacking says so', () => {
+test('a verdict that comes from an amount or from stacking says so', () => {
+  assert.equal(
+    plain(worded('600 g sweet potato').sentence),
+    'More than a low portion of sweet potato: 150 g per serving.',
+  );
   assert.equal(worded('160 g oats\n40 g almonds').sentence, 'Oats and almonds are each low, but add up.');
 });
 

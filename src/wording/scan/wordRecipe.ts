@@ -3,9 +3,10 @@ import type { Findings } from '../../domain/labels/labelReading';
 import type { Recipe } from '../../domain/recipes/recipe';
 import { suitableChange, type Change } from '../../domain/recipes/suitableChange';
 import type { Assessment, TriggerMatch } from '../../domain/scoring/assessment';
-import { isLowAt } from '../../domain/scoring/portions';
+import { amountOf } from '../../domain/scoring/portions';
 import { stackedWith } from '../../domain/scoring/stacking';
 import type { ToleranceLevels } from '../../domain/scoring/tolerances';
+import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
 import { capitalised } from '../../i18n/formats';
 import { nameList, type Voice } from '../voice';
 import { wordLowPortion, wordWeight } from './wordAmounts';
@@ -34,8 +35,8 @@ function wordChange(change: Change, voice: Voice): string {
 
 /** For a food that is low by itself, and counts for all that it adds up with. */
 function wordStack(match: TriggerMatch, matches: readonly TriggerMatch[], voice: Voice): string | null {
-  const food = foodById(match.formId);
-  if (match.amount !== 'moderate' || !food || !isLowAt(food, match.serving?.grams ?? Infinity)) return null;
+  if (match.amount !== 'moderate' || amountOf(match.serving?.lowPortions ?? Infinity) !== 'small')
+    return null;
   const foods = nameList(
     stackedWith(match, matches).map((each) => nameOf(each, voice)),
     voice,
@@ -49,6 +50,21 @@ export function wordWeighedVerdict(assessment: Assessment, voice: Voice): Worded
   const worded = wordVerdict(assessment, voice);
   const stack = verdict !== 'suitable' && matches[0] && wordStack(matches[0], matches, voice);
   return stack ? { ...worded, sentence: stack } : worded;
+}
+
+/** Where one food's amount brings the warning about. */
+function wordExcess(assessment: Assessment, voice: Voice): string | null {
+  const { kind, matches } = verdictDriverOf(assessment);
+  const [match, another] = matches;
+  if (
+    kind !== 'byThemselves' ||
+    another ||
+    !match?.serving ||
+    amountOf(match.serving.lowPortions ?? 0) === 'small'
+  )
+    return null;
+  const amount = wordWeight(match.serving.grams, match.formId, voice);
+  return voice.t('scan.amounts.recipe.tooMuch', { food: nameOf(match, voice), amount });
 }
 
 /** A recipe's verdict, with the change that would make it suitable and the options that it did not count. */
@@ -67,7 +83,11 @@ export function wordRecipe(
     passedOver.length > 0 &&
       voice.t('scan.amounts.recipe.passedOver', { foods: nameList(passedOver, voice) }),
   ];
-  return { ...worded, caveat: caveats.filter(Boolean).join(' ') || null };
+  return {
+    ...worded,
+    sentence: wordExcess(assessment, voice) ?? worded.sentence,
+    caveat: caveats.filter(Boolean).join(' ') || null,
+  };
 }
 
 /** A recipe has no order, so its row says the grams in a serving in place of a position. */

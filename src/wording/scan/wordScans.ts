@@ -2,8 +2,7 @@ import { printedDigits } from '../../domain/barcodes/barcode';
 import { momentOn } from '../../domain/diary/clocks';
 import { dayOf, type Day } from '../../domain/diary/days';
 import { tidyName } from '../../domain/diary/mealDraft';
-import type { LabelReading } from '../../domain/labels/labelReading';
-import { readLabel } from '../../domain/labels/readLabel';
+import { readList, type AnyReading } from '../../domain/recipes/readList';
 import type { Scan } from '../../domain/scan/scan';
 import { firstIngredients, printedTitle, suggestedName } from '../../domain/scan/suggestedName';
 import { capitalised } from '../../i18n/formats';
@@ -17,17 +16,17 @@ const LIST_IN_MEAL_NAME = 40;
 export const barcodeLabel = (barcode: string): string =>
   i18n.t('scan.lookup.barcode', { digits: printedDigits(barcode) });
 
-export function nameFromList(reading: LabelReading): string | null {
-  const name = suggestedName(reading);
+export function nameFromList(reading: AnyReading): string | null {
+  const name = reading.recipe ? shortened(tidyName(reading.recipe.name)) : suggestedName(reading);
   return name && capitalised(name);
 }
 
 /** What a scan is recognised by: its name, else one from its list, else how its text starts, else its barcode. */
-export function scanTitle({ productName, ingredientsText, barcode }: Scan, reading?: LabelReading): string {
+export function scanTitle({ productName, ingredientsText, barcode }: Scan, reading?: AnyReading): string {
   if (productName) return productName;
   const text = tidyName(ingredientsText);
   if (text === '' && barcode) return barcodeLabel(barcode);
-  return nameFromList(reading ?? readLabel(ingredientsText)) ?? shortened(text);
+  return nameFromList(reading ?? readList(ingredientsText)) ?? shortened(text);
 }
 
 export function settledText(scans: readonly Scan[]): string {
@@ -46,7 +45,8 @@ export function settledText(scans: readonly Scan[]): string {
 /** A scan without a name goes by its title or first ingredients: one name for all of them would count as one dish. */
 export function mealNameOfScan({ productName, ingredientsText }: Scan): string {
   if (productName) return productName;
-  const reading = readLabel(ingredientsText);
+  const reading = readList(ingredientsText);
+  if (reading.recipe) return nameFromList(reading) ?? '';
   const title = printedTitle(reading);
   const ingredients = shortened(firstIngredients(reading) ?? tidyName(ingredientsText), LIST_IN_MEAL_NAME);
   return title ? capitalised(title) : i18n.t('diary.meal.unnamedScan', { ingredients });
