@@ -12,6 +12,8 @@ export interface Line {
   /** Folded, with spaces for its bullet or heading. */
   text: string;
   quantities: Quantity[];
+  /** Whether it was printed on several lines. */
+  isJoined?: boolean;
 }
 
 /** A heading stands alone on its line, or before a colon. */
@@ -106,7 +108,9 @@ function unwrapped(lines: readonly Line[]): Line[] {
   });
   const lengths = new Map(lines.map(({ start, text }) => [start, text.length]));
   return whole.map((line) =>
-    lengths.get(line.start) === line.text.length ? line : lineOf(line.start, line.text),
+    lengths.get(line.start) === line.text.length
+      ? line
+      : { ...lineOf(line.start, line.text), isJoined: true },
   );
 }
 

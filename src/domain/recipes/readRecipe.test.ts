@@ -47,6 +47,10 @@ describe('what is a recipe', () => {
     'Fat 3 g\nProtein 2 g\nLactose 4 g\nPolyols 1 g': false,
     '12 g sugar\n1 g salt': false,
     'Halfvolle melk 1 L\nvers': false,
+    '300 g GINGER NUT': false,
+    '40 g\nOATS': false,
+    'CHICKEN AND RICE\nServes 2\n400 g': false,
+    '2 biscuits (25 g) contain': false,
     '8 oranges (74%), 1 apple': false,
     '8 oranges (74%)\n1 apple (26%)': false,
     '200 g Mehl\n2 Zwiebeln\n3 Eier': false,
@@ -100,7 +104,7 @@ describe('grams', () => {
   });
 
   test('a copied table keeps each quantity with its food', () => {
-    for (const text of ['10 g\nbloem\n300 g\nrijst', 'bloem\n10 g\nrijst\n300 g'])
+    for (const text of ['10 g\nbloem\n300 g\nrijst\n2\neieren', 'bloem\n10 g\nrijst\n300 g\neieren\n2'])
       assert.equal(foodsIn(text)[0]?.serving?.grams, 10, text);
   });
 });

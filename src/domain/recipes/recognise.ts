@@ -1,5 +1,6 @@
 import { isNutrient } from '../labels/sections/nutritionTables';
 import { TABLE_ROW_NAMES } from '../labels/sections/tableWords';
+import { isUnknown } from '../labels/tokens/piece';
 import { opensClause } from '../quantities/findQuantities';
 import { namesFood, type Item } from './items';
 import type { Line } from './layout';
@@ -32,6 +33,16 @@ const isLedByQuantity = ({ measures: [first], name, line }: Item): boolean =>
 const endsInQuantity = ({ measures, line }: Item): boolean =>
   measures.length > 0 && !/[a-z\d]/.test(line.text.slice(measures.at(-1)?.end)) && !/[,.] /.test(line.text);
 
+/** One quantity may be a pack's weight: "300 g ginger nuts". It counts only before a food that has a low portion. */
+function asksForPortion({ words }: Item): boolean {
+  const [name, another] = words.filter(namesFood);
+  return (
+    !!name?.term?.food?.lowPortion &&
+    !another &&
+    words.every((word) => !isUnknown(word) && word.term?.role !== 'cue')
+  );
+}
+
 /** Whether the lines are a recipe's, in Dutch or English, and no label, nutrition table or pack's front. */
 export function isRecipe(layout: readonly Line[], items: readonly Item[], statesServings: boolean): boolean {
   const lines = layout.flatMap(({ role, text }) => (role === 'ingredient' ? text : []));
@@ -48,6 +59,8 @@ export function isRecipe(layout: readonly Line[], items: readonly Item[], states
   if (foods.length === 0 || measured.length < listed.length * MEASURED_FROM) return false;
   // A label has more shares than quantities, and a recipe a "70% chocolate" or two at most.
   if ((listText.match(/\d ?%/g)?.length ?? 0) * 2 > measured.length) return false;
-  const opensText = led[0] === listed[0] && led[0]?.line.start === layout[0]?.start;
-  return statesServings || opensText || led.length > 1 || foods.length > 1;
+  // A pack's front has a weight or two on lines of their own, and a copied table has more.
+  if (measured.length <= 2 && measured.some(({ line }) => line.isJoined)) return false;
+  if (led.length > 1 || foods.length > 1) return true;
+  return led.some(asksForPortion) && (statesServings || (layout.length === 1 && led[0] === listed[0]));
 }
