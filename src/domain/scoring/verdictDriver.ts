@@ -61,8 +61,8 @@ export function verdictDriverOf({ verdict, matches, unmatchedTokens }: Assessmen
   );
   if (enough) return { kind: 'addsUp', matches: enough };
 
-  const tolerated = matches.filter(isTolerated);
-  if (tolerated.length > 1 && sumOf(tolerated) >= sumOf(matches) / 2)
+  const tolerated = matches.filter((match) => isTolerated(match) && match.weight > TRACE_WEIGHT);
+  if (tolerated.length > 1 && tolerated[0] === matches[0] && sumOf(tolerated) >= sumOf(matches) / 2)
     return { kind: 'toleratedAddsUp', matches: tolerated };
   return { kind: 'addsUp', matches: fewestReaching(matches, threshold) ?? matches };
 }

@@ -29,7 +29,7 @@ export const fit = defineStrings({
     },
   },
   nl: {
-    title: 'Wat bij je past',
+    title: 'Eten dat bij je past',
     close: 'Terug naar de camera',
     sections: {
       vegetables: 'Groente',
@@ -48,7 +48,7 @@ export const fit = defineStrings({
     copied: 'De lijst is gekopieerd. Plak hem in een bericht.',
     notShared: 'Delen is niet gelukt. Probeer het opnieuw.',
     list: {
-      title: 'Wat bij mij past',
+      title: 'Eten dat bij mij past',
       starred: 'Mijn producten',
       leave: 'Laat in het schap: {{foods}}.',
       inPacks: 'Laat alles staan met {{foods}} op het etiket.',

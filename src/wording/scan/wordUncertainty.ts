@@ -1,7 +1,10 @@
 import { TRACE_WEIGHT } from '../../domain/foods/catalogue';
+import { MAY_HIDE_ONION } from '../../domain/foods/families';
 import type { Assessment, TriggerMatch, UncertaintyCause } from '../../domain/scoring/assessment';
 import { verdictDriverOf } from '../../domain/scoring/verdictDriver';
 import { nameList, quoted, type Voice } from '../voice';
+
+const MOST_CAUSES = 2;
 
 export const wordTokens = (named: readonly { token: string }[], voice: Voice): string =>
   nameList(
@@ -14,7 +17,10 @@ function isSaidAlready(cause: UncertaintyCause, assessment: Assessment): boolean
   if (cause === 'notAList') return assessment.verdict === 'unknown';
   if (cause === 'unknownWord') return assessment.uncertaintyCauses.includes('lowConfidence');
   if (cause !== 'doubtfulFood') return false;
-  return assessment.uncertaintyCauses.length > 1 || verdictDriverOf(assessment).kind === 'traces';
+  const { kind, matches } = verdictDriverOf(assessment);
+  const saysMayHide =
+    kind === 'byThemselves' && matches.every(({ foodId }) => MAY_HIDE_ONION.includes(foodId));
+  return assessment.uncertaintyCauses.length > 1 || kind === 'traces' || saysMayHide;
 }
 
 /** Traces are named only when there is nothing else. */
@@ -30,6 +36,7 @@ export function wordUncertainty(assessment: Assessment, voice: Voice): string {
   const percent = Math.floor(confidence * 100);
   return uncertaintyCauses
     .filter((cause) => !isSaidAlready(cause, assessment))
+    .slice(0, MOST_CAUSES)
     .map((cause) => {
       if (cause === 'lowConfidence' && percent === 0) return voice.t('scan.result.uncertain.noneRecognised');
       const concerned = [

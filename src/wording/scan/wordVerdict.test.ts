@@ -41,6 +41,12 @@ const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
   ['rice, sugar (honey 1%, salt)', {}, 'Only a small amount of honey.'],
   ['sugar, lactose', {}, 'Contains lactose.'],
   ['sugar, apple, apple powder', {}, 'Contains apple in more than one form, and that adds up.'],
+  [
+    'onion, wheat flour, barley flour',
+    { fructans: 'tolerates' },
+    'You tolerate onion and wheat one by one, but here they add up.',
+  ],
+  ['wheat flour, onion, cream', { fructans: 'tolerates' }, 'Contains cream and onion. Together they add up.'],
   ['rice, cream, salt', {}, 'Contains cream. That counts only lightly.'],
   ['potatoes, oil, spices', {}, 'No clear triggers. There may be a trace in “spices”.'],
   ['rice, stock', { foods: { onion: 'avoid' } }, 'Contains “stock”, which may hide onion or garlic.'],
@@ -87,6 +93,7 @@ test('a tag on an amber says why, without naming traces', () => {
 
 test('a doubt is said once', () => {
   assert.equal(worded('potatoes, oil, spices').doubt, '');
+  assert.equal(worded('stock, rice').doubt, '');
   assert.equal(worded('blorf, zindle').doubt, 'No ingredient was recognised.');
   assert.match(worded('rice, salt, water, blorf').doubt, /^The app can't place “blorf”\.$/);
 });
