@@ -7,7 +7,7 @@ import { Tappable } from './Tappable';
 interface FoldingRowProps {
   title: string;
   detail?: string;
-  /** One line of what is inside, while the row is closed. */
+  /** A few words of what is inside, while the row is closed. */
   preview?: string;
   /** A figure at the right. */
   value?: string;
@@ -43,11 +43,7 @@ export function FoldingRow({
         <View className="min-w-0 flex-1 gap-0.5">
           <AppText variant="strong">{title}</AppText>
           {detail ? <AppText tone="muted">{detail}</AppText> : null}
-          {preview && !isOpen ? (
-            <AppText tone="muted" numberOfLines={1}>
-              {preview}
-            </AppText>
-          ) : null}
+          {preview && !isOpen ? <AppText tone="muted">{preview}</AppText> : null}
         </View>
         {value ? (
           <AppText tone="muted" tabular>

@@ -61,7 +61,12 @@ test('saying that a list is whole reaches the product and all its scans', () => 
   );
 });
 
-for (const text of ['SEA SALT & VINEGAR\nCRISPS\n150 g', 'BASMATI RICE', 'Fat 3.1g\nSugars 8g\nSalt 1.1g'])
+for (const text of [
+  'SEA SALT & VINEGAR\nCRISPS\n150 g',
+  'BASMATI RICE',
+  'BACON, LETTUCE AND TOMATO',
+  'Fat 3.1g\nSugars 8g\nSalt 1.1g',
+])
   test(`a photo of ${JSON.stringify(text)} replaces no list, nor a part, and is not remembered`, () => {
     for (const scan of [SAUCE, PARTS[0]!]) assert.notEqual(lossOf(scan, photo(text)), null);
     assert.equal(remembered(photo(text)).taught, null);

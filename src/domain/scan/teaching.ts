@@ -15,10 +15,13 @@ export const isOneProduct = (barcode: string | null): boolean =>
 /** A correction mends a mistake, and reaches back. A new recipe counts from now. */
 export type Reason = 'correction' | 'newRecipe';
 
-/** A photo with neither a heading nor a comma is of a pack's front, until the user says otherwise. */
+const MOST_ITEMS_ON_A_FRONT = 3;
+
+/** A photo of a few foods without a heading is of a pack's front, until the user says otherwise. */
 function isList(list: IngredientList): boolean {
   const { isList: readsAsList, isUnconfirmed, headingAt, text } = readingOf(list);
-  return readsAsList && !(isUnconfirmed && headingAt === null && !/[,;]/.test(text));
+  const isShort = text.split(/[,;]/).length <= MOST_ITEMS_ON_A_FRONT;
+  return readsAsList && !(isUnconfirmed && headingAt === null && isShort);
 }
 
 const hasList = (scan: Scan): boolean => scan.status === 'ready' && isList(scan);

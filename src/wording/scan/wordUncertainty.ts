@@ -14,8 +14,9 @@ export const wordTokens = (named: readonly { token: string }[], voice: Voice): s
 
 /** Whether the verdict's sentence, or a weightier cause, says this already. */
 function isSaidAlready(cause: UncertaintyCause, assessment: Assessment): boolean {
-  if (cause === 'notAList') return assessment.verdict === 'unknown';
-  if (cause === 'unknownWord') return assessment.uncertaintyCauses.includes('lowConfidence');
+  const isLittleKnown = assessment.uncertaintyCauses.includes('lowConfidence');
+  if (cause === 'notAList') return assessment.verdict === 'unknown' || isLittleKnown;
+  if (cause === 'unknownWord') return isLittleKnown;
   if (cause !== 'doubtfulFood') return false;
   const { kind, matches } = verdictDriverOf(assessment);
   const saysMayHide =

@@ -13,6 +13,7 @@ import { capitalised } from '../../../i18n/formats';
 import { useTolerances } from '../../../stores/tolerances';
 import { wordGrams } from '../../../wording/scan/wordAmounts';
 import { wordLowGrams } from '../../../wording/scan/wordShoppingList';
+import { nameList } from '../../../wording/voice';
 
 function Chips({ title, children }: { title: string; children: ReactNode[] }): ReactElement | null {
   if (children.length === 0) return null;
@@ -41,7 +42,7 @@ function SectionRow({ section, suitable, upToAPortion }: FittingFoods): ReactEle
   return (
     <FoldingRow
       title={t(`scan.fit.sections.${section}`)}
-      preview={capitalised([...suitable, ...upToAPortion].map(nameOf).join(', '))}
+      preview={capitalised(nameList([...suitable, ...upToAPortion].map(nameOf), voice))}
       onToggle={() => Keyboard.dismiss()}
     >
       <Chips title={t('common.verdicts.suitable')}>

@@ -6,7 +6,10 @@ import { Button } from '../../../components/Button';
 import { FoldingRow } from '../../../components/FoldingRow';
 import { RowGroup } from '../../../components/RowGroup';
 import type { LabelReading } from '../../../domain/labels/labelReading';
+import { shortened } from '../../../wording/voice';
 import { MarkedLabel } from './MarkedLabel';
+
+const PREVIEW_LENGTH = 36;
 
 /** The text that was judged, and what was not recognised in it. */
 export function LabelRows({ reading, onEdit }: { reading: LabelReading; onEdit: () => void }): ReactElement {
@@ -16,7 +19,10 @@ export function LabelRows({ reading, onEdit }: { reading: LabelReading; onEdit: 
     <View className="pt-2">
       <RowGroup>
         {unmatchedTokens.length > 0 && (
-          <FoldingRow title={t('scan.result.unmatched')} preview={unmatchedTokens.join(', ')}>
+          <FoldingRow
+            title={t('scan.result.unmatched')}
+            preview={shortened(unmatchedTokens.join(', '), PREVIEW_LENGTH)}
+          >
             <View className="gap-2 px-5 pb-4">
               <AppText>{unmatchedTokens.join(', ')}</AppText>
               <AppText tone="muted">{t('scan.result.unmatchedHint')}</AppText>
