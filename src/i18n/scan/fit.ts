@@ -42,7 +42,7 @@ export const fit = defineStrings({
     },
     upToAPortion: 'In een beperkte portie',
     upTo: '{{food}}, tot ongeveer {{amount}}',
-    estimate: 'Dit geldt voor de naturel variant. Porties zijn schattingen, per maaltijd.',
+    estimate: 'Dit geldt voor eten zonder toevoegingen. Porties zijn schattingen, per maaltijd.',
     notSet: 'De lijst is voorzichtig met groepen die je nog niet hebt ingesteld.',
     share: 'Delen als boodschappenlijst',
     copied: 'De lijst is gekopieerd. Plak hem in een bericht.',
