@@ -49,6 +49,8 @@ describe('separators', () => {
     'water, knof-\nlookgranulaat': 'garlic',
     'sinaas-\nappelsap': '',
     'melk - zuur': 'milk',
+    'rijst, zout, druiven - suiker': '',
+    'rijst, zout, knoflook - olie': 'garlic',
     'rice, G A R L I C': 'garlic',
   });
 });
@@ -232,6 +234,10 @@ describe('sub-lists', () => {
 
   reads('a preparation that usually holds onion or garlic is doubtful unless its sub-list is given', {
     'rice, pesto': 'savoury-preparation',
+    'rice, chicken curry': 'savoury-preparation',
+    'rice, ranch': 'savoury-preparation',
+    'rijst, barbecue': 'savoury-preparation',
+    'rice, curry leaves': '',
     'rice, pesto (basil, oil)': '',
   });
 

@@ -22,10 +22,16 @@ function declaredWords(pieces: readonly Piece[]): Piece[] {
   });
 }
 
+/** Plain "flour" may be wheat, and "rice flour" is not. */
+const isFlourOfFood = (word: Piece, before: Piece | undefined): boolean =>
+  word.term?.id === 'flour' && !!before?.term?.food;
+
 /** Whether an allergen line or a laxative warning names what no ingredient accounts for. */
 export function warnsOfUnlisted(pieces: readonly Piece[]): boolean {
   if (!pieces.some(({ zone }) => zone === 'statement')) return false;
-  const listed = pieces.filter(({ zone, term }) => zone !== 'statement' && term);
+  const listed = pieces.filter(
+    (word, at) => word.zone !== 'statement' && word.term && !isFlourOfFood(word, pieces[at - 1]),
+  );
   if (
     pieces.some(({ term }) => LAXATIVE.has(term?.key ?? '')) &&
     !listed.some(({ term }) =>

@@ -20,7 +20,7 @@ export const DECLARED = [
     tarwestroop, tarwesiroop`,
   ),
   allergen(
-    'milk, lactose, melk',
+    'milk, dairy, lactose, melk, koemelk, zuivel',
     `buttermilk, yoghurt, custard, ice-cream, milk-chocolate, condensed-milk, milk-powder, whey, cream, fresh-cheese,
     quark, whey-protein, milk-protein, butter, cheese, casein, whey-isolate`,
   ),
@@ -28,6 +28,9 @@ export const DECLARED = [
     'soy, soya, soja',
     'soybean, soy-flour, soy-drink, hydrolysed-soy, soySauce, tofu, lecithin, e322',
   ),
+  allergen('cashew, cashews, cashewnut, cashewnoot, cashewnoten', 'nut, noten'),
+  allergen('pistachio, pistachios, pistachionut, pistache, pistachenoot, pistachenoten', 'nut, noten'),
+  allergen('lupin, lupine', 'lupin'),
   allergen('celery, selderij, selder', 'celery-seasoning, celeriac, celeryseed, knolselderij, knolselder'),
   allergen(
     'egg, ei, eieren',

@@ -84,6 +84,7 @@ test('nor are directions', () => {
     'Doe de rijst, het zout en de boter in een pan.',
     'Brush with oil, salt and pepper',
     'Basmati rijst. 10 minuten koken in water',
+    'Bereiding: kook de rijst in water met zout.',
     'Koel bewaren. Zout',
     'Bereiden: 1 liter water, zout, 8 min',
     'Heat the oil. Salt, pepper and butter go in at the end.',
@@ -188,7 +189,7 @@ test('so does a text that stops in what may be a part of a trigger’s name', ()
 });
 
 test('so does a list without a heading that opens in mid-sentence', () => {
-  const starts = [', ', '; ', 'and ', '(12%), ', '(sunflower), ', '3%, ', 'ten, '];
+  const starts = [', ', '; ', 'and ', 'of ', '(12%), ', '(sunflower), ', '3%, ', 'ten, '];
   holds(
     'looksCut',
     true,
@@ -221,10 +222,17 @@ test('so does an allergen line or a laxative warning that no ingredient accounts
     'Ingrediënten: rijst, zout. Allergenen: tarwe, soja.',
     'rice, butter. Allergy advice: contains milk and gluten.',
     'rijst, zout. Bevat ei.',
+    'rijst, zout. Bevat koemelk.',
+    'rice, salt. Contains dairy.',
+    'rice, salt. Contains cashews.',
+    'rice, salt. Contains: tree nuts (pistachio).',
+    'rijst, zout. Bevat lupine.',
+    'rice flour, salt. Contains wheat.',
     'gombasis, aroma. Overmatig gebruik kan een laxerend effect hebben.',
   ]);
   holds('looksCut', false, [
     'rice, butter. Contains milk.',
+    'rice, flour. Contains wheat.',
     'rice, dextrose (wheat), lecithin. Contains: wheat, soy.',
     'rice, salt. Allergy advice: may contain milk.',
     'rice, salt. Made in a factory that also contains wheat.',

@@ -57,7 +57,7 @@ function breaksOff(text: string, pieces: readonly Piece[]): boolean {
   return HYPHEN_AFTER_WORD.test(after) || ELLIPSIS.test(text.slice(from, to));
 }
 
-const OPEN_STARTS = [',', ';', ':'];
+const OPEN_STARTS = [',', ';', ':', 'of'];
 
 /** ", sugar", "and salt", "(5%), sugar", "(sunflower), salt", and the "ten," that is left of "tomaten,". */
 function opensInMidSentence(pieces: readonly Piece[]): boolean {

@@ -60,6 +60,8 @@ amounts('so is what a printed list names after its salt, or after a share of 2% 
   'Ingredients: starch, salt 12%, wheat flour': 'usual',
   'Ingredients: rice, salt, honey, chicken 20%': 'usual',
   'Ingredients: potato, salt and vinegar coating (wheat flour, sugar)': 'usual',
+  'Ingredients: rice, butter with salt, apple': 'usual',
+  'Ingredients: rice, cheese 2% fat, apple': 'usual',
   'Ingrediënten: suiker, salmiakzout, tarwebloem': 'usual',
 });
 
@@ -68,6 +70,8 @@ amounts('order holds within one level of brackets, one part and one sentence', {
   'Ingredients: rice, ham (pork, salt, apple, sugar': 'usual',
   'Ingredients: rice, ham pork, salt), apple': 'usual',
   'Ingredients: rice, salt, Sauce: milk, honey': 'usual usual',
+  'Ingredients: rice, salt, Sauce contains milk, honey': 'usual usual',
+  'Ingrediënten: rijst, zout, vulling (appel, suiker)': 'usual',
   'Ingredients: rice, salt. Milk, sugar': 'usual',
   'Ingredients: 200 g rice, salt, 200 ml milk': 'usual',
   'Ingredients:\nrice\nsalt\nmilk': 'usual',
@@ -97,11 +101,25 @@ amounts('potent foods and concentrates are never small', {
   'rijst, 1% appelstroop, 1% yoghurtpoeder, 1% appelpoeder': 'usual usual small',
 });
 
+amounts('a heading, a note or a shared ending can make a concentrate', {
+  'Ingredients: rice, salt, fruit juice concentrates (apple, pear)': 'usual usual',
+  'Ingredients: rice, salt, apple and pear juice concentrate': 'usual usual',
+  'Ingredients: rice, salt, milk (powder)': 'usual',
+  'Ingredients: rice, salt, plant concentrates (apple, pear)': 'small small',
+  'rice, dried vegetables 20% (sweet potato)': 'usual',
+});
+
+amounts('dried leek is a seasoning, as onion powder is', {
+  'Ingrediënten: aardappelzetmeel, zout, preipoeder': 'usual',
+  'Ingredients: potato, salt, leek': 'small',
+});
+
 amounts('a fat content, or a figure that may be another’s, is no share', {
   'rice, milk 1.5% fat': 'usual',
   'rice, milk (1.5% fat)': 'usual',
   'rijst, halfvolle melk 1,5%': 'usual',
   'rijst, slagroom 35% vet': 'usual',
+  'coffee, milk 1.5%, honey': 'usual usual',
   'rice, 2% milk': 'usual',
   'rice, milk (2%)': 'small',
   'rice, reduced fat milk 40%': 'main',

@@ -1,11 +1,20 @@
 import type { Food } from '../../foods/catalogue';
+import { familyOf } from '../../foods/families';
 import type { LowPortion } from '../../foods/food';
 import type { Amount } from '../../foods/weights';
 import { hasWordOf } from '../../words/term';
 import { isUnknown, type Piece } from '../tokens/piece';
 import type { Ingredient } from './groupIngredients';
 import { SMALL_UP_TO } from './twoPercentLists';
-import { CONCENTRATED_FORMS, CONCENTRATES, DRIED_FORMS, FAT_GRADES, FAT_NAMES } from './vocabulary';
+import {
+  CONCENTRATED_FORMS,
+  CONCENTRATES,
+  DRIED_FORMS,
+  FAT_GRADES,
+  FAT_NAMES,
+  JUICES,
+  SOLD_BY_FAT,
+} from './vocabulary';
 
 const MAIN_FROM = 30;
 /** A generous serving of any product, in grams. */
@@ -16,6 +25,8 @@ const DILUTED_UP_TO = 5;
 const MAX_FIRST_PLACE = 5;
 /** No milk or yoghurt has more fat. */
 const MAX_FAT_CONTENT = 4;
+/** Milk and yoghurt are sold under these figures. */
+const USUAL_FAT_CONTENTS = [1.5, 3.5];
 
 const isDairy = (food: Food | null | undefined): boolean => food?.groups[0] === 'lactose';
 
@@ -40,10 +51,12 @@ export function isFirst(ingredient: Ingredient): boolean {
 
 function isFatContent(ingredient: Ingredient, percentage: number): boolean {
   const { words } = ingredient;
-  const dairy = words.findIndex(({ term }) => isDairy(term?.trigger));
+  const dairy = words.findIndex(({ term }) => isDairy(term?.trigger) || term?.id === 'cheese');
   if (dairy < 0) return false;
   if (hasWordOf(FAT_NAMES, words.slice(dairy))) return true;
-  const isPowder = CONCENTRATES.includes(words[dairy]?.term?.id ?? '');
+  const id = words[dairy]?.term?.id ?? '';
+  if (SOLD_BY_FAT.includes(id) && USUAL_FAT_CONTENTS.includes(percentage)) return true;
+  const isPowder = CONCENTRATES.includes(id);
   return percentage <= MAX_FAT_CONTENT && !isPowder && (hasWordOf(FAT_GRADES, words) || isFirst(ingredient));
 }
 
@@ -77,6 +90,21 @@ function ceilingOf(ingredient: Ingredient): number {
   return ceiling;
 }
 
+/** The last of "apple and pear concentrate", whose ending they share. */
+const lastTiedTo = (ingredient: Ingredient): Ingredient =>
+  ingredient.tie && ingredient.next ? lastTiedTo(ingredient.next) : ingredient;
+
+/** A food's words, with those around it that give its form: "juice concentrates (apple, pear)", "milk (powder)". */
+function withFormWords(ingredient: Ingredient, words: readonly Piece[]): readonly Piece[] {
+  const { parent, children, tie } = ingredient;
+  const notes = children.filter((child) => !child.words.some(({ term }) => term?.food));
+  // Concentrates that are no juice only colour a sweet: "plant concentrates (radish, apple)".
+  const heading =
+    parent && [JUICES, DRIED_FORMS].some((forms) => hasWordOf(forms, parent.words)) ? [parent] : [];
+  const around = [...heading, ...notes, ...(tie ? [lastTiedTo(ingredient)] : [])];
+  return words.concat(around.flatMap((each) => each.words));
+}
+
 /** The highest share that keeps a serving of the product within a food's low portion. */
 function lowShareOf({ aisle, measures }: Food, { grams }: LowPortion, words: readonly Piece[]): number {
   // The portion of a fresh food says nothing about its powder or flour.
@@ -92,7 +120,9 @@ export function amountOf(ingredient: Ingredient, words: readonly Piece[], food?:
   const ceiling = ceilingOf(ingredient);
   const isSmall =
     ceiling <= SMALL_UP_TO ||
-    (ceiling < MAIN_FROM && !!food?.lowPortion && ceiling <= lowShareOf(food, food.lowPortion, words));
+    (ceiling < MAIN_FROM &&
+      !!food?.lowPortion &&
+      ceiling <= lowShareOf(food, food.lowPortion, withFormWords(ingredient, words)));
   if (isFirst(ingredient) && words.includes(ingredient.words.find(takesPlace) as Piece)) {
     if (isSmall && ceiling <= DILUTED_UP_TO && ingredient.position > 1) return 'small';
     // Nothing comes first at 2%, so that figure is misread or means something else.
@@ -103,9 +133,13 @@ export function amountOf(ingredient: Ingredient, words: readonly Piece[], food?:
 }
 
 /** Potent foods and concentrates count in any amount. */
-export const canBeSmall = (food: Food, words: readonly Piece[]): boolean =>
-  food.class !== 'potent' &&
-  !CONCENTRATES.includes(food.id) &&
-  !words.some(({ term }) => CONCENTRATES.includes(term?.food?.id ?? '') && term?.trigger === food) &&
-  !hasWordOf(CONCENTRATED_FORMS, words) &&
-  !(isDairy(food) && hasWordOf(DRIED_FORMS, words));
+export function canBeSmall(food: Food, ingredient: Ingredient, ownWords: readonly Piece[]): boolean {
+  if (food.class === 'potent' || CONCENTRATES.includes(food.id)) return false;
+  const words = withFormWords(ingredient, ownWords);
+  const isStrongWhenDry = isDairy(food) || familyOf(food.id) === 'onion-garlic';
+  return (
+    !words.some(({ term }) => CONCENTRATES.includes(term?.food?.id ?? '') && term?.trigger === food) &&
+    !hasWordOf(CONCENTRATED_FORMS, words) &&
+    !(isStrongWhenDry && hasWordOf(DRIED_FORMS, words))
+  );
+}

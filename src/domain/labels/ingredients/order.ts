@@ -2,8 +2,8 @@ import { isENumber, type Piece } from '../tokens/piece';
 import { NUMBERED_KINDS } from '../vocabulary';
 import { isFirst, shareOf } from './amounts';
 import { pairedBrackets, type Ingredient } from './groupIngredients';
-
 import { SMALL_UP_TO } from './twoPercentLists';
+import { JOINS_A_PART, PART_NAMES } from './vocabulary';
 
 // A printed list runs from most to least, and few foods are more than 2% salt.
 
@@ -39,7 +39,10 @@ function stretchesOf(pieces: readonly Piece[], list: readonly Ingredient[]): Map
   pieces.forEach((piece, at) => {
     const ingredient = list[next];
     if (ingredient?.words[0] === piece) {
-      stretches.set(ingredient, isLevelLost ? ++stretch : stretch);
+      if (isLevelLost || PART_NAMES.has(piece.text)) stretch++;
+      // The salt of "butter with salt" is the butter's, so it is in no stretch.
+      if (!JOINS_A_PART.has(pieces[at - 1]?.text ?? '') || !isSalt(ingredient))
+        stretches.set(ingredient, stretch);
       next++;
     } else if (opensPart(pieces, at)) {
       stretch++;

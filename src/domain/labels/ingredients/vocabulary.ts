@@ -28,7 +28,9 @@ export const CONCENTRATED_FORMS = wordSet(
   'syrup, concentrate, concentrated, stroop, siroop, concentraat, concentraten, geconcentreerd, diksap',
 );
 
-/** A food in these forms has lost its water. A lactose food is then a concentrate. */
+export const JUICES = wordSet('juice, fruitjuice, sap, sappen, vruchtensap');
+
+/** A food in these forms has lost its water. Milk and leek are then concentrates. */
 export const DRIED_FORMS = wordSet(
   'powder, powdered, dried, dehydrated, solid, poeder, gedroogd, gevriesdroogd',
 );
@@ -38,6 +40,15 @@ export const FAT_NAMES = wordSet('fat, milkfat, butterfat, vet, vetgehalte, melk
 
 /** Before one, these show the same of a low percentage. */
 export const FAT_GRADES = wordSet('fat, lowfat, skim, skimmed, whole, halfvol, halfvolle, mager, vol, volle');
+
+/** The foods that a bare fat content is printed with: "milk 1.5%". */
+export const SOLD_BY_FAT: readonly string[] = ['milk', 'yoghurt'];
+
+/** Parts of a product, which a label lists one after the other whatever they weigh. */
+export const PART_NAMES = wordSet('sauce, filling, dough, pastry, saus, vulling, deeg');
+
+/** What follows these belongs to the ingredient before them. */
+export const JOINS_A_PART = wordSet('with, met');
 
 /** After a food, these name what was made of it, and no second food: sunflower oil, wine vinegar. */
 export const MADE_OF_A_FOOD: readonly string[] = [

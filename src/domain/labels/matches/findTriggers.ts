@@ -128,7 +128,7 @@ export const formNamedBy = (words: readonly Piece[], food: Food): Food =>
 
 function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: readonly Piece[]): Mention {
   const shown = amountOf(ingredient, words, formNamedBy(words, food));
-  const amount = shown === 'small' && !canBeSmall(food, words) ? 'usual' : shown;
+  const amount = shown === 'small' && !canBeSmall(food, ingredient, words) ? 'usual' : shown;
   const doubt = doubtOf(name, food);
   // A doubtful food matters in some portions, and a small amount is none of those.
   return {

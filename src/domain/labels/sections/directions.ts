@@ -60,11 +60,12 @@ function kindOf(clause: readonly Piece[], before: Kind | null): Kind | null {
 export function isRunningText(sentence: readonly Piece[], followsProse: boolean): boolean {
   if (!sentence.some(signalOf)) return false;
   const first = sentence.findIndex(({ type }) => type === 'word');
+  const opens = (at: number): boolean => at === first || sentence[at - 1]?.type === 'colon';
   // A sentence after directions is probably directions too, so it gets a head start.
   let count = followsProse ? OPENING_ADVICE : 0;
   let nouns = 0;
   sentence.forEach((piece, at) => {
-    if (givesAdvice(sentence, at)) count += at === first ? OPENING_ADVICE : MIN_SIGNALS;
+    if (givesAdvice(sentence, at)) count += opens(at) ? OPENING_ADVICE : MIN_SIGNALS;
     else if (piece.type === 'number' && COOKING_UNITS.has(sentence[at + 1]?.text ?? ''))
       count += OPENING_ADVICE;
     else if (piece.zone !== 'list') return;

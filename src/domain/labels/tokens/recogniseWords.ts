@@ -30,8 +30,14 @@ function isPairedName(before: Piece, gap: Piece, after: Piece): boolean {
   return gap.type === 'dash' && PAIRED_NAME.afterDash.test(after.text);
 }
 
+/** Where commas part the ingredients, a dash in "druiven - suiker" is more likely the end of a printed line. */
+function isPartedByCommas(pieces: readonly Piece[]): boolean {
+  const count = (wanted: Piece['type']): number => pieces.filter(({ type }) => type === wanted).length;
+  return count('comma') > count('dash');
+}
+
 /** "knof - look" is one word, as one half means nothing and the whole does. "garlic - oil" is two. */
-function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefined {
+function mendedWord(hasCommas: boolean, before?: Piece, gap?: Piece, after?: Piece): Piece | undefined {
   if (before?.type !== 'word' || !gap || after?.type !== 'word') return undefined;
   if (isPairedName(before, gap, after))
     return createPiece('word', before.text + after.text, before.start, after.end);
@@ -44,8 +50,15 @@ function mendedWord(before?: Piece, gap?: Piece, after?: Piece): Piece | undefin
   // A description is no ingredient by itself: "zonne - bloemolie" holds no flour.
   const completesName =
     labelDictionary().find(before.text)?.role === 'descriptor' && firstPart.text.length > before.text.length;
-  if (!completesName && isAsSpelled(before.text) && isAsSpelled(after.text)) return undefined;
-  return createPiece('word', text, before.start, after.end, null, missing !== '');
+  if (completesName || !isAsSpelled(before.text) || !isAsSpelled(after.text))
+    return createPiece('word', text, before.start, after.end, null, missing !== '');
+  // Both halves are words too, so the whole is only a guess, and must not hide a potent food.
+  const isCompound =
+    hasCommas &&
+    gap.type === 'dash' &&
+    labelDictionary().find(text)?.language === 'nl' &&
+    labelDictionary().find(before.text)?.trigger?.class !== 'potent';
+  return isCompound ? createPiece('word', text, before.start, after.end, null, true) : undefined;
 }
 
 const mayBreakWord = ({ type, text }: Piece): boolean =>
@@ -53,9 +66,12 @@ const mayBreakWord = ({ type, text }: Piece): boolean =>
 
 function joinBrokenWords(pieces: readonly Piece[]): Piece[] {
   const joined: Piece[] = [];
+  const hasCommas = isPartedByCommas(pieces);
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at] as Piece;
-    const mended = mayBreakWord(piece) ? mendedWord(joined.at(-1), piece, pieces[at + 1]) : undefined;
+    const mended = mayBreakWord(piece)
+      ? mendedWord(hasCommas, joined.at(-1), piece, pieces[at + 1])
+      : undefined;
     if (mended) {
       joined[joined.length - 1] = mended;
       at++;
