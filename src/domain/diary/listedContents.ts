@@ -1,5 +1,6 @@
 import { FODMAP_GROUPS, type FodmapGroup } from '../fodmapGroups';
-import { canBeTested, foodById } from '../foods/catalogue';
+import { canBeTested, foodById, TRACE_WEIGHT } from '../foods/catalogue';
+import { MAY_HIDE_ONION } from '../foods/families';
 import { CONFIDENT_FROM, type FoundFood } from '../labels/labelReading';
 import type { Scan } from '../scan/scan';
 import { readingOf } from '../scan/scanLists';
@@ -8,10 +9,14 @@ import type { ListedContents } from './entries';
 
 export const NOT_LISTED: ListedContents = { groups: null, doubtfulGroups: [], foodIds: [] };
 
-/** A small amount is none. Of the free foods, the diary keeps those that a food test can be about. */
+/**
+ * A small amount is none, and neither is a trace such as malt extract, unless it may hide onion. Of the free foods,
+ * the diary keeps those that a food test can be about.
+ */
 function isExposure({ foodId, amount }: FoundFood): boolean {
   const food = foodById(foodId);
-  return amount !== 'small' && !!food && canBeTested(food);
+  if (!food || amount === 'small') return false;
+  return canBeTested(food) && (food.weight > TRACE_WEIGHT || MAY_HIDE_ONION.includes(foodId));
 }
 
 /** What a scan's list says of a meal. It rules out what it doesn't show only if it is whole and understood. */

@@ -38,6 +38,11 @@ test('a list settles the FODMAPs, and the name the rest', () => {
   assert.equal(chancesOf({ ...meal, answers: { wheat: false } }).fructans, 0);
 });
 
+test('a trace on a label is no exposure, unless it may hide onion', () => {
+  assert.deepEqual(likelyContents(chancesOf(scanned('Flakes', 'maize, barley malt extract, salt'))), []);
+  assert.deepEqual(likelyContents(chancesOf(scanned('Flakes', 'maize, spices, salt'))), ['onion-garlic']);
+});
+
 test('a list that was not understood clears nothing', () => {
   assert.equal(chancesOf(scanned('Soup', 'rice, salt')).fructans, 0);
   assert.ok(chancesOf(scanned('Soup', 'rice, blorf, qwzx')).fructans > 0.5);

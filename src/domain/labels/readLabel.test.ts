@@ -243,6 +243,8 @@ describe('sub-lists', () => {
 
   reads('any other dish without a sub-list stands for its usual recipe', {
     'sugar, pretzel pieces': 'wheat',
+    'cider, sugar': 'apple',
+    'water, vinegar (cider), cider and wine vinegar, appelciderazijn': '',
     'chocolate milk': 'milk',
     'pretzels (corn starch, salt), gluten-free cake': '',
     'sugar, cheesecake flavoured pieces, flavouring (tiramisu)': '',

@@ -1,8 +1,8 @@
 import { cached } from '../cached';
-import type { Food } from '../foods/catalogue';
+import { TRACE_WEIGHT, type Food } from '../foods/catalogue';
 import type { Chances } from '../foods/contents';
 import { MAY_HIDE_ONION } from '../foods/families';
-import { contentsOfFood } from '../foods/holdings';
+import { contentOf, contentsOfFood } from '../foods/holdings';
 import { gramsInName } from '../quantities/amountsInName';
 import { MAX_PRODUCT_NAME_LENGTH } from '../scan/scanLists';
 import { isLowAt } from '../scoring/portions';
@@ -118,6 +118,13 @@ function foodsLeftIn(
   return foods.map((food, at) => ({ ...food, grams: grams[at] ?? null }));
 }
 
+/** What is doubtful about a banana or broccoli is its portion, so too large a one holds its groups for sure. */
+function heldByAmount({ food, grams, isGuess }: NameReading['foods'][number]): Partial<Chances> {
+  if (grams === null || isGuess || food.weight <= TRACE_WEIGHT || isLowAt(food, grams)) return {};
+  const groups = food.lowPortion?.groups ?? [];
+  return Object.fromEntries(groups.map((group) => [contentOf(food.countsAs, group), 1]));
+}
+
 function read(name: string): NameReading {
   const cut = name.slice(0, MAX_PRODUCT_NAME_LENGTH);
   const { eaten, lowered } = ruledOut(nameWords(cut));
@@ -148,7 +155,10 @@ function read(name: string): NameReading {
   const small = foods.filter(({ food, grams }) => grams !== null && isLowAt(food, grams));
   const counts = (word?: NameWord): boolean => !small.some(({ start }) => start === word?.start);
   return {
-    chances: combined(parts.flatMap(({ holds, word }) => (counts(word) ? holds : []))),
+    chances: combined([
+      ...parts.flatMap(({ holds, word }) => (counts(word) ? holds : [])),
+      ...foods.map(heldByAmount),
+    ]),
     foodIds: [
       ...new Set(foods.filter(counts).flatMap(({ food, isGuess }) => (isGuess ? [] : idsShownBy(food)))),
     ],

@@ -7,6 +7,7 @@ export const result = defineStrings({
     drivers: {
       noList: "This doesn't read as a Dutch or English ingredient list.",
       noTriggers: 'No FODMAP triggers found.',
+      noTriggersInPart: 'No FODMAP triggers in this part of the list.',
       noTriggersRecognised: 'No FODMAP triggers found in what was recognised.',
       traces: 'No clear triggers. There may be a trace in {{foods}}.',
       small: 'Only a small amount of {{foods}}.',
@@ -112,6 +113,7 @@ export const result = defineStrings({
     drivers: {
       noList: 'Dit lijkt geen Nederlandse of Engelse ingrediëntenlijst.',
       noTriggers: 'Geen FODMAP-triggers gevonden.',
+      noTriggersInPart: 'Geen FODMAP-triggers in dit deel van de lijst.',
       noTriggersRecognised: 'Geen FODMAP-triggers gevonden in wat is herkend.',
       traces: 'Geen duidelijke triggers. In {{foods}} kan een spoortje zitten.',
       small: 'Maar weinig {{foods}}.',

@@ -39,6 +39,7 @@ const SENTENCES: [string, Partial<ToleranceLevels>, string][] = [
   ['rice, sugar, honey 0.8%', { fructose: 'avoid' }, 'Only 0.8% honey.'],
   ['rice, sugar, contains 2% or less of: honey, salt', {}, 'Only a small amount of honey.'],
   ['rice, sugar (honey 1%, salt)', {}, 'Only a small amount of honey.'],
+  ['rice, salt. Contains: wheat.', {}, 'No FODMAP triggers in this part of the list.'],
   ['sugar, lactose', {}, 'Contains lactose.'],
   ['sugar, apple, apple powder', {}, 'Contains apple in more than one form, and that adds up.'],
   [

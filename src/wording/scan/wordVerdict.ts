@@ -90,6 +90,9 @@ function wordSmall(matches: Matches, voice: Voice): string {
     : voice.t('scan.result.drivers.small', { foods: namesOf(matches, voice) });
 }
 
+const isPart = ({ uncertaintyCauses }: Assessment): boolean =>
+  uncertaintyCauses.includes('looksCut') || uncertaintyCauses.includes('textCut');
+
 function wordDriver(assessment: Assessment, voice: Voice): string {
   const { kind, matches } = verdictDriverOf(assessment);
   switch (kind) {
@@ -99,6 +102,8 @@ function wordDriver(assessment: Assessment, voice: Voice): string {
     case 'addsUp':
     case 'toleratedAddsUp':
       return wordSum(kind, matches, voice);
+    case 'noTriggers':
+      return voice.t(`scan.result.drivers.${isPart(assessment) ? 'noTriggersInPart' : kind}`);
     case 'small':
       return wordSmall(matches, voice);
     case 'traces':

@@ -127,6 +127,7 @@ export const DRINKS: readonly FoodEntry[] = [
       id: 'cider',
       en: 'cider, perry, Strongbow, Magners, Kopparberg, Apple Bandit',
       holds: { alcohol: 100, fructose: 65, sorbitol: 70 },
+      madeOf: ['apple'],
     },
   ]),
   ...products('wine', [

@@ -106,7 +106,7 @@ amounts('a heading, a note or a shared ending can make a concentrate', {
   'Ingredients: rice, salt, apple and pear juice concentrate': 'usual usual',
   'Ingredients: rice, salt, milk (powder)': 'usual',
   'Ingredients: rice, salt, plant concentrates (apple, pear)': 'small small',
-  'rice, dried vegetables 20% (sweet potato)': 'usual',
+  'rice, dried vegetables 20% (sweet potato)': 'usual usual',
 });
 
 amounts('dried leek is a seasoning, as onion powder is', {

@@ -24,11 +24,13 @@ export const CONCENTRATES: readonly string[] = [
 ];
 
 /** These make a concentrate of any food. */
-export const CONCENTRATED_FORMS = wordSet(
-  'syrup, concentrate, concentrated, stroop, siroop, concentraat, concentraten, geconcentreerd, diksap',
-);
+export const CONCENTRATED_FORMS =
+  wordSet(`syrup, concentrate, concentrated, fruitjuiceconcentrate, stroop, siroop,
+  concentraat, concentraten, geconcentreerd, diksap, vruchtensapconcentraat`);
 
-export const JUICES = wordSet('juice, fruitjuice, sap, sappen, vruchtensap');
+export const JUICES = wordSet(
+  'juice, fruitjuice, fruitjuiceconcentrate, sap, sappen, vruchtensap, vruchtensapconcentraat',
+);
 
 /** A food in these forms has lost its water. Milk and leek are then concentrates. */
 export const DRIED_FORMS = wordSet(

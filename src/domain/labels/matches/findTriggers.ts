@@ -62,15 +62,17 @@ function isColouring({ words, parent, children }: Ingredient): boolean {
 
 /** A dish without its sub-list stands for its usual recipe. */
 function dishFoods(name: Piece, dish: Food, ingredient: Ingredient, at: number): Food[] {
-  const { words, children, parent, zone } = ingredient;
+  const { words, children, parent, zone, tie, next } = ingredient;
   if (children.length > 0 || name.isGuess || zone !== 'list') return [];
   const isSavoury =
     dish.taste === 'savoury' ||
     (dish.taste === 'either' && words.some(({ term }) => term?.food?.taste === 'savoury'));
-  // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste, and "pizza sauce" no pizza.
+  // "Pumpkin pie spice" and "flavouring (tiramisu)" name a taste, "pizza sauce" no pizza, and "cider and wine
+  // vinegar" no cider.
+  const heads = [parent, tie && next].flatMap((each) => each?.words.slice(-1) ?? []);
   const isTheDish =
     readsAsOneName(words) &&
-    ![...words, ...(parent?.words.slice(-1) ?? [])].some(({ term }) => term?.id.startsWith('flavour')) &&
+    ![...words, ...heads].some(({ term }) => term?.id.startsWith('flavour') || term?.id === 'vinegar') &&
     !words.slice(at + 1).some(({ term }) => term?.isNoun && term.role !== 'form') &&
     !isSaidToBe('gluten-free', ingredient, at) &&
     !isSaidToBe('lactose-free', ingredient, at);

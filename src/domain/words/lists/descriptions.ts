@@ -185,7 +185,7 @@ export const DESCRIPTIONS: readonly WordList[] = [
     role: 'dish',
     en: `andouille, batter, berries, breakfast, brunch, buffet, cereal, coating, cocktail,
       confectionery, cordial, crust, dessert, dinner, dip, frosting, fruit, fudge, iced tea,
-      kombucha, leftovers, lemonade, lunch, meal prep, mirepoix, nut, pastrami, pickle, praline, roll, snack,
+      kombucha, leftovers, lemonade, lunch, meal prep, mirepoix, nut, pastrami, perry, pickle, praline, roll, snack,
       supper, takeaway, toffee, veg, vegetables, veggies`,
     nl: `avondeten, beleg, beslag, bodem, borrel, borrelhapjes, brunch, buffet, coating,
       cocktail, crème, dessert, diner, dip, dopvruchten, fondue, fris, frisdrank, fruit, gourmet,
