@@ -57,8 +57,8 @@ test('a free food counts for whoever avoids it', () => {
 
 test('an amount that Scan warns of is an exposure in the diary', () => {
   assert.equal(readMealName('halve avocado').chances.sorbitol, 1);
-  assert.equal(readMealName('300 g broccoli').chances.fructose, 1);
-  assert.ok(readMealName('50 g broccoli').chances.fructose < 0.1);
+  assert.equal(readMealName('300 g broccoli').chances.sorbitol, 1);
+  assert.ok(readMealName('50 g broccoli').chances.sorbitol < 0.1);
   assert.ok(readMealName('avocado').chances.sorbitol < 0.5);
 });
 

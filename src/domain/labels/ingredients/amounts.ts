@@ -95,7 +95,7 @@ const lastTiedTo = (ingredient: Ingredient): Ingredient =>
   ingredient.tie && ingredient.next ? lastTiedTo(ingredient.next) : ingredient;
 
 /** A food's words, with those around it that give its form: "juice concentrates (apple, pear)", "milk (powder)". */
-function withFormWords(ingredient: Ingredient, words: readonly Piece[]): readonly Piece[] {
+export function withFormWords(ingredient: Ingredient, words: readonly Piece[]): readonly Piece[] {
   const { parent, children, tie } = ingredient;
   const notes = children.filter((child) => !child.words.some(({ term }) => term?.food));
   // Concentrates that are no juice only colour a sweet: "plant concentrates (radish, apple)".
@@ -133,9 +133,8 @@ export function amountOf(ingredient: Ingredient, words: readonly Piece[], food?:
 }
 
 /** Potent foods and concentrates count in any amount. */
-export function canBeSmall(food: Food, ingredient: Ingredient, ownWords: readonly Piece[]): boolean {
+export function canBeSmall(food: Food, words: readonly Piece[]): boolean {
   if (food.class === 'potent' || CONCENTRATES.includes(food.id)) return false;
-  const words = withFormWords(ingredient, ownWords);
   const isStrongWhenDry = isDairy(food) || familyOf(food.id) === 'onion-garlic';
   return (
     !words.some(({ term }) => CONCENTRATES.includes(term?.food?.id ?? '') && term?.trigger === food) &&

@@ -33,9 +33,8 @@ export const JUICES = wordSet(
 );
 
 /** A food in these forms has lost its water. Milk and leek are then concentrates. */
-export const DRIED_FORMS = wordSet(
-  'powder, powdered, dried, dehydrated, solid, poeder, gedroogd, gevriesdroogd',
-);
+export const DRIED_FORMS = wordSet(`powder, powdered, dried, dehydrated, solid, driedfruit, driedvegetables,
+  poeder, gedroogd, gevriesdroogd, gedroogdfruit, gedroogdevruchten, gedroogdegroenten`);
 
 /** After a dairy food, these show that its percentage is a fat content. */
 export const FAT_NAMES = wordSet('fat, milkfat, butterfat, vet, vetgehalte, melkvet');

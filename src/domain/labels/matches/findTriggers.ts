@@ -3,7 +3,7 @@ import { CLEARINGS } from '../../foods/clearings';
 import { contentsOfFood, usualTriggers } from '../../foods/holdings';
 import type { Amount } from '../../foods/weights';
 import type { Term } from '../../words/term';
-import { amountOf, canBeSmall } from '../ingredients/amounts';
+import { amountOf, canBeSmall, withFormWords } from '../ingredients/amounts';
 import type { Ingredient } from '../ingredients/groupIngredients';
 import type { Doubt } from '../labelReading';
 import { isUnknown, type Piece } from '../tokens/piece';
@@ -130,7 +130,7 @@ export const formNamedBy = (words: readonly Piece[], food: Food): Food =>
 
 function mentionOf(food: Food, ingredient: Ingredient, name: Piece, words: readonly Piece[]): Mention {
   const shown = amountOf(ingredient, words, formNamedBy(words, food));
-  const amount = shown === 'small' && !canBeSmall(food, ingredient, words) ? 'usual' : shown;
+  const amount = shown === 'small' && !canBeSmall(food, withFormWords(ingredient, words)) ? 'usual' : shown;
   const doubt = doubtOf(name, food);
   // A doubtful food matters in some portions, and a small amount is none of those.
   return {
