@@ -71,7 +71,7 @@ export const BREAD: readonly FoodEntry[] = [
       weight: 30,
       reason: {
         en: 'Slow rising lowers the fructans, but a label does not say how long it took.',
-        nl: 'Lang rijzen verlaagt de fructanen, maar op een etiket staat niet hoe lang het duurde.',
+        nl: 'Lang rijzen breekt fructanen af, maar op een etiket staat niet hoe lang het deeg is gerezen.',
       },
       source: 'ALBY-W',
       holds: { wheat: 62 },
