@@ -11,7 +11,7 @@ export const HERBS_AND_SPICES: readonly FoodEntry[] = [
       weight: 5,
       reason: {
         en: 'An unnamed mix can include a little onion or garlic.',
-        nl: 'In een mengsel dat niet is uitgeschreven, kan een beetje ui of knoflook zitten.',
+        nl: 'In een mengsel zonder eigen ingrediëntenlijst kan een beetje ui of knoflook zitten.',
       },
       source: 'SOS-1',
     },
