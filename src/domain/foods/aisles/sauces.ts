@@ -103,7 +103,7 @@ export const SAUCES: readonly FoodEntry[] = [
       weight: 40,
       reason: {
         en: 'The oil contains no fructans, but with a comma missing this can be garlic or onion itself.',
-        nl: 'De olie bevat geen fructanen, maar als er een komma mist, kan dit knoflook of ui zelf zijn.',
+        nl: 'De olie bevat geen fructanen, maar als er een komma ontbreekt, kan dit knoflook of ui zelf zijn.',
       },
       source: 'OIL',
     },
