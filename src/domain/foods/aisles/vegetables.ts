@@ -79,7 +79,7 @@ export const VEGETABLES: readonly FoodEntry[] = [
       weight: 50,
       reason: {
         en: 'The bulb contains fructans; the green tops contain few.',
-        nl: 'Het bolletje bevat fructanen, het groen weinig.',
+        nl: 'Het witte deel bevat fructanen, het groen weinig.',
       },
       source: 'SOS-F',
       swaps: SWAPS.onion,
