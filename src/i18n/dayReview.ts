@@ -49,7 +49,7 @@ export const dayReview = defineStrings({
     },
     typedTime: 'Hoe laat was dat?',
     otherTime: 'Andere tijd',
-    otherBellyTime: 'Andere tijd voor je buik',
+    otherBellyTime: 'Ander tijdstip voor hoe je je voelde',
     belly: 'Je buik, rond {{time}}',
     fine: 'Goed',
     fineAgain: 'Weer goed',
