@@ -232,7 +232,7 @@ export const diary = defineStrings({
       fineAt: 'Ik voel me goed, om {{time}}',
       more: 'Meer',
       fine: 'Goed',
-      taken: 'Genomen om {{time}}',
+      taken: 'Ingenomen om {{time}}',
       againLabel: '{{name}} opnieuw noteren',
       againAt: '{{name}} noteren om {{time}}',
     },
