@@ -34,7 +34,7 @@ export const kitchen = defineStrings({
     yes: 'Ja',
     no: 'Nee',
     yesMeans: 'Voor je eigen gerechten gaat de app uit van het gewone recept.',
-    noMeans: 'Je eigen gerechten tellen als zonder ui en knoflook, tenzij die in de naam staan.',
+    noMeans: 'In je eigen gerechten zit geen ui of knoflook, tenzij het in de naam staat.',
     since: 'Sinds wanneer?',
     always: 'Al vóór dit dagboek',
     fromDate: 'Vanaf een datum',
