@@ -87,7 +87,7 @@ export const meal = defineStrings({
     holds: 'Wat zat erin?',
     origin: {
       home: 'Thuis gemaakt',
-      bought: 'Gekocht of buiten de deur',
+      bought: 'Gekocht of uit eten',
       change: 'Wijzigen',
       spoken: '{{shown}}. Wijzigen in: {{other}}',
     },
@@ -110,7 +110,7 @@ export const meal = defineStrings({
     scanned: 'Gescand: {{name}}',
     linked: 'Gekoppelde scan',
     unlink: 'Scan loskoppelen',
-    scanDeleted: 'Verwijderd. Deze maaltijd houdt wat er op de lijst stond.',
+    scanDeleted: 'Verwijderd. De ingrediënten blijven bij deze maaltijd bewaard.',
     noScans: 'Nog geen scans. Producten die je scant komen hier te staan.',
     olderScans: 'Zoek je een oudere scan? Typ dan eerst een deel van de naam bij de maaltijd.',
     unnamedScan: 'Product met {{ingredients}}',
