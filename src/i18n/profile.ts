@@ -194,7 +194,7 @@ export const profile = defineStrings({
       intro:
         'Hiermee verwijder je je dagboek, voedingstests, scans, zelf ingevoerde producten, toleranties en instellingen.',
       accountGoes: 'Ook je account {{email}} wordt verwijderd.',
-      premiumEnds: 'Je premium stopt.',
+      premiumEnds: 'Je Premium stopt.',
       accountsLeft_one: 'Als het account {{emails}} nog bestaat, blijft het op de server staan.',
       accountsLeft_other: 'Als de accounts {{emails}} nog bestaan, blijven ze op de server staan.',
       signInFirst: 'Je kunt een account alleen verwijderen als je ermee bent ingelogd.',
@@ -213,9 +213,9 @@ export const profile = defineStrings({
     },
     medical: {
       title: 'Geen medisch advies',
-      detail: 'En wanneer naar de huisarts',
+      detail: 'En wanneer je naar de huisarts moet',
       estimate:
-        'Een oordeel is een schatting op basis van het etiket. Een etiket zegt niet van alles hoeveel erin zit, en de voedingslijst is niet door een diëtist nagekeken. Patronen in je dagboek zijn mogelijke verbanden, geen oorzaken.',
+        'Een oordeel is een schatting op basis van het etiket. Op een etiket staat niet bij elk ingrediënt hoeveel erin zit, en de lijst met voedingsmiddelen is niet door een diëtist nagekeken. Patronen in je dagboek zijn mogelijke verbanden, geen oorzaken.',
       allergy: 'Heb je een allergie of coeliakie? Lees dan altijd zelf de verpakking.',
       showDoctor: 'Wanneer naar de huisarts?',
       doctorTitle: 'Ga naar je huisarts bij',
@@ -251,7 +251,7 @@ export const profile = defineStrings({
         'Op Android verwijdert de app het onderdeel dat die statistieken verstuurt.',
         'Op beide kan ML Kit contact zoeken met Google voor updates. Bij elk contact ziet Google je IP-adres.',
       ],
-      tracking: 'De app toont geen advertenties en volgt je zelf niet.',
+      tracking: 'De app toont geen advertenties en houdt zelf niet bij wat je doet.',
     },
   },
 });
