@@ -20,7 +20,7 @@ export const reminders = defineStrings({
     },
     failed: {
       title: "Couldn't be set",
-      text: "Your choice is saved, but your phone didn't take it over.",
+      text: "Your choice is saved, but your phone didn't set the reminders.",
       remedy: 'Try again',
     },
     unavailable: { title: 'Not in the browser', text: 'Only the phone app has reminders.' },
@@ -30,9 +30,9 @@ export const reminders = defineStrings({
     off: 'Uit',
     daily: 'Elke dag om {{times}}',
     intro:
-      'Noteer je een paar keer per dag hoe het gaat, ook als het goed gaat, dan zijn patronen beter te vinden.',
+      'Noteer een paar keer per dag hoe je je voelt, ook als het goed gaat. Zo zijn patronen beter te vinden.',
     turnOn: 'Herinner me eraan',
-    discreet: 'Een herinnering noemt geen eten of klachten.',
+    discreet: 'In een herinnering staat niets over eten of klachten.',
     times: 'Tijden',
     numbered: 'Herinnering {{number}}',
     add: 'Tijd toevoegen',
@@ -45,7 +45,7 @@ export const reminders = defineStrings({
     },
     failed: {
       title: 'Instellen is niet gelukt',
-      text: 'Je keuze is bewaard, maar je telefoon heeft die niet overgenomen.',
+      text: 'Je keuze is bewaard, maar je telefoon heeft de herinneringen niet ingesteld.',
       remedy: 'Opnieuw proberen',
     },
     unavailable: { title: 'Niet in de browser', text: 'Alleen de app op je telefoon heeft herinneringen.' },
