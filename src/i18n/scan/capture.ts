@@ -139,7 +139,7 @@ export const capture = defineStrings({
       title: 'Fotografeer de ingrediënten',
       restTitle: 'Fotografeer de rest',
       aimAtRest: 'Houd een stuk van de eerste foto in het kader',
-      turnThePack: 'Draai de verpakking en fotografeer de ingrediëntenlijst.',
+      turnThePack: 'Draai de verpakking om en fotografeer de ingrediëntenlijst.',
       whilePending: 'De scan is bewaard. Nu een oordeel? Fotografeer de ingrediëntenlijst.',
       sticker: 'De barcode van de winkel telt niet mee',
       stickerDetail: 'Heb je een ander product vast? Sla dit dan eerst over.',
@@ -179,15 +179,14 @@ export const capture = defineStrings({
       name: 'Productnaam (optioneel)',
       analyse: 'Analyseren',
       empty: 'Typ of plak eerst de ingrediëntenlijst.',
-      notAList: 'Dit leest niet als een ingrediëntenlijst. De lijst die je had, blijft staan.',
+      notAList: 'Dit lijkt geen ingrediëntenlijst. De lijst die je had, blijft staan.',
       check_one: 'Vergelijk het gemarkeerde woord met de verpakking.',
       check_other: 'Vergelijk de {{count}} gemarkeerde woorden met de verpakking.',
       mayGoOn: 'De lijst loopt misschien buiten de foto door.',
       isWhole: 'Dit is de hele lijst',
       mayBePart:
         'Dit is misschien maar een deel. De lijst die je had, blijft staan. Fotografeer de rest, of vink aan dat dit de hele lijst is.',
-      wrongSide:
-        'Dit leest niet als een Nederlandse of Engelse ingrediëntenlijst. Staat die op een andere kant?',
+      wrongSide: 'Dit lijkt geen Nederlandse of Engelse ingrediëntenlijst. Staat die aan een andere kant?',
       photographRest: 'De rest fotograferen',
       retake: 'Opnieuw',
       retakeQuestion: {
