@@ -64,7 +64,7 @@ for (const [text, levels, sentence] of SENTENCES)
 
 test('Dutch has its own sentences and a decimal comma', () => {
   assert.equal(worded('melk, suiker', { lactose: 'avoid' }, 'nl').sentence, 'Bevat melk, en dat vermijd je.');
-  assert.equal(worded('rijst, suiker, 0,8% honing', {}, 'nl').sentence, 'Maar 0,8% honing.');
+  assert.equal(worded('rijst, suiker, 0,8% honing', {}, 'nl').sentence, 'Bevat maar 0,8% honing.');
 });
 
 test('a green names a potent food, unless that food was itself set as tolerated', () => {
