@@ -81,7 +81,7 @@ export const tolerances = defineStrings({
     allGroups: {
       name: 'alle zes groepen',
       set: 'Alle zes tegelijk instellen',
-      reach: 'Zet elke groep op hetzelfde niveau. Eten met een eigen tolerantie houdt die.',
+      reach: 'Zet elke groep op hetzelfde niveau. Wat je apart hebt ingesteld, blijft staan.',
     },
     reach: {
       group: '{{foods}}. Je keuze geldt voor allemaal, tenzij iets een eigen tolerantie heeft.',
@@ -94,7 +94,7 @@ export const tolerances = defineStrings({
     followsHint: 'Geen eigen tolerantie.',
     subject: 'Groep of voedingsmiddel',
     heldBy: 'Het oordeel blijft gelijk door {{foods}}.',
-    heldByException: 'Het oordeel blijft gelijk door je aparte tolerantie voor {{foods}}.',
+    heldByException: 'Het oordeel blijft gelijk door je eigen tolerantie voor {{foods}}.',
     wouldGive: 'Het oordeel wordt dan: {{verdict}}',
   },
 });
