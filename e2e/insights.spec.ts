@@ -141,9 +141,11 @@ test('dishes whose onion is unknown are answered right there', async ({ page }) 
     aSymptom({ ...daysAgo(day + 1, 17), pain: (day * day) % 5 }),
   ]).flat();
   await openInsights(page, { data: { entries } });
+  await expect(page.getByText('Do you cook with onion or garlic?')).toBeVisible();
+  await button(page, 'Yes').click({ delay: 500 });
   const question = page.getByText(/^Is there onion or garlic in your/);
   const passed = await question.innerText();
-  await button(page, 'Not sure').click();
+  await button(page, 'Not sure').click({ delay: 500 });
   await expect(question).not.toHaveText(passed);
   await page.reload();
   await openTab(page, 'Insights');
@@ -197,5 +199,5 @@ test('a diary of several pages is counted whole', async ({ page }) => {
   const entries = fullDiary(300);
   await openInsights(page, { data: { entries } });
   const meals = entries.filter(({ type }) => type === 'meal').length;
-  await expect(page.getByText(new RegExp(`^Based on (\\d+ of )?${meals} meals`))).toBeVisible();
+  await expect(page.getByText(new RegExp(`[Bb]ased on (\\d+ of )?${meals} meals`))).toBeVisible();
 });

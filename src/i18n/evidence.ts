@@ -24,8 +24,10 @@ export const evidence = defineStrings({
     },
     otherMeals: 'After other meals ({{total}})',
     barsNote: 'The highest score 2 to 24 hours later, out of {{highestScore}}.',
-    lift: 'Your average moment is {{baseline}}, which makes the lift {{lift}}.',
-    sharedHours: 'The bars can be close: they add up all symptoms, and meals on one day share those hours.',
+    lift: 'Your average score is {{baseline}}, which makes the lift {{lift}}.',
+    liftMisses:
+      'The lift ({{lift}}) does not show this: it compares only how high your total was, 2 to 24 hours after a meal.',
+    sharedHours: 'This can hide the rise above: it adds up all symptoms, and looks at other hours.',
     rises: 'What rises, {{from}} to {{to}} hours later',
     risesSoon: 'What rises within {{to}} hours',
     badMoments: 'A bad moment follows',
@@ -63,9 +65,11 @@ export const evidence = defineStrings({
     },
     otherMeals: 'Na andere maaltijden ({{total}})',
     barsNote: 'De hoogste score 2 tot 24 uur later, max. {{highestScore}}.',
-    lift: 'Je gemiddelde moment is {{baseline}}, dus de factor is {{lift}}.',
+    lift: 'Je gemiddelde score is {{baseline}}, dus de factor is {{lift}}.',
     sharedHours:
-      'De balken kunnen dicht bij elkaar liggen: ze tellen alle klachten op, en maaltijden op één dag delen die uren.',
+      'De toename hierboven kan hierin wegvallen: dit telt alle klachten op, en kijkt naar andere uren.',
+    liftMisses:
+      'De factor ({{lift}}) laat dit niet zien: die vergelijkt alleen hoe hoog je totaal was, 2 tot 24 uur na een maaltijd.',
     rises: 'Wat toeneemt, {{from}} tot {{to}} uur later',
     risesSoon: 'Wat binnen {{to}} uur toeneemt',
     badMoments: 'Er volgen klachten',

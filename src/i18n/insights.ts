@@ -17,9 +17,9 @@ export const insights = defineStrings({
     progress: {
       title: 'How am I doing?',
       unit: 'out of {{top}}\n{{measure}}, last 7 days',
-      unitOfSomeDays: 'out of {{top}}\n{{measure}}, rated on {{days}} of the last 7 days',
+      unitOfSomeDays: 'out of {{top}}\n{{measure}}, {{days}} of the last 7 days',
       none: 'No symptoms rated in the last 7 days',
-      earlierDays: '{{change}} (rated on {{days}} days)',
+      earlierDays: '{{change}} ({{days}} days)',
       stools: {
         unit_one: 'of 1 day with a stool\nHard or loose, last 7 days',
         unit_other: 'of {{count}} days with a stool\nHard or loose, last 7 days',
@@ -117,8 +117,9 @@ export const insights = defineStrings({
     possibleLink: 'Possible link',
     linksNote:
       'Possible links by their lift alone, so no reason to leave out a food. Lift is your worst moment after a meal, divided by your average. For all your meals it is {{lift}}.',
-    basis_one: 'Based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
-    basis_other: 'Based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
+    basis_one: 'Lift is based on {{followedUp}} of 1 meal: it needs a rating 2 to 24 hours later.',
+    basis_other:
+      'Lift is based on {{followedUp}} of {{count}} meals: those with a rating 2 to 24 hours later.',
     basisAll_one: 'Based on 1 meal.',
     basisAll_other: 'Based on {{count}} meals.',
     recent: 'What stands out is about your last {{days}} rated days.',
@@ -155,9 +156,9 @@ export const insights = defineStrings({
     progress: {
       title: 'Hoe gaat het met me?',
       unit: 'van de {{top}}\n{{measure}}, laatste 7 dagen',
-      unitOfSomeDays: 'van de {{top}}\n{{measure}}, genoteerd op {{days}} van de laatste 7 dagen',
+      unitOfSomeDays: 'van de {{top}}\n{{measure}}, {{days}} van de laatste 7 dagen',
       none: 'Geen klachtenscore in de laatste 7 dagen',
-      earlierDays: '{{change}} (genoteerd op {{days}} dagen)',
+      earlierDays: '{{change}} ({{days}} dagen)',
       stools: {
         unit_one: 'van 1 dag met ontlasting\nHard of dun, laatste 7 dagen',
         unit_other: 'van de {{count}} dagen met ontlasting\nHard of dun, laatste 7 dagen',
@@ -206,7 +207,7 @@ export const insights = defineStrings({
       allGuessed_other: '{{count}} maaltijden, allemaal geschat',
       reaction: 'Hierna heb je vaak meer last van {{signs}}.',
       badMoments: 'Hierna heb je vaker klachten.',
-      mostlyFrom: 'Vooral via {{foods}}.',
+      mostlyFrom: 'Vooral door {{foods}}.',
       mostOftenIn: 'Het vaakst in {{dishes}}.',
       itsGroup: 'De FODMAP-groep',
       contains: 'Bevat {{contents}}',
@@ -228,7 +229,7 @@ export const insights = defineStrings({
       fewFollowUps: 'Te weinig scores na het eten om iets te zeggen',
       nothingToCompare: 'Nog niets vaak genoeg gegeten om te vergelijken',
     },
-    silence: 'Je noteert vaak als je last hebt, dus uren zonder klacht tellen als rustig.',
+    silence: 'Je noteert vooral als je last hebt, dus uren zonder klacht tellen als rustig.',
     seldom: 'Te weinig maaltijden om iets te zeggen over {{groups}}.',
     next: {
       title: 'Wat nu?',
@@ -250,15 +251,16 @@ export const insights = defineStrings({
         title: 'Noteer na het eten hoe het gaat',
         text: 'Een maaltijd telt mee als je 2 tot 24 uur later noteert hoe je je voelt.',
       },
-      keepLogging: { title: 'Ga zo door', text: 'Elke week dagboek geeft een duidelijker beeld.' },
+      keepLogging: { title: 'Ga zo door', text: 'Elke week die je bijhoudt, geeft een duidelijker beeld.' },
       reminders: 'Herinneringen instellen',
     },
     possibleLink: 'Mogelijk verband',
     linksNote:
       'Mogelijke verbanden, maar alleen door hun factor: geen reden om iets te laten staan. De factor is je slechtste moment na een maaltijd, gedeeld door je gemiddelde. Voor al je maaltijden is die {{lift}}.',
-    basis_one: 'Op basis van {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
+    basis_one:
+      'De factor is berekend over {{followedUp}} van 1 maaltijd: die heeft 2 tot 24 uur later een score nodig.',
     basis_other:
-      'Op basis van {{followedUp}} van de {{count}} maaltijden: die met 2 tot 24 uur later een score.',
+      'De factor is berekend over {{followedUp}} van de {{count}} maaltijden: die waarop na 2 tot 24 uur een score volgde.',
     basisAll_one: 'Op basis van 1 maaltijd.',
     basisAll_other: 'Op basis van {{count}} maaltijden.',
     recent: 'Wat opvalt, gaat over je laatste {{days}} dagen met een score.',

@@ -100,6 +100,7 @@ export const summary = defineStrings({
       eatenWith: 'nearly always with {{names}}',
       through: 'through {{foods}}',
       signs: 'mostly {{signs}}',
+      rise: '{{sign}} after {{from}}–{{to}} h: {{figure}}',
     },
     tolerances: {
       title: 'Tolerances',
@@ -238,6 +239,7 @@ export const summary = defineStrings({
       eatenWith: 'bijna altijd met {{names}}',
       through: 'door {{foods}}',
       signs: 'vooral {{signs}}',
+      rise: '{{sign}} na {{from}}–{{to}} uur: {{figure}}',
     },
     tolerances: {
       title: 'Toleranties',

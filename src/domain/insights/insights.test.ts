@@ -42,8 +42,8 @@ test('what was not judged is neither chance nor cleared, and what stands out lea
   assert.equal(tier({ judged: false }), 'notJudged');
   assert.equal(tier({ judged: false, possibleLink: false }), 'notJudged');
 
-  const patterns = [aPattern('group', 'GOS', { judged: false }), aPattern('group', 'lactose')];
-  const unjudged = unjudgedGroups({ patterns } as unknown as DiaryFindings);
+  const suspects = [aPattern('group', 'GOS', { judged: false }), aPattern('group', 'lactose')];
+  const unjudged = unjudgedGroups({ suspects } as unknown as DiaryFindings);
   assert.deepEqual(unjudged, ['fructose', 'fructans', 'GOS', 'sorbitol', 'mannitol']);
 });
 

@@ -40,7 +40,7 @@ export function tierOf(pattern: Pattern, all: readonly Pattern[]): PatternTier {
 }
 
 /** Most meals reach the lift of a possible link, even some after which the user feels better than usual. */
-const isMilder = ({ meanAfter, evidence }: Pattern): boolean =>
+export const isMilder = ({ meanAfter, evidence }: Pattern): boolean =>
   (meanAfter ?? 0) < (evidence.otherMeals.meanAfter ?? 0);
 
 /** There are few contents, and many dishes must not bury them. */
@@ -85,10 +85,8 @@ export const otherLinks = (all: readonly Pattern[]): Pattern[] =>
     .slice(0, MOST_OTHER_LINKS);
 
 /** The groups of which the diary says nothing either way. */
-export const unjudgedGroups = ({ patterns }: DiaryFindings): FodmapGroup[] =>
-  FODMAP_GROUPS.filter(
-    (group) => !patterns.some(({ kind, key, judged }) => kind === 'group' && key === group && judged),
-  );
+export const unjudgedGroups = ({ suspects }: DiaryFindings): FodmapGroup[] =>
+  FODMAP_GROUPS.filter((group) => !suspects.some(({ key, judged }) => key === group && judged));
 
 /** To one decimal, but never rounded up to the threshold that it did not reach. */
 export function roundedLift(lift: number): number {

@@ -42,16 +42,14 @@ function judgementOn(
   judged: Timeline,
 ): Pick<Pattern, 'judged' | 'standsOut' | 'inseparableFrom' | 'reaction'> {
   const verdict = verdicts.get(subjectId(subject));
-  const hours = verdict?.reactionHours;
-  const rises = hours ? risesAfter(verdict.meals, hours, judged, badMoments) : [];
-  return hours && rises.length > 0
-    ? {
-        judged: true,
-        standsOut: verdict.standsOut,
-        inseparableFrom: verdict.inseparableFrom,
-        reaction: { hours, rises },
-      }
-    : { judged: verdict !== undefined, standsOut: false, inseparableFrom: [], reaction: null };
+  const unseen = { judged: verdict !== undefined, standsOut: false, inseparableFrom: [], reaction: null };
+  if (!verdict) return unseen;
+  const { standsOut, inseparableFrom, reactionHours, meals } = verdict;
+  for (const hours of reactionHours) {
+    const rises = risesAfter(meals, hours, judged, badMoments);
+    if (rises.length > 0) return { judged: true, standsOut, inseparableFrom, reaction: { hours, rises } };
+  }
+  return unseen;
 }
 
 /**

@@ -92,6 +92,8 @@ export type Pattern = PatternSubject & {
 export type Suspect = ContentSubject & {
   /** That it is a trigger, from 0 to 1. */
   probability: number;
+  /** As a pattern's, also when it has too few exposures to be one. */
+  judged: boolean;
   /** Judged, and likely enough to be put to the user as a question. */
   worthTesting: boolean;
 };

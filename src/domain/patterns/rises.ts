@@ -1,16 +1,20 @@
 import { type Moment, SYMPTOMS } from '../diary/entries';
 import { mean } from '../statistics';
-import type { Hours, Rise, Sign } from './findings';
+import { type Hours, MIN_EXPOSURES, type Rise, type Sign } from './findings';
 import { haveWithin } from './haveWithin';
 import { LEAST_LOOSE_FORM } from './mealOutcomes';
 import type { Timeline } from './timeline';
 
 /** A smaller gain can't be seen: in points for a symptom, and as a share for loose stools and bad moments. */
 const LEAST_GAIN = { points: 0.3, share: 0.08 };
-/** Beside the clearest sign, another is named from this many standard errors, and this share of the clearest's. */
-const ALSO_NAMED = { standardErrors: 2, shareOfClearest: 0.5 };
+/** A symptom is named when it gains this share of the points that the most affected one gains. */
+const SHARE_OF_LARGEST = 0.5;
+/** A sign is named from this many standard errors, or when it is nearly as clear as the clearest. */
+const CLEAR = { standardErrors: 2, shareOfClearest: 0.75 };
 
 type Comparison = Rise & { clarity: number };
+
+const gainOf = ({ after, otherwise }: Rise): number => after - otherwise;
 
 /** Empty unless the marked values are visibly higher than the others. */
 function compare(
@@ -22,6 +26,7 @@ function compare(
   const [these, others] = [true, false].map((wanted) =>
     values.filter((_, place) => isMarked[place] === wanted),
   );
+  if (these!.length < MIN_EXPOSURES) return [];
   const [after, otherwise] = [mean(these!), mean(others!)];
   if (after === null || otherwise === null || after - otherwise < least) return [];
   const variance = mean(values.map((value) => value * value))! - mean(values)! ** 2;
@@ -52,8 +57,9 @@ export function risesAfter(
   );
   const areLoose = stools.map(({ form }) => Number(form >= LEAST_LOOSE_FORM));
   const wentBadly = haveWithin(meals, badMoments ?? [], { from, to }).map(Number);
-  const [clearest, ...others] = [
-    ...symptoms,
+  const largest = Math.max(...symptoms.map(gainOf));
+  const risen = [
+    ...symptoms.filter((rise) => gainOf(rise) >= SHARE_OF_LARGEST * largest),
     ...compare('looseStools', areLoose, follows(stools), LEAST_GAIN.share),
     ...compare(
       'badMoments',
@@ -62,9 +68,8 @@ export function risesAfter(
       LEAST_GAIN.share,
     ),
   ].sort((a, b) => b.clarity - a.clarity || b.after - a.after);
-  if (!clearest) return [];
-  const least = Math.max(ALSO_NAMED.standardErrors, ALSO_NAMED.shareOfClearest * clearest.clarity);
-  return [clearest, ...others.filter(({ clarity }) => clarity >= least)].map(
-    ({ sign, after, otherwise }) => ({ sign, after, otherwise }),
-  );
+  const least = Math.min(CLEAR.standardErrors, CLEAR.shareOfClearest * (risen[0]?.clarity ?? 0));
+  return risen
+    .filter(({ clarity }) => clarity >= least)
+    .map(({ sign, after, otherwise }) => ({ sign, after, otherwise }));
 }

@@ -22,5 +22,6 @@ export const subjectId = ({ kind, key }: PatternSubject): string => `${kind}:${k
 export const isPartOf = (part: PatternSubject, group: PatternSubject): boolean =>
   part.kind === 'content' && group.kind === 'group' && groupOf(part.key) === group.key;
 
-/** A content and its group. */
-export const areKin = (a: PatternSubject, b: PatternSubject): boolean => isPartOf(a, b) || isPartOf(b, a);
+/** The same subject, or a content and its group. */
+export const areKin = (a: PatternSubject, b: PatternSubject): boolean =>
+  a === b || isPartOf(a, b) || isPartOf(b, a);

@@ -46,13 +46,15 @@ export function OtherLinks({ findings, source }: FindingsProps): ReactElement {
           onPress={() => navigate('AllPatterns', { source })}
         />
       )}
-      <AppText variant="caption" tone="hint">
-        {t(mealCounts.followedUp < mealCounts.total ? 'insights.basis' : 'insights.basisAll', {
-          followedUp: mealCounts.followedUp,
-          count: mealCounts.total,
-        })}
-        {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
-      </AppText>
+      {mealCounts.followedUp > 0 && (
+        <AppText variant="caption" tone="hint">
+          {t(mealCounts.followedUp < mealCounts.total ? 'insights.basis' : 'insights.basisAll', {
+            followedUp: mealCounts.followedUp,
+            count: mealCounts.total,
+          })}
+          {loggedDays > JUDGED_DAYS && ` ${t('insights.recent', { days: JUDGED_DAYS })}`}
+        </AppText>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { PORTIONS } from '../../domain/diary/entries';
 import { likeliestSuspect } from '../../domain/insights/nextStep';
-import { tierOf } from '../../domain/insights/patternTiers';
+import { isMilder, tierOf } from '../../domain/insights/patternTiers';
 import {
   type DiaryFindings,
   type Pattern,
@@ -23,7 +23,7 @@ export interface ScoreBar {
 export interface WordedEvidence {
   heading: string;
   text: string;
-  /** Empty for a pattern without a lift. */
+  /** Empty for a pattern without a lift, and for one that stands out by another measure than the bars'. */
   bars: ScoreBar[];
   barsNote: string;
   /** Empty unless the pattern is worth attention: any two sets of meals differ in something. */
@@ -70,7 +70,10 @@ function wordBarsNote(pattern: Pattern, voice: Voice): string {
   ].join(' ');
 }
 
-function wordRise({ sign, after, otherwise }: Rise, { t, number }: Voice): WordedEvidence['rises'][number] {
+export function wordRise(
+  { sign, after, otherwise }: Rise,
+  { t, number }: Voice,
+): WordedEvidence['rises'][number] {
   const isShare = sign === 'looseStools' || sign === 'badMoments';
   const shown = (value: number): string => (isShare ? `${Math.round(value * 100)}%` : number(value, 1));
   return {
@@ -87,16 +90,18 @@ export function wordEvidence(pattern: Pattern, findings: DiaryFindings, voice: V
   const contents = wording.explainedBy(pattern, findings.patterns);
   const reading = isSuspect ? 'suspect' : contents && pattern.standsOut ? 'through' : tier;
   const reaction = pattern.standsOut || isSuspect ? pattern.reaction : null;
+  const liftMisses = pattern.standsOut && pattern.lift !== null && isMilder(pattern);
 
   return {
     heading: t(isSuspect ? 'insights.evidence.suspect' : `insights.tiers.${tier}`),
     text: [
       reading === 'standsOut' && wording.reaction(pattern),
       t(`insights.evidence.reading.${reading}`, { contents }),
+      liftMisses && t('insights.evidence.liftMisses', { lift: wording.lift(pattern.lift) }),
     ]
       .filter(Boolean)
       .join(' '),
-    bars: wordBars(pattern, voice),
+    bars: liftMisses ? [] : wordBars(pattern, voice),
     barsNote: wordBarsNote(pattern, voice),
     rises: reaction?.rises.map((rise) => wordRise(rise, voice)) ?? [],
     risesTitle: reaction

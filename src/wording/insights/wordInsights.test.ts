@@ -23,8 +23,8 @@ const progress = (score: number, before: number, ratedDays = 7) => ({
 test('the lead figure names its measure, and says when it rests on some days only', () => {
   assert.deepEqual(wordProgress(progress(6, 6, 3), 'gas', voice), {
     figure: '6.0',
-    unit: 'out of 10\nGas, rated on 3 of the last 7 days',
-    change: { direction: 'same', text: 'About the same as the week before (rated on 7 days)' },
+    unit: 'out of 10\nGas, 3 of the last 7 days',
+    change: { direction: 'same', text: 'About the same as the week before (7 days)' },
   });
   assert.deepEqual(wordProgress(progress(0.2, 1, 5), 'stools', voice), {
     figure: '1',

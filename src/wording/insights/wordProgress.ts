@@ -41,11 +41,14 @@ export function wordProgress(progress: Progress, measure: GutMeasure, voice: Voi
   const { t, number } = voice;
   const { score, ratedDays, earlier } = progress;
   const shown = (tenths: number): string => number(tenths / 10, 1);
-  const unit = t(ratedDays < WEEK ? 'insights.progress.unitOfSomeDays' : 'insights.progress.unit', {
-    top: scaleOf(measure).top,
-    measure: wordMeasure(measure, voice),
-    days: ratedDays,
-  });
+  const unit = t(
+    WEEK - ratedDays >= OTHER_DAYS ? 'insights.progress.unitOfSomeDays' : 'insights.progress.unit',
+    {
+      top: scaleOf(measure).top,
+      measure: wordMeasure(measure, voice),
+      days: ratedDays,
+    },
+  );
   const lead = { figure: shown(inTenths(score)), unit };
   if (!earlier) return { ...lead, change: null };
 

@@ -1,4 +1,4 @@
-import { leadFindings, unjudgedGroups } from '../../domain/insights/patternTiers';
+import { isMilder, leadFindings, unjudgedGroups } from '../../domain/insights/patternTiers';
 import { whyNothingStandsOut } from '../../domain/insights/whyNothingStandsOut';
 import type { DiaryFindings, Pattern } from '../../domain/patterns/findings';
 import type { PatternSubject } from '../../domain/patterns/subjects';
@@ -7,6 +7,7 @@ import type { Summary } from '../../domain/summary/summarise';
 import type { Table } from '../../domain/summary/wordedSummary';
 import { symptomNames } from '../diary/symptomNames';
 import { patternWording, type PatternWording } from '../insights/patternWording';
+import { wordRise } from '../insights/wordEvidence';
 import { wordGroupList } from '../tolerances/wordTolerances';
 import { nameList, shortened, type Voice } from '../voice';
 import { sentences, wordFigure } from './phrases';
@@ -50,6 +51,16 @@ export function wordFindings(findings: DiaryFindings, withNotes: boolean, voice:
   return sentences(wordFoods(findings, withNotes, voice), ...linked).join(' ');
 }
 
+/** Which signs rose. Where the table's figures can't show that, the clearest sign comes with its own. */
+function wordReaction(pattern: Pattern, wording: PatternWording, voice: Voice): string {
+  const { t, list } = voice;
+  const signs = wording.signs(pattern).slice(0, MOST_SIGNS);
+  const isInFigures = signs.length > 0 && pattern.lift !== null && !isMilder(pattern);
+  if (isInFigures || !pattern.reaction) return t('summary.patterns.signs', { signs: list(signs) });
+  const { name, figure } = wordRise(pattern.reaction.rises[0]!, voice);
+  return t('summary.patterns.rise', { sign: name.toLowerCase(), figure, ...pattern.reaction.hours });
+}
+
 /** What it was eaten with or in, and for what stands out, which signs rose. */
 function wordDetail(
   pattern: Pattern,
@@ -57,18 +68,17 @@ function wordDetail(
   wording: PatternWording,
   voice: Voice,
 ): string {
-  const { t, list } = voice;
+  const { t } = voice;
   const { explainedBy, foods, nameInSentence } = wording;
   // A group that stands out through onion must not be read as blaming the wheat in it.
   const through = pattern.kind === 'group' && explainedBy(pattern, all);
   if (through) return t('summary.patterns.through', { foods: through });
 
-  const signs = wording.signs(pattern).slice(0, MOST_SIGNS);
   const companions = pattern.inseparableFrom.map(nameInSentence);
   return sentences(
     companions.length > 0 && t('summary.patterns.eatenWith', { names: nameList(companions, voice) }),
     pattern.kind === 'group' && foods(pattern),
-    pattern.standsOut && signs.length > 0 && t('summary.patterns.signs', { signs: list(signs) }),
+    pattern.standsOut && wordReaction(pattern, wording, voice),
   ).join('; ');
 }
 

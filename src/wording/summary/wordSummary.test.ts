@@ -165,3 +165,13 @@ test('a diary with stools and no ratings gets a chart of the stools', () => {
     ['Stool'],
   );
 });
+
+test('what stands out by the stools alone comes with the figure that shows it', () => {
+  const entries = onionDiary({ days: 20 }).map((entry) =>
+    entry.type === 'symptom' ? { ...entry, ...UNRATED, stoolForm: entry.pain ? 7 : 4 } : entry,
+  );
+  assert.match(
+    worded(entries).patterns.rows[0]!.detail!,
+    /^loose stool after \d+–\d+ h: 100% instead of 0%$/,
+  );
+});

@@ -1,3 +1,4 @@
+import { contentsOf } from '../../diary/mealContents';
 import { mean, sum } from '../../statistics';
 import { checkInsOf, highestOfEach } from '../checkIns';
 import { type Eaten, type Helping, listEaten } from '../exposures';
@@ -67,12 +68,12 @@ export function intakeOf(helpings: readonly Helping[]): Intake {
 }
 
 /** A missing meal holds what that meal holds on average. They take the places from `first` on. */
-function missingDoses(subject: PatternSubject, missing: readonly MissingMeals[], first: number): Dose[] {
-  if (subject.kind === 'meal') return [];
+function missingDoses(helpings: readonly Helping[], missing: readonly MissingMeals[], first: number): Dose[] {
+  const chances = new Map(helpings.map(({ place, chance }) => [place, chance]));
   return missing
     .flatMap(({ times, logged }) => {
       const usual = mean(
-        logged.map((sitting) => Math.max(...sitting.map(({ chances }) => chances[subject.key]))),
+        logged.map((sitting) => Math.max(...sitting.map((place) => chances.get(place) ?? 0))),
       )!;
       return times.map(() => usual);
     })
@@ -81,6 +82,22 @@ function missingDoses(subject: PatternSubject, missing: readonly MissingMeals[],
 
 const isDish = ({ subject }: Eaten): boolean => subject.kind === 'meal';
 const ALL_WEIGHTS = sum(CONTENT_SUBJECTS.map(({ key }) => COMMON_TRIGGERS[key] ?? 1)) + PRIOR.dishes;
+
+/** Until the user says how they cook, the guesses of onion in their cooking are right or wrong together. */
+function readingsOf({ key }: PatternSubject, helpings: Helping[]): { helpings: Helping[]; chance: number }[] {
+  const isOpen = ({ serving, chance }: Helping): boolean =>
+    chance < 1 && serving.food.cooksWithOnion === undefined;
+  if (key !== 'onion-garlic' || !helpings.some(isOpen)) return [{ helpings, chance: 1 }];
+  const without = helpings.map((one) =>
+    isOpen(one)
+      ? { ...one, chance: contentsOf({ ...one.serving.food, cooksWithOnion: false }).chances[key] }
+      : one,
+  );
+  return [
+    { helpings, chance: 1 - PRIOR.cooksWithoutOnion },
+    { helpings: without, chance: PRIOR.cooksWithoutOnion },
+  ];
+}
 
 /** Every content that was eaten, and every dish that was eaten a few times. Only the helpings that `count` do. */
 export function* menuOf(
@@ -99,14 +116,13 @@ export function* menuOf(
   for (const { subject, helpings: all } of eaten) {
     if (subject.kind !== 'meal') yield;
     const helpings = all.filter((one) => !comfortFood.has(one.serving) && counts(one, subject));
-    const { doses, recipes } = intakeOf(helpings);
-    candidates.push({
-      subject,
-      helpings: all,
-      doses: [...doses, ...missingDoses(subject, missing, meals.length)],
-      recipes,
-      share: (subject.kind === 'meal' ? dishWeight : (COMMON_TRIGGERS[subject.key] ?? 1)) / ALL_WEIGHTS,
-    });
+    const weight = subject.kind === 'meal' ? dishWeight : (COMMON_TRIGGERS[subject.key] ?? 1);
+    for (const reading of readingsOf(subject, helpings)) {
+      const intake = intakeOf(reading.helpings);
+      if (subject.kind !== 'meal')
+        intake.doses.push(...missingDoses(reading.helpings, missing, meals.length));
+      candidates.push({ subject, helpings: all, ...intake, share: (reading.chance * weight) / ALL_WEIGHTS });
+    }
   }
   const mealTimes = [...meals.map(({ at }) => at), ...missing.flatMap(({ times }) => times)];
   const doses = mealTimes.map((at, place) => ({ at, place, amount: 1 }));
@@ -116,4 +132,4 @@ export function* menuOf(
 
 /** Whoever reacts to onion reacts to a fructan, and whoever reacts to all fructans reacts to onion. */
 export const withKin = (subject: PatternSubject, all: readonly Candidate[]): Candidate[] =>
-  all.filter((one) => one.subject === subject || areKin(one.subject, subject));
+  all.filter((one) => areKin(one.subject, subject));

@@ -84,6 +84,17 @@ test('seven onion lunches stand out from harmless sandwiches, though both hold f
   );
 });
 
+test('onion is the suspect for someone who cooks without it, and has not said so', () => {
+  const dishes = ['Curry', 'Stew', 'Lasagne', 'Risotto', 'Chili', 'Goulash', 'Paella'];
+  const plan = '.o....o..o.....o...o....o...';
+  const entries = onionDays({ plan, delays: [5], noise: 2, totals: [4, 14] }).map((entry, place) =>
+    entry.type === 'meal' && entry.mealName === 'Rice'
+      ? { ...entry, mealName: `${dishes[place % 7]} ${place}` }
+      : entry,
+  );
+  assert.ok(suspectIn(entries, 'onion-garlic').probability > 0.5);
+});
+
 test('urgency after every night of beer points at alcohol, and never at the medicine for it', () => {
   const random = seededRandom(2);
   const entries = [...'..b...b..b..b.....b..b...b..'].flatMap((mark, day) => [

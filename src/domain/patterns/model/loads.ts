@@ -18,8 +18,8 @@ export interface Lags {
   heights: number[];
 }
 
-/** The hours around a curve's peak. At a width of 1 they end at a quarter of its height, and at 2 at a fortieth. */
-export const hoursOf = ({ peak: [from, to], sharpness }: Curve, width: number = 1): Hours => ({
+/** The hours around a curve's peak. At a width of 1 they end at about a quarter of its height, and at 2 it is spent. */
+export const hoursOf = ({ peak: [from, to], sharpness }: Curve, width: number): Hours => ({
   from: from * Math.exp((-2 * width) / Math.sqrt(sharpness)),
   to: to * (1 + (2 * width) / Math.sqrt(sharpness)),
 });

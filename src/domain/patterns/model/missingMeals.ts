@@ -9,8 +9,8 @@ import { quantile } from './vectors';
 export interface MissingMeals {
   /** The usual time of that meal, on each of those days. */
   times: number[];
-  /** That meal on the other days, a sitting at a time. */
-  logged: ReadMeal[][];
+  /** That meal on the other days: for each sitting, its places among the meals. */
+  logged: number[][];
 }
 
 const DRINKS: readonly MealContents['kind'][] = ['coffee', 'tea', 'beer', 'wine', 'drink'];
@@ -20,7 +20,7 @@ const DRINKS: readonly MealContents['kind'][] = ['coffee', 'tea', 'beer', 'wine'
  * counts by how it differs from the usual one, and not for having been written down.
  */
 export function missingMealsOf(meals: readonly ReadMeal[]): MissingMeals[] {
-  const eaten = meals.map((meal) => ({ meal, time: wakingTimeOf(meal) }));
+  const eaten = meals.map((meal, place) => ({ meal, place, at: meal.at, time: wakingTimeOf(meal) }));
   const keptDays = oneADay(eaten.map(({ time }) => time));
   const solid = eaten.filter(({ meal }) =>
     meal.servings.some(({ contents }) => !DRINKS.includes(contents.kind)),
@@ -35,7 +35,7 @@ export function missingMealsOf(meals: readonly ReadMeal[]): MissingMeals[] {
     );
     return {
       times: keptDays.filter(({ day }) => !days.has(day)).map((time) => momentOf({ ...time, hour }).at),
-      logged: checkInsOf(logged.map(({ meal }) => meal)),
+      logged: checkInsOf(logged).map((sitting) => sitting.map(({ place }) => place)),
     };
   });
 }

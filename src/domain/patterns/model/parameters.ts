@@ -19,6 +19,8 @@ export const PRIOR = {
   inAllSeries: 0.7,
   /** All dishes together weigh as much as this many contents, so that a long menu raises no more alarms. Tuned. */
   dishes: 0.6,
+  /** The share of people who react to onion that cook without it, and have not said so. Chosen. */
+  cooksWithoutOnion: 0.2,
 };
 
 /** How much more often than other contents these are someone's trigger. Reported. */
@@ -66,19 +68,16 @@ export const LEAST_CHANCE = { toCount: 0.04, toLearn: 0.12 };
 /** A spread is at least this much, so that a calm diary's ripples are no reactions. In each series' own points. Chosen. */
 export const LEAST_SPREAD = { belly: 3, urgency: 1.5, stools: 1, badMoments: 0.2 };
 
-/** The model takes the square root of a rating plus this many least spreads. More keeps it closer to the rating. Tuned. */
-export const ROOT = { offset: 1 };
-
 /** How to read the hours without a rating. All chosen, but for `effect`. */
 export const SILENCE = {
   /** A time of day is a habit when this share of days has a rating within this many hours of it. */
-  habit: { shareOfDays: 0.65, hours: 1.5, hoursLate: 0.5 },
+  habit: { shareOfDays: 0.55, hours: 1.5, hoursLate: 0.5 },
   /** Someone rates when it hurts if, outside their habits, they make this many ratings with symptoms… */
   leastComplaints: 3,
   /** …which are this share of all their ratings with symptoms, and this share of those outside their habits… */
-  leastShare: { ofSymptoms: 0.15, ofUnscheduled: 0.7 },
-  /** …and are on average this many times as high as their habitual ratings. */
-  worseThanCheckIns: 1.15,
+  leastShare: { ofSymptoms: 0.15, ofUnscheduled: 0.6 },
+  /** …and are on average at least this share of the height of their habitual ratings. */
+  leastHeight: 0.9,
   /** A habitual rating is a bad moment too when it is as high as this quantile of the complaints. */
   badFromQuantile: 0.25,
   /** The waking day leaves out this share of the entries at either end, and reaches this far beyond the rest. */
@@ -153,6 +152,8 @@ export const VERDICT = {
   together: { hours: 1, share: 0.8 },
   /** Inseparable things stand out together, if each has this by itself. */
   leastOfSeveral: 0.25,
+  /** The evidence looks for a rise this far around the peak, in the widths of `hoursOf`. */
+  widthsShown: [0.6, 1],
   /** A content ranks before its group when it has this share of the group's probability. */
   explainsGroup: 0.75,
   /** Stress or a tag goes with symptoms at this many standard deviations from no effect: one time in 100 by chance. */

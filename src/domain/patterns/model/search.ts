@@ -52,9 +52,7 @@ export function* searchHypotheses(
   );
   // A content takes the place of its group, and the other way round.
   function toggled({ set, curve }: Hypothesis, place: number): Hypothesis {
-    const others = set.filter(
-      (other) => other !== place && !areKin(candidates[place]!.subject, candidates[other]!.subject),
-    );
+    const others = set.filter((other) => !areKin(candidates[place]!.subject, candidates[other]!.subject));
     return { set: set.includes(place) ? others : [...others, place].sort((a, b) => a - b), curve };
   }
 

@@ -4,7 +4,7 @@ import { highestOfEach } from '../checkIns';
 import type { Sliced } from '../slices';
 import type { Rating, Timeline } from '../timeline';
 import { backgroundOf, type Covariate } from './background';
-import { BACKGROUND, EFFECT, LEAST_SPREAD, PRIOR, ROOT, SILENCE } from './parameters';
+import { BACKGROUND, EFFECT, LEAST_SPREAD, PRIOR, SILENCE } from './parameters';
 import type { Silence } from './silence';
 import { centralMoment, type Vector } from './vectors';
 
@@ -27,7 +27,7 @@ export interface Way {
 
 /** The square root keeps one terrible day from outweighing many bad ones. */
 function inSpreads(points: Vector, leastSpread: number): Vector {
-  const roots = points.map((value) => Math.sqrt(value + ROOT.offset * leastSpread));
+  const roots = points.map((value) => Math.sqrt(value + leastSpread));
   const centre = mean(roots)!;
   const size = Math.min(1, Math.sqrt(centralMoment(points, 2)) / leastSpread);
   const scale = size / (Math.sqrt(centralMoment(roots, 2)) || 1);

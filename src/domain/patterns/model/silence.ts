@@ -66,7 +66,7 @@ export function silenceOf({ meals, ratings }: Timeline): Silence | null {
   const needed = Math.max(ofSymptoms * ratings.filter(hurts).length, ofUnscheduled * unscheduled.length);
   if (complaints.length < Math.max(SILENCE.leastComplaints, needed)) return null;
   const usual = mean(ratings.filter((_, place) => isHabitual[place]).map(({ total }) => total));
-  if (mean(complaints)! < SILENCE.worseThanCheckIns * (usual ?? 0)) return null;
+  if (mean(complaints)! < SILENCE.leastHeight * (usual ?? 0)) return null;
 
   const badFrom = quantile(complaints, SILENCE.badFromQuantile);
   const kept = new Set(keptDays.map(({ day }) => day));

@@ -12,8 +12,8 @@ import { VERDICT } from './parameters';
 import type { Posterior } from './posterior';
 
 export interface Verdict extends Pick<Pattern, 'standsOut' | 'inseparableFrom'> {
-  /** The whole hours after a meal in which its reaction would fall. Null for what is an unlikely trigger. */
-  reactionHours: Hours | null;
+  /** The hours after a meal in which its reaction is at its height, and then all that it lasts. None for an unlikely trigger. */
+  reactionHours: Hours[];
   /** The meals that it was judged on, oldest first. */
   meals: readonly ReadMeal[];
 }
@@ -58,14 +58,16 @@ export function* verdictsOf(
       .filter((other) => comeWith(other.meals, meals) && comeWith(meals, other.meals))
       .map((other) => other.one);
     const standsOut = probabilityOf([...own, ...companions]) >= VERDICT.standsOut;
-    const hours = probability >= VERDICT.worthTesting ? hoursOf(curveOf(own)!) : null;
+    const widths = probability >= VERDICT.worthTesting ? VERDICT.widthsShown : [];
     verdicts.set(subjectId(one.subject), {
       meals,
       standsOut,
       inseparableFrom: companions
         .filter((other) => standsOut && !holds(other, one))
         .map(({ subject }) => subject),
-      reactionHours: hours && { from: Math.floor(hours.from), to: Math.ceil(hours.to) },
+      reactionHours: widths
+        .map((width) => hoursOf(curveOf(own)!, width))
+        .map(({ from, to }) => ({ from: Math.floor(from), to: Math.ceil(to) })),
     });
   }
   return verdicts;
@@ -80,8 +82,8 @@ export function suspectsOf(
   const suspects = CONTENT_SUBJECTS.map((subject): Suspect => {
     const isEaten = candidates.some((one) => one.subject === subject);
     const probability = isEaten ? probabilityOf(withKin(subject, candidates)) : 0;
-    const worthTesting = probability >= VERDICT.worthTesting && verdicts.has(subjectId(subject));
-    return { ...subject, probability, worthTesting };
+    const judged = verdicts.has(subjectId(subject));
+    return { ...subject, probability, judged, worthTesting: judged && probability >= VERDICT.worthTesting };
   });
   function rankOf(suspect: Suspect): number {
     const least = VERDICT.explainsGroup * suspect.probability;
