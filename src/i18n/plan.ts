@@ -139,7 +139,7 @@ export const plan = defineStrings({
       again: 'Nieuw plan starten',
     },
     diary: {
-      foods: 'Eten dat bij je past',
+      foods: 'Wat bij je past',
       nextStep: 'Volgende stap bekijken',
       longTitle: 'Meer dan zes weken weglaten',
       long: 'Het strenge dieet is niet bedoeld voor langer. Vraag je diëtist hoe je weer meer gaat eten.',
