@@ -75,6 +75,11 @@ describe('when the model would clear the food', () => {
     assert.equal(said(onEach(13, 17).slice(1), { ...CLEARS, usual: 9 }), 'reaction normal');
   });
 
+  test('so are strong symptoms after the last portion, when all was mild until then', () => {
+    assert.equal(said([rated(LARGE, 14, 24)], CLEARS), 'reaction large');
+    assert.equal(said([rated(NORMAL, 14, 24)], CLEARS), 'unclear unsteady');
+  });
+
   test('so is a loose stool after each portion, and two keep it from being cleared', () => {
     assert.equal(said(loose(SMALL, NORMAL, LARGE), CLEARS), 'reaction small');
     assert.equal(said(loose(NORMAL, LARGE), CLEARS), 'unclear unsteady');
@@ -133,6 +138,10 @@ describe('when the model would blame the food', () => {
     assert.equal(said(onEach(15, 8), { ...BLAMES, usual: 4 }), 'reaction small');
     assert.equal(said(onEach(15, 7), { ...BLAMES, usual: 4 }), 'unclear smallDifference');
     assert.equal(said([rated(1, 15, 8), ...onEach(15, 8)], BLAMES), 'unclear smallDifference');
+  });
+
+  test('a few points more on top of bad days are no rise', () => {
+    assert.equal(said(onEach(15, 26), { ...BLAMES, usual: 20 }), 'unclear unsettled');
   });
 
   test('a day with a slip is not held against it', () => {

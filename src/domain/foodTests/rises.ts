@@ -2,11 +2,12 @@ import { type MealEntry, SYMPTOMS, type SymptomEntry } from '../diary/entries';
 import { mean } from '../statistics';
 import { isLogged, looseStoolsOf, type Measure, type TestDay, valueOf, worstOf } from './chart';
 import { DAYS_TO_COMPARE } from './foodTest';
+import { isStrong } from './severity';
 
-/** Points above a usual day without, from which a higher bar is plain to see. */
-const VISIBLE = { total: 4, symptom: 2 };
-/** One symptom below this level is too mild to call a reaction. */
-const LEAST_LEVEL = 3;
+/** A higher bar is plain to see when it is so many points above a usual day without, and at least so high. */
+const VISIBLE = { total: { points: 4, least: 4 }, symptom: { points: 2, least: 3 } };
+/** Between high bars a few points don't show, so a rise is also this many times the usual day. */
+const VISIBLE_TIMES = 1.4;
 /** A total that is this many points above the highest of the days without, or this many times it, is no usual bad moment. */
 const STEEP = { points: 8, times: 3, least: 6 };
 
@@ -52,11 +53,13 @@ export function risesIn(days: readonly TestDay[], portions: readonly MealEntry[]
     const thatMorning = worstOf(after(undefined, ratings), sign) ?? 0;
     const usual = Math.max(mean(worsts) ?? 0, thatMorning);
     const highestWithout = Math.max(thatMorning, ...worsts);
-    const least = sign === 'total' ? usual + VISIBLE.total : Math.max(LEAST_LEVEL, usual + VISIBLE.symptom);
+    const { points, least } = VISIBLE[sign === 'total' ? 'total' : 'symptom'];
     const [entry] = after(portion, ratings).sort((a, b) => valueOf(b, sign) - valueOf(a, sign));
     if (!entry) return [];
     const value = valueOf(entry, sign);
-    return value >= least && value > highestWithout ? [{ portion, sign, entry, value, highestWithout }] : [];
+    return value >= Math.max(usual + points, VISIBLE_TIMES * usual, least) && value > highestWithout
+      ? [{ portion, sign, entry, value, highestWithout }]
+      : [];
   }
 
   function inStools(portion: MealEntry): Rise[] {
@@ -76,10 +79,13 @@ export function risesIn(days: readonly TestDay[], portions: readonly MealEntry[]
       .slice(0, 1);
   }
 
+  // When most days are bad anyway, one of the symptoms easily rises by chance.
+  const badDays = without.filter((day) => day.ratings.some(isStrong));
+  const symptoms = badDays.length > without.length / 2 ? [] : SYMPTOMS;
   return portions.flatMap((portion) => [
     ...inRatings(portion, 'total'),
     ...inStools(portion),
-    ...SYMPTOMS.flatMap((symptom) => inRatings(portion, symptom)),
+    ...symptoms.flatMap((symptom) => inRatings(portion, symptom)),
   ]);
 }
 
