@@ -238,6 +238,7 @@ describe('sub-lists', () => {
     'rice, ranch': 'savoury-preparation',
     'rijst, barbecue': 'savoury-preparation',
     'rice, curry leaves': '',
+    'rijst, curry 1%, (komijn, kurkuma)': '',
     'rice, pesto (basil, oil)': '',
   });
 

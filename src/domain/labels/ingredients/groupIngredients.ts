@@ -120,8 +120,12 @@ export function groupIngredients(pieces: readonly Piece[]): Ingredient[] {
     if (current && piece.type === 'openHyphen') current.tie = 'hyphen';
     else if (current && piece.type === 'word' && SHARES_ENDING.has(piece.text)) current.tie = 'and';
     current = null;
-    // A stray comma does not part a note from its food: "flavouring, (contains milk)".
-    if (piece.type === 'comma' && pieces[at + 1]?.type === 'open' && pieces[at + 2]?.term?.id === 'contains')
+    // A stray comma does not part a note from its food, or a recipe from its dish: "flavouring, (contains milk)".
+    if (
+      piece.type === 'comma' &&
+      pieces[at + 1]?.type === 'open' &&
+      (pieces[at + 2]?.term?.id === 'contains' || last?.words.at(-1)?.term?.id === 'dish')
+    )
       continue;
     if (piece.type === 'open' && paired.has(piece))
       headings.push(headsNext ?? last ?? headings.at(-1) ?? null);
