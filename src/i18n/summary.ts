@@ -143,7 +143,7 @@ export const summary = defineStrings({
     includeNotes: 'Mijn notities meesturen',
     notesIncluded: 'De tekst, je medicijnen en wat je aanvinkte, zoals ongesteld.',
     notesLeftOut:
-      'De tekst blijft weg, net als slecht geslapen, ongesteld en medicijnen. Van je maaltijden blijven alleen de woorden staan die de app als eten kent.',
+      'De tekst wordt weggelaten, net als slaap, menstruatie en medicijnen. Van je maaltijden blijven alleen de woorden staan die de app als eten kent.',
     share: 'Pdf delen',
     shareFailed:
       'De pdf maken of delen is niet gelukt. Kijk of je telefoon nog vrije ruimte heeft en probeer het opnieuw.',
@@ -188,7 +188,7 @@ export const summary = defineStrings({
       runningTest: 'Een voedingstest met {{food}} is op {{date}} begonnen en heeft nog geen uitslag.',
       reactions: 'Een reactie in een voedingstest: {{foods}}.',
       nothing: {
-        chance: 'In het dagboek als geheel valt geen eten op.',
+        chance: 'In het dagboek als geheel valt geen voedingsmiddel op.',
         noSymptoms: 'Er zijn geen klachten genoteerd.',
         fewFollowUps: 'Te weinig maaltijden hebben een score erna om patronen te zoeken.',
         nothingToCompare: 'Er was niets om te vergelijken.',
@@ -202,7 +202,7 @@ export const summary = defineStrings({
         period: 'menstruatie',
       },
       stools: 'Ontlasting: {{logged}} keer genoteerd, {{hard}} hard en {{loose}} dun.',
-      stoolRate: 'In de {{days}} dagen dat dit is bijgehouden {{perWeek}} keer per week.',
+      stoolRate: 'Dat was {{perWeek}} keer per week, in de {{days}} bijgehouden dagen.',
       noStools: 'Er is geen ontlasting genoteerd.',
       tagged: {
         nausea: 'Misselijk op {{days}}.',
@@ -222,7 +222,7 @@ export const summary = defineStrings({
     },
     tests: {
       title: 'Voedingstests',
-      note: 'Niet blind; kleine, normale en grote portie.',
+      note: 'Niet geblindeerd; kleine, normale en grote portie.',
       food: 'Getest',
       result: 'Uitslag',
     },
@@ -245,7 +245,7 @@ export const summary = defineStrings({
       title: 'Toleranties',
       note: 'Zelf ingesteld, met de datum van de laatste wijziging.',
       noteWithFoods:
-        'Zelf ingesteld, met de datum van de laatste wijziging. Een voedingsmiddel gaat voor zijn groep.',
+        'Zelf ingesteld, met de datum van de laatste wijziging. Een voedingsmiddel gaat vóór zijn groep.',
       unset: 'Niet ingesteld',
     },
     peaks: {
