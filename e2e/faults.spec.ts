@@ -114,7 +114,7 @@ test('a server that is killed during an analysis costs neither the verdict nor t
     await button(page, 'Create account').click();
 
     const { reply } = world.model;
-    world.model.reply = () => (world.processes[0]?.kill('SIGKILL'), 'silence');
+    world.model.reply = () => (world.crash(), 'silence');
     await button(page, 'Send').click();
     await expect(page.getByText(/AI not available now.*Check your connection/)).toBeVisible();
     await expect(verdictBadge(page)).toContainText('Probably not suitable');

@@ -42,6 +42,7 @@ export class World {
       cwd: SERVER_FOLDER,
       env: { ...this.environment, NODE_ENV: 'production', PATH: process.env.PATH },
       stdio: ['ignore', 'pipe', 'inherit'],
+      detached: true,
     });
     this.processes.push(child);
     const exit = once(child, 'exit');
@@ -50,6 +51,12 @@ export class World {
     const [url] = /http:\S+/.exec(String(first)) ?? [];
     if (!url) throw new Error(`The server did not start: ${first}`);
     return url;
+  }
+
+  /** Stops the latest process dead. npm can't pass this signal on, so its whole group gets it. */
+  crash(): void {
+    const pid = this.processes.at(-1)?.pid;
+    if (pid) process.kill(-pid, 'SIGKILL');
   }
 
   grant(...words: string[]): SpawnSyncReturns<string> {
