@@ -18,6 +18,9 @@ export function searchTextOf(names: readonly Name[]): string {
   return text;
 }
 
+/** The search stops at each first letter of a fragment, so it starts from a rarer one. */
+const COMMON_START = /^[aeinorstl]+(?=.{3})/;
+
 /** At least the names that hold one of the fragments. One of digits can also match a place. */
 export function namesHolding<Each extends Name>(
   fragments: readonly string[],
@@ -25,7 +28,7 @@ export function namesHolding<Each extends Name>(
 ): Set<Each> {
   const text = searchTextOf(names);
   const found = new Set<Each>();
-  for (const fragment of fragments) {
+  for (const fragment of fragments.map((each) => each.replace(COMMON_START, ''))) {
     for (let at = text.indexOf(fragment); at >= 0; at = text.indexOf(fragment, at)) {
       at = text.indexOf(';', at);
       found.add(names[Number(text.slice(text.lastIndexOf('#', at) + 1, at))]!);
