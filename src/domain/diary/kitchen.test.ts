@@ -45,6 +45,7 @@ test('what was bought or eaten out keeps its usual chance', () => {
     'AH lasagne',
     'hummus',
     'Big Mac',
+    'curry with hummus',
   ])
     assert.ok(hasOnion(name) && !countsAsHomemade(aMeal({ mealName: name })), name);
   assert.ok(hasOnion('Curry', { scanId: 'a scan without a list' }));

@@ -76,7 +76,7 @@ function withList(food: FoodFacts, named: Chances): Partial<Chances> {
 /** What the user said, or else whether the onion that its name suggests would be the cook's own doing. */
 export function countsAsHomemade({ mealName, scanId, isHomemade }: FoodFacts): boolean {
   const { chances, onionBesidesCook } = readMealName(mealName);
-  return scanId === null && (isHomemade ?? onionBesidesCook < chances['onion-garlic']);
+  return scanId === null && (isHomemade ?? onionBesidesCook < Math.min(LIKELY, chances['onion-garlic']));
 }
 
 /** Even a kitchen without onion has a stock cube or a spice mix, so this stays a guess. */

@@ -92,3 +92,12 @@ test('offers a name that can be judged by its words, and completes its last word
   assert.equal(suggested('kip met rij')[0], 'kip met rijst');
   assert.deepEqual(suggested('zorbex met rij'), []);
 });
+
+test('a Dutch compound is completed from its food and the start of its dish', () => {
+  const offered = (typed: string) => suggestionsFor(typed, [], 'nl').map(({ name }) => name);
+  assert.deepEqual(
+    ['Appelta', 'linzenso', 'blorfso', 'appel'].map((typed) => offered(typed)[0]),
+    ['Appeltaart', 'linzensoep', undefined, 'appel'],
+  );
+  assert.ok(!offered('aple').includes('ale'));
+});

@@ -125,11 +125,26 @@ function byLastWord(typed: string, language: Language): Completed<Suggestion>[] 
   }));
 }
 
+/** Dutch makes one word of a food and any of these, so no list has them all. */
+const COMPOUND_HEADS = ['soep', 'salade', 'saus', 'sap', 'smoothie', 'stamppot', 'taart', 'cake', 'puree'];
+const MIN_HEAD_TYPED = 2;
+
+/** "Appelta" completes to "appeltaart". */
+function byCompoundHead(typed: string): Completed<Suggestion>[] {
+  return COMPOUND_HEADS.flatMap((head) => {
+    const at = typed.lastIndexOf(head.slice(0, MIN_HEAD_TYPED));
+    if (at < 1 || typed[at - 1] === ' ' || !head.startsWith(typed.slice(at))) return [];
+    return asTyped(typed.slice(0, at) + head);
+  });
+}
+
 function foodsFor(typed: string, language: Language): Completed<Suggestion>[] {
   const listed = complete(typed, foodIndex(language), 2 * MOST_SUGGESTIONS);
   if (listed.some(isWhole)) return listed;
   const foods = [...asTyped(typed), ...listed];
-  return foods.every(isSlip) ? [...byLastWord(typed, language), ...foods] : foods;
+  if (!foods.every(isSlip)) return foods;
+  const continued = byLastWord(typed, language);
+  return [...(continued.length === 0 && language === 'nl' ? byCompoundHead(typed) : continued), ...foods];
 }
 
 /** Foods, dishes and the user's own products for what is typed. A slip is assumed only when nothing fits as typed. */

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { findQuantities } from '../quantities/findQuantities';
 import { foldText } from '../text/foldText';
 import { readWords } from '../words/readWords';
@@ -16,8 +17,7 @@ const TOKEN =
   /\be\d{3,4}\b|\p{L}+|[\u{1f000}-\u{1faff}\u2600-\u27bf]|\d+(?:[.,/]\d+)?|[,;/()+&|]|\s[-–—]\s/gu;
 const SIGN = /^(?:\s.\s|[,;/()+|])$/;
 
-/** The text in which a word's `start` and `end` count. */
-export const foldName = (name: string): string =>
+const fold = (name: string): string =>
   foldText(name.replace(/[\n\r\t]/g, ',').replace(/(?<=\d)[¼-¾⅐-⅞]/g, ' $&'))
     .replace(/\p{Cf}|['‘’´`]/gu, '')
     .replace(/(?<![\d.,])0(?:[.,]0(?!\d)|\s?%)/g, ' nulpuntnul ')
@@ -27,6 +27,9 @@ export const foldName = (name: string): string =>
     .replace(/\ba la\b/g, 'ala')
     // Two oils share their last word. Other foods before "and olive oil" are eaten with it.
     .replace(/\b(soya?(?: ?bean)?)(?= (?:and|or|&|and\/or) \w+ oil)/g, '$1 oil');
+
+/** The text in which a word's `start` and `end` count. One reading asks for it several times. */
+export const foldName = cached(fold, 10);
 
 function tokensOf(name: string): NameWord[] {
   const { terms } = mealDictionary();

@@ -165,9 +165,17 @@ test('a meal has the kind of its main food', () => {
 });
 
 test('a plain food holds what it holds, however it is described', () => {
-  for (const name of ['tinned chickpeas', 'raw red peppers', 'olijfolie', 'rice'])
+  for (const name of ['tinned chickpeas', 'raw red peppers', 'olijfolie', 'plain rice'])
     assert.equal(onion(name), 0, name);
-  for (const name of ['kip', 'tofu', 'steamed spinach', 'gf fusilli', 'shiitake mushrooms', 'beef steak'])
+  for (const name of [
+    'kip',
+    'rice',
+    'tofu',
+    'steamed spinach',
+    'gf fusilli',
+    'shiitake mushrooms',
+    'beef steak',
+  ])
     assert.equal(onion(name), 0.02, name);
   assert.equal(chance('tea', 'lactose'), 0);
   assert.ok(onion('potato chips') <= 0.1 && onion('Blorfco, salt') <= 0.1);

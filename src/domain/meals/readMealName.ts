@@ -61,14 +61,13 @@ function coursesOf(words: readonly NameWord[]): NameWord[][] {
   return courses;
 }
 
-const POSSESSIVE = /\S{1,30}['’]s /;
 /** In Dutch the same ending makes the plural of a food: "pizza's". */
 function namesAnotherCook(name: string, words: readonly NameWord[]): boolean {
-  const owner = POSSESSIVE.exec(name);
-  if (!owner) return false;
-  const at = foldName(name).indexOf(foldName(owner[0]));
+  const ending = name.search(/['’]s\s+\S/i);
+  if (ending < 0) return false;
+  const ownerEnd = foldName(`${name.slice(0, ending)}s`).length;
   return words.some(
-    ({ start, sense, isGuess }) => start === at && (!sense || isGuess || sense.role === 'style'),
+    ({ end, sense, isGuess }) => end === ownerEnd && (!sense || isGuess || sense.role === 'style'),
   );
 }
 

@@ -61,7 +61,7 @@ const COOKED_WITH_ONION: Partial<Record<MealKind, number>> = {
 };
 /** "Salmon with potatoes" is as often two plain foods as it is a recipe. */
 const SIDE_BY_SIDE = 0.5;
-/** "Chicken" is now and then seasoned without saying so. What is raw or from a tin is not. */
+/** "Chicken" or "rice" is now and then seasoned without saying so. What is raw or from a tin is not. */
 const BY_ITSELF = 0.02;
 const AS_IT_CAME = wordSet('raw, fresh, plain, canned, tinned, rauw, rauwe, vers, verse, naturel, blik');
 /** Pasta with meat or vegetables has a sauce, even when the name leaves it out. */
@@ -120,8 +120,7 @@ function onionInPan(course: readonly NameWord[]): number {
     return course.some(({ sense }) => sense?.kind === 'bread') ? most * SIDE_BY_SIDE : most;
   const cooked = phrases.filter((phrase) => kindsIn(phrase).some((kind) => kind in COOKED_WITH_ONION));
   if (cooked.length > 1) return isCookedTogether(kinds) ? most : most * SIDE_BY_SIDE;
-  const isSavoury = course.some(({ sense }) => sense?.taste === 'savoury');
-  return isSavoury && !hasWordOf(AS_IT_CAME, course) ? Math.min(most, BY_ITSELF) : 0;
+  return hasWordOf(AS_IT_CAME, course) ? 0 : Math.min(most, BY_ITSELF);
 }
 
 function milkOnCereal(course: readonly NameWord[]): number {

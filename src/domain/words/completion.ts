@@ -68,7 +68,7 @@ function closenessAsTyped(starts: readonly string[], typed: string, stems: reado
 
 function closenessThroughSlip(starts: readonly string[], typed: string): number | null {
   const key = starts[0] ?? '';
-  if (!starts.some((start) => startsThroughSlip(start, typed))) return null;
+  if (key.length < MIN_LOOSE_LENGTH || !starts.some((start) => startsThroughSlip(start, typed))) return null;
   const isNear =
     key[0] === typed[0] && Math.abs(key.length - typed.length) <= 1 && isOneSlipApart(typed, key);
   return isNear ? CLOSENESS.wholeButSlip : CLOSENESS.slip;
