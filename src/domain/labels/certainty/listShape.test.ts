@@ -254,3 +254,7 @@ test('a unit joins no food into another word', () => {
   for (const text of ['200 g oats', '200g oat flakes', '200 gr oats', '1 l milk'])
     assert.equal(readLabel(text).foods.length, 1, text);
 });
+
+test('a net weight above a name shows the front of a pack', () => {
+  holds('isList', false, ['300 g\nGINGER NUT']);
+});

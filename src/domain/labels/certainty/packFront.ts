@@ -38,12 +38,17 @@ function endsInNetWeight(pieces: readonly Piece[]): boolean {
   return name.length <= MAX_FRONT_PIECES && !name.some(({ type }) => type === 'stop');
 }
 
+/** "300 g" on a line of its own, above the name. */
+const opensWithNetWeight = ([figure, unit, after]: readonly Piece[]): boolean =>
+  figure?.type === 'number' && PACK_UNITS.has(unit?.text ?? '') && after?.type === 'lineBreak';
+
 /** Whether a text reads as the name of a made product, which says little of what is in it: "Sea salt & vinegar". */
 export function isPackFront(pieces: readonly Piece[], list: readonly Ingredient[]): boolean {
   if (list.length > MAX_FRONT_INGREDIENTS) return false;
   const listed = pieces.filter(({ zone }) => zone === 'list');
   if (endsInNetWeight(pieces)) return true;
   if (isLaidOutAsList(listed, list)) return false;
+  if (opensWithNetWeight(pieces)) return true;
   if (!listed.some((word) => isFood(word) || word.term?.trigger)) return true;
   if (list.some(({ words }) => namesSeveralFoods(words) || namesMadeProduct(words))) return true;
   const hasSeveralFoods = list.filter(({ words }) => words.some(isNoun)).length > 1;
