@@ -113,7 +113,7 @@ export const plan = defineStrings({
     title: 'Het FODMAP-dieet',
     forWhom: 'Als je diëtist het je heeft voorgeschreven',
     phases: {
-      baseline: 'Voor het dieet',
+      baseline: 'Vóór het dieet',
       leavingOut: 'Weglaten',
       testing: 'Testen',
       ownDiet: 'Je eigen dieet',
@@ -139,19 +139,19 @@ export const plan = defineStrings({
       again: 'Nieuw plan starten',
     },
     diary: {
-      foods: 'Wat bij je past',
+      foods: 'Eten dat bij je past',
       nextStep: 'Volgende stap bekijken',
       longTitle: 'Meer dan zes weken weglaten',
-      long: 'Het strenge dieet is niet bedoeld voor langer. Vraag je diëtist hoe je weer meer gaat eten.',
+      long: 'Het strenge dieet is niet bedoeld om langer vol te houden. Vraag je diëtist hoe je weer gevarieerder kunt eten.',
     },
     effect: {
       question: 'Heeft het geholpen?',
       soFar: 'Helpt het?',
-      fewerSymptoms: 'Je hebt duidelijk minder klachten dan voor het dieet.',
-      betterStools: 'Je ontlasting is duidelijk beter dan voor het dieet.',
-      fewerDays: 'Je noteerde op duidelijk minder dagen klachten dan voor het dieet.',
+      fewerSymptoms: 'Je hebt duidelijk minder klachten dan vóór het dieet.',
+      betterStools: 'Je ontlasting is duidelijk beter dan vóór het dieet.',
+      fewerDays: 'Je noteerde op duidelijk minder dagen klachten dan vóór het dieet.',
       change: '{{measure}}: van {{before}} naar {{after}}.',
-      noFewer: 'Je hebt niet duidelijk minder klachten dan voor het dieet.',
+      noFewer: 'Je hebt niet duidelijk minder klachten dan vóór het dieet.',
       unknown: 'Je dagboek kan het niet zeggen: er is te weinig genoteerd om te vergelijken.',
       ifHelped:
         'Testen heeft zin als weglaten hielp. Zo niet, ga dan weer gewoon eten en vertel het je diëtist.',
@@ -201,13 +201,13 @@ export const plan = defineStrings({
     },
     ownDiet: {
       preview:
-        'Deze toleranties passen bij je uitslagen. Wat geen duidelijke uitslag heeft, wordt weer zoals voor het plan.',
+        'Deze toleranties passen bij je uitslagen. Wat geen duidelijke uitslag heeft, wordt weer zoals vóór het plan.',
       apply: 'Alle uitslagen toepassen',
       tolerates: 'Terug op het menu',
       limited: 'Terug in kleine hoeveelheden',
       nothingBack:
         'Er is nog niets teruggekomen. Tolerantie verandert, dus overleg met je diëtist over opnieuw testen.',
-      cameBack: 'Wat er terugkwam',
+      cameBack: 'Wat je weer kunt eten',
       products: 'Je producten',
     },
     done: {
