@@ -9,8 +9,8 @@ import type { ContentSubject } from '../subjects';
 // What is a trigger, before any diary is seen
 
 export const PRIOR = {
-  /** The odds of one trigger against none. Tuned, so that four in five of what stands out is right. */
-  oddsOfOne: 0.8,
+  /** The odds of one trigger against none. Tuned, so that false alarms stay well under 5%. */
+  oddsOfOne: 0.6,
   /** How much likelier each further trigger is than none more, as a factor. Tuned with the odds. */
   oddsOfAnother: 0.6,
   /** The share of triggers that act on the belly; the others act on the bowels. Chosen. */
