@@ -255,3 +255,10 @@ describe('around the list', () => {
     [`${list}\nMethod\nYou will not miss the onion.`]: '',
   });
 });
+
+findsInLine('an ingredient that is named after a dish is not that dish', {
+  '300 g risotto rice': '',
+  '300 g paellarijst': '',
+  '1 lb beef stew meat': '',
+  '300 g risotto': 'savoury-preparation',
+});

@@ -171,8 +171,8 @@ export const GRAINS: readonly FoodEntry[] = [
     },
     {
       id: 'rice',
-      en: 'rice, arborio, basmati, cream of rice',
-      nl: 'rijst, basmati, pandanrijst, zilvervliesrijst, jasmijnrijst, lontong',
+      en: 'rice, arborio, basmati, cream of rice, risotto rice, paella rice',
+      nl: 'rijst, basmati, pandanrijst, zilvervliesrijst, jasmijnrijst, risottorijst, paellarijst, lontong',
       variants: '🍚, zilvervlies, pandan, rijste',
     },
     { id: 'quinoa', en: 'quinoa', nl: 'quinoa' },
@@ -232,7 +232,7 @@ export const GRAINS: readonly FoodEntry[] = [
     },
     {
       id: 'rice-noodles',
-      en: 'rice noodles, rice noodle, rice vermicelli',
+      en: 'rice noodles, rice noodle, rice vermicelli, pad thai rice noodles',
       nl: 'mihoen, bihun, rijstnoedel',
     },
     { id: 'glass-noodles', en: 'glass noodles, glass noodle, shirataki', nl: 'glasnoedels, glasnoedel' },

@@ -12,8 +12,8 @@ export const MEAT: readonly FoodEntry[] = [
     { id: 'duck', en: 'duck, goose', nl: 'eend, gans', holds: { fatty: 30 } },
     {
       id: 'beef',
-      en: 'beef, brisket, oxtail, bison',
-      nl: 'rundvlees, rund, riblap, schenkel, sucade',
+      en: 'beef, brisket, oxtail, bison, stew meat',
+      nl: 'rundvlees, rund, riblap, schenkel, sucade, soepvlees',
       variants: 'bovine, runder',
       holds: { fatty: 30 },
     },
