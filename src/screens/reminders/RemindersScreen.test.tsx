@@ -133,7 +133,7 @@ test('a block that comes later is noticed: of the channel on Android, of the app
 test('a phone that fails to set them is said to, and a full disk leaves them as they were', async () => {
   phone.refusesToSchedule = true;
   await turnOn();
-  await screen.findByText(/didn't take it over/);
+  await screen.findByText(/didn't set the reminders/);
   phone.refusesToSchedule = false;
   await tap('Try again');
   await expectTriggers(daily(11), daily(16), daily(21));
