@@ -34,7 +34,17 @@ export function BellyChoices({ questions, answers, checkIn, problems, onAnswer }
 
   return (
     <View>
-      <FieldLabel text={t('dayReview.belly', { time: clockText(minuteOfDay(checkIn)) })} />
+      <View className="-mt-3 min-h-touch flex-row flex-wrap items-center justify-between">
+        <FieldLabel text={t('dayReview.belly', { time: clockText(minuteOfDay(checkIn)) })} />
+        {hasCheckIn(answers) && (
+          <ClockPicker
+            mode="minute"
+            label={t('dayReview.otherBellyTime')}
+            value={minuteOfDay(checkIn)}
+            onChange={(checkInMinute) => onAnswer({ checkInMinute })}
+          />
+        )}
+      </View>
       <View className="flex-row flex-wrap gap-x-2">
         {feelings.map((feeling) => (
           <Chip
@@ -57,14 +67,6 @@ export function BellyChoices({ questions, answers, checkIn, problems, onAnswer }
           label={t(hasStool ? 'dayReview.anotherStool' : 'diary.row.stool')}
           onPress={() => setIsChoosingStool(!isChoosingStool)}
         />
-        {hasCheckIn(answers) && (
-          <ClockPicker
-            mode="minute"
-            label={t('dayReview.otherBellyTime')}
-            value={minuteOfDay(checkIn)}
-            onChange={(checkInMinute) => onAnswer({ checkInMinute })}
-          />
-        )}
       </View>
       {isChoosingStool && (
         <View className="-mx-3 py-1">
