@@ -23,6 +23,13 @@ export async function serve(use: (url: string) => Promise<void>, answer: Request
 export const test = base.extend<object, { appUrl: string }>({
   appUrl: [({}, use) => serve(use, sirv(BUILD, { etag: true })), { scope: 'worker' }],
   baseURL: ({ appUrl }, use) => use(appUrl),
+  page: async ({ page }, use) => {
+    // For the benchmark, to stand in for a slow phone.
+    const rate = Number(process.env.CPU_SLOWDOWN ?? 1);
+    if (rate > 1)
+      await (await page.context().newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate });
+    await use(page);
+  },
   context: async ({ context, appUrl }, use) => {
     const faults: string[] = [];
     context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
