@@ -4,7 +4,8 @@ const { delimiter, join } = require('node:path');
 /** @returns {string | undefined} The system's Chromium. Without one, Playwright uses its own. */
 function findChromium() {
   const folders = (process.env.PATH ?? '').split(delimiter);
-  const paths = ['chromium', 'chromium-browser'].flatMap((name) =>
+  // The headless shell opens a page for about a quarter less work.
+  const paths = ['chromium-headless-shell', 'chromium', 'chromium-browser'].flatMap((name) =>
     folders.map((folder) => join(folder, name)),
   );
   return process.env.CHROMIUM_PATH ?? paths.find((path) => existsSync(path));
