@@ -18,30 +18,6 @@ async function openHistory(page: Page, scans = SCANS) {
   await button(page, 'Scan history').click();
 }
 
-test('without scans, History leads to Scan', async ({ page }) => {
-  await openHistory(page, []);
-  await expect(page.getByText('No scans yet')).toBeVisible();
-  await button(page, 'Scan a product').click();
-  await expect(page.getByRole('tab', { name: 'Scan', selected: true })).toBeVisible();
-});
-
-test('History is searched by name, ingredient and barcode', async ({ page }) => {
-  await openHistory(page);
-  await expect(rows(page)).toHaveText([/Crème/, /Rice/, /Ingredient list needed/]);
-  for (const [typed, found] of [
-    ['CREME', /Crème/],
-    ['%', /Rice/],
-    ['9 529999 999993', /Barcode 9529999999993/],
-  ] as const) {
-    await searchBox(page).fill(typed);
-    await expect(rows(page)).toHaveText([found]);
-  }
-  await searchBox(page).fill('_');
-  await expect(page.getByText('No scans match your search')).toBeVisible();
-  await button(page, 'Clear search').click();
-  await expect(rows(page)).toHaveCount(3);
-});
-
 test('a swipe deletes a scan, and undo brings it back in view', async ({ page }) => {
   await openHistory(page);
   const { x, y, width } = (await button(page, /^Crème/).boundingBox())!;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, openTab, startApp, verdictBadge } from './support/app';
-import { field, typeIngredients } from './support/scanning';
+import { typeIngredients } from './support/scanning';
 import { expect, test } from './support/test';
 
 const level = (page: Page, name: string) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
@@ -40,27 +40,6 @@ test('acceptance 3: changing lactose to tolerates on that result updates the ver
   await page.reload();
   await button(page, 'Scan history').click();
   await expect(button(page, /^Sweet milk.*Suitable/)).toHaveCount(1);
-});
-
-test('editing the text scores the same scan again', async ({ page }) => {
-  await startApp(page);
-  await typeIngredients(page, 'rice, salt');
-  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable');
-  await button(page, 'Ingredient list').click();
-  await button(page, 'Edit text').click();
-  await field(page, 'Ingredients').fill('rice, salt, <b>garlic</b>');
-  await button(page, 'Analyse').click();
-  await expect(verdictBadge(page)).toHaveAccessibleName(/^Probably not suitable/);
-  await expect(page.getByText('rice, salt, <b>garlic</b>')).toBeVisible();
-});
-
-test('a green with an unknown word has its banner under an outlined badge', async ({ page }) => {
-  await startApp(page);
-  await typeIngredients(page, 'potatoes, sunflower oil, salt, zorbex');
-  await expect(verdictBadge(page)).toHaveAccessibleName('Suitable, uncertain');
-  await expect(verdictBadge(page)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
-  const banner = await page.getByText('Uncertain result').boundingBox();
-  expect(banner!.y).toBeGreaterThan((await verdictBadge(page).boundingBox())!.y);
 });
 
 test('a sheet closes by Escape and by a tap beside it, and opens again', async ({ page }) => {

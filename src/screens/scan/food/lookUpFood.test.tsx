@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { stringsIn } from '../../../i18n/strings';
 import { aScan } from '../../../testing/builders';
 import { openScreen, renderApp, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
@@ -68,4 +69,32 @@ test('the empty search lists what fits, hands it to the share sheet, and closes 
   await tap('Profile', 'tab');
   await tap('Scan', 'tab');
   expect(screen.queryByText('Foods that fit you')).toBeNull();
+});
+
+test('a food, a dish and an unknown word are looked up without a label, in Dutch', async () => {
+  const { common, scan } = stringsIn('nl');
+  const field = () => screen.findByLabelText(scan.typed.label);
+  const lookUp = async (text: string) => {
+    fireEvent.changeText(await field(), text);
+    fireEvent(await field(), 'submitEditing');
+    return screen.findByTestId('verdict');
+  };
+  await renderApp({ language: 'nl' });
+  const dish = await lookUp('nasi goreng');
+  expect(dish).toHaveTextContent(/Het gewone recept bevat ui of knoflook\./);
+  expect(dish).toHaveTextContent(scan.food.recipe.differs, { exact: false });
+  await tap(common.back);
+
+  await lookUp('zorbex');
+  expect(screen.getByRole('img', { name: common.verdicts.unknown })).toBeTruthy();
+  await tap(common.back);
+
+  fireEvent.changeText(await field(), 'blomkool');
+  await tap('Bloemkool');
+  await screen.findByRole('img', { name: common.verdicts.caution });
+  await screen.findByText(/^Broccoli, knolselderij/);
+  await tap(scan.result.logAsEaten);
+  await tap(common.save);
+  await tap(common.tabs.Diary, 'tab');
+  expect(await screen.findAllByRole('button', { name: /Bloemkool/ })).not.toHaveLength(0);
 });

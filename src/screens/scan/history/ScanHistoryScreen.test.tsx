@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { readHistoryPage, type HistoryPage, type HistoryPlace } from '../../../actions/scan/readHistory';
 import { replaceUserData } from '../../../db/allData';
 import { write } from '../../../db/connection';
@@ -149,4 +149,45 @@ test('a product goes by its first ingredients until a tap renames it, and its st
   await waitFor(() => expect(rowNames()).toEqual(['Crackers']));
   await tap('Undo');
   expect(await row(/^Rice, salt, Suitable.*Starred$/)).toBeTruthy();
+});
+
+test('without scans, History leads to Scan', async () => {
+  await renderApp();
+  await tap('Scan history');
+  await screen.findByText('No scans yet');
+  await tap('Scan a product');
+  expect(await screen.findByRole('tab', { name: 'Scan', selected: true })).toBeTruthy();
+});
+
+test('History is searched by name, ingredient and barcode', async () => {
+  const scans = [
+    aScan({ createdAt: 3000, productName: 'Crème brûlée', ingredientsText: 'milk, sugar' }),
+    aScan({ createdAt: 2000, productName: 'Rice cakes', ingredientsText: 'rice 99%, salt' }),
+    aScan({ createdAt: 1000, barcode: '09529999999993', status: 'notFound', ingredientsText: '' }),
+  ];
+  const [dessert, rice, unknown] = [/^Crème/, /^Rice/, /^Barcode 9529999999993, Ingredient list needed/];
+  const search = (typed: string) =>
+    fireEvent.changeText(screen.getByLabelText('Search by name, barcode or ingredient'), typed);
+  const expectRows = (...names: RegExp[]) =>
+    waitFor(() => {
+      const rows = within(screen.getByTestId('history')).queryAllByRole('button');
+      expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual(
+        names.map((name) => expect.stringMatching(name)),
+      );
+    });
+  await renderApp({ data: { scans } });
+  openScreen('ScanHistory');
+  await expectRows(dessert, rice, unknown);
+  for (const [typed, found] of [
+    ['CREME', dessert],
+    ['%', rice],
+    ['9 529999 999993', unknown],
+  ] as const) {
+    search(typed);
+    await expectRows(found);
+  }
+  search('_');
+  await screen.findByText('No scans match your search');
+  await tap('Clear search');
+  for (const name of [dessert, rice, unknown]) expect(await row(name)).toBeTruthy();
 });

@@ -1,14 +1,19 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { saveEnteredList } from '../../../actions/scan/enterList';
 import { scanBarcode } from '../../../actions/scan/scanBarcode';
 import { removeScan } from '../../../actions/scan/scans';
 import type { Barcode } from '../../../domain/barcodes/barcode';
-import type { FoundProduct } from '../../../domain/scan/productLookup';
-import { bundledLookup } from '../../../services/products/bundledProducts';
+import { readLabel } from '../../../domain/labels/readLabel';
+import { samplesAmong, type FoundProduct } from '../../../domain/scan/productLookup';
+import { assess } from '../../../domain/scoring/assess';
+import { levelsOf } from '../../../domain/scoring/tolerances';
+import { stringsIn } from '../../../i18n/strings';
+import { bundledLookup, bundledProducts } from '../../../services/products/bundledProducts';
 import { dismissMessage } from '../../../stores/overlays';
 import { aScan } from '../../../testing/builders';
+import { runningCamera } from '../../../testing/cameraStandIn';
 import { setOnline } from '../../../testing/networkStandIn';
-import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
 
 const CODE: Barcode = { key: '09529999999993', kind: 'product' };
@@ -16,6 +21,7 @@ const SOUP = { productName: 'Soup', ingredientsText: 'water, onion' };
 const aPendingScan = () =>
   aScan({ barcode: CODE.key, source: 'barcode', status: 'pending', ingredientsText: '' });
 
+const findBundled = bundledLookup.find;
 const find = jest.spyOn(bundledLookup, 'find');
 const storedScans = () => storedRows('scans');
 const pause = (milliseconds = 50) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
@@ -179,4 +185,32 @@ test('on reconnection, a new scan is stored ahead of a long queue, which is told
   expect(
     await screen.findByText('500 lookups finished, each with a verdict.', {}, { timeout: 30_000 }),
   ).toBeTruthy();
+});
+
+test('the queue survives a restart, and resolves at launch', async () => {
+  const unknown: Barcode = { key: '00036000291452', kind: 'product' };
+  find.mockResolvedValueOnce(SOUP).mockResolvedValue(null);
+  setOnline(false);
+  await renderApp();
+  for (const barcode of [CODE, unknown, CODE]) await act(() => scanBarcode(barcode));
+  screen.unmount();
+  setOnline(true);
+  await launchApp();
+  await screen.findByText('2 lookups finished: 1 with a verdict, 1 still without a list.');
+  await tap('View');
+  await waitFor(() => expect(within(screen.getByTestId('history')).getAllByRole('button')).toHaveLength(2));
+});
+
+test('a newcomer can try a sample', async () => {
+  const { productName = '', ingredientsText = '' } = samplesAmong(bundledProducts(), 'en')[0]!;
+  const { verdict } = assess(readLabel(ingredientsText), levelsOf([]));
+  find.mockImplementation(findBundled);
+  await renderApp();
+  await runningCamera();
+  await tap('Try a sample');
+  const sheetIntro = await screen.findByText(/to see what a scan shows/);
+  await tap(productName);
+  const card = within(await screen.findByTestId('verdict'));
+  expect(card.getByText(stringsIn('en').common.verdicts[verdict])).toBeTruthy();
+  expect(sheetIntro).not.toBeOnTheScreen();
 });

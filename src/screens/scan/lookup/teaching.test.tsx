@@ -13,7 +13,8 @@ import { listedIn } from '../../../domain/diary/listedContents';
 import { bundledLookup } from '../../../services/products/bundledProducts';
 import { useOverlays } from '../../../stores/overlays';
 import { aMeal, aScan } from '../../../testing/builders';
-import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { setOnline } from '../../../testing/networkStandIn';
+import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
 
 const KEY = '09529999999993';
@@ -353,4 +354,71 @@ test('a tap on the name renames the remembered product, and remembers no forgott
   for (const scan of [known, forgotten]) await act(() => renameProduct(scan, 'Thins'));
   expect(await storedScans()).toEqual([known, forgotten].map((scan) => ({ ...scan, productName: 'Thins' })));
   expect(await storedProducts()).toEqual([taught({ productName: 'Thins' })]);
+});
+
+describe('from a typed barcode', () => {
+  const heading = (name: string) => screen.findByRole('heading', { name });
+  const badge = (name: string) => screen.findByRole('img', { name });
+
+  async function typeBarcode(digits: string) {
+    fireEvent.changeText(await screen.findByLabelText('Type a barcode or a food'), digits);
+    await tap('Look up');
+  }
+
+  async function typeList(text: string, name?: string) {
+    fireEvent.changeText(await screen.findByLabelText('Ingredients'), text);
+    if (name) fireEvent.changeText(screen.getByLabelText('Product name (optional)'), name);
+    await tap('Analyse');
+    await screen.findByTestId('verdict');
+  }
+
+  afterEach(() => act(() => setOnline(true)));
+
+  test('a taught product answers offline after a restart, can be corrected, and can be forgotten', async () => {
+    await renderApp();
+    find.mockResolvedValue(null);
+    await typeBarcode('9529999999993');
+    await tap('Type the list');
+    await typeList('rice, salt', 'Crackers');
+    screen.unmount();
+    setOnline(false);
+    await launchApp();
+    await typeBarcode('9529999999993');
+    await heading('Crackers');
+    await badge('Suitable');
+
+    await tap(/^Entered by you, checked/);
+    await tap('Correct name or list');
+    await typeList('rice, garlic, salt');
+    await badge('Probably not suitable');
+    await screen.findByText('List replaced in 2 scans of this product');
+
+    await tap(/^Entered by you/);
+    await tap(/^Forget this product/);
+    await screen.findByRole('button', { name: /^Your text, not remembered/ });
+    await tap('Back');
+    await tap('Scan history');
+    expect(await screen.findAllByRole('button', { name: /^Crackers, Probably not suitable/ })).toHaveLength(
+      2,
+    );
+    await tap('Back');
+    await typeBarcode('9529999999993');
+    expect(await heading('Lookup pending')).toBeTruthy();
+  });
+
+  test("a shop's own code is explained, and its list is reused only after asking", async () => {
+    await renderApp();
+    await typeBarcode('2112345002507');
+    await heading("A shop's own barcode");
+    await tap('Back');
+    await typeBarcode('2112345002507');
+    await tap('Type the list');
+    await typeList('potato, onion', 'Potato salad');
+    await tap('Back');
+    await typeBarcode('2112345002507');
+    await heading('Is this still Potato salad?');
+    expect(screen.queryByTestId('verdict')).toBeNull();
+    await tap('Yes, use this list');
+    expect(await badge('Probably not suitable')).toBeTruthy();
+  });
 });

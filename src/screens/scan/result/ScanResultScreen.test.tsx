@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { UserData } from '../../../db/allData';
 import { read } from '../../../db/connection';
 import { selectChosenTolerances } from '../../../db/tolerances';
@@ -6,8 +6,9 @@ import { HOUR } from '../../../domain/diary/days';
 import { productRecordOf } from '../../../domain/patterns/productRecord';
 import { runToEnd } from '../../../domain/patterns/slices';
 import type { Scan } from '../../../domain/scan/scan';
+import { stringsIn } from '../../../i18n/strings';
 import { aMeal, aScan, aSymptom } from '../../../testing/builders';
-import { openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
+import { launchApp, openScreen, renderApp, setDiskFull, tap } from '../../../testing/renderApp';
 import { storedRows } from '../../../testing/storedRows';
 
 const AVOIDS_LACTOSE = [{ group: 'lactose', level: 'avoid', updatedAt: 1000 }] as const;
@@ -155,4 +156,51 @@ test('deleting a scan can be undone', async () => {
   expect(await storedRows('scans')).toEqual([]);
   await tap('Undo');
   expect(await storedRows('scans')).toEqual([scan]);
+});
+
+test('editing the text scores the same scan again', async () => {
+  await openResult({ ingredientsText: 'rice, salt' });
+  await screen.findByRole('img', { name: 'Suitable' });
+  await tap('Ingredient list');
+  await tap('Edit text');
+  fireEvent.changeText(await screen.findByLabelText('Ingredients'), 'rice, salt, <b>garlic</b>');
+  await tap('Analyse');
+  await screen.findByRole('img', { name: /^Probably not suitable/ });
+  expect(screen.getByText('rice, salt, <b>garlic</b>')).toBeTruthy();
+});
+
+test('a green with an unknown word has its banner after an outlined badge', async () => {
+  await openResult({ ingredientsText: 'potatoes, sunflower oil, salt, zorbex' });
+  expect(screen.getByRole('img', { name: 'Suitable, uncertain' })).toHaveStyle({
+    backgroundColor: 'transparent',
+  });
+  const inOrder = screen.getAllByText(/^(Suitable|Uncertain result)$/).map(({ props }) => props.children);
+  expect(inOrder).toEqual(['Suitable', 'Uncertain result']);
+});
+
+test('someone who avoids every group but tolerates wheat gets green bread', async () => {
+  const bread = aScan({ ingredientsText: 'wheat flour, water, yeast, salt' });
+  await renderApp({ data: { scans: [bread] } });
+  await tap('Profile', 'tab');
+  await tap(/^Your tolerances/);
+  await tap(stringsIn('en').tolerances.allGroups.set);
+  await tap(/^I avoid it/, 'radio');
+  await tap('Done');
+  await tap('Back');
+  openScreen('ScanResult', { scanId: bread.id });
+  await screen.findByText('Contains wheat, which you avoid.');
+
+  await tap(/^wheat flour, Fructans/);
+  await tap('Adjust wheat');
+  await tap(/^Wheat and its relatives/, 'radio');
+  await tap(/^I tolerate it/, 'radio');
+  await screen.findByRole('button', { name: 'Undo', disabled: false });
+  await tap('Done');
+  expect(await verdictCard().findByLabelText('Suitable')).toBeTruthy();
+
+  screen.unmount();
+  await launchApp();
+  await tap('Profile', 'tab');
+  await tap(/^Your tolerances/);
+  expect(await screen.findByTestId('tolerances-fructans')).toHaveTextContent(/Wheat and its relatives/);
 });
