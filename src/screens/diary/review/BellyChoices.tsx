@@ -34,7 +34,7 @@ export function BellyChoices({ questions, answers, checkIn, problems, onAnswer }
 
   return (
     <View>
-      <View className="-mt-3 min-h-touch flex-row flex-wrap items-center justify-between">
+      <View className="-mt-3 min-h-touch flex-row flex-wrap content-center items-center justify-between">
         <FieldLabel text={t('dayReview.belly', { time: clockText(minuteOfDay(checkIn)) })} />
         {hasCheckIn(answers) && (
           <ClockPicker
