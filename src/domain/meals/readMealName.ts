@@ -9,7 +9,7 @@ import { isLowAt } from '../scoring/portions';
 import { combined, scaled } from './chances';
 import { kindOf } from './mealKind';
 import { foldName, nameWords } from './nameWords';
-import { phrasesOf, splitAt } from './phrases';
+import { phrasesOf, splitAtSigns } from './phrases';
 import { ruledOut, type RuledOut } from './ruledOut';
 import { seasoned, shareByTaste, shareOfStyle } from './seasoning';
 import { ANY_MEAL, unnamedParts } from './unnamedParts';
@@ -53,7 +53,7 @@ const isUsuallyHomemade = (food: Food | undefined): boolean =>
 /** A course is what stands between two commas. One that only describes belongs to the last: "bagel, seasoned". */
 function coursesOf(words: readonly NameWord[]): NameWord[][] {
   const courses: NameWord[][] = [];
-  for (const course of splitAt(words, ({ isSign }) => isSign)) {
+  for (const course of splitAtSigns(words)) {
     const last = courses.at(-1);
     if (last && course.every(({ sense }) => sense && !isFood(sense))) last.push(...course);
     else courses.push(course);

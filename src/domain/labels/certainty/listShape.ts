@@ -1,3 +1,4 @@
+import { splitAt } from '../../words/splitAt';
 import type { Ingredient } from '../ingredients/groupIngredients';
 import { isRunningText } from '../sections/directions';
 import { hasTable, isNutrient } from '../sections/nutritionTables';
@@ -10,16 +11,6 @@ export type TextShape = 'list' | 'front' | 'other';
 
 const MIN_RECIPE_LINES = 2;
 const SEPARATORS: readonly PieceType[] = ['comma', 'open', 'dash', 'lineBreak'];
-
-function splitAt(type: PieceType, pieces: readonly Piece[]): Piece[][] {
-  const parts: Piece[][] = [];
-  for (let from = 0, at = 0; at <= pieces.length; at++) {
-    if (at < pieces.length && (pieces[at] as Piece).type !== type) continue;
-    parts.push(pieces.slice(from, at));
-    from = at + 1;
-  }
-  return parts;
-}
 
 const isListed = ({ zone, term, text, isGuess }: Piece): boolean =>
   zone === 'list' && !!term?.isNoun && !isGuess && !TABLE_ROW_NAMES.has(text);
@@ -54,13 +45,14 @@ export function shapeOf(pieces: readonly Piece[], list: readonly Ingredient[]): 
   const foods = hasTable(pieces) ? foodsBesideTable(pieces) : null;
   if (!foods && isPackFront(pieces, list)) return 'front';
   const isFood = foods ? (word: Piece) => foods.has(word) : isListed;
-  const sentences = splitAt('stop', pieces);
+  const sentences = splitAt(pieces, ({ type }) => type === 'stop');
   let hasProse = false;
   for (const sentence of sentences) {
     if (isRunningText(sentence, hasProse)) hasProse = true;
     else if (enumerates(sentence, isFood)) return 'list';
   }
-  if (splitAt('lineBreak', pieces).filter(isRecipeLine).length >= MIN_RECIPE_LINES) return 'list';
+  if (splitAt(pieces, ({ type }) => type === 'lineBreak').filter(isRecipeLine).length >= MIN_RECIPE_LINES)
+    return 'list';
   // A name by itself is a list of one, but beside a table or directions it is the product's title.
   const opensText = pieces.find(({ type }) => type === 'word')?.zone === 'list';
   return opensText && !foods && !hasProse ? 'list' : 'other';
